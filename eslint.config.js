@@ -1,0 +1,78 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+
+/** The layers of src/ that each layer may import. */
+const ALLOWED_LAYERS = {
+  app: ['features', 'components', 'ui'],
+  features: ['components', 'state', 'register', 'platform', 'ui', 'i18n', 'domain'],
+  components: ['state', 'register', 'platform', 'ui', 'i18n', 'domain'],
+  state: ['register', 'platform', 'domain'],
+  register: ['domain'],
+  platform: ['domain'],
+  ui: ['i18n', 'domain'],
+  i18n: ['domain'],
+  domain: [],
+};
+
+const NO_FRAMEWORK = {
+  regex: '^(react|expo|@expo|node:)',
+  message: 'This layer runs in plain Node and performs no I/O of its own.',
+};
+
+const EXTRA_PATTERNS = {
+  state: [
+    NO_FRAMEWORK,
+    { regex: '^@/platform/', allowTypeImports: true, message: 'Import only types from platform.' },
+  ],
+  register: [NO_FRAMEWORK],
+  domain: [NO_FRAMEWORK],
+};
+
+const NO_DEV = { regex: '^@(dev|tests)/|/dev/', message: 'src/ never imports dev/ or tests/.' };
+
+function restrictImports(files, patterns) {
+  return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
+}
+
+function restrictLayer([layer, allowedLayers]) {
+  // A feature reaches its own files by relative path, so no feature can import another.
+  const importableLayers = layer === 'features' ? allowedLayers : [layer, ...allowedLayers];
+  return restrictImports(
+    [`src/${layer}/**/*.{ts,tsx}`],
+    [
+      NO_DEV,
+      { regex: '^\\.\\./', message: 'Use the @/ alias outside this directory.' },
+      {
+        regex: `^@/(?!(${importableLayers.join('|')})/)`,
+        message: `${layer} may import only: ${importableLayers.join(', ')}.`,
+      },
+      ...(EXTRA_PATTERNS[layer] ?? []),
+    ],
+  );
+}
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'screenshots', 'test-results'] },
+  expoConfig,
+  {
+    // TypeScript checks these, and they parse every imported package.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.strict] },
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
+  // Immer recipes remove record entries with delete.
+  { files: ['src/state/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
+  restrictImports(['src/*.tsx'], [NO_DEV]),
+  ...Object.entries(ALLOWED_LAYERS).map(restrictLayer),
+  restrictImports(
+    ['index.tsx'],
+    [{ regex: 'dev/(?!fake-register/)', message: 'Only dev/fake-register ships in a release.' }],
+  ),
+]);

@@ -1,0 +1,4 @@
+export type Updater = {
+  /** The version of the running UI bundle. */
+  currentVersion: string;
+};

@@ -1,0 +1,34 @@
+import type { Receipt } from '@/domain/receipt';
+
+/** The register rejected a request because the receipt changed. `receipt` is its current state. */
+export type ConflictError = {
+  type: 'conflict';
+  code: 'version_conflict' | 'receipt_locked' | 'receipt_closed';
+  message: string;
+  receipt: Receipt;
+};
+
+/** The register rejected a request. `message` is text for the waiter. */
+export type RefusalError = {
+  type: 'refused';
+  code: string;
+  message: string;
+  lineId?: string;
+  voucherCode?: string;
+};
+
+/** After one of these errors, the outcome of a write is unknown. */
+export type TransportErrorType =
+  | 'unreachable'
+  | 'timeout'
+  | 'invalid_response'
+  | 'response_too_large'
+  | 'server_error'
+  | 'unauthorized'
+  | 'plugin_disabled'
+  | 'too_many_attempts';
+
+export type RegisterError = ConflictError | RefusalError | { type: TransportErrorType };
+
+export type RegisterResult<Value> =
+  { ok: true; value: Value } | { ok: false; error: RegisterError };

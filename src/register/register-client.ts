@@ -1,0 +1,65 @@
+import type { Catalog } from '@/domain/catalog';
+import type { PaymentPart } from '@/domain/payment';
+import type { Receipt } from '@/domain/receipt';
+import type { Snapshot } from '@/domain/snapshot';
+import type { VoucherCheck } from '@/domain/voucher';
+import type { WriteRequest, WriteResponse } from '@/domain/write';
+import type { RegisterError, RegisterResult } from './errors';
+import type { RegisterEvent } from './events';
+
+export const PROTOCOL_VERSION = 1;
+
+/** The time limit of one call, including its retries and its response body. */
+export const REQUEST_TIMEOUT_MS = 8000;
+
+export type RegisterStatus = { registerId: string; registerName: string; protocolVersion: number };
+
+export type PairingRequest = { code: string; deviceLabel: string; idempotencyKey: string };
+
+export type Pairing = {
+  deviceId: string;
+  deviceToken: string;
+  registerId: string;
+  registerName: string;
+};
+
+export type LockReference = { receiptId: string; lockId: string };
+
+export type VoucherCheckRequest = { receiptId: string; code: string; parts: PaymentPart[] };
+
+type Call<Value> = Promise<RegisterResult<Value>>;
+
+/**
+ * The app's only access to a register. No method rejects. Each except `streamEvents` settles within
+ * REQUEST_TIMEOUT_MS. Aborting `signal` settles a call at once with the error `unreachable`.
+ */
+export type RegisterClient = {
+  /** Sends no device token. */
+  getStatus(signal?: AbortSignal): Call<RegisterStatus>;
+  /** Sends no device token. */
+  pairDevice(request: PairingRequest): Call<Pairing>;
+  renameDevice(deviceLabel: string): Call<null>;
+  unpairDevice(): Call<null>;
+  getCatalog(): Call<Catalog>;
+  /** The value is null if the snapshot identified by `etag` is still current. */
+  getSnapshot(
+    etag: string | null,
+    signal?: AbortSignal,
+  ): Call<{ snapshot: Snapshot; etag: string | null } | null>;
+  /** Calls `onEvent` in order until the stream ends, then resolves with the cause. Never retries. */
+  streamEvents(
+    onEvent: (event: RegisterEvent) => void,
+    signal: AbortSignal,
+  ): Promise<RegisterError>;
+  /** Retries transport failures under the same idempotency key. */
+  sendWrite(request: WriteRequest, signal?: AbortSignal): Call<WriteResponse>;
+  /**
+   * Returns the stored result of `request` without applying it. A request that never arrived yields
+   * the refusal `operation_aborted`; one from an earlier epoch yields `epoch_changed`. Any other
+   * conflict or refusal is the stored result of the write, never a rejection of this call itself.
+   */
+  resolveWrite(request: WriteRequest, signal?: AbortSignal): Call<WriteResponse>;
+  lockReceipt(lock: LockReference, baseVersion: number): Call<Receipt[]>;
+  unlockReceipt(lock: LockReference): Call<Receipt[]>;
+  checkVoucher(request: VoucherCheckRequest): Call<VoucherCheck>;
+};
