@@ -1,0 +1,99 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Catalog } from '@/domain/catalog';
+import type { Connection } from '@/domain/connection';
+import type { NoticeEntry, SessionNotice } from '@/domain/notice';
+import type { OrderHistory } from '@/domain/order-history';
+import type { Receipt } from '@/domain/receipt';
+import type { UiRelease } from '@/domain/ui-release';
+import type { UpdateFailure } from '@/platform/updater';
+import type { TransportErrorType } from '@/register/errors';
+import type { DeviceData, LocalWork } from './stored-data';
+
+/**
+ * `connecting`: no fresh snapshot yet, so writes wait. `reconnecting`: the last valid response is
+ * late, but writes are still allowed.
+ */
+export type SyncStatus = 'connecting' | 'live' | 'reconnecting' | 'offline';
+
+export type SyncError = TransportErrorType | 'wrong_register' | 'protocol_unsupported';
+
+export type UpdateState =
+  | { status: 'idle' }
+  | { status: 'downloading'; progress: number }
+  | { status: 'waiting_for_writes' }
+  | { status: 'failed'; failure: UpdateFailure };
+
+/** This device's copy of the register's receipts. */
+export type Replica = {
+  epoch: string | null;
+  /** The sequenceNumber of the latest snapshot. */
+  snapshotSequenceNumber: number;
+  /** Open and paying receipts by id. */
+  receipts: Record<string, Receipt>;
+  /** Recently closed or cancelled receipts by id, which a late response must not revive. */
+  closedReceipts: Record<string, Receipt>;
+};
+
+type RegisterState = Replica & {
+  catalog: Catalog | null;
+  catalogError: SyncError | null;
+  uiRelease: UiRelease | null;
+  syncStatus: SyncStatus;
+  syncError: SyncError | null;
+  /** The device time of the last valid response. Updated only when the status leaves `live`. */
+  lastResponseTimeMs: number | null;
+  /** The register's time minus the device's time. */
+  clockOffsetMs: number;
+};
+
+export type AppState = DeviceData &
+  RegisterState & {
+    /** The connection that the register ended with a 401, until the next pairing. */
+    revokedConnection: Connection | null;
+    /** True while a paired device shows Connect, to pair again without losing its work. */
+    isPairingAgain: boolean;
+    work: LocalWork;
+    history: OrderHistory;
+    sessionNotices: NoticeEntry<SessionNotice>[];
+    update: UpdateState;
+  };
+
+export type StateStore = StoreApi<AppState>;
+
+export const EMPTY_REPLICA: Replica = {
+  epoch: null,
+  snapshotSequenceNumber: -1,
+  receipts: {},
+  closedReceipts: {},
+};
+
+export const EMPTY_REGISTER_STATE: RegisterState = {
+  ...EMPTY_REPLICA,
+  catalog: null,
+  catalogError: null,
+  uiRelease: null,
+  syncStatus: 'connecting',
+  syncError: null,
+  lastResponseTimeMs: null,
+  clockOffsetMs: 0,
+};
+
+export const EMPTY_WORK: LocalWork = {
+  drafts: {},
+  paymentDrafts: {},
+  operations: [],
+  paymentResults: [],
+  notices: [],
+};
+
+export const INITIAL_STATE: AppState = {
+  ...EMPTY_REGISTER_STATE,
+  connection: null,
+  preferences: { keepScreenOn: false, dismissedVersion: null },
+  revokedConnection: null,
+  isPairingAgain: false,
+  work: EMPTY_WORK,
+  history: {},
+  sessionNotices: [],
+  update: { status: 'idle' },
+};

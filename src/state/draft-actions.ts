@@ -1,0 +1,154 @@
+import { partition, uniq } from 'es-toolkit';
+import type { Product } from '@/domain/catalog';
+import {
+  addLines,
+  applyLineEdit,
+  createNewReceiptDraft,
+  editUnsentLine,
+  exceedsMaxQty,
+  hasChanges,
+  mergeDrafts,
+  rebaseDraft,
+  removeChange,
+  removeProductUnit,
+  setSentLineQty,
+  type Draft,
+  type DraftLine,
+  type LineEdit,
+} from '@/domain/draft';
+import type { ReceiptLine } from '@/domain/receipt';
+import { listLastRound } from '@/domain/round';
+import { selectProduct } from './catalog-selectors';
+import { selectOrder } from './order-selectors';
+import { reconcileWork } from './reconcile-work';
+import type { StoreContext } from './store-context';
+
+/** Local edits to a draft. They work offline, and each is persisted. */
+export function createDraftActions(context: StoreContext) {
+  const { store, services, workRepository, showNotice } = context;
+  const { createId } = services;
+
+  function saveDraft(draft: Draft) {
+    workRepository.updateWork((work) => {
+      work.drafts[draft.receiptId] = draft;
+    });
+  }
+
+  /** The first edit bases the draft on the version that the waiter sees. */
+  function getEditableDraft(receiptId: string): Draft | null {
+    const state = store.getState();
+    const draft = state.work.drafts[receiptId];
+    if (draft && hasChanges(draft)) return draft;
+    const order = selectOrder(state, receiptId);
+    if (!order?.isActive) return null;
+    const emptyDraft = createNewReceiptDraft(receiptId, order.tableId);
+    return order.receipt ? rebaseDraft(emptyDraft, order.receipt) : emptyDraft;
+  }
+
+  /** Returns false if the edit was not applied. */
+  function editDraft(receiptId: string, applyEdit: (draft: Draft) => Draft): boolean {
+    const draft = getEditableDraft(receiptId);
+    if (!draft) return false;
+    const edited = applyEdit(draft);
+    if (exceedsMaxQty(edited)) {
+      showNotice({ type: 'qty_limit' });
+      return false;
+    }
+    const isOffline = store.getState().syncStatus === 'offline';
+    saveDraft({ ...edited, holdReason: edited.holdReason ?? (isOffline ? 'outage' : null) });
+    return true;
+  }
+
+  function createLine({ id: productId, name, priceCents }: Product): DraftLine {
+    return { id: createId(), productId, name, unitCents: priceCents, qty: 1, note: '' };
+  }
+
+  /** Copies sent lines into the draft, and names those that are sold out. */
+  function reorderLines(receiptId: string, lines: ReceiptLine[]): boolean {
+    const [available, unavailable] = partition(
+      lines,
+      (line) => selectProduct(store.getState(), line.productId)?.active === true,
+    );
+    if (unavailable.length > 0) {
+      showNotice({
+        type: 'products_unavailable',
+        names: uniq(unavailable.map(({ name }) => name)),
+      });
+    }
+    const copies = available.map(({ productId, name, unitCents, qty, note }) => ({
+      id: createId(),
+      productId,
+      name,
+      unitCents,
+      qty,
+      note,
+    }));
+    return copies.length > 0 && editDraft(receiptId, (draft) => addLines(draft, copies));
+  }
+
+  return {
+    /** Returns the id of a new receipt, which the register learns of at the first Send. */
+    startReceipt(tableId: string): string {
+      const receiptId = createId();
+      saveDraft(createNewReceiptDraft(receiptId, tableId));
+      return receiptId;
+    },
+
+    addProductUnit: (receiptId: string, product: Product) =>
+      editDraft(receiptId, (draft) => addLines(draft, [createLine(product)])),
+
+    removeProductUnit: (receiptId: string, productId: string) =>
+      editDraft(receiptId, (draft) => removeProductUnit(draft, productId)),
+
+    addEditedLine: (receiptId: string, product: Product, edit: LineEdit) =>
+      editDraft(receiptId, (draft) =>
+        addLines(draft, applyLineEdit(createLine(product), edit, createId())),
+      ),
+
+    editUnsentLine: (receiptId: string, lineId: string, edit: LineEdit) =>
+      editDraft(receiptId, (draft) => editUnsentLine(draft, lineId, edit, createId())),
+
+    setSentLineQty: (receiptId: string, line: ReceiptLine, qty: number) =>
+      editDraft(receiptId, (draft) => setSentLineQty(draft, line, qty, createId())),
+
+    /** Removes an unsent line, or cancels the reduction of a sent line. */
+    removeChange: (receiptId: string, lineId: string) =>
+      editDraft(receiptId, (draft) => removeChange(draft, lineId)),
+
+    reorderOneUnit: (receiptId: string, line: ReceiptLine) =>
+      reorderLines(receiptId, [{ ...line, qty: 1 }]),
+
+    repeatLastRound: (receiptId: string) =>
+      reorderLines(receiptId, listLastRound(store.getState().receipts[receiptId]?.lines ?? [])),
+
+    discardDraft(receiptId: string) {
+      const draft = store.getState().work.drafts[receiptId];
+      if (!draft || !hasChanges(draft)) return;
+      saveDraft({ ...draft, additions: [], reductions: [], holdReason: null });
+      showNotice({ type: 'draft_discarded', draft });
+    },
+
+    /** Undoes the discard that the notice `noticeId` reports. A second call does nothing. */
+    undoDiscard(noticeId: string) {
+      const { sessionNotices, work } = store.getState();
+      const [[entry], otherEntries] = partition(sessionNotices, ({ id }) => id === noticeId);
+      if (entry?.notice.type !== 'draft_discarded') return;
+      const { draft } = entry.notice;
+      store.setState({ sessionNotices: otherEntries });
+      saveDraft(mergeDrafts(draft, work.drafts[draft.receiptId]));
+      reconcileWork(context);
+    },
+
+    /** Moves the additions of a closed receipt's draft to a new receipt, and returns its id. */
+    moveDraftToNewReceipt(receiptId: string): string | null {
+      const draft = store.getState().work.drafts[receiptId];
+      if (!draft) return null;
+      const newDraft = createNewReceiptDraft(createId(), draft.tableId);
+      workRepository.updateWork((work) => {
+        delete work.drafts[receiptId];
+        work.drafts[newDraft.receiptId] = { ...newDraft, additions: draft.additions };
+      });
+      return newDraft.receiptId;
+    },
+  };
+}

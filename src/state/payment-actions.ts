@@ -1,0 +1,122 @@
+import {
+  addMethodPart,
+  addVoucherPart,
+  createPaymentDraft,
+  listCountedParts,
+  listRetainedParts,
+  updatePart,
+  type DirectMethod,
+  type PartChanges,
+  type PaymentDraft,
+  type VoucherApplication,
+} from '@/domain/payment-draft';
+import { isCardPart } from '@/domain/payment';
+import type { VoucherCheck } from '@/domain/voucher';
+import type { RegisterResult } from '@/register/errors';
+import { createReceiptLocks } from './receipt-locks';
+import { selectCanWrite, selectFinishBlocker, selectOperation } from './selectors';
+import type { GetSession } from './session';
+import type { StoreContext } from './store-context';
+import type { WriteOutcome } from './writer';
+
+type PaymentEdit = (draft: PaymentDraft, totalCents: number) => PaymentDraft;
+
+export function createPaymentActions(context: StoreContext, getSession: GetSession) {
+  const { store, services, workRepository } = context;
+  const locks = createReceiptLocks(context, getSession);
+
+  /** Parts are frozen from Finish until the outcome is known. */
+  function isFrozen(receiptId: string) {
+    return selectOperation(store.getState(), receiptId)?.kind === 'pay';
+  }
+
+  function editPayment(receiptId: string, applyEdit: PaymentEdit) {
+    const state = store.getState();
+    const receipt = state.receipts[receiptId];
+    if (!receipt || isFrozen(receiptId)) return;
+    const draft = state.work.paymentDrafts[receiptId] ?? createPaymentDraft(receipt);
+    const { parts, guestCount } = applyEdit(draft, receipt.totalCents);
+    workRepository.updateWork((work) => {
+      work.paymentDrafts[receiptId] = { ...createPaymentDraft(receipt), parts, guestCount };
+    });
+  }
+
+  function discardPayment(receiptId: string) {
+    if (isFrozen(receiptId)) return;
+    workRepository.updateWork((work) => {
+      delete work.paymentDrafts[receiptId];
+    });
+  }
+
+  function getRetainedParts(receiptId: string) {
+    const { work, receipts } = store.getState();
+    const draft = work.paymentDrafts[receiptId];
+    return draft ? listRetainedParts(draft, receipts[receiptId]?.totalCents ?? 0) : [];
+  }
+
+  return {
+    discardPayment,
+
+    /** Call on entering Pay. */
+    openPayment: locks.acquireLock,
+
+    /** Call on leaving Pay. Parts that the guest may already have paid are kept. */
+    closePayment(receiptId: string) {
+      // The lock keeps warning other devices while the outcome is unknown.
+      if (isFrozen(receiptId)) return;
+      locks.releaseLock(receiptId);
+      const parts = listCountedParts(store.getState().work.paymentDrafts[receiptId]);
+      const mayBePaid = parts.some(isCardPart) || getRetainedParts(receiptId).length > 0;
+      if (!mayBePaid) discardPayment(receiptId);
+    },
+
+    addPaymentPart(receiptId: string, method: DirectMethod) {
+      const part = { id: services.createId(), method };
+      editPayment(receiptId, (draft, totalCents) => addMethodPart(draft, totalCents, part));
+      locks.renewLock(receiptId);
+    },
+
+    applyVoucher(receiptId: string, voucher: VoucherApplication) {
+      const part = { id: services.createId(), ...voucher };
+      editPayment(receiptId, (draft, totalCents) => addVoucherPart(draft, totalCents, part));
+      locks.renewLock(receiptId);
+    },
+
+    updatePaymentPart(receiptId: string, partId: string, changes: PartChanges) {
+      editPayment(receiptId, (draft, totalCents) => updatePart(draft, totalCents, partId, changes));
+    },
+
+    removePaymentPart(receiptId: string, partId: string) {
+      editPayment(receiptId, (draft) => ({
+        ...draft,
+        parts: draft.parts.filter(({ id }) => id !== partId),
+      }));
+    },
+
+    setGuestCount(receiptId: string, guestCount: number | null) {
+      editPayment(receiptId, (draft) => ({ ...draft, guestCount }));
+    },
+
+    async checkVoucher(receiptId: string, code: string): Promise<RegisterResult<VoucherCheck>> {
+      const session = getSession();
+      if (!session || !selectCanWrite(store.getState())) {
+        return { ok: false, error: { type: 'unreachable' } };
+      }
+      return session.client.checkVoucher({ receiptId, code, parts: getRetainedParts(receiptId) });
+    },
+
+    async finishPayment(receiptId: string): Promise<WriteOutcome> {
+      const state = store.getState();
+      const receipt = state.receipts[receiptId];
+      const session = getSession();
+      if (!session || !receipt || selectFinishBlocker(state, receiptId)) return 'not_sent';
+      return session.writer.submitWrite({
+        kind: 'pay',
+        receiptId,
+        tableId: receipt.tableId,
+        baseVersion: receipt.version,
+        payload: { parts: listCountedParts(state.work.paymentDrafts[receiptId]) },
+      });
+    },
+  };
+}

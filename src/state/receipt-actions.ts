@@ -1,0 +1,107 @@
+import { hasChanges, rebaseDraft, type Draft } from '@/domain/draft';
+import type { Receipt } from '@/domain/receipt';
+import type { SplitPayload, TransferPayload } from '@/domain/write';
+import type { GetSession } from './session';
+import type { StoreContext } from './store-context';
+import type { WriteIntent, WriteOutcome } from './writer';
+
+/** The writes that change a receipt's content: lines, split and transfer. */
+export function createReceiptActions(
+  { store, services, workRepository }: StoreContext,
+  getSession: GetSession,
+) {
+  async function submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
+    return getSession()?.writer.submitWrite(intent) ?? 'not_sent';
+  }
+
+  function getUnsentDraft(receiptId: string): Draft | undefined {
+    const draft = store.getState().work.drafts[receiptId];
+    return draft && hasChanges(draft) ? draft : undefined;
+  }
+
+  function holdDraft(receiptId: string) {
+    workRepository.updateWork((work) => {
+      const draft = work.drafts[receiptId];
+      if (draft) draft.holdReason ??= 'outage';
+    });
+  }
+
+  async function submitDraft(draft: Draft): Promise<WriteOutcome> {
+    const { receiptId, tableId, baseVersion } = draft;
+    const outcome = await submitWrite({
+      kind: 'lines',
+      receiptId,
+      tableId,
+      baseVersion,
+      payload: draft,
+    });
+    if (outcome === 'not_sent') holdDraft(receiptId);
+    return outcome;
+  }
+
+  /**
+   * Waits for the write in flight, then sends the draft unless it is held. Resolves with
+   * `confirmed` if the register has every change to the receipt.
+   */
+  async function flushDraft(receiptId: string): Promise<WriteOutcome> {
+    const pendingOutcome = getSession()?.writer.getPendingOutcome(receiptId);
+    if (pendingOutcome) {
+      const outcome = await pendingOutcome;
+      if (outcome === 'confirmed') return flushDraft(receiptId);
+      holdDraft(receiptId);
+      return outcome;
+    }
+    const draft = getUnsentDraft(receiptId);
+    if (!draft) return 'confirmed';
+    return draft.holdReason ? 'not_sent' : submitDraft(draft);
+  }
+
+  function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {
+    return submitWrite({ kind: 'transfer', receiptId: id, tableId, baseVersion: version, payload });
+  }
+
+  return {
+    flushDraft,
+
+    /** The waiter's explicit Send. It sends a held draft too, and accepts a displayed conflict. */
+    sendDraft(receiptId: string): Promise<WriteOutcome> {
+      const draft = getUnsentDraft(receiptId);
+      if (!draft || getSession()?.writer.getPendingOutcome(receiptId)) return flushDraft(receiptId);
+      const receipt = store.getState().receipts[receiptId];
+      const acceptsConflict = receipt && draft.holdReason === 'conflict';
+      return submitDraft(acceptsConflict ? rebaseDraft(draft, receipt) : draft);
+    },
+
+    /** Call when the waiter leaves the screens of a receipt. */
+    async leaveReceipt(receiptId: string): Promise<void> {
+      if (getUnsentDraft(receiptId)) {
+        await flushDraft(receiptId);
+        return;
+      }
+      workRepository.updateWork((work) => {
+        delete work.drafts[receiptId];
+      });
+    },
+
+    /** `receipt` is the version that the waiter saw. */
+    async splitReceipt({ id, tableId, version }: Receipt, lines: SplitPayload['lines']) {
+      const newReceiptId = services.createId();
+      const outcome = await submitWrite({
+        kind: 'split',
+        receiptId: id,
+        tableId,
+        baseVersion: version,
+        payload: { newReceiptId, lines },
+      });
+      return { outcome, newReceiptId };
+    },
+
+    transferReceipt: (receipt: Receipt, tableId: string) => submitTransfer(receipt, { tableId }),
+
+    async mergeReceipts(source: Receipt, target: Receipt): Promise<WriteOutcome> {
+      if (getSession()?.writer.getPendingOutcome(target.id)) return 'not_sent';
+      const mergeTarget = { receiptId: target.id, baseVersion: target.version };
+      return submitTransfer(source, { tableId: target.tableId, mergeTarget });
+    },
+  };
+}

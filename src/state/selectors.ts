@@ -1,0 +1,33 @@
+import { findPaymentError, type PaymentError } from '@/domain/payment';
+import { listCountedParts } from '@/domain/payment-draft';
+import { findOperation, type PendingOp } from '@/domain/pending-op';
+import { getLockStatus, type LockStatus } from '@/domain/receipt';
+import type { AppState } from './app-state';
+
+export type FinishBlocker = PaymentError | 'closed' | 'pending' | 'offline' | 'locked';
+
+export function selectCanWrite({ syncStatus }: AppState): boolean {
+  return syncStatus === 'live' || syncStatus === 'reconnecting';
+}
+
+export function selectOperation(state: AppState, receiptId: string): PendingOp | undefined {
+  return findOperation(state.work.operations, receiptId);
+}
+
+export function selectLockStatus(state: AppState, receiptId: string): LockStatus {
+  const receipt = state.receipts[receiptId];
+  return receipt ? getLockStatus(receipt, state.connection?.id) : 'none';
+}
+
+/** Returns why Finish is disabled, or null if it is enabled. */
+export function selectFinishBlocker(state: AppState, receiptId: string): FinishBlocker | null {
+  const receipt = state.receipts[receiptId];
+  if (selectOperation(state, receiptId)) return 'pending';
+  if (!receipt) return 'closed';
+  if (!selectCanWrite(state)) return 'offline';
+  if (selectLockStatus(state, receiptId) === 'foreign') return 'locked';
+  return findPaymentError(
+    receipt.totalCents,
+    listCountedParts(state.work.paymentDrafts[receiptId]),
+  );
+}

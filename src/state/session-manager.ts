@@ -1,0 +1,46 @@
+import type { Credentials, DeviceRepository } from './device-repository';
+import { openSession, type Session } from './session';
+import type { StoreContext } from './store-context';
+
+export type SessionManager = ReturnType<typeof createSessionManager>;
+
+/** Owns the current session, and syncs it only while the app is in the foreground. */
+export function createSessionManager(context: StoreContext, deviceRepository: DeviceRepository) {
+  const { store } = context;
+  let session: Session | null = null;
+  let isForeground = false;
+
+  function endSession() {
+    session?.closeSession();
+    session = null;
+    deviceRepository.saveCredentials(null);
+  }
+
+  /** Keeps the local work, which continues after pairing with the same register again. */
+  function handleRevocation() {
+    store.setState({ revokedConnection: store.getState().connection, isPairingAgain: false });
+    endSession();
+  }
+
+  function reconnectNow() {
+    if (isForeground) session?.syncLoop.restartSync();
+  }
+
+  return {
+    getSession: () => session,
+    endSession,
+    reconnectNow,
+
+    startSession(credentials: Credentials) {
+      session?.closeSession();
+      session = openSession(context, credentials, handleRevocation);
+      reconnectNow();
+    },
+
+    setForeground(value: boolean) {
+      isForeground = value;
+      if (isForeground) reconnectNow();
+      else session?.syncLoop.stopSync();
+    },
+  };
+}

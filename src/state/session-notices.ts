@@ -1,0 +1,14 @@
+import { isEqual } from 'es-toolkit';
+import type { SessionNotice } from '@/domain/notice';
+import type { StateStore } from './app-state';
+
+export type ShowNotice = (notice: SessionNotice) => void;
+
+/** Returns a function that queues a notice unless an equal one is already queued. */
+export function createNoticeQueue(store: StateStore, createId: () => string): ShowNotice {
+  return (notice) => {
+    const { sessionNotices } = store.getState();
+    if (sessionNotices.some((entry) => isEqual(entry.notice, notice))) return;
+    store.setState({ sessionNotices: [...sessionNotices, { id: createId(), notice }] });
+  };
+}

@@ -1,0 +1,20 @@
+import type { Address } from '@/domain/address';
+import type { DeviceServices } from '@/platform/device-services';
+import type { RegisterClient } from '@/register/register-client';
+
+/** The dependencies of the store. None of them needs React. */
+export type StoreServices = Pick<
+  DeviceServices,
+  | 'storage'
+  | 'cacheStorage'
+  | 'secureStorage'
+  | 'clock'
+  | 'createId'
+  | 'defaultDeviceLabel'
+  | 'localNetworkPermission'
+  | 'updater'
+> & {
+  createHttpClient(address: Address, deviceToken: string | null): RegisterClient;
+  createDemoClient(): RegisterClient;
+  isHostAllowed(host: string): boolean;
+};
