@@ -1,0 +1,21 @@
+import {
+  createInProcessClient,
+  type ClientOptions,
+  type InProcessClient,
+} from './in-process-client';
+import { createOperator, type Operator } from './operator';
+import { createRegisterState, type RegisterOptions } from './register-state';
+
+export type FakeRegister = {
+  createClient(options: ClientOptions): InProcessClient;
+  operator: Operator;
+};
+
+/** Creates an in-memory register. It is deterministic given options.clock and options.createId. */
+export function createFakeRegister(options: RegisterOptions): FakeRegister {
+  const state = createRegisterState(options);
+  return {
+    createClient: (clientOptions) => createInProcessClient(state, clientOptions),
+    operator: createOperator(state),
+  };
+}

@@ -1,0 +1,97 @@
+import type { Product } from '@/domain/catalog';
+import type { Payment, PaymentPart } from '@/domain/payment';
+import type { Receipt } from '@/domain/receipt';
+import type { UiRelease } from '@/domain/ui-release';
+import { closeStreams, publishEvent } from './events';
+import { changeLines } from './lines';
+import { expireLocks } from './locks';
+import { MESSAGES } from './messages';
+import { createPairingCode, isPairingCodeValid, revokeDevice } from './pairing';
+import { payReceipt } from './payments';
+import { cancelReceipt, createEmptyReceipt, getActiveReceipt } from './receipts';
+import { createEpochState, type RegisterState, type Switches } from './register-state';
+import { createRefusal } from './rejection';
+import { issueVoucher, type VoucherOptions } from './vouchers';
+
+type Item = { productId: string; qty: number; note?: string };
+type ProductChanges = Partial<Pick<Product, 'priceCents' | 'active'>>;
+
+function addItems(state: RegisterState, receipt: Receipt, items: readonly Item[]): Receipt {
+  const additions = items.map((item) => ({ ...item, id: state.createId(), note: item.note ?? '' }));
+  return changeLines(state, receipt, { additions, reductions: [] }).receipt;
+}
+
+function updateProduct(state: RegisterState, productId: string, changes: ProductChanges): Product {
+  const currentProduct = state.productsById.get(productId);
+  if (!currentProduct) throw createRefusal('not_found', MESSAGES.productNotFound);
+  const product = { ...currentProduct, ...changes };
+  state.productsById.set(productId, product);
+  const catalogVersion = state.catalog.catalogVersion + 1;
+  state.catalog = { ...state.catalog, catalogVersion, products: [...state.productsById.values()] };
+  publishEvent(state, { type: 'catalog.updated', catalogVersion });
+  return product;
+}
+
+/** The actions of a person at the register. They ignore locks, and throw if the register refuses. */
+export function createOperator(state: RegisterState) {
+  return {
+    createPairingCode: () => createPairingCode(state),
+    isPairingCodeValid: (code: string) => isPairingCodeValid(state, code),
+    listDevices: () => [...state.devicesByToken.values()].map((device) => ({ ...device })),
+    revokeDevice: (deviceId: string) => revokeDevice(state, deviceId),
+
+    listReceipts(): Receipt[] {
+      expireLocks(state);
+      return [...state.activeReceiptsById.values()];
+    },
+    getReceipt(receiptId: string): Receipt | undefined {
+      expireLocks(state);
+      return state.receiptsById.get(receiptId);
+    },
+    createReceipt(tableId: string, items: readonly Item[]): Receipt {
+      const id = state.createId();
+      const receipt = createEmptyReceipt(state, { id, tableId, createdBy: 'register' });
+      return addItems(state, receipt, items);
+    },
+    addItems: (receiptId: string, items: readonly Item[]) =>
+      addItems(state, getActiveReceipt(state, receiptId), items),
+    reduceLine(receiptId: string, lineId: string, removedQty: number): Receipt {
+      const changes = { additions: [], reductions: [{ lineId, removedQty }] };
+      return changeLines(state, getActiveReceipt(state, receiptId), changes).receipt;
+    },
+    cancelReceipt: (receiptId: string) => cancelReceipt(state, getActiveReceipt(state, receiptId)),
+    /** Pays the total in cash. */
+    payReceipt(receiptId: string): Payment {
+      const receipt = getActiveReceipt(state, receiptId);
+      const part: PaymentPart = { method: 'cash', amountCents: receipt.totalCents };
+      return payReceipt(state, receipt, receipt.totalCents === 0 ? [] : [part]).payment;
+    },
+    listPayments: () => [...state.payments],
+    listPrintJobs: () => [...state.printJobs],
+
+    issueVoucher: (options: VoucherOptions) => issueVoucher(state, options),
+    listVouchers: () => [...state.vouchersByKey.values()].map((voucher) => ({ ...voucher })),
+
+    getCatalog: () => state.catalog,
+    updateProduct: (productId: string, changes: ProductChanges) =>
+      updateProduct(state, productId, changes),
+
+    getSwitches: () => state.switches,
+    setSwitches(changes: Partial<Switches>): void {
+      state.switches = { ...state.switches, ...changes };
+      if (!state.switches.isPluginEnabled) closeStreams(state);
+    },
+    getUiRelease: () => state.uiRelease,
+    offerUiRelease(uiRelease: UiRelease | null): void {
+      state.uiRelease = uiRelease;
+      publishEvent(state, { type: 'ui.updated', uiRelease });
+    },
+    /** Starts a new epoch without receipts or idempotency keys. Pairings and vouchers remain. */
+    resetState(): void {
+      Object.assign(state, createEpochState(state.createId()));
+      closeStreams(state);
+    },
+  };
+}
+
+export type Operator = ReturnType<typeof createOperator>;

@@ -1,0 +1,72 @@
+import type { Language } from '@/domain/language';
+import { deviceLabelSchema } from '@/register/http/wire-schemas';
+import type { Pairing, PairingRequest } from '@/register/register-client';
+import { deriveDigits } from './digit-code';
+import { closeStreams } from './events';
+import { applyOnce } from './idempotency';
+import { releaseDeviceLocks } from './locks';
+import { MESSAGES } from './messages';
+import type { Device, RegisterState } from './register-state';
+import { captureResult, createAccessError, createRefusal, parseRequest } from './rejection';
+
+const CODE_LIFETIME_MS = 5 * 60_000;
+const RATE_LIMIT_WINDOW_MS = 60_000;
+const MAX_WRONG_CODE_COUNT = 5;
+
+export function createPairingCode(state: RegisterState): string {
+  const code = deriveDigits(state.createId(), 6);
+  if (state.pairingCodeExpiriesMs.has(code)) return createPairingCode(state);
+  state.pairingCodeExpiriesMs.set(code, state.clock.getTimeMs() + CODE_LIFETIME_MS);
+  return code;
+}
+
+export function isPairingCodeValid(state: RegisterState, code: string): boolean {
+  const expiresAtMs = state.pairingCodeExpiriesMs.get(code);
+  return expiresAtMs !== undefined && state.clock.getTimeMs() < expiresAtMs;
+}
+
+function isRateLimited(state: RegisterState): boolean {
+  const oldestCountedTimeMs = state.wrongCodeTimesMs.at(-MAX_WRONG_CODE_COUNT) ?? -Infinity;
+  return state.clock.getTimeMs() - oldestCountedTimeMs < RATE_LIMIT_WINDOW_MS;
+}
+
+function redeemPairingCode(state: RegisterState, code: string, deviceLabel: string): Pairing {
+  if (!state.pairingCodeExpiriesMs.has(code)) {
+    state.wrongCodeTimesMs.push(state.clock.getTimeMs());
+    throw createRefusal('pairing_code_invalid', MESSAGES.pairingCodeInvalid);
+  }
+  if (!isPairingCodeValid(state, code)) {
+    throw createRefusal('pairing_code_expired', MESSAGES.pairingCodeExpired);
+  }
+  state.pairingCodeExpiriesMs.delete(code);
+  const deviceId = state.createId();
+  const deviceToken = state.createId();
+  state.devicesByToken.set(deviceToken, { deviceId, deviceLabel });
+  return { deviceId, deviceToken, registerId: state.registerId, registerName: state.registerName };
+}
+
+export function pairDevice(
+  state: RegisterState,
+  request: PairingRequest,
+  language: Language,
+): Pairing {
+  const { code, idempotencyKey } = request;
+  const deviceLabel = parseRequest(deviceLabelSchema, request.deviceLabel);
+  const isRetry = state.pairingResultsByKey.has(idempotencyKey);
+  if (!isRetry && isRateLimited(state)) throw createAccessError('too_many_attempts');
+  return applyOnce(state.pairingResultsByKey, idempotencyKey, { code, deviceLabel }, () =>
+    captureResult(language, () => redeemPairingCode(state, code, deviceLabel)),
+  );
+}
+
+export function renameDevice(device: Device, deviceLabel: string): void {
+  device.deviceLabel = parseRequest(deviceLabelSchema, deviceLabel);
+}
+
+export function revokeDevice(state: RegisterState, deviceId: string): void {
+  for (const [deviceToken, device] of state.devicesByToken) {
+    if (device.deviceId === deviceId) state.devicesByToken.delete(deviceToken);
+  }
+  closeStreams(state, deviceId);
+  releaseDeviceLocks(state, deviceId);
+}

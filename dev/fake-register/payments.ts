@@ -1,0 +1,53 @@
+import {
+  calculateChangeCents,
+  calculateTipCents,
+  findPaymentError,
+  type Payment,
+  type PaymentPart,
+} from '@/domain/payment';
+import type { Receipt } from '@/domain/receipt';
+import type { WriteResponse } from '@/domain/write';
+import { MESSAGES } from './messages';
+import { printReceipt } from './printer';
+import { updateReceipt } from './receipts';
+import type { RegisterState } from './register-state';
+import { createRefusal } from './rejection';
+import { debitVouchers } from './vouchers';
+
+function hasFieldsOfMethod(part: PaymentPart): boolean {
+  if (part.method !== 'cash' && part.tenderedCents !== undefined) return false;
+  if (part.method !== 'voucher') return part.voucherCode === undefined;
+  return part.voucherCode !== undefined && !part.tipCents;
+}
+
+export function payReceipt(
+  state: RegisterState,
+  receipt: Receipt,
+  parts: PaymentPart[],
+): Required<WriteResponse> {
+  const paymentError = findPaymentError(receipt.totalCents, parts);
+  if (paymentError === 'negative_total')
+    throw createRefusal('payment_invalid', MESSAGES.negativeTotal);
+  if (paymentError || !parts.every(hasFieldsOfMethod)) {
+    throw createRefusal('payment_invalid', MESSAGES.paymentInvalid);
+  }
+  if (calculateTipCents(parts) > 0 && !state.catalog.capabilities.includes('tips')) {
+    throw createRefusal('payment_invalid', MESSAGES.unsupported);
+  }
+  debitVouchers(state, receipt, parts);
+
+  const serialNumber = String(state.payments.length + 1).padStart(4, '0');
+  const payment: Payment = {
+    receiptId: receipt.id,
+    parts,
+    changeCents: calculateChangeCents(parts),
+    status: 'confirmed',
+    registerReceiptNo: state.receiptNumberPrefix + serialNumber,
+  };
+  state.payments.push(payment);
+  return {
+    receipts: [updateReceipt(state, receipt, { state: 'closed', lock: null })],
+    payment,
+    printStatus: printReceipt(state, receipt, payment),
+  };
+}

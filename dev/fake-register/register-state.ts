@@ -1,0 +1,110 @@
+import type { Catalog, Product, Table } from '@/domain/catalog';
+import type { Payment } from '@/domain/payment';
+import type { Receipt } from '@/domain/receipt';
+import type { UiRelease } from '@/domain/ui-release';
+import type { VoucherKind } from '@/domain/voucher';
+import type { WriteResponse } from '@/domain/write';
+import type { Clock } from '@/platform/clock';
+import type { RegisterResult } from '@/register/errors';
+import type { RegisterEvent } from '@/register/events';
+import type { Pairing } from '@/register/register-client';
+
+export type RegisterOptions = {
+  clock: Clock;
+  /** The only source of randomness: ids, tokens, epochs and codes derive from it. */
+  createId: () => string;
+  catalog: Catalog;
+  registerId?: string;
+  registerName?: string;
+  receiptNumberPrefix?: string;
+};
+
+export type Device = { deviceId: string; deviceLabel: string };
+export type Voucher = {
+  code: string;
+  kind: VoucherKind;
+  balanceCents: number;
+  taxRatePct?: number;
+};
+export type PrintJob = { kind: 'order' | 'receipt'; receiptId: string; text: string };
+export type Switches = { isPluginEnabled: boolean; hasPaper: boolean; allowsReductions: boolean };
+
+export type EventStream = {
+  deviceId: string;
+  sendEvent(event: RegisterEvent): void;
+  close(): void;
+};
+
+/** `fingerprint` identifies the request. It is null for a key that was aborted before its request. */
+export type StoredResult<Value> = { fingerprint: string | null; result: RegisterResult<Value> };
+
+/** What a reset discards. */
+type EpochState = {
+  epoch: string;
+  sequenceNumber: number;
+  /** Immutable values: a change replaces the entry. */
+  receiptsById: Map<string, Receipt>;
+  activeReceiptsById: Map<string, Receipt>;
+  lockIdsByReceiptId: Map<string, string>;
+  releasedLockKeys: Set<string>;
+  writeResultsByKey: Map<string, StoredResult<WriteResponse>>;
+};
+
+export type RegisterState = Required<RegisterOptions> &
+  EpochState & {
+    productsById: Map<string, Product>;
+    tablesById: Map<string, Table>;
+    devicesByToken: Map<string, Device>;
+    pairingCodeExpiriesMs: Map<string, number>;
+    pairingResultsByKey: Map<string, StoredResult<Pairing>>;
+    wrongCodeTimesMs: number[];
+    vouchersByKey: Map<string, Voucher>;
+    payments: Payment[];
+    printJobs: PrintJob[];
+    switches: Switches;
+    uiRelease: UiRelease | null;
+    streams: Set<EventStream>;
+    publishedEventCount: number;
+    lastOrderedAtMs: number;
+  };
+
+export function createEpochState(epoch: string): EpochState {
+  return {
+    epoch,
+    sequenceNumber: 0,
+    receiptsById: new Map(),
+    activeReceiptsById: new Map(),
+    lockIdsByReceiptId: new Map(),
+    releasedLockKeys: new Set(),
+    writeResultsByKey: new Map(),
+  };
+}
+
+export function createRegisterState(options: RegisterOptions): RegisterState {
+  return {
+    ...options,
+    ...createEpochState(options.createId()),
+    registerId: options.registerId ?? 'simulated-register',
+    registerName: options.registerName ?? 'Gasthaus zur Linde',
+    receiptNumberPrefix: options.receiptNumberPrefix ?? 'R-',
+    productsById: new Map(options.catalog.products.map((product) => [product.id, product])),
+    tablesById: new Map(options.catalog.tables.map((table) => [table.id, table])),
+    devicesByToken: new Map(),
+    pairingCodeExpiriesMs: new Map(),
+    pairingResultsByKey: new Map(),
+    wrongCodeTimesMs: [],
+    vouchersByKey: new Map(),
+    payments: [],
+    printJobs: [],
+    switches: { isPluginEnabled: true, hasPaper: true, allowsReductions: true },
+    uiRelease: null,
+    streams: new Set(),
+    publishedEventCount: 0,
+    lastOrderedAtMs: -1,
+  };
+}
+
+/** Returns the register's time plus offsetMs as an ISO string. */
+export function getTimestamp(state: RegisterState, offsetMs = 0): string {
+  return new Date(state.clock.getTimeMs() + offsetMs).toISOString();
+}
