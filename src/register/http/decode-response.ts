@@ -1,0 +1,46 @@
+import { match, P } from 'ts-pattern';
+import type { z } from 'zod';
+import type { RegisterError, RegisterResult } from '@/register/errors';
+import { parseJson } from './response-body';
+import { conflictBodySchema, errorBodySchema } from './wire-schemas';
+
+export const INVALID_RESPONSE = { ok: false, error: { type: 'invalid_response' } } as const;
+
+/** A status without its error body may come from a proxy or another server, so it decides nothing. */
+function decodeError(status: number, body: unknown): RegisterError {
+  const error = errorBodySchema.safeParse(body).data;
+  const conflict = conflictBodySchema.safeParse(body).data;
+  return match({ status, error, conflict })
+    .returnType<RegisterError>()
+    .with({ status: 409, conflict: P.nonNullable.select() }, (fields) => ({
+      type: 'conflict',
+      ...fields,
+    }))
+    .with({ status: P.union(400, 404, 413, 422), error: P.nonNullable.select() }, (fields) => ({
+      type: 'refused',
+      ...fields,
+    }))
+    .with({ status: 401, error: { code: 'unauthorized' } }, () => ({ type: 'unauthorized' }))
+    .with({ status: 429, error: { code: 'too_many_attempts' } }, () => ({
+      type: 'too_many_attempts',
+    }))
+    .with({ status: 503, error: { code: 'plugin_disabled' } }, () => ({ type: 'plugin_disabled' }))
+    .otherwise(() => ({ type: status >= 500 ? 'server_error' : 'invalid_response' }));
+}
+
+export function decodeBody<Value>(
+  schema: z.ZodType<Value>,
+  status: number,
+  body: unknown,
+): RegisterResult<Value> {
+  if (status !== 200 && status !== 204) return { ok: false, error: decodeError(status, body) };
+  const parsed = schema.safeParse(status === 204 ? null : body);
+  return parsed.success ? { ok: true, value: parsed.data } : INVALID_RESPONSE;
+}
+
+export async function decodeResponse<Value>(
+  schema: z.ZodType<Value>,
+  response: Response,
+): Promise<RegisterResult<Value>> {
+  return decodeBody(schema, response.status, parseJson(await response.text()));
+}

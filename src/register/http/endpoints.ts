@@ -1,0 +1,132 @@
+import { z } from 'zod';
+import { catalogSchema } from '@/domain/catalog';
+import { paymentSchema } from '@/domain/payment';
+import { counterSchema, idSchema } from '@/domain/primitives';
+import { receiptSchema } from '@/domain/receipt';
+import { epochSchema, snapshotSchema } from '@/domain/snapshot';
+import { voucherCheckSchema } from '@/domain/voucher';
+import {
+  linesPayloadSchema,
+  payPayloadSchema,
+  printStatusSchema,
+  splitPayloadSchema,
+  transferPayloadSchema,
+} from '@/domain/write';
+import { deviceLabelSchema, eventSchema } from './wire-schemas';
+
+export const API_PREFIX = '/api/v1';
+
+export type Endpoint = {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Each `:name` segment is an id. */
+  path: string;
+  /** True if the request carries no device token. */
+  isPublic?: boolean;
+  headers?: z.ZodObject;
+  body?: z.ZodType;
+  /** z.null() stands for status 204. */
+  response: z.ZodType;
+};
+
+const keyHeader = { 'idempotency-key': idSchema };
+const epochHeader = { 'register-epoch': epochSchema };
+const writeHeadersSchema = z.object({ ...keyHeader, ...epochHeader });
+const baseVersionField = { baseVersion: counterSchema };
+const identitySchema = z.object({ registerId: idSchema, registerName: z.string() });
+const receiptsSchema = z.object({ receipts: z.array(receiptSchema).min(1) });
+
+/** The client, the simulator and the OpenAPI document all derive from this table. */
+export const ENDPOINTS = {
+  getStatus: {
+    method: 'GET',
+    path: '/status',
+    isPublic: true,
+    response: identitySchema.extend({ protocolVersion: z.int() }),
+  },
+  pairDevice: {
+    method: 'POST',
+    path: '/pairings',
+    isPublic: true,
+    headers: z.object(keyHeader),
+    body: z.object({ code: z.string(), deviceLabel: deviceLabelSchema }),
+    // The token is printable ASCII, because requests return it in a header.
+    response: identitySchema.extend({
+      deviceId: idSchema,
+      deviceToken: z.string().regex(/^[!-~]{1,2048}$/),
+    }),
+  },
+  renameDevice: {
+    method: 'PATCH',
+    path: '/pairings/current',
+    body: z.object({ deviceLabel: deviceLabelSchema }),
+    response: z.null(),
+  },
+  unpairDevice: { method: 'DELETE', path: '/pairings/current', response: z.null() },
+  getCatalog: { method: 'GET', path: '/catalog', response: catalogSchema },
+  getSnapshot: {
+    method: 'GET',
+    path: '/snapshot',
+    headers: z.object({ 'if-none-match': z.string().optional() }),
+    response: snapshotSchema,
+  },
+  streamEvents: { method: 'GET', path: '/events', response: eventSchema },
+  changeLines: {
+    method: 'POST',
+    path: '/receipts/:receiptId/lines',
+    headers: writeHeadersSchema,
+    body: linesPayloadSchema.extend(baseVersionField),
+    response: receiptsSchema.extend({ printStatus: printStatusSchema }),
+  },
+  splitReceipt: {
+    method: 'POST',
+    path: '/receipts/:receiptId/split',
+    headers: writeHeadersSchema,
+    body: splitPayloadSchema.extend(baseVersionField),
+    response: receiptsSchema,
+  },
+  transferReceipt: {
+    method: 'POST',
+    path: '/receipts/:receiptId/transfer',
+    headers: writeHeadersSchema,
+    body: transferPayloadSchema.extend(baseVersionField),
+    response: receiptsSchema,
+  },
+  payReceipt: {
+    method: 'POST',
+    path: '/receipts/:receiptId/payment',
+    headers: writeHeadersSchema,
+    body: payPayloadSchema.extend(baseVersionField),
+    response: receiptsSchema.extend({ payment: paymentSchema, printStatus: printStatusSchema }),
+  },
+  resolveOperation: {
+    method: 'POST',
+    path: '/operations/:operationId/resolve',
+    headers: z.object(epochHeader),
+    response: z.discriminatedUnion('status', [
+      z.object({ status: z.literal('completed'), httpStatus: z.int(), body: z.unknown() }),
+      z.object({ status: z.literal('aborted'), message: z.string().optional() }),
+    ]),
+  },
+  lockReceipt: {
+    method: 'PUT',
+    path: '/receipts/:receiptId/locks/:lockId',
+    body: z.object(baseVersionField),
+    response: receiptsSchema,
+  },
+  unlockReceipt: {
+    method: 'DELETE',
+    path: '/receipts/:receiptId/locks/:lockId',
+    response: receiptsSchema,
+  },
+  checkVoucher: {
+    method: 'POST',
+    path: '/receipts/:receiptId/voucher-check',
+    body: payPayloadSchema.extend({ code: z.string() }),
+    response: voucherCheckSchema,
+  },
+} as const satisfies Record<string, Endpoint>;
+
+/** Replaces each `:name` segment of endpoint.path with getSegment(name). */
+export function formatPath(endpoint: Endpoint, getSegment: (name: string) => string): string {
+  return endpoint.path.replace(/:(\w+)/g, (_, name: string) => getSegment(name));
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+import type { Receipt } from '@/domain/receipt';
+import type { RegisterResult } from '@/register/errors';
+import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
+import { decodeResponse } from './decode-response';
+import { ENDPOINTS, type Endpoint } from './endpoints';
+import { streamEvents } from './event-stream';
+import {
+  createTransport,
+  RETRY_LIMITS,
+  type RequestOptions,
+  type TransportOptions,
+} from './transport';
+import { resolveWrite, sendWrite } from './writes';
+
+/** A newer protocol may change every status field except protocolVersion. */
+const anyStatusSchema = ENDPOINTS.getStatus.response.or(
+  z
+    .object({ protocolVersion: z.int().gt(PROTOCOL_VERSION) })
+    .transform((status) => ({ ...status, registerId: '', registerName: '' })),
+);
+
+function extractReceipts(
+  result: RegisterResult<{ receipts: Receipt[] }>,
+): RegisterResult<Receipt[]> {
+  return result.ok ? { ok: true, value: result.value.receipts } : result;
+}
+
+export function createHttpClient(transportOptions: TransportOptions): RegisterClient {
+  const sendRequest = createTransport(transportOptions);
+
+  function callEndpoint<Value>(
+    endpoint: Omit<Endpoint, 'response'> & { response: z.ZodType<Value> },
+    options: RequestOptions = {},
+  ) {
+    return sendRequest(endpoint, options, (response) =>
+      decodeResponse(endpoint.response, response),
+    );
+  }
+
+  return {
+    getStatus: (signal) =>
+      callEndpoint({ ...ENDPOINTS.getStatus, response: anyStatusSchema }, { signal }),
+    pairDevice: ({ idempotencyKey, ...body }) =>
+      callEndpoint(ENDPOINTS.pairDevice, {
+        headers: { 'idempotency-key': idempotencyKey },
+        body,
+        retryLimit: RETRY_LIMITS.untilTimeout,
+      }),
+    renameDevice: (deviceLabel) => callEndpoint(ENDPOINTS.renameDevice, { body: { deviceLabel } }),
+    unpairDevice: () => callEndpoint(ENDPOINTS.unpairDevice),
+    getCatalog: () => callEndpoint(ENDPOINTS.getCatalog),
+    getSnapshot(etag, signal) {
+      const headers = etag === null ? undefined : { 'if-none-match': etag };
+      const options = { headers, retryLimit: RETRY_LIMITS.none, signal };
+      return sendRequest(ENDPOINTS.getSnapshot, options, async (response) => {
+        if (etag !== null && response.status === 304) return { ok: true, value: null };
+        const result = await decodeResponse(ENDPOINTS.getSnapshot.response, response);
+        if (!result.ok) return result;
+        return { ok: true, value: { snapshot: result.value, etag: response.headers.get('etag') } };
+      });
+    },
+    streamEvents: (onEvent, signal) => streamEvents(sendRequest, onEvent, signal),
+    sendWrite: (request, signal) => sendWrite(sendRequest, request, signal),
+    resolveWrite: (request, signal) => resolveWrite(sendRequest, request, signal),
+    lockReceipt: (lock, baseVersion) =>
+      callEndpoint(ENDPOINTS.lockReceipt, { pathParameters: lock, body: { baseVersion } }).then(
+        extractReceipts,
+      ),
+    unlockReceipt: (lock) =>
+      callEndpoint(ENDPOINTS.unlockReceipt, { pathParameters: lock }).then(extractReceipts),
+    checkVoucher: ({ receiptId, ...body }) =>
+      callEndpoint(ENDPOINTS.checkVoucher, { pathParameters: { receiptId }, body }),
+  };
+}
