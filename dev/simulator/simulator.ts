@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { Hono } from 'hono';
+import { languageDetector } from 'hono/language';
+import { systemClock } from '@/platform/clock';
+import { API_PREFIX } from '@/register/http/endpoints';
+import { createFakeRegister, type FakeRegister } from '@dev/fake-register/fake-register';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createRegisterApi } from './register-api';
+import { handleException } from './wire-format';
+
+type SimulatorOptions = {
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+  /** Defaults to a new register with the English inn catalog. */
+  register?: FakeRegister;
+  releaseDirectory?: string;
+};
+
+export type Simulator = { port: number; register: FakeRegister; close(): Promise<void> };
+
+function createInnRegister(): FakeRegister {
+  return createFakeRegister({
+    clock: systemClock,
+    createId: randomUUID,
+    catalog: createInnCatalog('en'),
+  });
+}
+
+function createApp(register: FakeRegister): Hono {
+  const app = new Hono();
+  app.onError(handleException);
+  app.use(
+    languageDetector({
+      order: ['header'],
+      supportedLanguages: ['en', 'de'],
+      fallbackLanguage: 'en',
+      caches: false,
+    }),
+  );
+  app.use(async (context, next) => {
+    await next();
+    // Android caches responses on disk, and iOS holds a stream's first bytes to sniff their type.
+    context.res.headers.set('cache-control', 'no-store');
+    context.res.headers.set('x-content-type-options', 'nosniff');
+  });
+  app.route(API_PREFIX, createRegisterApi(register));
+  return app;
+}
+
+export async function startSimulator(options: SimulatorOptions): Promise<Simulator> {
+  const { host, register = createInnRegister() } = options;
+  const server = createServer().listen(options.port, host);
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  const app = createApp(register);
+  // A client in the same process needs the original Request and Response classes.
+  server.on('request', getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+  return {
+    port,
+    register,
+    close: () =>
+      new Promise((resolve) => {
+        server.close(() => resolve());
+        server.closeAllConnections();
+      }),
+  };
+}
