@@ -2,14 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { languageDetector } from 'hono/language';
+import type { Address } from '@/domain/address';
+import { UI_RELEASES_PATH } from '@/domain/ui-release';
 import { systemClock } from '@/platform/clock';
 import { API_PREFIX } from '@/register/http/endpoints';
 import { createFakeRegister, type FakeRegister } from '@dev/fake-register/fake-register';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { selectAdvertisedHost } from './advertised-host';
+import { createOperatorApi } from './operator-api';
+import { requireOperator } from './operator-guard';
+import { createOperatorPageRoutes } from './operator-page/routes';
+import { createPairingDisplay } from './pairing-display';
 import { createRegisterApi } from './register-api';
+import { createUiReleaseRoutes, listUiReleases } from './ui-releases';
 import { handleException } from './wire-format';
 
 type SimulatorOptions = {
@@ -31,7 +40,7 @@ function createInnRegister(): FakeRegister {
   });
 }
 
-function createApp(register: FakeRegister): Hono {
+function createApp(register: FakeRegister, address: Address, releaseDirectory?: string): Hono {
   const app = new Hono();
   app.onError(handleException);
   app.use(
@@ -49,6 +58,15 @@ function createApp(register: FakeRegister): Hono {
     context.res.headers.set('x-content-type-options', 'nosniff');
   });
   app.route(API_PREFIX, createRegisterApi(register));
+  if (releaseDirectory) app.route(UI_RELEASES_PATH, createUiReleaseRoutes(releaseDirectory));
+
+  const { operator } = register;
+  const pairingDisplay = createPairingDisplay(operator, address);
+  const listBuiltReleases = () => (releaseDirectory ? listUiReleases(releaseDirectory) : []);
+  // The guard applies to every route below this line.
+  app.use(requireOperator);
+  app.route('/operator', createOperatorApi(operator, pairingDisplay));
+  app.route('/', createOperatorPageRoutes(operator, pairingDisplay, listBuiltReleases));
   return app;
 }
 
@@ -57,7 +75,8 @@ export async function startSimulator(options: SimulatorOptions): Promise<Simulat
   const server = createServer().listen(options.port, host);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
-  const app = createApp(register);
+  const address = { host: selectAdvertisedHost(host, networkInterfaces()), port };
+  const app = createApp(register, address, options.releaseDirectory);
   // A client in the same process needs the original Request and Response classes.
   server.on('request', getRequestListener(app.fetch, { overrideGlobalObjects: false }));
   return {

@@ -1,0 +1,31 @@
+import { parseArgs } from 'node:util';
+import { DEFAULT_PORT } from '@/domain/address';
+import { LOOPBACK_HOST, WILDCARD_HOST } from './advertised-host';
+import { startSimulator } from './simulator';
+
+async function runSimulator(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      host: { type: 'string', default: LOOPBACK_HOST },
+      port: { type: 'string', default: String(DEFAULT_PORT) },
+      'release-directory': { type: 'string', default: 'dist/releases' },
+    },
+  });
+  const host = values.host === 'localhost' ? LOOPBACK_HOST : values.host;
+  // Bound to any other host, the simulator could not serve the loopback-only operator page.
+  if (host !== LOOPBACK_HOST && host !== WILDCARD_HOST) {
+    throw new Error(`--host must be ${LOOPBACK_HOST} or ${WILDCARD_HOST}, received ${host}`);
+  }
+  const { port } = await startSimulator({
+    host,
+    port: Number(values.port),
+    releaseDirectory: values['release-directory'],
+  });
+  console.log(`Register simulator listening on ${host}:${port}`);
+  console.log(`Operator page with the pairing code: http://${LOOPBACK_HOST}:${port}/`);
+}
+
+runSimulator().catch((error: Error) => {
+  console.error(`Cannot start the simulator: ${error.message}`);
+  process.exitCode = 1;
+});
