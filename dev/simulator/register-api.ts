@@ -1,5 +1,4 @@
-import { Hono, type Context } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { cors } from 'hono/cors';
 import { streamSSE } from 'hono/streaming';
 import type { z } from 'zod';
@@ -66,16 +65,20 @@ function streamEvents(context: Context, client: InProcessClient): Response {
   });
 }
 
-function refuseLargeBody(context: Context): Response {
+/** Hono's bodyLimit throws for a request without Content-Length unless global Request is overridden. */
+const limitBodySize: MiddlewareHandler = async (context, next) => {
+  const { req: request } = context;
+  const byteCount = request.header('content-length') ?? (await request.arrayBuffer()).byteLength;
+  if (Number(byteCount) <= MAX_REQUEST_BYTES) return next();
   const message = MESSAGES.invalidRequest[getLanguage(context)];
   return context.json({ code: 'invalid_request', message }, 413);
-}
+};
 
 /** Serves the register protocol by translating each request to a call of an in-process client. */
 export function createRegisterApi(register: FakeRegister): Hono {
   const api = new Hono();
   api.use(cors({ origin: '*', exposeHeaders: ['etag'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
-  api.use(bodyLimit({ maxSize: MAX_REQUEST_BYTES, onError: refuseLargeBody }));
+  api.use(limitBodySize);
 
   function addRoute(endpoint: Endpoint, handleRequest: Handler) {
     api.on(endpoint.method, endpoint.path, async (context) => {
