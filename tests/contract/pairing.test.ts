@@ -1,0 +1,98 @@
+import { randomUUID } from 'node:crypto';
+import { createLock, getValue, openStream, testContract } from './session';
+
+testContract('reports its identity and protocol version without a token', async (session) => {
+  const { registerId, registerName } = session.pairing;
+
+  expect(getValue(await session.anonymousClient.getStatus())).toEqual({
+    registerId,
+    registerName,
+    protocolVersion: 1,
+  });
+});
+
+testContract('returns the same pairing for a retry with the same key', async (session) => {
+  const result = await session.anonymousClient.pairDevice(session.pairingRequest);
+
+  expect(result).toEqual({ ok: true, value: session.pairing });
+});
+
+testContract('refuses a used pairing code', async (session) => {
+  const request = { ...session.pairingRequest, idempotencyKey: randomUUID() };
+
+  const result = await session.anonymousClient.pairDevice(request);
+
+  expect(result).toMatchObject({ error: { code: 'pairing_code_invalid' } });
+});
+
+testContract('refuses a pairing key that is reused with another code', async (session) => {
+  const request = { ...session.pairingRequest, code: await session.operator.createPairingCode() };
+
+  const result = await session.anonymousClient.pairDevice(request);
+
+  expect(result).toMatchObject({ error: { code: 'idempotency_key_reused' } });
+});
+
+testContract('requires a token for every other call', async (session) => {
+  const client = session.anonymousClient;
+  const receipt = await session.createReceipt();
+
+  const results = await Promise.all([
+    client.getCatalog(),
+    client.getSnapshot(null),
+    client.renameDevice('Ben'),
+    client.unpairDevice(),
+    client.sendWrite(session.createLinesWrite(receipt)),
+    client.resolveWrite(session.createLinesWrite(receipt)),
+    client.lockReceipt(createLock(receipt), 1),
+    client.unlockReceipt(createLock(receipt)),
+    client.checkVoucher({ receiptId: receipt.id, code: 'A', parts: [] }),
+  ]);
+
+  expect(results).toEqual(Array(9).fill({ ok: false, error: { type: 'unauthorized' } }));
+});
+
+testContract('requires a token for the event stream', async (session) => {
+  const error = await session.anonymousClient.streamEvents(jest.fn(), AbortSignal.timeout(8000));
+
+  expect(error).toEqual({ type: 'unauthorized' });
+});
+
+testContract('shows a changed device label in the next lock', async (session) => {
+  const receipt = await session.createReceipt();
+
+  await session.client.renameDevice('Jörg');
+
+  const result = await session.client.lockReceipt(createLock(receipt), 1);
+  expect(getValue(result)).toMatchObject([{ lock: { deviceLabel: 'Jörg' } }]);
+});
+
+testContract('invalidates the token of a device that unpairs', async (session) => {
+  await session.client.unpairDevice();
+
+  expect(await session.client.getCatalog()).toMatchObject({ error: { type: 'unauthorized' } });
+});
+
+testContract('invalidates the token of a revoked device', async (session) => {
+  await session.operator.revokeDevice(session.pairing.deviceId);
+
+  expect(await session.client.getCatalog()).toMatchObject({ error: { type: 'unauthorized' } });
+});
+
+testContract('ends the event stream of a revoked device', async (session) => {
+  const stream = await openStream(session.client);
+
+  await session.operator.revokeDevice(session.pairing.deviceId);
+
+  expect(await stream.waitForEnd()).toBe('closed');
+});
+
+testContract('releases the locks of a revoked device', async (session) => {
+  const receipt = await session.createReceipt();
+  const otherDevice = await session.pairDevice('Ben');
+  getValue(await otherDevice.client.lockReceipt(createLock(receipt), 1));
+
+  await session.operator.revokeDevice(otherDevice.pairing.deviceId);
+
+  expect(await session.findActiveReceipt(receipt.id)).toMatchObject({ state: 'open', lock: null });
+});

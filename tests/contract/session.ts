@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, on } from 'node:events';
+import type { Language } from '@/domain/language';
+import type { PaymentPart } from '@/domain/payment';
+import type { Receipt } from '@/domain/receipt';
+import type { LinesPayload, WriteRequest } from '@/domain/write';
+import type { RegisterResult } from '@/register/errors';
+import type { RegisterEvent } from '@/register/events';
+import type { RegisterClient } from '@/register/register-client';
+import { ALL_TARGETS, type Target } from './targets';
+
+const STREAM_TIMEOUT_MS = 20_000;
+
+type ReceiptReference = Pick<Receipt, 'id' | 'version'>;
+
+export function getValue<Value>(result: RegisterResult<Value>): Value {
+  if (!result.ok) throw new Error(`Expected a value, received ${JSON.stringify(result.error)}`);
+  return result.value;
+}
+
+export function createAddition(product: { id: string }, qty = 1, note = '') {
+  return { id: randomUUID(), productId: product.id, qty, note };
+}
+
+export function createLock(receipt: Receipt) {
+  return { receiptId: receipt.id, lockId: randomUUID() };
+}
+
+/** Resolves once the first event has arrived. The stream ends when its device is revoked. */
+export async function openStream(client: RegisterClient) {
+  const signal = AbortSignal.timeout(STREAM_TIMEOUT_MS);
+  const emitter = new EventEmitter();
+  const events = on(emitter, 'event', { signal });
+  const end = client.streamEvents((event) => emitter.emit('event', event), signal);
+
+  async function readEvent(isMatch: (event: RegisterEvent) => boolean): Promise<RegisterEvent> {
+    const [event] = (await events.next()).value;
+    return isMatch(event) ? event : readEvent(isMatch);
+  }
+
+  return {
+    firstEvent: await readEvent(() => true),
+    readEventOfType: (type: RegisterEvent['type']) => readEvent((event) => event.type === type),
+    readReceiptEvent: (id: string) =>
+      readEvent((event) => event.type === 'receipt.updated' && event.receipt.id === id),
+    waitForEnd: () => end.then(() => (signal.aborted ? 'timeout' : 'closed')),
+  };
+}
+
+/** Pairs a device, and prices one product (`drink`) at 450 cents and one (`food`) at 1200. */
+async function createSession({ createClient, operator, origin }: Target) {
+  const anonymousClient = createClient({ deviceToken: null, language: 'en' });
+  const deviceIds: string[] = [];
+
+  async function pairDevice(deviceLabel: string, language: Language = 'en') {
+    const code = await operator.createPairingCode();
+    const pairingRequest = { code, deviceLabel, idempotencyKey: randomUUID() };
+    const pairing = getValue(await anonymousClient.pairDevice(pairingRequest));
+    deviceIds.push(pairing.deviceId);
+    const client = createClient({ deviceToken: pairing.deviceToken, language });
+    return { client, pairing, pairingRequest };
+  }
+
+  const device = await pairDevice('Anna');
+  const { client } = device;
+  const getSnapshot = async () => getValue(await client.getSnapshot(null))!.snapshot;
+  const { epoch } = await getSnapshot();
+  const { products, tables } = getValue(await client.getCatalog());
+  const [drink] = products;
+  const food = products.find((product) => product.taxRatePct !== drink?.taxRatePct);
+  const [table, otherTable] = tables;
+  if (!drink || !food || !table || !otherTable) {
+    throw new Error('The catalog must have two tables and two products with different taxRatePct');
+  }
+
+  await operator.updateProduct(drink.id, { priceCents: 450, active: true });
+  await operator.updateProduct(food.id, { priceCents: 1200, active: true });
+
+  const createWrite = (kind: WriteRequest['kind'], receipt: ReceiptReference, payload: object) =>
+    ({
+      id: randomUUID(),
+      epoch,
+      receiptId: receipt.id,
+      baseVersion: receipt.version,
+      kind,
+      payload,
+    }) as WriteRequest;
+
+  const createLinesWrite = (
+    receipt: ReceiptReference,
+    payload: Partial<LinesPayload> = { additions: [createAddition(drink)] },
+  ) =>
+    createWrite('lines', receipt, { tableId: table.id, additions: [], reductions: [], ...payload });
+
+  const createNewReceiptWrite = (additions = [createAddition(drink, 2)]) =>
+    createLinesWrite({ id: randomUUID(), version: 0 }, { additions });
+
+  return {
+    ...device,
+    anonymousClient,
+    operator,
+    origin,
+    drink,
+    food,
+    table,
+    otherTable,
+    pairDevice,
+    getSnapshot,
+    createWrite,
+    createLinesWrite,
+    createNewReceiptWrite,
+    /** Defaults to two drinks, 900 cents. */
+    createReceipt: async (additions?: LinesPayload['additions']) =>
+      getValue(await client.sendWrite(createNewReceiptWrite(additions))).receipts[0]!,
+    payReceipt: (receipt: Receipt, parts: PaymentPart[]) =>
+      client.sendWrite(createWrite('pay', receipt, { parts })),
+    findActiveReceipt: async (id: string) =>
+      (await getSnapshot()).receipts.find((receipt) => receipt.id === id),
+    listPrintJobs: async (receiptId: string, kind: 'order' | 'receipt') =>
+      (await operator.listPrintJobs()).filter(
+        (job) => job.receiptId === receiptId && job.kind === kind,
+      ),
+    async restoreRegister() {
+      for (const { id, priceCents, active } of [drink, food])
+        await operator.updateProduct(id, { priceCents, active });
+      for (const deviceId of deviceIds) await operator.revokeDevice(deviceId);
+    },
+  };
+}
+
+type Session = Awaited<ReturnType<typeof createSession>>;
+
+/** Defines one test for each target. */
+export function testContract(
+  title: string,
+  runTest: (session: Session) => Promise<void>,
+  targets = ALL_TARGETS,
+): void {
+  test.each(Object.entries(targets))(`${title} (%s)`, async (_, createTarget) => {
+    const target = await createTarget();
+    try {
+      const session = await createSession(target);
+      await runTest(session).finally(session.restoreRegister);
+    } finally {
+      await target.close?.();
+    }
+  });
+}

@@ -1,0 +1,59 @@
+import ky from 'ky';
+import { createHttpClient } from '@/register/http/http-client';
+import type { RegisterClient } from '@/register/register-client';
+import type { ClientOptions } from '@dev/fake-register/in-process-client';
+import type { PrintJob } from '@dev/fake-register/register-state';
+import type { VoucherOptions } from '@dev/fake-register/vouchers';
+import { createInnRegister, startSimulator } from '@dev/simulator/simulator';
+
+/** The documented operator API. The contract suite has no other access to a register's state. */
+type ContractOperator = {
+  createPairingCode(): string | Promise<string>;
+  issueVoucher(options: VoucherOptions): string | Promise<string>;
+  updateProduct(id: string, changes: { priceCents?: number; active?: boolean }): unknown;
+  revokeDevice(deviceId: string): unknown;
+  listPrintJobs(): PrintJob[] | Promise<PrintJob[]>;
+};
+
+export type Target = {
+  createClient(options: ClientOptions): RegisterClient;
+  operator: ContractOperator;
+  origin?: string;
+  close?(): Promise<void>;
+};
+
+function createHttpTarget(url: string): Target {
+  const { origin, hostname, port } = new URL(url);
+  const address = { host: hostname, port: Number(port || 80) };
+  const api = ky.create({ prefix: `${origin}/operator` });
+  const postForCode = async (path: string, json?: object) =>
+    (await api.post(path, { json }).json<{ code: string }>()).code;
+  return {
+    origin,
+    createClient: (options) => createHttpClient({ ...options, address, fetch }),
+    operator: {
+      createPairingCode: () => postForCode('pairing-codes'),
+      issueVoucher: (options) => postForCode('vouchers', options),
+      updateProduct: (id, json) => api.patch(`products/${id}`, { json }).json(),
+      revokeDevice: (id) => api.delete(`devices/${id}`),
+      listPrintJobs: () => api.get('print-jobs').json<PrintJob[]>(),
+    },
+  };
+}
+
+async function startSimulatorTarget(): Promise<Target> {
+  const { port, close } = await startSimulator({ host: '127.0.0.1', port: 0 });
+  return { ...createHttpTarget(`http://127.0.0.1:${port}`), close };
+}
+
+export type TargetFactories = Record<string, () => Target | Promise<Target>>;
+
+const { REGISTER_URL } = process.env;
+
+export const HTTP_TARGETS: TargetFactories = REGISTER_URL
+  ? { [REGISTER_URL]: () => createHttpTarget(REGISTER_URL) }
+  : { 'over HTTP': startSimulatorTarget };
+
+export const ALL_TARGETS: TargetFactories = REGISTER_URL
+  ? HTTP_TARGETS
+  : { 'in process': createInnRegister, ...HTTP_TARGETS };

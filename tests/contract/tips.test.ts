@@ -1,0 +1,21 @@
+import { getValue, testContract } from './session';
+
+testContract('deducts a tip from the change', async (session) => {
+  const receipt = await session.createReceipt();
+
+  const result = await session.payReceipt(receipt, [
+    { method: 'cash', amountCents: 900, tipCents: 100, tenderedCents: 5000 },
+  ]);
+
+  expect(getValue(result).payment).toMatchObject({ changeCents: 4000, parts: [{ tipCents: 100 }] });
+});
+
+testContract('does not count a tip toward the total', async (session) => {
+  const receipt = await session.createReceipt();
+
+  const result = await session.payReceipt(receipt, [
+    { method: 'credit', amountCents: 800, tipCents: 100 },
+  ]);
+
+  expect(result).toMatchObject({ error: { code: 'payment_invalid' } });
+});
