@@ -1,0 +1,93 @@
+import { systemClock } from '@/platform/clock';
+import { runLaunchGuard } from '@/platform/updates/launch-guard';
+import {
+  createMapStorage,
+  createUpdatesModule,
+  RUNNING_URL,
+  throwDiskError,
+} from './update-test-doubles';
+
+jest.useFakeTimers();
+
+function createFixture(moduleOverrides = {}, entries = { 'updates.overrideUrl': RUNNING_URL }) {
+  const updates = createUpdatesModule(moduleOverrides);
+  const storage = createMapStorage(entries);
+  /** Launches the app once per run duration and returns the guard's decisions. */
+  const runLaunches = (...durationsMs) =>
+    durationsMs.map((durationMs) => {
+      const decision = runLaunchGuard({ updates, storage, clock: systemClock });
+      jest.advanceTimersByTime(durationMs);
+      jest.clearAllTimers();
+      return decision;
+    });
+  return {
+    updates,
+    storage,
+    runLaunches,
+    setOverride: updates.setUpdateURLAndRequestHeadersOverride,
+  };
+}
+
+test('rolls back at the third launch after two runs shorter than 10 s', () => {
+  expect(createFixture().runLaunches(9_999, 9_999, 0)).toEqual(['start', 'start', 'rollback']);
+});
+
+test('resets the launch count after a run of 10 s', () => {
+  expect(createFixture().runLaunches(0, 10_000, 0, 0)).toEqual([
+    'start',
+    'start',
+    'start',
+    'start',
+  ]);
+});
+
+test('clears the override before it reloads', () => {
+  const calls = [];
+  createFixture({
+    setUpdateURLAndRequestHeadersOverride: (override) => calls.push(override),
+    reloadAsync: async () => calls.push('reload'),
+  }).runLaunches(0, 0, 0);
+  expect(calls).toEqual([null, 'reload']);
+});
+
+test('repeats a rollback that did not take effect', () => {
+  const { runLaunches } = createFixture({ reloadAsync: () => Promise.reject(new Error('failed')) });
+  expect(runLaunches(0, 0, 0, 0)).toEqual(['start', 'start', 'rollback', 'rollback']);
+});
+
+test('discards the release URL once the embedded bundle runs after a rollback', () => {
+  const { updates, storage, runLaunches } = createFixture();
+  runLaunches(0, 0, 0);
+  updates.isEmbeddedLaunch = true;
+
+  expect(runLaunches(0)).toEqual(['start']);
+  expect(storage.getItem('updates.overrideUrl')).toBeNull();
+});
+
+test('never rolls back without an override', () => {
+  expect(createFixture({}, {}).runLaunches(0, 0, 0)).toEqual(['start', 'start', 'start']);
+});
+
+test('clears the override on an emergency launch', () => {
+  const { runLaunches, setOverride } = createFixture({ isEmergencyLaunch: true, updateId: null });
+  expect(runLaunches(0)).toEqual(['start']);
+  expect(setOverride.mock.calls).toEqual([[null]]);
+});
+
+test('keeps a release that iOS reloaded into after an emergency launch', () => {
+  const { runLaunches, setOverride } = createFixture({ isEmergencyLaunch: true });
+  runLaunches(0);
+  expect(setOverride).not.toHaveBeenCalled();
+});
+
+test('leaves the override alone in a build with updates disabled', () => {
+  const { runLaunches, setOverride } = createFixture({ isEnabled: false });
+  runLaunches(0, 0, 0);
+  expect(setOverride).not.toHaveBeenCalled();
+});
+
+test.each(['getItem', 'setItem', 'removeItem'])('starts the app if storage.%s throws', (method) => {
+  const { storage, runLaunches } = createFixture();
+  storage[method] = throwDiskError;
+  expect(runLaunches(10_000)).toEqual(['start']);
+});
