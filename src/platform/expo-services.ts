@@ -1,0 +1,53 @@
+import { noop } from 'es-toolkit';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import * as Updates from 'expo-updates';
+import { Linking, Platform } from 'react-native';
+import { appVersionsSchema } from './app-versions';
+import { systemClock } from './clock';
+import type { DeviceServices } from './device-services';
+import { cacheStorage } from './expo/cache-storage';
+import { cameraPermission, CameraPreview } from './expo/camera';
+import { databaseStorage } from './expo/database-storage';
+import { getDefaultDeviceLabel } from './expo/device-label';
+import { subscribeToForeground } from './expo/foreground';
+import { playHaptic } from './expo/haptics';
+import { createLocalNetworkPermission } from './expo/local-network-permission';
+import { selectLocale } from './expo/locale';
+import { secureStorage } from './expo/secure-storage';
+import { createExpoUpdater } from './updates/expo-updater';
+
+/** For device effects that nothing awaits and whose failure the user cannot act on. */
+function ignoreRejection(effect: Promise<void>): void {
+  effect.catch(noop);
+}
+
+export function createExpoServices(): DeviceServices {
+  const { appVersion, uiVersion } = appVersionsSchema.parse(Constants.expoConfig);
+  return {
+    storage: databaseStorage,
+    cacheStorage,
+    secureStorage,
+    clock: systemClock,
+    createId: randomUUID,
+    locale: selectLocale(getLocales()),
+    appVersion,
+    defaultDeviceLabel: getDefaultDeviceLabel(),
+    cameraPermission,
+    CameraPreview,
+    localNetworkPermission: createLocalNetworkPermission(),
+    openSystemSettings: () => ignoreRejection(Linking.openSettings()),
+    playHaptic: (kind) => ignoreRejection(playHaptic(kind)),
+    setKeepScreenOn: (isEnabled) =>
+      ignoreRejection(isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+    subscribeToForeground,
+    updater: createExpoUpdater({
+      updates: Updates,
+      storage: databaseStorage,
+      platform: Platform.OS,
+      currentVersion: uiVersion,
+    }),
+  };
+}

@@ -1,0 +1,105 @@
+import { render } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import { cacheStorage } from '@/platform/expo/cache-storage';
+import { CameraPreview } from '@/platform/expo/camera';
+import { subscribeToForeground } from '@/platform/expo/foreground';
+import { createLocalNetworkPermission } from '@/platform/expo/local-network-permission';
+import { secureStorage } from '@/platform/expo/secure-storage';
+
+jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null) }));
+jest.mock('expo-secure-store', () =>
+  jest.requireActual('@tests/updates/update-test-doubles').createMapStorage(),
+);
+
+describe.each([
+  ['cacheStorage', cacheStorage],
+  ['secureStorage', secureStorage],
+])('%s', (_name, storage) => {
+  test('returns the last stored value', () => {
+    storage.setItem('key', 'first');
+    storage.setItem('key', 'Käsespätzle');
+    expect(storage.getItem('key')).toBe('Käsespätzle');
+  });
+
+  test('removes a value synchronously', () => {
+    storage.setItem('key', 'first');
+    storage.removeItem('key');
+    expect(storage.getItem('key')).toBeNull();
+  });
+
+  test('accepts the removal of a missing value', () => {
+    storage.removeItem('missing');
+    expect(storage.getItem('missing')).toBeNull();
+  });
+});
+
+test.each([
+  ['ean13', '123456789012', '0123456789012'],
+  ['upc_a', '123456789012', '0123456789012'],
+  ['ean13', '4006381333931', '4006381333931'],
+  ['code128', '481930', '481930'],
+])('reports the %s scan %s as %s', async (type, data, expected) => {
+  const onScan = jest.fn();
+  await render(
+    <CameraPreview barcodeTypes={['code128', 'ean13']} isTorchOn={false} onScan={onScan} />,
+  );
+  CameraView.mock.lastCall[0].onBarcodeScanned({ type, data });
+  expect(onScan).toHaveBeenCalledWith(expected);
+});
+
+test.each([
+  [['inactive', 'active'], []],
+  [
+    ['inactive', 'background', 'active'],
+    [false, true],
+  ],
+])('reports the app states %j as the foreground changes %j', (states, expected) => {
+  const changes = [];
+  subscribeToForeground((isForeground) => changes.push(isForeground));
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  states.forEach((state) => emitState(state));
+  expect(changes).toEqual(expected);
+});
+
+describe('local network permission', () => {
+  function createPermission(platform, version, requestResult) {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', platform);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(false);
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue(requestResult);
+    const permission = createLocalNetworkPermission();
+    replacedPlatform.restore();
+    return permission;
+  }
+
+  test.each([
+    ['ios', '27.0', 'denied', 'granted'],
+    ['android', 36, 'denied', 'granted'],
+    ['android', 37, 'granted', 'granted'],
+    ['android', 37, 'denied', 'denied'],
+    ['android', 37, 'never_ask_again', 'denied'],
+  ])(
+    'on %s %s, where Android would answer %s, is %s',
+    async (platform, version, result, expected) => {
+      expect(await createPermission(platform, version, result).requestAccess()).toBe(expected);
+    },
+  );
+
+  test('is undetermined before the first request', async () => {
+    expect(await createPermission('android', 37, 'denied').getStatus()).toBe('undetermined');
+  });
+
+  test('stays denied after a denied request', async () => {
+    const permission = createPermission('android', 37, 'denied');
+    await permission.requestAccess();
+    expect(await permission.getStatus()).toBe('denied');
+  });
+
+  test('is granted once the user allows it in the system settings', async () => {
+    const permission = createPermission('android', 37, 'denied');
+    await permission.requestAccess();
+    PermissionsAndroid.check.mockResolvedValue(true);
+    expect(await permission.getStatus()).toBe('granted');
+  });
+});
