@@ -1,5 +1,7 @@
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { isValidUiVersion } from '@/domain/ui-release';
+import { appVersionsSchema } from '@/platform/app-versions';
 import { generateSigningIdentity } from '@tests/updates/release-fixtures';
 
 function introspectConfig(certificatePath) {
@@ -25,6 +27,10 @@ function listNames(elements, mergeRule) {
 }
 
 const { config, infoPlist, expoPlist, manifest, application } = introspectConfig('');
+
+test('declares a valid UI version where the app reads it', () => {
+  expect(isValidUiVersion(appVersionsSchema.parse(config).uiVersion)).toBe(true);
+});
 
 describe('Info.plist', () => {
   test('asks only for the camera and the local network', () => {

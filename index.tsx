@@ -1,0 +1,29 @@
+// This import runs the launch guard and must stay first.
+import { launchDecision } from '@/platform/launch-decision';
+import { registerRootComponent } from 'expo';
+import { fetch } from 'expo/fetch';
+import type { Services } from '@/components/services';
+import { isPrivateHost } from '@/domain/address';
+import { createExpoServices } from '@/platform/expo-services';
+import { createHttpClient } from '@/register/http/http-client';
+import { Root } from '@/root';
+import { createDemoClient, DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
+
+const deviceServices = createExpoServices();
+const { clock, createId } = deviceServices;
+const { language } = deviceServices.locale;
+
+const services: Services = {
+  ...deviceServices,
+  createHttpClient: (address, deviceToken) =>
+    createHttpClient({ address, deviceToken, language, fetch }),
+  createDemoClient: () => createDemoClient({ clock, createId, language }),
+  demoVouchers: DEMO_VOUCHERS,
+  isHostAllowed: isPrivateHost,
+};
+
+function App() {
+  return launchDecision === 'start' ? <Root services={services} /> : null;
+}
+
+registerRootComponent(App);
