@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { getValue, testContract } from './session';
+import { getValue } from './results';
+import { testContract } from './session';
 
 testContract('replays the stored result after the receipt has changed', async (session) => {
   const request = session.createNewReceiptWrite();

@@ -1,4 +1,5 @@
-import { createLock, getValue, testContract } from './session';
+import { getValue } from './results';
+import { createLock, testContract } from './session';
 
 testContract('locks a receipt without changing its version', async (session) => {
   const receipt = await session.createReceipt();

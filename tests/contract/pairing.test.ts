@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createLock, getValue, openStream, testContract } from './session';
+import { getValue } from './results';
+import { createLock, openStream, testContract } from './session';
 
 testContract('reports its identity and protocol version without a token', async (session) => {
   const { registerId, registerName } = session.pairing;

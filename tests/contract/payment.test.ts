@@ -1,5 +1,6 @@
 import type { PaymentPart } from '@/domain/payment';
-import { getValue, testContract } from './session';
+import { getValue } from './results';
+import { testContract } from './session';
 
 testContract('closes, numbers and prints a paid receipt', async (session) => {
   const receipt = await session.createReceipt();

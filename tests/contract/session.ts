@@ -4,19 +4,14 @@ import type { Language } from '@/domain/language';
 import type { PaymentPart } from '@/domain/payment';
 import type { Receipt } from '@/domain/receipt';
 import type { LinesPayload, WriteRequest } from '@/domain/write';
-import type { RegisterResult } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
 import type { RegisterClient } from '@/register/register-client';
+import { getValue } from './results';
 import { ALL_TARGETS, type Target } from './targets';
 
 const STREAM_TIMEOUT_MS = 20_000;
 
 type ReceiptReference = Pick<Receipt, 'id' | 'version'>;
-
-export function getValue<Value>(result: RegisterResult<Value>): Value {
-  if (!result.ok) throw new Error(`Expected a value, received ${JSON.stringify(result.error)}`);
-  return result.value;
-}
 
 export function createAddition(product: { id: string }, qty = 1, note = '') {
   return { id: randomUUID(), productId: product.id, qty, note };
@@ -128,7 +123,7 @@ async function createSession({ createClient, operator, origin }: Target) {
   };
 }
 
-type Session = Awaited<ReturnType<typeof createSession>>;
+export type Session = Awaited<ReturnType<typeof createSession>>;
 
 /** Defines one test for each target. */
 export function testContract(

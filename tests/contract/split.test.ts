@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@/domain/receipt';
-import { createAddition, getValue, testContract, type Session } from './session';
+import { getValue } from './results';
+import { createAddition, testContract, type Session } from './session';
 
 function splitFirstLine(
   session: Session,

@@ -1,4 +1,5 @@
-import { createLock, getValue, openStream, testContract } from './session';
+import { getValue } from './results';
+import { createLock, openStream, testContract } from './session';
 
 testContract('starts each stream with a snapshot of the active receipts', async (session) => {
   const receipt = await session.createReceipt();

@@ -48,7 +48,7 @@ async function startSimulatorTarget(): Promise<Target> {
 
 export type TargetFactories = Record<string, () => Target | Promise<Target>>;
 
-const { REGISTER_URL } = process.env;
+const REGISTER_URL = process.env.REGISTER_URL;
 
 export const HTTP_TARGETS: TargetFactories = REGISTER_URL
   ? { [REGISTER_URL]: () => createHttpTarget(REGISTER_URL) }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@/domain/receipt';
-import { createAddition, createLock, getValue, testContract, type Session } from './session';
+import { getValue } from './results';
+import { createAddition, createLock, testContract, type Session } from './session';
 
 function mergeReceipts(session: Session, source: Receipt, target: Receipt) {
   const mergeTarget = { receiptId: target.id, baseVersion: target.version };

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { PaymentPart } from '@/domain/payment';
 import type { Receipt } from '@/domain/receipt';
-import { createAddition, getValue, testContract, type Session } from './session';
+import { getValue } from './results';
+import { createAddition, testContract, type Session } from './session';
 
 function createVoucherPart(voucherCode: string, amountCents: number): PaymentPart {
   return { method: 'voucher', voucherCode, amountCents };

@@ -1,0 +1,153 @@
+import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { get } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import ky, { type KyInstance } from 'ky';
+import { createHttpClient } from '@/register/http/http-client';
+import { startSimulator, type Simulator } from '@dev/simulator/simulator';
+import { getValue } from '@tests/contract/results';
+import { openStream } from '@tests/contract/session';
+
+const host = '127.0.0.1';
+const releaseDirectory = mkdtempSync(path.join(tmpdir(), 'releases-'));
+
+let simulator: Simulator;
+let api: KyInstance;
+
+beforeEach(async () => {
+  simulator = await startSimulator({ host, port: 0, releaseDirectory });
+  api = ky.create({ prefix: `http://${host}:${simulator.port}`, throwHttpErrors: false, retry: 0 });
+});
+
+afterEach(() => simulator.close());
+afterAll(() => rmSync(releaseDirectory, { recursive: true }));
+
+function createClient(deviceToken: string | null) {
+  const address = { host, port: simulator.port };
+  return createHttpClient({ address, deviceToken, language: 'en', fetch });
+}
+
+function pairDevice(code = simulator.register.operator.createPairingCode(), deviceLabel = 'Anna') {
+  return createClient(null).pairDevice({ code, deviceLabel, idempotencyKey: code });
+}
+
+const getPanels = () => api.get('operator/panels').text();
+
+test('returns the QR text with a pairing code', async () => {
+  const { code, qrText } = await api.post('operator/pairing-codes').json();
+
+  expect(qrText).toBe(`{"host":"127.0.0.1","port":${simulator.port},"code":"${code}"}`);
+});
+
+test('ends open streams on close', async () => {
+  const stream = await openStream(createClient(getValue(await pairDevice()).deviceToken));
+
+  await simulator.close();
+
+  expect(await stream.waitForEnd()).toBe('closed');
+});
+
+test('keeps pairings when it restarts with the same register', async () => {
+  const { deviceToken } = getValue(await pairDevice());
+
+  await simulator.close();
+  simulator = await startSimulator({ host, port: 0, register: simulator.register });
+
+  expect(await createClient(deviceToken).getSnapshot(null)).toMatchObject({ ok: true });
+});
+
+test('reports a plugin that the operator has switched off', async () => {
+  await api.patch('operator/switches', { json: { isPluginEnabled: false } });
+
+  expect(await createClient(null).getStatus()).toMatchObject({
+    error: { type: 'plugin_disabled' },
+  });
+});
+
+test('reports the pairing rate limit', async () => {
+  for (const code of ['a', 'b', 'c', 'd', 'e']) await pairDevice(code);
+
+  expect(await pairDevice()).toMatchObject({ error: { type: 'too_many_attempts' } });
+});
+
+describe('access', () => {
+  test('applies no operator request from another origin', async () => {
+    const response = await api.post('operator/vouchers', {
+      json: { kind: 'multi', balanceCents: 1000 },
+      headers: { origin: 'https://example.com' },
+    });
+
+    expect(response.status).toBe(403);
+    expect(simulator.register.operator.listVouchers()).toEqual([]);
+  });
+
+  test.each(['/', '/operator/panels', '/operator/print-jobs'])(
+    'refuses %s with a foreign Host header',
+    async (requestPath) => {
+      const request = get({
+        host,
+        port: simulator.port,
+        path: requestPath,
+        headers: { host: 'example.com' },
+      });
+
+      const [response] = await once(request, 'response');
+
+      expect(response.statusCode).toBe(403);
+    },
+  );
+
+  test.each([
+    ['api/v1/status', '*'],
+    ['operator/print-jobs', null],
+  ])('answers %s with Access-Control-Allow-Origin %s', async (requestPath, expectedHeader) => {
+    const { headers } = await api.get(requestPath, {
+      headers: { origin: 'http://localhost:8081' },
+    });
+
+    expect(headers.get('access-control-allow-origin')).toBe(expectedHeader);
+  });
+});
+
+describe('operator page', () => {
+  test.each([
+    ['', 'text/html'],
+    ['operator/page.css', 'text/css'],
+    ['operator/page.js', 'text/javascript'],
+  ])('serves /%s as %s', async (requestPath, mediaType) => {
+    expect((await api.get(requestPath)).headers.get('content-type')).toContain(mediaType);
+  });
+
+  test('escapes device labels and notes', async () => {
+    await pairDevice(undefined, '<script>');
+    simulator.register.operator.createReceipt('t-1', [
+      { productId: 'lager', qty: 1, note: '<script>' },
+    ]);
+
+    const panels = await getPanels();
+
+    expect(panels).not.toContain('<script>');
+    expect(panels.match(/&lt;script&gt;/g)).toHaveLength(3);
+  });
+
+  test('replaces a used pairing code', async () => {
+    const readCode = async () =>
+      (await getPanels())
+        .match(/>(\d{3}) (\d{3})</)!
+        .slice(1)
+        .join('');
+    const usedCode = await readCode();
+
+    getValue(await pairDevice(usedCode));
+
+    expect(await readCode()).not.toBe(usedCode);
+  });
+
+  test('lists a release that was built after the start', async () => {
+    mkdirSync(path.join(releaseDirectory, '1.2.0'));
+    writeFileSync(path.join(releaseDirectory, '1.2.0/release.json'), '{"version":"1.2.0"}');
+
+    expect(await getPanels()).toContain('Built release 1.2.0');
+  });
+});
