@@ -32,7 +32,7 @@ type SimulatorOptions = {
 
 export type Simulator = { port: number; register: FakeRegister; close(): Promise<void> };
 
-function createInnRegister(): FakeRegister {
+export function createInnRegister(): FakeRegister {
   return createFakeRegister({
     clock: systemClock,
     createId: randomUUID,
