@@ -5,6 +5,7 @@ const ESM_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'sonner-native',
+  'immer',
   'ky',
   'eventsource-parser',
   '(@)?hono',

@@ -1,4 +1,4 @@
-import { partition, uniq } from 'es-toolkit';
+import { isEqual, partition, uniq } from 'es-toolkit';
 import type { Product } from '@/domain/catalog';
 import {
   addLines,
@@ -16,6 +16,7 @@ import {
   type DraftLine,
   type LineEdit,
 } from '@/domain/draft';
+import { findOperation } from '@/domain/pending-op';
 import type { ReceiptLine } from '@/domain/receipt';
 import { listLastRound } from '@/domain/round';
 import { selectProduct } from './catalog-selectors';
@@ -89,7 +90,14 @@ export function createDraftActions(context: StoreContext) {
   return {
     /** Returns the id of a new receipt, which the register learns of at the first Send. */
     startReceipt(tableId: string): string {
-      const receiptId = createId();
+      const { drafts, operations } = store.getState().work;
+      // A double tap starts one receipt.
+      const unusedDraft = Object.values(drafts).find(
+        (draft) =>
+          isEqual(draft, createNewReceiptDraft(draft.receiptId, tableId)) &&
+          !findOperation(operations, draft.receiptId),
+      );
+      const receiptId = unusedDraft?.receiptId ?? createId();
       saveDraft(createNewReceiptDraft(receiptId, tableId));
       return receiptId;
     },

@@ -2,6 +2,13 @@ import { groupBy, sortBy, uniq } from 'es-toolkit';
 import { weakMapMemoize } from 'reselect';
 import { hasChanges } from '@/domain/draft';
 import { buildOrder, type Order } from '@/domain/order';
+import {
+  getAttentionStatus,
+  summarizeTable,
+  type AttentionStatus,
+  type DeviceView,
+  type TableSummary,
+} from '@/domain/table-summary';
 import type { AppState } from './app-state';
 import { selectCatalogIndex } from './catalog-selectors';
 import { selectOperation } from './selectors';
@@ -27,13 +34,20 @@ function selectOrders(state: AppState, receiptIds: string[]): Order[] {
   return uniq(receiptIds).flatMap((receiptId) => selectOrder(state, receiptId) ?? []);
 }
 
-/** The orders with unsent changes or a pending write. Compare the result shallowly. */
-export function selectUnsettledOrders(state: AppState): Order[] {
+/** The orders with unsent changes or a pending write. */
+function selectUnsettledOrders(state: AppState): Order[] {
   const { drafts, operations } = state.work;
   const sources = [...operations, ...Object.values(drafts).filter(hasChanges)];
   return selectOrders(
     state,
     sources.map(({ receiptId }) => receiptId),
+  );
+}
+
+/** The orders with unsent changes or an unknown outcome. Compare the result shallowly. */
+export function selectAttentionOrders(state: AppState): Order[] {
+  return selectUnsettledOrders(state).filter(
+    (order) => order.unsentUnitCount > 0 || order.operation?.status === 'unknown',
   );
 }
 
@@ -45,4 +59,23 @@ export function selectTableOrders(state: AppState, tableId: string): Order[] {
     ...sortBy(receipts, [({ createdAt }) => Date.parse(createdAt)]).map(({ id }) => id),
     ...localOrders.map(({ receiptId }) => receiptId),
   ]);
+}
+
+function selectDeviceView({ connection, work }: AppState): DeviceView {
+  return { deviceId: connection?.id, paymentDrafts: work.paymentDrafts };
+}
+
+export function selectAttentionStatus(state: AppState, order: Order): AttentionStatus {
+  return getAttentionStatus(order, selectDeviceView(state));
+}
+
+/** Compare the result shallowly. */
+export function selectTableSummary(state: AppState, tableId: string): TableSummary {
+  return summarizeTable(selectTableOrders(state, tableId), selectDeviceView(state));
+}
+
+export function selectOccupiedTableCount(state: AppState, roomId: string): number {
+  const receiptsByTableId = groupReceiptsByTableId(state.receipts);
+  const tables = selectCatalogIndex(state).tablesByRoomId[roomId] ?? [];
+  return tables.filter((table) => receiptsByTableId[table.id]).length;
 }

@@ -19,6 +19,15 @@ export function selectLockStatus(state: AppState, receiptId: string): LockStatus
   return receipt ? getLockStatus(receipt, state.connection?.id) : 'none';
 }
 
+/** True if Split, Pay or a transfer can start on the receipt. */
+export function selectCanCheckOut(state: AppState, receiptId: string): boolean {
+  return (
+    selectCanWrite(state) &&
+    selectLockStatus(state, receiptId) !== 'foreign' &&
+    selectOperation(state, receiptId)?.status !== 'unknown'
+  );
+}
+
 /** Returns why Finish is disabled, or null if it is enabled. */
 export function selectFinishBlocker(state: AppState, receiptId: string): FinishBlocker | null {
   const receipt = state.receipts[receiptId];

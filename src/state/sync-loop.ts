@@ -1,4 +1,5 @@
 import { match } from 'ts-pattern';
+import type { CancelTimer } from '@/platform/clock';
 import type { RegisterEvent } from '@/register/events';
 import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
 import type { SyncError } from './app-state';
@@ -30,10 +31,15 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   const catalogLoader = createCatalogLoader(store, client);
   let loopController: AbortController | undefined;
   let streamController: AbortController | undefined;
+  let cancelDelay: CancelTimer | undefined;
   let etag: string | null = null;
 
+  /** Cancels the previous delay. A cancelled delay never resolves. */
   function waitForDelay(delayMs: number) {
-    return new Promise<void>((resolve) => services.clock.startTimer(delayMs, resolve));
+    cancelDelay?.();
+    return new Promise<void>((resolve) => {
+      cancelDelay = services.clock.startTimer(delayMs, resolve);
+    });
   }
 
   function applyRegisterEvent(event: RegisterEvent) {
@@ -144,6 +150,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   function stopSync() {
     loopController?.abort();
     streamController?.abort();
+    cancelDelay?.();
     monitor.stopMonitoring();
   }
 

@@ -1,0 +1,9 @@
+import type { KeyValueStorage } from '@/platform/storage';
+
+export function createMemoryStorage(values = new Map<string, string>()): KeyValueStorage {
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => void values.set(key, value),
+    removeItem: (key) => void values.delete(key),
+  };
+}

@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { Root } from '@/root';
+import { createPreviewServices } from './preview-services';
+
+const services = createPreviewServices();
+
+function Preview() {
+  return <Root services={services} />;
+}
+
+registerRootComponent(Preview);

@@ -1,0 +1,1 @@
+export { AddItemsScreen as default } from '@/features/order/add-items-screen';

@@ -1,0 +1,28 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useAppState } from '@/components/app-context';
+import { NoticeToasts } from '@/components/notice-toasts';
+import { Toasters } from '@/components/toast';
+import { useColors } from '@/ui/theme';
+
+export { CrashScreen as ErrorBoundary } from '@/components/fallback-screens';
+
+export default function RootLayout() {
+  const { background } = useColors();
+  const isPaired = useAppState((state) => state.connection !== null && !state.isPairingAgain);
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={isPaired}>
+          <Stack.Screen name="(paired)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isPaired}>
+          <Stack.Screen name="connect" />
+        </Stack.Protected>
+      </Stack>
+      <Toasters />
+      <NoticeToasts />
+    </ThemeProvider>
+  );
+}

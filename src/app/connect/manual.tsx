@@ -1,0 +1,1 @@
+export { ManualConnectScreen as default } from '@/features/connect/manual-connect-screen';

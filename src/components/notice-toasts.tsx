@@ -1,0 +1,75 @@
+import { partition } from 'es-toolkit';
+import { useGlobalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
+import type { Notice, NoticeEntry } from '@/domain/notice';
+import { useActions, useAppState, useServices } from './app-context';
+import { Toast, ToastCard, ToastPill } from './toast';
+import { useNoticeContent } from './use-notice-content';
+
+const MAX_VISIBLE_CARD_COUNT = 2;
+
+/** Every other notice stays until the waiter dismisses it. */
+const DURATIONS_MS: Partial<Record<Notice['type'], number>> = {
+  order_sent: 1800,
+  qty_limit: 4000,
+  conflict: 6000,
+  draft_discarded: 6000,
+  products_unavailable: 8000,
+};
+
+function NoticeToast({ entry }: { entry: NoticeEntry }) {
+  const { playHaptic } = useServices();
+  const { dismissNotice } = useActions();
+  const content = useNoticeContent(entry);
+  const { type } = entry.notice;
+  const isPill = type === 'order_sent';
+  const handleDismiss = () => dismissNotice(entry.id);
+
+  useEffect(() => {
+    if (type !== 'draft_discarded') playHaptic(type === 'order_sent' ? 'success' : 'error');
+  }, [playHaptic, type]);
+
+  return (
+    <Toast
+      id={entry.id}
+      isPill={isPill}
+      durationMs={DURATIONS_MS[type] ?? Infinity}
+      onDismiss={handleDismiss}
+    >
+      {isPill ? <ToastPill {...content} /> : <ToastCard {...content} onDismiss={handleDismiss} />}
+    </Toast>
+  );
+}
+
+/** The screens of a receipt show its conflict as a banner, which makes the toast redundant. */
+function ConflictToast({ entry, receiptId }: { entry: NoticeEntry; receiptId: string }) {
+  const { playHaptic } = useServices();
+  const { dismissNotice } = useActions();
+  const isReceiptShown = useGlobalSearchParams().receiptId === receiptId;
+
+  useEffect(() => {
+    if (!isReceiptShown) return;
+    playHaptic('error');
+    dismissNotice(entry.id);
+  }, [dismissNotice, entry.id, isReceiptShown, playHaptic]);
+
+  return !isReceiptShown && <NoticeToast entry={entry} />;
+}
+
+/** Shows the store's notices. Cards beyond MAX_VISIBLE_CARD_COUNT wait in the store. */
+export function NoticeToasts() {
+  const sessionNotices = useAppState((state) => state.sessionNotices);
+  const persistentNotices = useAppState((state) => state.work.notices);
+  const [pills, cards] = partition(
+    [...sessionNotices, ...persistentNotices],
+    ({ notice }) => notice.type === 'order_sent',
+  );
+
+  return [...pills.slice(0, 1), ...cards.slice(0, MAX_VISIBLE_CARD_COUNT)].map((entry) =>
+    entry.notice.type === 'conflict' ? (
+      <ConflictToast key={entry.id} entry={entry} receiptId={entry.notice.receiptId} />
+    ) : (
+      <NoticeToast key={entry.id} entry={entry} />
+    ),
+  );
+}

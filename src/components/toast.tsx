@@ -1,0 +1,113 @@
+import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FadeInUp, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { Banner, type BannerContent } from '@/ui/banner';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { durationsMs, radii, sizes, spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+const PILL_TOASTER_ID = 'pill';
+const ANIMATION = {
+  enter: FadeInUp.duration(durationsMs.regular),
+  exit: FadeOut.duration(durationsMs.fast),
+};
+
+/** Cards appear below the header and pills over its title, so neither covers Back or the footer. */
+export function Toasters() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      <Toaster
+        position="top-center"
+        animation={ANIMATION}
+        offset={top + sizes.header}
+        gap={spacing.sm}
+      />
+      <Toaster
+        id={PILL_TOASTER_ID}
+        position="top-center"
+        animation={ANIMATION}
+        offset={top + spacing.sm}
+        positionerStyle={styles.passive}
+      />
+    </>
+  );
+}
+
+type ToastProps = {
+  id: string;
+  isPill?: boolean;
+  durationMs: number;
+  /** Called on a swipe and after `durationMs`. */
+  onDismiss(): void;
+  children: ReactElement;
+};
+
+/** Shows `children` as a toast while this component is mounted. */
+export function Toast({ id, isPill = false, durationMs, onDismiss, children }: ToastProps) {
+  const showToast = useEffectEvent((isMounted: () => boolean) => {
+    const handleDismiss = () => isMounted() && onDismiss();
+    toast.custom(children, {
+      id,
+      toasterId: isPill ? PILL_TOASTER_ID : undefined,
+      duration: durationMs,
+      onDismiss: handleDismiss,
+      onAutoClose: handleDismiss,
+    });
+  });
+
+  useEffect(() => {
+    let isMounted = true;
+    showToast(() => isMounted);
+    return () => {
+      // toast.dismiss also calls onDismiss, although the waiter has dismissed nothing.
+      isMounted = false;
+      toast.dismiss(id);
+    };
+  }, [id]);
+
+  return null;
+}
+
+export function ToastCard(props: ComponentProps<typeof Banner>) {
+  return (
+    <View style={styles.cardContainer}>
+      <Banner style={styles.shadow} {...props} />
+    </View>
+  );
+}
+
+export function ToastPill({ icon, title }: BannerContent) {
+  const colors = useColors();
+  useAnnouncement(title);
+  return (
+    <Row style={[styles.pill, styles.shadow, { backgroundColor: colors.inverse }]}>
+      <Icon icon={icon} size={18} color="onInverse" />
+      <Text variant="labelStrong" color="onInverse">
+        {title}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  passive: { pointerEvents: 'none' },
+  cardContainer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.sm,
+  },
+  pill: {
+    alignSelf: 'center',
+    minHeight: 44,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.pill,
+  },
+  shadow: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+});

@@ -1,0 +1,18 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, the Android back button calls `onBack` instead of leaving the screen. */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isEnabled || !isFocused || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, isFocused]);
+}

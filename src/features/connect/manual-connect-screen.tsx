@@ -1,0 +1,5 @@
+import { Text } from '@/ui/text';
+
+export function ManualConnectScreen() {
+  return <Text>ManualConnectScreen</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from '@/ui/text';
+
+export function ReceiptScreen() {
+  return <Text>ReceiptScreen</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from '@/ui/text';
+
+export function PayScreen() {
+  return <Text>PayScreen</Text>;
+}

@@ -1,0 +1,5 @@
+import { Text } from '@/ui/text';
+
+export function VoucherScreen() {
+  return <Text>VoucherScreen</Text>;
+}

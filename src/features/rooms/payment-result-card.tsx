@@ -1,0 +1,130 @@
+import { sumBy } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import Printer from 'lucide-react-native/icons/printer';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
+import { useAppState, useFormatters } from '@/components/app-context';
+import { useTableTitle } from '@/components/table-title';
+import { calculateChargeCents, calculateTipCents } from '@/domain/payment';
+import { selectTableOrders } from '@/state/order-selectors';
+import type { PaymentResult } from '@/state/stored-data';
+import { IconButton } from '@/ui/icon-button';
+import { layout, Row } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { darkColors, durationsMs, lightColors, radii, spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { RemainingReceipts } from './remaining-receipts';
+
+const ENTRY_ANIMATION = {
+  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xxl }] } },
+  animationDuration: durationsMs.slow,
+  animationTimingFunction: 'ease-out',
+} as const;
+
+type PaymentResultCardProps = { result: PaymentResult; onContinue(): void; onDismiss(): void };
+
+export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResultCardProps) {
+  const { tableId, payment, printStatus } = result;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const table = useTableTitle(tableId);
+  const remainingOrders = useAppState(useShallow((state) => selectTableOrders(state, tableId)));
+
+  const isPrinted = printStatus === 'printed';
+  const StatusIcon = isPrinted ? Check : Printer;
+  const tipCents = calculateTipCents(payment.parts);
+  const hasChange = payment.changeCents > 0;
+  const title = t(
+    remainingOrders.length > 0 ? 'rooms.result.receiptPaid' : 'rooms.result.tablePaid',
+    { table },
+  );
+  const amountLabel = t(hasChange ? 'rooms.result.change' : 'rooms.result.paid');
+  const amount = formatMoney(
+    hasChange ? payment.changeCents : sumBy(payment.parts, calculateChargeCents),
+  );
+  useAnnouncement(`${title}. ${amountLabel} ${amount}`);
+
+  return (
+    <Animated.View
+      style={[
+        styles.card,
+        { backgroundColor: colors.inverse },
+        !isMotionReduced && ENTRY_ANIMATION,
+      ]}
+    >
+      <Row style={styles.header}>
+        <View
+          style={[
+            styles.statusCircle,
+            { backgroundColor: isPrinted ? darkColors.primary : darkColors.onWarningContainer },
+          ]}
+        >
+          <StatusIcon size={24} color={lightColors.text} />
+        </View>
+        <View style={layout.fill}>
+          <Text variant="strong" color="onInverse">
+            {title}
+          </Text>
+          <Text variant="label" color={isPrinted ? 'onInverseSecondary' : 'onInverse'}>
+            {t(`rooms.result.${printStatus}`, { number: payment.registerReceiptNo })}
+          </Text>
+        </View>
+        <IconButton
+          icon={X}
+          label={t('common.dismiss')}
+          color="onInverse"
+          style={styles.dismiss}
+          onPress={onDismiss}
+        />
+      </Row>
+      <View style={[styles.divider, { backgroundColor: colors.onInverse }]} />
+      <Row>
+        <View style={layout.fill}>
+          <Text variant="strong" color="onInverse">
+            {amountLabel}
+          </Text>
+          {tipCents > 0 && (
+            <Text variant="label" color="onInverseSecondary">
+              {t('rooms.result.tip', { amount: formatMoney(tipCents) })}
+            </Text>
+          )}
+        </View>
+        <Amount variant={hasChange ? 'display' : 'title'} color="onInverse">
+          {amount}
+        </Amount>
+      </Row>
+      {remainingOrders.length > 0 && (
+        <>
+          <View style={[styles.divider, { backgroundColor: colors.onInverse }]} />
+          <RemainingReceipts tableId={tableId} orders={remainingOrders} onContinue={onContinue} />
+        </>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.lg,
+    borderRadius: 24,
+    boxShadow: '0 8px 28px rgba(0, 0, 0, 0.3)',
+  },
+  header: { gap: spacing.md },
+  statusCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 40,
+    height: 40,
+    borderRadius: radii.pill,
+  },
+  dismiss: { marginRight: -spacing.md },
+  divider: { height: 1, opacity: 0.15 },
+});

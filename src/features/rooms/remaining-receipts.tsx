@@ -1,0 +1,69 @@
+import { sumBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useAppState, useFormatters } from '@/components/app-context';
+import { useAppNavigation } from '@/components/use-app-navigation';
+import type { Order } from '@/domain/order';
+import { countUnits } from '@/domain/receipt';
+import { calculateOpenCents } from '@/domain/table-summary';
+import { selectCanCheckOut } from '@/state/selectors';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+
+type RemainingReceiptsProps = { tableId: string; orders: Order[]; onContinue(): void };
+
+/** Leads from one guest's payment straight to the next one at the same table. */
+export function RemainingReceipts({ tableId, orders, onContinue }: RemainingReceiptsProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { openTable, openAfterSending } = useAppNavigation();
+  const soleOrder = orders.length === 1 ? orders[0] : undefined;
+  const canCheckOut = useAppState(
+    (state) => soleOrder && selectCanCheckOut(state, soleOrder.receiptId),
+  );
+
+  function openCheckout({ receiptId }: Order, screen: 'split' | 'pay') {
+    onContinue();
+    void openAfterSending({ receiptId }, screen);
+  }
+
+  function handleOpenTable() {
+    onContinue();
+    openTable(tableId);
+  }
+
+  return (
+    <>
+      <Text variant="label" color="onInverseSecondary">
+        {t('rooms.result.stillOpen', { amount: formatMoney(sumBy(orders, calculateOpenCents)) })}
+      </Text>
+      {soleOrder && canCheckOut ? (
+        <Row>
+          <Button
+            isCompact
+            tone="neutral"
+            label={t('rooms.result.payRest')}
+            style={layout.fill}
+            onPress={() => openCheckout(soleOrder, 'pay')}
+          />
+          {countUnits(soleOrder.sentLines) > 1 && (
+            <Button
+              isCompact
+              tone="success"
+              label={t('rooms.result.splitNext')}
+              style={layout.fill}
+              onPress={() => openCheckout(soleOrder, 'split')}
+            />
+          )}
+        </Row>
+      ) : (
+        <Button
+          isCompact
+          tone="success"
+          label={t('rooms.result.openTable')}
+          onPress={handleOpenTable}
+        />
+      )}
+    </>
+  );
+}

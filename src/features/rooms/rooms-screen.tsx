@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppState, useAppStore } from '@/components/app-context';
+import { ConnectionBanner } from '@/components/connection-banner';
+import { RoomBrowser } from '@/components/room-browser';
+import { UpdateNotice } from '@/components/update-notice';
+import { useAppNavigation } from '@/components/use-app-navigation';
+import { useHardwareBack } from '@/components/use-hardware-back';
+import type { Table } from '@/domain/catalog';
+import { selectAttentionOrders, selectTableOrders } from '@/state/order-selectors';
+import { layout } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { sizes, spacing } from '@/ui/tokens';
+import { AttentionBars } from './attention-bars';
+import { PaymentResultCard } from './payment-result-card';
+import { RoomsHeader } from './rooms-header';
+import { RoomsPlaceholder } from './rooms-placeholder';
+import { TableSearchResults } from './table-search-results';
+
+export function RoomsScreen() {
+  const { getState, actions } = useAppStore();
+  const { openTable, openReceipt } = useAppNavigation();
+  const { bottom } = useSafeAreaInsets();
+  const hasCatalog = useAppState((state) => state.catalog !== null);
+  const hasAttentionBars = useAppState((state) => selectAttentionOrders(state).length > 0);
+  const result = useAppState((state) => state.work.paymentResults.at(-1));
+  const [roomId, setRoomId] = useState<string>();
+  const [query, setQuery] = useState<string | null>(null);
+  const [resultHeight, setResultHeight] = useState(0);
+  const isSearching = query !== null;
+
+  useHardwareBack(isSearching, () => setQuery(null));
+
+  /** A result that was not printed stays until it is dismissed. */
+  function leaveRooms() {
+    setQuery(null);
+    const shownResult = getState().work.paymentResults.at(-1);
+    if (shownResult?.printStatus === 'printed')
+      actions.dismissPaymentResult(shownResult.payment.receiptId);
+  }
+
+  function handlePress(table: Table) {
+    leaveRooms();
+    openTable(table.id);
+  }
+
+  function handleLongPress(table: Table) {
+    const [order, secondOrder] = selectTableOrders(getState(), table.id);
+    if (secondOrder || order?.isActive === false) return handlePress(table);
+    leaveRooms();
+    const receiptId = order?.receiptId ?? actions.startReceipt(table.id);
+    openReceipt({ receiptId, origin: 'shortcut' }, 'add');
+  }
+
+  const gridOptions = {
+    overlayHeight: result ? resultHeight : 0,
+    onPress: handlePress,
+    onLongPress: handleLongPress,
+  };
+
+  return (
+    <Screen>
+      <RoomsHeader query={query} onChangeQuery={setQuery} />
+      <ConnectionBanner />
+      <View style={layout.fill}>
+        {!hasCatalog && <RoomsPlaceholder />}
+        {hasCatalog && isSearching && <TableSearchResults query={query} {...gridOptions} />}
+        {hasCatalog && !isSearching && (
+          <RoomBrowser roomId={roomId} onSelectRoom={setRoomId} {...gridOptions} />
+        )}
+        {result && !isSearching && (
+          <View
+            style={[
+              styles.overlay,
+              { paddingBottom: (hasAttentionBars ? 0 : bottom) + spacing.md },
+            ]}
+            onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
+          >
+            <PaymentResultCard
+              key={result.payment.receiptId}
+              result={result}
+              onContinue={leaveRooms}
+              onDismiss={() => actions.dismissPaymentResult(result.payment.receiptId)}
+            />
+          </View>
+        )}
+      </View>
+      {hasAttentionBars && <AttentionBars />}
+      <UpdateNotice />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    bottom: 0,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.sm,
+  },
+});

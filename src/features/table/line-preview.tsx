@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Order } from '@/domain/order';
+import { layout, Row } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+
+const PREVIEW_LINE_COUNT = 4;
+
+/** The first lines of an order, which let the waiter tell a table's receipts apart. */
+export function LinePreview({ order, isStale }: { order: Order; isStale: boolean }) {
+  const { t } = useTranslation();
+  const sentLines = order.isActive ? order.sentLines : [];
+  const lines = [...sentLines, ...order.pendingLines, ...order.unsentLines].filter(
+    ({ qty }) => qty > 0,
+  );
+  const hiddenLineCount = lines.length - PREVIEW_LINE_COUNT;
+  const sentColor = isStale ? 'textSecondary' : 'text';
+  return (
+    <View style={styles.lines}>
+      {lines.slice(0, PREVIEW_LINE_COUNT).map((line) => (
+        <Row key={line.id}>
+          <Amount variant="label" color="textSecondary">{`${line.qty}×`}</Amount>
+          <Text
+            variant="label"
+            color={order.unsentLines.includes(line) ? 'info' : sentColor}
+            numberOfLines={1}
+            style={layout.fill}
+          >
+            {line.name}
+          </Text>
+        </Row>
+      ))}
+      {hiddenLineCount > 0 && (
+        <Text variant="label" color="textSecondary">
+          {t('table.moreLines', { count: hiddenLineCount })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { gap: spacing.xs } });

@@ -1,0 +1,107 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppState, useFormatters } from '@/components/app-context';
+import { describeAttention } from '@/components/attention';
+import { useAge } from '@/components/use-age';
+import { useAppNavigation } from '@/components/use-app-navigation';
+import type { Order } from '@/domain/order';
+import { calculateOpenCents } from '@/domain/table-summary';
+import { selectHasCapability } from '@/state/catalog-selectors';
+import { selectAttentionStatus } from '@/state/order-selectors';
+import { selectCanCheckOut } from '@/state/selectors';
+import { Banner } from '@/ui/banner';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { layout, Row } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { LinePreview } from './line-preview';
+import { ReceiptShortcuts } from './receipt-shortcuts';
+
+export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNumber: number }) {
+  const { receiptId, receipt, unsentUnitCount } = order;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { openOrder, openAfterSending } = useAppNavigation();
+  const age = useAge(receipt?.createdAt);
+  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const status = useAppState((state) => selectAttentionStatus(state, order));
+  const canTransfer = useAppState(
+    (state) =>
+      order.isActive &&
+      selectHasCapability(state, 'transfer') &&
+      selectCanCheckOut(state, receiptId),
+  );
+
+  const lockedByDevice = receipt?.lock?.deviceLabel ?? null;
+  const attention = describeAttention(t, { status, unsentUnitCount, lockedByDevice });
+  const title = t('table.receiptTitle', { number: receiptNumber });
+  const total = formatMoney(calculateOpenCents(order));
+  const origin = receipt
+    ? `${t(`table.createdBy.${receipt.createdBy}`)} · ${age?.long}`
+    : t('table.localOnly');
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Touchable style={styles.summary} onPress={() => openOrder(order)}>
+          <Row>
+            <View style={layout.fill}>
+              <Text variant="strong">{title}</Text>
+              <Text variant="caption" color="textSecondary">
+                {order.isActive ? origin : t('table.closedElsewhere')}
+              </Text>
+            </View>
+            <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>
+              {total}
+            </Amount>
+            <Icon icon={ChevronRight} size={20} color="textSecondary" />
+          </Row>
+          <View style={styles.lines}>
+            <LinePreview order={order} isStale={isOffline} />
+          </View>
+        </Touchable>
+        {canTransfer && (
+          <Touchable
+            style={styles.transfer}
+            onPress={() => void openAfterSending({ receiptId }, 'transfer')}
+          >
+            <Icon icon={ArrowRightLeft} size={18} color="textSecondary" />
+            <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.1}>
+              {t('table.move')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+      {attention && (
+        <Banner
+          tone={status === 'unsent' ? 'info' : 'warning'}
+          icon={attention.icon}
+          title={attention.text}
+        />
+      )}
+      {order.isActive && <ReceiptShortcuts order={order} />}
+    </Card>
+  );
+}
+
+const TRANSFER_BUTTON_WIDTH = 76;
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.lg },
+  summary: { gap: spacing.sm },
+  lines: { minHeight: sizes.touchTarget, paddingRight: TRANSFER_BUTTON_WIDTH },
+  // A sibling of the summary, because a screen reader cannot reach a button inside another.
+  transfer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TRANSFER_BUTTON_WIDTH,
+    minHeight: sizes.touchTarget,
+  },
+});

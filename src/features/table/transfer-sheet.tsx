@@ -1,0 +1,118 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Merge from 'lucide-react-native/icons/merge';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { useActions, useAppState, useFormatters, useServices } from '@/components/app-context';
+import { useTableTitle } from '@/components/table-title';
+import { useAppNavigation } from '@/components/use-app-navigation';
+import type { Receipt } from '@/domain/receipt';
+import { selectTableOrders } from '@/state/order-selectors';
+import { selectCanCheckOut, selectOperation } from '@/state/selectors';
+import type { WriteOutcome } from '@/state/writer';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+type TransferSheetProps = { receipt: Receipt; targetTableId: string; onClose(): void };
+
+/** Offers to move `receipt` to the target table, or to merge it into a receipt there. */
+export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheetProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { playHaptic } = useServices();
+  const { transferReceipt, mergeReceipts } = useActions();
+  const { isFocused, returnToTable } = useAppNavigation();
+  const sourceTitle = useTableTitle(receipt.tableId);
+  const targetTitle = useTableTitle(targetTableId);
+  const targetOrders = useAppState(useShallow((state) => selectTableOrders(state, targetTableId)));
+  const operation = useAppState((state) => selectOperation(state, receipt.id));
+  const canSubmit = useAppState((state) => selectCanCheckOut(state, receipt.id)) && !operation;
+  const [hasConflict, setHasConflict] = useState(false);
+
+  const isSameTable = targetTableId === receipt.tableId;
+  const mergeOptions = targetOrders.flatMap((order, index) =>
+    order.receipt && order.isActive && order.receiptId !== receipt.id
+      ? {
+          target: order.receipt,
+          number: index + 1,
+          isBusy: order.status === 'paying' || order.operation !== undefined,
+        }
+      : [],
+  );
+
+  async function handleOutcome(pendingOutcome: Promise<WriteOutcome>) {
+    const outcome = await pendingOutcome;
+    setHasConflict(outcome === 'conflict');
+    // The sheet would cover the notice that explains these outcomes.
+    if (outcome === 'refused' || outcome === 'not_sent') onClose();
+    if (outcome !== 'confirmed' || !isFocused()) return;
+    playHaptic('success');
+    onClose();
+    returnToTable(targetTableId);
+  }
+
+  return (
+    <Sheet
+      title={t(isSameTable ? 'table.transfer.sameTableTitle' : 'table.transfer.sheetTitle', {
+        table: targetTitle,
+      })}
+      subtitle={t('table.transfer.sheetSubtitle', {
+        amount: formatMoney(receipt.totalCents),
+        table: sourceTitle,
+      })}
+      onClose={onClose}
+      footer={
+        !isSameTable && (
+          <Button
+            icon={ArrowRightLeft}
+            label={t(
+              mergeOptions.length > 0 ? 'table.transfer.keepSeparate' : 'table.transfer.confirm',
+            )}
+            isDisabled={!canSubmit}
+            isBusy={operation?.status === 'sending'}
+            onPress={() => void handleOutcome(transferReceipt(receipt, targetTableId))}
+          />
+        )
+      }
+    >
+      {hasConflict && (
+        <Banner
+          tone="warning"
+          icon={RefreshCw}
+          title={t('common.conflictTitle')}
+          message={t('table.transfer.conflictMessage')}
+        />
+      )}
+      {operation?.status === 'unknown' && (
+        <Banner
+          tone="warning"
+          icon={Hourglass}
+          title={t('table.unknown')}
+          message={t('table.transfer.unknownMessage')}
+        />
+      )}
+      {isSameTable && mergeOptions.length === 0 && (
+        <Text color="textSecondary">{t('table.transfer.alreadyHere')}</Text>
+      )}
+      {mergeOptions.map(({ target, number, isBusy }) => (
+        <Button
+          key={target.id}
+          tone="neutral"
+          icon={Merge}
+          label={t('table.transfer.mergeInto', { number, amount: formatMoney(target.totalCents) })}
+          isDisabled={!canSubmit || isBusy}
+          onPress={() => void handleOutcome(mergeReceipts(receipt, target))}
+        />
+      ))}
+      {mergeOptions.some(({ isBusy }) => isBusy) && (
+        <Text variant="label" color="textSecondary">
+          {t('table.transfer.targetBusy')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Translations } from '@/i18n/en/translations';
+
+export const common: Translations['common'] = {
+  back: 'Zurück',
+  backToTables: 'Zu den Tischen',
+  cancel: 'Abbrechen',
+  clearSearch: 'Suche leeren',
+  close: 'Schließen',
+  decrease: 'Weniger',
+  dismiss: 'Ausblenden',
+  increase: 'Mehr',
+  openSettings: 'Einstellungen öffnen',
+  total: 'Summe',
+  tryAgain: 'Erneut versuchen',
+  tableTitle: 'Tisch {{name}}',
+  unknownTable: 'Unbekannter Tisch',
+  methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kredit', voucher: 'Gutschein' },
+  conflictTitle: 'Auf anderem Gerät geändert',
+  lock: {
+    foreignTitle: '{{label}} kassiert gerade',
+    foreignMessage: 'Der Bon ist wieder frei, sobald dort kassiert oder abgebrochen wurde.',
+    expiredTitle: 'Zahlung auf {{label}} begonnen, erst nachfragen',
+    expiredMessage: 'Der Gast hat dort vielleicht schon bezahlt.',
+  },
+  notFound: { title: 'Hier ist nichts', message: 'Dieser Link führt zu keiner Seite der App.' },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Nicht gesendete Artikel und Zahlungen sind auf diesem Gerät gespeichert.',
+  },
+};

@@ -1,0 +1,3 @@
+import type { Translations } from '@/i18n/en/translations';
+
+export const connect: Translations['connect'] = {};

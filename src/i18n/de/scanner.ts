@@ -1,0 +1,9 @@
+import type { Translations } from '@/i18n/en/translations';
+
+export const scanner: Translations['scanner'] = {
+  viewfinder: 'Kamerasucher',
+  torchOn: 'Licht einschalten',
+  torchOff: 'Licht ausschalten',
+  allowCamera: 'Mit der Kamera scannen',
+  cameraDenied: 'Die Kamera ist für diese App ausgeschaltet.',
+};

@@ -1,0 +1,26 @@
+import type { Translations } from '@/i18n/en/translations';
+import { common } from './common';
+import { connect } from './connect';
+import { connection } from './connection';
+import { notices } from './notices';
+import { order } from './order';
+import { payment } from './payment';
+import { rooms } from './rooms';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { split } from './split';
+import { table } from './table';
+
+export const german: Translations = {
+  common,
+  connect,
+  connection,
+  notices,
+  order,
+  payment,
+  rooms,
+  scanner,
+  settings,
+  split,
+  table,
+};

@@ -1,0 +1,28 @@
+export const common = {
+  back: 'Back',
+  backToTables: 'Back to tables',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  decrease: 'Decrease',
+  dismiss: 'Dismiss',
+  increase: 'Increase',
+  openSettings: 'Open settings',
+  total: 'Total',
+  tryAgain: 'Try again',
+  tableTitle: 'Table {{name}}',
+  unknownTable: 'Unknown table',
+  methods: { cash: 'Cash', debit: 'Debit', credit: 'Credit', voucher: 'Voucher' },
+  conflictTitle: 'Changed on another device',
+  lock: {
+    foreignTitle: '{{label}} is taking the payment',
+    foreignMessage: 'You can change this receipt again when that is finished or cancelled.',
+    expiredTitle: 'Payment was started on {{label}}, ask first',
+    expiredMessage: 'The guest may already have paid there.',
+  },
+  notFound: { title: 'Nothing here', message: 'This link leads to no screen of the app.' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your unsent items and payments are saved on this device.',
+  },
+};

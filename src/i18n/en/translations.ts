@@ -1,0 +1,28 @@
+import { common } from './common';
+import { connect } from './connect';
+import { connection } from './connection';
+import { notices } from './notices';
+import { order } from './order';
+import { payment } from './payment';
+import { rooms } from './rooms';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { split } from './split';
+import { table } from './table';
+
+export const english = {
+  common,
+  connect,
+  connection,
+  notices,
+  order,
+  payment,
+  rooms,
+  scanner,
+  settings,
+  split,
+  table,
+};
+
+/** Every other language has this type, so a missing translation fails the type check. */
+export type Translations = typeof english;

@@ -1,0 +1,54 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Text } from './text';
+import { sizes, spacing } from './tokens';
+
+const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
+
+export function Row({ style, ...props }: ViewProps) {
+  return <View style={[styles.row, style]} {...props} />;
+}
+
+/** Gives its children equal widths. At large system font sizes it has two per line. */
+export function ButtonRow({ children }: PropsWithChildren) {
+  const flexBasis = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0;
+  return (
+    <Row style={styles.buttonRow}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.buttonCell, { flexBasis }]}>{child}</View>,
+      )}
+    </Row>
+  );
+}
+
+/** A row of a ListCard: `label` on the left and `children` on the right. */
+export function LabeledRow({ label, children }: PropsWithChildren<{ label: string }>) {
+  return (
+    <Row style={styles.labeledRow}>
+      <Text variant="item" style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+export const layout = StyleSheet.create({
+  /** Takes an equal share of the space. */
+  fill: { flex: 1 },
+  /** Takes its content's size plus a share of the remaining space. */
+  grow: { flexGrow: 1, flexShrink: 1 },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  buttonRow: { flexWrap: 'wrap' },
+  buttonCell: { flexGrow: 1 },
+  labeledRow: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  label: { flexGrow: 1, flexShrink: 1, paddingRight: spacing.sm },
+});

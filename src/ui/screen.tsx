@@ -1,0 +1,80 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from './row';
+import { useColors } from './theme';
+import { sizes, spacing } from './tokens';
+
+/** Fills the window, clear of the keyboard and of the top and side insets. */
+export function Screen({ children }: PropsWithChildren) {
+  const colors = useColors();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, for which the footer already pads.
+      keyboardVerticalOffset={-bottom}
+      style={[
+        layout.fill,
+        {
+          backgroundColor: colors.background,
+          paddingTop: top,
+          paddingLeft: left,
+          paddingRight: right,
+        },
+      ]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Scrolling content with a readable width. */
+export function ScreenContent({ children }: PropsWithChildren) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.column,
+        styles.content,
+        { paddingBottom: bottom + spacing.lg },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The bar that holds the primary action, clear of the bottom inset. */
+export function ScreenFooter({ children }: PropsWithChildren) {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.footer,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          paddingBottom: bottom + spacing.md,
+        },
+      ]}
+    >
+      <View style={[styles.column, styles.actions]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.lg,
+  },
+  content: { flexGrow: 1, gap: spacing.md },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1 },
+  actions: { gap: spacing.sm },
+});

@@ -1,0 +1,124 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { layout, Row } from './row';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { Touchable } from './touchable';
+import { useSheetMotion } from './use-sheet-motion';
+
+type SheetProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  /** Stays above the keyboard while `children` scroll. */
+  footer?: ReactNode;
+  onClose(): void;
+}>;
+
+/** A bottom sheet that is open while it is mounted. iOS presents only one at a time. */
+export function Sheet(props: SheetProps) {
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={props.onClose}
+    >
+      <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.scrim }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.container, { paddingTop: top + spacing.lg }]}
+        >
+          <Touchable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={props.onClose}
+          />
+          <SheetPanel {...props} />
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const { dragGesture, motionStyle } = useSheetMotion(onClose);
+  return (
+    <Animated.View
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, paddingBottom: bottom + spacing.md },
+        motionStyle,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false}>
+          <View style={[styles.handle, { backgroundColor: colors.border }]} />
+          <Row style={styles.header}>
+            <View style={layout.fill}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="label" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              background="surfaceMuted"
+              onPress={onClose}
+            />
+          </Row>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>{footer}</View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+  },
+  header: { paddingVertical: spacing.md, paddingLeft: 20, paddingRight: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,130 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { layout, Row } from './row';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radii, sizes, spacing, textStyles } from './tokens';
+import { useAnnouncement } from './use-announcement';
+
+type InputProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus' | 'onBlur'> & {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+type InputBoxProps = InputProps & { hasError?: boolean; icon?: LucideIcon; accessory?: ReactNode };
+
+function InputBox({ label, hasError, icon, accessory, style, ...inputProps }: InputBoxProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const accentColor = hasError ? colors.error : colors.primary;
+  return (
+    <Row
+      style={[
+        styles.box,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+        (hasError || isFocused) && {
+          borderColor: accentColor,
+          boxShadow: `inset 0 0 0 1px ${accentColor}`,
+        },
+        style,
+      ]}
+    >
+      {icon && <Icon icon={icon} size={20} color="textSecondary" />}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { color: colors.text }]}
+        {...inputProps}
+      />
+      {accessory}
+    </Row>
+  );
+}
+
+type TextFieldProps = InputProps & {
+  error?: string;
+  /** Shown at the end of the label row, such as a character count. */
+  detail?: string;
+};
+
+export function TextField({ error, detail, style, ...inputProps }: TextFieldProps) {
+  useAnnouncement(error ?? null);
+  return (
+    <View style={[styles.field, style]}>
+      <Row style={styles.inset}>
+        <Text variant="label" color="textSecondary" style={layout.fill}>
+          {inputProps.label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="label" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </Row>
+      <InputBox hasError={error !== undefined} style={styles.largeBox} {...inputProps} />
+      {error !== undefined && (
+        <Text role="alert" variant="label" color="error" style={styles.inset}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type SearchFieldProps = InputProps & { value: string; onChangeText(text: string): void };
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  const clearButton = (
+    <IconButton
+      icon={X}
+      label={t('common.clearSearch')}
+      color="textSecondary"
+      onPress={() => props.onChangeText('')}
+    />
+  );
+  return (
+    <InputBox
+      icon={Search}
+      placeholder={props.label}
+      accessory={props.value !== '' && clearButton}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      {...props}
+    />
+  );
+}
+
+const { fontFamily, fontSize, letterSpacing } = textStyles.body;
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  inset: { paddingHorizontal: spacing.xs },
+  box: { paddingLeft: 14, borderRadius: radii.field, borderWidth: 1 },
+  largeBox: { minHeight: sizes.button },
+  // No lineHeight: it moves the text of a single-line input off center on iOS.
+  input: {
+    fontFamily,
+    fontSize,
+    letterSpacing,
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

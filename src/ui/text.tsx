@@ -1,0 +1,29 @@
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useColors } from './theme';
+import { textStyles, type ColorName, type TextVariant } from './tokens';
+
+/** Headings are large already, so they follow the system font size only up to this factor. */
+const MAX_HEADING_SCALE = 1.4;
+
+type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
+  const colors = useColors();
+  const isHeading = textStyles[variant].fontSize >= textStyles.heading.fontSize;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
+      style={[textStyles[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}
+
+/** A formatted amount or count. It never wraps; if its space is too narrow, it scales down. */
+export function Amount({ style, ...props }: TextProps) {
+  return <Text numberOfLines={1} adjustsFontSizeToFit style={[styles.amount, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+});

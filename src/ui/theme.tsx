@@ -1,0 +1,23 @@
+import { createContext, use, type PropsWithChildren } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { darkColors, lightColors, sizes, type Colors } from './tokens';
+
+const ColorsContext = createContext(lightColors);
+
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+  return <ColorsContext value={colors}>{children}</ColorsContext>;
+}
+
+/** For content on top of the camera image, which is dark in both themes. */
+export function DarkTheme({ children }: PropsWithChildren) {
+  return <ColorsContext value={darkColors}>{children}</ColorsContext>;
+}
+
+export function useColors(): Colors {
+  return use(ColorsContext);
+}
+
+export function useIsTablet(): boolean {
+  return useWindowDimensions().width >= sizes.tabletWidth;
+}

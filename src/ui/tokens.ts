@@ -1,0 +1,118 @@
+export const lightColors = {
+  background: '#F5F4F0',
+  surface: '#FFFFFF',
+  surfaceMuted: '#EAE8E2',
+  border: '#DEDBD3',
+  text: '#161815',
+  textSecondary: '#5A5E58',
+  primary: '#0B5D45',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#DCEFE5',
+  onPrimaryContainer: '#07402F',
+  occupied: '#0B5D45',
+  onOccupied: '#FFFFFF',
+  onOccupiedSecondary: '#BFE3D4',
+  warningContainer: '#FCE8BD',
+  onWarningContainer: '#633E00',
+  info: '#1C4FC0',
+  onInfo: '#FFFFFF',
+  infoContainer: '#E6EDFD',
+  error: '#AB221B',
+  errorContainer: '#FBE5E2',
+  inverse: '#1D201E',
+  onInverse: '#F2F3F0',
+  onInverseSecondary: '#B9BEB8',
+  scrim: 'rgba(0, 0, 0, 0.45)',
+  transparent: 'transparent',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  background: '#0F1110',
+  surface: '#1A1D1B',
+  surfaceMuted: '#272B28',
+  border: '#313632',
+  text: '#F2F3F0',
+  textSecondary: '#A7ADA6',
+  primary: '#62D6A8',
+  onPrimary: '#04281C',
+  primaryContainer: '#143629',
+  onPrimaryContainer: '#A9EED1',
+  occupied: '#17563F',
+  onOccupied: '#FFFFFF',
+  onOccupiedSecondary: '#B4DFCC',
+  warningContainer: '#43300B',
+  onWarningContainer: '#FFD98C',
+  info: '#9DBAFF',
+  onInfo: '#0B1F4D',
+  infoContainer: '#19253F',
+  error: '#FFA59C',
+  errorContainer: '#431A16',
+  inverse: '#F2F3F0',
+  onInverse: '#161815',
+  onInverseSecondary: '#5A5E58',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  transparent: 'transparent',
+};
+
+/** Background and foreground pairs. Each has a contrast of at least 4.5:1 in both themes. */
+export const tones = {
+  primary: { background: 'primary', foreground: 'onPrimary' },
+  success: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
+  unsent: { background: 'info', foreground: 'onInfo' },
+  info: { background: 'infoContainer', foreground: 'info' },
+  warning: { background: 'warningContainer', foreground: 'onWarningContainer' },
+  error: { background: 'errorContainer', foreground: 'error' },
+  neutral: { background: 'surfaceMuted', foreground: 'text' },
+  muted: { background: 'surfaceMuted', foreground: 'textSecondary' },
+  surface: { background: 'surface', foreground: 'text' },
+  inverse: { background: 'inverse', foreground: 'onInverse' },
+} as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+export type Tone = keyof typeof tones;
+
+/** Indexed by the sort index of a category, modulo its length. */
+export const categoryColors = ['#D99A1C', '#B2436C', '#D1603A', '#8D6A4F', '#2F93B8', '#5F9C3D'];
+
+export const textStyles = {
+  hero: { fontFamily: 'Inter_700Bold', fontSize: 64, lineHeight: 68, letterSpacing: -1.2 },
+  display: { fontFamily: 'Inter_700Bold', fontSize: 40, lineHeight: 44, letterSpacing: -1.2 },
+  title: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
+  heading: { fontFamily: 'Inter_700Bold', fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
+  strong: { fontFamily: 'Inter_600SemiBold', fontSize: 17, lineHeight: 22, letterSpacing: -0.25 },
+  item: { fontFamily: 'Inter_500Medium', fontSize: 17, lineHeight: 22, letterSpacing: -0.25 },
+  body: { fontFamily: 'Inter_400Regular', fontSize: 17, lineHeight: 24, letterSpacing: -0.25 },
+  labelStrong: {
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 15,
+    lineHeight: 20,
+    letterSpacing: -0.15,
+  },
+  label: { fontFamily: 'Inter_500Medium', fontSize: 15, lineHeight: 20, letterSpacing: -0.15 },
+  captionStrong: {
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 13,
+    lineHeight: 18,
+    letterSpacing: 0,
+  },
+  caption: { fontFamily: 'Inter_500Medium', fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  small: { fontFamily: 'Inter_500Medium', fontSize: 12, lineHeight: 16, letterSpacing: -0.2 },
+} as const;
+
+export type TextVariant = keyof typeof textStyles;
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { quantity: 8, field: 12, card: 16, sheet: 28, pill: 999 } as const;
+
+export const sizes = {
+  touchTarget: 48,
+  button: 56,
+  header: 60,
+  readableWidth: 560,
+  tabletWidth: 768,
+} as const;
+
+export const durationsMs = { fast: 120, regular: 200, slow: 250 } as const;

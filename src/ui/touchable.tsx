@@ -1,0 +1,49 @@
+import { use, useId } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { PressGuardContext } from './press-guard';
+
+const LONG_PRESS_DELAY_MS = 350;
+
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+  /** `label` names the equivalent accessibility action. */
+  longPress?: { label: string; onLongPress(): void };
+};
+
+/**
+ * The base of every control. A control whose action changes under the finger needs a `key` per
+ * action, so that the press guard treats it as another control.
+ */
+export function Touchable({ style, onPress, longPress, ...props }: TouchableProps) {
+  const controlId = useId();
+  const acceptPress = use(PressGuardContext);
+
+  function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    if (acceptPress({ controlId, timeMs: Date.now(), x: pageX, y: pageY })) onPress();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      onPress={handlePress}
+      onLongPress={longPress && (() => longPress.onLongPress())}
+      delayLongPress={LONG_PRESS_DELAY_MS}
+      accessibilityActions={longPress && [{ name: 'longpress', label: longPress.label }]}
+      onAccessibilityAction={longPress && (() => longPress.onLongPress())}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+});

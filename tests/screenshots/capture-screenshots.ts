@@ -1,0 +1,83 @@
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import { groupBy, limitAsync } from 'es-toolkit';
+import { getLaunchOptions } from '@tests/support/preview';
+import { startPreviewServer } from '@tests/support/preview-server';
+import { runScenario, VARIANTS } from './run-scenario';
+import { SCENARIOS } from './scenarios';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const CONCURRENT_PAGE_COUNT = 3;
+const CONTACT_SHEET_WIDTH = 2480;
+
+const { values: options } = parseArgs({
+  options: {
+    // A regular expression for "variant/screen/state".
+    filter: { type: 'string', default: '' },
+    // Captures every state in every variant, not only the main states.
+    'all-variants': { type: 'boolean', default: false },
+  },
+});
+
+function listCaptures() {
+  return Object.keys(VARIANTS).flatMap((variant) =>
+    SCENARIOS.filter(({ isMain }) => isMain || variant === 'phone' || options['all-variants'])
+      .map((scenario) => ({
+        scenario,
+        variant,
+        name: `${variant}/${scenario.screen}/${scenario.state}`,
+      }))
+      .filter(({ name }) => new RegExp(options.filter).test(name)),
+  );
+}
+
+async function captureState(browser, baseURL, { scenario, variant, name }) {
+  let image;
+  const messages = await runScenario(
+    browser,
+    scenario,
+    { ...VARIANTS[variant], baseURL },
+    async (page) => {
+      image = await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+    },
+  ).catch((error) => [error.message]);
+  if (messages.length > 0 && !(image && scenario.logsErrors)) {
+    console.error(`${name} failed:\n${messages.join('\n')}`);
+    process.exitCode = 1;
+  }
+  return { image, state: scenario.state, sheetName: `${scenario.screen}-${variant}` };
+}
+
+async function writeContactSheet(browser, sheetName, captures) {
+  const figures = captures.map(
+    ({ state, image }) =>
+      `<div><p>${state}</p><img src="data:image/png;base64,${image.toString('base64')}"></div>`,
+  );
+  const page = await browser.newPage({ viewport: { width: CONTACT_SHEET_WIDTH, height: 100 } });
+  await page.setContent(
+    `<main style="display: inline-flex; flex-wrap: wrap; gap: 0 16px; padding: 0 16px 16px;
+      font: bold 16px sans-serif; background: #c9c6be">${figures.join('')}</main>`,
+  );
+  await page.locator('main').screenshot({ path: `${OUTPUT_DIRECTORY}/sheets/${sheetName}.png` });
+  await page.close();
+}
+
+async function captureScreenshots() {
+  const server = await startPreviewServer();
+  const browser = await chromium.launch(getLaunchOptions());
+  const captureWithLimit = limitAsync(captureState, CONCURRENT_PAGE_COUNT);
+  const results = await Promise.all(
+    listCaptures().map((capture) => captureWithLimit(browser, server.url, capture)),
+  );
+  const captures = results.filter(({ image }) => image);
+  for (const [sheetName, sheetCaptures] of Object.entries(
+    groupBy(captures, (capture) => capture.sheetName),
+  )) {
+    await writeContactSheet(browser, sheetName, sheetCaptures);
+  }
+  await browser.close();
+  server.close();
+  console.log(`Wrote ${captures.length} of ${results.length} screenshots to ${OUTPUT_DIRECTORY}/`);
+}
+
+void captureScreenshots();

@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { escapeRegExp, noop } from 'es-toolkit';
+import { createFormatters } from '@/i18n/formatters';
+import { createI18n } from '@/i18n/i18n';
+import { systemClock } from '@/platform/clock';
+import { createFakeRegister } from '@dev/fake-register/fake-register';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { startSimulator } from '@dev/simulator/simulator';
+import { clickControl, openPreview } from '@tests/support/preview';
+import { connectStore } from '@tests/support/store-services';
+
+const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', colorScheme: 'light' };
+
+/** Playwright context options by variant name. */
+export const VARIANTS = {
+  phone: PHONE,
+  dark: { ...PHONE, colorScheme: 'dark' },
+  'small-german': { ...PHONE, viewport: { width: 360, height: 640 }, locale: 'de-DE' },
+  'tablet-landscape': { ...PHONE, viewport: { width: 1180, height: 820 } },
+  'tablet-portrait': { ...PHONE, viewport: { width: 820, height: 1180 } },
+};
+
+const ANIMATION_SETTLE_MS = 600;
+
+function createPageDriver(page, locale) {
+  const { t } = createI18n(locale.slice(0, 2));
+  const getTileName = (name) => new RegExp(`^${t('common.tableTitle', { name })},`);
+  return {
+    page,
+    t,
+    ...createFormatters(locale, 'EUR'),
+    clickControl: (name, role) => clickControl(page, name, role),
+    clickControlStartingWith: (text, role) =>
+      clickControl(page, new RegExp(`^${escapeRegExp(text)}`), role),
+    openTable: (name) => clickControl(page, getTileName(name)),
+    waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    /** Requests that match `pattern` get no response. */
+    holdRequests: (pattern) => page.route(pattern, noop),
+  };
+}
+
+/**
+ * Drives a new preview with its own simulator into the state of `scenario`, and calls
+ * `inspectPage(page)`. Returns the warnings and errors that the page logged.
+ */
+export async function runScenario(browser, scenario, contextOptions, inspectPage) {
+  const { isPaired = true, editCatalog = (catalog) => catalog, storage } = scenario;
+  let clockOffsetMs = 0;
+  const clock = { ...systemClock, getTimeMs: () => Date.now() + clockOffsetMs };
+  const catalog = editCatalog(createInnCatalog(contextOptions.locale.slice(0, 2)));
+  const register = createFakeRegister({ clock, createId: randomUUID, catalog });
+  const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
+  const otherDevice = await connectStore(register);
+  const registerDriver = {
+    simulator,
+    otherDevice,
+    operator: register.operator,
+    advanceMinutes: (minuteCount) => (clockOffsetMs += minuteCount * 60_000),
+    getProductName: (productId) => catalog.products.find(({ id }) => id === productId).name,
+  };
+  await scenario.prepareRegister?.(registerDriver);
+
+  const page = await openPreview(browser, {
+    ...contextOptions,
+    storage,
+    simulator: isPaired && simulator,
+  });
+  page.setDefaultTimeout(20_000);
+  try {
+    await scenario.enterState({
+      ...registerDriver,
+      ...createPageDriver(page, contextOptions.locale),
+    });
+    await page.waitForTimeout(ANIMATION_SETTLE_MS);
+    await inspectPage(page);
+    const consoleMessages = (await page.consoleMessages())
+      .filter((message) => ['warning', 'error'].includes(message.type()))
+      .map((message) => message.text())
+      // Chromium itself logs each failed request.
+      .filter((text) => !text.startsWith('Failed to load resource'));
+    return [...consoleMessages, ...(await page.pageErrors()).map(String)];
+  } finally {
+    otherDevice.actions.setForeground(false);
+    await page.context().close();
+    await simulator.close();
+  }
+}

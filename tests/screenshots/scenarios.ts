@@ -1,0 +1,24 @@
+import { APP_SCENARIOS } from './scenarios/app';
+import { CONNECT_SCENARIOS } from './scenarios/connect';
+import { ORDER_SCENARIOS } from './scenarios/order';
+import { PAYMENT_SCENARIOS } from './scenarios/payment';
+import { ROOMS_SCENARIOS } from './scenarios/rooms';
+import { SETTINGS_SCENARIOS } from './scenarios/settings';
+import { SPLIT_SCENARIOS } from './scenarios/split';
+import { TABLE_SCENARIOS } from './scenarios/table';
+
+/**
+ * A scenario has `screen`, `state` and `enterState(driver)`. Optional: `isMain` (captured in every
+ * variant and checked with axe), `isPaired`, `storage`, `editCatalog(catalog)`,
+ * `prepareRegister(driver)` and `logsErrors`.
+ */
+export const SCENARIOS = [
+  ...CONNECT_SCENARIOS,
+  ...ROOMS_SCENARIOS,
+  ...TABLE_SCENARIOS,
+  ...ORDER_SCENARIOS,
+  ...SPLIT_SCENARIOS,
+  ...PAYMENT_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+  ...APP_SCENARIOS,
+];

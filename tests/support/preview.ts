@@ -1,0 +1,50 @@
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/press-guard';
+import { findChromiumPath } from '@dev/chromium';
+import { createMemoryStorage } from '@dev/fakes/memory-storage';
+import { createStoreServices, pairStore } from './store-services';
+
+export function getLaunchOptions() {
+  return { executablePath: findChromiumPath(), args: ['--disable-quic'] };
+}
+
+/**
+ * Opens the preview as a phone of its own, paired with `simulator` if one is given. `storage` holds
+ * localStorage items; the other options are Playwright's context options.
+ */
+export async function openPreview(browser, { simulator, storage = {}, ...contextOptions }) {
+  const values = new Map(Object.entries(storage));
+  if (simulator) {
+    const sharedStorage = createMemoryStorage(values);
+    const overrides = { storage: sharedStorage, secureStorage: sharedStorage };
+    await pairStore(
+      simulator.register,
+      createStoreServices(simulator.register, overrides),
+      simulator.port,
+    );
+  }
+  const localStorage = [...values].map(([name, value]) => ({ name, value }));
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    storageState: { cookies: [], origins: [{ origin: contextOptions.baseURL, localStorage }] },
+    ...contextOptions,
+  });
+  const page = await context.newPage();
+  await page.goto('/');
+  return page;
+}
+
+/** Waits first, so the press guard does not take two clicks for a double tap. */
+export async function clickControl(page, name, role = 'button') {
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await page.getByRole(role, { name, exact: true }).click();
+}
+
+/** The camera of the preview reads pasted text. */
+export function scanCode(page, text) {
+  return page.evaluate((data) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData('text', data);
+    dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
+  }, text);
+}

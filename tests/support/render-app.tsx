@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { AppProviders } from '@/components/app-providers';
+import { systemClock } from '@/platform/clock';
+import { createHttpClient } from '@/register/http/http-client';
+import { DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
+import { createFakeRegister } from '@dev/fake-register/fake-register';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createFakeCamera } from '@dev/fakes/fake-camera';
+import { createFakePermission } from '@dev/fakes/fake-permission';
+import { startSimulator } from '@dev/simulator/simulator';
+import { connectStore, createStoreServices, pairStore } from './store-services';
+import { createTestNetwork } from './test-network';
+
+const PHONE_WINDOW = { width: 390, height: 844 };
+
+const cleanups = [];
+
+afterEach(async () => {
+  for (const runCleanup of cleanups.splice(0).reverse()) await runCleanup();
+});
+
+/**
+ * Renders the real route tree over HTTP to its own simulator. If `isPaired`, it resolves once Rooms
+ * is live. `prepareRegister` receives the operator before the app starts.
+ */
+export async function renderApp({
+  isPaired = true,
+  catalog = createInnCatalog('en'),
+  prepareRegister = noop,
+  window = PHONE_WINDOW,
+  services: serviceOverrides = {},
+} = {}) {
+  Dimensions.set({ window: { scale: 2, fontScale: 1, ...window } });
+  const register = createFakeRegister({ clock: systemClock, createId: randomUUID, catalog });
+  const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
+  cleanups.push(simulator.close);
+  prepareRegister(register.operator);
+
+  const network = createTestNetwork(globalThis.nodeFetch);
+  const camera = createFakeCamera();
+  const foregroundListeners = new Set();
+  const services = createStoreServices(register, {
+    locale: { language: 'en', formatTag: 'en-US' },
+    appVersion: '1.0.0',
+    demoVouchers: DEMO_VOUCHERS,
+    cameraPermission: createFakePermission('granted'),
+    CameraPreview: camera.CameraPreview,
+    openSystemSettings: jest.fn(),
+    playHaptic: jest.fn(),
+    setKeepScreenOn: jest.fn(),
+    subscribeToForeground(onChange) {
+      foregroundListeners.add(onChange);
+      return () => foregroundListeners.delete(onChange);
+    },
+    createHttpClient: (address, deviceToken) =>
+      createHttpClient({
+        address,
+        deviceToken,
+        language: services.locale.language,
+        fetch: network.fetch,
+      }),
+    ...serviceOverrides,
+  });
+
+  function launchApp() {
+    return render(
+      <AppProviders services={services}>
+        <ExpoRoot context={getMockContext('src/app')} location="/" />
+      </AppProviders>,
+    );
+  }
+
+  if (isPaired) await pairStore(register, services, simulator.port);
+  await launchApp();
+  if (isPaired) {
+    await screen.findByText('Live');
+    await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  }
+
+  return {
+    simulator,
+    operator: register.operator,
+    services,
+    network,
+    scanCode: (text) => act(() => camera.scanCode(text)),
+    setForeground: (isForeground) =>
+      act(() => [...foregroundListeners].forEach((onChange) => onChange(isForeground))),
+
+    /** Starts the app again from its storage. */
+    async restartApp() {
+      await screen.unmount();
+      await launchApp();
+    },
+
+    /** Returns the store of a second device, labelled "Bar phone". */
+    async connectOtherDevice() {
+      const store = await connectStore(register);
+      cleanups.push(() => store.actions.setForeground(false));
+      return store;
+    },
+  };
+}

@@ -1,0 +1,44 @@
+/** Wraps `fetch`, to record the requests of one device and to interrupt them. */
+export function createTestNetwork(fetch) {
+  let wifi = new AbortController();
+  let interceptRequest = (_request, sendRequest) => sendRequest();
+  const requests = [];
+
+  function setWifiEnabled(isEnabled) {
+    wifi.abort();
+    if (isEnabled) wifi = new AbortController();
+  }
+
+  return {
+    /** Each request as "METHOD path". */
+    requests,
+    setWifiEnabled,
+
+    fetch(request, options) {
+      const description = `${request.method} ${new URL(request.url).pathname}`;
+      requests.push(description);
+      return interceptRequest(description, () =>
+        fetch(request, { ...options, signal: AbortSignal.any([request.signal, wifi.signal]) }),
+      );
+    },
+
+    /** Delays the requests that match `pattern` until the returned function is called. */
+    holdRequests(pattern) {
+      let releaseRequests;
+      const released = new Promise((resolve) => (releaseRequests = resolve));
+      interceptRequest = (request, sendRequest) =>
+        pattern.test(request) ? released.then(sendRequest) : sendRequest();
+      return releaseRequests;
+    },
+
+    /** The register handles the request that matches `pattern`; Wi-Fi fails before its response. */
+    dropWifiAfter(pattern) {
+      interceptRequest = async (request, sendRequest) => {
+        const response = await sendRequest();
+        if (!pattern.test(request)) return response;
+        setWifiEnabled(false);
+        throw new TypeError(`Response to ${request} was dropped`);
+      };
+    },
+  };
+}
