@@ -1,6 +1,6 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ChangeLine } from '@/domain/order';
 import { calculateTotalCents } from '@/domain/receipt';
 import { QuantityBadge } from '@/ui/badge';
@@ -26,17 +26,18 @@ type LineSummaryProps = PropsWithChildren<{
   line: ChangeLine;
   /** The tone of the quantity. `muted` also greys the text. */
   tone?: Tone;
+  style?: StyleProp<ViewStyle>;
 }>;
 
 /** Quantity, name, note and total of one line. `children` appear below the name. */
-export function LineSummary({ line, tone, children }: LineSummaryProps) {
+export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
   const { formatMoney } = useFormatters();
   const color = tone === 'muted' ? 'textSecondary' : 'text';
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, style]}>
       <QuantityBadge qty={line.qty} tone={tone} />
       <View style={layout.fill}>
-        <Text variant="item" color={color}>
+        <Text variant="item" color={color} android_hyphenationFrequency="normal">
           {line.name}
         </Text>
         <LineNote note={line.note} />

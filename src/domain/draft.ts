@@ -1,5 +1,6 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import { normalizeNote } from './line-input';
 import { counterSchema, idSchema, MAX_QTY } from './primitives';
 import { countUnits, NEW_RECEIPT_VERSION, type Receipt, type ReceiptLine } from './receipt';
 import { additionSchema, reductionSchema } from './write';
@@ -60,33 +61,51 @@ export function exceedsMaxQty(draft: Draft): boolean {
   return draft.additions.some((line) => line.qty > MAX_QTY);
 }
 
-/** Drops empty lines, and merges lines with equal product and note into the first of them. */
-function setAdditions(draft: Draft, lines: DraftLine[]): Draft {
-  const groups = groupBy(lines, (line) => `${line.productId} ${line.note}`);
-  const additions = Object.values(groups)
-    .map((group) => group.reduce((merged, line) => ({ ...merged, qty: merged.qty + line.qty })))
+type Item = Pick<DraftLine, 'productId' | 'note'>;
+
+/** Returns the line into which further units of `item` merge: one with equal product and note. */
+export function findEqualLine(lines: readonly DraftLine[], item: Item): DraftLine | undefined {
+  return lines.findLast(
+    ({ productId, note }) => productId === item.productId && note === item.note,
+  );
+}
+
+/** Merges `line` into its equal line. If `lines` has none, inserts it at `index`. */
+function insertLine(lines: DraftLine[], line: DraftLine, index: number): DraftLine[] {
+  if (line.qty === 0) return lines;
+  const equalLine = findEqualLine(lines, line);
+  if (!equalLine) return [...lines.slice(0, index), line, ...lines.slice(index)];
+  return lines.map((other) =>
+    other === equalLine ? { ...other, qty: other.qty + line.qty } : other,
+  );
+}
+
+export function addLines(draft: Draft, lines: DraftLine[]): Draft {
+  let { additions } = draft;
+  for (const line of lines) additions = insertLine(additions, line, additions.length);
+  return { ...draft, additions };
+}
+
+export function listProductLines(draft: Draft | undefined, productId: string): DraftLine[] {
+  return draft?.additions.filter((line) => line.productId === productId) ?? [];
+}
+
+/** Removes a unit without a note if there is one, and otherwise a unit of the last line. */
+export function removeProductUnit(draft: Draft, productId: string): Draft {
+  const target =
+    findEqualLine(draft.additions, { productId, note: '' }) ??
+    listProductLines(draft, productId).at(-1);
+  const additions = draft.additions
+    .map((line) => (line === target ? { ...line, qty: line.qty - 1 } : line))
     .filter((line) => line.qty > 0);
   return { ...draft, additions };
 }
 
-export function addLines(draft: Draft, lines: DraftLine[]): Draft {
-  return setAdditions(draft, [...draft.additions, ...lines]);
-}
-
-/** Removes a unit without a note if there is one, and otherwise a unit of the newest line. */
-export function removeProductUnit(draft: Draft, productId: string): Draft {
-  const productLines = draft.additions.filter((line) => line.productId === productId);
-  const target = productLines.find((line) => line.note === '') ?? productLines.at(-1);
-  return setAdditions(
-    draft,
-    draft.additions.map((line) => (line === target ? { ...line, qty: line.qty - 1 } : line)),
-  );
-}
-
 /** With noteScope `one`, one unit moves to a line with `newLineId`; the rest keep their note. */
 export function applyLineEdit(line: DraftLine, edit: LineEdit, newLineId: string): DraftLine[] {
-  const note = edit.note.trim().replace(/\s+/g, ' ');
-  if (edit.noteScope === 'all' || edit.qty <= 1) return [{ ...line, qty: edit.qty, note }];
+  const note = normalizeNote(edit.note);
+  const separatesUnit = edit.noteScope === 'one' && edit.qty > 1 && note !== line.note;
+  if (!separatesUnit) return [{ ...line, qty: edit.qty, note }];
   return [
     { ...line, qty: edit.qty - 1 },
     { ...line, id: newLineId, qty: 1, note },
@@ -99,12 +118,14 @@ export function editUnsentLine(
   edit: LineEdit,
   newLineId: string,
 ): Draft {
-  return setAdditions(
-    draft,
-    draft.additions.flatMap((line) =>
-      line.id === lineId ? applyLineEdit(line, edit, newLineId) : line,
-    ),
-  );
+  const index = draft.additions.findIndex(({ id }) => id === lineId);
+  const line = draft.additions[index];
+  if (!line) return draft;
+  let additions = draft.additions.filter((other) => other !== line);
+  for (const editedLine of applyLineEdit(line, edit, newLineId).toReversed()) {
+    additions = insertLine(additions, editedLine, index);
+  }
+  return { ...draft, additions };
 }
 
 /** Removes the addition or the reduction that `lineId` identifies. */
@@ -133,7 +154,10 @@ export function setSentLineQty(
   return { ...unreduced, reductions: [...unreduced.reductions, reduction] };
 }
 
-/** Appends the changes of `later` to `earlier`, and keeps the base of `earlier`. */
+/**
+ * Appends the changes of `later` to `earlier`, and keeps the base of `earlier`. The lines stay
+ * separate if a merged one would exceed MAX_QTY.
+ */
 export function mergeDrafts(earlier: Draft, later: Draft | undefined): Draft {
   if (!later) return earlier;
   const laterLineIds = later.reductions.map(({ lineId }) => lineId);
@@ -146,6 +170,6 @@ export function mergeDrafts(earlier: Draft, later: Draft | undefined): Draft {
       ...later.reductions,
     ],
   };
-  const merged = setAdditions(concatenated, concatenated.additions);
+  const merged = addLines({ ...concatenated, additions: earlier.additions }, later.additions);
   return exceedsMaxQty(merged) ? concatenated : merged;
 }

@@ -1,5 +1,5 @@
 import type { Product } from './catalog';
-import { countDraftUnits, type Draft } from './draft';
+import { countDraftUnits, findEqualLine, hasChanges, type Draft } from './draft';
 import type { PendingOp } from './pending-op';
 import {
   calculateTotalCents,
@@ -15,6 +15,8 @@ export type ChangeLine = Pick<ReceiptLine, 'id' | 'name' | 'qty' | 'unitCents' |
 export type SentLine = ReceiptLine & {
   /** The units that the draft removes. */
   removedQty: number;
+  /** The unsent units with the same product and note. */
+  addedQty: number;
   /** A pending operation reduces this line, so it cannot be edited. */
   isFrozen: boolean;
   /** Another device added this line after the first edit of the draft. */
@@ -31,6 +33,8 @@ export type Order = {
   receipt: Receipt | undefined;
   operation: PendingOp | undefined;
   hasConflict: boolean;
+  /** Only an explicit Send sends the unsent lines. */
+  isHeld: boolean;
   sentLines: SentLine[];
   /** The changes in `operation`. */
   pendingLines: ChangeLine[];
@@ -58,16 +62,22 @@ export function listChangeLines(draft: Draft, productsById?: ProductIndex): Chan
   ];
 }
 
+function getHoldReason(draft: Draft | undefined): Draft['holdReason'] {
+  return draft && hasChanges(draft) ? draft.holdReason : null;
+}
+
 function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): SentLine[] {
   // The event of a write can precede its response. Its lines stay pending until it is settled.
   const pendingLineIds = new Set(pendingDraft?.additions.map((line) => line.id));
+  const baseLineIds = getHoldReason(draft) === 'conflict' ? new Set(draft?.baseLineIds) : null;
   return (receipt?.lines ?? [])
     .filter((line) => !pendingLineIds.has(line.id))
     .map((line) => ({
       ...line,
       removedQty: draft?.reductions.find(({ lineId }) => lineId === line.id)?.removedQty ?? 0,
+      addedQty: findEqualLine(draft?.additions ?? [], line)?.qty ?? 0,
       isFrozen: pendingDraft?.reductions.some(({ lineId }) => lineId === line.id) ?? false,
-      isNew: draft?.holdReason === 'conflict' && !draft.baseLineIds.includes(line.id),
+      isNew: baseLineIds !== null && !baseLineIds.has(line.id),
     }));
 }
 
@@ -99,11 +109,16 @@ export function buildOrder(
     isActive: receipt ? isReceiptActive(receipt) : isNew,
     receipt,
     operation,
-    hasConflict: unsentLines.length > 0 && draft?.holdReason === 'conflict',
+    hasConflict: getHoldReason(draft) === 'conflict',
+    isHeld: getHoldReason(draft) !== null,
     sentLines,
     pendingLines,
     unsentLines,
     unsentUnitCount: draft ? countDraftUnits(draft) : 0,
     totalCents: calculateTotalCents([...sentLines, ...countedPendingLines, ...unsentLines]),
   };
+}
+
+export function hasLines({ sentLines, pendingLines, unsentLines }: Order): boolean {
+  return sentLines.length + pendingLines.length + unsentLines.length > 0;
 }

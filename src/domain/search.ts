@@ -1,4 +1,4 @@
-import { deburr, sortBy, uniq } from 'es-toolkit';
+import { deburr, sumBy, uniq } from 'es-toolkit';
 
 const EXACT_RANK = 0;
 const WORD_START_RANK = 1;
@@ -10,7 +10,10 @@ function listSpellings(text: string): string[] {
   const decomposed = text.toLowerCase().normalize('NFD');
   const transliterated = decomposed.replace(/([aou])\u0308/g, '$1e');
   return uniq([decomposed, transliterated]).map((spelling) =>
-    deburr(spelling)
+    spelling
+      // deburr loops over characters, so it receives only the non-ASCII ones.
+      .replace(/[^ -~]+/g, deburr)
+      .replace(/['’]/g, '')
       .replace(/[^\p{L}\p{N}]+/gu, ' ')
       .trim(),
   );
@@ -39,11 +42,11 @@ export function createSearch<Item>(items: readonly Item[], listNames: (item: Ite
 
   return function searchItems(query: string): Item[] {
     const terms = query.trim().split(/\s+/).map(listSpellings);
-    const matches = [];
+    const matchesByRank: Item[][] = [];
     for (const { item, names } of entries) {
-      const rank = terms.reduce((sum, term) => sum + rankTerm(names, term), 0);
-      if (rank !== NO_MATCH_RANK) matches.push({ item, rank });
+      const rank = sumBy(terms, (term) => rankTerm(names, term));
+      if (rank !== NO_MATCH_RANK) (matchesByRank[rank] ??= []).push(item);
     }
-    return sortBy(matches, ['rank']).map(({ item }) => item);
+    return matchesByRank.flat();
   };
 }

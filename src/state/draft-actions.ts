@@ -35,6 +35,11 @@ export function createDraftActions(context: StoreContext) {
     });
   }
 
+  function holdIfOffline(draft: Draft): Draft {
+    const isOffline = store.getState().syncStatus === 'offline';
+    return isOffline ? { ...draft, holdReason: draft.holdReason ?? 'outage' } : draft;
+  }
+
   /** The first edit bases the draft on the version that the waiter sees. */
   function getEditableDraft(receiptId: string): Draft | null {
     const state = store.getState();
@@ -55,8 +60,7 @@ export function createDraftActions(context: StoreContext) {
       showNotice({ type: 'qty_limit' });
       return false;
     }
-    const isOffline = store.getState().syncStatus === 'offline';
-    saveDraft({ ...edited, holdReason: edited.holdReason ?? (isOffline ? 'outage' : null) });
+    saveDraft(holdIfOffline(edited));
     return true;
   }
 
@@ -113,8 +117,12 @@ export function createDraftActions(context: StoreContext) {
         addLines(draft, applyLineEdit(createLine(product), edit, createId())),
       ),
 
-    editUnsentLine: (receiptId: string, lineId: string, edit: LineEdit) =>
-      editDraft(receiptId, (draft) => editUnsentLine(draft, lineId, edit, createId())),
+    /** Returns false if the line has left the draft, so that a note never looks saved. */
+    editUnsentLine(receiptId: string, lineId: string, edit: LineEdit): boolean {
+      const additions = store.getState().work.drafts[receiptId]?.additions;
+      if (!additions?.some(({ id }) => id === lineId)) return false;
+      return editDraft(receiptId, (draft) => editUnsentLine(draft, lineId, edit, createId()));
+    },
 
     setSentLineQty: (receiptId: string, line: ReceiptLine, qty: number) =>
       editDraft(receiptId, (draft) => setSentLineQty(draft, line, qty, createId())),
@@ -143,7 +151,7 @@ export function createDraftActions(context: StoreContext) {
       if (entry?.notice.type !== 'draft_discarded') return;
       const { draft } = entry.notice;
       store.setState({ sessionNotices: otherEntries });
-      saveDraft(mergeDrafts(draft, work.drafts[draft.receiptId]));
+      saveDraft(holdIfOffline(mergeDrafts(draft, work.drafts[draft.receiptId])));
       reconcileWork(context);
     },
 
@@ -151,10 +159,15 @@ export function createDraftActions(context: StoreContext) {
     moveDraftToNewReceipt(receiptId: string): string | null {
       const draft = store.getState().work.drafts[receiptId];
       if (!draft) return null;
-      const newDraft = createNewReceiptDraft(createId(), draft.tableId);
+      const newDraft: Draft = {
+        ...createNewReceiptDraft(createId(), draft.tableId),
+        additions: draft.additions,
+        // The closed receipt may already include these lines, so leaving must not send them.
+        holdReason: 'refusal',
+      };
       workRepository.updateWork((work) => {
         delete work.drafts[receiptId];
-        work.drafts[newDraft.receiptId] = { ...newDraft, additions: draft.additions };
+        work.drafts[newDraft.receiptId] = newDraft;
       });
       return newDraft.receiptId;
     },

@@ -1,5 +1,5 @@
-import { Text } from '@/ui/text';
+import { OrderScreen } from './order-screen';
 
 export function AddItemsScreen() {
-  return <Text>AddItemsScreen</Text>;
+  return <OrderScreen phonePane="menu" />;
 }

@@ -1,5 +1,5 @@
-import { Text } from '@/ui/text';
+import { OrderScreen } from './order-screen';
 
 export function ReceiptScreen() {
-  return <Text>ReceiptScreen</Text>;
+  return <OrderScreen phonePane="receipt" />;
 }

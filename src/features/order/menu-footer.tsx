@@ -1,0 +1,33 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/components/app-context';
+import type { Order } from '@/domain/order';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/row';
+import { ScreenFooter } from '@/ui/screen';
+import { OrderBanners } from './order-banners';
+import { SendButton } from './send-button';
+import type { OrderNavigation } from './use-order-navigation';
+
+/** The banners are below the products, so that no row moves when one appears. */
+export function MenuFooter({ order, navigation }: { order: Order; navigation: OrderNavigation }) {
+  const { t } = useTranslation();
+  const amount = useFormatters().formatMoney(order.totalCents);
+  return (
+    <>
+      <OrderBanners order={order} areLinesShown={false} />
+      <ScreenFooter>
+        <Row>
+          <Button
+            tone="neutral"
+            icon={ReceiptText}
+            label={amount}
+            accessibleLabel={t('order.showReceipt', { amount })}
+            onPress={navigation.showReceipt}
+          />
+          <SendButton order={order} style={layout.fill} onPress={navigation.sendDraft} />
+        </Row>
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { useActions, useAppState } from '@/components/app-context';
+import { ConnectionBanner } from '@/components/connection-banner';
+import { LockBanner } from '@/components/lock-banner';
+import { ScreenBanner } from '@/components/screen-banner';
+import type { Order } from '@/domain/order';
+
+const MAX_NAMED_LINE_COUNT = 3;
+
+/** Without `areLinesShown`, the banners also say what the receipt's lines would. */
+type OrderBannersProps = { order: Order; areLinesShown: boolean };
+
+function ConflictBanner({ order, areLinesShown }: OrderBannersProps) {
+  const { t } = useTranslation();
+  const newLines = order.sentLines.filter((line) => line.isNew);
+  const namesLines =
+    !areLinesShown && newLines.length > 0 && newLines.length <= MAX_NAMED_LINE_COUNT;
+  const lines = newLines.map(({ qty, name }) => `${qty}× ${name}`).join(', ');
+  return (
+    <ScreenBanner
+      tone="warning"
+      icon={RefreshCw}
+      title={t('common.conflictTitle')}
+      message={namesLines ? t('order.conflict.newLines', { lines }) : t('order.conflict.message')}
+    />
+  );
+}
+
+function UnknownOutcomeBanner({ order, areLinesShown }: OrderBannersProps) {
+  const { t } = useTranslation();
+  const { reconnectNow } = useActions();
+  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const hasPendingLines = order.pendingLines.length > 0;
+  if (hasPendingLines && areLinesShown) return null;
+  // While offline, ConnectionBanner has the explanation and the action.
+  const details = !isOffline && {
+    message: t('order.unknown.message'),
+    action: { label: t('order.unknown.checkNow'), onPress: reconnectNow },
+  };
+  const title = t(hasPendingLines ? 'order.sections.unknown' : 'table.unknown');
+  return <ScreenBanner tone="warning" icon={Hourglass} title={title} {...details} />;
+}
+
+/** The reasons why an active order cannot simply be sent or paid. */
+export function OrderBanners(props: OrderBannersProps) {
+  const { receiptId, hasConflict, operation } = props.order;
+  return (
+    <>
+      <ConnectionBanner />
+      <LockBanner receiptId={receiptId} />
+      {hasConflict && <ConflictBanner {...props} />}
+      {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}
+    </>
+  );
+}

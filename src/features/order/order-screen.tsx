@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppState } from '@/components/app-context';
+import { TableHeader } from '@/components/table-header';
+import { useRoomName } from '@/components/table-title';
+import { useReceiptRoute } from '@/components/use-receipt-route';
+import { selectOrder } from '@/state/order-selectors';
+import { Screen } from '@/ui/screen';
+import { useIsTablet } from '@/ui/theme';
+import { LineEditor, type EditTarget } from './line-editor';
+import { MenuFooter } from './menu-footer';
+import { MenuPane } from './menu-pane';
+import { ReceiptPane } from './receipt-pane';
+import { TabletLayout } from './tablet-layout';
+import { useIsClosedElsewhere } from './use-is-closed-elsewhere';
+import { useOrderNavigation } from './use-order-navigation';
+
+/** Shows `phonePane` on a phone and both panes on a tablet. An inactive receipt has no menu. */
+export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
+  const { t } = useTranslation();
+  const { receiptId, tableId, origin } = useReceiptRoute();
+  const order = useAppState((state) => selectOrder(state, receiptId));
+  const isClosedElsewhere = useIsClosedElsewhere(order);
+  const roomName = useRoomName(tableId);
+  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const activePane = useIsTablet() ? 'both' : phonePane;
+  const pane = order?.isActive ? activePane : 'receipt';
+  const navigation = useOrderNavigation({
+    receiptId,
+    origin,
+    isReceiptShown: pane !== 'menu',
+    isEditingLine: editTarget !== null,
+  });
+
+  const header = (
+    <TableHeader tableId={tableId} subtitle={pane === 'menu' ? t('order.addItems') : roomName} />
+  );
+  const menu = <MenuPane receiptId={receiptId} onEdit={setEditTarget} />;
+  const receipt = (
+    <ReceiptPane
+      key={receiptId}
+      order={order}
+      isClosedElsewhere={isClosedElsewhere}
+      navigation={navigation}
+      onEdit={setEditTarget}
+    />
+  );
+
+  return (
+    <Screen>
+      {pane === 'both' ? <TabletLayout header={header} menu={menu} receipt={receipt} /> : header}
+      {pane === 'receipt' && receipt}
+      {pane === 'menu' && menu}
+      {pane === 'menu' && order && <MenuFooter order={order} navigation={navigation} />}
+      {editTarget && (
+        <LineEditor receiptId={receiptId} target={editTarget} onClose={() => setEditTarget(null)} />
+      )}
+    </Screen>
+  );
+}

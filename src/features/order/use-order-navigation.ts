@@ -1,0 +1,82 @@
+import { usePreventRemove, useRouter } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useAppState, useAppStore } from '@/components/app-context';
+import {
+  getReceiptHref,
+  useAppNavigation,
+  type ReceiptParams,
+} from '@/components/use-app-navigation';
+import type { AppState } from '@/state/app-state';
+import { selectOrder } from '@/state/order-selectors';
+
+type Options = Pick<ReceiptParams, 'receiptId' | 'origin'> & {
+  isReceiptShown: boolean;
+  isEditingLine: boolean;
+};
+
+export type OrderNavigation = ReturnType<typeof useOrderNavigation>;
+
+function selectHasDraft(state: AppState, receiptId: string): boolean {
+  return (selectOrder(state, receiptId)?.unsentUnitCount ?? 0) > 0;
+}
+
+/** The actions of Receipt and Add items that can lead to another screen. */
+export function useOrderNavigation({ receiptId, origin, isReceiptShown, isEditingLine }: Options) {
+  const router = useRouter();
+  const { getState, actions } = useAppStore();
+  const { isFocused, openReceipt, openAfterSending, returnToRooms } = useAppNavigation();
+  const hasDraft = useAppState((state) => selectHasDraft(state, receiptId));
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  // With origin `receipt`, Receipt is the previous screen, so Back needs no redirection.
+  const redirectsBack = hasDraft && !isReceiptShown && origin !== 'receipt';
+  usePreventRemove(redirectsBack && !isLeaving, () => setIsLeaving(true));
+
+  // An effect, because the route can be removed only after the render that ends the prevention.
+  // dismissTo replaces this screen if the stack holds no Receipt.
+  useEffect(() => {
+    if (isLeaving) router.dismissTo(getReceiptHref({ receiptId, origin }));
+  }, [isLeaving, origin, receiptId, router]);
+
+  const isEditingLineRef = useRef(isEditingLine);
+  useEffect(() => {
+    isEditingLineRef.current = isEditingLine;
+  }, [isEditingLine]);
+
+  /** False if the waiter has left the screen or opened Line edit during a request. */
+  function canNavigate() {
+    return isFocused() && !isEditingLineRef.current;
+  }
+
+  function showReceipt() {
+    if (!isReceiptShown) setIsLeaving(true);
+  }
+
+  async function sendDraft() {
+    const isConfirmed = (await actions.sendDraft(receiptId)) === 'confirmed';
+    const isStillOrdering = isConfirmed && selectHasDraft(getState(), receiptId);
+    if (isStillOrdering || !canNavigate()) return;
+    if (isConfirmed && origin === 'shortcut') returnToRooms();
+    else showReceipt();
+  }
+
+  async function openCheckout(screen: 'split' | 'pay') {
+    // After a failure openAfterSending opens Receipt, whose content this screen already shows.
+    const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
+    if (isConfirmed && canNavigate()) await openAfterSending({ receiptId }, screen);
+  }
+
+  function moveDraftToNewReceipt() {
+    const newReceiptId = actions.moveDraftToNewReceipt(receiptId);
+    if (newReceiptId) router.dismissTo(getReceiptHref({ receiptId: newReceiptId, origin }));
+  }
+
+  return {
+    showReceipt,
+    sendDraft,
+    openCheckout,
+    moveDraftToNewReceipt,
+    returnToRooms,
+    openAddItems: () => openReceipt({ receiptId, origin: 'receipt' }, 'add'),
+  };
+}
