@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
   calculateRemainingCents,
@@ -8,14 +9,19 @@ import {
 } from './payment';
 import { counterSchema, idSchema } from './primitives';
 import type { Receipt } from './receipt';
+import { calculateShareCents, countShares } from './shares';
 
 const draftPartSchema = paymentPartSchema.extend({
   id: idSchema,
   /** 0 while the typed amount is empty or above its limit. Such a part does not count. */
   amountCents: z.int().nonnegative(),
-  /** True until the waiter changes the prefilled part. */
+  /** True until the waiter enters an amount or tendered cash for the prefilled part. */
   isUntouched: z.boolean(),
+  /** True if the part was prefilled as one guest's even share. */
+  isShare: z.boolean().optional(),
   voucherBalanceCents: z.int().optional(),
+  /** The largest amountCents that the register is known to accept for the voucher. */
+  voucherLimitCents: z.int().optional(),
 });
 
 /** The parts entered for one receipt and not yet booked. */
@@ -33,7 +39,14 @@ export type DraftPart = z.infer<typeof draftPartSchema>;
 export type PaymentDraft = z.infer<typeof paymentDraftSchema>;
 export type PartChanges = Partial<Pick<PaymentPart, 'amountCents' | 'tenderedCents' | 'tipCents'>>;
 export type DirectMethod = Exclude<PaymentMethod, 'voucher'>;
-export type VoucherApplication = { code: string; amountCents: number; balanceCents: number };
+
+export type VoucherApplication = {
+  code: string;
+  amountCents: number;
+  balanceCents: number;
+  /** The register's limit for this receipt. Defaults to amountCents. */
+  applicableCents?: number;
+};
 
 export function createPaymentDraft({ id, tableId, version }: Receipt): PaymentDraft {
   return { receiptId: id, tableId, baseVersion: version, parts: [], guestCount: null };
@@ -44,33 +57,33 @@ export function listCountedParts(draft: PaymentDraft | undefined): DraftPart[] {
   return draft?.parts.filter((part) => part.amountCents > 0) ?? [];
 }
 
+function reduceToTendered(part: DraftPart): DraftPart {
+  const { amountCents, tenderedCents = amountCents } = part;
+  if (tenderedCents >= amountCents) return part;
+  return { ...part, amountCents: tenderedCents, tipCents: undefined };
+}
+
 /**
- * Returns the parts as they stand once another method is chosen: a sole untouched part that covers
- * the total is replaced, and a cash part with less tendered than its amount drops to that amount.
+ * Returns the parts as they stand once another method is chosen. A cash part with less tendered
+ * than its amount drops to the tendered amount. If nothing remains, an untouched last part is replaced.
  */
-export function listRetainedParts(draft: PaymentDraft, totalCents: number): DraftPart[] {
-  const parts = listCountedParts(draft);
-  const [firstPart] = parts;
-  if (parts.length === 1 && firstPart?.isUntouched && firstPart.amountCents === totalCents) {
-    return [];
-  }
-  return parts
-    .map((part) =>
-      part.tenderedCents !== undefined && part.tenderedCents < part.amountCents
-        ? { ...part, amountCents: part.tenderedCents, tipCents: undefined }
-        : part,
-    )
+export function listRetainedParts(
+  draft: PaymentDraft | undefined,
+  totalCents: number,
+): DraftPart[] {
+  const parts = listCountedParts(draft)
+    .map(reduceToTendered)
     .filter((part) => part.amountCents > 0);
+  const isCovered = calculateRemainingCents(totalCents, parts) === 0;
+  return isCovered && parts.at(-1)?.isUntouched ? parts.slice(0, -1) : parts;
 }
 
-/** Rounding up gives the extra cents to the first shares: 1000 by 3 is 334, 333, 333. */
-export function calculateShareCents(remainingCents: number, remainingGuestCount: number): number {
-  return Math.ceil(remainingCents / Math.max(remainingGuestCount, 1));
-}
-
-/** Each part except a voucher is one guest's share. */
-export function countPaidShares(parts: readonly PaymentPart[]): number {
-  return parts.filter((part) => part.method !== 'voucher').length;
+/** Returns the largest amountCents that a new part can have. */
+export function calculateAvailableCents(
+  draft: PaymentDraft | undefined,
+  totalCents: number,
+): number {
+  return Math.max(calculateRemainingCents(totalCents, listRetainedParts(draft, totalCents)), 0);
 }
 
 /** Adds a part prefilled with the next share or the remaining amount, if any amount remains. */
@@ -79,38 +92,63 @@ export function addMethodPart(
   totalCents: number,
   { id, method }: { id: string; method: DirectMethod },
 ): PaymentDraft {
+  const availableCents = calculateAvailableCents(draft, totalCents);
+  if (availableCents === 0) return draft;
+  const countedParts = listCountedParts(draft);
   const parts = listRetainedParts(draft, totalCents);
-  const remainingCents = calculateRemainingCents(totalCents, parts);
-  if (remainingCents <= 0) return draft;
-  const remainingGuestCount = (draft.guestCount ?? 1) - countPaidShares(parts);
-  // The tip of a cash part that dropped to its tendered amount moves to the new part.
-  const movedTipCents = calculateTipCents(listCountedParts(draft)) - calculateTipCents(parts);
-  const part = {
-    id,
-    method,
-    amountCents: calculateShareCents(remainingCents, remainingGuestCount),
-    tipCents: movedTipCents || undefined,
-    isUntouched: true,
-  };
+  // The tip of a replaced or reduced part moves to the new part.
+  const tipCents = calculateTipCents(countedParts) - calculateTipCents(parts) || undefined;
+  const part: DraftPart = { id, method, amountCents: availableCents, tipCents, isUntouched: true };
+
+  if (draft.guestCount !== null) {
+    // A guest whose cash was short pays the rest of that share before the next share begins.
+    const unpaidCents = sumBy(
+      countedParts,
+      (counted) => counted.amountCents - reduceToTendered(counted).amountCents,
+    );
+    part.isShare = unpaidCents === 0 || parts.length < countedParts.length;
+    part.amountCents = part.isShare
+      ? calculateShareCents(availableCents, draft.guestCount - countShares(parts))
+      : Math.min(unpaidCents, availableCents);
+  }
   return { ...draft, parts: [...parts, part] };
 }
 
-/** Adds a voucher part, capped at its balance and the remaining amount. A code applies once. */
+/** Sets guestCount. An untouched last part that takes the whole rest becomes the next share. */
+export function shareEvenly(
+  draft: PaymentDraft,
+  totalCents: number,
+  guestCount: number | null,
+): PaymentDraft {
+  const sharedDraft = { ...draft, guestCount };
+  const lastPart = draft.parts.at(-1);
+  if (!lastPart?.isUntouched || lastPart.method === 'voucher') return sharedDraft;
+  if (listRetainedParts(draft, totalCents).includes(lastPart)) return sharedDraft;
+  return addMethodPart(sharedDraft, totalCents, { id: lastPart.id, method: lastPart.method });
+}
+
+/** Adds a voucher part, capped at its limit and the remaining amount. A code applies once. */
 export function addVoucherPart(
   draft: PaymentDraft,
   totalCents: number,
   voucher: VoucherApplication & { id: string },
 ): PaymentDraft {
-  const parts = listRetainedParts(draft, totalCents);
-  const remainingCents = calculateRemainingCents(totalCents, parts);
-  const amountCents = Math.min(voucher.amountCents, voucher.balanceCents, remainingCents);
-  if (amountCents <= 0 || parts.some((part) => part.voucherCode === voucher.code)) return draft;
+  const { id, code, balanceCents, applicableCents = voucher.amountCents } = voucher;
+  const limitCents = Math.min(balanceCents, applicableCents);
+  const availableCents = calculateAvailableCents(draft, totalCents);
+  const amountCents = Math.min(voucher.amountCents, limitCents, availableCents);
+  // applicableCents assumes the current amounts of the earlier vouchers, so those must not grow.
+  const parts = listRetainedParts(draft, totalCents).map((part) =>
+    part.method === 'voucher' ? { ...part, voucherLimitCents: part.amountCents } : part,
+  );
+  if (amountCents <= 0 || parts.some((part) => part.voucherCode === code)) return draft;
   const part: DraftPart = {
-    id: voucher.id,
+    id,
     method: 'voucher',
     amountCents,
-    voucherCode: voucher.code,
-    voucherBalanceCents: voucher.balanceCents,
+    voucherCode: code,
+    voucherBalanceCents: balanceCents,
+    voucherLimitCents: limitCents,
     isUntouched: false,
   };
   return { ...draft, parts: [...parts, part] };
@@ -124,10 +162,13 @@ export function calculatePartLimitCents(
 ): number {
   const otherParts = draft.parts.filter(({ id }) => id !== part.id);
   const remainingCents = Math.max(calculateRemainingCents(totalCents, otherParts), 0);
-  return Math.min(remainingCents, part.voucherBalanceCents ?? Infinity);
+  return Math.min(remainingCents, part.voucherLimitCents ?? Infinity);
 }
 
-/** A changed amountCents above the limit of the part is stored as 0. */
+/**
+ * An amountCents above the limit of the part is stored as 0. A new amountCents clears the tip, which
+ * the guest named for the previous amount. Only cash is tendered, and a voucher has no tip.
+ */
 export function updatePart(
   draft: PaymentDraft,
   totalCents: number,
@@ -136,9 +177,21 @@ export function updatePart(
 ): PaymentDraft {
   const parts = draft.parts.map((part) => {
     if (part.id !== partId) return part;
-    const updated = { ...part, ...changes, isUntouched: false };
-    const limitCents = calculatePartLimitCents(draft, totalCents, part);
-    return (changes.amountCents ?? 0) > limitCents ? { ...updated, amountCents: 0 } : updated;
+    const updated = { ...part };
+    if (changes.amountCents !== undefined) {
+      const isAllowed = changes.amountCents <= calculatePartLimitCents(draft, totalCents, part);
+      updated.amountCents = isAllowed ? changes.amountCents : 0;
+      updated.tipCents = undefined;
+      updated.isUntouched = false;
+    }
+    if ('tenderedCents' in changes && part.method === 'cash') {
+      updated.tenderedCents = changes.tenderedCents;
+      updated.isUntouched = false;
+    }
+    if ('tipCents' in changes && part.method !== 'voucher') {
+      updated.tipCents = changes.tipCents || undefined;
+    }
+    return updated;
   });
   return { ...draft, parts };
 }

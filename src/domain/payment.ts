@@ -50,6 +50,15 @@ export function calculateChangeCents(parts: readonly PaymentPart[]): number {
   return sumBy(parts, (part) => Math.max(calculatePartChangeCents(part), 0));
 }
 
+export function countPartsWithChange(parts: readonly PaymentPart[]): number {
+  return parts.filter((part) => calculatePartChangeCents(part) > 0).length;
+}
+
+/** The cash that is missing from the parts with too little tendered. */
+export function calculateShortfallCents(parts: readonly PaymentPart[]): number {
+  return sumBy(parts, (part) => Math.max(-calculatePartChangeCents(part), 0));
+}
+
 export function calculateTipCents(parts: readonly PaymentPart[]): number {
   return sumBy(parts, (part) => part.tipCents ?? 0);
 }
@@ -60,7 +69,7 @@ export function findPaymentError(
   parts: readonly PaymentPart[],
 ): PaymentError | null {
   if (totalCents < 0) return 'negative_total';
-  if (parts.some((part) => calculatePartChangeCents(part) < 0)) return 'short_tender';
+  if (calculateShortfallCents(parts) > 0) return 'short_tender';
   const remainingCents = calculateRemainingCents(totalCents, parts);
   if (remainingCents > 0) return 'underpaid';
   return remainingCents < 0 ? 'overpaid' : null;

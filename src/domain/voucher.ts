@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const MAX_VOUCHER_CODE_LENGTH = 128;
+
 export const voucherKindSchema = z.enum(['multi', 'single']);
 
 export const voucherCheckSchema = z.object({

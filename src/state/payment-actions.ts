@@ -4,15 +4,19 @@ import {
   createPaymentDraft,
   listCountedParts,
   listRetainedParts,
+  shareEvenly,
   updatePart,
   type DirectMethod,
+  type DraftPart,
   type PartChanges,
   type PaymentDraft,
   type VoucherApplication,
 } from '@/domain/payment-draft';
 import { isCardPart } from '@/domain/payment';
 import type { VoucherCheck } from '@/domain/voucher';
+import { payPayloadSchema, type PayPayload } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
+import { selectHasCapability } from './catalog-selectors';
 import { createReceiptLocks } from './receipt-locks';
 import { selectCanWrite, selectFinishBlocker, selectOperation } from './selectors';
 import type { GetSession } from './session';
@@ -20,6 +24,11 @@ import type { StoreContext } from './store-context';
 import type { WriteOutcome } from './writer';
 
 type PaymentEdit = (draft: PaymentDraft, totalCents: number) => PaymentDraft;
+
+/** Parsing strips the fields that only the draft uses. */
+function createPayload(parts: DraftPart[]): PayPayload {
+  return payPayloadSchema.parse({ parts });
+}
 
 export function createPaymentActions(context: StoreContext, getSession: GetSession) {
   const { store, services, workRepository } = context;
@@ -50,8 +59,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
 
   function getRetainedParts(receiptId: string) {
     const { work, receipts } = store.getState();
-    const draft = work.paymentDrafts[receiptId];
-    return draft ? listRetainedParts(draft, receipts[receiptId]?.totalCents ?? 0) : [];
+    return listRetainedParts(work.paymentDrafts[receiptId], receipts[receiptId]?.totalCents ?? 0);
   }
 
   return {
@@ -59,6 +67,9 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
 
     /** Call on entering Pay. */
     openPayment: locks.acquireLock,
+
+    /** Requests the lock of the current visit to Pay again. */
+    renewPaymentLock: locks.renewLock,
 
     /** Call on leaving Pay. Parts that the guest may already have paid are kept. */
     closePayment(receiptId: string) {
@@ -83,7 +94,11 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
     },
 
     updatePaymentPart(receiptId: string, partId: string, changes: PartChanges) {
-      editPayment(receiptId, (draft, totalCents) => updatePart(draft, totalCents, partId, changes));
+      const hasTips = selectHasCapability(store.getState(), 'tips');
+      const allowedChanges = hasTips ? changes : { ...changes, tipCents: undefined };
+      editPayment(receiptId, (draft, totalCents) =>
+        updatePart(draft, totalCents, partId, allowedChanges),
+      );
     },
 
     removePaymentPart(receiptId: string, partId: string) {
@@ -94,7 +109,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
     },
 
     setGuestCount(receiptId: string, guestCount: number | null) {
-      editPayment(receiptId, (draft) => ({ ...draft, guestCount }));
+      editPayment(receiptId, (draft, totalCents) => shareEvenly(draft, totalCents, guestCount));
     },
 
     async checkVoucher(receiptId: string, code: string): Promise<RegisterResult<VoucherCheck>> {
@@ -102,7 +117,8 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       if (!session || !selectCanWrite(store.getState())) {
         return { ok: false, error: { type: 'unreachable' } };
       }
-      return session.client.checkVoucher({ receiptId, code, parts: getRetainedParts(receiptId) });
+      const { parts } = createPayload(getRetainedParts(receiptId));
+      return session.client.checkVoucher({ receiptId, code, parts });
     },
 
     async finishPayment(receiptId: string): Promise<WriteOutcome> {
@@ -115,7 +131,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
         receiptId,
         tableId: receipt.tableId,
         baseVersion: receipt.version,
-        payload: { parts: listCountedParts(state.work.paymentDrafts[receiptId]) },
+        payload: createPayload(listCountedParts(state.work.paymentDrafts[receiptId])),
       });
     },
   };

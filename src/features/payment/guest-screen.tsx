@@ -1,5 +1,65 @@
-import { Text } from '@/ui/text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppState, useFormatters } from '@/components/app-context';
+import { ConnectionBanner } from '@/components/connection-banner';
+import { TableHeader } from '@/components/table-header';
+import { useReceiptRoute } from '@/components/use-receipt-route';
+import { calculateTotalCents, type Receipt } from '@/domain/receipt';
+import { ListCard } from '@/ui/card';
+import { layout, Row } from '@/ui/row';
+import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
+import { Amount, Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
+import { ClosedReceipt } from './unpayable-receipt';
 
-export function GuestScreen() {
-  return <Text>GuestScreen</Text>;
+function GuestBill({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  return (
+    <>
+      <ConnectionBanner />
+      <ScreenContent>
+        <ListCard>
+          {receipt.lines.map((line) => (
+            <Row key={line.id} accessible style={styles.line}>
+              <Amount variant="heading" color="textSecondary">{`${line.qty}×`}</Amount>
+              <Text variant="heading" style={layout.fill}>
+                {line.name}
+              </Text>
+              <Amount variant="heading">{formatMoney(calculateTotalCents([line]))}</Amount>
+            </Row>
+          ))}
+        </ListCard>
+      </ScreenContent>
+      <ScreenFooter>
+        <Text variant="heading" color="textSecondary" style={styles.centered}>
+          {t('common.total')}
+        </Text>
+        <Amount variant="hero" style={styles.centered}>
+          {formatMoney(receipt.totalCents)}
+        </Amount>
+        <Text variant="label" color="textSecondary" style={styles.centered}>
+          {t('payment.guest.disclaimer')}
+        </Text>
+      </ScreenFooter>
+    </>
+  );
 }
+
+/** The lines and total in large type. It has no action that a guest could tap by accident. */
+export function GuestScreen() {
+  const { receiptId, tableId } = useReceiptRoute();
+  const { t } = useTranslation();
+  const receipt = useAppState((state) => state.receipts[receiptId]);
+  return (
+    <Screen>
+      <TableHeader tableId={tableId} subtitle={t('payment.guest.subtitle')} />
+      {receipt ? <GuestBill receipt={receipt} /> : <ClosedReceipt receiptId={receiptId} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start', gap: spacing.md, padding: spacing.lg },
+  centered: { textAlign: 'center' },
+});

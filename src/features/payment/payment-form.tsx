@@ -1,0 +1,133 @@
+import { useRef, useState, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useActions, useAppState, useServices } from '@/components/app-context';
+import { MethodButtons } from '@/components/method-buttons';
+import { useAppNavigation } from '@/components/use-app-navigation';
+import { calculateRemainingCents, calculateTipCents, type PaymentMethod } from '@/domain/payment';
+import {
+  calculateAvailableCents,
+  listCountedParts,
+  type PaymentDraft,
+} from '@/domain/payment-draft';
+import { getPaymentStatus } from '@/domain/payment-status';
+import type { Receipt } from '@/domain/receipt';
+import { selectFinishBlocker } from '@/state/selectors';
+import { layout } from '@/ui/row';
+import { ScreenFooter } from '@/ui/screen';
+import { sizes, spacing } from '@/ui/tokens';
+import { AmountDue } from './amount-due';
+import { FinishBar } from './finish-bar';
+import { LeaveGuard } from './leave-guard';
+import { MethodGrid } from './method-grid';
+import { PartKeys } from './part-keys';
+import { PartList } from './part-list';
+import { PayBanners } from './pay-banners';
+import { PaymentHint } from './payment-hint';
+import { PaymentOptions } from './payment-options';
+import { PaymentSummary } from './payment-summary';
+import { usePartEditor } from './use-part-editor';
+
+type PaymentFormProps = { receipt: Receipt; draft: PaymentDraft; isWaiting: boolean };
+
+export function PaymentForm({ receipt, draft, isWaiting }: PaymentFormProps) {
+  const { id: receiptId, totalCents } = receipt;
+  const { addPaymentPart, finishPayment } = useActions();
+  const { playHaptic } = useServices();
+  const { openReceipt } = useAppNavigation();
+  const blocker = useAppState((state) =>
+    isWaiting ? null : selectFinishBlocker(state, receiptId),
+  );
+  const editor = usePartEditor(draft, totalCents);
+  const overview = useRef<ComponentRef<typeof ScrollView>>(null);
+  // The draft to which no part could be added. Any edit replaces it, which clears the hint.
+  const [coveredDraft, setCoveredDraft] = useState<PaymentDraft | null>(null);
+  const parts = listCountedParts(draft);
+  const tipCents = calculateTipCents(parts);
+
+  function handleMethod(method: PaymentMethod) {
+    editor.changeSelection({});
+    if (calculateAvailableCents(draft, totalCents) === 0) {
+      playHaptic('error');
+      setCoveredDraft(draft);
+    } else if (method === 'voucher') {
+      openReceipt({ receiptId }, 'voucher');
+    } else {
+      playHaptic('light');
+      addPaymentPart(receiptId, method);
+    }
+  }
+
+  /** On a short screen the overview shrinks. Above the keypad, its banners scroll out first. */
+  function alignOverview() {
+    if (editor.field) overview.current?.scrollToEnd({ animated: false });
+    else overview.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  const nextSteps = (
+    <>
+      <PaymentHint
+        draft={draft}
+        totalCents={totalCents}
+        blocker={blocker}
+        isMethodRejected={coveredDraft === draft}
+      />
+      {!editor.field && <PaymentOptions draft={draft} totalCents={totalCents} />}
+    </>
+  );
+
+  return (
+    <View style={[layout.fill, isWaiting && styles.frozen]}>
+      <View style={styles.column}>
+        <ScrollView
+          ref={overview}
+          alwaysBounceVertical={false}
+          style={editor.part && styles.compactOverview}
+          contentContainerStyle={styles.overviewContent}
+          onLayout={alignOverview}
+        >
+          <PayBanners receipt={receipt} baseVersion={draft.baseVersion} />
+          {editor.part ? (
+            <View style={styles.summary}>
+              <PaymentSummary
+                totalCents={totalCents}
+                tipCents={tipCents}
+                status={getPaymentStatus(totalCents, parts, editor.part)}
+              />
+              <MethodButtons tone="surface" isDisabled={isWaiting} onSelect={handleMethod} />
+            </View>
+          ) : (
+            <View style={styles.start}>
+              <AmountDue totalCents={totalCents}>{nextSteps}</AmountDue>
+              {totalCents > 0 && <MethodGrid onSelect={handleMethod} />}
+            </View>
+          )}
+        </ScrollView>
+        {editor.part && (
+          <PartList draft={draft} editor={editor}>
+            {nextSteps}
+          </PartList>
+        )}
+      </View>
+      <ScreenFooter>
+        {editor.part && <PartKeys part={editor.part} editor={editor} />}
+        <FinishBar
+          remainingCents={calculateRemainingCents(totalCents, parts)}
+          chargeCents={totalCents + tipCents}
+          isDisabled={blocker !== null || editor.hasError}
+          isWaiting={isWaiting}
+          onFinish={() => void finishPayment(receiptId)}
+        />
+      </ScreenFooter>
+      {!isWaiting && <LeaveGuard draft={draft} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frozen: { pointerEvents: 'none' },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
+  compactOverview: { flexGrow: 0 },
+  overviewContent: { flexGrow: 1 },
+  summary: { gap: 10, paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  start: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, sizes, tones } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+export const KEY_GAP = 6;
+
+export function KeyRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+type QuickKeyProps = {
+  label: string;
+  /** What the key results in, such as the change. */
+  detail: string;
+  isSelected?: boolean;
+  onPress(): void;
+};
+
+export function QuickKey({ label, detail, isSelected = false, onPress }: QuickKeyProps) {
+  const colors = useColors();
+  const { background, foreground } = tones[isSelected ? 'inverse' : 'surface'];
+  const borderColor = isSelected ? colors.inverse : colors.border;
+  return (
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      style={[styles.key, { backgroundColor: colors[background], borderColor }]}
+      onPress={onPress}
+    >
+      <Amount variant="labelStrong" color={foreground}>
+        {label}
+      </Amount>
+      <Amount variant="small" color={isSelected ? 'onInverseSecondary' : 'textSecondary'}>
+        {detail}
+      </Amount>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.field,
+    borderWidth: 1,
+  },
+});

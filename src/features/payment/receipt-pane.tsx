@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppState, useFormatters } from '@/components/app-context';
+import { LineSummary } from '@/components/line-summary';
+import type { Receipt } from '@/domain/receipt';
+import { ListCard } from '@/ui/card';
+import { layout, Row } from '@/ui/row';
+import { ScreenContent, ScreenFooter } from '@/ui/screen';
+import { Amount, Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/tokens';
+
+/** The receipt beside Pay on a tablet. */
+export function ReceiptPane({ receipt }: { receipt: Receipt }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const colors = useColors();
+  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  return (
+    <View style={[styles.pane, { borderColor: colors.border }]}>
+      <Row style={styles.header}>
+        <Text role="heading" variant="heading">
+          {t('payment.receipt')}
+        </Text>
+      </Row>
+      <ScreenContent>
+        <ListCard>
+          {receipt.lines.map((line) => (
+            <LineSummary key={line.id} line={line} tone={isOffline ? 'muted' : undefined} />
+          ))}
+        </ListCard>
+      </ScreenContent>
+      <ScreenFooter>
+        <Row style={styles.total}>
+          <Text variant="strong" style={layout.fill}>
+            {t('common.total')}
+          </Text>
+          <Amount variant="title">{formatMoney(receipt.totalCents)}</Amount>
+        </Row>
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { width: '44%', maxWidth: 420, borderLeftWidth: 1 },
+  header: { minHeight: sizes.header, marginBottom: spacing.xs, paddingHorizontal: 20 },
+  total: { minHeight: sizes.button, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,68 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { useActions, useFormatters } from '@/components/app-context';
+import { useAppNavigation } from '@/components/use-app-navigation';
+import { calculateChangeCents, calculateTipCents, type PaymentPart } from '@/domain/payment';
+import { Button } from '@/ui/button';
+import { ListCard } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { LabeledRow, layout, Row } from '@/ui/row';
+import { ScreenContent, ScreenFooter } from '@/ui/screen';
+import { Amount } from '@/ui/text';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { AmountRow } from './amount-row';
+
+/** The frozen parts of a payment that the register may or may not have booked. */
+export function UnknownOutcome({ parts }: { parts: PaymentPart[] }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { reconnectNow } = useActions();
+  const { returnToRooms } = useAppNavigation();
+  const tipCents = calculateTipCents(parts);
+  const changeCents = calculateChangeCents(parts);
+  useAnnouncement(t('payment.unknown.message'));
+
+  return (
+    <>
+      <ScreenContent>
+        <EmptyState
+          tone="warning"
+          icon={Hourglass}
+          title={t('payment.unknown.title')}
+          message={t('payment.unknown.message')}
+        />
+        {parts.length > 0 && (
+          <ListCard>
+            {parts.map(({ method, amountCents }, index) => (
+              <AmountRow key={index} label={t(`common.methods.${method}`)} cents={amountCents} />
+            ))}
+            {tipCents > 0 && <AmountRow label={t('payment.tip')} cents={tipCents} />}
+            {changeCents > 0 && (
+              <LabeledRow label={t('payment.status.change')}>
+                <Amount variant="heading">{formatMoney(changeCents)}</Amount>
+              </LabeledRow>
+            )}
+          </ListCard>
+        )}
+      </ScreenContent>
+      <ScreenFooter>
+        <Row>
+          <Button
+            tone="neutral"
+            label={t('common.backToTables')}
+            style={layout.grow}
+            onPress={returnToRooms}
+          />
+          <Button
+            tone="success"
+            icon={RefreshCw}
+            label={t('payment.unknown.checkNow')}
+            style={layout.grow}
+            onPress={reconnectNow}
+          />
+        </Row>
+      </ScreenFooter>
+    </>
+  );
+}

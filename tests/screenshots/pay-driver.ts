@@ -1,0 +1,34 @@
+import { findReceiptId } from './evening';
+
+/** Extends the driver of a scenario with the steps of Pay on table 12. */
+export function createPayDriver(driver) {
+  const { t, page, operator, clickControl, clickControlStartingWith, formatShortMoney } = driver;
+  const selectMethod = (method) => clickControl(t(`common.methods.${method}`));
+
+  async function typeDigits(digits) {
+    for (const digit of digits) await clickControl(digit);
+  }
+
+  return {
+    ...driver,
+    receiptId: findReceiptId(operator, 't-12'),
+    selectMethod,
+    typeDigits,
+    async openPay(method) {
+      await driver.openTable('12');
+      await selectMethod(method);
+    },
+    async typeAmount(field, digits) {
+      await clickControlStartingWith(t(`payment.fields.${field}`));
+      await typeDigits(digits);
+    },
+    clickKey: (cents) =>
+      clickControl(new RegExp(`^${formatShortMoney(cents).replace(/\s/g, '\\s')}\\s`)),
+    clickFinish: () => clickControlStartingWith(t('payment.finish')),
+    async disconnectRegister() {
+      await page.route('**/api/v1/**', (route) => route.abort());
+      // Ends the open event stream, which the route does not affect.
+      operator.setSwitches({ isPluginEnabled: false });
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { seedEvening } from '../evening';
+import { createPayDriver } from '../pay-driver';
+
+const CODE = 'GS-2041-7730';
+
+async function checkVoucher({ t, page, operator, openPay, clickControl }, voucher) {
+  operator.issueVoucher({ code: CODE, kind: 'multi', ...voucher });
+  await openPay('voucher');
+  await page.getByLabel(t('payment.voucher.code')).fill(CODE);
+  await clickControl(t('payment.voucher.check'));
+}
+
+export const VOUCHER_SCENARIOS = [
+  { state: 'scanning', enterState: ({ openPay }) => openPay('voucher') },
+  {
+    state: 'camera-denied',
+    storage: { 'preview.cameraPermission': 'denied' },
+    enterState: ({ openPay }) => openPay('voucher'),
+  },
+  {
+    state: 'checking',
+    async enterState(driver) {
+      await driver.holdRequests('**/voucher-check');
+      await checkVoucher(driver, { balanceCents: 1000 });
+    },
+  },
+  {
+    state: 'multi-purpose',
+    isMain: true,
+    enterState: (driver) => checkVoucher(driver, { balanceCents: 1000 }),
+  },
+  {
+    state: 'single-purpose',
+    enterState: (driver) => checkVoucher(driver, { kind: 'single', balanceCents: 2000 }),
+  },
+  {
+    state: 'leftover-balance',
+    async enterState(driver) {
+      await checkVoucher(driver, { balanceCents: 5000 });
+      await driver.clickControlStartingWith(`${driver.t('payment.voucher.amount')} `);
+      await driver.typeDigits('20');
+    },
+  },
+  { state: 'refused', enterState: (driver) => checkVoucher(driver, { balanceCents: 0 }) },
+  {
+    state: 'applied',
+    async enterState(driver) {
+      const { t, formatMoney, clickControl } = driver;
+      await checkVoucher(driver, { kind: 'single', balanceCents: 2000 });
+      await clickControl(t('payment.voucher.applyAmount', { amount: formatMoney(1350) }));
+    },
+  },
+].map(({ enterState, ...scenario }) => ({
+  screen: 'voucher',
+  storage: { 'preview.cameraPermission': 'granted' },
+  prepareRegister: seedEvening,
+  enterState: (driver) => enterState(createPayDriver(driver)),
+  ...scenario,
+}));
