@@ -10,21 +10,31 @@ export function createConnectionActions(
   deviceRepository: DeviceRepository,
 ) {
   const requestPairing = createPairingRequester(services);
+  const pairingsByTarget = new Map<string, Promise<PairingFailure | null>>();
+
+  async function performPairing(target: PairingTarget): Promise<PairingFailure | null> {
+    const { connection, revokedConnection } = store.getState();
+    const previousLabel = (connection ?? revokedConnection)?.deviceLabel;
+    const result = await requestPairing(target, previousLabel ?? services.defaultDeviceLabel);
+    if (!result.ok) return result.failure;
+    sessionManager.startSession(result.credentials);
+    deviceRepository.saveCredentials(result.credentials);
+    store.setState({ revokedConnection: null, isPairingAgain: false });
+    return null;
+  }
 
   return {
     setForeground: sessionManager.setForeground,
     reconnectNow: sessionManager.reconnectNow,
 
-    /** Resolves with null once the device is paired. */
-    async pairDevice(target: PairingTarget): Promise<PairingFailure | null> {
-      const { connection, revokedConnection } = store.getState();
-      const previousLabel = (connection ?? revokedConnection)?.deviceLabel;
-      const result = await requestPairing(target, previousLabel ?? services.defaultDeviceLabel);
-      if (!result.ok) return result.failure;
-      sessionManager.startSession(result.credentials);
-      deviceRepository.saveCredentials(result.credentials);
-      store.setState({ revokedConnection: null, isPairingAgain: false });
-      return null;
+    /** Resolves with null once the device is paired. Equal concurrent calls share one request. */
+    pairDevice(target: PairingTarget): Promise<PairingFailure | null> {
+      const key = JSON.stringify(target);
+      const pairing =
+        pairingsByTarget.get(key) ??
+        performPairing(target).finally(() => pairingsByTarget.delete(key));
+      pairingsByTarget.set(key, pairing);
+      return pairing;
     },
 
     setPairingAgain(isPairingAgain: boolean) {
@@ -35,7 +45,7 @@ export function createConnectionActions(
     disconnectDevice() {
       // Offline, the address is unverified and must not receive the token.
       if (selectCanWrite(store.getState())) void sessionManager.getSession()?.client.unpairDevice();
-      store.setState({ sessionNotices: [] });
+      store.setState({ sessionNotices: [], isPairingAgain: false });
       sessionManager.endSession();
       workRepository.deleteWork();
     },
@@ -45,8 +55,9 @@ export function createConnectionActions(
       const session = sessionManager.getSession();
       if (!session || !selectCanWrite(store.getState())) return false;
       const result = await session.client.renameDevice(deviceLabel);
-      if (result.ok) deviceRepository.saveDeviceLabel(deviceLabel);
-      return result.ok;
+      const isRenamed = result.ok && session === sessionManager.getSession();
+      if (isRenamed) deviceRepository.saveDeviceLabel(deviceLabel);
+      return isRenamed;
     },
 
     setKeepScreenOn(keepScreenOn: boolean) {

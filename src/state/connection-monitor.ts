@@ -4,9 +4,6 @@ import type { BaseContext } from './store-context';
 
 const OFFLINE_TIMEOUT_MS = 5000;
 
-/** These errors rule out writes at once, without waiting for OFFLINE_TIMEOUT_MS. */
-const DEFINITE_ERRORS: SyncError[] = ['wrong_register', 'protocol_unsupported', 'plugin_disabled'];
-
 /** Derives `syncStatus` from the responses and failures that the sync loop reports. */
 export function createConnectionMonitor({ store, services }: BaseContext, onOffline: () => void) {
   const { clock } = services;
@@ -29,6 +26,7 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
   }
 
   return {
+    enterOffline,
     startMonitoring: restartOfflineTimer,
 
     stopMonitoring() {
@@ -50,7 +48,6 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
 
     reportError(syncError: SyncError) {
       store.setState({ syncError });
-      if (DEFINITE_ERRORS.includes(syncError)) enterOffline();
     },
   };
 }

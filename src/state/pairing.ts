@@ -2,11 +2,11 @@ import { memoize } from 'es-toolkit';
 import { match } from 'ts-pattern';
 import { DEMO_HOST, type Address } from '@/domain/address';
 import type { RegisterError } from '@/register/errors';
-import { PROTOCOL_VERSION } from '@/register/register-client';
 import type { SyncError } from './app-state';
 import type { Credentials } from './device-repository';
 import type { StoreServices } from './store-services';
 import { getSyncError } from './sync-error';
+import { verifyRegister } from './verify-register';
 
 /** `host` and `code` are in canonical form. The host DEMO_HOST selects demo mode. */
 export type PairingTarget = Address & { code: string };
@@ -56,11 +56,8 @@ export function createPairingRequester(services: StoreServices) {
       : services.createHttpClient({ host, port }, null);
 
     // On iOS the first request can fail behind the permission prompt. It must not spend the code.
-    const status = await client.getStatus();
-    if (!status.ok) return { ok: false, failure: getSyncError(status.error) };
-    if (status.value.protocolVersion !== PROTOCOL_VERSION) {
-      return { ok: false, failure: 'protocol_unsupported' };
-    }
+    const statusError = await verifyRegister(client, null);
+    if (statusError) return { ok: false, failure: statusError };
 
     const idempotencyKey = getIdempotencyKey(JSON.stringify([host, port, code, deviceLabel]));
     const pairing = await client.pairDevice({ code, deviceLabel, idempotencyKey });

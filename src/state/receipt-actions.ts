@@ -64,9 +64,12 @@ export function createReceiptActions(
     flushDraft,
 
     /** The waiter's explicit Send. It sends a held draft too, and accepts a displayed conflict. */
-    sendDraft(receiptId: string): Promise<WriteOutcome> {
+    async sendDraft(receiptId: string): Promise<WriteOutcome> {
       const draft = getUnsentDraft(receiptId);
-      if (!draft || getSession()?.writer.getPendingOutcome(receiptId)) return flushDraft(receiptId);
+      const pendingOutcome = getSession()?.writer.getPendingOutcome(receiptId);
+      // The second tap of a double tap must not send the changes that are entered after it.
+      if (!draft) return pendingOutcome ?? 'confirmed';
+      if (pendingOutcome) return flushDraft(receiptId);
       const receipt = store.getState().receipts[receiptId];
       const acceptsConflict = receipt && draft.holdReason === 'conflict';
       return submitDraft(acceptsConflict ? rebaseDraft(draft, receipt) : draft);

@@ -6,7 +6,7 @@ import { selectCanWrite } from './selectors';
 import type { GetSession } from './session';
 import type { StoreContext } from './store-context';
 
-type LockCall = (client: RegisterClient, receipt: Receipt) => Promise<RegisterResult<Receipt[]>>;
+type LockCall = (client: RegisterClient) => Promise<RegisterResult<Receipt[]>>;
 
 /** A lock only warns other devices. No write waits for one, and an unreleased one expires. */
 export function createReceiptLocks(context: StoreContext, getSession: GetSession) {
@@ -15,29 +15,29 @@ export function createReceiptLocks(context: StoreContext, getSession: GetSession
 
   async function sendLockCall(receiptId: string, callRegister: LockCall) {
     const state = store.getState();
-    const receipt = state.receipts[receiptId];
     const session = getSession();
-    if (!session || !receipt || !selectCanWrite(state)) return;
-    const result = await callRegister(session.client, receipt);
+    if (!session || !state.receipts[receiptId] || !selectCanWrite(state)) return;
+    const result = await callRegister(session.client);
     if (store.getState().epoch !== state.epoch) return;
     if (result.ok) applyReceipts(context, result.value);
     else if (result.error.type === 'conflict') applyReceipts(context, [result.error.receipt]);
   }
 
-  function renewLock(receiptId: string) {
+  async function renewLock(receiptId: string): Promise<void> {
     const lockId = lockIdsByReceiptId.get(receiptId);
-    if (!lockId) return;
-    void sendLockCall(receiptId, (client, { version }) =>
-      client.lockReceipt({ receiptId, lockId }, version),
-    );
+    const version = store.getState().receipts[receiptId]?.version;
+    if (!lockId || !version) return;
+    await sendLockCall(receiptId, (client) => client.lockReceipt({ receiptId, lockId }, version));
+    // The register refuses a lock on an outdated version.
+    if (store.getState().receipts[receiptId]?.version !== version) await renewLock(receiptId);
   }
 
   return {
-    renewLock,
+    renewLock: (receiptId: string) => void renewLock(receiptId),
 
     acquireLock(receiptId: string) {
       lockIdsByReceiptId.set(receiptId, services.createId());
-      renewLock(receiptId);
+      void renewLock(receiptId);
     },
 
     releaseLock(receiptId: string) {

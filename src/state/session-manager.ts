@@ -23,7 +23,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
   }
 
   function reconnectNow() {
-    if (isForeground) session?.syncLoop.restartSync();
+    if (isForeground) session?.restartSync();
   }
 
   return {
@@ -40,7 +40,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
     setForeground(value: boolean) {
       isForeground = value;
       if (isForeground) reconnectNow();
-      else session?.syncLoop.stopSync();
+      else session?.suspendSession();
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Credentials } from './device-repository';
 import { openSnapshotCache } from './snapshot-cache';
 import type { StoreContext } from './store-context';
 import { createSyncLoop } from './sync-loop';
+import { verifyRegister } from './verify-register';
 import { holdDrafts } from './work-repository';
 import { createWriter } from './writer';
 
@@ -25,24 +26,44 @@ export function openSession(
 
   workRepository.loadWork(connection);
   const cache = demo ? null : openSnapshotCache(context, registerId);
-  const writer = createWriter(context, client, onUnauthorized);
+  const writer = createWriter(context, client, () => void confirmRevocation());
   const syncLoop = createSyncLoop(context, {
     client,
     registerId,
-    onResponse: writer.resolvePendingOperations,
-    onOffline() {
-      writer.abortRequests();
-      workRepository.updateWork(holdDrafts);
+    onResponse() {
+      workRepository.flushWork();
+      writer.resolvePendingOperations();
     },
+    onOffline: handleOutage,
     onUnauthorized,
   });
+  let isClosed = false;
+
+  function handleOutage() {
+    writer.abortRequests();
+    workRepository.updateWork(holdDrafts);
+  }
+
+  /** The 401 to a write may come from another machine that has just taken the address. */
+  async function confirmRevocation() {
+    const statusError = await verifyRegister(client, registerId);
+    if (!statusError && !isClosed) onUnauthorized();
+  }
+
+  function suspendSession() {
+    syncLoop.stopSync();
+    // A suspended retry would resume at any later time, possibly on another network.
+    writer.abortRequests();
+    workRepository.flushWork();
+  }
 
   function closeSession() {
+    isClosed = true;
     cache?.deleteCache();
     syncLoop.stopSync();
-    writer.abortRequests();
+    handleOutage();
     store.setState(EMPTY_REGISTER_STATE);
   }
 
-  return { client, writer, syncLoop, closeSession };
+  return { client, writer, restartSync: syncLoop.restartSync, suspendSession, closeSession };
 }

@@ -1,13 +1,14 @@
 import { match } from 'ts-pattern';
 import type { CancelTimer } from '@/platform/clock';
 import type { RegisterEvent } from '@/register/events';
-import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
+import type { RegisterClient } from '@/register/register-client';
 import type { SyncError } from './app-state';
 import { createCatalogLoader } from './catalog-loader';
 import { createConnectionMonitor } from './connection-monitor';
 import { applyReceipts, applyServerTime, applySnapshot, applyUiRelease } from './register-data';
 import type { StoreContext } from './store-context';
 import { getSyncError } from './sync-error';
+import { verifyRegister } from './verify-register';
 
 const STREAM_IDLE_TIMEOUT_MS = 2000;
 const POLL_INTERVAL_MS = 2000;
@@ -26,11 +27,12 @@ type SyncLoopOptions = {
 /** Keeps the store equal to the register: an event stream, with polls while the stream is down. */
 export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) {
   const { store, services } = context;
-  const { client } = options;
+  const { client, registerId } = options;
   const monitor = createConnectionMonitor(context, options.onOffline);
   const catalogLoader = createCatalogLoader(store, client);
   let loopController: AbortController | undefined;
   let streamController: AbortController | undefined;
+  let pollController: AbortController | undefined;
   let cancelDelay: CancelTimer | undefined;
   let etag: string | null = null;
 
@@ -63,15 +65,10 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     options.onResponse();
   }
 
-  /** The address may now belong to another machine, which must not receive the token. */
-  async function verifyRegister(signal: AbortSignal): Promise<SyncError | null> {
-    const result = await client.getStatus(signal);
-    if (!result.ok) {
-      // This call carries no token, so a 401 does not mean that the token is revoked.
-      return result.error.type === 'unauthorized' ? 'invalid_response' : getSyncError(result.error);
-    }
-    if (result.value.registerId !== options.registerId) return 'wrong_register';
-    return result.value.protocolVersion === PROTOCOL_VERSION ? null : 'protocol_unsupported';
+  /** No sequenceNumber orders catalogVersion and uiRelease, so a stream supersedes the polls. */
+  function discardPolls() {
+    pollController?.abort();
+    etag = null;
   }
 
   /** Resolves when the stream ends: with null if it delivered an event. */
@@ -88,6 +85,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
       // A poll has found another epoch, so this stream may describe the lost state.
       if (store.getState().epoch !== streamEpoch) controller.abort();
       if (controller.signal.aborted) return;
+      if (!hasDelivered) discardPolls();
       cancelIdleTimer();
       cancelIdleTimer = startIdleTimer();
       applyRegisterEvent(event);
@@ -103,10 +101,11 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   }
 
   async function pollSnapshot(signal: AbortSignal): Promise<SyncError | null> {
-    const { epoch } = store.getState();
-    const result = await client.getSnapshot(etag, signal);
+    const controller = new AbortController();
+    pollController = controller;
+    const result = await client.getSnapshot(etag, controller.signal);
+    if (controller.signal.aborted) return null;
     if (!result.ok) return getSyncError(result.error);
-    if (signal.aborted || store.getState().epoch !== epoch) return null;
     if (result.value) {
       etag = result.value.etag;
       applyRegisterEvent({ type: 'snapshot', snapshot: result.value.snapshot });
@@ -116,10 +115,19 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   }
 
   /** Resolves with null if the stream or the poll delivered data. */
-  async function attemptConnection(signal: AbortSignal, shouldPoll: boolean) {
-    const statusError = await verifyRegister(signal);
-    if (statusError || signal.aborted) return statusError;
-    if (!shouldPoll) return followStream(signal);
+  async function attemptConnection(signal: AbortSignal, isFirstAttempt: boolean) {
+    const statusError = await verifyRegister(client, registerId, signal);
+    if (signal.aborted) return null;
+    if (statusError) {
+      // An unidentified machine has answered, and a write would send it the token.
+      if (statusError !== 'unreachable' && statusError !== 'timeout') monitor.enterOffline();
+      return statusError;
+    }
+    if (isFirstAttempt) {
+      // A stream starts with a snapshot, so a poll is needed only if the stream fails.
+      const streamError = await followStream(signal);
+      return streamError && !signal.aborted ? pollSnapshot(signal) : null;
+    }
     const [streamError, pollError] = await Promise.all([
       followStream(signal),
       pollSnapshot(signal),
@@ -129,10 +137,9 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
 
   async function runLoop(signal: AbortSignal) {
     let backoffMs = INITIAL_BACKOFF_MS;
-    // The first attempt needs no poll: a stream starts with a snapshot.
     for (let attemptIndex = 0; !signal.aborted; attemptIndex += 1) {
       const pollInterval = waitForDelay(POLL_INTERVAL_MS);
-      const error = await attemptConnection(signal, attemptIndex > 0);
+      const error = await attemptConnection(signal, attemptIndex === 0);
       if (signal.aborted) return;
       if (error === 'unauthorized') return options.onUnauthorized();
       if (error) {
@@ -150,6 +157,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   function stopSync() {
     loopController?.abort();
     streamController?.abort();
+    pollController?.abort();
     cancelDelay?.();
     monitor.stopMonitoring();
   }

@@ -2,32 +2,35 @@ import type { AppState } from './app-state';
 import type { DeviceRepository } from './device-repository';
 import type { StoreContext } from './store-context';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 /** An unknown operation does not block a reload: it is stored, and resolved after the restart. */
 function isSending({ work }: AppState): boolean {
   return work.operations.some(({ status }) => status === 'sending');
 }
 
+function isLoading({ update }: AppState): boolean {
+  return update.status === 'downloading' || update.status === 'waiting_for_writes';
+}
+
 export function createUpdateActions(
-  { store, services }: StoreContext,
+  { store, services, workRepository }: StoreContext,
   deviceRepository: DeviceRepository,
 ) {
+  /** A reload would interrupt a write in flight, and lose the work that is not persisted. */
   async function waitUntilIdle(): Promise<void> {
-    if (!isSending(store.getState())) return;
-    store.setState({ update: { status: 'waiting_for_writes' } });
-    await new Promise<void>((resolve) => {
-      const unsubscribe = store.subscribe((state) => {
-        if (isSending(state)) return;
-        unsubscribe();
-        resolve();
+    while (isSending(store.getState()) || !workRepository.flushWork()) {
+      store.setState({ update: { status: 'waiting_for_writes' } });
+      await new Promise<void>((resolve) => {
+        services.clock.startTimer(IDLE_CHECK_INTERVAL_MS, resolve);
       });
-    });
+    }
   }
 
   return {
     async loadUpdate(): Promise<void> {
-      const { connection, uiRelease, update } = store.getState();
-      const isLoading = update.status === 'downloading' || update.status === 'waiting_for_writes';
-      if (!connection || !uiRelease || isLoading) return;
+      const { connection, uiRelease } = store.getState();
+      if (!connection || !uiRelease || isLoading(store.getState())) return;
       store.setState({ update: { status: 'downloading', progress: 0 } });
       const failure = await services.updater.loadRelease({
         address: { host: connection.host, port: connection.port },
@@ -41,7 +44,7 @@ export function createUpdateActions(
     dismissUpdate() {
       const dismissedVersion = store.getState().uiRelease?.version ?? null;
       deviceRepository.savePreferences({ dismissedVersion });
-      store.setState({ update: { status: 'idle' } });
+      if (!isLoading(store.getState())) store.setState({ update: { status: 'idle' } });
     },
   };
 }

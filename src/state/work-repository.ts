@@ -16,6 +16,8 @@ export type WorkRepository = {
   updateWork(recipe: WorkRecipe): void;
   /** Applies `recipe` only if its result is persisted. */
   commitWork(recipe: WorkRecipe): boolean;
+  /** Saves the changes that a storage failure left in memory. Returns false if any remain. */
+  flushWork(): boolean;
   recordOrder(lines: DraftLine[]): void;
   deleteWork(): void;
 };
@@ -37,6 +39,7 @@ function recoverWork(work: LocalWork): void {
 export function createWorkRepository({ store, services, showNotice }: BaseContext): WorkRepository {
   // Null in demo mode, which persists no work.
   let documents: ReturnType<typeof openDocuments> | null = null;
+  let isPersisted = true;
 
   function openDocuments(registerId: string) {
     const options = {
@@ -55,7 +58,8 @@ export function createWorkRepository({ store, services, showNotice }: BaseContex
 
   function saveWork(work: LocalWork | null) {
     const isSaved = documents?.work.saveData(work) ?? true;
-    if (!isSaved) showNotice({ type: 'storage_write_failed' });
+    if (isSaved) isPersisted = true;
+    else showNotice({ type: 'storage_write_failed' });
     return isSaved;
   }
 
@@ -63,6 +67,7 @@ export function createWorkRepository({ store, services, showNotice }: BaseContex
     loadWork({ registerId, demo }) {
       if (documents?.registerId === registerId) return;
       documents = demo ? null : openDocuments(registerId);
+      isPersisted = true;
       store.setState({
         work: produce(documents?.work.loadData() ?? EMPTY_WORK, recoverWork),
         history: documents?.history.loadData() ?? {},
@@ -72,7 +77,7 @@ export function createWorkRepository({ store, services, showNotice }: BaseContex
     updateWork(recipe) {
       const work = produce(store.getState().work, recipe);
       if (work === store.getState().work) return;
-      saveWork(work);
+      isPersisted = saveWork(work);
       store.setState({ work });
     },
 
@@ -81,6 +86,11 @@ export function createWorkRepository({ store, services, showNotice }: BaseContex
       const isSaved = saveWork(work);
       if (isSaved) store.setState({ work });
       return isSaved;
+    },
+
+    flushWork() {
+      isPersisted ||= documents?.work.saveData(store.getState().work) ?? true;
+      return isPersisted;
     },
 
     recordOrder(lines) {
