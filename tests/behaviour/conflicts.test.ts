@@ -1,0 +1,90 @@
+import { openRestaurant } from './test-restaurant';
+
+test('lets the second of two simultaneous orders be added with one more Send', async () => {
+  const { phone, operator, pairPhone, createReceipt, waitForResult } = await openRestaurant();
+  const otherPhone = await pairPhone();
+  const receiptId = await createReceipt({ pretzel: 1 });
+  phone.addUnits(receiptId, 'cola', 'cola');
+  otherPhone.addUnits(receiptId, 'burger', 'burger');
+  const outcomes = [phone, otherPhone].map(({ actions }) => actions.sendDraft(receiptId));
+  expect(await waitForResult(Promise.all(outcomes))).toEqual(['confirmed', 'conflict']);
+  expect(otherPhone.listNoticeTypes()).toEqual(['conflict']);
+
+  await waitForResult(otherPhone.actions.sendDraft(receiptId));
+  expect(operator.getReceipt(receiptId).totalCents).toBe(3400);
+});
+
+test('keeps the baseVersion of a draft when the register changes its receipt', async () => {
+  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const receiptId = await createReceipt({ pretzel: 1 });
+  phone.addUnits(receiptId, 'lager');
+  operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
+  await clock.advanceTime(100);
+  phone.addUnits(receiptId, 'lager');
+
+  expect(phone.getState().work.drafts[receiptId].baseVersion).toBe(1);
+  expect(phone.getOrder(receiptId).hasConflict).toBe(true);
+});
+
+test('does not send a conflicting draft on leaving', async () => {
+  const { phone, clock, operator, createReceipt, waitForResult } = await openRestaurant();
+  const receiptId = await createReceipt({ pretzel: 1 });
+  phone.addUnits(receiptId, 'lager');
+  operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
+  await clock.advanceTime(100);
+  await waitForResult(phone.actions.leaveReceipt(receiptId));
+
+  expect(phone.listRequests('sendWrite')).toEqual([]);
+});
+
+test.each([
+  ['payReceipt', 'closed'],
+  ['cancelReceipt', 'cancelled'],
+])('moves a draft to a new receipt after %s at the register', async (operatorCall, status) => {
+  const { phone, clock, operator, createReceipt, waitForResult } = await openRestaurant();
+  const receiptId = await createReceipt({ pretzel: 1 });
+  phone.addUnits(receiptId, 'lager');
+  operator[operatorCall](receiptId);
+  await clock.advanceTime(100);
+  expect(phone.listNoticeTypes()).toEqual(['conflict']);
+  expect(phone.getOrder(receiptId).status).toBe(status);
+
+  await waitForResult(phone.actions.sendDraft(phone.actions.moveDraftToNewReceipt(receiptId)));
+  expect(operator.listReceipts()).toMatchObject([{ tableId: 't-1', totalCents: 450 }]);
+});
+
+test('lists both receipts that two phones open on one free table', async () => {
+  const { phone, clock, pairPhone } = await openRestaurant();
+  const otherPhone = await pairPhone();
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  void otherPhone.actions.sendDraft(otherPhone.startDraft('t-1', 'tea'));
+  await clock.advanceTime(100);
+
+  expect(phone.getTable('t-1')).toMatchObject({ openReceiptCount: 2, openTotalCents: 750 });
+});
+
+test('keeps the draft when another phone holds the lock', async () => {
+  const { phone, pairPhone, createReceipt, waitForResult } = await openRestaurant();
+  const otherPhone = await pairPhone();
+  const receiptId = await createReceipt({ pretzel: 1 });
+  phone.addUnits(receiptId, 'lager');
+  otherPhone.actions.openPayment(receiptId);
+
+  expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('conflict');
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});
+
+test('reports a change under a pending write only after that write has settled', async () => {
+  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  phone.requestPlans.sendWrite = { responseDelayMs: 3000 };
+  void phone.actions.sendDraft(receiptId);
+  phone.addUnits(receiptId, 'cola');
+  await clock.advanceTime(100);
+  operator.addItems(receiptId, [{ productId: 'cola', qty: 1 }]);
+  await clock.advanceTime(100);
+  expect(phone.listNoticeTypes()).toEqual([]);
+
+  await waitUntilSynced(phone);
+  expect(phone.listNoticeTypes()).toEqual(['conflict', 'order_sent']);
+});

@@ -1,0 +1,75 @@
+import { openRestaurant } from './test-restaurant';
+
+test('replaces all receipts after a reset, although their sequence numbers are lower', async () => {
+  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  await createReceipt({ lager: 1 });
+  await createReceipt({ cola: 1 });
+  operator.resetState();
+  await createReceipt({ tea: 1 });
+  await clock.advanceTime(3000);
+
+  expect(phone.getTable('t-1')).toMatchObject({ openReceiptCount: 1, openTotalCents: 300 });
+  expect(phone.listNoticeTypes()).toEqual(['register_reset']);
+});
+
+test('holds a draft after a reset', async () => {
+  const { phone, clock, operator, waitForResult } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  operator.resetState();
+  await clock.advanceTime(3000);
+
+  expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});
+
+test('ignores a lock response from before the reset', async () => {
+  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  phone.requestPlans.lockReceipt = { responseDelayMs: 5000 };
+  phone.actions.openPayment(await createReceipt({ lager: 1 }));
+  await clock.advanceTime(100);
+  operator.resetState();
+  await clock.advanceTime(6000);
+
+  expect(phone.getTable('t-1').status).toBe('free');
+});
+
+test('reports an order whose response is from before the reset, and does not offer it again', async () => {
+  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  phone.requestPlans.sendWrite = { responseDelayMs: 5000 };
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(100);
+  operator.resetState();
+  await waitUntilSynced(phone);
+
+  expect(phone.getTable('t-1').status).toBe('free');
+  expect(phone.listNotices()).toMatchObject([
+    { type: 'register_reset' },
+    { type: 'outcome_unknowable', operation: { payload: { additions: [{ productId: 'lager' }] } } },
+  ]);
+});
+
+test('reports a payment from before the reset as unknowable, never as not booked', async () => {
+  const { phone, clock, operator, createReceipt, waitUntilSynced } = await openRestaurant();
+  const receiptId = await createReceipt({ lager: 1 });
+  phone.actions.addPaymentPart(receiptId, 'credit');
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(100);
+  operator.resetState();
+  await waitUntilSynced(phone);
+
+  expect(phone.listNoticeTypes()).toEqual(['register_reset', 'outcome_unknowable']);
+});
+
+test('keeps the notice of an unknowable outcome across restarts until it is dismissed', async () => {
+  const { phone, clock, operator } = await openRestaurant();
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  operator.resetState();
+  await clock.advanceTime(100);
+  phone.restartApp();
+  expect(phone.listNoticeTypes()).toEqual(['outcome_unknowable']);
+
+  phone.actions.dismissNotice(phone.getState().work.notices[0].id);
+  phone.restartApp();
+  expect(phone.listNoticeTypes()).toEqual([]);
+});

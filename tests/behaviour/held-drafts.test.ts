@@ -1,0 +1,108 @@
+import { openRestaurant } from './test-restaurant';
+
+/** Leaves a draft of one lager that was entered during an outage. */
+async function openWithHeldDraft() {
+  const restaurant = await openRestaurant();
+  const { phone, startOutage, endOutage } = restaurant;
+  await startOutage(phone);
+  const receiptId = phone.startDraft('t-1', 'lager');
+  await endOutage(phone);
+  return { ...restaurant, receiptId };
+}
+
+test('sends nothing offline, and marks the table of the draft', async () => {
+  const { phone, waitForResult, startOutage } = await openRestaurant();
+  await startOutage(phone);
+  const receiptId = phone.startDraft('t-1', 'lager');
+
+  expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('not_sent');
+  expect(phone.listRequests('sendWrite')).toEqual([]);
+  expect(phone.getTable('t-1')).toMatchObject({ status: 'unsent', unsentUnitCount: 1 });
+});
+
+test('does not send a draft that was entered offline on reconnecting or leaving', async () => {
+  const { phone, waitForResult, receiptId } = await openWithHeldDraft();
+  await waitForResult(phone.actions.leaveReceipt(receiptId));
+
+  expect(phone.listRequests('sendWrite')).toEqual([]);
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});
+
+test('does not send a held draft for Pay or Split', async () => {
+  const { phone, waitForResult, receiptId } = await openWithHeldDraft();
+
+  expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
+});
+
+test('sends a held draft on Send', async () => {
+  const { phone, operator, waitForResult, receiptId } = await openWithHeldDraft();
+  await waitForResult(phone.actions.sendDraft(receiptId));
+
+  expect(operator.getReceipt(receiptId).totalCents).toBe(450);
+});
+
+test('holds a draft that was entered before an outage', async () => {
+  const { phone, waitForResult, startOutage, endOutage } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  await startOutage(phone);
+  await endOutage(phone);
+
+  expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
+});
+
+test('rolls back a sold-out line, and holds the other four', async () => {
+  const { phone, operator, waitForResult } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager', 'cola', 'schnitzel', 'soup', 'tea');
+  operator.updateProduct('schnitzel', { active: false });
+  await waitForResult(phone.actions.sendDraft(receiptId));
+  await waitForResult(phone.actions.leaveReceipt(receiptId));
+
+  expect(phone.listNotices()).toMatchObject([
+    {
+      type: 'line_refused',
+      name: 'Wiener Schnitzel',
+      qty: 1,
+      message: 'Wiener Schnitzel is sold out.',
+    },
+  ]);
+  expect(phone.getOrder(receiptId).unsentUnitCount).toBe(4);
+  expect(operator.listReceipts()).toEqual([]);
+});
+
+test('rolls back a refused reduction, and keeps the additions unsent', async () => {
+  const { phone, operator, createReceipt, waitForResult } = await openRestaurant();
+  const receiptId = await createReceipt({ lager: 3 });
+  operator.setSwitches({ allowsReductions: false });
+  phone.actions.setSentLineQty(receiptId, phone.getOrder(receiptId).sentLines[0], 1);
+  phone.addUnits(receiptId, 'schnitzel');
+  await waitForResult(phone.actions.sendDraft(receiptId));
+
+  expect(phone.listNotices()).toMatchObject([
+    { type: 'line_refused', name: 'Lager 0.5 L', qty: -2 },
+  ]);
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Wiener Schnitzel']);
+});
+
+test('keeps every line when a refusal names none', async () => {
+  const { phone, waitForResult } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  const error = { type: 'refused', code: 'register_unavailable', message: 'Closing the day' };
+  phone.fixedResults.sendWrite = { ok: false, error };
+  await waitForResult(phone.actions.sendDraft(receiptId));
+
+  expect(phone.listNotices()).toMatchObject([
+    { type: 'write_refused', message: 'Closing the day' },
+  ]);
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});
+
+test('restores a discarded draft once when Undo is tapped twice', async () => {
+  const { phone } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  phone.actions.discardDraft(receiptId);
+  const [{ id }] = phone.getState().sessionNotices;
+  phone.actions.undoDiscard(id);
+  phone.actions.undoDiscard(id);
+
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});

@@ -1,0 +1,115 @@
+import { openRestaurant } from './test-restaurant';
+
+/** Returns once the register has answered a poll, whose response arrives 1 s later. */
+async function startSlowPoll({ phone, clock, waitUntil }) {
+  phone.requestPlans.getSnapshot = { responseDelayMs: 1000 };
+  phone.eventPlan = { fault: 'stream_stalled' };
+  await waitUntil(() => phone.listRequests('getSnapshot').length > 0);
+  await clock.advanceTime(10);
+}
+
+test('ignores a response that is older than an event', async () => {
+  const { phone, clock, operator, waitForResult } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  phone.requestPlans.sendWrite = { responseDelayMs: 1000 };
+  const outcome = phone.actions.sendDraft(receiptId);
+  await clock.advanceTime(100);
+  operator.addItems(receiptId, [{ productId: 'tea', qty: 1 }]);
+  await waitForResult(outcome);
+
+  expect(phone.getTable('t-1').openTotalCents).toBe(750);
+});
+
+test('ignores an event that is older than a response', async () => {
+  const { phone, clock } = await openRestaurant();
+  phone.eventPlan = { delayMs: 500 };
+  const receiptId = phone.startDraft('t-1', 'lager');
+  void phone.actions.sendDraft(receiptId);
+  await clock.advanceTime(300);
+  phone.addUnits(receiptId, 'tea');
+  void phone.actions.sendDraft(receiptId);
+  await clock.advanceTime(300);
+
+  expect(phone.getTable('t-1').openTotalCents).toBe(750);
+});
+
+test('does not revive a closed receipt from a late response', async () => {
+  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const receiptId = await createReceipt({ lager: 1 });
+  phone.requestPlans.lockReceipt = { responseDelayMs: 7000 };
+  phone.actions.openPayment(receiptId);
+  await clock.advanceTime(100);
+  operator.cancelReceipt(receiptId);
+  await clock.advanceTime(8000);
+
+  expect(phone.getTable('t-1').status).toBe('free');
+});
+
+test('does not revive a receipt from a stored result that is older than the snapshot', async () => {
+  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  void phone.actions.sendDraft(receiptId);
+  phone.killApp();
+  await clock.advanceTime(3_600_000);
+  operator.payReceipt(receiptId);
+  phone.restartApp();
+  await waitUntilSynced(phone);
+
+  expect(phone.getTable('t-1').status).toBe('free');
+});
+
+test('forgets a closed receipt after 60 s', async () => {
+  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  operator.payReceipt(await createReceipt({ lager: 1 }));
+  await clock.advanceTime(62_000);
+
+  expect(phone.getState().closedReceipts).toEqual({});
+});
+
+test('keeps a new receipt that a late snapshot lacks', async () => {
+  const restaurant = await openRestaurant();
+  const { phone, clock } = restaurant;
+  await startSlowPoll(restaurant);
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(1100);
+
+  expect(phone.getTable('t-1').openTotalCents).toBe(450);
+});
+
+test('does not revive a paid receipt from a late snapshot', async () => {
+  const restaurant = await openRestaurant();
+  const { phone, clock, createReceipt } = restaurant;
+  const receiptId = await createReceipt({ lager: 1 });
+  await startSlowPoll(restaurant);
+  phone.actions.addPaymentPart(receiptId, 'cash');
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(1100);
+
+  expect(phone.getTable('t-1').status).toBe('free');
+});
+
+test('keeps a UI release from the stream that a late poll lacks', async () => {
+  const restaurant = await openRestaurant();
+  const { phone, clock, operator } = restaurant;
+  phone.requestPlans.streamEvents = { requestDelayMs: 100 };
+  await startSlowPoll(restaurant);
+  phone.eventPlan = {};
+  operator.offerUiRelease({ version: '1.1.0' });
+  await clock.advanceTime(5000);
+
+  expect(phone.getState().uiRelease).toEqual({ version: '1.1.0' });
+});
+
+test('ignores a snapshot from the stream that is older than the last poll', async () => {
+  const { phone, clock, createReceipt, waitUntil } = await openRestaurant();
+  phone.requestPlans.getSnapshot = { requestDelayMs: 500 };
+  phone.eventPlan = { fault: 'stream_stalled' };
+  await waitUntil(() => phone.listRequests('getSnapshot').length > 0);
+  phone.eventPlan = { delayMs: 1000 };
+  await clock.advanceTime(400);
+  await createReceipt({ lager: 1 });
+  await clock.advanceTime(700);
+
+  expect(phone.getState().snapshotSequenceNumber).toBe(1);
+  expect(phone.getTable('t-1').openTotalCents).toBe(450);
+});

@@ -1,0 +1,147 @@
+import { openRestaurant } from './test-restaurant';
+
+const ENTERED_PARTS = [{ method: 'cash', amountCents: 2340, tenderedCents: 3000 }];
+
+/** A receipt of 2340 cents in Pay, with ENTERED_PARTS. */
+async function openWithPayment() {
+  const restaurant = await openRestaurant();
+  const { phone, createReceipt } = restaurant;
+  const receiptId = await createReceipt({ schnitzel: 1, lager: 1 });
+  phone.actions.openPayment(receiptId);
+  phone.actions.addPaymentPart(receiptId, 'cash');
+  const [{ id }] = phone.listParts(receiptId);
+  phone.actions.updatePaymentPart(receiptId, id, { tenderedCents: 3000 });
+  return { ...restaurant, receiptId };
+}
+
+test('books one payment when Finish is tapped twice', async () => {
+  const { phone, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  void phone.actions.finishPayment(receiptId);
+  void phone.actions.finishPayment(receiptId);
+  await waitUntilSynced(phone);
+
+  expect(operator.listPayments()).toMatchObject([{ registerReceiptNo: 'R-0001' }]);
+  expect(phone.listRequests('sendWrite')).toHaveLength(1);
+  expect(phone.listNoticeTypes()).toEqual([]);
+});
+
+test('shows the original number and change after a lost response and a kill', async () => {
+  const { phone, clock, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(1000);
+  phone.restartApp();
+  await waitUntilSynced(phone);
+
+  expect(phone.getState().work.paymentResults).toMatchObject([
+    { payment: { registerReceiptNo: 'R-0001', changeCents: 660 } },
+  ]);
+  expect(operator.listPayments()).toHaveLength(1);
+  expect(phone.listNoticeTypes()).toEqual([]);
+});
+
+test('restores the parts after a lost request and a kill', async () => {
+  const { phone, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  phone.requestPlans.sendWrite = { fault: 'request_dropped' };
+  void phone.actions.finishPayment(receiptId);
+  phone.restartApp();
+  await waitUntilSynced(phone);
+
+  expect(operator.listPayments()).toEqual([]);
+  expect(phone.listParts(receiptId)).toMatchObject(ENTERED_PARTS);
+  expect(phone.listNotices()).toMatchObject([{ type: 'write_aborted', kind: 'pay' }]);
+});
+
+test('retries under one key for at most 8 s', async () => {
+  const { phone, clock, waitForResult, receiptId } = await openWithPayment();
+  phone.requestPlans.sendWrite = { fault: 'connection_refused' };
+  const startTimeMs = clock.getTimeMs();
+  expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('unknown');
+
+  const keys = phone.listRequests('sendWrite').map(({ parameters }) => parameters[0].id);
+  expect(clock.getTimeMs() - startTimeMs).toBeLessThanOrEqual(8000);
+  expect(keys).toEqual(Array(7).fill(keys[0]));
+});
+
+test('ends the retries when offline begins, and sends nothing after the outage', async () => {
+  const { phone, clock, startOutage, endOutage, receiptId } = await openWithPayment();
+  phone.hasWifi = false;
+  void phone.actions.finishPayment(receiptId);
+  await startOutage(phone);
+  phone.requests.length = 0;
+  await endOutage(phone);
+  await clock.advanceTime(30_000);
+
+  expect(phone.listRequests('sendWrite')).toEqual([]);
+  expect(phone.listParts(receiptId)).toMatchObject(ENTERED_PARTS);
+});
+
+test('resumes no retry after the app returns from the background', async () => {
+  const { phone, clock, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  phone.hasWifi = false;
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(100);
+  phone.suspendApp();
+  await clock.advanceTime(600_000);
+  phone.hasWifi = true;
+  phone.resumeApp();
+  await waitUntilSynced(phone);
+
+  expect(operator.listPayments()).toEqual([]);
+  expect(phone.listNoticeTypes()).toEqual(['write_aborted']);
+});
+
+test('clears the notice of an aborted payment when a tap books it', async () => {
+  const { phone, waitForResult, waitUntilSynced, receiptId } = await openWithPayment();
+  phone.requestPlans.sendWrite = { fault: 'request_dropped' };
+  void phone.actions.finishPayment(receiptId);
+  await waitUntilSynced(phone);
+  phone.requestPlans = {};
+
+  expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('confirmed');
+  expect(phone.listNoticeTypes()).toEqual([]);
+});
+
+test('freezes the parts while the outcome is unknown', async () => {
+  const { phone, waitForResult, receiptId } = await openWithPayment();
+  phone.hasWifi = false;
+  await waitForResult(phone.actions.finishPayment(receiptId));
+  phone.actions.removePaymentPart(receiptId, phone.listParts(receiptId)[0].id);
+  phone.actions.discardPayment(receiptId);
+
+  expect(phone.listParts(receiptId)).toMatchObject(ENTERED_PARTS);
+});
+
+test('calls resolve until the register answers, although the event shows the receipt closed', async () => {
+  const { phone, clock, receiptId } = await openWithPayment();
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  phone.requestPlans.resolveWrite = { fault: 'server_error' };
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(30_000);
+  expect(phone.getOrder(receiptId)).toMatchObject({
+    status: 'closed',
+    operation: { status: 'unknown' },
+  });
+
+  phone.requestPlans = {};
+  await clock.advanceTime(1100);
+  expect(phone.getState().work.paymentResults).toHaveLength(1);
+});
+
+test('reports a payment that failed to print as paid', async () => {
+  const { phone, operator, waitForResult, receiptId } = await openWithPayment();
+  operator.setSwitches({ hasPaper: false });
+  await waitForResult(phone.actions.finishPayment(receiptId));
+
+  expect(phone.getState().work.paymentResults).toMatchObject([
+    { payment: { registerReceiptNo: 'R-0001' }, printStatus: 'failed' },
+  ]);
+});
+
+test('deletes the stored record of a payment when its result is dismissed', async () => {
+  const { phone, waitForResult, receiptId } = await openWithPayment();
+  await waitForResult(phone.actions.finishPayment(receiptId));
+  phone.actions.dismissPaymentResult(receiptId);
+
+  expect(phone.services.storage.getItem('work.register-1')).not.toContain('2340');
+});

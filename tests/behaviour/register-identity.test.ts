@@ -1,0 +1,148 @@
+import { openRestaurant, REGISTER_HOST } from './test-restaurant';
+
+const NEW_HOST = '192.168.1.21';
+
+function listRequestsWithToken(phone) {
+  return phone.requests.filter(({ deviceToken }) => deviceToken !== null);
+}
+
+async function revokePhone({ phone, operator, waitUntil }) {
+  operator.revokeDevice(phone.getState().connection.id);
+  await waitUntil(() => phone.getState().connection === null);
+}
+
+test('deletes the token and the cached receipts when the device is revoked', async () => {
+  const restaurant = await openRestaurant();
+  const { phone } = restaurant;
+  await revokePhone(restaurant);
+
+  expect(phone.getState().revokedConnection).toMatchObject({ registerId: 'register-1' });
+  expect(phone.services.secureStorage.values.size).toBe(0);
+  expect(phone.services.cacheStorage.values.size).toBe(0);
+});
+
+test('unpairs on a 401 to a write, and keeps its outcome unknown', async () => {
+  const { phone, clock } = await openRestaurant();
+  phone.fixedResults.sendWrite = { ok: false, error: { type: 'unauthorized' } };
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(100);
+
+  expect(phone.getState()).toMatchObject({
+    connection: null,
+    work: { operations: [{ status: 'unknown' }] },
+  });
+});
+
+test('holds a draft across a revocation and a new pairing', async () => {
+  const restaurant = await openRestaurant();
+  const { phone, pairPhone, waitForResult } = restaurant;
+  const receiptId = phone.startDraft('t-1', 'lager');
+  await revokePhone(restaurant);
+  await pairPhone(phone);
+
+  expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});
+
+test('resolves an unknown payment after a revocation, a restart and a new pairing', async () => {
+  const restaurant = await openRestaurant();
+  const { phone, clock, pairPhone, createReceipt } = restaurant;
+  const receiptId = await createReceipt({ lager: 1 });
+  phone.actions.addPaymentPart(receiptId, 'credit');
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(100);
+  await revokePhone(restaurant);
+  phone.restartApp();
+  await pairPhone(phone);
+
+  expect(phone.getState().work.paymentResults).toMatchObject([
+    { payment: { registerReceiptNo: 'R-0001' } },
+  ]);
+});
+
+test('resolves an unknown order after pairing with the same register at a new address', async () => {
+  const { phone, registersByHost, pairPhone, startOutage } = await openRestaurant();
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await startOutage(phone);
+  registersByHost.set(NEW_HOST, registersByHost.get(REGISTER_HOST));
+  registersByHost.delete(REGISTER_HOST);
+  phone.hasWifi = true;
+  await pairPhone(phone, NEW_HOST);
+
+  expect(phone.getTable('t-1')).toMatchObject({ status: 'occupied', openTotalCents: 450 });
+  expect(phone.listNoticeTypes()).toEqual(['order_sent']);
+});
+
+test('shows a draft only while the phone is paired with its register', async () => {
+  const { phone, registersByHost, createRegister, pairPhone } = await openRestaurant();
+  phone.startDraft('t-1', 'lager');
+  registersByHost.set(NEW_HOST, createRegister('register-2'));
+  await pairPhone(phone, NEW_HOST);
+  expect(phone.getTable('t-1').status).toBe('free');
+
+  await pairPhone(phone, REGISTER_HOST);
+  expect(phone.getTable('t-1').status).toBe('unsent');
+});
+
+test('sends no token to another register at the old address', async () => {
+  const { phone, clock, registersByHost, createRegister } = await openRestaurant();
+  registersByHost.set(REGISTER_HOST, createRegister('register-2'));
+  phone.requests.length = 0;
+  phone.restartApp();
+  await clock.advanceTime(30_000);
+  expect(phone.getState()).toMatchObject({ syncStatus: 'offline', syncError: 'wrong_register' });
+
+  phone.actions.disconnectDevice();
+  expect(listRequestsWithToken(phone)).toEqual([]);
+});
+
+test.each(['invalid_response', 'server_error', 'unauthorized'])(
+  'sends no token once the address answers the status call with %s',
+  async (type) => {
+    const { phone, clock, createReceipt, waitUntil } = await openRestaurant();
+    const receiptId = await createReceipt({ lager: 1 });
+    phone.fixedResults.getStatus = { ok: false, error: { type } };
+    phone.eventPlan = { fault: 'stream_stalled' };
+    phone.requests.length = 0;
+    await waitUntil(() => phone.getState().syncError !== null);
+    phone.addUnits(receiptId, 'cola');
+    void phone.actions.sendDraft(receiptId);
+    void phone.actions.checkVoucher(receiptId, 'GS-1');
+    void phone.actions.renameDevice('Terrace');
+    phone.actions.openPayment(receiptId);
+    await clock.advanceTime(30_000);
+
+    expect(listRequestsWithToken(phone)).toEqual([]);
+    expect(phone.getState().connection).not.toBeNull();
+  },
+);
+
+test('stays paired when the 401 to a write comes from another register', async () => {
+  const { phone, clock, registersByHost, createRegister } = await openRestaurant();
+  registersByHost.set(REGISTER_HOST, createRegister('register-2'));
+  phone.eventPlan = { fault: 'stream_stalled' };
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(3000);
+
+  expect(phone.getState()).toMatchObject({
+    connection: { registerId: 'register-1' },
+    syncError: 'wrong_register',
+  });
+});
+
+test('reports a newer protocol, even if its status has no registerId, and keeps the draft', async () => {
+  const { phone, clock } = await openRestaurant();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  const value = { registerId: '', registerName: '', protocolVersion: 2 };
+  phone.fixedResults.getStatus = { ok: true, value };
+  phone.actions.reconnectNow();
+  await clock.advanceTime(100);
+
+  expect(phone.getState()).toMatchObject({
+    syncStatus: 'offline',
+    syncError: 'protocol_unsupported',
+  });
+  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});

@@ -1,0 +1,94 @@
+import { openRestaurant } from './test-restaurant';
+
+/** A receipt of 4 x 450 cents, and a function that splits off one unit of that version. */
+async function openWithReceipt() {
+  const restaurant = await openRestaurant();
+  const { phone, operator, createReceipt } = restaurant;
+  const receipt = operator.getReceipt(await createReceipt({ lager: 4 }));
+  return {
+    ...restaurant,
+    receipt,
+    splitOneUnit: () =>
+      phone.actions.splitReceipt(receipt, [{ lineId: receipt.lines[0].id, qty: 1 }]),
+    listTotals: () => operator.listReceipts().map(({ totalCents }) => totalCents),
+  };
+}
+
+test('splits off one unit without printing', async () => {
+  const { phone, operator, waitForResult, receipt, splitOneUnit } = await openWithReceipt();
+  const printJobs = operator.listPrintJobs();
+  const { newReceiptId } = await waitForResult(splitOneUnit());
+
+  expect(phone.getOrder(receipt.id).totalCents).toBe(1350);
+  expect(phone.getOrder(newReceiptId).totalCents).toBe(450);
+  expect(operator.listPrintJobs()).toEqual(printJobs);
+});
+
+test('splits once when Confirm is tapped twice', async () => {
+  const { phone, waitForResult, splitOneUnit, listTotals } = await openWithReceipt();
+  await waitForResult(Promise.all([splitOneUnit(), splitOneUnit()]));
+
+  expect(listTotals()).toEqual([1350, 450]);
+  expect(phone.listNoticeTypes()).toEqual([]);
+});
+
+test('splits once when the response is lost and the app is killed', async () => {
+  const { phone, clock, waitUntilSynced, splitOneUnit, listTotals } = await openWithReceipt();
+  phone.requestPlans.sendWrite = { fault: 'connection_reset' };
+  void splitOneUnit();
+  await clock.advanceTime(1000);
+  phone.restartApp();
+  await waitUntilSynced(phone);
+
+  expect(listTotals()).toEqual([1350, 450]);
+  expect(phone.listNoticeTypes()).toEqual([]);
+});
+
+test('does not split a receipt that changed after the waiter saw it', async () => {
+  const { clock, operator, waitForResult, receipt, splitOneUnit, listTotals } =
+    await openWithReceipt();
+  operator.addItems(receipt.id, [{ productId: 'pretzel', qty: 1 }]);
+  await clock.advanceTime(100);
+
+  expect(await waitForResult(splitOneUnit())).toMatchObject({ outcome: 'conflict' });
+  expect(listTotals()).toEqual([2000]);
+});
+
+test('keeps the remaining receipt on the table of the payment result', async () => {
+  const { phone, waitForResult, splitOneUnit } = await openWithReceipt();
+  const { newReceiptId } = await waitForResult(splitOneUnit());
+  phone.actions.addPaymentPart(newReceiptId, 'cash');
+  await waitForResult(phone.actions.finishPayment(newReceiptId));
+
+  expect(phone.getState().work.paymentResults).toMatchObject([{ tableId: 't-1' }]);
+  expect(phone.getTable('t-1')).toMatchObject({ openReceiptCount: 1, openTotalCents: 1350 });
+});
+
+test('moves a draft with the receipt that this phone transfers, without a conflict', async () => {
+  const { phone, waitForResult, receipt } = await openWithReceipt();
+  phone.addUnits(receipt.id, 'cola');
+  await waitForResult(phone.actions.transferReceipt(receipt, 't-2'));
+
+  expect(phone.getTable('t-2').unsentUnitCount).toBe(1);
+  expect(phone.listNoticeTypes()).toEqual([]);
+});
+
+test('does not merge into a receipt with a pending write', async () => {
+  const { phone, operator, createReceipt, waitForResult, receipt, splitOneUnit } =
+    await openWithReceipt();
+  const source = operator.getReceipt(await createReceipt({ tea: 1 }));
+  void splitOneUnit();
+
+  expect(await waitForResult(phone.actions.mergeReceipts(source, receipt))).toBe('not_sent');
+});
+
+test('sends the draft of a merge target after the merge', async () => {
+  const { phone, operator, createReceipt, waitForResult, receipt, listTotals } =
+    await openWithReceipt();
+  const source = operator.getReceipt(await createReceipt({ tea: 1 }));
+  phone.addUnits(receipt.id, 'cola');
+  void phone.actions.mergeReceipts(source, receipt);
+  await waitForResult(phone.actions.sendDraft(receipt.id));
+
+  expect(listTotals()).toEqual([2500]);
+});

@@ -1,0 +1,203 @@
+import { selectCanWrite } from '@/state/selectors';
+import { openRestaurant } from './test-restaurant';
+
+function listIntervalsMs(requests) {
+  return requests.slice(1).map(({ timeMs }, index) => timeMs - requests[index].timeMs);
+}
+
+/** Leaves `phone` with working polls and no stream. */
+async function openWithoutStream(fault) {
+  const restaurant = await openRestaurant();
+  restaurant.phone.requestPlans.streamEvents = { fault };
+  restaurant.phone.actions.reconnectNow();
+  await restaurant.clock.advanceTime(5000);
+  restaurant.phone.requests.length = 0;
+  return restaurant;
+}
+
+test('sends no request and notifies no subscriber while only heartbeats arrive', async () => {
+  const { phone, clock } = await openRestaurant();
+  const listener = jest.fn();
+  phone.subscribe(listener);
+  phone.requests.length = 0;
+  await clock.advanceTime(60_000);
+
+  expect(phone.requests).toEqual([]);
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('shows a change within 3 s when the stream is half-open', async () => {
+  const { phone, clock, operator } = await openRestaurant();
+  phone.eventPlan = { fault: 'stream_stalled' };
+  operator.createReceipt('t-1', [{ productId: 'lager', qty: 1 }]);
+  await clock.advanceTime(3000);
+
+  expect(phone.getTable('t-1').openTotalCents).toBe(450);
+});
+
+test('polls and reopens the stream after 2 s of silence', async () => {
+  const { phone, clock, createReceipt } = await openRestaurant();
+  await createReceipt({ lager: 1 });
+  phone.eventPlan = { fault: 'stream_stalled' };
+  phone.requests.length = 0;
+  await clock.advanceTime(1999);
+  expect(phone.requests).toEqual([]);
+
+  await clock.advanceTime(21);
+  expect(phone.requests.map(({ method }) => method)).toEqual([
+    'getStatus',
+    'streamEvents',
+    'getSnapshot',
+  ]);
+});
+
+test('polls at once when the first stream stays silent for 2 s', async () => {
+  const { phone, clock } = await openRestaurant();
+  phone.requestPlans.streamEvents = { fault: 'response_dropped' };
+  phone.restartApp();
+  await clock.advanceTime(2040);
+
+  expect(phone.getState().syncStatus).toBe('live');
+});
+
+test.each(['response_dropped', 'server_error'])(
+  'polls every 2 s while each stream ends in %s',
+  async (fault) => {
+    const { phone, clock } = await openWithoutStream(fault);
+    await clock.advanceTime(20_000);
+
+    expect(phone.listRequests('getSnapshot')).toHaveLength(10);
+  },
+);
+
+test('stays live on polls that return 304', async () => {
+  const { phone, clock } = await openWithoutStream('response_dropped');
+  const listener = jest.fn();
+  phone.subscribe(listener);
+  await clock.advanceTime(30_000);
+
+  expect(phone.getState().syncStatus).toBe('live');
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('shows a change that just misses a poll within 3 s', async () => {
+  const { phone, clock, operator, waitUntil } = await openWithoutStream('response_dropped');
+  await waitUntil(() => phone.listRequests('getSnapshot').length > 0);
+  await clock.advanceTime(10);
+  operator.createReceipt('t-1', [{ productId: 'lager', qty: 1 }]);
+  await clock.advanceTime(3000);
+
+  expect(phone.getTable('t-1').openTotalCents).toBe(450);
+});
+
+test('goes offline 5 s after the last valid response, and keeps the receipts', async () => {
+  const { phone, clock, createReceipt } = await openRestaurant();
+  await createReceipt({ lager: 1 });
+  phone.hasWifi = false;
+  await clock.advanceTime(4999);
+  expect(phone.getState().syncStatus).toBe('reconnecting');
+
+  await clock.advanceTime(1);
+  expect(phone.getState().syncStatus).toBe('offline');
+  expect(phone.getTable('t-1').openTotalCents).toBe(450);
+});
+
+test('backs off by 1, 2, 4 and 8 s, then by 15 s', async () => {
+  const { phone, clock } = await openRestaurant();
+  phone.requestPlans.getStatus = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
+  phone.requests.length = 0;
+  phone.actions.reconnectNow();
+  await clock.advanceTime(45_000);
+
+  expect(listIntervalsMs(phone.requests)).toEqual([1000, 2000, 4000, 8000, 15_000, 15_000]);
+});
+
+test('starts the backoff at 1 s again after a successful connection', async () => {
+  const { phone, clock, endOutage } = await openRestaurant();
+  phone.hasWifi = false;
+  await clock.advanceTime(60_000);
+  await endOutage(phone);
+  phone.requestPlans.getStatus = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
+  phone.eventPlan = { fault: 'stream_stalled' };
+  phone.requests.length = 0;
+  await clock.advanceTime(6000);
+
+  expect(listIntervalsMs(phone.requests)).toEqual([1000, 2000]);
+});
+
+test('reconnects at once on Try now', async () => {
+  const { phone, clock } = await openRestaurant();
+  phone.hasWifi = false;
+  await clock.advanceTime(60_000);
+  phone.hasWifi = true;
+  phone.actions.reconnectNow();
+  await clock.advanceTime(40);
+
+  expect(phone.getState()).toMatchObject({ syncStatus: 'live', syncError: null });
+});
+
+test('sends nothing in the background', async () => {
+  const { phone, clock } = await openRestaurant();
+  phone.actions.setForeground(false);
+  phone.requests.length = 0;
+  await clock.advanceTime(60_000);
+
+  expect(phone.requests).toEqual([]);
+});
+
+test('enables writes on foreground only with a fresh snapshot', async () => {
+  const { phone, clock, createReceipt } = await openRestaurant();
+  phone.suspendApp();
+  await createReceipt({ lager: 1 });
+  phone.resumeApp();
+  await clock.advanceTime(39);
+  expect(selectCanWrite(phone.getState())).toBe(false);
+
+  await clock.advanceTime(1);
+  expect(selectCanWrite(phone.getState())).toBe(true);
+  expect(phone.getTable('t-1').openTotalCents).toBe(450);
+});
+
+test('confirms an order on foreground that was in flight at the move to the background', async () => {
+  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  phone.suspendApp();
+  await clock.advanceTime(60_000);
+  phone.resumeApp();
+  await waitUntilSynced(phone);
+
+  expect(operator.listReceipts()).toMatchObject([{ totalCents: 450 }]);
+  expect(phone.listNoticeTypes()).toEqual(['order_sent']);
+});
+
+test('reports a disabled plugin, and reconnects when it is enabled', async () => {
+  const { phone, clock, operator } = await openRestaurant();
+  operator.setSwitches({ isPluginEnabled: false });
+  await clock.advanceTime(2100);
+  expect(phone.getState()).toMatchObject({ syncStatus: 'offline', syncError: 'plugin_disabled' });
+
+  operator.setSwitches({ isPluginEnabled: true });
+  await clock.advanceTime(1100);
+  expect(phone.getState().syncStatus).toBe('live');
+});
+
+test('loads the catalog again after a failure', async () => {
+  const { phone, clock, operator } = await openRestaurant();
+  phone.requestPlans.getCatalog = { fault: 'invalid_response' };
+  operator.updateProduct('lager', { priceCents: 500 });
+  await clock.advanceTime(100);
+  expect(phone.getState().catalogError).toBe('invalid_response');
+
+  phone.requestPlans = {};
+  await clock.advanceTime(1100);
+  expect(phone.getState()).toMatchObject({ catalogError: null, catalog: { catalogVersion: 2 } });
+});
+
+test('measures the offset of a wrong device clock from serverTime', async () => {
+  const { phone, clock, waitUntilSynced } = await openRestaurant();
+  phone.services.clock = { ...clock, getTimeMs: () => clock.getTimeMs() + 3_600_000 };
+  phone.restartApp();
+  await waitUntilSynced(phone);
+
+  expect(phone.getState().clockOffsetMs).toBe(-3_600_010);
+});

@@ -1,0 +1,113 @@
+import { selectProduct } from '@/state/catalog-selectors';
+import { selectOrder, selectTableSummary } from '@/state/order-selectors';
+import { createMemoryStorage } from '@dev/fakes/memory-storage';
+import { createStoreServices } from '@tests/support/store-services';
+import { launchApp } from '@tests/support/virtual-app';
+
+const LATENCY_MS = 10;
+
+function createFaultyStorage() {
+  const values = new Map();
+  const memoryStorage = createMemoryStorage(values);
+  const storage = {
+    ...memoryStorage,
+    values,
+    isFull: false,
+    isUnreadable: false,
+    getItem(key) {
+      if (storage.isUnreadable) throw new Error(`Cannot read ${key}`);
+      return memoryStorage.getItem(key);
+    },
+    setItem(key, value) {
+      if (storage.isFull) throw new Error(`No space left to write ${key}`);
+      memoryStorage.setItem(key, value);
+    },
+  };
+  return storage;
+}
+
+/** Formats lines as "2 Cola" or "1 Burger: no onion". */
+export function formatLines(lines) {
+  return lines.map(({ qty, name, note }) => `${qty} ${name}${note && `: ${note}`}`);
+}
+
+/** An unpaired phone with the production store. Each message takes LATENCY_MS in each direction. */
+export function createTestPhone({ clock, createId, register, registersByHost }, overrides) {
+  const storage = createFaultyStorage();
+  const cacheStorage = createFaultyStorage();
+  const secureStorage = createFaultyStorage();
+  const services = createStoreServices(register, {
+    clock,
+    createId,
+    storage,
+    cacheStorage,
+    secureStorage,
+    ...overrides,
+  });
+  const requests = [];
+
+  const network = {
+    planRequest(request) {
+      requests.push({ ...request, timeMs: clock.getTimeMs() });
+      const plan = { fault: 'none', requestDelayMs: LATENCY_MS, responseDelayMs: LATENCY_MS };
+      if (!phone.hasWifi) return { ...plan, fault: 'connection_refused' };
+      return { ...plan, ...phone.requestPlans[request.method] };
+    },
+    planEvent: () => ({
+      fault: phone.hasWifi ? 'none' : 'stream_stalled',
+      delayMs: LATENCY_MS,
+      ...phone.eventPlan,
+    }),
+    handleRequest({ method, parameters, address, deviceToken }) {
+      const client = registersByHost
+        .get(address.host)
+        ?.createClient({ deviceToken, language: 'en' });
+      if (!client) return { ok: false, error: { type: 'unreachable' } };
+      return phone.fixedResults[method] ?? client[method](...parameters);
+    },
+  };
+
+  const phone = {
+    services,
+    hasWifi: true,
+    /** Overrides of the transmission plan, by method. See tests/support/faulty-client.ts. */
+    requestPlans: {},
+    eventPlan: {},
+    /** Results that replace the register's, by method. */
+    fixedResults: {},
+    /** Every transmission, retries included. */
+    requests,
+
+    listRequests: (method) => requests.filter((request) => request.method === method),
+    getOrder: (receiptId) => selectOrder(phone.getState(), receiptId),
+    getTable: (tableId) => selectTableSummary(phone.getState(), tableId),
+    listUnsentLines: (receiptId) => formatLines(phone.getOrder(receiptId).unsentLines),
+    listParts: (receiptId) => phone.getState().work.paymentDrafts[receiptId]?.parts ?? [],
+    listNoticeTypes: () => phone.listNotices().map(({ type }) => type),
+
+    listNotices() {
+      const { sessionNotices, work } = phone.getState();
+      return [...sessionNotices, ...work.notices].map(({ notice }) => notice);
+    },
+
+    addUnits(receiptId, ...productIds) {
+      for (const productId of productIds) {
+        phone.actions.addProductUnit(receiptId, selectProduct(phone.getState(), productId));
+      }
+    },
+
+    /** Returns the id of a new receipt with a draft of `productIds`. */
+    startDraft(tableId, ...productIds) {
+      const receiptId = phone.actions.startReceipt(tableId);
+      phone.addUnits(receiptId, ...productIds);
+      return receiptId;
+    },
+
+    /** Kills the app and starts it from its storage. */
+    restartApp() {
+      phone.killApp();
+      Object.assign(phone, launchApp(services, network));
+    },
+  };
+  return Object.assign(phone, launchApp(services, network));
+}

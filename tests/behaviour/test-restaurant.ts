@@ -1,0 +1,94 @@
+import { createFakeRegister } from '@dev/fake-register/fake-register';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createVirtualClock } from '@tests/support/virtual-clock';
+import { createTestPhone } from './test-phone';
+
+/** A key of the virtual network. No socket is opened. */
+export const REGISTER_HOST = '192.168.1.20';
+
+const STEP_MS = 10;
+const MAX_WAIT_MS = 60_000;
+
+/** A fake register on a virtual clock and a virtual network. */
+export function createRestaurant() {
+  const clock = createVirtualClock();
+  let idCount = 0;
+  const createId = () => `id-${(idCount += 1)}`;
+  const createRegister = (registerId) =>
+    createFakeRegister({ clock, createId, registerId, catalog: createInnCatalog('en') });
+  const register = createRegister('register-1');
+  const { operator } = register;
+  const registersByHost = new Map([[REGISTER_HOST, register]]);
+
+  async function waitUntil(isExpected) {
+    for (let elapsedMs = 0; !isExpected(); elapsedMs += STEP_MS) {
+      if (elapsedMs > MAX_WAIT_MS)
+        throw new Error(`${isExpected} is false after ${MAX_WAIT_MS} ms`);
+      await clock.advanceTime(STEP_MS);
+    }
+  }
+
+  /** Advances the clock until `promise` resolves, and returns its value. */
+  async function waitForResult(promise) {
+    let isResolved = false;
+    void promise.then(() => (isResolved = true));
+    await waitUntil(() => isResolved);
+    return promise;
+  }
+
+  /** Advances the clock until `phone` is live, has the catalog and has no pending operation. */
+  function waitUntilSynced(phone) {
+    return waitUntil(() => {
+      const { syncStatus, catalog, work } = phone.getState();
+      return syncStatus === 'live' && catalog !== null && work.operations.length === 0;
+    });
+  }
+
+  function createPhone(serviceOverrides) {
+    return createTestPhone({ clock, createId, register, registersByHost }, serviceOverrides);
+  }
+
+  async function pairPhone(phone = createPhone(), host = REGISTER_HOST) {
+    const code = registersByHost.get(host).operator.createPairingCode();
+    await waitForResult(phone.actions.pairDevice({ host, port: 8470, code }));
+    await waitUntilSynced(phone);
+    return phone;
+  }
+
+  return {
+    clock,
+    operator,
+    registersByHost,
+    createRegister,
+    createPhone,
+    pairPhone,
+    waitUntil,
+    waitForResult,
+    waitUntilSynced,
+
+    /** Creates a receipt on table t-1 at the register, and returns its id once the phones have it. */
+    async createReceipt(qtyByProductId) {
+      const items = Object.entries(qtyByProductId).map(([productId, qty]) => ({ productId, qty }));
+      const { id } = operator.createReceipt('t-1', items);
+      await clock.advanceTime(STEP_MS);
+      return id;
+    },
+
+    async startOutage(phone) {
+      phone.hasWifi = false;
+      await waitUntil(() => phone.getState().syncStatus === 'offline');
+    },
+
+    async endOutage(phone) {
+      phone.hasWifi = true;
+      await waitUntilSynced(phone);
+    },
+  };
+}
+
+/** A restaurant with one paired, synced `phone`. */
+export async function openRestaurant(serviceOverrides) {
+  const restaurant = createRestaurant();
+  const phone = await restaurant.pairPhone(restaurant.createPhone(serviceOverrides));
+  return { ...restaurant, phone };
+}

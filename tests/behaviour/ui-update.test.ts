@@ -1,0 +1,74 @@
+import { openRestaurant } from './test-restaurant';
+
+/** The register offers a release, whose download takes no time. */
+async function openWithRelease() {
+  const reloadApp = jest.fn();
+  const updater = {
+    currentVersion: '1.0.0',
+    async loadRelease({ waitUntilIdle }) {
+      await waitUntilIdle();
+      reloadApp();
+      return null;
+    },
+  };
+  const restaurant = await openRestaurant({ updater });
+  restaurant.operator.offerUiRelease({ version: '1.1.0' });
+  await restaurant.clock.advanceTime(100);
+  return { ...restaurant, reloadApp };
+}
+
+test('reloads only after the write in flight and the one that waits for it', async () => {
+  const { phone, clock, reloadApp } = await openWithRelease();
+  phone.requestPlans.sendWrite = { responseDelayMs: 1000 };
+  const receiptId = phone.startDraft('t-1', 'lager');
+  void phone.actions.sendDraft(receiptId);
+  phone.addUnits(receiptId, 'cola');
+  void phone.actions.leaveReceipt(receiptId);
+  void phone.actions.loadUpdate();
+  await clock.advanceTime(2000);
+  expect(phone.getState().update.status).toBe('waiting_for_writes');
+  expect(reloadApp).not.toHaveBeenCalled();
+
+  await clock.advanceTime(200);
+  expect(reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('does not wait for an operation whose outcome is unknown', async () => {
+  const { phone, waitForResult, reloadApp } = await openWithRelease();
+  phone.requestPlans.sendWrite = { fault: 'server_error' };
+  await waitForResult(phone.actions.sendDraft(phone.startDraft('t-1', 'lager')));
+  await phone.actions.loadUpdate();
+
+  expect(reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('does not reload while a draft exists in memory only', async () => {
+  const { phone, clock, reloadApp } = await openWithRelease();
+  phone.services.storage.isFull = true;
+  phone.startDraft('t-1', 'lager');
+  void phone.actions.loadUpdate();
+  await clock.advanceTime(5000);
+  expect(reloadApp).not.toHaveBeenCalled();
+
+  phone.services.storage.isFull = false;
+  await clock.advanceTime(200);
+  expect(reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('loads once when the offer is dismissed and tapped again during the load', async () => {
+  const { phone, clock, reloadApp } = await openWithRelease();
+  void phone.actions.loadUpdate();
+  phone.actions.dismissUpdate();
+  void phone.actions.loadUpdate();
+  await clock.advanceTime(100);
+
+  expect(reloadApp).toHaveBeenCalledTimes(1);
+});
+
+test('remembers a dismissed version across a restart', async () => {
+  const { phone } = await openWithRelease();
+  phone.actions.dismissUpdate();
+  phone.restartApp();
+
+  expect(phone.getState().preferences.dismissedVersion).toBe('1.1.0');
+});
