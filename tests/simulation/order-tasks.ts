@@ -1,0 +1,130 @@
+import { listLastRound } from '@/domain/round';
+import { selectProduct } from '@/state/catalog-selectors';
+import { selectAttentionOrders } from '@/state/order-selectors';
+import { expandWeights } from './random';
+import { PRODUCT_IDS } from './register-actions';
+
+// Each edit tells the oracle what the waiter intends before it calls the store.
+
+const NOTES = ['no onion', 'no ice', 'to share'];
+
+function drawProduct({ app, random }) {
+  return selectProduct(app.getState(), random.drawItem(PRODUCT_IDS));
+}
+
+function addUnit(waiter, { receiptId }) {
+  const product = drawProduct(waiter);
+  waiter.unitOracle.recordEntry([{ name: product.name, note: '', qty: 1 }]);
+  waiter.callAction('addProductUnit', receiptId, product);
+}
+
+function removeUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
+  const line = random.drawItem(unsentLines.filter(({ qty, note }) => qty > 0 && note === ''));
+  if (!line) return;
+  unitOracle.recordRemoval([{ ...line, qty: 1 }]);
+  callAction('removeProductUnit', receiptId, line.productId);
+}
+
+function addLineWithNote(waiter, { receiptId }) {
+  const { random } = waiter;
+  const product = drawProduct(waiter);
+  const edit = { qty: random.drawInteger(1, 4), note: random.drawItem(NOTES), noteScope: 'all' };
+  waiter.unitOracle.recordEntry([{ name: product.name, ...edit }]);
+  waiter.callAction('addEditedLine', receiptId, product, edit);
+}
+
+function addNoteToOneUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
+  const line = random.drawItem(unsentLines.filter(({ qty }) => qty > 0));
+  if (!line) return;
+  const note = random.drawItem(NOTES);
+  unitOracle.recordRemoval([{ ...line, qty: 1 }]);
+  unitOracle.recordEntry([{ ...line, qty: 1, note }]);
+  callAction('editUnsentLine', receiptId, line.id, { qty: line.qty, note, noteScope: 'one' });
+}
+
+function removeUnsentLine({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
+  const line = random.drawItem(unsentLines);
+  if (!line) return;
+  unitOracle.recordRemoval([line]);
+  callAction('removeChange', receiptId, line.id);
+}
+
+function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLines }) {
+  const line = random.drawItem(sentLines.filter(({ isFrozen }) => !isFrozen));
+  if (!line) return;
+  const qty = random.drawInteger(0, line.qty + 1);
+  unitOracle.recordRemoval([{ ...line, qty: -line.removedQty }]);
+  unitOracle.recordEntry([{ ...line, qty: qty - line.qty }]);
+  callAction('setSentLineQty', receiptId, line, qty);
+}
+
+function repeatRound({ app, unitOracle, callAction }, { receiptId, receipt }) {
+  const lines = listLastRound(receipt?.lines ?? []).filter(
+    ({ productId }) => selectProduct(app.getState(), productId).active,
+  );
+  if (lines.length > 0) unitOracle.recordEntry(lines);
+  callAction('repeatLastRound', receiptId);
+}
+
+async function discardDraft(waiter, { receiptId, unsentLines }) {
+  const { app, random, unitOracle, callAction } = waiter;
+  if (unsentLines.length === 0) return;
+  const noticeCount = app.getState().sessionNotices.length;
+  unitOracle.recordRemoval(unsentLines);
+  callAction('discardDraft', receiptId);
+  const newEntries = app.getState().sessionNotices.slice(noticeCount);
+  const entry = newEntries.find(({ notice }) => notice.type === 'draft_discarded');
+
+  await waiter.waitForNextTap();
+  if (!app.getState().sessionNotices.includes(entry) || random.drawBoolean(0.3)) return;
+  unitOracle.recordEntry(unsentLines);
+  await waiter.pressButton(() => callAction('undoDiscard', entry.id));
+}
+
+const EDITS = expandWeights([
+  [10, addUnit],
+  [1, removeUnit],
+  [4, addLineWithNote],
+  [1, addNoteToOneUnit],
+  [1, removeUnsentLine],
+  [3, changeSentQty],
+  [1, repeatRound],
+  [1, discardDraft],
+]);
+
+/** Edits and sends, often without waiting for the outcome, then leaves the receipt. */
+async function editReceipt(waiter, receiptId) {
+  const { random, callAction } = waiter;
+  do {
+    await waiter.waitForNextTap();
+    const order = waiter.getOrder(receiptId);
+    if (order?.isActive) await random.drawItem(EDITS)(waiter, order);
+    if (random.drawBoolean(0.5)) continue;
+    await waiter.waitForNextTap();
+    const awaitsResult = random.drawBoolean(0.3);
+    await waiter.pressButton(() => callAction('sendDraft', receiptId), { awaitsResult });
+  } while (random.drawBoolean(0.6));
+  await waiter.waitForNextTap();
+  void callAction('leaveReceipt', receiptId);
+}
+
+export async function orderOnNewReceipt(waiter) {
+  const tableId = waiter.random.drawItem(waiter.world.tableIds);
+  const receiptId = await waiter.pressButton(() => waiter.callAction('startReceipt', tableId));
+  await editReceipt(waiter, receiptId);
+}
+
+export async function editOpenReceipt(waiter) {
+  const receipt = waiter.drawReceipt();
+  if (receipt) await editReceipt(waiter, receipt.id);
+}
+
+/** Opens a draft from the bar on Rooms. The draft of a closed receipt moves to a new one. */
+export async function resumeDraft(waiter) {
+  const order = waiter.random.drawItem(selectAttentionOrders(waiter.app.getState()));
+  if (!order || order.unsentLines.length === 0) return;
+  if (order.isActive) return editReceipt(waiter, order.receiptId);
+
+  waiter.unitOracle.recordRemoval(order.unsentLines.filter(({ qty }) => qty < 0));
+  await editReceipt(waiter, waiter.callAction('moveDraftToNewReceipt', order.receiptId));
+}

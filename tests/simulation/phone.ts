@@ -1,0 +1,111 @@
+import { createMemoryStorage } from '@dev/fakes/memory-storage';
+import { createStoreServices } from '@tests/support/store-services';
+import { launchApp } from '@tests/support/virtual-app';
+import { createPaymentOracle } from './payment-oracle';
+import { createRandomNetwork } from './random-network';
+import { checkReplica, watchReplica } from './register-oracle';
+import { createUnitOracle } from './unit-oracle';
+import { runWaiter } from './waiter';
+
+/** One phone with its storage, its network link, its waiter and the oracles that observe them. */
+export function createPhone(world, deviceLabel) {
+  const { clock, random, register, createId } = world;
+  const { operator } = register;
+  const reportViolation = (invariant, message) =>
+    world.reportViolation(invariant, `${deviceLabel}: ${message}`);
+  const unitOracle = createUnitOracle(reportViolation);
+  const paymentOracle = createPaymentOracle(clock, reportViolation);
+  const randomNetwork = createRandomNetwork(world);
+  const memoryStorage = createMemoryStorage();
+  let storageFullUntilMs = 0;
+  let killPoint = null;
+  let app;
+
+  const storage = {
+    ...memoryStorage,
+    setItem(key, value) {
+      if (clock.getTimeMs() < storageFullUntilMs) throw new Error(`No space left to write ${key}`);
+      if (killPoint !== 'before_write') {
+        memoryStorage.setItem(key, value);
+        if (key.startsWith('work.')) unitOracle.recordSave();
+      }
+      if (killPoint) killApp();
+    },
+  };
+
+  /** Detects a booking from the register's state, whatever the response says. */
+  async function handleWrite(client, write) {
+    const before = operator.getReceipt(write.receiptId);
+    const response = client.sendWrite(write);
+    const after = operator.getReceipt(write.receiptId);
+    if (before?.version !== after?.version) {
+      world.incrementCount('bookedWrites', write.kind);
+      unitOracle.recordBooking(write, before, after);
+      if (write.kind === 'pay') paymentOracle.recordBooking(write, operator.listPayments().at(-1));
+    }
+    const result = await response;
+    if (!result.ok) unitOracle.recordRefusal(write, result.error);
+    return result;
+  }
+
+  const network = {
+    planEvent: randomNetwork.planEvent,
+    planRequest(request) {
+      const [write] = request.parameters;
+      if (request.method === 'sendWrite') {
+        world.sentKeys.add(write.id);
+        if (write.kind === 'pay') paymentOracle.checkTransmission(write);
+      }
+      return randomNetwork.planRequest(request);
+    },
+    handleRequest({ method, parameters, deviceToken }) {
+      const client = register.createClient({ deviceToken, language: 'en' });
+      if (method === 'sendWrite') return handleWrite(client, ...parameters);
+      return client[method](...parameters);
+    },
+  };
+
+  const overrides = { clock, createId, storage, defaultDeviceLabel: deviceLabel };
+  const services = createStoreServices(register, overrides);
+
+  function startApp() {
+    app = launchApp(services, network);
+    watchReplica(app, reportViolation);
+    app.subscribe(({ syncStatus }) => {
+      if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
+    });
+    void runWaiter({ world, app, unitOracle, paymentOracle });
+  }
+
+  function killApp() {
+    killPoint = null;
+    app.killApp();
+    unitOracle.recordKill();
+    paymentOracle.recordInterruption();
+    clock.startTimer(random.drawInteger(100, 5000), startApp);
+  }
+
+  startApp();
+  return {
+    isActive: () => app.isActive(),
+    getDeviceId: () => app.getState().connection?.id,
+    startOutage: randomNetwork.startOutage,
+    killApp,
+    killAtNextWrite: () => (killPoint = random.drawItem(['before_write', 'after_write'])),
+    fillStorage: (durationMs) => (storageFullUntilMs = clock.getTimeMs() + durationMs),
+    cancelKill: () => (killPoint = null),
+
+    suspendApp(durationMs) {
+      app.suspendApp();
+      clock.startTimer(durationMs, app.resumeApp);
+    },
+
+    checkFinalState() {
+      const state = app.getState();
+      unitOracle.checkState(state);
+      paymentOracle.checkState(state);
+      paymentOracle.checkFinalState(state);
+      checkReplica(state, operator, reportViolation);
+    },
+  };
+}

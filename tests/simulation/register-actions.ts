@@ -1,0 +1,60 @@
+import { expandWeights } from './random';
+
+/** Few products, so that the orders of different phones and the sold-out product overlap. */
+export const PRODUCT_IDS = ['lager', 'cola', 'burger', 'schnitzel', 'tap-water', 'deposit-return'];
+
+function drawItems({ random, register }) {
+  const { products } = register.operator.getCatalog();
+  const available = products.filter(({ id, active }) => active && PRODUCT_IDS.includes(id));
+  const productId = random.drawItem(available)?.id ?? 'pretzel';
+  return [{ productId, qty: random.drawInteger(1, 3) }];
+}
+
+function createReceipt(world) {
+  world.register.operator.createReceipt(world.random.drawItem(world.tableIds), drawItems(world));
+}
+
+function addItems(world, receipt) {
+  world.register.operator.addItems(receipt.id, drawItems(world));
+}
+
+function reduceLine({ random, register }, receipt) {
+  const { operator } = register;
+  if (!operator.getSwitches().allowsReductions) return;
+  operator.reduceLine(receipt.id, random.drawItem(receipt.lines).id, 1);
+}
+
+function closeReceipt({ random, register: { operator } }, receipt) {
+  if (receipt.totalCents < 0 || random.drawBoolean(0.5)) operator.cancelReceipt(receipt.id);
+  else operator.payReceipt(receipt.id);
+}
+
+function changePrice({ random, register }) {
+  register.operator.updateProduct('lager', { priceCents: random.drawInteger(400, 600) });
+}
+
+/** Every phone redeems the latest voucher, so they compete for its balance. */
+export function issueVoucher(world) {
+  const { random, register, registerOracle } = world;
+  const kind = random.drawItem(['multi', 'single']);
+  const balanceCents = random.drawInteger(500, 5000);
+  world.voucherCode = register.operator.issueVoucher({ kind, balanceCents });
+  registerOracle.recordVoucher(world.voucherCode, balanceCents);
+}
+
+const ACTIONS = expandWeights([
+  [2, createReceipt],
+  [3, addItems],
+  [1, reduceLine],
+  [4, closeReceipt],
+  [1, changePrice],
+  [3, issueVoucher],
+]);
+
+/** Performs one random action of the person at the register. */
+export function performRegisterAction(world) {
+  const receipt = world.random.drawItem(world.register.operator.listReceipts());
+  const performAction = receipt ? world.random.drawItem(ACTIONS) : createReceipt;
+  world.incrementCount('operations', `register.${performAction.name}`);
+  performAction(world, receipt);
+}

@@ -1,0 +1,108 @@
+import { listChangeLines } from '@/domain/order';
+import { selectAttentionOrders } from '@/state/order-selectors';
+
+/** Returns the additions, and the reductions with a negative qty, between two receipt states. */
+function diffLines(before, after) {
+  const getQty = (receipt, id) => receipt?.lines.find((line) => line.id === id)?.qty ?? 0;
+  const addedLines = after.lines.filter(({ id }) => getQty(before, id) === 0);
+  const changedLines = (before?.lines ?? []).map((line) => ({
+    ...line,
+    qty: getQty(after, line.id) - line.qty,
+  }));
+  return [...addedLines, ...changedLines.filter(({ qty }) => qty !== 0)];
+}
+
+function addCounts(countsByItem, lines, factor) {
+  for (const { name, note, qty } of lines) {
+    const item = qty < 0 ? `reduction of ${name}` : `${name} (${note})`;
+    const count = (countsByItem.get(item) ?? 0) + Math.abs(qty) * factor;
+    if (count === 0) countsByItem.delete(item);
+    else countsByItem.set(item, count);
+  }
+}
+
+/**
+ * Invariant 1, for one phone. The units that the waiter entered, less those that the waiter removed,
+ * the register booked or a notice reported, must equal the units that the phone shows as unsent.
+ */
+export function createUnitOracle(reportViolation) {
+  const expectedCounts = new Map();
+  const bookedKeys = new Set();
+  const unknowableKeys = new Set();
+  const refusedLinesByKey = new Map();
+  const reportedLineIdsByKey = new Map();
+  let unsavedEdits = [];
+
+  function recordEdit(lines, factor) {
+    addCounts(expectedCounts, lines, factor);
+    unsavedEdits.push({ lines, factor });
+  }
+
+  function recordRefusalNotice(key, { name, qty }) {
+    const line = refusedLinesByKey.get(key);
+    if (line?.name !== name || line.qty !== qty) {
+      reportViolation(1, `a notice reports ${qty} x ${name}, which the register did not refuse`);
+    } else if (!reportedLineIdsByKey.has(key)) {
+      reportedLineIdsByKey.set(key, line.id);
+      addCounts(expectedCounts, [line], -1);
+    }
+  }
+
+  function recordUnknowableNotice(key, { operation }) {
+    if (operation.kind !== 'lines' || bookedKeys.has(key) || unknowableKeys.has(key)) return;
+    unknowableKeys.add(key);
+    const lines = listChangeLines(operation.payload);
+    const unreportedLines = lines.filter(({ id }) => id !== reportedLineIdsByKey.get(key));
+    addCounts(expectedCounts, unreportedLines, -1);
+  }
+
+  return {
+    recordEntry: (lines) => recordEdit(lines, 1),
+    recordRemoval: (lines) => recordEdit(lines, -1),
+    recordSave: () => (unsavedEdits = []),
+
+    /** A kill may lose the tap that it interrupts, and the edits reported as unsaved. */
+    recordKill() {
+      for (const { lines, factor } of unsavedEdits) addCounts(expectedCounts, lines, -factor);
+      unsavedEdits = [];
+    },
+
+    recordBooking(write, before, after) {
+      bookedKeys.add(write.id);
+      if (write.kind === 'lines') addCounts(expectedCounts, diffLines(before, after), -1);
+    },
+
+    recordRefusal(write, { lineId }) {
+      if (write.kind !== 'lines' || !lineId) return;
+      const line = listChangeLines(write.payload).find(({ id }) => id === lineId);
+      refusedLinesByKey.set(write.id, line);
+    },
+
+    checkState(state) {
+      for (const { id, notice } of state.work.notices) {
+        if (notice.type === 'line_refused') recordRefusalNotice(id, notice);
+        if (notice.type === 'outcome_unknowable') recordUnknowableNotice(id, notice);
+        if (['write_aborted', 'write_refused'].includes(notice.type) && bookedKeys.has(id)) {
+          reportViolation(1, `${notice.type} is shown for the booked ${notice.kind} write ${id}`);
+        }
+      }
+      const noticeTypes = state.sessionNotices.map(({ notice }) => notice.type);
+      if (unsavedEdits.some((edit) => !edit.isReported)) {
+        if (!noticeTypes.includes('storage_write_failed')) {
+          reportViolation(1, 'an edit is neither saved nor reported as unsaved');
+        }
+        unsavedEdits = unsavedEdits.map((edit) => ({ ...edit, isReported: true }));
+      }
+
+      // The units of a pending operation may be booked or not.
+      if (state.work.operations.length > 0) return;
+      const differences = new Map(expectedCounts);
+      for (const order of selectAttentionOrders(state)) {
+        addCounts(differences, order.unsentLines, -1);
+      }
+      for (const [item, count] of differences) {
+        reportViolation(1, `${Math.abs(count)} x ${item} ${count > 0 ? 'lost' : 'duplicated'}`);
+      }
+    },
+  };
+}

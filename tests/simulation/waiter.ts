@@ -1,0 +1,94 @@
+import { selectOrder } from '@/state/order-selectors';
+import { waitForDelay } from '@tests/support/virtual-clock';
+import { mergeReceipts, payReceipt, splitReceipt, transferReceipt } from './checkout-tasks';
+import { editOpenReceipt, orderOnNewReceipt, resumeDraft } from './order-tasks';
+import { expandWeights } from './random';
+
+function retryConnection({ app, random, callAction }) {
+  const isOffline = app.getState().syncStatus === 'offline';
+  if (isOffline && random.drawBoolean(0.3)) callAction('reconnectNow');
+}
+
+const TASKS = expandWeights([
+  [4, orderOnNewReceipt],
+  [6, editOpenReceipt],
+  [5, resumeDraft],
+  [2, splitReceipt],
+  [1, transferReceipt],
+  [1, mergeReceipts],
+  [7, payReceipt],
+  [1, retryConnection],
+]);
+
+const DOUBLE_TAP_PROBABILITY = 0.15;
+
+/** Uses `app` through its public actions. It runs on `app.clock`, so it ends with the process. */
+export async function runWaiter({ world, app, unitOracle, paymentOracle }) {
+  const { random, register } = world;
+
+  function callAction(name, ...parameters) {
+    world.incrementCount('operations', name);
+    return app.actions[name](...parameters);
+  }
+
+  async function pairDevice() {
+    const target = { host: '127.0.0.1', port: 8470, code: register.operator.createPairingCode() };
+    let failure;
+    do {
+      await waitForDelay(app.clock, 500);
+      failure = await callAction('pairDevice', target);
+    } while (failure && failure !== 'pairing_code_expired');
+  }
+
+  /** The oracles see each notice and result before the waiter dismisses it. */
+  function readScreen() {
+    const state = app.getState();
+    unitOracle.checkState(state);
+    paymentOracle.checkState(state);
+    const [result] = state.work.paymentResults;
+    const [entry] = [...state.work.notices, ...state.sessionNotices];
+    if (random.drawBoolean(0.5)) return;
+    if (result) {
+      app.actions.dismissPaymentResult(result.payment.receiptId);
+    } else if (entry) {
+      world.incrementCount('notices', entry.notice.type);
+      app.actions.dismissNotice(entry.id);
+    }
+  }
+
+  /** Precedes every tap. After the faults have stopped, the waiter only pairs and reads. */
+  async function waitForNextTap() {
+    do {
+      await waitForDelay(app.clock, world.isStopped ? 5000 : random.drawInteger(0, 200));
+      if (app.getState().connection) readScreen();
+      else await pairDevice();
+    } while (world.isStopped || !app.isActive() || !app.getState().catalog);
+  }
+
+  const waiter = {
+    world,
+    random,
+    app,
+    unitOracle,
+    paymentOracle,
+    callAction,
+    waitForNextTap,
+    getOrder: (receiptId) => selectOrder(app.getState(), receiptId),
+    drawReceipt: () => random.drawItem(Object.values(app.getState().receipts)),
+
+    /** Calls `onPress` once or twice, and resolves with the result of the first call. */
+    async pressButton(onPress, { awaitsResult = true } = {}) {
+      const result = onPress();
+      if (random.drawBoolean(DOUBLE_TAP_PROBABILITY)) {
+        await waitForDelay(app.clock, random.drawInteger(0, 100));
+        void onPress();
+      }
+      return awaitsResult ? result : undefined;
+    },
+  };
+
+  for (;;) {
+    await waitForNextTap();
+    await random.drawItem(TASKS)(waiter);
+  }
+}
