@@ -1,18 +1,22 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 
-type FallbackScreenProps = ComponentProps<typeof EmptyState> & { onLeave(): void };
+type FallbackScreenProps = ComponentProps<typeof EmptyState> & {
+  header?: ReactNode;
+  onLeave(): void;
+};
 
-function FallbackScreen({ onLeave, ...content }: FallbackScreenProps) {
+export function FallbackScreen({ header, onLeave, ...content }: FallbackScreenProps) {
   const { t } = useTranslation();
   return (
     <Screen>
+      {header}
       <ScreenContent>
         <EmptyState {...content} />
       </ScreenContent>

@@ -1,16 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useRef, useState } from 'react';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { BarcodeType } from '@/platform/device-services';
 import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { DarkTheme } from '@/ui/theme';
-import { darkColors, spacing } from '@/ui/tokens';
+import { darkColors, sizes, spacing } from '@/ui/tokens';
 import { useServices } from './app-context';
+import { CameraDeniedNotice } from './camera-denied-notice';
 import type { usePermission } from './use-permission';
 
 /** A code is reported again only after it has been out of view for this long. */
@@ -20,6 +23,8 @@ const CORNERS_PATH =
   'M3 55V31A28 28 0 0 1 31 3H55M185 3h24a28 28 0 0 1 28 28V55M237 185v24a28 28 0 0 1-28 28H185M55 237H31a28 28 0 0 1-28-28V185';
 
 type ScannerProps = {
+  /** Shown below the frame, on top of the camera image. */
+  children?: ReactNode;
   permission: ReturnType<typeof usePermission>;
   barcodeTypes: BarcodeType[];
   frameSize: number;
@@ -29,7 +34,14 @@ type ScannerProps = {
 };
 
 /** A viewfinder with a torch. The camera runs only while its screen has focus. */
-export function Scanner({ permission, barcodeTypes, frameSize, style, onScan }: ScannerProps) {
+export function Scanner({
+  permission,
+  barcodeTypes,
+  frameSize,
+  style,
+  onScan,
+  children,
+}: ScannerProps) {
   const { t } = useTranslation();
   const { CameraPreview, clock } = useServices();
   const isFocused = useIsFocused();
@@ -45,8 +57,8 @@ export function Scanner({ permission, barcodeTypes, frameSize, style, onScan }: 
   }
 
   return (
-    <DarkTheme>
-      <View style={[styles.scanner, style]}>
+    <View style={[styles.scanner, style]}>
+      <DarkTheme>
         {isGranted && isFocused && (
           <View
             accessible
@@ -80,21 +92,31 @@ export function Scanner({ permission, barcodeTypes, frameSize, style, onScan }: 
             </>
           )}
           {permission.status === 'undetermined' && (
-            <Button
-              tone="inverse"
-              icon={Camera}
-              label={t('scanner.allowCamera')}
-              onPress={permission.requestAccess}
-            />
+            <>
+              <Icon icon={ScanQrCode} size={frameSize / 2.5} color="textSecondary" />
+              <Button
+                tone="inverse"
+                icon={Camera}
+                label={t('scanner.allowCamera')}
+                onPress={permission.requestAccess}
+              />
+            </>
+          )}
+          {permission.status === 'denied' && (
+            <View style={styles.notice}>
+              <CameraDeniedNotice />
+            </View>
           )}
         </View>
-      </View>
-    </DarkTheme>
+      </DarkTheme>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   scanner: { overflow: 'hidden', backgroundColor: darkColors.surface },
-  overlay: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  notice: { width: '100%', maxWidth: sizes.readableWidth, padding: spacing.lg },
   torch: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

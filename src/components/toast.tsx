@@ -82,7 +82,7 @@ export function ToastCard(props: ComponentProps<typeof Banner>) {
   );
 }
 
-export function ToastPill({ icon, title }: BannerContent) {
+export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>) {
   const colors = useColors();
   useAnnouncement(title);
   return (

@@ -18,29 +18,23 @@ export function getReceiptHref(params: ReceiptParams, screen?: ReceiptScreen) {
   return { pathname: screen ? `/receipt/[receiptId]/${screen}` : '/receipt/[receiptId]', params };
 }
 
+function getTableHref(tableId: string) {
+  return { pathname: '/table/[tableId]', params: { tableId } };
+}
+
 /** `navigate` reuses an equal top screen, so a double tap opens a screen once. */
 export function useAppNavigation() {
   const router = useRouter();
   const navigation = useNavigation();
   const { flushDraft } = useActions();
 
-  function openTable(tableId: string) {
-    router.navigate({ pathname: '/table/[tableId]', params: { tableId } });
-  }
-
   return {
     /** Check this after an await: the waiter may have left the screen meanwhile. */
     isFocused: () => navigation.isFocused(),
     goBack: () => router.back(),
     returnToRooms: () => router.dismissTo('/'),
-    openTable,
-
-    /** Leaves only Rooms and the table on the stack. */
-    returnToTable(tableId: string) {
-      router.dismissTo('/');
-      openTable(tableId);
-    },
-
+    openTable: (tableId: string) => router.navigate(getTableHref(tableId)),
+    returnToTable: (tableId: string) => router.dismissTo(getTableHref(tableId)),
     openReceipt: (params: ReceiptParams, screen?: ReceiptScreen) =>
       router.navigate(getReceiptHref(params, screen)),
 

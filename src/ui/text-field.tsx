@@ -52,11 +52,13 @@ function InputBox({ label, hasError, icon, accessory, style, ...inputProps }: In
 
 type TextFieldProps = InputProps & {
   error?: string;
+  /** Marks the field although its error is shown elsewhere. */
+  isInvalid?: boolean;
   /** Shown at the end of the label row, such as a character count. */
   detail?: string;
 };
 
-export function TextField({ error, detail, style, ...inputProps }: TextFieldProps) {
+export function TextField({ error, isInvalid, detail, style, ...inputProps }: TextFieldProps) {
   useAnnouncement(error ?? null);
   return (
     <View style={[styles.field, style]}>
@@ -70,7 +72,11 @@ export function TextField({ error, detail, style, ...inputProps }: TextFieldProp
           </Text>
         )}
       </Row>
-      <InputBox hasError={error !== undefined} style={styles.largeBox} {...inputProps} />
+      <InputBox
+        hasError={error !== undefined || isInvalid}
+        style={styles.largeBox}
+        {...inputProps}
+      />
       {error !== undefined && (
         <Text role="alert" variant="label" color="error" style={styles.inset}>
           {error}

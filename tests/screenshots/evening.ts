@@ -24,3 +24,11 @@ export function seedEvening({ operator, advanceMinutes }) {
 export function findReceiptId(operator, tableId) {
   return operator.listReceipts().find((receipt) => receipt.tableId === tableId).id;
 }
+
+/** Ends on Rooms with three unsent items on table 12: a restart holds a draft back. */
+export async function leaveUnsentDraft(driver) {
+  await driver.openTable('12');
+  await driver.clickControl(driver.t('table.repeat'));
+  await driver.page.goto('/');
+  await driver.waitForText(driver.t('connection.status.live'));
+}

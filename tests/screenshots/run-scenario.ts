@@ -6,7 +6,7 @@ import { systemClock } from '@/platform/clock';
 import { createFakeRegister } from '@dev/fake-register/fake-register';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
 import { startSimulator } from '@dev/simulator/simulator';
-import { clickControl, openPreview } from '@tests/support/preview';
+import { clickControl, openPreview, scanCode } from '@tests/support/preview';
 import { connectStore } from '@tests/support/store-services';
 
 const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', colorScheme: 'light' };
@@ -34,6 +34,10 @@ function createPageDriver(page, locale) {
       clickControl(page, new RegExp(`^${escapeRegExp(text)}`), role),
     openTable: (name) => clickControl(page, getTileName(name)),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    async scanText(text) {
+      await page.getByRole('img', { name: t('scanner.viewfinder') }).waitFor();
+      await scanCode(page, text);
+    },
     /** Requests that match `pattern` get no response. */
     holdRequests: (pattern) => page.route(pattern, noop),
   };

@@ -1,5 +1,47 @@
-import { Text } from '@/ui/text';
+import { useIsFocused, useRouter } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useActions, useAppState, useServices } from '@/components/app-context';
+import { Scanner } from '@/components/scanner';
+import { useHardwareBack } from '@/components/use-hardware-back';
+import { usePermission } from '@/components/use-permission';
+import { parsePairingQr } from '@/domain/pairing-input';
+import { layout } from '@/ui/row';
+import { ConnectPanel } from './connect-panel';
+import { usePairing } from './use-pairing';
+
+const MANUAL_ROUTE = '/connect/manual';
+const FRAME_TO_WINDOW_HEIGHT_RATIO = 0.28;
 
 export function ConnectScreen() {
-  return <Text>ConnectScreen</Text>;
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { setPairingAgain } = useActions();
+  const isPairingAgain = useAppState((state) => state.isPairingAgain);
+  const permission = usePermission(useServices().cameraPermission);
+  const pairing = usePairing();
+  const isCameraDenied = permission.status === 'denied';
+
+  useHardwareBack(isPairingAgain, () => setPairingAgain(false));
+
+  useEffect(() => {
+    if (isCameraDenied) router.navigate(MANUAL_ROUTE);
+  }, [isCameraDenied, router]);
+
+  return (
+    <Scanner
+      permission={permission}
+      barcodeTypes={['qr']}
+      frameSize={height * FRAME_TO_WINDOW_HEIGHT_RATIO}
+      style={[layout.fill, { paddingTop: top }]}
+      onScan={(text) => void pairing.startPairing(parsePairingQr(text))}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <ConnectPanel pairing={pairing} onOpenManual={() => router.navigate(MANUAL_ROUTE)} />
+    </Scanner>
+  );
 }

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState, useAppStore } from '@/components/app-context';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { RoomBrowser } from '@/components/room-browser';
-import { UpdateNotice } from '@/components/update-notice';
 import { useAppNavigation } from '@/components/use-app-navigation';
 import { useHardwareBack } from '@/components/use-hardware-back';
 import type { Table } from '@/domain/catalog';
@@ -17,6 +16,7 @@ import { PaymentResultCard } from './payment-result-card';
 import { RoomsHeader } from './rooms-header';
 import { RoomsPlaceholder } from './rooms-placeholder';
 import { TableSearchResults } from './table-search-results';
+import { UpdateNotice } from './update-notice';
 
 export function RoomsScreen() {
   const { getState, actions } = useAppStore();

@@ -1,5 +1,22 @@
-import { Text } from '@/ui/text';
+import { useTranslation } from 'react-i18next';
+import { useAppState } from '@/components/app-context';
+import { ClosedReceiptScreen } from '@/components/closed-receipt-screen';
+import { ConnectionBanner } from '@/components/connection-banner';
+import { TableHeader } from '@/components/table-header';
+import { useReceiptRoute } from '@/components/use-receipt-route';
+import { Screen } from '@/ui/screen';
+import { SplitEditor } from './split-editor';
 
 export function SplitScreen() {
-  return <Text>SplitScreen</Text>;
+  const { receiptId, tableId } = useReceiptRoute();
+  const { t } = useTranslation();
+  const receipt = useAppState((state) => state.receipts[receiptId]);
+  if (!receipt) return <ClosedReceiptScreen tableId={tableId} />;
+  return (
+    <Screen>
+      <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
+      <ConnectionBanner />
+      <SplitEditor currentReceipt={receipt} />
+    </Screen>
+  );
 }

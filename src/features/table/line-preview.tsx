@@ -5,7 +5,7 @@ import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 
-const PREVIEW_LINE_COUNT = 4;
+const MAX_ROW_COUNT = 5;
 
 /** The first lines of an order, which let the waiter tell a table's receipts apart. */
 export function LinePreview({ order, isStale }: { order: Order; isStale: boolean }) {
@@ -14,11 +14,12 @@ export function LinePreview({ order, isStale }: { order: Order; isStale: boolean
   const lines = [...sentLines, ...order.pendingLines, ...order.unsentLines].filter(
     ({ qty }) => qty > 0,
   );
-  const hiddenLineCount = lines.length - PREVIEW_LINE_COUNT;
+  const visibleLines = lines.length > MAX_ROW_COUNT ? lines.slice(0, MAX_ROW_COUNT - 1) : lines;
+  const hiddenLineCount = lines.length - visibleLines.length;
   const sentColor = isStale ? 'textSecondary' : 'text';
   return (
     <View style={styles.lines}>
-      {lines.slice(0, PREVIEW_LINE_COUNT).map((line) => (
+      {visibleLines.map((line) => (
         <Row key={line.id}>
           <Amount variant="label" color="textSecondary">{`${line.qty}×`}</Amount>
           <Text

@@ -1,46 +1,30 @@
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/app-context';
+import { ClosedReceiptScreen } from '@/components/closed-receipt-screen';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { LockBanner } from '@/components/lock-banner';
 import { RoomBrowser } from '@/components/room-browser';
 import { TableHeader } from '@/components/table-header';
-import { useAppNavigation } from '@/components/use-app-navigation';
 import { useReceiptRoute } from '@/components/use-receipt-route';
+import type { Receipt } from '@/domain/receipt';
 import { selectTable } from '@/state/catalog-selectors';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
 
 export function TransferScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { returnToRooms } = useAppNavigation();
-  const receipt = useAppState((state) => state.receipts[receiptId]);
+  const currentReceipt = useAppState((state) => state.receipts[receiptId]);
+  // The event of this device's own merge closes the receipt before the response arrives.
+  const [submittedReceipt, setSubmittedReceipt] = useState<Receipt | null>(null);
+  const receipt = submittedReceipt ?? currentReceipt;
   const sourceRoomId = useAppState((state) => selectTable(state, tableId)?.roomId);
   const [roomId, setRoomId] = useState(sourceRoomId);
   const [targetTableId, setTargetTableId] = useState<string | null>(null);
 
-  if (!receipt) {
-    return (
-      <Screen>
-        <TableHeader tableId={tableId} />
-        <ScreenContent>
-          <EmptyState
-            icon={ReceiptText}
-            title={t('table.transfer.closed.title')}
-            message={t('table.transfer.closed.message')}
-          />
-        </ScreenContent>
-        <ScreenFooter>
-          <Button label={t('common.backToTables')} onPress={returnToRooms} />
-        </ScreenFooter>
-      </Screen>
-    );
-  }
+  if (!receipt) return <ClosedReceiptScreen tableId={tableId} />;
 
   return (
     <Screen>
@@ -59,6 +43,7 @@ export function TransferScreen() {
         <TransferSheet
           receipt={receipt}
           targetTableId={targetTableId}
+          onChangeSubmission={setSubmittedReceipt}
           onClose={() => setTargetTableId(null)}
         />
       )}

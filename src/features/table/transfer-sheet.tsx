@@ -1,5 +1,4 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Merge from 'lucide-react-native/icons/merge';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
@@ -17,10 +16,20 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-type TransferSheetProps = { receipt: Receipt; targetTableId: string; onClose(): void };
+type TransferSheetProps = {
+  receipt: Receipt;
+  targetTableId: string;
+  onChangeSubmission(receipt: Receipt | null): void;
+  onClose(): void;
+};
 
 /** Offers to move `receipt` to the target table, or to merge it into a receipt there. */
-export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheetProps) {
+export function TransferSheet({
+  receipt,
+  targetTableId,
+  onChangeSubmission,
+  onClose,
+}: TransferSheetProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { playHaptic } = useServices();
@@ -45,14 +54,20 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
   );
 
   async function handleOutcome(pendingOutcome: Promise<WriteOutcome>) {
+    onChangeSubmission(receipt);
     const outcome = await pendingOutcome;
+    if (!isFocused()) return;
     setHasConflict(outcome === 'conflict');
-    // The sheet would cover the notice that explains these outcomes.
-    if (outcome === 'refused' || outcome === 'not_sent') onClose();
-    if (outcome !== 'confirmed' || !isFocused()) return;
-    playHaptic('success');
-    onClose();
-    returnToTable(targetTableId);
+    if (outcome !== 'conflict') onClose();
+    if (outcome === 'confirmed') {
+      playHaptic('success');
+      returnToTable(targetTableId);
+    } else if (outcome === 'unknown') {
+      // Table shows an unknown outcome, and its result when the register answers.
+      returnToTable(receipt.tableId);
+    } else {
+      onChangeSubmission(null);
+    }
   }
 
   return (
@@ -85,14 +100,6 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
           icon={RefreshCw}
           title={t('common.conflictTitle')}
           message={t('table.transfer.conflictMessage')}
-        />
-      )}
-      {operation?.status === 'unknown' && (
-        <Banner
-          tone="warning"
-          icon={Hourglass}
-          title={t('table.unknown')}
-          message={t('table.transfer.unknownMessage')}
         />
       )}
       {isSameTable && mergeOptions.length === 0 && (

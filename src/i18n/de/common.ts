@@ -16,6 +16,7 @@ export const common: Translations['common'] = {
   unknownTable: 'Unbekannter Tisch',
   methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kredit', voucher: 'Gutschein' },
   conflictTitle: 'Auf anderem Gerät geändert',
+  receiptClosed: 'Dieser Bon wurde bezahlt, zusammengelegt oder storniert.',
   lock: {
     foreignTitle: '{{label}} kassiert gerade',
     foreignMessage: 'Der Bon ist wieder frei, sobald dort kassiert oder abgebrochen wurde.',

@@ -1,3 +1,50 @@
 import type { Translations } from '@/i18n/en/translations';
 
-export const settings: Translations['settings'] = {};
+export const settings: Translations['settings'] = {
+  title: 'Einstellungen',
+  register: 'Kasse',
+  name: 'Name',
+  address: 'Adresse',
+  demoAddress: 'Auf diesem Gerät',
+  pairAgain: 'Neu koppeln',
+  device: 'Dieses Gerät',
+  label: 'Gerätename',
+  keepScreenOn: 'Bildschirm anlassen',
+  version: 'Version',
+  uiVersion: 'Oberfläche',
+  appVersion: 'App',
+  rename: {
+    title: 'Gerät umbenennen',
+    subtitle: 'Das Team sieht den Namen, während hier kassiert wird.',
+    save: 'Speichern',
+    missing: 'Bitte einen Namen eingeben.',
+    tooLong: 'Höchstens {{max}} Zeichen.',
+    failed: 'Die Kasse antwortet nicht. Später erneut versuchen.',
+  },
+  disconnect: {
+    action: 'Trennen',
+    title: 'Dieses Gerät trennen?',
+    message: 'Danach ist ein neuer Kopplungscode der Kasse nötig.',
+    demoMessage: 'Die Demo und ihre Bons werden gelöscht.',
+    confirm: 'Jetzt trennen',
+    lossTitle: 'Das geht verloren',
+    unknown: '{{table}}: das Ergebnis einer Buchung, die vielleicht angekommen ist',
+    parts: '{{table}}: {{amount}} als Zahlung eingegeben',
+    notices_one: '{{count}} ungelesene Warnung',
+    notices_other: '{{count}} ungelesene Warnungen',
+  },
+  update: {
+    available: 'Neue Version verfügbar – jetzt laden',
+    notice: 'Neue Version verfügbar',
+    downloading: 'Version {{version}} wird geladen',
+    waiting: 'Die Kasse bestätigt noch die letzte Buchung',
+    failedTitle: 'Die neue Version wurde nicht geladen',
+    failures: {
+      updates_disabled: 'Diese Ausgabe der App kann keine Versionen von der Kasse laden.',
+      runtime_mismatch: 'Sie braucht eine neuere App. Bitte zuerst die App selbst aktualisieren.',
+      download_failed:
+        'Der Download ist fehlgeschlagen oder die Signatur ist falsch. Die aktuelle Version bleibt.',
+      reopen_required: 'Zum Abschließen die App beenden und neu öffnen.',
+    },
+  },
+};

@@ -28,11 +28,5 @@ export const table: Translations['table'] = {
     alreadyHere: 'Der Bon liegt schon auf diesem Tisch. Bitte einen anderen wählen.',
     targetBusy: 'Ein Bon, der gerade kassiert oder geändert wird, lässt sich nicht zusammenlegen.',
     conflictMessage: 'Nichts wurde umgebucht. Beträge prüfen und erneut versuchen.',
-    unknownMessage:
-      'Die Umbuchung ist vielleicht angekommen. Das Ergebnis folgt, sobald die Kasse antwortet.',
-    closed: {
-      title: 'Nichts umzubuchen',
-      message: 'Dieser Bon wurde bezahlt, zusammengelegt oder storniert.',
-    },
   },
 };

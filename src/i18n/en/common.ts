@@ -14,6 +14,7 @@ export const common = {
   unknownTable: 'Unknown table',
   methods: { cash: 'Cash', debit: 'Debit', credit: 'Credit', voucher: 'Voucher' },
   conflictTitle: 'Changed on another device',
+  receiptClosed: 'This receipt has been paid, merged or cancelled.',
   lock: {
     foreignTitle: '{{label}} is taking the payment',
     foreignMessage: 'You can change this receipt again when that is finished or cancelled.',

@@ -1,1 +1,15 @@
-export const split = {};
+export const split = {
+  subtitle: 'Split · tap an item to move one',
+  source: 'This receipt',
+  target: 'New receipt',
+  moveOne: 'Moves one to the new receipt',
+  moveOneBack: 'Moves one back',
+  moveAll: 'Move all',
+  confirm: 'Confirm',
+  confirmAndPay: 'Confirm and pay',
+  payAll: 'Pay all · {{amount}}',
+  moveAllHint: 'Hold an item to move all of it.',
+  nothingMoved: 'Tap what this guest pays.',
+  allMoved: 'To split, leave at least one item on this receipt.',
+  conflictMessage: 'Check the items before you confirm.',
+};

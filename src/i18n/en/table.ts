@@ -26,10 +26,5 @@ export const table = {
     alreadyHere: 'The receipt is on this table already. Choose another one.',
     targetBusy: 'A receipt that is being paid or changed cannot be merged.',
     conflictMessage: 'Nothing was moved. Check the amounts and try again.',
-    unknownMessage: 'The move may have arrived. You will see the result when the register is back.',
-    closed: {
-      title: 'Nothing to move',
-      message: 'This receipt has been paid, merged or cancelled.',
-    },
   },
 };

@@ -1,12 +1,127 @@
-import { findReceiptId, seedEvening } from '../evening';
+import { findReceiptId, leaveUnsentDraft, seedEvening } from '../evening';
+
+function waitForTables({ t, waitForText }) {
+  return waitForText(t('rooms.tile.free'));
+}
+
+async function finishCashPayment({
+  t,
+  openTable,
+  page,
+  clickControlStartingWith,
+  formatShortMoney,
+}) {
+  await openTable('12');
+  await page
+    .getByRole('button', { name: t('common.methods.cash'), exact: true })
+    .first()
+    .press('Enter');
+  await clickControlStartingWith(formatShortMoney(5000).replace(/\s/g, ' '));
+  await clickControlStartingWith(t('payment.finish'));
+}
 
 export const ROOMS_SCENARIOS = [
+  {
+    state: 'first-load',
+    isPaired: false,
+    storage: { 'preview.cameraPermission': 'granted' },
+    async enterState({ page, t, holdRequests, scanText, simulator, operator }) {
+      await holdRequests(/catalog/);
+      await scanText(
+        JSON.stringify({
+          host: '127.0.0.1',
+          port: simulator.port,
+          code: operator.createPairingCode(),
+        }),
+      );
+      await page.getByLabel(t('rooms.loading')).waitFor();
+    },
+  },
   {
     state: 'live',
     isMain: true,
     async enterState({ operator, otherDevice, waitForText }) {
+      operator.createReceipt('t-10', [{ productId: 'espresso', qty: 2 }]);
       otherDevice.actions.openPayment(findReceiptId(operator, 't-4'));
       await waitForText('Bar phone');
+    },
+  },
+  {
+    state: 'reconnecting',
+    async enterState(driver) {
+      await waitForTables(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.status.reconnecting'));
+    },
+  },
+  {
+    state: 'offline',
+    async enterState(driver) {
+      await waitForTables(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.offlineTitle'));
+    },
+  },
+  {
+    state: 'no-rooms',
+    prepareRegister: undefined,
+    editCatalog: (catalog) => ({ ...catalog, rooms: [], tables: [] }),
+    enterState: ({ t, waitForText }) => waitForText(t('rooms.noRooms.title')),
+  },
+  {
+    state: 'empty-room',
+    prepareRegister: undefined,
+    editCatalog: (catalog) => ({ ...catalog, tables: [] }),
+    enterState: ({ t, waitForText }) => waitForText(t('rooms.emptyRoom.title')),
+  },
+  { state: 'long-names', enterState: ({ page }) => page.getByRole('tab').nth(1).click() },
+  {
+    state: 'search',
+    async enterState({ page, t, clickControl }) {
+      await clickControl(t('rooms.search'));
+      await page.getByRole('textbox').fill('2');
+    },
+  },
+  { state: 'unsent-marker', enterState: leaveUnsentDraft },
+  {
+    state: 'lock-expired',
+    async enterState({ t, operator, otherDevice, advanceMinutes, waitForText }) {
+      otherDevice.actions.openPayment(findReceiptId(operator, 't-4'));
+      await waitForText('Bar phone');
+      advanceMinutes(3);
+      await waitForText(t('rooms.tile.askDevice', { label: 'Bar phone' }));
+    },
+  },
+  { state: 'payment-printed', isMain: true, enterState: finishCashPayment },
+  {
+    state: 'payment-not-printed',
+    async enterState(driver) {
+      driver.operator.setSwitches({ hasPaper: false });
+      await finishCashPayment(driver);
+    },
+  },
+  {
+    state: 'payment-with-remaining-receipt',
+    async enterState(driver) {
+      driver.operator.createReceipt('t-12', [{ productId: 'schnitzel', qty: 2 }]);
+      await finishCashPayment(driver);
+    },
+  },
+  {
+    state: 'payment-unknown',
+    async enterState(driver) {
+      await driver.holdRequests(/api.*(payment|resolve)/);
+      await finishCashPayment(driver);
+      await driver.page.goto('/');
+      await driver.waitForText(driver.t('rooms.tile.unknown'));
+    },
+  },
+  {
+    state: 'update-notice',
+    async enterState(driver) {
+      await waitForTables(driver);
+      driver.operator.offerUiRelease({ version: '1.4.0' });
+      await driver.waitForText(driver.t('settings.update.notice'));
     },
   },
 ].map((scenario) => ({ screen: 'rooms', prepareRegister: seedEvening, ...scenario }));

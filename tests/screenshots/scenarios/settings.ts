@@ -1,1 +1,58 @@
-export const SETTINGS_SCENARIOS = [];
+import { leaveUnsentDraft, seedEvening } from '../evening';
+
+async function openSettings({ t, clickControlStartingWith }) {
+  await clickControlStartingWith(t('rooms.settings'));
+}
+
+async function loadUpdate(driver) {
+  await openSettings(driver);
+  await driver.clickControl(driver.t('settings.update.available'));
+}
+
+function offerUpdate({ operator }) {
+  operator.offerUiRelease({ version: '1.4.0' });
+}
+
+export const SETTINGS_SCENARIOS = [
+  { state: 'paired', enterState: openSettings },
+  {
+    state: 'demo',
+    isPaired: false,
+    async enterState(driver) {
+      await driver.clickControl(driver.t('connect.tryDemo'));
+      await openSettings(driver);
+    },
+  },
+  {
+    state: 'update-available',
+    isMain: true,
+    prepareRegister: offerUpdate,
+    enterState: openSettings,
+  },
+  { state: 'downloading', prepareRegister: offerUpdate, enterState: loadUpdate },
+  {
+    state: 'update-failed',
+    storage: { 'preview.failsUpdate': 'true' },
+    prepareRegister: offerUpdate,
+    async enterState(driver) {
+      await loadUpdate(driver);
+      await driver.waitForText(driver.t('settings.update.failedTitle'));
+    },
+  },
+  {
+    state: 'rename',
+    async enterState(driver) {
+      await openSettings(driver);
+      await driver.clickControlStartingWith(driver.t('settings.label'));
+    },
+  },
+  {
+    state: 'disconnect-confirmation',
+    prepareRegister: seedEvening,
+    async enterState(driver) {
+      await leaveUnsentDraft(driver);
+      await openSettings(driver);
+      await driver.clickControl(driver.t('settings.disconnect.action'));
+    },
+  },
+].map((scenario) => ({ screen: 'settings', ...scenario }));

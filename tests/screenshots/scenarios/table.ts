@@ -1,1 +1,45 @@
-export const TABLE_SCENARIOS = [];
+import { findReceiptId, leaveUnsentDraft, seedEvening } from '../evening';
+
+async function openTransfer({ t, openTable, clickControl }) {
+  await openTable('8');
+  await clickControl(t('table.move'));
+}
+
+export const TABLE_SCENARIOS = [
+  { state: 'free', enterState: ({ openTable }) => openTable('2') },
+  { state: 'one-receipt', enterState: ({ openTable }) => openTable('3') },
+  {
+    state: 'several',
+    isMain: true,
+    async enterState({ operator, openTable }) {
+      operator.createReceipt('t-8', [
+        { productId: 'kaesespaetzle', qty: 1 },
+        { productId: 'lager', qty: 1 },
+      ]);
+      await openTable('8');
+    },
+  },
+  {
+    state: 'locked',
+    async enterState({ operator, otherDevice, openTable }) {
+      await openTable('4');
+      otherDevice.actions.openPayment(findReceiptId(operator, 't-4'));
+    },
+  },
+  {
+    state: 'unsent-draft',
+    async enterState(driver) {
+      await leaveUnsentDraft(driver);
+      await driver.openTable('12');
+    },
+  },
+  { state: 'transfer', enterState: openTransfer },
+  {
+    state: 'merge',
+    isMain: true,
+    async enterState(driver) {
+      await openTransfer(driver);
+      await driver.openTable('1');
+    },
+  },
+].map((scenario) => ({ screen: 'table', prepareRegister: seedEvening, ...scenario }));

@@ -1,3 +1,0 @@
-export function UpdateNotice() {
-  return null;
-}

@@ -1,0 +1,27 @@
+import { useIsFocused } from 'expo-router';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Toast, ToastPill } from '@/components/toast';
+import { useOfferedVersion } from '@/components/use-offered-version';
+
+const DURATION_MS = 4000;
+
+/** Announces a version once, without covering a table. The dot on Settings remains. */
+export function UpdateNotice() {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const version = useOfferedVersion();
+  const [announcedVersion, setAnnouncedVersion] = useState<string | null>(null);
+  if (!isFocused || version === null || version === announcedVersion) return null;
+  return (
+    <Toast
+      isPill
+      id={`update-${version}`}
+      durationMs={DURATION_MS}
+      onDismiss={() => setAnnouncedVersion(version)}
+    >
+      <ToastPill icon={CircleArrowDown} title={t('settings.update.notice')} />
+    </Toast>
+  );
+}

@@ -1,0 +1,52 @@
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { useActions } from '@/components/app-context';
+import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/connection';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { TextField } from '@/ui/text-field';
+
+export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onClose(): void }) {
+  const { t } = useTranslation();
+  const { renameDevice } = useActions();
+
+  const form = useFormik({
+    initialValues: { label: deviceLabel },
+    validate({ label }) {
+      const { length } = label.trim();
+      if (length === 0) return { label: t('settings.rename.missing') };
+      if (length <= MAX_DEVICE_LABEL_LENGTH) return {};
+      return { label: t('settings.rename.tooLong', { max: MAX_DEVICE_LABEL_LENGTH }) };
+    },
+    async onSubmit({ label }, { setFieldError }) {
+      if (await renameDevice(label.trim())) onClose();
+      else setFieldError('label', t('settings.rename.failed'));
+    },
+  });
+
+  return (
+    <Sheet
+      title={t('settings.rename.title')}
+      subtitle={t('settings.rename.subtitle')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('settings.rename.save')}
+          isBusy={form.isSubmitting}
+          onPress={() => form.handleSubmit()}
+        />
+      }
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        label={t('settings.label')}
+        value={form.values.label}
+        error={form.errors.label}
+        onChangeText={form.handleChange('label')}
+        onSubmitEditing={() => form.handleSubmit()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,137 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakePermission } from '@dev/fakes/fake-permission';
+import { renderApp } from '@tests/support/render-app';
+import { pressControl, typeText } from '@tests/support/user';
+
+async function renderScanner(services) {
+  const app = await renderApp({ isPaired: false, services });
+  await screen.findByLabelText('Camera viewfinder');
+  const target = {
+    host: '127.0.0.1',
+    port: app.simulator.port,
+    code: app.operator.createPairingCode(),
+  };
+  return {
+    ...app,
+    scanTarget: (overrides) => app.scanCode(JSON.stringify({ ...target, ...overrides })),
+  };
+}
+
+test('starts the camera only after the waiter asks for it', async () => {
+  await renderApp({
+    isPaired: false,
+    services: { cameraPermission: createFakePermission('undetermined') },
+  });
+  expect(screen.queryByLabelText('Camera viewfinder')).not.toBeOnTheScreen();
+
+  await pressControl('Scan with the camera');
+
+  expect(await screen.findByLabelText('Camera viewfinder')).toBeOnTheScreen();
+});
+
+test('stops the camera while manual entry covers it', async () => {
+  await renderScanner();
+
+  await pressControl('Manual');
+
+  await screen.findByLabelText('Host');
+  expect(screen.queryByLabelText('Camera viewfinder', { includeHiddenElements: true })).toBeNull();
+});
+
+test('rechecks a denied camera permission on return from the system settings', async () => {
+  const cameraPermission = { getStatus: jest.fn().mockResolvedValue('denied') };
+  const { setForeground } = await renderApp({ isPaired: false, services: { cameraPermission } });
+  await screen.findByLabelText('Host');
+  await pressControl('Open settings');
+
+  cameraPermission.getStatus.mockResolvedValue('granted');
+  await setForeground(true);
+
+  await waitFor(() =>
+    expect(screen.queryByText('The camera is switched off for this app.')).toBeNull(),
+  );
+});
+
+test('keeps scanning after a QR code that is not from a register', async () => {
+  const { scanCode, scanTarget } = await renderScanner();
+
+  await scanCode('WIFI:S:Inn;;');
+  await screen.findByText('This is not a register code');
+  await scanTarget();
+
+  expect(await screen.findByText('Tables')).toBeOnTheScreen();
+});
+
+test('sends one pairing request when the camera reports a code 30 times', async () => {
+  const { scanTarget, network } = await renderScanner();
+
+  await scanTarget({ code: '0' });
+  await screen.findByText('This code is wrong or used');
+  for (let scanIndex = 1; scanIndex < 30; scanIndex += 1) await scanTarget({ code: '0' });
+
+  expect(network.requests).toEqual(['GET /api/v1/status', 'POST /api/v1/pairings']);
+});
+
+test('pairs on retry once the plugin is on', async () => {
+  const { scanTarget, operator } = await renderScanner();
+  operator.setSwitches({ isPluginEnabled: false });
+  await scanTarget();
+  await screen.findByText('The mobile plugin is off');
+
+  operator.setSwitches({ isPluginEnabled: true });
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Tables')).toBeOnTheScreen();
+});
+
+test('names an unreachable register', async () => {
+  const { scanTarget, network } = await renderScanner();
+  network.setWifiEnabled(false);
+
+  await scanTarget();
+
+  expect(await screen.findByText('The register is unreachable')).toBeOnTheScreen();
+});
+
+test('links to the system settings when local network access is denied', async () => {
+  const { scanTarget, services } = await renderScanner({
+    localNetworkPermission: createFakePermission('denied'),
+  });
+
+  await scanTarget();
+  await screen.findByText('Local network access is off');
+  await pressControl('Open settings');
+
+  expect(services.openSystemSettings).toHaveBeenCalled();
+});
+
+test('refuses a typed public host without creating a client', async () => {
+  const createHttpClient = jest.fn();
+  await renderScanner({ createHttpClient });
+
+  await pressControl('Manual');
+  await typeText('Host', '8.8.8.8');
+  await typeText('Pairing code', '481930');
+  await pressControl('Connect');
+
+  expect(await screen.findByText(/^This is not a local address/)).toBeOnTheScreen();
+  expect(createHttpClient).not.toHaveBeenCalled();
+});
+
+test('opens Rooms after a restart without pairing again', async () => {
+  const { scanTarget, restartApp } = await renderScanner();
+  await scanTarget();
+  await screen.findByText('Tables');
+
+  await restartApp();
+
+  expect(await screen.findByLabelText('Connection: Live')).toBeOnTheScreen();
+});
+
+test('returns to Connect when the register revokes the device', async () => {
+  const { operator } = await renderApp();
+
+  operator.revokeDevice(operator.listDevices()[0].deviceId);
+
+  expect(await screen.findByText('This device was removed at the register')).toBeOnTheScreen();
+});

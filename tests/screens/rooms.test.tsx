@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
+import { systemClock } from '@/platform/clock';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { renderApp } from '@tests/support/render-app';
+import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
+
+function orderLager(operator) {
+  operator.createReceipt('t-2', [{ productId: 'lager', qty: 1 }]);
+}
+
+async function payAndVisitAnotherTable() {
+  await openTable('2');
+  await pressControl('Debit');
+  await pressControl(/^Finish/);
+  await screen.findByText('Table 2 is paid');
+  await openTable('1');
+  await pressControl('Back');
+  await screen.findByText('Tables');
+}
+
+test('sums the receipts of a table on its tile', async () => {
+  const { operator } = await renderApp({ prepareRegister: orderLager });
+
+  operator.createReceipt('t-2', [{ productId: 'tea', qty: 1 }]);
+
+  expect(
+    await screen.findByLabelText('Table 2, 2 receipts, €7.50, 2 lines, now'),
+  ).toBeOnTheScreen();
+});
+
+test('takes ages from the register’s clock', async () => {
+  const clock = { ...systemClock, getTimeMs: () => Date.now() + 3_600_000 };
+
+  await renderApp({ prepareRegister: orderLager, services: { clock } });
+
+  expect(screen.getByLabelText('Table 2, €4.50, 1 line, now')).toBeOnTheScreen();
+});
+
+test('follows the device’s language and region, in the register’s currency', async () => {
+  await renderApp({
+    catalog: { ...createInnCatalog('de'), currency: 'CHF' },
+    prepareRegister: orderLager,
+    services: { locale: { language: 'de', formatTag: 'de-DE' } },
+  });
+
+  expect(screen.getByLabelText('Tisch 2, 4,50 CHF, 1 Pos., jetzt')).toBeOnTheScreen();
+});
+
+test('finds a table of another room', async () => {
+  await renderApp();
+
+  await pressControl('Search tables');
+  await typeText('Search tables', 'TERRASSE 2');
+
+  expect(await screen.findByLabelText('Stehtisch Terrasse 2, Garden, Free')).toBeOnTheScreen();
+});
+
+test('opens Table on a long press when the table has several receipts', async () => {
+  const { operator } = await renderApp({ prepareRegister: orderLager });
+  orderLager(operator);
+
+  await longPressControl(/^Table 2, 2 receipts/);
+
+  expect(await screen.findByText('Receipt 2')).toBeOnTheScreen();
+});
+
+test('clears the payment result when another table is opened', async () => {
+  await renderApp({ prepareRegister: orderLager });
+
+  await payAndVisitAnotherTable();
+
+  expect(screen.queryByText('Table 2 is paid')).toBeNull();
+});
+
+test('keeps the result of a receipt that was not printed when another table is opened', async () => {
+  const { operator } = await renderApp({ prepareRegister: orderLager });
+  operator.setSwitches({ hasPaper: false });
+
+  await payAndVisitAnotherTable();
+
+  expect(screen.getByText(/^Receipt R-0001 not printed/)).toBeOnTheScreen();
+});
+
+test('leads back from an unknown route', async () => {
+  await renderApp();
+  await act(() => router.navigate('/no-such-route'));
+
+  await pressControl('Back to tables');
+
+  expect(await screen.findByLabelText('Table 1, Free')).toBeOnTheScreen();
+});
+
+test('leads back from a screen that fails to render', async () => {
+  jest.mocked(console.error).mockImplementation(noop);
+  // Settings cannot render an object as text.
+  await renderApp({ services: { appVersion: {} } });
+  await pressControl('Settings');
+  await screen.findByText('Something went wrong');
+
+  await pressControl('Back to tables');
+
+  expect(await screen.findByLabelText('Table 1, Free')).toBeOnTheScreen();
+});

@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeUpdater } from '@dev/fakes/fake-updater';
+import { renderApp } from '@tests/support/render-app';
+import { longPressControl, pressControl, typeText } from '@tests/support/user';
+
+const UPDATE_BANNER = 'New version available – load now';
+
+async function renderSettings(options) {
+  const app = await renderApp(options);
+  await pressControl('Settings');
+  return app;
+}
+
+test('renames the device on the register', async () => {
+  const { operator } = await renderSettings();
+
+  await pressControl(/^Label/);
+  await typeText('Label', '  Terrace  ');
+  await pressControl('Save');
+
+  await screen.findByText('Terrace');
+  expect(operator.listDevices()).toMatchObject([{ deviceLabel: 'Terrace' }]);
+});
+
+test('keeps the screen on after a restart', async () => {
+  const { services, restartApp } = await renderSettings();
+  await fireEvent(await screen.findByLabelText('Keep screen on'), 'valueChange', true);
+  services.setKeepScreenOn.mockClear();
+
+  await restartApp();
+
+  expect(services.setKeepScreenOn).toHaveBeenLastCalledWith(true);
+});
+
+test('shows Connect after a confirmed Disconnect', async () => {
+  await renderSettings();
+
+  await pressControl('Disconnect');
+  await pressControl('Disconnect now');
+
+  expect(await screen.findByText('Connect to your register')).toBeOnTheScreen();
+});
+
+test('names the unsent items that Disconnect would delete', async () => {
+  const { restartApp } = await renderApp();
+  await longPressControl('Table 2, Free');
+  await pressControl(/^Lager 0.5 L/);
+  await restartApp();
+
+  await pressControl('Settings');
+  await pressControl('Disconnect');
+
+  expect(await screen.findByText('This will be lost')).toBeOnTheScreen();
+  expect(screen.getByText('Table 2: 1 item not sent')).toBeOnTheScreen();
+});
+
+test('returns to Rooms when pairing again is cancelled', async () => {
+  await renderSettings();
+
+  await pressControl('Pair again');
+  await pressControl('Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Table 1, Free' })).toBeOnTheScreen();
+});
+
+test('hides the banner of a dismissed version', async () => {
+  const { operator } = await renderSettings();
+  operator.offerUiRelease({ version: '1.4.0' });
+
+  await pressControl('Dismiss');
+
+  await waitFor(() => expect(screen.queryByText(UPDATE_BANNER)).toBeNull());
+});
+
+test('offers the version that follows a dismissed one', async () => {
+  const { operator } = await renderSettings();
+  operator.offerUiRelease({ version: '1.4.0' });
+  await pressControl('Dismiss');
+
+  operator.offerUiRelease({ version: '1.5.0' });
+
+  expect(await screen.findByText(UPDATE_BANNER)).toBeOnTheScreen();
+});
+
+test('says why a download failed', async () => {
+  const updater = createFakeUpdater({ currentVersion: '1.0.0', failure: 'download_failed' });
+  const { operator } = await renderSettings({ services: { updater } });
+  operator.offerUiRelease({ version: '1.4.0' });
+
+  await pressControl(UPDATE_BANNER);
+
+  expect(await screen.findByText(/You keep the current version/)).toBeOnTheScreen();
+});
+
+test('asks for an app update when the release has another runtime version', async () => {
+  const { operator } = await renderSettings();
+  operator.offerUiRelease({ version: '2.0.0', runtimeVersion: '2.0.0' });
+
+  await pressControl(UPDATE_BANNER);
+
+  expect(await screen.findByText(/Update the app itself/)).toBeOnTheScreen();
+});

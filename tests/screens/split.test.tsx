@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+import { renderApp } from '@tests/support/render-app';
+import { openTable, pressControl, longPressControl } from '@tests/support/user';
+
+async function renderSplitOfFourLagers() {
+  const app = await renderApp();
+  const receipt = app.operator.createReceipt('t-8', [{ productId: 'lager', qty: 4, note: 'Cold' }]);
+  await openTable('8');
+  await pressControl('Split');
+  await screen.findByText('This receipt');
+  return { ...app, receipt };
+}
+
+test('offers Pay all instead of Confirm while no unit has moved', async () => {
+  await renderSplitOfFourLagers();
+
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Pay all · €18.00' })).toBeEnabled();
+});
+
+test('offers Pay all instead of Confirm once every unit has moved', async () => {
+  await renderSplitOfFourLagers();
+
+  await longPressControl(/Cold.*4×/);
+
+  expect(screen.getByRole('button', { name: /0×/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Pay all · €18.00' })).toBeEnabled();
+});
+
+test('moves a tapped unit back', async () => {
+  await renderSplitOfFourLagers();
+  await pressControl(/4×/);
+
+  await pressControl(/1×/);
+
+  expect(screen.getByRole('button', { name: /4×/ })).toBeOnTheScreen();
+});
+
+test('writes nothing on Back', async () => {
+  const { network } = await renderSplitOfFourLagers();
+  await pressControl(/4×/);
+
+  await pressControl('Back');
+
+  await screen.findByText('Pay with');
+  expect(network.requests.filter((request) => request.startsWith('POST /api/v1/receipts'))).toEqual(
+    [],
+  );
+});
+
+test('keeps the selection and shows a banner when the receipt changes elsewhere', async () => {
+  const { operator, receipt } = await renderSplitOfFourLagers();
+  await pressControl(/4×/);
+
+  operator.addItems(receipt.id, [{ productId: 'espresso', qty: 2 }]);
+
+  expect(await screen.findByText('Changed on another device')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Lager.*1×/ })).toBeOnTheScreen();
+});
+
+test('leads from one guest’s payment to splitting the remaining receipt', async () => {
+  await renderSplitOfFourLagers();
+  await pressControl(/4×/);
+  await pressControl('Confirm and pay');
+  await screen.findByText('Amount due');
+  await pressControl('Debit');
+  await pressControl(/^Finish/);
+
+  await screen.findByText('€13.50 still open');
+  await pressControl('Split next');
+
+  expect(await screen.findByRole('button', { name: 'Pay all · €13.50' })).toBeOnTheScreen();
+});
