@@ -1,6 +1,6 @@
 import type { Receipt } from '@/domain/receipt';
 import type { RegisterResult } from '@/register/errors';
-import type { RegisterClient } from '@/register/register-client';
+import type { LockReference, RegisterClient } from '@/register/register-client';
 import { applyReceipts } from './register-data';
 import { selectCanWrite } from './selectors';
 import type { GetSession } from './session';
@@ -12,25 +12,42 @@ type LockCall = (client: RegisterClient) => Promise<RegisterResult<Receipt[]>>;
 export function createReceiptLocks(context: StoreContext, getSession: GetSession) {
   const { store, services } = context;
   const lockIdsByReceiptId = new Map<string, string>();
+  const pendingReleases = new Set<LockReference>();
 
-  async function sendLockCall(receiptId: string, callRegister: LockCall) {
+  /** Resolves with true if the register accepted the call. */
+  async function sendLockCall(callRegister: LockCall): Promise<boolean> {
     const state = store.getState();
     const session = getSession();
-    if (!session || !state.receipts[receiptId] || !selectCanWrite(state)) return;
+    if (!session || !selectCanWrite(state)) return false;
     const result = await callRegister(session.client);
-    if (store.getState().epoch !== state.epoch) return;
+    if (store.getState().epoch !== state.epoch) return false;
     if (result.ok) applyReceipts(context, result.value);
     else if (result.error.type === 'conflict') applyReceipts(context, [result.error.receipt]);
+    return result.ok;
+  }
+
+  async function sendRelease(lock: LockReference) {
+    const isActive = store.getState().receipts[lock.receiptId] !== undefined;
+    pendingReleases.add(lock);
+    if (!isActive || (await sendLockCall((client) => client.unlockReceipt(lock)))) {
+      pendingReleases.delete(lock);
+    }
   }
 
   async function renewLock(receiptId: string): Promise<void> {
     const lockId = lockIdsByReceiptId.get(receiptId);
     const version = store.getState().receipts[receiptId]?.version;
     if (!lockId || !version) return;
-    await sendLockCall(receiptId, (client) => client.lockReceipt({ receiptId, lockId }, version));
+    await sendLockCall((client) => client.lockReceipt({ receiptId, lockId }, version));
     // The register refuses a lock on an outdated version.
     if (store.getState().receipts[receiptId]?.version !== version) await renewLock(receiptId);
   }
+
+  // Without this, a release during an outage would block other devices until the lock expires.
+  store.subscribe(({ syncStatus }, previous) => {
+    if (syncStatus !== 'live' || previous.syncStatus === 'live') return;
+    for (const lock of pendingReleases) void sendRelease(lock);
+  });
 
   return {
     renewLock: (receiptId: string) => void renewLock(receiptId),
@@ -44,7 +61,7 @@ export function createReceiptLocks(context: StoreContext, getSession: GetSession
       const lockId = lockIdsByReceiptId.get(receiptId);
       if (!lockId) return;
       lockIdsByReceiptId.delete(receiptId);
-      void sendLockCall(receiptId, (client) => client.unlockReceipt({ receiptId, lockId }));
+      void sendRelease({ receiptId, lockId });
     },
   };
 }

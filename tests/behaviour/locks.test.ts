@@ -27,6 +27,16 @@ test('releases the lock on leaving Pay', async () => {
   expect(otherPhone.getTable('t-1').status).toBe('occupied');
 });
 
+test('releases the lock after an outage during which the waiter left Pay', async () => {
+  const { phone, clock, startOutage, endOutage, otherPhone, receiptId } = await openWithLock();
+  await startOutage(phone);
+  phone.actions.closePayment(receiptId);
+  await endOutage(phone);
+  await clock.advanceTime(100);
+
+  expect(otherPhone.getTable('t-1').status).toBe('occupied');
+});
+
 test('lets the lock expire after 120 s on Pay', async () => {
   const { phone, clock, otherPhone } = await openWithLock();
   await clock.advanceTime(121_000);
