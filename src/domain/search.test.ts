@@ -34,3 +34,15 @@ test('ranks a word start above a substring', () => {
 test('ranks an exact name first', () => {
   expect(searchNames(['21', '12', '1'], '1')).toEqual(['1', '12', '21']);
 });
+
+test.each(['daniels', "daniel's", 'daniel’s'])('ignores the apostrophe for "%s"', (query) => {
+  expect(searchNames(['Daniel’s Punch', 'Cola'], query)).toEqual(['Daniel’s Punch']);
+});
+
+test('finds a name in a non-Latin script', () => {
+  expect(searchNames(['Борщ', 'Cola'], 'БОР')).toEqual(['Борщ']);
+});
+
+test('returns every item in its order for an empty query', () => {
+  expect(searchNames(['Tea', 'Cola'], ' ')).toEqual(['Tea', 'Cola']);
+});

@@ -22,6 +22,8 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
     <>
       <TextField
         multiline
+        numberOfLines={3}
+        textAlignVertical="top"
         label={t('order.edit.note')}
         detail={`${normalizeNote(note).length}/${MAX_NOTE_LENGTH}`}
         value={note}

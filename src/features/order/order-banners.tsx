@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useActions, useAppState } from '@/components/app-context';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { LockBanner } from '@/components/lock-banner';
@@ -46,9 +47,11 @@ function UnknownOutcomeBanner({ order, areLinesShown }: OrderBannersProps) {
 /** The reasons why an active order cannot simply be sent or paid. */
 export function OrderBanners(props: OrderBannersProps) {
   const { receiptId, hasConflict, operation } = props.order;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
     <>
-      <ConnectionBanner />
+      {/* With the keyboard, it would leave a small phone no space for search results. */}
+      {!isKeyboardVisible && <ConnectionBanner />}
       <LockBanner receiptId={receiptId} />
       {hasConflict && <ConflictBanner {...props} />}
       {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}

@@ -15,7 +15,7 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
   const colors = useColors();
   const error = form.errors.qtyText;
   const qty = form.qty ?? line.qty;
-  useAnnouncement(error ?? null);
+  useAnnouncement(error ?? `${t('order.edit.qty')} ${qty}`);
 
   function getHint() {
     const addedQty = line.kind === 'sent' ? qty - line.sentQty : 0;

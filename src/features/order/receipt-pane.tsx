@@ -14,58 +14,76 @@ import { InactiveReceiptFooter, ReceiptFooter } from './receipt-footer';
 import { ReceiptList } from './receipt-list';
 import type { OrderNavigation } from './use-order-navigation';
 
-type InactiveProps = { order: Order | null; isClosedElsewhere: boolean };
+type ContentProps = {
+  /** Null if the receipt has left the register and this device has no changes to it. */
+  order: Order | null;
+  isClosedElsewhere: boolean;
+  onEdit(target: EditTarget): void;
+};
 
-function InactiveBanners({ order, isClosedElsewhere }: InactiveProps) {
+function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 'onEdit'>) {
   const { t } = useTranslation();
-  const status = order?.status;
-  const text = t(
-    `order.inactive.${status === 'closed' || status === 'cancelled' ? status : 'missing'}`,
-  );
   return (
     <>
-      <ConnectionBanner />
-      {isClosedElsewhere ? (
-        <ScreenBanner
-          tone="warning"
-          icon={RefreshCw}
-          title={t('common.conflictTitle')}
-          message={text}
-        />
+      <OrderBanners order={order} areLinesShown />
+      {hasLines(order) ? (
+        <ReceiptList order={order} onEdit={onEdit} />
       ) : (
-        <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
+        <ScreenContent>
+          <EmptyState
+            icon={ReceiptText}
+            title={t('order.empty.title')}
+            message={t('order.empty.message')}
+          />
+        </ScreenContent>
       )}
     </>
   );
 }
 
-type ReceiptPaneProps = InactiveProps & {
-  navigation: OrderNavigation;
-  onEdit(target: EditTarget): void;
-};
-
-/** `order` is null if the receipt has left the register and this device has no changes to it. */
-export function ReceiptPane({ order, isClosedElsewhere, navigation, onEdit }: ReceiptPaneProps) {
+function InactiveContent({ order, isClosedElsewhere, onEdit }: ContentProps) {
   const { t } = useTranslation();
-  const emptyVariant = order?.isActive ? 'empty' : 'inactive';
+  const status = order?.status;
+  const cause = status === 'closed' || status === 'cancelled' ? status : 'missing';
+  const text = t(`order.inactive.${cause}`);
+  const hasList = order !== null && hasLines(order);
+  return (
+    <>
+      <ConnectionBanner />
+      {isClosedElsewhere && (
+        <ScreenBanner
+          tone="warning"
+          icon={RefreshCw}
+          title={t('common.conflictTitle')}
+          message={hasList ? text : undefined}
+        />
+      )}
+      {!isClosedElsewhere && hasList && (
+        <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
+      )}
+      {hasList ? (
+        <ReceiptList order={order} onEdit={onEdit} />
+      ) : (
+        <ScreenContent>
+          <EmptyState icon={ReceiptText} title={t('order.inactive.title')} message={text} />
+        </ScreenContent>
+      )}
+    </>
+  );
+}
+
+export function ReceiptPane({
+  navigation,
+  ...contentProps
+}: ContentProps & { navigation: OrderNavigation }) {
+  const { order, onEdit } = contentProps;
   return (
     <>
       <View style={styles.content}>
         {order?.isActive ? (
-          <OrderBanners order={order} areLinesShown />
+          <ActiveContent order={order} onEdit={onEdit} />
         ) : (
-          <InactiveBanners order={order} isClosedElsewhere={isClosedElsewhere} />
-        )}
-        {order && hasLines(order) ? (
-          <ReceiptList order={order} onEdit={onEdit} />
-        ) : (
-          <ScreenContent>
-            <EmptyState
-              icon={ReceiptText}
-              title={t(`order.${emptyVariant}.title`)}
-              message={t(`order.${emptyVariant}.message`)}
-            />
-          </ScreenContent>
+          <InactiveContent {...contentProps} />
         )}
       </View>
       {order?.isActive ? (

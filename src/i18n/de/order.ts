@@ -50,7 +50,6 @@ export const order: Translations['order'] = {
     cancelled: 'Dieser Bon wurde storniert oder zusammengelegt',
     missing: 'Dieser Bon ist nicht mehr offen',
     title: 'Bon abgeschlossen',
-    message: 'Hier gibt es nichts mehr zu senden oder zu kassieren.',
     moveDraft_one: '{{count}} Artikel auf neuen Bon',
     moveDraft_other: '{{count}} Artikel auf neuen Bon',
   },

@@ -44,7 +44,6 @@ export const order = {
     cancelled: 'This receipt has been cancelled or merged',
     missing: 'This receipt is no longer open',
     title: 'Receipt closed',
-    message: 'There is nothing left to send or pay here.',
     moveDraft_one: 'Move {{count}} item to a new receipt',
     moveDraft_other: 'Move {{count}} items to a new receipt',
   },

@@ -1,0 +1,150 @@
+import { createDraft, createDraftLine, createSentLine } from '@tests/support/order-fixtures';
+import { addLines, editUnsentLine, mergeDrafts, removeProductUnit, setSentLineQty } from './draft';
+
+/** The lines get the ids a-1, a-2 and so on. */
+function createDraftWithLines(...lines) {
+  return createDraft({
+    additions: lines.map((line, index) => createDraftLine({ id: `a-${index + 1}`, ...line })),
+  });
+}
+
+describe('addLines', () => {
+  test('merges lines with equal product and note', () => {
+    const draft = addLines(createDraftWithLines({ qty: 2 }), [createDraftLine({ id: 'new' })]);
+    expect(draft.additions).toMatchObject([{ id: 'a-1', qty: 3 }]);
+  });
+
+  test.each([{ note: 'no foam' }, { productId: 'cola' }])(
+    'appends a line that differs in %o',
+    (difference) => {
+      const draft = addLines(createDraftWithLines({}), [
+        createDraftLine({ id: 'new', ...difference }),
+      ]);
+      expect(draft.additions).toMatchObject([
+        { id: 'a-1', qty: 1 },
+        { id: 'new', qty: 1 },
+      ]);
+    },
+  );
+
+  test('does not merge the lines of another product', () => {
+    const draft = addLines(createDraftWithLines({ qty: 999 }, { qty: 5 }), [
+      createDraftLine({ productId: 'cola' }),
+    ]);
+    expect(draft.additions).toMatchObject([{ qty: 999 }, { qty: 5 }, { qty: 1 }]);
+  });
+});
+
+describe('removeProductUnit', () => {
+  test('removes a unit without a note first', () => {
+    const draft = removeProductUnit(createDraftWithLines({}, { note: 'no foam' }), 'lager');
+    expect(draft.additions).toMatchObject([{ qty: 1, note: 'no foam' }]);
+  });
+
+  test('removes a unit of the last line if every line has a note', () => {
+    const draft = removeProductUnit(
+      createDraftWithLines({ note: 'warm' }, { note: 'no foam' }),
+      'lager',
+    );
+    expect(draft.additions).toMatchObject([{ qty: 1, note: 'warm' }]);
+  });
+});
+
+describe('editUnsentLine', () => {
+  const threeUnits = createDraftWithLines({ qty: 3 });
+  const editFirstLine = (draft, edit) => editUnsentLine(draft, 'a-1', edit, 'new').additions;
+
+  test('gives a note to one of three units', () => {
+    expect(editFirstLine(threeUnits, { qty: 3, note: 'no foam', noteScope: 'one' })).toMatchObject([
+      { id: 'a-1', qty: 2, note: '' },
+      { id: 'new', qty: 1, note: 'no foam' },
+    ]);
+  });
+
+  test('gives a note to all units', () => {
+    expect(editFirstLine(threeUnits, { qty: 3, note: 'no foam', noteScope: 'all' })).toMatchObject([
+      { qty: 3, note: 'no foam' },
+    ]);
+  });
+
+  test('separates no unit for a note of only whitespace', () => {
+    expect(editFirstLine(threeUnits, { qty: 4, note: ' \n', noteScope: 'one' })).toMatchObject([
+      { id: 'a-1', qty: 4, note: '' },
+    ]);
+  });
+
+  test('removes the line at qty 0', () => {
+    expect(editFirstLine(threeUnits, { qty: 0, note: 'no foam', noteScope: 'one' })).toEqual([]);
+  });
+
+  test('keeps the index of the line', () => {
+    const draft = createDraftWithLines({}, { productId: 'cola' });
+    expect(editFirstLine(draft, { qty: 2, note: 'warm', noteScope: 'all' })).toMatchObject([
+      { productId: 'lager' },
+      { productId: 'cola' },
+    ]);
+  });
+
+  test('merges the line into one that has its new note', () => {
+    const draft = createDraftWithLines({}, { note: 'no foam' });
+    expect(editFirstLine(draft, { qty: 1, note: ' no  foam ', noteScope: 'all' })).toMatchObject([
+      { qty: 2, note: 'no foam' },
+    ]);
+  });
+});
+
+describe('setSentLineQty', () => {
+  const sentLine = createSentLine({ qty: 3, note: 'no foam' });
+
+  test('adds an unsent line with the same note for a higher qty', () => {
+    expect(setSentLineQty(createDraft(), sentLine, 5, 'new')).toMatchObject({
+      additions: [{ id: 'new', qty: 2, note: 'no foam' }],
+      reductions: [],
+    });
+  });
+
+  test('records a reduction for a lower qty', () => {
+    expect(setSentLineQty(createDraft(), sentLine, 1, 'new')).toMatchObject({
+      additions: [],
+      reductions: [{ lineId: 's-1', removedQty: 2 }],
+    });
+  });
+
+  test('cancels the reduction at the sent qty', () => {
+    const reduced = setSentLineQty(createDraft(), sentLine, 1, 'new');
+    expect(setSentLineQty(reduced, sentLine, 3, 'new')).toMatchObject({
+      additions: [],
+      reductions: [],
+    });
+  });
+});
+
+describe('mergeDrafts', () => {
+  test('merges equal lines', () => {
+    const draft = mergeDrafts(
+      createDraftWithLines({ qty: 2 }),
+      createDraftWithLines({ id: 'b-1' }),
+    );
+    expect(draft.additions).toMatchObject([{ id: 'a-1', qty: 3 }]);
+  });
+
+  test('keeps lines separate if their sum exceeds 999', () => {
+    const draft = mergeDrafts(
+      createDraftWithLines({ qty: 999 }),
+      createDraftWithLines({ id: 'b-1' }),
+    );
+    expect(draft.additions).toMatchObject([{ qty: 999 }, { qty: 1 }]);
+  });
+
+  test('keeps the baseVersion of the earlier draft', () => {
+    expect(
+      mergeDrafts(createDraft({ baseVersion: 3 }), createDraft({ baseVersion: 4 })).baseVersion,
+    ).toBe(3);
+  });
+
+  test('is held if only the later draft is held', () => {
+    expect(mergeDrafts(createDraft(), createDraft({ holdReason: 'outage' })).holdReason).toBe(
+      'outage',
+    );
+  });
+});

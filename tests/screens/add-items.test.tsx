@@ -1,0 +1,121 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { ProductRow } from '@/features/order/product-row';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
+import { longPressControl, pressControl, typeText } from '@tests/support/user';
+
+function listProductButtons() {
+  return screen.getAllByRole('button', { name: /^(?!Show receipt).*, €/ });
+}
+
+function listProductLabels() {
+  return listProductButtons().map(({ props }) => props.accessibilityLabel);
+}
+
+/** React creates a hook list per render, in one of the two fibers of a component. */
+function listHookLists(productButton) {
+  let fiber = productButton.unstable_fiber;
+  while (fiber.type !== ProductRow) fiber = fiber.return;
+  return [fiber.memoizedState, (fiber.alternate ?? fiber).memoizedState];
+}
+
+test('a product tap renders only its own row', async () => {
+  await renderAddItems();
+  await screen.findByText('Alcohol-free beer 0.5 L');
+  const initialHookLists = new Set(listProductButtons().flatMap(listHookLists));
+
+  await addLager();
+
+  const renderedButtons = listProductButtons().filter((button) =>
+    listHookLists(button).some((hookList) => !initialHookLists.has(hookList)),
+  );
+  expect(renderedButtons.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Lager 0.5 L, €4.50, 1 not sent',
+  ]);
+});
+
+test('a product tap plays the light haptic', async () => {
+  const { services } = await renderAddItems();
+
+  await addLager();
+
+  expect(services.playHaptic).toHaveBeenLastCalledWith('light');
+});
+
+test('minus removes one unit', async () => {
+  await renderAddItems();
+  await addLager();
+  await addLager();
+
+  await pressControl('Remove one Lager 0.5 L');
+
+  expect(screen.getByRole('button', { name: 'Send 1 item' })).toBeEnabled();
+});
+
+test('search spans all categories', async () => {
+  await renderAddItems();
+
+  await typeText('Search the menu', ' KAESE ');
+
+  await waitFor(() => expect(listProductLabels()).toEqual(['Käsespätzle, €13.50']));
+});
+
+test('a search without a match names the query', async () => {
+  await renderAddItems();
+
+  await typeText('Search the menu', 'fish & chips');
+
+  expect(await screen.findByText('Nothing on the menu matches “fish & chips”.')).toBeOnTheScreen();
+});
+
+test('a sold-out product is disabled', async () => {
+  const { operator } = await renderAddItems();
+
+  operator.updateProduct('lager', { active: false });
+
+  expect(
+    await screen.findByRole('button', { name: 'Lager 0.5 L, €4.50, Sold out' }),
+  ).toBeDisabled();
+});
+
+test('a catalog without products shows the empty state', async () => {
+  await renderAddItems({ catalog: { ...createInnCatalog('en'), products: [] } });
+
+  expect(await screen.findByText('The menu is empty')).toBeOnTheScreen();
+});
+
+test('opens on Frequent once this device has sent an order', async () => {
+  await renderAddItems();
+  await pressControl('Coffee', 'tab');
+  await pressControl(/^Espresso,/);
+  await pressControl('Send 1 item');
+
+  await longPressControl(/^Table 2,/);
+
+  expect(await screen.findByRole('tab', { name: 'Frequent' })).toBeSelected();
+  expect(listProductLabels()).toEqual(['Espresso, €3.20']);
+});
+
+test('Frequent does not appear while the menu is open', async () => {
+  await renderReceipt([{ productId: 'cola', qty: 1 }], { window: { width: 1180, height: 820 } });
+  await addLager();
+
+  await pressControl('Send 1 item');
+
+  await screen.findByText('1 item sent');
+  expect(screen.getAllByRole('tab')[0]).toHaveAccessibleName('Beer');
+});
+
+test('a conflict names the new line, and one tap sends the draft', async () => {
+  const { operator, receiptId } = await renderReceipt([{ productId: 'pretzel', qty: 1 }]);
+  await pressControl('Add items');
+  await pressControl('Soft', 'tab');
+  await pressControl(/^Cola,/);
+  await pressControl(/^Cola,/);
+
+  operator.addItems(receiptId, [{ productId: 'burger', qty: 2 }]);
+
+  await screen.findByText('New: 2× Burger');
+  await pressControl('Send my 2 items');
+  await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 3400 }]));
+});

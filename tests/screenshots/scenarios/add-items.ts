@@ -1,0 +1,78 @@
+import { findReceiptId } from '../evening';
+import { addProducts, openAddItems, sendItems } from '../ordering';
+
+const FREQUENT_PRODUCT_IDS = [
+  'lager',
+  'wheat-beer',
+  'veltliner',
+  'schnitzel',
+  'kaesespaetzle',
+  'espresso',
+  'lemonade',
+  'mixed-salad',
+];
+
+async function searchMenu(driver, query) {
+  await openAddItems(driver);
+  await driver.page.getByLabel(driver.t('order.menu.search')).fill(query);
+}
+
+export const ADD_ITEMS_SCENARIOS = [
+  {
+    state: 'frequent',
+    async enterState(driver) {
+      await openAddItems(driver);
+      await addProducts(driver, FREQUENT_PRODUCT_IDS);
+      await sendItems(driver, FREQUENT_PRODUCT_IDS.length);
+      await openAddItems(driver);
+      await addProducts(driver, ['lager', 'lager', 'schnitzel']);
+    },
+  },
+  {
+    state: 'category',
+    isMain: true,
+    async enterState(driver) {
+      await openAddItems(driver);
+      await addProducts(driver, ['lager', 'lager', 'radler']);
+    },
+  },
+  { state: 'search', enterState: (driver) => searchMenu(driver, 'sa') },
+  { state: 'no-match', enterState: (driver) => searchMenu(driver, 'sushi') },
+  {
+    state: 'sold-out',
+    async enterState(driver) {
+      await openAddItems(driver);
+      await addProducts(driver, ['pils']);
+      driver.operator.updateProduct('pils', { active: false });
+      driver.operator.updateProduct('wheat-beer', { active: false });
+      await driver.waitForText(driver.t('order.menu.soldOut'));
+    },
+  },
+  {
+    state: 'empty-menu',
+    prepareRegister: undefined,
+    editCatalog: (catalog) => ({ ...catalog, categories: [], products: [] }),
+    async enterState({ t, openTable, clickControl }) {
+      await openTable('2');
+      await clickControl(t('table.newReceipt'));
+    },
+  },
+  {
+    state: 'conflict',
+    async enterState({ operator, ...driver }) {
+      await openAddItems(driver);
+      await addProducts(driver, ['lager', 'lager']);
+      operator.addItems(findReceiptId(operator, 't-12'), [{ productId: 'espresso', qty: 1 }]);
+      await driver.waitForText(driver.t('common.conflictTitle'));
+    },
+  },
+  {
+    state: 'offline',
+    async enterState(driver) {
+      await openAddItems(driver);
+      await driver.simulator.close();
+      await addProducts(driver, ['lager', 'lager']);
+      await driver.waitForText(driver.t('connection.offlineTitle'));
+    },
+  },
+].map((scenario) => ({ screen: 'add-items', ...scenario }));

@@ -1,0 +1,129 @@
+import { findReceiptId } from '../evening';
+import { enterDraft, openReceipt, sendItems, showReceipt } from '../ordering';
+
+async function openLongReceipt(driver, lineCount) {
+  const { products } = driver.operator.getCatalog();
+  const items = Array.from({ length: lineCount }, (_, index) => ({
+    productId: products[index % products.length].id,
+    qty: 1 + (index % 12),
+  }));
+  driver.operator.createReceipt('t-2', items);
+  await openReceipt(driver, '2');
+}
+
+export const RECEIPT_SCENARIOS = [
+  {
+    state: 'empty',
+    async enterState(driver) {
+      await driver.openTable('2');
+      await driver.clickControl(driver.t('table.newReceipt'));
+      await showReceipt(driver);
+    },
+  },
+  { state: 'unsent', isMain: true, enterState: enterDraft },
+  {
+    state: 'sending',
+    async enterState(driver) {
+      await enterDraft(driver);
+      await driver.holdRequests(/\/lines$/);
+      await sendItems(driver, 3);
+    },
+  },
+  {
+    state: 'outcome-unknown',
+    async enterState(driver) {
+      await enterDraft(driver);
+      await driver.page.route(/\/(lines|resolve)$/, (route) => route.abort());
+      await sendItems(driver, 3);
+      await driver.waitForText(driver.t('order.sections.unknown'));
+    },
+  },
+  { state: 'sent', isMain: true, enterState: (driver) => openReceipt(driver, '3') },
+  {
+    state: 'pending-reduction',
+    async enterState(driver) {
+      await openReceipt(driver, '8');
+      await driver.clickControlStartingWith('3×');
+      await driver.clickControl(driver.t('common.decrease'));
+      await driver.clickControlStartingWith(driver.t('order.edit.save'));
+    },
+  },
+  {
+    state: 'refused-line',
+    async enterState(driver) {
+      await enterDraft(driver);
+      driver.operator.updateProduct('schnitzel', { active: false });
+      await sendItems(driver, 3);
+      await driver.waitForText(driver.t('order.sections.heldHint'));
+    },
+  },
+  {
+    state: 'conflict',
+    isMain: true,
+    async enterState({ operator, ...driver }) {
+      await enterDraft(driver);
+      operator.addItems(findReceiptId(operator, 't-12'), [{ productId: 'espresso', qty: 1 }]);
+      await driver.waitForText(driver.t('common.conflictTitle'));
+    },
+  },
+  {
+    state: 'locked',
+    async enterState({ operator, ...driver }) {
+      await openReceipt(driver);
+      driver.otherDevice.actions.openPayment(findReceiptId(operator, 't-12'));
+      await driver.waitForText('Bar phone');
+    },
+  },
+  {
+    state: 'paid-elsewhere',
+    async enterState({ operator, ...driver }) {
+      await enterDraft(driver);
+      operator.payReceipt(findReceiptId(operator, 't-12'));
+      await driver.waitForText(driver.t('order.inactive.closed'));
+    },
+  },
+  {
+    state: 'cancelled',
+    async enterState({ operator, ...driver }) {
+      await openReceipt(driver);
+      await driver.waitForText(driver.t('common.total'));
+      operator.cancelReceipt(findReceiptId(operator, 't-12'));
+      await driver.waitForText(driver.t('order.inactive.cancelled'));
+    },
+  },
+  {
+    state: 'missing',
+    async enterState({ page, t, waitForText }) {
+      await page.goto('/receipt/unknown');
+      await waitForText(t('order.inactive.title'));
+    },
+  },
+  {
+    state: 'offline',
+    async enterState(driver) {
+      await enterDraft(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.offlineTitle'));
+    },
+  },
+  {
+    state: '60-lines',
+    async enterState(driver) {
+      await openLongReceipt(driver, 60);
+      const label = driver.t('order.line.oneMore', { name: driver.getProductName('radler') });
+      await driver.clickControlStartingWith(label);
+      await driver.clickControlStartingWith(label);
+    },
+  },
+  {
+    state: '600-lines',
+    async enterState(driver) {
+      await openLongReceipt(driver, 600);
+      await driver.clickControl(driver.t('common.back'));
+      await driver.clickControl(driver.t('table.add'));
+      await driver.clickControlStartingWith(driver.getProductName('lager'));
+      await showReceipt(driver);
+      await driver.waitForText(driver.t('order.discard'));
+    },
+  },
+].map((scenario) => ({ screen: 'receipt', ...scenario }));
