@@ -15,7 +15,7 @@ const draftPartSchema = paymentPartSchema.extend({
   id: idSchema,
   /** 0 while the typed amount is empty or above its limit. Such a part does not count. */
   amountCents: z.int().nonnegative(),
-  /** True until the waiter enters an amount or tendered cash for the prefilled part. */
+  /** True for a prefilled part until its amount or tendered cash is entered, or Finish is tapped. */
   isUntouched: z.boolean(),
   /** True if the part was prefilled as one guest's even share. */
   isShare: z.boolean().optional(),

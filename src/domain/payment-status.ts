@@ -5,8 +5,8 @@ import {
   calculateShortfallCents,
   countPartsWithChange,
   isCardPart,
-  type PaymentPart,
 } from './payment';
+import type { DraftPart } from './payment-draft';
 
 export type PaymentStatus = {
   type: 'overpaid' | 'short' | 'change' | 'totalChange' | 'terminal' | 'unpaid';
@@ -16,8 +16,8 @@ export type PaymentStatus = {
 /** Returns the one amount that the waiter has to act on next. */
 export function getPaymentStatus(
   totalCents: number,
-  parts: readonly PaymentPart[],
-  selectedPart: PaymentPart,
+  parts: readonly DraftPart[],
+  selectedPart: DraftPart,
 ): PaymentStatus {
   const remainingCents = calculateRemainingCents(totalCents, parts);
   if (remainingCents < 0) return { type: 'overpaid', cents: -remainingCents };
@@ -25,9 +25,16 @@ export function getPaymentStatus(
   const shortfallCents = calculateShortfallCents(parts);
   if (shortfallCents > 0) return { type: 'short', cents: shortfallCents };
 
-  const changeCents = calculateChangeCents(parts);
+  // Guests who share pay one after the other, and the earlier ones already have their change.
+  const guestParts = selectedPart.isShare
+    ? parts.filter((part) => part === selectedPart)
+    : parts.filter((part) => !part.isShare);
+  const changeCents = calculateChangeCents(guestParts);
   if (changeCents > 0) {
-    return { type: countPartsWithChange(parts) > 1 ? 'totalChange' : 'change', cents: changeCents };
+    return {
+      type: countPartsWithChange(guestParts) > 1 ? 'totalChange' : 'change',
+      cents: changeCents,
+    };
   }
 
   if (isCardPart(selectedPart) && selectedPart.amountCents > 0) {

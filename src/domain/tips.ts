@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { calculatePartChangeCents, type PaymentPart } from './payment';
 
 const TIP_RATES = [0.05, 0.1];
 const TIP_RATE_TOLERANCE = 0.025;
@@ -21,4 +22,9 @@ export function suggestChargeCents(amountCents: number): number[] {
 /** Guests name the total, not the tip. A chargeCents below amountCents has no tip. */
 export function deriveTipCents(amountCents: number, chargeCents: number): number {
   return Math.max(chargeCents - amountCents, 0);
+}
+
+/** True if the tendered cash covers the amount and is not yet the total that the guest pays. */
+export function canKeepChange(part: PaymentPart): boolean {
+  return (part.tenderedCents ?? 0) > part.amountCents && calculatePartChangeCents(part) !== 0;
 }

@@ -76,8 +76,12 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       // The lock keeps warning other devices while the outcome is unknown.
       if (isFrozen(receiptId)) return;
       locks.releaseLock(receiptId);
-      const parts = listCountedParts(store.getState().work.paymentDrafts[receiptId]);
-      const mayBePaid = parts.some(isCardPart) || getRetainedParts(receiptId).length > 0;
+      const state = store.getState();
+      const parts = listCountedParts(state.work.paymentDrafts[receiptId]);
+      // Untouched cash is a wrong tap, unless an outage prevented Finish.
+      const mayBePaid =
+        parts.some((part) => isCardPart(part) || !selectCanWrite(state)) ||
+        getRetainedParts(receiptId).length > 0;
       if (!mayBePaid) discardPayment(receiptId);
     },
 
@@ -126,6 +130,11 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       const receipt = state.receipts[receiptId];
       const session = getSession();
       if (!session || !receipt || selectFinishBlocker(state, receiptId)) return 'not_sent';
+      // Finish means that the guest has paid. If it fails, no part may be replaced or discarded.
+      editPayment(receiptId, (draft) => ({
+        ...draft,
+        parts: draft.parts.map((part) => ({ ...part, isUntouched: false })),
+      }));
       return session.writer.submitWrite({
         kind: 'pay',
         receiptId,

@@ -1,7 +1,7 @@
 import Delete from 'lucide-react-native/icons/delete';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '@/components/app-context';
 import { useHardwareBack } from '@/components/use-hardware-back';
 import { KEYPAD_ROWS, type KeypadKey } from '@/domain/keypad';
@@ -14,17 +14,21 @@ import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { KEY_GAP, KeyRow } from './quick-keys';
 
+/** The height of a key relative to the window, where that exceeds the minimum touch target. */
+const KEY_HEIGHT_RATIO = 0.06;
+
 type KeyProps = { value: KeypadKey; onKey(key: KeypadKey): void };
 
 function Key({ value, onKey }: KeyProps) {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatters();
   const colors = useColors();
+  const minHeight = Math.max(useWindowDimensions().height * KEY_HEIGHT_RATIO, sizes.touchTarget);
   const isBackspace = value === 'backspace';
   return (
     <Touchable
       aria-label={isBackspace ? t('payment.keypad.backspace') : undefined}
-      style={[styles.key, { backgroundColor: colors.background }]}
+      style={[styles.key, { minHeight, backgroundColor: colors.background }]}
       onPress={() => onKey(value)}
     >
       {isBackspace ? (
@@ -81,12 +85,11 @@ export function AmountKeypad({ onKey, onClose, children }: AmountKeypadProps) {
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: KEY_GAP },
+  keypad: { gap: KEY_GAP, paddingBottom: spacing.xs },
   key: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
     borderRadius: radii.field,
   },
   message: { flex: 1, alignSelf: 'center', paddingLeft: spacing.xs },

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/app-context';
 import { suggestTenderedCents } from '@/domain/banknotes';
 import { getFieldCents } from '@/domain/part-field';
-import { calculateChargeCents, calculatePartChangeCents } from '@/domain/payment';
+import { calculateChargeCents } from '@/domain/payment';
 import type { DraftPart } from '@/domain/payment-draft';
-import { suggestChargeCents } from '@/domain/tips';
+import { canKeepChange, suggestChargeCents } from '@/domain/tips';
 import { selectHasCapability } from '@/state/catalog-selectors';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -47,6 +47,7 @@ function SuggestionKeys({ part, field, editor }: SuggestionKeysProps) {
       ))}
       {editor.field === undefined && (
         <QuickKey
+          isNarrow
           label={t('payment.keys.other')}
           detail={t('payment.keys.typeIt')}
           isSelected={![baseCents, ...suggestions].includes(currentCents)}
@@ -98,7 +99,7 @@ export function PartKeys({ part, editor }: { part: DraftPart; editor: PartEditor
 
   if (part.method === 'voucher' || part.amountCents === 0) return null;
 
-  const keepChangeButton = calculatePartChangeCents(part) > 0 && (
+  const keepChangeButton = canKeepChange(part) && (
     <Touchable
       style={styles.action}
       onPress={() => editor.applySuggestion('charge', getFieldCents(part, 'tendered'))}

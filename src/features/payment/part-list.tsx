@@ -10,6 +10,9 @@ import { durationsMs, sizes, spacing } from '@/ui/tokens';
 import { PartRow } from './part-row';
 import type { PartEditor } from './use-part-editor';
 
+/** The height below the selected part that is scrolled into view too, if it fits. */
+const HINT_HEIGHT = 38;
+
 const ENTRY_ANIMATION = {
   animationName: { from: { opacity: 0 } },
   animationDuration: durationsMs.fast,
@@ -28,7 +31,8 @@ export function PartList({ draft, editor, children }: PartListProps) {
 
   const selectedLayout = editor.part && layoutsByPartId[editor.part.id];
   const minHeight = (selectedLayout?.height ?? sizes.button) + spacing.sm;
-  const scrollY = selectedLayout && Math.max(selectedLayout.y + minHeight - viewportHeight, 0);
+  const spaceAbove = Math.max(viewportHeight - minHeight - HINT_HEIGHT, 0);
+  const scrollY = selectedLayout && Math.max(selectedLayout.y - spaceAbove, 0);
 
   useEffect(() => {
     if (scrollY !== undefined && viewportHeight > 0) scrollView.current?.scrollTo({ y: scrollY });

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '@/components/app-context';
 import { METHOD_ICONS } from '@/components/method-icons';
 import { getFieldCents, type PartField } from '@/domain/part-field';
@@ -15,6 +15,9 @@ import { radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { AmountField } from './amount-field';
 import type { PartEditor } from './use-part-editor';
+
+const MIN_METHOD_WIDTH = 66;
+const FIELD_GAP = 6;
 
 type PartRowProps = {
   part: DraftPart;
@@ -38,6 +41,7 @@ export function PartRow({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const method = t(`common.methods.${part.method}`);
   const editedField = editor.part?.id === part.id ? editor.field : undefined;
   const isEditingCharge = editedField === 'charge';
@@ -71,7 +75,7 @@ export function PartRow({
         <Touchable
           aria-label={t('payment.selectPart', { method, number: partNumber })}
           accessibilityState={{ selected: isMarked }}
-          style={styles.method}
+          style={[styles.method, { flexBasis: MIN_METHOD_WIDTH * fontScale }]}
           onPress={() => editor.changeSelection({ partId: part.id })}
         >
           <Icon
@@ -81,16 +85,18 @@ export function PartRow({
           />
           <Text variant="labelStrong">{method}</Text>
         </Touchable>
-        {part.method === 'cash' && renderField(isEditingCharge ? 'charge' : 'tendered')}
-        {isCardPart(part) && (isEditingCharge || hasTip) && renderField('charge')}
-        {renderField('amount')}
-        <IconButton
-          icon={X}
-          label={t('payment.removePart', { method, amount: formatMoney(part.amountCents) })}
-          color="textSecondary"
-          style={styles.remove}
-          onPress={onRemove}
-        />
+        <Row style={styles.fields}>
+          {part.method === 'cash' && renderField(isEditingCharge ? 'charge' : 'tendered')}
+          {isCardPart(part) && (isEditingCharge || hasTip) && renderField('charge')}
+          {renderField('amount')}
+          <IconButton
+            icon={X}
+            label={t('payment.removePart', { method, amount: formatMoney(part.amountCents) })}
+            color="textSecondary"
+            style={styles.remove}
+            onPress={onRemove}
+          />
+        </Row>
       </Row>
       {details.length > 0 && (
         <Text variant="caption" color="textSecondary" style={styles.details}>
@@ -100,8 +106,6 @@ export function PartRow({
     </View>
   );
 }
-
-const FIELD_GAP = 6;
 
 const styles = StyleSheet.create({
   part: { paddingVertical: 5, paddingLeft: spacing.md },
@@ -113,10 +117,11 @@ const styles = StyleSheet.create({
     width: spacing.sm,
     borderRadius: radii.pill,
   },
-  row: { gap: FIELD_GAP },
-  // The name moves below the icon if the fields need the width.
+  // If the fields need more width, the name moves below its icon, then the fields below the name.
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0 },
+  fields: { gap: FIELD_GAP },
   method: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -63,7 +63,7 @@ export function PaymentForm({ receipt, draft, isWaiting }: PaymentFormProps) {
     else overview.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const nextSteps = (
+  const nextSteps = !editor.hasError && (
     <>
       <PaymentHint
         draft={draft}
@@ -126,8 +126,8 @@ export function PaymentForm({ receipt, draft, isWaiting }: PaymentFormProps) {
 const styles = StyleSheet.create({
   frozen: { pointerEvents: 'none' },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
-  compactOverview: { flexGrow: 0 },
+  compactOverview: { flexGrow: 0, marginBottom: 10 },
   overviewContent: { flexGrow: 1 },
-  summary: { gap: 10, paddingHorizontal: spacing.lg, paddingBottom: 10 },
+  summary: { gap: 10, paddingHorizontal: spacing.lg },
   start: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

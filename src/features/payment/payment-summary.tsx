@@ -8,17 +8,18 @@ import { useColors } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
+/** Only change is green, so that no other amount is handed back by mistake. */
 const STATUS_TONES: Record<PaymentStatus['type'], Tone> = {
   change: 'success',
   totalChange: 'success',
-  terminal: 'success',
+  terminal: 'neutral',
   short: 'neutral',
   unpaid: 'neutral',
   overpaid: 'error',
 };
 
-/** A longer amount does not fit beside the amount due in the `display` style at 360 dp. */
-const MAX_DISPLAY_LENGTH = 7;
+/** A longer amount takes the next smaller text style, so that both fit at 360 dp. */
+const MAX_LARGE_AMOUNT_LENGTH = 7;
 
 type PaymentSummaryProps = { totalCents: number; tipCents: number; status: PaymentStatus };
 
@@ -29,6 +30,7 @@ export function PaymentSummary({ totalCents, tipCents, status }: PaymentSummaryP
   const { background, foreground } = tones[STATUS_TONES[status.type]];
   const label = t(`payment.status.${status.type}`);
   const amount = formatMoney(status.cents);
+  const total = formatMoney(totalCents);
   useAnnouncement(`${label} ${amount}`);
 
   return (
@@ -37,7 +39,9 @@ export function PaymentSummary({ totalCents, tipCents, status }: PaymentSummaryP
         <Text variant="label" color="textSecondary">
           {t('payment.amountDue')}
         </Text>
-        <Amount variant="title">{formatMoney(totalCents)}</Amount>
+        <Amount variant={total.length > MAX_LARGE_AMOUNT_LENGTH ? 'heading' : 'title'}>
+          {total}
+        </Amount>
         {tipCents > 0 && (
           <Amount variant="captionStrong" color="primary">
             {t('payment.addedTip', { amount: formatMoney(tipCents) })}
@@ -54,7 +58,7 @@ export function PaymentSummary({ totalCents, tipCents, status }: PaymentSummaryP
           {label}
         </Text>
         <Amount
-          variant={amount.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+          variant={amount.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'display'}
           color={foreground}
         >
           {amount}
@@ -71,7 +75,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     minHeight: 78,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
     borderRadius: radii.card,
   },
 });

@@ -16,17 +16,29 @@ type QuickKeyProps = {
   /** What the key results in, such as the change. */
   detail: string;
   isSelected?: boolean;
+  /** Leaves more width for the keys that show amounts. */
+  isNarrow?: boolean;
   onPress(): void;
 };
 
-export function QuickKey({ label, detail, isSelected = false, onPress }: QuickKeyProps) {
+export function QuickKey({
+  label,
+  detail,
+  isSelected = false,
+  isNarrow = false,
+  onPress,
+}: QuickKeyProps) {
   const colors = useColors();
   const { background, foreground } = tones[isSelected ? 'inverse' : 'surface'];
   const borderColor = isSelected ? colors.inverse : colors.border;
   return (
     <Touchable
       accessibilityState={{ selected: isSelected }}
-      style={[styles.key, { backgroundColor: colors[background], borderColor }]}
+      style={[
+        styles.key,
+        isNarrow && styles.narrow,
+        { backgroundColor: colors[background], borderColor },
+      ]}
       onPress={onPress}
     >
       <Amount variant="labelStrong" color={foreground}>
@@ -49,4 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
   },
+  narrow: { flex: 0.78 },
 });

@@ -32,7 +32,13 @@ export function VoucherCodeEntry({ status, onCode }: VoucherCodeEntryProps) {
   const permission = usePermission(cameraPermission);
   const isDemo = useAppState((state) => state.connection?.demo ?? false);
   const canWrite = useAppState(selectCanWrite);
-  const { values, errors, resetForm, submitForm } = useFormik({
+
+  function handleSubmit({ code }: { code: string }) {
+    Keyboard.dismiss();
+    onCode(normalizeCode(code));
+  }
+
+  const { values, errors, resetForm, submitForm, validateForm } = useFormik({
     initialValues: { code: '' },
     validate({ code }) {
       const { length } = normalizeCode(code);
@@ -40,10 +46,7 @@ export function VoucherCodeEntry({ status, onCode }: VoucherCodeEntryProps) {
       if (length <= MAX_VOUCHER_CODE_LENGTH) return {};
       return { code: t('payment.voucher.codeTooLong', { max: MAX_VOUCHER_CODE_LENGTH }) };
     },
-    onSubmit({ code }) {
-      Keyboard.dismiss();
-      onCode(normalizeCode(code));
-    },
+    onSubmit: handleSubmit,
   });
 
   function changeCode(code: string) {
@@ -51,15 +54,17 @@ export function VoucherCodeEntry({ status, onCode }: VoucherCodeEntryProps) {
     onCode(null);
   }
 
-  function submitCode(code: string) {
+  async function submitCode(code: string) {
     changeCode(code);
-    void submitForm();
+    // submitForm would validate the values of the previous render.
+    const codeErrors = await validateForm({ code });
+    if (!codeErrors.code) handleSubmit({ code });
   }
 
   function handleScan(text: string) {
     // Checking the accepted code again would reset the amount to apply.
     const isAccepted = status === 'accepted' && normalizeCode(text) === normalizeCode(values.code);
-    if (!isAccepted) submitCode(text);
+    if (!isAccepted) void submitCode(text);
   }
 
   return (
@@ -108,7 +113,7 @@ export function VoucherCodeEntry({ status, onCode }: VoucherCodeEntryProps) {
                 label={code}
                 detail={t(`payment.voucher.kinds.${kind}`)}
                 isSelected={code === values.code}
-                onPress={() => submitCode(code)}
+                onPress={() => void submitCode(code)}
               />
             ))}
           </KeyRow>

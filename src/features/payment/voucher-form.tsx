@@ -9,6 +9,7 @@ import type { Receipt } from '@/domain/receipt';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ScreenFooter } from '@/ui/screen';
+import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { AmountKeypad, KeypadMessage } from './amount-keypad';
 import { useAmountInput } from './use-amount-input';
@@ -98,6 +99,11 @@ export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormPro
         )}
       </ScrollView>
       <ScreenFooter>
+        {check.status === 'idle' && (
+          <Text variant="label" color="textSecondary" style={styles.hint}>
+            {t('payment.voucher.hint')}
+          </Text>
+        )}
         {voucher && isEditing && (
           <AmountKeypad onKey={input.pressKey} onClose={() => setIsEditing(false)}>
             <KeypadMessage hint={t('payment.keypad.limit', limit)} error={input.error} />
@@ -123,4 +129,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  hint: { textAlign: 'center' },
 });

@@ -16,7 +16,7 @@ export const payment: Translations['payment'] = {
   status: {
     change: 'Rückgeld',
     totalChange: 'Rückgeld gesamt',
-    terminal: 'Ins Terminal tippen',
+    terminal: 'Kartenterminal',
     short: 'Es fehlen',
     overpaid: 'Zu viel',
     unpaid: 'Noch zu zahlen',
@@ -36,7 +36,7 @@ export const payment: Translations['payment'] = {
     tip: '+ {{amount}}',
     keepChange: 'Stimmt so',
     exact: 'Passend',
-    noChange: 'genau',
+    noChange: 'kein Rest',
     change: 'Rück {{amount}}',
     other: 'Anders',
     typeIt: 'eintippen',
@@ -55,7 +55,7 @@ export const payment: Translations['payment'] = {
     question: 'Wie viele Gäste teilen sich {{amount}}?',
     guests_one: '{{count}} Gast',
     guests_other: '{{count}} Gäste',
-    next: 'Gast {{number}} von {{count}} zahlt {{amount}}',
+    next: 'Weiter: Gast {{number}} von {{count}} · {{amount}}',
   },
   leave: {
     title: 'Wurde die Karte belastet?',
@@ -83,6 +83,7 @@ export const payment: Translations['payment'] = {
   voucher: {
     subtitle: 'Gutschein · {{amount}} offen',
     code: 'Gutscheincode',
+    hint: 'Code erfassen, um das Guthaben zu sehen.',
     codeMissing: 'Bitte den Code vom Gutschein eingeben.',
     codeTooLong: 'Ein Gutscheincode hat höchstens {{max}} Zeichen.',
     check: 'Prüfen',
@@ -91,7 +92,7 @@ export const payment: Translations['payment'] = {
     kinds: { multi: 'Mehrzweckgutschein', single: 'Einzweckgutschein' },
     restriction: 'Deckt {{amount}} dieser Artikel',
     balance: 'Guthaben',
-    amount: 'Einlösen',
+    amount: 'Einlösebetrag',
     leftover: 'Restguthaben',
     leftoverAmount: '{{amount}} Restguthaben',
     apply: 'Einlösen',

@@ -14,7 +14,7 @@ export const payment = {
   status: {
     change: 'Change',
     totalChange: 'Total change',
-    terminal: 'Key into terminal',
+    terminal: 'Card terminal',
     short: 'Short by',
     overpaid: 'Too much',
     unpaid: 'Still to pay',
@@ -53,7 +53,7 @@ export const payment = {
     question: 'How many guests share {{amount}}?',
     guests_one: '{{count}} guest',
     guests_other: '{{count}} guests',
-    next: 'Guest {{number}} of {{count}} pays {{amount}}',
+    next: 'Next: guest {{number}} of {{count}} · {{amount}}',
   },
   leave: {
     title: 'Has the card been charged?',
@@ -81,6 +81,7 @@ export const payment = {
   voucher: {
     subtitle: 'Voucher · {{amount}} remaining',
     code: 'Voucher code',
+    hint: 'Enter the code to see the voucher’s balance.',
     codeMissing: 'Enter the code from the voucher.',
     codeTooLong: 'A voucher code has at most {{max}} characters.',
     check: 'Check',
