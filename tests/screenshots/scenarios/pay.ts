@@ -159,6 +159,16 @@ export const PAY_SCENARIOS = [
     },
   },
   {
+    state: 'expired-lock',
+    async enterState(driver) {
+      const { t, otherDevice, receiptId, advanceMinutes, waitForText } = driver;
+      otherDevice.actions.openPayment(receiptId);
+      advanceMinutes(3);
+      await driver.openPay('debit');
+      await waitForText(t('common.lock.expiredMessage'));
+    },
+  },
+  {
     state: 'closed-elsewhere',
     async enterState({ t, operator, receiptId, openPay, waitForText }) {
       await openPay('debit');

@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-screen';
+import { pressControl } from '@tests/support/user';
+
+test('announces the change for a banknote key', async () => {
+  await renderPay('€23.40', 'Cash');
+
+  await pressControl('€50 €26.60 back');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Change €26.60');
+});
+
+test('gives the rest of short cash to the next method', async () => {
+  await renderPay('€23.40', 'Cash');
+  await enterAmount('Given €23.40', '10');
+  expect(screen.getByLabelText('Short by €13.40')).toBeOnTheScreen();
+  expect(getFinishButton()).toBeDisabled();
+
+  await pressControl('Credit');
+
+  expect(screen.getByLabelText('Card terminal €13.40')).toBeOnTheScreen();
+  expect(getFinishButton()).toBeEnabled();
+});
+
+test('shows the change of each cash part and their sum', async () => {
+  await renderPay('€30.00', 'Cash');
+  await enterAmount('Amount €30.00', '10');
+  await enterAmount('Given €10.00', '20');
+  await pressControl('Cash');
+
+  await pressControl('€50 €30 back');
+
+  expect(screen.getByText('Change €10.00')).toBeOnTheScreen();
+  expect(screen.getByText('Change €30.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total change €40.00')).toBeOnTheScreen();
+});
+
+test('says why a method adds no part when nothing remains', async () => {
+  await renderPay('€23.40', 'Cash');
+  await pressControl('€50 €26.60 back');
+
+  await pressControl('Debit');
+
+  expect(screen.getByText(/^Nothing is left to pay/)).toBeOnTheScreen();
+});
+
+test('books "make it 20" on €18.20 with a €50 note as a €1.80 tip and €30.00 change', async () => {
+  const { operator } = await renderPay('€18.20', 'Cash');
+
+  await pressControl('€20 €1.80 tip');
+  await pressControl('€50 €30 back');
+  await pressControl('Finish · €20.00');
+
+  await screen.findByText('Table 2 is paid');
+  expect(operator.listPayments()).toMatchObject([
+    { changeCents: 3000, parts: [{ amountCents: 1820, tipCents: 180, tenderedCents: 5000 }] },
+  ]);
+});
+
+test('turns the change into the tip', async () => {
+  await renderPay('€23.40', 'Cash');
+  await pressControl('€30 €6.60 back');
+
+  await pressControl('Keep the change');
+
+  expect(screen.getByText('+ €6.60 tip')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Change €0.00')).toBeOnTheScreen();
+});
+
+test('shows a typed total as the amount for the card terminal', async () => {
+  await renderPay('€23.40', 'Debit');
+
+  await enterAmount('Other type it', '27.5');
+
+  expect(screen.getByLabelText('Card terminal €27.50')).toBeOnTheScreen();
+  expect(screen.getByText('+ €4.10 tip')).toBeOnTheScreen();
+});
+
+test('blocks Finish while the typed total is below the amount', async () => {
+  await renderPay('€23.40', 'Debit');
+
+  await enterAmount('Other type it', '2');
+
+  expect(await screen.findByText('The total must be at least €23.40')).toBeOnTheScreen();
+  expect(getFinishButton()).toBeDisabled();
+});
+
+test('offers no tip on a register without the tips capability', async () => {
+  await renderPay('€23.40', 'Cash', { catalog: { ...createInnCatalog('en'), capabilities: [] } });
+
+  await pressControl('€30 €6.60 back');
+
+  expect(screen.queryByText(/Guest pays|tip$|Keep the change/)).not.toBeOnTheScreen();
+});
+
+test('prefills the next even share on each method tap', async () => {
+  await renderPay('€10.00', 'Cash');
+
+  await pressControl('Share evenly');
+  await pressControl('3 guests €3.34');
+  await pressControl('Debit');
+  await pressControl('Credit');
+
+  expect(screen.getByLabelText('Remove Cash €3.34')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remove Debit €3.33')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remove Credit €3.33')).toBeOnTheScreen();
+});
+
+test('returns the amount of a removed part to the remaining amount', async () => {
+  await renderPay('€23.40', 'Debit');
+
+  await pressControl('Remove Debit €23.40');
+
+  expect(screen.getByLabelText('Remaining €23.40')).toBeOnTheScreen();
+});
+
+test('closes a receipt of €0.00 without parts', async () => {
+  const { operator } = await renderPay('€0.00', 'Cash');
+
+  await pressControl('Finish · €0.00');
+
+  await screen.findByText('Table 2 is paid');
+  expect(operator.listPayments()).toMatchObject([{ parts: [] }]);
+});
+
+test('refers a negative total to the register', async () => {
+  await renderPay('−€1.50', 'Cash');
+
+  expect(screen.getByText('Pay out at the register')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Finish/ })).not.toBeOnTheScreen();
+});
+
+test('shows the receipt beside Pay on a tablet', async () => {
+  await renderPay('€23.40', 'Cash', { window: { width: 1180, height: 820 } });
+
+  expect(screen.getByText('Wiener Schnitzel')).toBeOnTheScreen();
+});

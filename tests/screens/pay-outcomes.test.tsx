@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { getFinishButton, renderPay } from '@tests/support/pay-screen';
+import { pressControl } from '@tests/support/user';
+
+beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
+
+test('replaces Finish with a disabled button until the register answers', async () => {
+  const { network } = await renderPay('€23.40', 'Debit');
+  network.holdRequests(/payment$/);
+
+  await pressControl('Finish · €23.40');
+
+  expect(screen.getByRole('button', { name: 'Waiting for the register' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: /^Finish/ })).not.toBeOnTheScreen();
+});
+
+test('returns to Rooms with the success haptic', async () => {
+  const { services } = await renderPay('€23.40', 'Debit');
+
+  await pressControl('Finish · €23.40');
+
+  await screen.findByText('Table 2 is paid');
+  expect(services.playHaptic.mock.calls).toEqual([['success']]);
+});
+
+test('never reports its own payment as made on another device', async () => {
+  await renderPay('€23.40', 'Debit');
+
+  await pressControl('Finish · €23.40');
+
+  await screen.findByText('Table 2 is paid');
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+    'This receipt has already been paid.',
+  );
+});
+
+test('returns to Rooms when an unknown outcome resolves to paid', async () => {
+  const { network } = await renderPay('€23.40', 'Debit');
+  network.dropWifiAfter(/payment$/);
+  await pressControl('Finish · €23.40');
+  await screen.findByText('Checking the payment');
+  expect(screen.getByLabelText('Debit €23.40')).toBeOnTheScreen();
+
+  network.setWifiEnabled(true);
+
+  expect(await screen.findByText('Table 2 is paid')).toBeOnTheScreen();
+});
+
+test('disables Finish and keeps the parts while offline', async () => {
+  const { network } = await renderPay('€23.40', 'Debit');
+
+  network.setWifiEnabled(false);
+
+  await screen.findByText('No connection to the register');
+  expect(getFinishButton()).toBeDisabled();
+  expect(screen.getByLabelText('Amount €23.40')).toBeOnTheScreen();
+});
+
+test('keeps the parts and shows the rest when the total rises', async () => {
+  const { operator, receipt } = await renderPay('€20.00', 'Debit');
+
+  operator.addItems(receipt.id, [{ productId: 'lager', qty: 1 }]);
+
+  expect(await screen.findByText('Changed on another device')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount €20.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remaining €4.50')).toBeOnTheScreen();
+  expect(getFinishButton()).toBeDisabled();
+});
+
+test('keeps a card part and shows the excess when the total falls', async () => {
+  const { operator, receipt } = await renderPay('€20.00', 'Debit');
+
+  operator.reduceLine(receipt.id, receipt.lines[0].id, 1);
+
+  expect(await screen.findByLabelText('Too much €5.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount €20.00')).toBeOnTheScreen();
+  expect(getFinishButton()).toBeDisabled();
+});
+
+test('names the amount to check on the terminal when the receipt is paid elsewhere', async () => {
+  const { operator, receipt } = await renderPay('€23.40', 'Debit');
+
+  operator.payReceipt(receipt.id);
+
+  expect(await screen.findByText('This receipt has already been paid.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Check €23.40 on the card terminal/)).toBeOnTheScreen();
+});

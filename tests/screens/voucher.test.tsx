@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+import { createFakePermission } from '@dev/fakes/fake-permission';
+import { addLager } from '@tests/support/order-driver';
+import { checkVoucher, enterAmount, renderPay } from '@tests/support/pay-screen';
+import { renderApp } from '@tests/support/render-app';
+import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
+
+const vouchers = [
+  { code: 'GS-10', kind: 'multi', balanceCents: 1000 },
+  { code: 'GS-50', kind: 'multi', balanceCents: 5000 },
+  { code: 'FOOD-20', kind: 'single', balanceCents: 2000 },
+];
+
+const renderVoucher = (total, options) => renderPay(total, 'Voucher', { vouchers, ...options });
+
+async function applyVoucher(code, amount) {
+  await checkVoucher(code);
+  await pressControl(`Apply ${amount}`);
+  await screen.findByText('Amount due');
+}
+
+test('checks a code once although the camera reports it in every frame', async () => {
+  const { scanCode, network } = await renderVoucher('€15.00');
+  await screen.findByLabelText('Camera viewfinder');
+
+  for (let frameIndex = 0; frameIndex < 30; frameIndex += 1) await scanCode('GS-10');
+
+  expect(await screen.findByText('Multi-purpose voucher')).toBeOnTheScreen();
+  expect(network.requests.filter((request) => request.endsWith('voucher-check'))).toHaveLength(1);
+});
+
+test('accepts a typed code when the camera is denied', async () => {
+  await renderVoucher('€15.00', { services: { cameraPermission: createFakePermission('denied') } });
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+
+  await checkVoucher('GS-10');
+
+  expect(await screen.findByLabelText('Balance €10.00')).toBeOnTheScreen();
+});
+
+test('applies a single-purpose voucher only to its items', async () => {
+  await renderVoucher('€30.00');
+
+  await applyVoucher('FOOD-20', '€12.00');
+
+  expect(screen.getByLabelText('Remaining €18.00')).toBeOnTheScreen();
+});
+
+test('shows a leftover balance, and never as change', async () => {
+  await renderVoucher('€15.00');
+
+  await applyVoucher('GS-50', '€15.00');
+
+  expect(screen.getByText('GS-50 · €35.00 stays on the voucher')).toBeOnTheScreen();
+  expect(screen.queryByText('Change')).not.toBeOnTheScreen();
+});
+
+test('applies a typed amount', async () => {
+  await renderVoucher('€15.00');
+  await checkVoucher('GS-10');
+
+  await enterAmount('Amount to apply €10.00', '4');
+  await pressControl('Apply €4.00');
+
+  expect(await screen.findByLabelText('Remaining €11.00')).toBeOnTheScreen();
+});
+
+test('rejects a typed amount above the balance', async () => {
+  await renderVoucher('€15.00');
+  await checkVoucher('GS-10');
+
+  await enterAmount('Amount to apply €10.00', '12');
+
+  expect(await screen.findByText('Too much: this voucher covers €10.00')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('debits several vouchers with one payment', async () => {
+  const { operator } = await renderVoucher('€25.00');
+  await applyVoucher('GS-10', '€10.00');
+  await pressControl('Voucher');
+  await applyVoucher('GS-50', '€15.00');
+
+  await pressControl('Finish · €25.00');
+
+  await screen.findByText('Table 2 is paid');
+  expect(operator.listVouchers().map(({ balanceCents }) => balanceCents)).toEqual([0, 3500, 2000]);
+});
+
+test("refuses a code that is applied twice with the register's message", async () => {
+  await renderVoucher('€25.00');
+  await applyVoucher('GS-10', '€10.00');
+  await pressControl('Voucher');
+
+  await checkVoucher('GS-10');
+
+  expect(
+    await screen.findByText('This voucher is already part of this payment.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Voucher · €15.00 remaining')).toBeOnTheScreen();
+});
+
+test('removes only the voucher part when another phone has used the voucher', async () => {
+  const { operator, connectOtherDevice } = await renderVoucher('€25.00');
+  await applyVoucher('GS-10', '€10.00');
+  await pressControl('Debit');
+  const { id } = operator.createReceipt('t-3', [{ productId: 'sausages', qty: 1 }]);
+  const { actions } = await connectOtherDevice();
+  actions.applyVoucher(id, { code: 'GS-10', amountCents: 1000, balanceCents: 1000 });
+  await actions.finishPayment(id);
+
+  await pressControl('Finish · €25.00');
+
+  expect(await screen.findByText('This voucher has been used up.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remove Debit €15.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Remaining €10.00')).toBeOnTheScreen();
+});
+
+test('checks the voucher again when the receipt changes', async () => {
+  const { operator, receipt } = await renderVoucher('€30.00');
+  await checkVoucher('FOOD-20');
+  await screen.findByText('Apply €12.00');
+
+  operator.addItems(receipt.id, [{ productId: 'pretzel', qty: 1 }]);
+
+  expect(await screen.findByText('Apply €14.00')).toBeOnTheScreen();
+});
+
+test('clears the result when the code is edited', async () => {
+  await renderVoucher('€15.00');
+  await checkVoucher('GS-10');
+  await screen.findByText('Apply €10.00');
+
+  await typeText('Voucher code', 'GS-1');
+
+  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('offers a retry when the register does not answer', async () => {
+  const { operator, network } = await renderVoucher('€15.00');
+  const releaseRequests = network.holdRequests(/voucher-check$/);
+  await checkVoucher('GS-10');
+  await screen.findByText('Checking the voucher');
+
+  operator.setSwitches({ isPluginEnabled: false });
+  releaseRequests();
+
+  expect(await screen.findByText(/Tap Check to try again/)).toBeOnTheScreen();
+});
+
+test('checks a sample code with one tap in demo mode', async () => {
+  await renderApp({ isPaired: false });
+  await pressControl('Try the demo');
+  await longPressControl('Table 1, Free');
+  await addLager();
+  await pressControl('Send 1 item');
+  await openTable('1');
+  await pressControl('Voucher');
+
+  await pressControl('GS-2041-7730 Multi-purpose voucher');
+
+  expect(await screen.findByText('Apply €4.50')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Enter the code from the voucher.', ' '],
+  ['A voucher code has at most 128 characters.', 'X'.repeat(129)],
+])('validates the code: %s', async (expectedMessage, code) => {
+  await renderVoucher('€15.00');
+
+  await checkVoucher(code);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
