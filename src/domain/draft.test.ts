@@ -1,4 +1,4 @@
-import { createDraft, createDraftLine, createSentLine } from '@tests/support/order-fixtures';
+import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
 import { addLines, editUnsentLine, mergeDrafts, removeProductUnit, setSentLineQty } from './draft';
 
 /** The lines get the ids a-1, a-2 and so on. */

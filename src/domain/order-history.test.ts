@@ -1,4 +1,4 @@
-import { createDraftLine } from '@tests/support/order-fixtures';
+import { createDraftLine } from './order.fixtures';
 import { listFrequentProducts, recordOrderedLines } from './order-history';
 
 function createHistory(lines) {

@@ -1,4 +1,4 @@
-import { createDraft, createDraftLine, createSentLine } from '@tests/support/order-fixtures';
+import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
 import { buildOrder } from './order';
 
 const RECEIPT = {

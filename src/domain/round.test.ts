@@ -1,4 +1,4 @@
-import { createSentLine } from '@tests/support/order-fixtures';
+import { createSentLine } from './order.fixtures';
 import { listLastRound } from './round';
 
 test('returns the lines with the latest orderedAt, at any index and UTC offset', () => {

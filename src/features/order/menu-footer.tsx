@@ -1,10 +1,12 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/app-context';
 import type { Order } from '@/domain/order';
 import { Button } from '@/ui/button';
-import { layout, Row } from '@/ui/row';
+import { Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
+import { spacing } from '@/ui/tokens';
 import { OrderBanners } from './order-banners';
 import { SendButton } from './send-button';
 import type { OrderNavigation } from './use-order-navigation';
@@ -23,11 +25,17 @@ export function MenuFooter({ order, navigation }: { order: Order; navigation: Or
             icon={ReceiptText}
             label={amount}
             accessibleLabel={t('order.showReceipt', { amount })}
+            style={styles.total}
             onPress={navigation.showReceipt}
           />
-          <SendButton order={order} style={layout.fill} onPress={navigation.sendDraft} />
+          <SendButton order={order} style={styles.send} onPress={navigation.sendDraft} />
         </Row>
       </ScreenFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  total: { paddingHorizontal: spacing.md },
+  send: { flex: 1, paddingHorizontal: spacing.xs },
+});

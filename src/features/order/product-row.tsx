@@ -46,6 +46,7 @@ export function ProductRow({
   );
   const hasUnits = qty > 0;
   const styles = isTile ? tileStyles : rowStyles;
+  const plusIcon = <Icon icon={Plus} color={hasUnits ? 'info' : 'textSecondary'} />;
   const labelParts = [
     name,
     price,
@@ -97,10 +98,9 @@ export function ProductRow({
         <Row style={styles.status}>
           {hasUnits && <UnsentCount text={String(qty)} />}
           {!isAvailable && !hasUnits && <Badge tone="muted" label={t('order.menu.soldOut')} />}
+          {isTile && isAvailable && !hasUnits && <View style={tileStyles.plus}>{plusIcon}</View>}
           {!isTile && (isAvailable || hasUnits) && (
-            <View style={rowStyles.plus}>
-              {isAvailable && <Icon icon={Plus} color={hasUnits ? 'info' : 'textSecondary'} />}
-            </View>
+            <View style={rowStyles.plus}>{isAvailable && plusIcon}</View>
           )}
         </Row>
       </Touchable>
@@ -157,6 +157,12 @@ const tileStyles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   price: { gap: 6, minHeight: sizes.touchTarget },
-  status: { position: 'absolute', bottom: spacing.md, right: spacing.md },
+  status: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    right: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  plus: { alignItems: 'center', width: UNSENT_COUNT_WIDTH },
   minus: { position: 'absolute', bottom: spacing.xs, right: TILE_STATUS_WIDTH },
 });

@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { match } from 'ts-pattern';
@@ -59,26 +58,31 @@ const ListItem = memo(function ListItem({
 }, isEqual);
 
 export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: EditTarget): void }) {
-  const { receiptId, isActive, unsentUnitCount } = order;
+  const { receiptId, isActive, unsentUnitCount, hasConflict } = order;
   const { reorderOneUnit } = useActions();
   const { playHaptic } = useServices();
-  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<ReceiptListItem>>(null);
-  const skipsNextScroll = useRef(false);
+  const isPinnedToEnd = useRef(false);
+  const hasReordered = useRef(false);
   const [isLoaded, setIsLoaded] = useState(false);
   const hasChanges = unsentUnitCount > 0 || order.pendingLines.length > 0;
+  const isOutcomeUnknown = order.operation?.status === 'unknown';
+
+  function keepEndVisible() {
+    if (isPinnedToEnd.current) listRef.current?.scrollToEnd({ animated: false });
+  }
+  const handleOrderChange = useEffectEvent(keepEndVisible);
 
   // Keeps this device's changes in view, except after "one more", whose row must not move.
   useEffect(() => {
-    if (isLoaded && isFocused && hasChanges && !skipsNextScroll.current) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-    skipsNextScroll.current = false;
-  }, [hasChanges, isFocused, isLoaded, unsentUnitCount, order.hasConflict]);
+    isPinnedToEnd.current = isLoaded && hasChanges && !hasReordered.current;
+    hasReordered.current = false;
+    handleOrderChange();
+  }, [hasChanges, isLoaded, unsentUnitCount, hasConflict, isOutcomeUnknown]);
 
   function handleReorder(line: SentLine) {
     const isAdded = reorderOneUnit(receiptId, line);
-    skipsNextScroll.current = isAdded;
+    hasReordered.current = isAdded;
     if (isAdded) playHaptic('light');
   }
 
@@ -92,6 +96,7 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       onLoad={() => setIsLoaded(true)}
+      onLayout={keepEndVisible}
       renderItem={({ item }) => (
         <ListItem
           item={item}

@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionBanner } from '@/components/connection-banner';
@@ -21,13 +23,25 @@ type ContentProps = {
   onEdit(target: EditTarget): void;
 };
 
+/** Counts how often the screen has regained the focus. */
+function useRefocusCount(): number {
+  const isFocused = useIsFocused();
+  const [focus, setFocus] = useState({ isFocused, count: 0 });
+  if (isFocused !== focus.isFocused) {
+    setFocus({ isFocused, count: isFocused ? focus.count + 1 : focus.count });
+  }
+  return focus.count;
+}
+
 function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 'onEdit'>) {
   const { t } = useTranslation();
+  // A covered list can have measured its rows at height 0, so each return mounts a new one.
+  const listKey = useRefocusCount();
   return (
     <>
       <OrderBanners order={order} areLinesShown />
       {hasLines(order) ? (
-        <ReceiptList order={order} onEdit={onEdit} />
+        <ReceiptList key={listKey} order={order} onEdit={onEdit} />
       ) : (
         <ScreenContent>
           <EmptyState

@@ -15,13 +15,13 @@ export const order: Translations['order'] = {
     items_other: '{{count}} Artikel senden',
     changes_one: '{{count}} Änderung senden',
     changes_other: '{{count}} Änderungen senden',
-    conflict_one: 'Meinen Artikel senden',
-    conflict_other: 'Meine {{count}} Artikel senden',
+    conflict_one: '{{count}} Artikel senden',
+    conflict_other: '{{count}} Artikel senden',
   },
   sections: {
     sent: 'Gesendet',
     sending: 'Unterwegs zur Kasse',
-    unknown: 'Vielleicht angekommen, nicht neu bonieren',
+    unknown: 'Evtl. gebucht, nicht neu bonieren',
     unknownHint: 'Senden und Kassieren gehen wieder, sobald die Kasse antwortet.',
     unsent: 'Nicht gesendet · {{amount}}',
     heldHint:

@@ -1,4 +1,4 @@
-import { createNewReceiptDraft } from '@/domain/draft';
+import { createNewReceiptDraft } from './draft';
 
 export function createDraftLine(overrides = {}) {
   return {
