@@ -25,7 +25,14 @@ export function createConnectionActions(
 
   return {
     setForeground: sessionManager.setForeground,
-    reconnectNow: sessionManager.reconnectNow,
+
+    reconnectNow() {
+      sessionManager.reconnectNow();
+      // The permission can be revoked after pairing. Its dialog ends with a foreground event.
+      if (store.getState().connection?.demo === false) {
+        void services.localNetworkPermission.requestAccess();
+      }
+    },
 
     /** Resolves with null once the device is paired. Equal concurrent calls share one request. */
     pairDevice(target: PairingTarget): Promise<PairingFailure | null> {

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { createRestaurant, openRestaurant, REGISTER_HOST } from './test-restaurant';
 
@@ -80,6 +80,28 @@ test('sends no request when local network access is denied', async () => {
 
   expect(await phone.actions.pairDevice(target)).toBe('local_network_denied');
   expect(phone.requests).toEqual([]);
+});
+
+test('asks for local network access again on Try now, and reconnects before the answer', async () => {
+  const { phone, clock, startOutage } = await openRestaurant();
+  const requestAccess = jest.fn(() => new Promise(noop));
+  phone.services.localNetworkPermission.requestAccess = requestAccess;
+  await startOutage(phone);
+  phone.hasWifi = true;
+  phone.actions.reconnectNow();
+  await clock.advanceTime(40);
+
+  expect(requestAccess).toHaveBeenCalledTimes(1);
+  expect(phone.getState().syncStatus).toBe('live');
+});
+
+test('shows no permission prompt on Try now in demo mode', async () => {
+  const localNetworkPermission = createFakePermission('undetermined');
+  const { phone } = preparePairing({ localNetworkPermission });
+  await phone.actions.pairDevice(DEMO_TARGET);
+  phone.actions.reconnectNow();
+
+  expect(await localNetworkPermission.getStatus()).toBe('undetermined');
 });
 
 test('orders in demo mode with no permission prompt and no request', async () => {
