@@ -22,11 +22,6 @@ type ActiveRequest = { outcome: Promise<WriteOutcome>; controller: AbortControll
 function addOperation(work: LocalWork, operation: PendingOp) {
   work.operations.push(operation);
   if (operation.kind === 'lines') delete work.drafts[operation.receiptId];
-  if (operation.kind === 'pay') {
-    // The guest has paid these parts. If the write fails, none may be replaced as a mere prefill.
-    const parts = work.paymentDrafts[operation.receiptId]?.parts ?? [];
-    for (const part of parts) part.isUntouched = false;
-  }
   // This attempt supersedes the failure notice of the previous one.
   work.notices = work.notices.filter(
     ({ notice }) =>

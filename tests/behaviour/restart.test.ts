@@ -37,8 +37,9 @@ test.each([
 );
 
 test.each([
-  ['the operation is stored', 0, { paymentCount: 0, partCount: 1 }],
-  ['the response is stored', 1, { paymentCount: 1, partCount: 0 }],
+  ['the parts are marked as paid', 0, { paymentCount: 0, partCount: 1 }],
+  ['the operation is stored', 1, { paymentCount: 0, partCount: 1 }],
+  ['the response is stored', 2, { paymentCount: 1, partCount: 0 }],
 ])(
   'has a payment either shown as paid or restored after a kill before %s',
   async (_step, writeIndex, expected) => {
@@ -123,4 +124,17 @@ test('drops a cached receipt that was paid while the app was closed', async () =
   await waitUntilSynced(phone);
 
   expect(phone.getTable('t-1').status).toBe('free');
+});
+
+test('restores a draft that repeats a register line with a note of 101 characters', async () => {
+  const { phone, clock, operator } = await openRestaurant();
+  const { id } = operator.createReceipt('t-1', [
+    { productId: 'cola', qty: 1, note: 'n'.repeat(101) },
+  ]);
+  await clock.advanceTime(100);
+  phone.actions.repeatLastRound(id);
+  phone.restartApp();
+
+  expect(phone.listNoticeTypes()).toEqual([]);
+  expect(phone.getTable('t-1').unsentUnitCount).toBe(1);
 });
