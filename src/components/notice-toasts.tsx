@@ -1,12 +1,10 @@
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { useGlobalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import type { Notice, NoticeEntry } from '@/domain/notice';
 import { useActions, useAppState, useServices } from './app-context';
 import { Toast, ToastCard, ToastPill } from './toast';
 import { useNoticeContent } from './use-notice-content';
-
-const MAX_VISIBLE_CARD_COUNT = 2;
 
 /** Every other notice stays until the waiter dismisses it. */
 const DURATIONS_MS: Partial<Record<Notice['type'], number>> = {
@@ -16,6 +14,10 @@ const DURATIONS_MS: Partial<Record<Notice['type'], number>> = {
   draft_discarded: 6000,
   products_unavailable: 8000,
 };
+
+function getDurationMs({ notice }: NoticeEntry): number {
+  return DURATIONS_MS[notice.type] ?? Infinity;
+}
 
 function NoticeToast({ entry }: { entry: NoticeEntry }) {
   const { playHaptic } = useServices();
@@ -33,7 +35,7 @@ function NoticeToast({ entry }: { entry: NoticeEntry }) {
     <Toast
       id={entry.id}
       isPill={isPill}
-      durationMs={DURATIONS_MS[type] ?? Infinity}
+      durationMs={getDurationMs(entry)}
       onDismiss={handleDismiss}
     >
       {isPill ? <ToastPill {...content} /> : <ToastCard {...content} onDismiss={handleDismiss} />}
@@ -56,16 +58,16 @@ function ConflictToast({ entry, receiptId }: { entry: NoticeEntry; receiptId: st
   return !isReceiptShown && <NoticeToast entry={entry} />;
 }
 
-/** Shows the store's notices. Cards beyond MAX_VISIBLE_CARD_COUNT wait in the store. */
+/** Shows one pill and one card at a time. Notices that expire go first; the rest wait in the store. */
 export function NoticeToasts() {
   const sessionNotices = useAppState((state) => state.sessionNotices);
   const persistentNotices = useAppState((state) => state.work.notices);
   const [pills, cards] = partition(
-    [...sessionNotices, ...persistentNotices],
+    sortBy([...sessionNotices, ...persistentNotices], [getDurationMs]),
     ({ notice }) => notice.type === 'order_sent',
   );
 
-  return [...pills.slice(0, 1), ...cards.slice(0, MAX_VISIBLE_CARD_COUNT)].map((entry) =>
+  return [...pills.slice(0, 1), ...cards.slice(0, 1)].map((entry) =>
     entry.notice.type === 'conflict' ? (
       <ConflictToast key={entry.id} entry={entry} receiptId={entry.notice.receiptId} />
     ) : (

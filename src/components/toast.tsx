@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, type ComponentProps, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,23 +23,33 @@ const ANIMATION = {
   exit: FadeOut.duration(durationsMs.fast),
 };
 
+const TOASTER_PROPS = {
+  position: 'top-center',
+  animation: ANIMATION,
+  // The iOS window overlay is modal for VoiceOver, and would hide the screen behind each toast.
+  fullWindowOverlay: false,
+} as const;
+
+/** A toast spans the full width, so without this it would block the buttons of the header. */
+function PassiveWrapper({ children }: PropsWithChildren) {
+  return <View style={styles.passive}>{children}</View>;
+}
+
 /** Cards appear below the header and pills over its title, so neither covers Back or the footer. */
 export function Toasters() {
   const { top } = useSafeAreaInsets();
   return (
     <>
       <Toaster
-        position="top-center"
-        animation={ANIMATION}
+        {...TOASTER_PROPS}
         offset={top + sizes.header}
-        gap={spacing.sm}
+        positionerStyle={styles.cardPositioner}
       />
       <Toaster
+        {...TOASTER_PROPS}
         id={PILL_TOASTER_ID}
-        position="top-center"
-        animation={ANIMATION}
         offset={top + spacing.sm}
-        positionerStyle={styles.passive}
+        ToastWrapper={PassiveWrapper}
       />
     </>
   );
@@ -96,7 +112,9 @@ export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>
 }
 
 const styles = StyleSheet.create({
-  passive: { pointerEvents: 'none' },
+  passive: { width: '100%', pointerEvents: 'none' },
+  // Android delivers a touch reliably only inside the bounds of the parent.
+  cardPositioner: { bottom: 0 },
   cardContainer: {
     alignSelf: 'center',
     width: '100%',

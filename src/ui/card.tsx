@@ -16,7 +16,7 @@ export function Card({ style, children }: CardProps) {
   );
 }
 
-export function Divider() {
+function Divider() {
   const colors = useColors();
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }

@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radii, spacing, tones } from './tokens';
 import { Touchable } from './touchable';
+
+/** iOS has no trait for a tab, and would read it as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type ChipProps = {
   label: string;
@@ -34,7 +37,7 @@ export function Chip({
   const borderColor = isSelected ? colors.inverse : colors.border;
   return (
     <Touchable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={accessibleLabel ?? label}
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-checked={role === 'radio' ? isSelected : undefined}

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { layout } from './row';
 import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
@@ -34,8 +35,7 @@ export function Screen({ children }: PropsWithChildren) {
 export function ScreenContent({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[
         styles.column,
         styles.content,
@@ -43,7 +43,7 @@ export function ScreenContent({ children }: PropsWithChildren) {
       ]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

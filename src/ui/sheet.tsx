@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
@@ -19,6 +20,8 @@ type SheetProps = PropsWithChildren<{
   subtitle?: string;
   /** Stays above the keyboard while `children` scroll. */
   footer?: ReactNode;
+  /** Focus a field here: on Android, `autoFocus` opens no keyboard inside a Modal. */
+  onShow?(): void;
   onClose(): void;
 }>;
 
@@ -33,6 +36,7 @@ export function Sheet(props: SheetProps) {
       navigationBarTranslucent
       aria-label={props.title}
       supportedOrientations={['portrait', 'landscape']}
+      onShow={props.onShow}
       onRequestClose={props.onClose}
     >
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.scrim }]}>
@@ -90,13 +94,13 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) 
           </Row>
         </View>
       </GestureDetector>
-      <ScrollView
+      <FormScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
+
         contentContainerStyle={styles.content}
       >
         {children}
-      </ScrollView>
+      </FormScrollView>
       <View style={styles.footer}>{footer}</View>
     </Animated.View>
   );

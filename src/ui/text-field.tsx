@@ -9,7 +9,7 @@ import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
 import { useColors } from './theme';
-import { radii, sizes, spacing, textStyles } from './tokens';
+import { maxFontScales, radii, sizes, spacing, textStyles } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus' | 'onBlur'> & {
@@ -39,6 +39,7 @@ function InputBox({ label, hasError, icon, accessory, style, ...inputProps }: In
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={maxFontScales.text}
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,9 +1,6 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
-import { textStyles, type ColorName, type TextVariant } from './tokens';
-
-/** Headings are large already, so they follow the system font size only up to this factor. */
-const MAX_HEADING_SCALE = 1.4;
+import { maxFontScales, textStyles, type ColorName, type TextVariant } from './tokens';
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -12,7 +9,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   const isHeading = textStyles[variant].fontSize >= textStyles.heading.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : undefined}
+      maxFontSizeMultiplier={isHeading ? maxFontScales.heading : maxFontScales.text}
       style={[textStyles[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -103,6 +103,9 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
+/** Text follows the system font size up to these factors. Headings are large already. */
+export const maxFontScales = { text: 2, heading: 1.4 } as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { quantity: 8, field: 12, card: 16, sheet: 28, pill: 999 } as const;

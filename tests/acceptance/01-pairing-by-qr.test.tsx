@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/ui/chip';
 import { renderApp } from '@tests/support/render-app';
 
 test('check 1: scanning the register’s QR code opens Rooms with a live status', async () => {
@@ -12,7 +13,7 @@ test('check 1: scanning the register’s QR code opens Rooms with a live status'
 
   await scanCode(qrText);
 
-  expect(await screen.findByRole('tab', { name: 'Dining room, 0 occupied' })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Garden, 0 occupied' })).toBeOnTheScreen();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Dining room, 0 occupied' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Garden, 0 occupied' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Connection: Live')).toBeOnTheScreen();
 });

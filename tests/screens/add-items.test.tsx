@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/ui/chip';
 import { ProductRow } from '@/features/order/product-row';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
 import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
@@ -86,13 +87,13 @@ test('a catalog without products shows the empty state', async () => {
 
 test('opens on Frequent once this device has sent an order', async () => {
   await renderAddItems();
-  await pressControl('Coffee', 'tab');
+  await pressControl('Coffee', TAB_ROLE);
   await pressControl(/^Espresso,/);
   await pressControl('Send 1 item');
 
   await longPressControl(/^Table 2,/);
 
-  expect(await screen.findByRole('tab', { name: 'Frequent' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Frequent' })).toBeSelected();
   expect(listProductLabels()).toEqual(['Espresso, €3.20']);
 });
 
@@ -103,13 +104,15 @@ test('Frequent does not appear while the menu is open', async () => {
   await pressControl('Send 1 item');
 
   await screen.findByText('1 item sent');
-  expect(screen.getAllByRole('tab')[0]).toHaveAccessibleName('Beer');
+  expect(screen.getAllByRole(TAB_ROLE, { name: /^(Frequent|Beer)$/ })[0]).toHaveAccessibleName(
+    'Beer',
+  );
 });
 
 test('a conflict names the new line, and one tap sends the draft', async () => {
   const { operator, receiptId } = await renderReceipt([{ productId: 'pretzel', qty: 1 }]);
   await pressControl('Add items');
-  await pressControl('Soft', 'tab');
+  await pressControl('Soft', TAB_ROLE);
   await pressControl(/^Cola,/);
   await pressControl(/^Cola,/);
 

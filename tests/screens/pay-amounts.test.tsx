@@ -9,7 +9,10 @@ test('announces the change for a banknote key', async () => {
 
   await pressControl('€50 €26.60 back');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Change €26.60');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Change €26.60',
+    { queue: true },
+  );
 });
 
 test('gives the rest of short cash to the next method', async () => {

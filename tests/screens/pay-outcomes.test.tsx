@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { getFinishButton, renderPay } from '@tests/support/pay-screen';
 import { pressControl } from '@tests/support/user';
 
-beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
+beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());
 
 test('replaces Finish with a disabled button until the register answers', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
@@ -30,8 +30,9 @@ test('never reports its own payment as made on another device', async () => {
   await pressControl('Finish · €23.40');
 
   await screen.findByText('Table 2 is paid');
-  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).not.toHaveBeenCalledWith(
     'This receipt has already been paid.',
+    { queue: true },
   );
 });
 

@@ -6,7 +6,8 @@ export const unstable_settings = { anchor: 'index' };
 export default function PairedLayout() {
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* Leaving a receipt sends its draft, so only the edge swipe may go back on iOS. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <SessionEffects />
     </>
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
@@ -8,6 +7,7 @@ import { ConnectionBanner } from '@/components/connection-banner';
 import { ScreenBanner } from '@/components/screen-banner';
 import { hasLines, type Order } from '@/domain/order';
 import { EmptyState } from '@/ui/empty-state';
+import { layout } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { sizes } from '@/ui/tokens';
 import type { EditTarget } from './line-editor';
@@ -23,25 +23,20 @@ type ContentProps = {
   onEdit(target: EditTarget): void;
 };
 
-/** Counts how often the screen has regained the focus. */
-function useRefocusCount(): number {
-  const isFocused = useIsFocused();
-  const [focus, setFocus] = useState({ isFocused, count: 0 });
-  if (isFocused !== focus.isFocused) {
-    setFocus({ isFocused, count: isFocused ? focus.count + 1 : focus.count });
-  }
-  return focus.count;
-}
-
 function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 'onEdit'>) {
   const { t } = useTranslation();
-  // A covered list can have measured its rows at height 0, so each return mounts a new one.
-  const listKey = useRefocusCount();
+  // A hidden FlashList caches a height of 0 for each row, so it is mounted only while it has space.
+  const [hasSpace, setHasSpace] = useState(true);
   return (
     <>
       <OrderBanners order={order} areLinesShown />
       {hasLines(order) ? (
-        <ReceiptList key={listKey} order={order} onEdit={onEdit} />
+        <View
+          style={layout.fill}
+          onLayout={({ nativeEvent }) => setHasSpace(nativeEvent.layout.height > 0)}
+        >
+          {hasSpace && <ReceiptList order={order} onEdit={onEdit} />}
+        </View>
       ) : (
         <ScreenContent>
           <EmptyState

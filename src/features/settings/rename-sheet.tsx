@@ -1,5 +1,7 @@
 import { useFormik } from 'formik';
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useActions } from '@/components/app-context';
 import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/connection';
 import { Button } from '@/ui/button';
@@ -9,6 +11,7 @@ import { TextField } from '@/ui/text-field';
 export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onClose(): void }) {
   const { t } = useTranslation();
   const { renameDevice } = useActions();
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
 
   const form = useFormik({
     initialValues: { label: deviceLabel },
@@ -28,6 +31,7 @@ export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onC
     <Sheet
       title={t('settings.rename.title')}
       subtitle={t('settings.rename.subtitle')}
+      onShow={() => input.current?.focus()}
       onClose={onClose}
       footer={
         <Button
@@ -38,7 +42,7 @@ export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onC
       }
     >
       <TextField
-        autoFocus
+        ref={input}
         selectTextOnFocus
         enterKeyHint="done"
         label={t('settings.label')}
