@@ -43,6 +43,7 @@ export function PartRow({
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const method = t(`common.methods.${part.method}`);
+  const name = t('payment.selectPart', { method, number: partNumber });
   const editedField = editor.part?.id === part.id ? editor.field : undefined;
   const isEditingCharge = editedField === 'charge';
   const hasTip = part.tipCents !== undefined;
@@ -73,8 +74,7 @@ export function PartRow({
       {isMarked && <View style={[styles.marker, { backgroundColor: colors.primary }]} />}
       <Row style={styles.row}>
         <Touchable
-          aria-label={t('payment.selectPart', { method, number: partNumber })}
-          accessibilityState={{ selected: isMarked }}
+          aria-label={isMarked ? t('payment.selected', { name }) : name}
           style={[styles.method, { flexBasis: MIN_METHOD_WIDTH * fontScale }]}
           onPress={() => editor.changeSelection({ partId: part.id })}
         >

@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -28,12 +29,15 @@ export function QuickKey({
   isNarrow = false,
   onPress,
 }: QuickKeyProps) {
+  const { t } = useTranslation();
   const colors = useColors();
+  const name = `${label} ${detail}`;
   const { background, foreground } = tones[isSelected ? 'inverse' : 'surface'];
   const borderColor = isSelected ? colors.inverse : colors.border;
   return (
     <Touchable
-      accessibilityState={{ selected: isSelected }}
+      // The role `button` has no selected state, so the label carries it.
+      aria-label={isSelected ? t('payment.selected', { name }) : name}
       style={[
         styles.key,
         isNarrow && styles.narrow,

@@ -56,6 +56,9 @@ export function VoucherCard({
         </View>
       </Row>
       <AmountRow label={t('payment.voucher.balance')} cents={balanceCents} />
+      {(leftoverCents > 0 || input) && (
+        <AmountRow label={t('payment.voucher.leftover')} cents={leftoverCents} />
+      )}
       <LabeledRow label={amountLabel}>
         <AmountField
           isLabelHidden
@@ -65,9 +68,6 @@ export function VoucherCard({
           onPress={onEdit}
         />
       </LabeledRow>
-      {(leftoverCents > 0 || input) && (
-        <AmountRow label={t('payment.voucher.leftover')} cents={leftoverCents} />
-      )}
       <AmountRow label={t('payment.status.unpaid')} cents={availableCents - amountCents} />
     </ListCard>
   );

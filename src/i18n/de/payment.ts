@@ -13,6 +13,7 @@ export const payment: Translations['payment'] = {
   changedTotal: 'Die Summe ist jetzt {{amount}}.',
   removePart: '{{method}} {{amount}} entfernen',
   selectPart: '{{method}}, Teilzahlung {{number}}',
+  selected: '{{name}}, ausgewählt',
   status: {
     change: 'Rückgeld',
     totalChange: 'Rückgeld gesamt',

@@ -11,6 +11,7 @@ export const payment = {
   changedTotal: 'The total is now {{amount}}.',
   removePart: 'Remove {{method}} {{amount}}',
   selectPart: '{{method}}, part {{number}}',
+  selected: '{{name}}, selected',
   status: {
     change: 'Change',
     totalChange: 'Total change',
