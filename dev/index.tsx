@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Root } from '@/root';
 import { createPreviewServices } from './preview-services';
+import './preview.css';
 
 const services = createPreviewServices();
 

@@ -1,0 +1,8 @@
+/*
+ * On a phone, a covered screen keeps its size. The router's web stack collapses it instead, and a
+ * FlashList whose rows measure 0 mounts all of them. Remove this once either library prevents that.
+ */
+div[inert][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
