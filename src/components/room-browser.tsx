@@ -70,7 +70,7 @@ export function RoomBrowser({ roomId, onSelectRoom, ...gridOptions }: RoomBrowse
         </Row>
       </ScrollView>
       {tables ? (
-        <TableGrid key={selectedRoom.id} tables={tables} {...gridOptions} />
+        <TableGrid tables={tables} filterKey={selectedRoom.id} {...gridOptions} />
       ) : (
         <ScreenContent>
           <EmptyState

@@ -7,6 +7,7 @@ import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { useAppState } from './app-context';
 import { TableTile, type TileHandlers } from './table-tile';
+import { useScrollReset } from './use-scroll-reset';
 
 const MIN_CELL_WIDTH = { phone: 110, tablet: 156 };
 
@@ -21,10 +22,16 @@ export type GridOptions = TileHandlers & {
   overlayHeight?: number;
 };
 
-type TableGridProps = GridOptions & { tables: Table[]; showsRoomNames?: boolean };
+type TableGridProps = GridOptions & {
+  tables: Table[];
+  /** The grid scrolls to its start when this value changes. */
+  filterKey: string;
+  showsRoomNames?: boolean;
+};
 
 export function TableGrid({
   tables,
+  filterKey,
   showsRoomNames = false,
   overlayHeight = 0,
   onPress,
@@ -33,8 +40,10 @@ export function TableGrid({
   const { bottom } = useSafeAreaInsets();
   const { roomsById } = useAppState(selectCatalogIndex);
   const columnCount = useGridColumnCount();
+  const listRef = useScrollReset<Table>(filterKey);
   return (
     <FlashList
+      ref={listRef}
       data={tables}
       numColumns={columnCount}
       keyExtractor={(table) => table.id}

@@ -79,19 +79,22 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
       }
       style={styles.cell}
     >
-      <Animated.View
-        // The key prevents a color transition when the list recycles this tile for another table.
-        key={table.id}
-        style={[
-          styles.tile,
-          {
-            backgroundColor: colors[background],
-            borderColor: colors[isFree ? 'border' : background],
-            transitionProperty: ['backgroundColor', 'borderColor'],
-            transitionDuration: isMotionReduced ? 0 : durationsMs.regular,
-          },
-        ]}
-      >
+      <View style={styles.tile}>
+        <Animated.View
+          // The key prevents a color transition when the list recycles this tile for another table.
+          // The text is a sibling, so that it is not mounted again.
+          key={table.id}
+          style={[
+            StyleSheet.absoluteFill,
+            styles.background,
+            {
+              backgroundColor: colors[background],
+              borderColor: colors[isFree ? 'border' : background],
+              transitionProperty: ['backgroundColor', 'borderColor'],
+              transitionDuration: isMotionReduced ? 0 : durationsMs.regular,
+            },
+          ]}
+        />
         <Row style={styles.nameRow}>
           <Text variant={getNameVariant(table.name)} color={foreground} style={layout.fill}>
             {table.name}
@@ -124,7 +127,7 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
             )}
           </View>
         </View>
-      </Animated.View>
+      </View>
     </Touchable>
   );
 }
@@ -137,11 +140,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     minHeight: TILE_MIN_HEIGHT,
-    paddingHorizontal: 10,
-    paddingVertical: 9,
-    borderRadius: radii.card,
-    borderWidth: 1,
+    paddingHorizontal: 11,
+    paddingVertical: 10,
   },
+  background: { borderRadius: radii.card, borderWidth: 1 },
   nameRow: { alignItems: 'flex-start', gap: 0 },
   marker: { paddingTop: 2 },
   captionRow: {

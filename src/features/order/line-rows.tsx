@@ -8,13 +8,13 @@ import { useActions, useAppState } from '@/components/app-context';
 import { LineSummary } from '@/components/line-summary';
 import type { ChangeLine, SentLine } from '@/domain/order';
 import { Badge } from '@/ui/badge';
+import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { CardSegment, type SegmentPosition } from './card-segment';
 import type { EditTarget } from './line-editor';
 import { UnsentCount } from './unsent-count';
 

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScrollReset } from '@/components/use-scroll-reset';
 import type { Product } from '@/domain/catalog';
 import { Text } from '@/ui/text';
 import { useIsTablet } from '@/ui/theme';
@@ -31,13 +31,9 @@ type ProductListProps = {
 export function ProductList({ products, filterKey, receiptId, onEdit }: ProductListProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const listRef = useRef<FlashListRef<Product>>(null);
+  const listRef = useScrollReset<Product>(filterKey);
   const columnCount = useColumnCount();
   const isGrid = columnCount > 1;
-
-  useLayoutEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
 
   return (
     <FlashList

@@ -1,6 +1,6 @@
 import type { ChangeLine, Order, SentLine } from '@/domain/order';
 import { calculateTotalCents } from '@/domain/receipt';
-import type { SegmentPosition } from './card-segment';
+import type { SegmentPosition } from '@/ui/card-segment';
 
 export type Section = 'sent' | 'sending' | 'unknown' | 'unsent';
 

@@ -5,11 +5,11 @@ import { ConnectionBanner } from '@/components/connection-banner';
 import { TableHeader } from '@/components/table-header';
 import { useReceiptRoute } from '@/components/use-receipt-route';
 import { calculateTotalCents, type Receipt } from '@/domain/receipt';
-import { ListCard } from '@/ui/card';
 import { layout, Row } from '@/ui/row';
-import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
+import { Screen, ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { LineList } from './line-list';
 import { ClosedReceipt } from './unpayable-receipt';
 
 function GuestBill({ receipt }: { receipt: Receipt }) {
@@ -18,19 +18,18 @@ function GuestBill({ receipt }: { receipt: Receipt }) {
   return (
     <>
       <ConnectionBanner />
-      <ScreenContent>
-        <ListCard>
-          {receipt.lines.map((line) => (
-            <Row key={line.id} accessible style={styles.line}>
-              <Amount variant="heading" color="textSecondary">{`${line.qty}×`}</Amount>
-              <Text variant="heading" style={layout.fill}>
-                {line.name}
-              </Text>
-              <Amount variant="heading">{formatMoney(calculateTotalCents([line]))}</Amount>
-            </Row>
-          ))}
-        </ListCard>
-      </ScreenContent>
+      <LineList
+        lines={receipt.lines}
+        renderLine={(line) => (
+          <Row accessible style={styles.line}>
+            <Amount variant="heading" color="textSecondary">{`${line.qty}×`}</Amount>
+            <Text variant="heading" style={layout.fill}>
+              {line.name}
+            </Text>
+            <Amount variant="heading">{formatMoney(calculateTotalCents([line]))}</Amount>
+          </Row>
+        )}
+      />
       <ScreenFooter>
         <Text variant="heading" color="textSecondary" style={styles.centered}>
           {t('common.total')}

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/app-context';
 import { LineSummary } from '@/components/line-summary';
 import type { Receipt } from '@/domain/receipt';
-import { ListCard } from '@/ui/card';
 import { layout, Row } from '@/ui/row';
-import { ScreenContent, ScreenFooter } from '@/ui/screen';
+import { ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
+import { LineList } from './line-list';
 
 /** The receipt beside Pay on a tablet. */
 export function ReceiptPane({ receipt }: { receipt: Receipt }) {
@@ -23,13 +23,10 @@ export function ReceiptPane({ receipt }: { receipt: Receipt }) {
           {t('payment.receipt')}
         </Text>
       </Row>
-      <ScreenContent>
-        <ListCard>
-          {receipt.lines.map((line) => (
-            <LineSummary key={line.id} line={line} tone={isOffline ? 'muted' : undefined} />
-          ))}
-        </ListCard>
-      </ScreenContent>
+      <LineList
+        lines={receipt.lines}
+        renderLine={(line) => <LineSummary line={line} tone={isOffline ? 'muted' : undefined} />}
+      />
       <ScreenFooter>
         <Row style={styles.total}>
           <Text variant="strong" style={layout.fill}>

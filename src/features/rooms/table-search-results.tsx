@@ -1,29 +1,34 @@
+import type { TFunction } from 'i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { useMemo } from 'react';
+import { weakMapMemoize } from 'reselect';
 import { useAppState } from '@/components/app-context';
 import { TableGrid, type GridOptions } from '@/components/table-grid';
 import { formatTableTitle } from '@/components/table-title';
+import type { Room, Table } from '@/domain/catalog';
 import { createSearch } from '@/domain/search';
 import { selectCatalogIndex } from '@/state/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent } from '@/ui/screen';
 
-export function TableSearchResults({ query, ...gridOptions }: GridOptions & { query: string }) {
-  const { t } = useTranslation();
-  const { tables, roomsById } = useAppState(selectCatalogIndex);
-  const searchTables = useMemo(
-    () =>
-      createSearch(tables, (table) => [
-        table.name,
-        formatTableTitle(t, table),
-        roomsById.get(table.roomId)?.name ?? '',
-      ]),
-    [roomsById, t, tables],
-  );
-  const matches = searchTables(query);
+/** Builds the search index once per catalog. */
+const getTableSearch = weakMapMemoize(
+  (tables: Table[], roomsById: Map<string, Room>, t: TFunction) =>
+    createSearch(tables, (table) => [
+      table.name,
+      formatTableTitle(t, table),
+      roomsById.get(table.roomId)?.name ?? '',
+    ]),
+);
 
-  if (matches.length > 0) return <TableGrid showsRoomNames tables={matches} {...gridOptions} />;
+export function TableSearchResults({ query, ...gridOptions }: GridOptions & { query: string }) {
+  const { t, i18n } = useTranslation();
+  const { tables, roomsById } = useAppState(selectCatalogIndex);
+  // Unlike `t`, `i18n.t` is the same function after the next mount.
+  const matches = getTableSearch(tables, roomsById, i18n.t)(query);
+
+  if (matches.length > 0)
+    return <TableGrid showsRoomNames tables={matches} filterKey={query} {...gridOptions} />;
   return (
     <ScreenContent>
       <EmptyState

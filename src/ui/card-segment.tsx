@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useColors } from '@/ui/theme';
-import { radii, type ColorName } from '@/ui/tokens';
+import { useColors } from './theme';
+import { radii, type ColorName } from './tokens';
 
 export type SegmentPosition = { isFirst: boolean; isLast: boolean };
 
