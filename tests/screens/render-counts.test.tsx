@@ -1,0 +1,83 @@
+import { Session } from 'node:inspector/promises';
+import path from 'node:path';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addLager, renderAddItems } from '@tests/support/order-driver';
+import { renderApp } from '@tests/support/render-app';
+import { createTimerlessClock } from '@tests/support/timerless-clock';
+import { openTable, pressControl } from '@tests/support/user';
+
+const DRINKS = ['lager', 'wheat-beer', 'espresso'].map((productId) => ({ productId, qty: 2 }));
+
+const clock = createTimerlessClock();
+
+/** Each event restarts the stream's idle timer, and an idle register sends only heartbeats. */
+async function waitForHeartbeat() {
+  clock.startTimer.mockClear();
+  await waitFor(() => expect(clock.startTimer).toHaveBeenCalled());
+}
+
+/** Returns V8's call count for each component of src/ that renders during `performAction`. */
+async function countRenders(performAction) {
+  // A list mounts its rows over several frames.
+  await waitForHeartbeat();
+  const session = new Session();
+  session.connect();
+  await session.post('Profiler.enable');
+  await session.post('Profiler.startPreciseCoverage', { callCount: true });
+  await performAction();
+  const { result: scripts } = await session.post('Profiler.takePreciseCoverage');
+  session.disconnect();
+  return Object.fromEntries(
+    scripts
+      .filter(({ url }) => url.includes(path.resolve('src')))
+      .flatMap(({ functions }) => functions)
+      .map(({ functionName, ranges }) => [functionName, ranges[0].count])
+      .filter(([functionName, callCount]) => /^[A-Z]/.test(functionName) && callCount > 0),
+  );
+}
+
+test('renders one tile for a receipt event', async () => {
+  const { operator } = await renderApp({ services: { clock } });
+
+  const renderCounts = await countRenders(async () => {
+    operator.createReceipt('t-2', [{ productId: 'lager', qty: 1 }]);
+    await screen.findByText('€4.50');
+  });
+
+  expect(renderCounts.TableTile).toBe(1);
+});
+
+test('renders one row for a product tap', async () => {
+  await renderAddItems({ services: { clock } });
+
+  const renderCounts = await countRenders(addLager);
+
+  expect(renderCounts.ProductRow).toBe(1);
+});
+
+test('renders one row for a split move', async () => {
+  await renderApp({
+    services: { clock },
+    prepareRegister: (operator) => operator.createReceipt('t-2', DRINKS),
+  });
+  await openTable('2');
+  await pressControl('Split');
+  await screen.findByText(/^Pay all/);
+
+  const renderCounts = await countRenders(() => pressControl(/^Espresso/));
+
+  expect(renderCounts.SplitRow).toBe(1);
+});
+
+test('renders no component for a heartbeat', async () => {
+  await renderApp({
+    services: { clock },
+    prepareRegister: (operator) => operator.createReceipt('t-2', DRINKS),
+  });
+  // Rooms and Table stay mounted below Add items.
+  await openTable('2');
+  await pressControl('Add');
+  await addLager();
+
+  expect(await countRenders(waitForHeartbeat)).toEqual({});
+});
