@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import type { Catalog, Product, Table } from '@/domain/catalog';
 import type { Language } from '@/domain/language';
 import { INN_MENU } from './inn-menu';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';

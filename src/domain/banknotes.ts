@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 
 const BANKNOTES_CENTS = [500, 1000, 2000, 5000, 10_000, 20_000];
 /** Several banknotes usually add up to a multiple of one of these. */

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { normalizeNote } from './line-input';
 import { counterSchema, idSchema, MAX_QTY } from './primitives';

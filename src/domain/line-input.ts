@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { MAX_QTY } from './primitives';
 
 /** Returns null unless `text` is an integer from 0 to MAX_QTY. */

@@ -1,4 +1,5 @@
-import { orderBy, uniq } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import type { Product } from './catalog';
 import type { DraftLine } from './draft';

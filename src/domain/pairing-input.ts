@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { DEFAULT_PORT, DEMO_HOST, type Address } from './address';

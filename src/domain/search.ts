@@ -1,4 +1,6 @@
-import { deburr, sumBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { deburr } from 'es-toolkit/string/deburr';
 
 const EXACT_RANK = 0;
 const WORD_START_RANK = 1;

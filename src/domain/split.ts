@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { calculateTotalCents, countUnits, type ReceiptLine } from './receipt';
 import type { SplitPayload } from './write';
 

@@ -1,4 +1,5 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Order } from './order';
 import { listCountedParts, type PaymentDraft } from './payment-draft';
 import { calculateTotalCents, getLockStatus } from './receipt';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { calculatePartChangeCents, type PaymentPart } from './payment';
 
 const TIP_RATES = [0.05, 0.1];

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import Star from 'lucide-react-native/icons/star';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';

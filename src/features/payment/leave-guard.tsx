@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

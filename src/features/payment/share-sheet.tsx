@@ -1,4 +1,5 @@
-import { chunk, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useFormatters } from '@/components/app-context';

@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import { useFormik } from 'formik';
 import { applyKeypadKey, type KeypadKey } from '@/domain/keypad';
 import { parseAmountCents } from '@/domain/money';

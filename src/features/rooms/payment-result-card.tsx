@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';
 import X from 'lucide-react-native/icons/x';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/app-context';
 import { useAppNavigation } from '@/components/use-app-navigation';

@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
 import { formatAddress } from '@/domain/address';
 import { isRuntimeCompatible, isValidUiVersion, UI_RELEASES_PATH } from '@/domain/ui-release';

@@ -1,4 +1,5 @@
-import { attempt, attemptAsync } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
+import { attemptAsync } from 'es-toolkit/util/attemptAsync';
 import type { Clock } from '@/platform/clock';
 import type { KeyValueStorage } from '@/platform/storage';
 import { getOverrideUrl, LAUNCH_COUNT_KEY, setOverrideUrl } from './update-override';
