@@ -30,6 +30,7 @@ export function MethodButtons({ tone, isDisabled = false, onSelect }: MethodButt
         <Touchable
           key={method}
           disabled={isDisabled}
+          isRepeatable={false}
           style={[styles.button, colorStyle, isDisabled && styles.disabled]}
           onPress={() => onSelect(method)}
         >

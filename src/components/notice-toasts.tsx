@@ -1,11 +1,11 @@
 import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { useGlobalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import type { Notice, NoticeEntry } from '@/domain/notice';
 import { useActions, useAppState, useServices } from './app-context';
 import { Toast, ToastCard, ToastPill } from './toast';
 import { useNoticeContent } from './use-notice-content';
+import { useShownReceiptId } from './use-shown-receipt-id';
 
 /** Every other notice stays until the waiter dismisses it. */
 const DURATIONS_MS: Partial<Record<Notice['type'], number>> = {
@@ -48,7 +48,7 @@ function NoticeToast({ entry }: { entry: NoticeEntry }) {
 function ConflictToast({ entry, receiptId }: { entry: NoticeEntry; receiptId: string }) {
   const { playHaptic } = useServices();
   const { dismissNotice } = useActions();
-  const isReceiptShown = useGlobalSearchParams().receiptId === receiptId;
+  const isReceiptShown = useShownReceiptId() === receiptId;
 
   useEffect(() => {
     if (!isReceiptShown) return;
@@ -59,12 +59,12 @@ function ConflictToast({ entry, receiptId }: { entry: NoticeEntry; receiptId: st
   return !isReceiptShown && <NoticeToast entry={entry} />;
 }
 
-/** Shows one pill and one card at a time. Notices that expire go first; the rest wait in the store. */
+/** Shows one pill and one card at a time. Notices that expire go first, then the newest. */
 export function NoticeToasts() {
   const sessionNotices = useAppState((state) => state.sessionNotices);
   const persistentNotices = useAppState((state) => state.work.notices);
   const [pills, cards] = partition(
-    sortBy([...sessionNotices, ...persistentNotices], [getDurationMs]),
+    sortBy([...persistentNotices, ...sessionNotices].reverse(), [getDurationMs]),
     ({ notice }) => notice.type === 'order_sent',
   );
 

@@ -58,10 +58,12 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
 
   return match(notice)
     .returnType<BannerContent>()
-    .with({ type: 'order_sent' }, ({ unitCount }) => ({
+    .with({ type: 'order_sent' }, ({ unitCount, hasReductions }) => ({
       tone: 'inverse',
       icon: Check,
-      title: t('notices.orderSent', { count: unitCount }),
+      title: hasReductions
+        ? t('notices.changesSent')
+        : t('notices.orderSent', { count: unitCount }),
     }))
     .with({ type: 'draft_discarded' }, ({ draft }) => ({
       tone: 'inverse',

@@ -1,11 +1,11 @@
-import { useGlobalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useActions } from './app-context';
+import { useShownReceiptId } from './use-shown-receipt-id';
 
 /** Watches the route, so the header button, the Android back button and the iOS swipe act alike. */
 export function useSendOnLeave(): void {
   const { leaveReceipt } = useActions();
-  const { receiptId } = useGlobalSearchParams<{ receiptId?: string }>();
+  const receiptId = useShownReceiptId();
   const previousReceiptId = useRef(receiptId);
 
   useEffect(() => {

@@ -35,7 +35,13 @@ export type PersistentNotice = z.infer<typeof persistentNoticeSchema>;
 /** A notice that is held in memory only. */
 export type SessionNotice =
   | { type: 'conflict'; receiptId: string; tableId: string }
-  | { type: 'order_sent'; receiptId: string; tableId: string; unitCount: number }
+  | {
+      type: 'order_sent';
+      receiptId: string;
+      tableId: string;
+      unitCount: number;
+      hasReductions: boolean;
+    }
   | { type: 'draft_discarded'; draft: Draft }
   | { type: 'products_unavailable'; names: string[] }
   | { type: 'qty_limit' }

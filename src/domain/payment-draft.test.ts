@@ -193,3 +193,20 @@ describe('vouchers', () => {
     expect(describeParts(draft)).toEqual(['voucher 0', 'voucher 700']);
   });
 });
+
+describe('changing an earlier choice', () => {
+  test('keeps the tip when a voucher covers part of the amount', () => {
+    const draft = applyEdits(
+      3000,
+      addMethod('cash'),
+      changePart(0, { tipCents: 300 }),
+      addVoucher(),
+    );
+    expect(describeParts(draft)).toEqual(['voucher 1000', 'cash 2000 + 300']);
+  });
+
+  test('recalculates a sole untouched cash share for a corrected guest count', () => {
+    const draft = applyEdits(6000, addMethod('cash'), setGuestCount(2), setGuestCount(4));
+    expect(describeParts(draft)).toEqual(['cash 1500']);
+  });
+});

@@ -15,7 +15,7 @@ const draftPartSchema = paymentPartSchema.extend({
   id: idSchema,
   /** 0 while the typed amount is empty or above its limit. Such a part does not count. */
   amountCents: z.int().nonnegative(),
-  /** True for a prefilled part until its amount or tendered cash is entered, or Finish is tapped. */
+  /** True for a prefilled part until its amount or tendered cash is entered, or it may be paid. */
   isUntouched: z.boolean(),
   /** True if the part was prefilled as one guest's even share. */
   isShare: z.boolean().optional(),
@@ -55,6 +55,11 @@ export function createPaymentDraft({ id, tableId, version }: Receipt): PaymentDr
 /** Returns the parts that count toward the payment. */
 export function listCountedParts(draft: PaymentDraft | undefined): DraftPart[] {
   return draft?.parts.filter((part) => part.amountCents > 0) ?? [];
+}
+
+/** Call once the guest may have paid: from then on, no other method replaces a part. */
+export function markPartsTouched(draft: PaymentDraft): PaymentDraft {
+  return { ...draft, parts: draft.parts.map((part) => ({ ...part, isUntouched: false })) };
 }
 
 function reduceToTendered(part: DraftPart): DraftPart {
@@ -114,17 +119,42 @@ export function addMethodPart(
   return { ...draft, parts: [...parts, part] };
 }
 
-/** Sets guestCount. An untouched last part that takes the whole rest becomes the next share. */
+/**
+ * Returns the parts that a new guestCount leaves unchanged: all except an untouched last part that
+ * takes the whole rest or is the only share and in cash. A card share may already be charged.
+ */
+export function listFixedParts(draft: PaymentDraft, totalCents: number): DraftPart[] {
+  const parts = listRetainedParts(draft, totalCents);
+  const lastPart = draft.parts.at(-1);
+  const isSoleShare = lastPart?.isUntouched && lastPart.isShare && countShares(draft.parts) === 1;
+  return isSoleShare && lastPart.method === 'cash'
+    ? parts.filter((part) => part !== lastPart)
+    : parts;
+}
+
+/** Sets guestCount, and prefills the last part again unless it is fixed. */
 export function shareEvenly(
   draft: PaymentDraft,
   totalCents: number,
   guestCount: number | null,
 ): PaymentDraft {
   const sharedDraft = { ...draft, guestCount };
+  const parts = listFixedParts(draft, totalCents);
   const lastPart = draft.parts.at(-1);
-  if (!lastPart?.isUntouched || lastPart.method === 'voucher') return sharedDraft;
-  if (listRetainedParts(draft, totalCents).includes(lastPart)) return sharedDraft;
-  return addMethodPart(sharedDraft, totalCents, { id: lastPart.id, method: lastPart.method });
+  if (!lastPart?.isUntouched || lastPart.method === 'voucher' || parts.includes(lastPart)) {
+    return sharedDraft;
+  }
+  const { id, method } = lastPart;
+  return addMethodPart({ ...sharedDraft, parts }, totalCents, { id, method });
+}
+
+/** A voucher has no tip, so a part with a tip that it replaced returns with the uncovered amount. */
+function restoreTip(previousParts: DraftPart[], parts: DraftPart[]): DraftPart[] {
+  const replacedPart = previousParts.find(({ id }) => parts.every((part) => part.id !== id));
+  const previousCents = sumBy(previousParts, (part) => part.amountCents);
+  const amountCents = calculateRemainingCents(previousCents, parts);
+  if (!replacedPart?.tipCents || amountCents <= 0) return parts;
+  return [...parts, { ...replacedPart, amountCents }];
 }
 
 /** Adds a voucher part, capped at its limit and the remaining amount. A code applies once. */
@@ -151,7 +181,7 @@ export function addVoucherPart(
     voucherLimitCents: limitCents,
     isUntouched: false,
   };
-  return { ...draft, parts: [...parts, part] };
+  return { ...draft, parts: restoreTip(listCountedParts(draft), [...parts, part]) };
 }
 
 /** Returns the largest amountCents that `part` can have beside the other parts. */

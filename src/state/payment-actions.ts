@@ -4,6 +4,7 @@ import {
   createPaymentDraft,
   listCountedParts,
   listRetainedParts,
+  markPartsTouched,
   shareEvenly,
   updatePart,
   type DirectMethod,
@@ -77,12 +78,16 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       if (isFrozen(receiptId)) return;
       locks.releaseLock(receiptId);
       const state = store.getState();
-      const parts = listCountedParts(state.work.paymentDrafts[receiptId]);
+      const draft = state.work.paymentDrafts[receiptId];
+      const parts = listCountedParts(draft);
       // Untouched cash is a wrong tap, unless an outage prevented Finish.
       const mayBePaid =
         parts.some((part) => isCardPart(part) || !selectCanWrite(state)) ||
         getRetainedParts(receiptId).length > 0;
-      if (!mayBePaid) discardPayment(receiptId);
+      if (!draft || !mayBePaid) return discardPayment(receiptId);
+      workRepository.updateWork((work) => {
+        work.paymentDrafts[receiptId] = markPartsTouched(draft);
+      });
     },
 
     addPaymentPart(receiptId: string, method: DirectMethod) {
@@ -130,11 +135,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       const receipt = state.receipts[receiptId];
       const session = getSession();
       if (!session || !receipt || selectFinishBlocker(state, receiptId)) return 'not_sent';
-      // Finish means that the guest has paid. If it fails, no part may be replaced or discarded.
-      editPayment(receiptId, (draft) => ({
-        ...draft,
-        parts: draft.parts.map((part) => ({ ...part, isUntouched: false })),
-      }));
+      editPayment(receiptId, markPartsTouched);
       return session.writer.submitWrite({
         kind: 'pay',
         receiptId,

@@ -72,7 +72,8 @@ export function settleConfirmed(
   workRepository.recordOrder(operation.payload.additions);
   if (printStatus === 'printed') {
     const unitCount = countDraftUnits(operation.payload);
-    showNotice({ type: 'order_sent', receiptId, tableId, unitCount });
+    const hasReductions = operation.payload.reductions.length > 0;
+    showNotice({ type: 'order_sent', receiptId, tableId, unitCount, hasReductions });
   }
 }
 

@@ -3,18 +3,18 @@ import { createContext } from 'react';
 export const DOUBLE_TAP_INTERVAL_MS = 350;
 const DOUBLE_TAP_RADIUS = 24;
 
-type Press = { controlId: string; timeMs: number; x: number; y: number };
+type Press = { controlId: string; isRepeatable: boolean; timeMs: number; x: number; y: number };
 
 /** Returns false if the press must be ignored. */
 type PressGuard = (press: Press) => boolean;
 
-/** Ignores the second tap of a double tap if the first one put another control in its position. */
+/** Ignores the second tap of a double tap, unless it reaches the same repeatable control. */
 export function createPressGuard(): PressGuard {
   let previous: Press | undefined;
   return (press) => {
     if (
       previous &&
-      previous.controlId !== press.controlId &&
+      !(press.isRepeatable && previous.controlId === press.controlId) &&
       Math.abs(press.timeMs - previous.timeMs) < DOUBLE_TAP_INTERVAL_MS &&
       Math.hypot(press.x - previous.x, press.y - previous.y) < DOUBLE_TAP_RADIUS
     ) {

@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     borderRadius: radii.pill,
   },
-  header: { paddingVertical: spacing.md, paddingLeft: 20, paddingRight: spacing.lg },
+  header: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

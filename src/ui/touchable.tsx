@@ -14,6 +14,8 @@ const LONG_PRESS_DELAY_MS = 350;
 type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress(): void;
+  /** If false, a double tap counts once. */
+  isRepeatable?: boolean;
   /** `label` names the equivalent accessibility action. */
   longPress?: { label: string; onLongPress(): void };
 };
@@ -22,12 +24,18 @@ type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> 
  * The base of every control. A control whose action changes under the finger needs a `key` per
  * action, so that the press guard treats it as another control.
  */
-export function Touchable({ style, onPress, longPress, ...props }: TouchableProps) {
+export function Touchable({
+  style,
+  onPress,
+  isRepeatable = true,
+  longPress,
+  ...props
+}: TouchableProps) {
   const controlId = useId();
   const acceptPress = use(PressGuardContext);
 
   function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-    if (acceptPress({ controlId, timeMs: Date.now(), x: pageX, y: pageY })) onPress();
+    if (acceptPress({ controlId, isRepeatable, timeMs: Date.now(), x: pageX, y: pageY })) onPress();
   }
 
   return (

@@ -7,7 +7,7 @@ test('a toast over the header lets a tap through to its buttons', async ({ brows
   const page = await openPreview(browser, { simulator, baseURL });
   await page.getByLabel('Table 2, Free').waitFor();
   simulator.register.operator.offerUiRelease({ version: '1.4.0' });
-  await page.getByText('New version available').waitFor();
+  await page.getByText('New version').waitFor();
 
   // `force` clicks at once, instead of waiting until nothing covers the button.
   await page.getByLabel('Search tables').click({ force: true });

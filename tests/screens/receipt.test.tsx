@@ -163,3 +163,12 @@ test('mounts only the visible rows of 600 lines', async () => {
   expect(await findTotal()).toHaveTextContent('Total€2,400.00');
   expect(screen.getAllByText('Cola').length).toBeLessThan(40);
 });
+
+test('marks an unsent line whose product has sold out', async () => {
+  const { operator } = await renderReceipt(ONE_COLA);
+  await pressControl(/^One more/);
+
+  operator.updateProduct('cola', { active: false });
+
+  expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+});

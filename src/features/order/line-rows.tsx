@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActions, useAppState } from '@/components/app-context';
 import { LineSummary } from '@/components/line-summary';
 import type { ChangeLine, SentLine } from '@/domain/order';
+import { selectProduct } from '@/state/catalog-selectors';
 import { Badge } from '@/ui/badge';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { Icon } from '@/ui/icon';
@@ -84,6 +85,9 @@ export function UnsentLineRow({ line, position, receiptId, onEdit }: UnsentLineR
   const addition = useAppState((state) =>
     state.work.drafts[receiptId]?.additions.find(({ id }) => id === line.id),
   );
+  const isSoldOut = useAppState(
+    (state) => addition && !selectProduct(state, addition.productId)?.active,
+  );
 
   if (line.qty < 0) {
     return (
@@ -110,7 +114,13 @@ export function UnsentLineRow({ line, position, receiptId, onEdit }: UnsentLineR
         style={styles.content}
         onPress={() => addition && onEdit({ kind: 'unsent', line: addition })}
       >
-        <LineSummary line={line} tone="info" style={styles.summary} />
+        <LineSummary line={line} tone="info" style={styles.summary}>
+          {isSoldOut && (
+            <Text variant="captionStrong" color="error">
+              {t('order.menu.soldOut')}
+            </Text>
+          )}
+        </LineSummary>
         <View style={styles.accessory}>
           <Icon icon={Pencil} size={18} color="textSecondary" />
         </View>

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/app-context';
@@ -15,6 +15,9 @@ import { Touchable } from '@/ui/touchable';
 import { AmountKeypad, KeypadMessage } from './amount-keypad';
 import { KEY_GAP, KeyRow, QuickKey } from './quick-keys';
 import type { PartEditor } from './use-part-editor';
+
+/** Above the keypad, Done takes the last position of the row. */
+const KEYPAD_SUGGESTION_COUNT = 2;
 
 type SuggestionKeysProps = { part: DraftPart; field: 'charge' | 'tendered'; editor: PartEditor };
 
@@ -34,7 +37,7 @@ function SuggestionKeys({ part, field, editor }: SuggestionKeysProps) {
         isSelected={currentCents === baseCents}
         onPress={() => editor.applySuggestion(field, null)}
       />
-      {suggestions.map((cents) => (
+      {(editor.field ? suggestions.slice(0, KEYPAD_SUGGESTION_COUNT) : suggestions).map((cents) => (
         <QuickKey
           key={cents}
           label={formatShortMoney(cents)}
@@ -45,7 +48,7 @@ function SuggestionKeys({ part, field, editor }: SuggestionKeysProps) {
           onPress={() => editor.applySuggestion(field, cents)}
         />
       ))}
-      {editor.field === undefined && (
+      {isTip && (
         <QuickKey
           isNarrow
           label={t('payment.keys.other')}
@@ -58,7 +61,10 @@ function SuggestionKeys({ part, field, editor }: SuggestionKeysProps) {
   );
 }
 
-type KeyGroupProps = PropsWithChildren<{ title: string; action?: ReactNode }>;
+type KeyGroupProps = PropsWithChildren<{
+  title: string;
+  action?: { label: string; onPress(): void };
+}>;
 
 function KeyGroup({ title, action, children }: KeyGroupProps) {
   return (
@@ -67,7 +73,13 @@ function KeyGroup({ title, action, children }: KeyGroupProps) {
         <Text variant="labelStrong" color="textSecondary" style={layout.fill}>
           {title}
         </Text>
-        {action}
+        {action && (
+          <Touchable style={styles.action} onPress={action.onPress}>
+            <Text variant="labelStrong" color="primary">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </Row>
       <KeyRow>{children}</KeyRow>
     </View>
@@ -99,25 +111,26 @@ export function PartKeys({ part, editor }: { part: DraftPart; editor: PartEditor
 
   if (part.method === 'voucher' || part.amountCents === 0) return null;
 
-  const keepChangeButton = canKeepChange(part) && (
-    <Touchable
-      style={styles.action}
-      onPress={() => editor.applySuggestion('charge', getFieldCents(part, 'tendered'))}
-    >
-      <Text variant="labelStrong" color="primary">
-        {t('payment.keys.keepChange')}
-      </Text>
-    </Touchable>
-  );
+  const keepChangeAction = {
+    label: t('payment.keys.keepChange'),
+    onPress: () => editor.applySuggestion('charge', getFieldCents(part, 'tendered')),
+  };
+  const otherAmountAction = {
+    label: t('payment.keys.otherAmount'),
+    onPress: () => editor.changeSelection({ partId: part.id, field: 'tendered' }),
+  };
   return (
     <>
       {hasTips && (
-        <KeyGroup title={t('payment.keys.tipHeading')} action={keepChangeButton}>
+        <KeyGroup
+          title={t('payment.keys.tipHeading')}
+          action={canKeepChange(part) ? keepChangeAction : undefined}
+        >
           <SuggestionKeys part={part} field="charge" editor={editor} />
         </KeyGroup>
       )}
       {part.method === 'cash' && (
-        <KeyGroup title={t('payment.fields.tendered')}>
+        <KeyGroup title={t('payment.fields.tendered')} action={otherAmountAction}>
           <SuggestionKeys part={part} field="tendered" editor={editor} />
         </KeyGroup>
       )}

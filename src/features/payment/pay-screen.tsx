@@ -58,6 +58,7 @@ export function PayScreen() {
       <PaymentForm
         receipt={receipt}
         draft={draft ?? createPaymentDraft(receipt)}
+        initialMethod={method}
         isWaiting={isWaiting}
       />
     );

@@ -27,9 +27,15 @@ import { PaymentOptions } from './payment-options';
 import { PaymentSummary } from './payment-summary';
 import { usePartEditor } from './use-part-editor';
 
-type PaymentFormProps = { receipt: Receipt; draft: PaymentDraft; isWaiting: boolean };
+type PaymentFormProps = {
+  receipt: Receipt;
+  draft: PaymentDraft;
+  /** The method that was tapped on Table. */
+  initialMethod: PaymentMethod | undefined;
+  isWaiting: boolean;
+};
 
-export function PaymentForm({ receipt, draft, isWaiting }: PaymentFormProps) {
+export function PaymentForm({ receipt, draft, initialMethod, isWaiting }: PaymentFormProps) {
   const { id: receiptId, totalCents } = receipt;
   const { addPaymentPart, finishPayment } = useActions();
   const { playHaptic } = useServices();
@@ -39,9 +45,14 @@ export function PaymentForm({ receipt, draft, isWaiting }: PaymentFormProps) {
   );
   const editor = usePartEditor(draft, totalCents);
   const overview = useRef<ComponentRef<typeof ScrollView>>(null);
-  // The draft to which no part could be added. Any edit replaces it, which clears the hint.
-  const [coveredDraft, setCoveredDraft] = useState<PaymentDraft | null>(null);
   const parts = listCountedParts(draft);
+  const remainingCents = calculateRemainingCents(totalCents, parts);
+  const isCoveredByOtherMethod =
+    remainingCents <= 0 && parts.some((part) => part.method !== initialMethod);
+  // The draft to which no part could be added. Any edit replaces it, which clears the hint.
+  const [coveredDraft, setCoveredDraft] = useState(
+    initialMethod && isCoveredByOtherMethod ? draft : null,
+  );
   const tipCents = calculateTipCents(parts);
 
   function handleMethod(method: PaymentMethod) {
@@ -111,7 +122,7 @@ export function PaymentForm({ receipt, draft, isWaiting }: PaymentFormProps) {
       <ScreenFooter>
         {editor.part && <PartKeys part={editor.part} editor={editor} />}
         <FinishBar
-          remainingCents={calculateRemainingCents(totalCents, parts)}
+          remainingCents={remainingCents}
           chargeCents={totalCents + tipCents}
           isDisabled={blocker !== null || editor.hasError}
           isWaiting={isWaiting}

@@ -27,10 +27,10 @@ export function PaymentHint({ draft, totalCents, blocker, isMethodRejected }: Pa
   const guestCount = draft.guestCount ?? 0;
   const shareCount = countShares(listCountedParts(draft));
   const isShareDue = blocker === 'underpaid' && shareCount < guestCount;
+  const availableCents = calculateAvailableCents(draft, totalCents);
   const hasParts = draft.parts.length > 0;
 
   function describeNextShare() {
-    const availableCents = calculateAvailableCents(draft, totalCents);
     const amount = formatMoney(calculateShareCents(availableCents, guestCount - shareCount));
     return t('payment.shares.next', { number: shareCount + 1, count: guestCount, amount });
   }
@@ -41,7 +41,9 @@ export function PaymentHint({ draft, totalCents, blocker, isMethodRejected }: Pa
       return hasParts ? t('payment.hints.underpaid') : null;
     })
     .with('overpaid', 'pending', (cause) => t(`payment.hints.${cause}`))
-    .with('short_tender', (cause) => t(`payment.hints.${isMethodRejected ? 'covered' : cause}`))
+    .with('short_tender', (cause) =>
+      t(`payment.hints.${availableCents === 0 ? 'short_tip' : cause}`),
+    )
     .with('negative_total', () => t('payment.negative.message'))
     .with(null, 'offline', 'locked', 'closed', () => {
       if (isMethodRejected) return t('payment.hints.covered');
@@ -51,10 +53,11 @@ export function PaymentHint({ draft, totalCents, blocker, isMethodRejected }: Pa
   useAnnouncement(isShareDue || isMethodRejected ? hint : null);
 
   if (hint === null) return null;
+  const color = isShareDue ? 'primary' : 'textSecondary';
   return (
     <Text
-      variant={isShareDue ? 'strong' : 'label'}
-      color={isShareDue ? 'primary' : 'textSecondary'}
+      variant={isShareDue || isMethodRejected ? 'strong' : 'label'}
+      color={isMethodRejected ? 'error' : color}
       style={styles.hint}
     >
       {hint}

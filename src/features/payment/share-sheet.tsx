@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useFormatters } from '@/components/app-context';
 import { calculateRemainingCents } from '@/domain/payment';
-import {
-  calculateAvailableCents,
-  listRetainedParts,
-  type PaymentDraft,
-} from '@/domain/payment-draft';
+import { listFixedParts, type PaymentDraft } from '@/domain/payment-draft';
 import { calculateShareCents, countShares, MAX_GUEST_COUNT } from '@/domain/shares';
 import { Sheet } from '@/ui/sheet';
 import { KEY_GAP, KeyRow, QuickKey } from './quick-keys';
@@ -22,9 +18,9 @@ export function ShareSheet({ draft, totalCents, onClose }: ShareSheetProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { setGuestCount } = useActions();
-  const parts = listRetainedParts(draft, totalCents);
+  const parts = listFixedParts(draft, totalCents);
   const shareCount = countShares(parts);
-  const availableCents = calculateAvailableCents(draft, totalCents);
+  const availableCents = calculateRemainingCents(totalCents, parts);
   const unsharedParts = parts.filter((part) => !part.isShare);
   const amount = formatMoney(calculateRemainingCents(totalCents, unsharedParts));
 

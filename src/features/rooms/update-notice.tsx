@@ -21,7 +21,7 @@ export function UpdateNotice() {
       durationMs={DURATION_MS}
       onDismiss={() => setAnnouncedVersion(version)}
     >
-      <ToastPill icon={CircleArrowDown} title={t('settings.update.notice')} />
+      <ToastPill icon={CircleArrowDown} title={t('settings.update.shortNotice')} />
     </Toast>
   );
 }

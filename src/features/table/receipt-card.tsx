@@ -43,6 +43,10 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const origin = receipt
     ? `${t(`table.createdBy.${receipt.createdBy}`)} · ${age?.long}`
     : t('table.localOnly');
+  const continueAction = {
+    label: t('table.continuePayment'),
+    onPress: () => void openAfterSending({ receiptId }, 'pay'),
+  };
 
   return (
     <Card style={styles.card}>
@@ -81,6 +85,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
           tone={status === 'unsent' ? 'info' : 'warning'}
           icon={attention.icon}
           title={attention.text}
+          action={status === 'unfinished' ? continueAction : undefined}
         />
       )}
       {order.isActive && <ReceiptShortcuts order={order} />}

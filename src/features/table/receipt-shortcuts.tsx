@@ -2,13 +2,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Split from 'lucide-react-native/icons/split';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useActions, useAppState } from '@/components/app-context';
 import { MethodButtons } from '@/components/method-buttons';
 import { useAppNavigation } from '@/components/use-app-navigation';
 import type { Order } from '@/domain/order';
 import { selectCanCheckOut } from '@/state/selectors';
 import { Button } from '@/ui/button';
-import { ButtonRow } from '@/ui/row';
+import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 
 export function ReceiptShortcuts({ order }: { order: Order }) {
@@ -25,15 +26,17 @@ export function ReceiptShortcuts({ order }: { order: Order }) {
 
   return (
     <>
-      <ButtonRow>
+      <Row style={styles.actions}>
         <Button
           isCompact
+          style={layout.grow}
           icon={Plus}
           label={t('table.add')}
           onPress={() => openReceipt({ receiptId, origin: 'shortcut' }, 'add')}
         />
         <Button
           isCompact
+          style={layout.grow}
           tone="neutral"
           icon={Repeat2}
           label={t('table.repeat')}
@@ -44,13 +47,14 @@ export function ReceiptShortcuts({ order }: { order: Order }) {
         />
         <Button
           isCompact
+          style={layout.grow}
           tone="neutral"
           icon={Split}
           label={t('table.split')}
           isDisabled={!canCheckOut}
           onPress={() => void openAfterSending({ receiptId }, 'split')}
         />
-      </ButtonRow>
+      </Row>
       <Text variant="caption" color="textSecondary">
         {t('table.payWith')}
       </Text>
@@ -62,3 +66,5 @@ export function ReceiptShortcuts({ order }: { order: Order }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexWrap: 'wrap' } });

@@ -7,6 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useActions, useAppState, useFormatters, useServices } from '@/components/app-context';
 import { useTableTitle } from '@/components/table-title';
 import { useAppNavigation } from '@/components/use-app-navigation';
+import { listCountedParts } from '@/domain/payment-draft';
 import type { Receipt } from '@/domain/receipt';
 import { selectTableOrders } from '@/state/order-selectors';
 import { selectCanCheckOut, selectOperation } from '@/state/selectors';
@@ -40,6 +41,10 @@ export function TransferSheet({
   const targetOrders = useAppState(useShallow((state) => selectTableOrders(state, targetTableId)));
   const operation = useAppState((state) => selectOperation(state, receipt.id));
   const canSubmit = useAppState((state) => selectCanCheckOut(state, receipt.id)) && !operation;
+  // A merge cancels the receipt, and with it the payment that was begun for it.
+  const hasParts = useAppState(
+    (state) => listCountedParts(state.work.paymentDrafts[receipt.id]).length > 0,
+  );
   const [hasConflict, setHasConflict] = useState(false);
 
   const isSameTable = targetTableId === receipt.tableId;
@@ -48,7 +53,7 @@ export function TransferSheet({
       ? {
           target: order.receipt,
           number: index + 1,
-          isBusy: order.status === 'paying' || order.operation !== undefined,
+          isBusy: hasParts || order.status === 'paying' || order.operation !== undefined,
         }
       : [],
   );

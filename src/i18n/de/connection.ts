@@ -6,7 +6,7 @@ export const connection: Translations['connection'] = {
   offlineTitle: 'Keine Verbindung zur Kasse',
   catalogErrorTitle: 'Die Karte wurde nicht geladen',
   lastUpdate: 'Stand {{time}}.',
-  draftsKept: 'Nicht gesendete Artikel bleiben erhalten.',
+  draftsKept: 'Eingaben bleiben erhalten.',
   tryNow: 'Jetzt versuchen',
   errors: {
     invalid_response: 'Die Antwort der Kasse ist für diese App nicht lesbar.',

@@ -3,6 +3,7 @@ import type { Translations } from '@/i18n/en/translations';
 export const notices: Translations['notices'] = {
   orderSent_one: '{{count}} Artikel gesendet',
   orderSent_other: '{{count}} Artikel gesendet',
+  changesSent: 'Änderung gesendet',
   conflictMessage: '{{table}}: bitte erst den Bon prüfen.',
   discarded_one: '{{count}} Artikel verworfen',
   discarded_other: '{{count}} Artikel verworfen',
@@ -28,7 +29,7 @@ export const notices: Translations['notices'] = {
     pay: '{{table}}: Zahlung an der Kasse prüfen',
   },
   unknowableMessage: 'Die Kasse wurde zurückgesetzt, bevor sie geantwortet hat.',
-  orphaned: '{{table}} wurde auf einem anderen Gerät abgeschlossen',
+  orphaned: '{{table}} ist nicht mehr offen',
   orphanedCard: '{{amount}} am Kartenterminal prüfen: Der Gast hat vielleicht doppelt bezahlt.',
   orphanedParts: 'Hier eingegeben und nicht gebucht: {{parts}}',
   registerReset: 'Die Kasse wurde zurückgesetzt',

@@ -25,6 +25,7 @@ export const payment: Translations['payment'] = {
   hints: {
     underpaid: 'Zahlart für den Rest wählen.',
     short_tender: 'Mehr Bargeld eingeben oder Zahlart für den Rest wählen.',
+    short_tip: 'Mehr Bargeld eingeben oder das Trinkgeld senken.',
     overpaid: 'Betrag senken oder entfernen. Eine belastete Karte auch am Terminal korrigieren.',
     pending: 'Die Kasse hat die letzte Änderung noch nicht bestätigt.',
     covered: 'Es ist nichts mehr offen. Erst einen Betrag senken oder entfernen.',
@@ -39,6 +40,7 @@ export const payment: Translations['payment'] = {
     exact: 'Passend',
     noChange: 'kein Rest',
     change: 'Rück {{amount}}',
+    otherAmount: 'Anderer Betrag',
     other: 'Anders',
     typeIt: 'eintippen',
   },

@@ -35,6 +35,7 @@ export const settings: Translations['settings'] = {
   },
   update: {
     available: 'Neue Version verfügbar – jetzt laden',
+    shortNotice: 'Neue Version',
     notice: 'Neue Version verfügbar',
     downloading: 'Version {{version}} wird geladen',
     waiting: 'Die Kasse bestätigt noch die letzte Buchung',

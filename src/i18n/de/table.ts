@@ -16,6 +16,7 @@ export const table: Translations['table'] = {
   repeat: 'Runde',
   split: 'Splitten',
   move: 'Umbuchen',
+  continuePayment: 'Zahlung fortsetzen',
   payWith: 'Kassieren mit',
   transfer: {
     subtitle: '{{amount}} umbuchen auf …',

@@ -3,8 +3,8 @@ export const connection = {
   statusLabel: 'Connection: {{status}}',
   offlineTitle: 'No connection to the register',
   catalogErrorTitle: 'The menu could not be loaded',
-  lastUpdate: 'Last update {{time}}.',
-  draftsKept: 'Your unsent items are kept.',
+  lastUpdate: 'As of {{time}}.',
+  draftsKept: 'Unsent items are kept.',
   tryNow: 'Try now',
   errors: {
     invalid_response: 'The register sent an answer that this app cannot read.',

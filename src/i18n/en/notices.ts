@@ -1,6 +1,7 @@
 export const notices = {
   orderSent_one: '{{count}} item sent',
   orderSent_other: '{{count}} items sent',
+  changesSent: 'Changes sent',
   conflictMessage: '{{table}}: check the receipt before you continue.',
   discarded_one: '{{count}} item discarded',
   discarded_other: '{{count}} items discarded',
@@ -25,7 +26,7 @@ export const notices = {
     pay: '{{table}}: check this payment at the register',
   },
   unknowableMessage: 'The register was reset before it answered.',
-  orphaned: '{{table}} was closed on another device',
+  orphaned: '{{table}} is no longer open',
   orphanedCard: 'Check {{amount}} on the card terminal: the guest may have paid twice.',
   orphanedParts: 'Entered here and not booked: {{parts}}',
   registerReset: 'The register was reset',

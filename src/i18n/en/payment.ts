@@ -23,6 +23,7 @@ export const payment = {
   hints: {
     underpaid: 'Choose a method for the rest.',
     short_tender: 'Enter more cash, or choose a method for the rest.',
+    short_tip: 'Enter more cash, or lower the tip.',
     overpaid: 'Lower or remove an amount. Correct a charged card on the terminal too.',
     pending: 'The register has not confirmed the last change yet.',
     covered: 'Nothing is left to pay. Lower or remove an amount first.',
@@ -37,6 +38,7 @@ export const payment = {
     exact: 'Exact',
     noChange: 'no change',
     change: '{{amount}} back',
+    otherAmount: 'Other amount',
     other: 'Other',
     typeIt: 'type it',
   },

@@ -33,6 +33,7 @@ export const settings = {
   },
   update: {
     available: 'New version available – load now',
+    shortNotice: 'New version',
     notice: 'New version available',
     downloading: 'Loading version {{version}}',
     waiting: 'Waiting for the register to confirm your last change',

@@ -14,6 +14,7 @@ export const table = {
   repeat: 'Repeat',
   split: 'Split',
   move: 'Move',
+  continuePayment: 'Continue the payment',
   payWith: 'Pay with',
   transfer: {
     subtitle: 'Move {{amount}} to…',

@@ -121,7 +121,15 @@ export const ROOMS_SCENARIOS = [
     async enterState(driver) {
       await waitForTables(driver);
       driver.operator.offerUiRelease({ version: '1.4.0' });
-      await driver.waitForText(driver.t('settings.update.notice'));
+      await driver.waitForText(driver.t('settings.update.shortNotice'));
+    },
+  },
+  {
+    state: 'demo',
+    isPaired: false,
+    async enterState(driver) {
+      await driver.clickControl(driver.t('connect.tryDemo'));
+      await waitForTables(driver);
     },
   },
 ].map((scenario) => ({ screen: 'rooms', prepareRegister: seedEvening, ...scenario }));
