@@ -84,8 +84,7 @@ test.each([
   ['transfer', { tableId: 't-1' }],
 ] as const)('refuses a %s write that needs a missing capability', async (kind, payload) => {
   const { sendWrite } = await createRegisterFixture({
-    ...createInnCatalog('en'),
-    capabilities: [],
+    catalog: { ...createInnCatalog('en'), capabilities: [] },
   });
 
   const result = await sendWrite(kind, payload);
@@ -103,10 +102,10 @@ test('stops serving when the plugin is switched off', async () => {
 });
 
 test('streams an offered UI release', async () => {
-  const { operator, events } = await createRegisterFixture();
+  const { clock, operator, events } = await createRegisterFixture();
 
   operator.offerUiRelease({ version: '1.1.0' });
-  await jest.advanceTimersByTimeAsync(0);
+  await clock.advanceTime(0);
 
   expect(events.at(-1)).toEqual({ type: 'ui.updated', uiRelease: { version: '1.1.0' } });
 });
@@ -123,15 +122,15 @@ test('changes the ETag with an offered UI release', async () => {
 });
 
 test('sends one heartbeat each second', async () => {
-  const { events } = await createRegisterFixture();
+  const { clock, events } = await createRegisterFixture();
 
-  await jest.advanceTimersByTimeAsync(2999);
+  await clock.advanceTime(2999);
 
   expect(events.map((event) => event.type)).toEqual(['snapshot', 'heartbeat', 'heartbeat']);
 });
 
 describe('resetState', () => {
-  test('loses the receipts and keeps the pairing', async () => {
+  test('deletes the receipts and keeps the pairing', async () => {
     const { operator, client } = await createRegisterFixture();
 
     operator.resetState();

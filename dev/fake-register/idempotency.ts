@@ -4,7 +4,7 @@ import type { StoredResult } from './register-state';
 import { createRefusal, unwrapResult } from './rejection';
 
 /** Calls applyRequest for the first request with `key`, and replays its result for each retry. */
-export function applyOnce<Value>(
+export function applyRequestOnce<Value>(
   resultsByKey: Map<string, StoredResult<Value>>,
   key: string,
   request: object,

@@ -26,7 +26,7 @@ export function createInProcessClient(
   state: RegisterState,
   { deviceToken, language }: ClientOptions,
 ): InProcessClient {
-  async function runPublic<Value>(
+  async function runPublicCall<Value>(
     action: () => Value,
     signal?: AbortSignal,
   ): Promise<RegisterResult<Value>> {
@@ -36,8 +36,8 @@ export function createInProcessClient(
     return captureResult(language, action);
   }
 
-  function runAuthenticated<Value>(action: (device: Device) => Value, signal?: AbortSignal) {
-    return runPublic(() => {
+  function runAuthenticatedCall<Value>(action: (device: Device) => Value, signal?: AbortSignal) {
+    return runPublicCall(() => {
       const device = deviceToken === null ? undefined : state.devicesByToken.get(deviceToken);
       if (!device) throw createAccessError('unauthorized');
       return action(device);
@@ -47,22 +47,26 @@ export function createInProcessClient(
   const { registerId, registerName } = state;
   return {
     getStatus: (signal) =>
-      runPublic(() => ({ registerId, registerName, protocolVersion: PROTOCOL_VERSION }), signal),
-    pairDevice: (request) => runPublic(() => pairDevice(state, request, language)),
+      runPublicCall(
+        () => ({ registerId, registerName, protocolVersion: PROTOCOL_VERSION }),
+        signal,
+      ),
+    pairDevice: (request) => runPublicCall(() => pairDevice(state, request, language)),
     renameDevice: (deviceLabel) =>
-      runAuthenticated((device) => {
+      runAuthenticatedCall((device) => {
         renameDevice(device, deviceLabel);
         return null;
       }),
     unpairDevice: () =>
-      runAuthenticated((device) => {
+      runAuthenticatedCall((device) => {
         revokeDevice(state, device.deviceId);
         return null;
       }),
-    getCatalog: () => runAuthenticated(() => state.catalog),
-    getSnapshot: (etag, signal) => runAuthenticated(() => getChangedSnapshot(state, etag), signal),
+    getCatalog: () => runAuthenticatedCall(() => state.catalog),
+    getSnapshot: (etag, signal) =>
+      runAuthenticatedCall(() => getChangedSnapshot(state, etag), signal),
     async streamEvents(onEvent, signal) {
-      const result = await runAuthenticated(
+      const result = await runAuthenticatedCall(
         (device) => streamEvents(state, device.deviceId, onEvent, signal),
         signal,
       );
@@ -71,14 +75,14 @@ export function createInProcessClient(
       return { type: 'unreachable' };
     },
     sendWrite: (request, signal) =>
-      runAuthenticated((device) => handleWrite(state, device, request, language), signal),
+      runAuthenticatedCall((device) => handleWrite(state, device, request, language), signal),
     resolveWrite: (request, signal) =>
-      runAuthenticated(() => resolveWrite(state, request, language), signal),
+      runAuthenticatedCall(() => resolveWrite(state, request, language), signal),
     lockReceipt: (lock, baseVersion) =>
-      runAuthenticated((device) => [lockReceipt(state, device, lock, baseVersion)]),
-    unlockReceipt: (lock) => runAuthenticated((device) => [unlockReceipt(state, device, lock)]),
+      runAuthenticatedCall((device) => [lockReceipt(state, device, lock, baseVersion)]),
+    unlockReceipt: (lock) => runAuthenticatedCall((device) => [unlockReceipt(state, device, lock)]),
     checkVoucher: (request) =>
-      runAuthenticated(() => {
+      runAuthenticatedCall(() => {
         const { parts } = parseRequest(payPayloadSchema, request);
         const receipt = getActiveReceipt(state, request.receiptId);
         return checkVoucher(state, receipt, { code: request.code, parts }, language);

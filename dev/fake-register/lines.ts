@@ -24,8 +24,9 @@ function removeUnits(lines: ReceiptLine[], units: SplitPayload['lines'], refusal
   const keptQtyById = new Map(lines.map((line) => [line.id, line.qty]));
   const getKeptQty = (lineId: string) => keptQtyById.get(lineId) ?? 0;
   for (const { lineId, qty } of units) {
-    if (qty > getKeptQty(lineId))
+    if (qty > getKeptQty(lineId)) {
       throw createRefusal(refusalCode, MESSAGES.unitsMissing, { lineId });
+    }
     keptQtyById.set(lineId, getKeptQty(lineId) - qty);
   }
   const hasUnits = (line: ReceiptLine) => line.qty > 0;

@@ -10,17 +10,17 @@ test.each([
   [119_999, 'paying'],
   [120_000, 'open'],
 ])('leaves a receipt %i ms after its lock in state %s', async (elapsedMs, expectedState) => {
-  const { operator, receipt } = await createLockedFixture();
+  const { clock, operator, receipt } = await createLockedFixture();
 
-  jest.advanceTimersByTime(elapsedMs);
+  await clock.advanceTime(elapsedMs);
 
   expect(operator.getReceipt(receipt.id)?.state).toBe(expectedState);
 });
 
 test('streams the expiry once, with the expired lock and the same version', async () => {
-  const { events } = await createLockedFixture();
+  const { clock, events } = await createLockedFixture();
 
-  await jest.advanceTimersByTimeAsync(125_000);
+  await clock.advanceTime(125_000);
 
   expect(events.filter((event) => event.type === 'receipt.updated')).toMatchObject([
     { receipt: { state: 'paying', sequenceNumber: 2 } },
@@ -29,25 +29,25 @@ test('streams the expiry once, with the expired lock and the same version', asyn
         state: 'open',
         sequenceNumber: 3,
         version: 1,
-        lock: { expiresAt: '2027-01-10T19:02:00.000Z' },
+        lock: { expiresAt: '2027-01-08T18:02:00.000Z' },
       },
     },
   ]);
 });
 
 test('counts the 120 s from the last renewal', async () => {
-  const { operator, client, receipt, lock } = await createLockedFixture();
-  jest.advanceTimersByTime(100_000);
+  const { clock, operator, client, receipt, lock } = await createLockedFixture();
+  await clock.advanceTime(100_000);
 
   await client.lockReceipt(lock, 1);
-  jest.advanceTimersByTime(100_000);
+  await clock.advanceTime(100_000);
 
   expect(operator.getReceipt(receipt.id)?.state).toBe('paying');
 });
 
 test('accepts a payment after the lock of the payer has expired', async () => {
-  const { sendWrite } = await createLockedFixture();
-  jest.advanceTimersByTime(120_000);
+  const { clock, sendWrite } = await createLockedFixture();
+  await clock.advanceTime(120_000);
 
   const result = await sendWrite('pay', { parts: [{ method: 'debit', amountCents: 900 }] });
 
@@ -55,9 +55,9 @@ test('accepts a payment after the lock of the payer has expired', async () => {
 });
 
 test('lets another device replace an expired lock', async () => {
-  const { lock, pairClient } = await createLockedFixture();
+  const { clock, lock, pairClient } = await createLockedFixture();
   const otherClient = await pairClient();
-  jest.advanceTimersByTime(120_000);
+  await clock.advanceTime(120_000);
 
   const result = await otherClient.lockReceipt({ ...lock, lockId: 'lock-2' }, 1);
 
@@ -65,8 +65,8 @@ test('lets another device replace an expired lock', async () => {
 });
 
 test('removes an expired lock on release', async () => {
-  const { client, lock } = await createLockedFixture();
-  jest.advanceTimersByTime(120_000);
+  const { clock, client, lock } = await createLockedFixture();
+  await clock.advanceTime(120_000);
 
   expect(await client.unlockReceipt(lock)).toMatchObject({ value: [{ lock: null }] });
 });

@@ -13,10 +13,10 @@ import { createEpochState, type RegisterState, type Switches } from './register-
 import { createRefusal } from './rejection';
 import { issueVoucher, type VoucherOptions } from './vouchers';
 
-type Item = { productId: string; qty: number; note?: string };
+type OrderItem = { productId: string; qty: number; note?: string };
 type ProductChanges = Partial<Pick<Product, 'priceCents' | 'active'>>;
 
-function addItems(state: RegisterState, receipt: Receipt, items: readonly Item[]): Receipt {
+function addItems(state: RegisterState, receipt: Receipt, items: readonly OrderItem[]): Receipt {
   const additions = items.map((item) => ({ ...item, id: state.createId(), note: item.note ?? '' }));
   return changeLines(state, receipt, { additions, reductions: [] }).receipt;
 }
@@ -48,12 +48,12 @@ export function createOperator(state: RegisterState) {
       expireLocks(state);
       return state.receiptsById.get(receiptId);
     },
-    createReceipt(tableId: string, items: readonly Item[]): Receipt {
+    createReceipt(tableId: string, items: readonly OrderItem[]): Receipt {
       const id = state.createId();
       const receipt = createEmptyReceipt(state, { id, tableId, createdBy: 'register' });
       return addItems(state, receipt, items);
     },
-    addItems: (receiptId: string, items: readonly Item[]) =>
+    addItems: (receiptId: string, items: readonly OrderItem[]) =>
       addItems(state, getActiveReceipt(state, receiptId), items),
     reduceLine(receiptId: string, lineId: string, removedQty: number): Receipt {
       const changes = { additions: [], reductions: [{ lineId, removedQty }] };

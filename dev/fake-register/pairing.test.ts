@@ -10,10 +10,10 @@ test.each([
   [299_999, { ok: true }],
   [300_000, { error: { code: 'pairing_code_expired' } }],
 ])('answers a code that is %i ms old with %j', async (ageMs, expectedResult) => {
-  const { operator, sendCode } = await createRegisterFixture();
+  const { clock, operator, sendCode } = await createRegisterFixture();
   const code = operator.createPairingCode();
 
-  jest.advanceTimersByTime(ageMs);
+  await clock.advanceTime(ageMs);
 
   expect(await sendCode(code)).toMatchObject(expectedResult);
 });
@@ -33,9 +33,15 @@ test('refuses any code after five wrong codes', async () => {
 });
 
 test('ends the rate limit after a minute', async () => {
-  const { operator, sendCode } = await createFixtureAfterWrongCodes(['a', 'b', 'c', 'd', 'e']);
+  const { clock, operator, sendCode } = await createFixtureAfterWrongCodes([
+    'a',
+    'b',
+    'c',
+    'd',
+    'e',
+  ]);
 
-  jest.advanceTimersByTime(60_000);
+  await clock.advanceTime(60_000);
 
   expect(await sendCode(operator.createPairingCode())).toMatchObject({ ok: true });
 });

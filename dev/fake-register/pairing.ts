@@ -3,7 +3,7 @@ import { deviceLabelSchema } from '@/register/http/wire-schemas';
 import type { Pairing, PairingRequest } from '@/register/register-client';
 import { deriveDigits } from './digit-code';
 import { closeStreams } from './events';
-import { applyOnce } from './idempotency';
+import { applyRequestOnce } from './idempotency';
 import { releaseDeviceLocks } from './locks';
 import { MESSAGES } from './messages';
 import type { Device, RegisterState } from './register-state';
@@ -54,7 +54,7 @@ export function pairDevice(
   const deviceLabel = parseRequest(deviceLabelSchema, request.deviceLabel);
   const isRetry = state.pairingResultsByKey.has(idempotencyKey);
   if (!isRetry && isRateLimited(state)) throw createAccessError('too_many_attempts');
-  return applyOnce(state.pairingResultsByKey, idempotencyKey, { code, deviceLabel }, () =>
+  return applyRequestOnce(state.pairingResultsByKey, idempotencyKey, { code, deviceLabel }, () =>
     captureResult(language, () => redeemPairingCode(state, code, deviceLabel)),
   );
 }

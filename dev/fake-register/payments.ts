@@ -26,8 +26,9 @@ export function payReceipt(
   parts: PaymentPart[],
 ): Required<WriteResponse> {
   const paymentError = findPaymentError(receipt.totalCents, parts);
-  if (paymentError === 'negative_total')
+  if (paymentError === 'negative_total') {
     throw createRefusal('payment_invalid', MESSAGES.negativeTotal);
+  }
   if (paymentError || !parts.every(hasFieldsOfMethod)) {
     throw createRefusal('payment_invalid', MESSAGES.paymentInvalid);
   }

@@ -19,8 +19,9 @@ export function getReceipt(state: RegisterState, receiptId: string): Receipt {
 
 export function getActiveReceipt(state: RegisterState, receiptId: string): Receipt {
   const receipt = getReceipt(state, receiptId);
-  if (!isReceiptActive(receipt))
+  if (!isReceiptActive(receipt)) {
     throw createConflict('receipt_closed', MESSAGES.receiptClosed, receipt);
+  }
   return receipt;
 }
 

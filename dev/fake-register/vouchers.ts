@@ -11,7 +11,7 @@ import { createRefusal } from './rejection';
 
 export type VoucherOptions = Omit<Voucher, 'code'> & { code?: string };
 
-type Assessment =
+type VoucherAssessment =
   | { voucher: Voucher; applicableCents: number; refusal: null }
   | { voucher: Voucher | undefined; applicableCents: 0; refusal: LocalizedText };
 
@@ -60,9 +60,9 @@ function assessVoucher(
   receipt: Receipt,
   code: string,
   previousParts: PaymentPart[],
-): Assessment {
+): VoucherAssessment {
   const voucher = findVoucher(state, code);
-  const refuseVoucher = (refusal: LocalizedText): Assessment => ({
+  const refuseVoucher = (refusal: LocalizedText): VoucherAssessment => ({
     voucher,
     applicableCents: 0,
     refusal,

@@ -12,7 +12,7 @@ import {
   type WriteRequest,
   type WriteResponse,
 } from '@/domain/write';
-import { applyOnce } from './idempotency';
+import { applyRequestOnce } from './idempotency';
 import { changeLines, mergeReceipts, splitReceipt } from './lines';
 import { MESSAGES } from './messages';
 import { payReceipt } from './payments';
@@ -44,8 +44,9 @@ function transferReceipt(
   source: Receipt,
   { tableId, mergeTarget }: TransferPayload,
 ): Receipt[] {
-  if (!state.catalog.capabilities.includes('transfer'))
+  if (!state.catalog.capabilities.includes('transfer')) {
     throw createRefusal('not_found', MESSAGES.unsupported);
+  }
   if (!mergeTarget) return [updateReceipt(state, source, { tableId: getTable(state, tableId).id })];
   const target = getWritableReceipt(state, device, mergeTarget);
   if (target.id === source.id || target.tableId !== tableId) {
@@ -87,7 +88,7 @@ export function handleWrite(
   const request = parseRequest(writeRequestSchema, input);
   assertEpoch(state, request.epoch);
   // Check the idempotency key before baseVersion: a retry carries a stale version.
-  return applyOnce(state.writeResultsByKey, request.id, request, () =>
+  return applyRequestOnce(state.writeResultsByKey, request.id, request, () =>
     captureResult(language, () => applyWrite(state, device, request)),
   );
 }

@@ -15,7 +15,7 @@ import { encodeError, getLanguage, parseBody } from './wire-format';
 const MAX_REQUEST_BYTES = 256 * 1024;
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
-type Handler = (context: Context, client: InProcessClient) => Promise<Response> | Response;
+type RouteHandler = (context: Context, client: InProcessClient) => Promise<Response> | Response;
 
 function getId(context: Context, parameterName: string): string {
   return parseRequest(idSchema, context.req.param(parameterName));
@@ -80,7 +80,7 @@ export function createRegisterApi(register: FakeRegister): Hono {
   api.use(cors({ origin: '*', exposeHeaders: ['etag'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
   api.use(limitBodySize);
 
-  function addRoute(endpoint: Endpoint, handleRequest: Handler) {
+  function addRoute(endpoint: Endpoint, handleRequest: RouteHandler) {
     api.on(endpoint.method, endpoint.path, async (context) => {
       const deviceToken = context.req.header('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? null;
       const client = register.createClient({ deviceToken, language: getLanguage(context) });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -8,10 +7,9 @@ import { Hono } from 'hono';
 import { languageDetector } from 'hono/language';
 import type { Address } from '@/domain/address';
 import { UI_RELEASES_PATH } from '@/domain/ui-release';
-import { systemClock } from '@/platform/clock';
 import { API_PREFIX } from '@/register/http/endpoints';
-import { createFakeRegister, type FakeRegister } from '@dev/fake-register/fake-register';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import type { FakeRegister } from '@dev/fake-register/fake-register';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { selectAdvertisedHost } from './advertised-host';
 import { createOperatorApi } from './operator-api';
 import { requireOperator } from './operator-guard';
@@ -31,14 +29,6 @@ type SimulatorOptions = {
 };
 
 export type Simulator = { port: number; register: FakeRegister; close(): Promise<void> };
-
-export function createInnRegister(): FakeRegister {
-  return createFakeRegister({
-    clock: systemClock,
-    createId: randomUUID,
-    catalog: createInnCatalog('en'),
-  });
-}
 
 function createApp(register: FakeRegister, address: Address, releaseDirectory?: string): Hono {
   const app = new Hono();

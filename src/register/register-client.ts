@@ -12,7 +12,7 @@ export const PROTOCOL_VERSION = 1;
 /** The time limit of one call, including its retries and its response body. */
 export const REQUEST_TIMEOUT_MS = 8000;
 
-export type RegisterStatus = { registerId: string; registerName: string; protocolVersion: number };
+type RegisterStatus = { registerId: string; registerName: string; protocolVersion: number };
 
 export type PairingRequest = { code: string; deviceLabel: string; idempotencyKey: string };
 
@@ -25,9 +25,9 @@ export type Pairing = {
 
 export type LockReference = { receiptId: string; lockId: string };
 
-export type VoucherCheckRequest = { receiptId: string; code: string; parts: PaymentPart[] };
+type VoucherCheckRequest = { receiptId: string; code: string; parts: PaymentPart[] };
 
-type Call<Value> = Promise<RegisterResult<Value>>;
+type AsyncResult<Value> = Promise<RegisterResult<Value>>;
 
 /**
  * The app's only access to a register. No method rejects. Each except `streamEvents` settles within
@@ -35,31 +35,31 @@ type Call<Value> = Promise<RegisterResult<Value>>;
  */
 export type RegisterClient = {
   /** Sends no device token. */
-  getStatus(signal?: AbortSignal): Call<RegisterStatus>;
+  getStatus(signal?: AbortSignal): AsyncResult<RegisterStatus>;
   /** Sends no device token. */
-  pairDevice(request: PairingRequest): Call<Pairing>;
-  renameDevice(deviceLabel: string): Call<null>;
-  unpairDevice(): Call<null>;
-  getCatalog(): Call<Catalog>;
+  pairDevice(request: PairingRequest): AsyncResult<Pairing>;
+  renameDevice(deviceLabel: string): AsyncResult<null>;
+  unpairDevice(): AsyncResult<null>;
+  getCatalog(): AsyncResult<Catalog>;
   /** The value is null if the snapshot identified by `etag` is still current. */
   getSnapshot(
     etag: string | null,
     signal?: AbortSignal,
-  ): Call<{ snapshot: Snapshot; etag: string | null } | null>;
+  ): AsyncResult<{ snapshot: Snapshot; etag: string | null } | null>;
   /** Calls `onEvent` in order until the stream ends, then resolves with the cause. Never retries. */
   streamEvents(
     onEvent: (event: RegisterEvent) => void,
     signal: AbortSignal,
   ): Promise<RegisterError>;
   /** Retries transport failures under the same idempotency key. */
-  sendWrite(request: WriteRequest, signal?: AbortSignal): Call<WriteResponse>;
+  sendWrite(request: WriteRequest, signal?: AbortSignal): AsyncResult<WriteResponse>;
   /**
    * Returns the stored result of `request` without applying it. A request that never arrived yields
    * the refusal `operation_aborted`; one from an earlier epoch yields `epoch_changed`. Any other
    * conflict or refusal is the stored result of the write, never a rejection of this call itself.
    */
-  resolveWrite(request: WriteRequest, signal?: AbortSignal): Call<WriteResponse>;
-  lockReceipt(lock: LockReference, baseVersion: number): Call<Receipt[]>;
-  unlockReceipt(lock: LockReference): Call<Receipt[]>;
-  checkVoucher(request: VoucherCheckRequest): Call<VoucherCheck>;
+  resolveWrite(request: WriteRequest, signal?: AbortSignal): AsyncResult<WriteResponse>;
+  lockReceipt(lock: LockReference, baseVersion: number): AsyncResult<Receipt[]>;
+  unlockReceipt(lock: LockReference): AsyncResult<Receipt[]>;
+  checkVoucher(request: VoucherCheckRequest): AsyncResult<VoucherCheck>;
 };

@@ -1,7 +1,7 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 test('lets the second of two simultaneous orders be added with one more Send', async () => {
-  const { phone, operator, pairPhone, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, operator, pairPhone, createReceipt, waitForResult } = await createPairedFixture();
   const otherPhone = await pairPhone();
   const receiptId = await createReceipt({ pretzel: 1 });
   phone.addUnits(receiptId, 'cola', 'cola');
@@ -15,7 +15,7 @@ test('lets the second of two simultaneous orders be added with one more Send', a
 });
 
 test('keeps the baseVersion of a draft when the register changes its receipt', async () => {
-  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ pretzel: 1 });
   phone.addUnits(receiptId, 'lager');
   operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
@@ -27,7 +27,7 @@ test('keeps the baseVersion of a draft when the register changes its receipt', a
 });
 
 test('does not send a conflicting draft on leaving', async () => {
-  const { phone, clock, operator, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, clock, operator, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ pretzel: 1 });
   phone.addUnits(receiptId, 'lager');
   operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
@@ -37,24 +37,36 @@ test('does not send a conflicting draft on leaving', async () => {
   expect(phone.listRequests('sendWrite')).toEqual([]);
 });
 
-test.each([
+describe.each([
   ['payReceipt', 'closed'],
   ['cancelReceipt', 'cancelled'],
-])('moves a draft to a new receipt after %s at the register', async (operatorCall, status) => {
-  const { phone, clock, operator, createReceipt, waitForResult } = await openRestaurant();
-  const receiptId = await createReceipt({ pretzel: 1 });
-  phone.addUnits(receiptId, 'lager');
-  operator[operatorCall](receiptId);
-  await clock.advanceTime(100);
-  expect(phone.listNoticeTypes()).toEqual(['conflict']);
-  expect(phone.getOrder(receiptId).status).toBe(status);
+])('after %s at the register under a draft', (operatorCall, expectedStatus) => {
+  async function createClosedReceiptFixture() {
+    const fixture = await createPairedFixture();
+    const receiptId = await fixture.createReceipt({ pretzel: 1 });
+    fixture.phone.addUnits(receiptId, 'lager');
+    fixture.operator[operatorCall](receiptId);
+    await fixture.clock.advanceTime(100);
+    return { ...fixture, receiptId };
+  }
 
-  await waitForResult(phone.actions.sendDraft(phone.actions.moveDraftToNewReceipt(receiptId)));
-  expect(operator.listReceipts()).toMatchObject([{ tableId: 't-1', totalCents: 450 }]);
+  test('reports a conflict with the new status', async () => {
+    const { phone, receiptId } = await createClosedReceiptFixture();
+
+    expect(phone.listNoticeTypes()).toEqual(['conflict']);
+    expect(phone.getOrder(receiptId).status).toBe(expectedStatus);
+  });
+
+  test('moves the draft to a new receipt', async () => {
+    const { phone, operator, waitForResult, receiptId } = await createClosedReceiptFixture();
+    await waitForResult(phone.actions.sendDraft(phone.actions.moveDraftToNewReceipt(receiptId)));
+
+    expect(operator.listReceipts()).toMatchObject([{ tableId: 't-1', totalCents: 450 }]);
+  });
 });
 
 test('lists both receipts that two phones open on one free table', async () => {
-  const { phone, clock, pairPhone } = await openRestaurant();
+  const { phone, clock, pairPhone } = await createPairedFixture();
   const otherPhone = await pairPhone();
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   void otherPhone.actions.sendDraft(otherPhone.startDraft('t-1', 'tea'));
@@ -64,7 +76,7 @@ test('lists both receipts that two phones open on one free table', async () => {
 });
 
 test('keeps the draft when another phone holds the lock', async () => {
-  const { phone, pairPhone, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, pairPhone, createReceipt, waitForResult } = await createPairedFixture();
   const otherPhone = await pairPhone();
   const receiptId = await createReceipt({ pretzel: 1 });
   phone.addUnits(receiptId, 'lager');
@@ -75,7 +87,7 @@ test('keeps the draft when another phone holds the lock', async () => {
 });
 
 test('reports a change under a pending write only after that write has settled', async () => {
-  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { responseDelayMs: 3000 };
   void phone.actions.sendDraft(receiptId);

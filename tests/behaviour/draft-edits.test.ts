@@ -1,7 +1,7 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 test('starts one receipt when New receipt is tapped twice', async () => {
-  const { phone } = await openRestaurant();
+  const { phone } = await createPairedFixture();
   phone.actions.startReceipt('t-1');
   phone.actions.startReceipt('t-1');
 
@@ -9,7 +9,7 @@ test('starts one receipt when New receipt is tapped twice', async () => {
 });
 
 test('refuses a note for a line that has been sent meanwhile', async () => {
-  const { phone, waitForResult } = await openRestaurant();
+  const { phone, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'burger');
   const [{ id: lineId }] = phone.getOrder(receiptId).unsentLines;
   await waitForResult(phone.actions.sendDraft(receiptId));
@@ -19,7 +19,7 @@ test('refuses a note for a line that has been sent meanwhile', async () => {
 });
 
 test('does not send a draft on leaving after it was moved to a new receipt', async () => {
-  const { phone, clock, operator, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, clock, operator, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ pretzel: 1 });
   phone.addUnits(receiptId, 'lager');
   operator.payReceipt(receiptId);
@@ -31,7 +31,7 @@ test('does not send a draft on leaving after it was moved to a new receipt', asy
 });
 
 test('holds a draft that Undo restores during an outage', async () => {
-  const { phone, startOutage } = await openRestaurant();
+  const { phone, startOutage } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.actions.discardDraft(receiptId);
   await startOutage(phone);
@@ -39,4 +39,22 @@ test('holds a draft that Undo restores during an outage', async () => {
   phone.actions.undoDiscard(phone.getState().sessionNotices[0].id);
 
   expect(phone.getOrder(receiptId).isHeld).toBe(true);
+});
+
+test('refuses an edit of a line whose Send is in flight', async () => {
+  const { phone } = await createPairedFixture();
+  const receiptId = phone.startDraft('t-1', 'burger');
+  const [{ id: lineId }] = phone.getOrder(receiptId).unsentLines;
+  void phone.actions.sendDraft(receiptId);
+  const edit = { qty: 2, note: '', noteScope: 'all' };
+
+  expect(phone.actions.editUnsentLine(receiptId, lineId, edit)).toBe(false);
+});
+
+test('starts a second receipt on an occupied table', async () => {
+  const { phone, operator, createReceipt, waitForResult } = await createPairedFixture();
+  await createReceipt({ tea: 1 });
+  await waitForResult(phone.actions.sendDraft(phone.startDraft('t-1', 'lager')));
+
+  expect(operator.listReceipts()).toMatchObject([{ totalCents: 300 }, { totalCents: 450 }]);
 });

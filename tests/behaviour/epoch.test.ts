@@ -1,7 +1,7 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 test('replaces all receipts after a reset, although their sequence numbers are lower', async () => {
-  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 1 });
   await createReceipt({ cola: 1 });
   operator.resetState();
@@ -13,7 +13,7 @@ test('replaces all receipts after a reset, although their sequence numbers are l
 });
 
 test('holds a draft after a reset', async () => {
-  const { phone, clock, operator, waitForResult } = await openRestaurant();
+  const { phone, clock, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   operator.resetState();
   await clock.advanceTime(3000);
@@ -23,7 +23,7 @@ test('holds a draft after a reset', async () => {
 });
 
 test('ignores a lock response from before the reset', async () => {
-  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
   phone.requestPlans.lockReceipt = { responseDelayMs: 5000 };
   phone.actions.openPayment(await createReceipt({ lager: 1 }));
   await clock.advanceTime(100);
@@ -34,7 +34,7 @@ test('ignores a lock response from before the reset', async () => {
 });
 
 test('reports an order whose response is from before the reset, and does not offer it again', async () => {
-  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   phone.requestPlans.sendWrite = { responseDelayMs: 5000 };
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   await clock.advanceTime(100);
@@ -49,7 +49,7 @@ test('reports an order whose response is from before the reset, and does not off
 });
 
 test('reports a payment from before the reset as unknowable, never as not booked', async () => {
-  const { phone, clock, operator, createReceipt, waitUntilSynced } = await openRestaurant();
+  const { phone, clock, operator, createReceipt, waitUntilSynced } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.addPaymentPart(receiptId, 'credit');
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
@@ -62,7 +62,7 @@ test('reports a payment from before the reset as unknowable, never as not booked
 });
 
 test('keeps the notice of an unknowable outcome across restarts until it is dismissed', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   operator.resetState();
   await clock.advanceTime(100);

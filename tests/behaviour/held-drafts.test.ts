@@ -1,27 +1,34 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 /** Leaves a draft of one lager that was entered during an outage. */
-async function openWithHeldDraft() {
-  const restaurant = await openRestaurant();
-  const { phone, startOutage, endOutage } = restaurant;
+async function createHeldDraftFixture() {
+  const fixture = await createPairedFixture();
+  const { phone, startOutage, endOutage } = fixture;
   await startOutage(phone);
   const receiptId = phone.startDraft('t-1', 'lager');
   await endOutage(phone);
-  return { ...restaurant, receiptId };
+  return { ...fixture, receiptId };
 }
 
-test('sends nothing offline, and marks the table of the draft', async () => {
-  const { phone, waitForResult, startOutage } = await openRestaurant();
+test('does not send a draft offline', async () => {
+  const { phone, waitForResult, startOutage } = await createPairedFixture();
   await startOutage(phone);
   const receiptId = phone.startDraft('t-1', 'lager');
 
   expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('not_sent');
   expect(phone.listRequests('sendWrite')).toEqual([]);
+});
+
+test('marks the table of a draft that could not be sent', async () => {
+  const { phone, waitForResult, startOutage } = await createPairedFixture();
+  await startOutage(phone);
+  await waitForResult(phone.actions.sendDraft(phone.startDraft('t-1', 'lager')));
+
   expect(phone.getTable('t-1')).toMatchObject({ status: 'unsent', unsentUnitCount: 1 });
 });
 
 test('does not send a draft that was entered offline on reconnecting or leaving', async () => {
-  const { phone, waitForResult, receiptId } = await openWithHeldDraft();
+  const { phone, waitForResult, receiptId } = await createHeldDraftFixture();
   await waitForResult(phone.actions.leaveReceipt(receiptId));
 
   expect(phone.listRequests('sendWrite')).toEqual([]);
@@ -29,20 +36,20 @@ test('does not send a draft that was entered offline on reconnecting or leaving'
 });
 
 test('does not send a held draft for Pay or Split', async () => {
-  const { phone, waitForResult, receiptId } = await openWithHeldDraft();
+  const { phone, waitForResult, receiptId } = await createHeldDraftFixture();
 
   expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
 });
 
 test('sends a held draft on Send', async () => {
-  const { phone, operator, waitForResult, receiptId } = await openWithHeldDraft();
+  const { phone, operator, waitForResult, receiptId } = await createHeldDraftFixture();
   await waitForResult(phone.actions.sendDraft(receiptId));
 
   expect(operator.getReceipt(receiptId).totalCents).toBe(450);
 });
 
 test('holds a draft that was entered before an outage', async () => {
-  const { phone, waitForResult, startOutage, endOutage } = await openRestaurant();
+  const { phone, waitForResult, startOutage, endOutage } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   await startOutage(phone);
   await endOutage(phone);
@@ -51,7 +58,7 @@ test('holds a draft that was entered before an outage', async () => {
 });
 
 test('rolls back a sold-out line, and holds the other four', async () => {
-  const { phone, operator, waitForResult } = await openRestaurant();
+  const { phone, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager', 'cola', 'schnitzel', 'soup', 'tea');
   operator.updateProduct('schnitzel', { active: false });
   await waitForResult(phone.actions.sendDraft(receiptId));
@@ -70,7 +77,7 @@ test('rolls back a sold-out line, and holds the other four', async () => {
 });
 
 test('rolls back a refused reduction, and keeps the additions unsent', async () => {
-  const { phone, operator, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, operator, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 3 });
   operator.setSwitches({ allowsReductions: false });
   phone.actions.setSentLineQty(receiptId, phone.getOrder(receiptId).sentLines[0], 1);
@@ -84,7 +91,7 @@ test('rolls back a refused reduction, and keeps the additions unsent', async () 
 });
 
 test('keeps every line when a refusal names none', async () => {
-  const { phone, waitForResult } = await openRestaurant();
+  const { phone, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   const error = { type: 'refused', code: 'register_unavailable', message: 'Closing the day' };
   phone.fixedResults.sendWrite = { ok: false, error };
@@ -97,7 +104,7 @@ test('keeps every line when a refusal names none', async () => {
 });
 
 test('restores a discarded draft once when Undo is tapped twice', async () => {
-  const { phone } = await openRestaurant();
+  const { phone } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.actions.discardDraft(receiptId);
   const [{ id }] = phone.getState().sessionNotices;
@@ -105,4 +112,15 @@ test('restores a discarded draft once when Undo is tapped twice', async () => {
   phone.actions.undoDiscard(id);
 
   expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+});
+
+test('does not send an aborted order again on leaving', async () => {
+  const { phone, waitForResult, waitUntilSynced } = await createPairedFixture();
+  const receiptId = phone.startDraft('t-1', 'lager');
+  phone.requestPlans.sendWrite = { fault: 'request_dropped' };
+  void phone.actions.sendDraft(receiptId);
+  await waitUntilSynced(phone);
+  await waitForResult(phone.actions.leaveReceipt(receiptId));
+
+  expect(phone.listRequests('sendWrite')).toHaveLength(1);
 });

@@ -1,17 +1,17 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 /** `phone` has just entered Pay for a receipt on table t-1, which `otherPhone` observes. */
-async function openWithLock() {
-  const restaurant = await openRestaurant();
-  const otherPhone = await restaurant.pairPhone();
-  const receiptId = await restaurant.createReceipt({ lager: 1 });
-  restaurant.phone.actions.openPayment(receiptId);
-  await restaurant.clock.advanceTime(100);
-  return { ...restaurant, otherPhone, receiptId };
+async function createLockFixture() {
+  const fixture = await createPairedFixture();
+  const otherPhone = await fixture.pairPhone();
+  const receiptId = await fixture.createReceipt({ lager: 1 });
+  fixture.phone.actions.openPayment(receiptId);
+  await fixture.clock.advanceTime(100);
+  return { ...fixture, otherPhone, receiptId };
 }
 
 test('locks the receipt for other phones on entering Pay', async () => {
-  const { otherPhone } = await openWithLock();
+  const { otherPhone } = await createLockFixture();
 
   expect(otherPhone.getTable('t-1')).toMatchObject({
     status: 'locked',
@@ -20,7 +20,7 @@ test('locks the receipt for other phones on entering Pay', async () => {
 });
 
 test('releases the lock on leaving Pay', async () => {
-  const { phone, clock, otherPhone, receiptId } = await openWithLock();
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
   phone.actions.closePayment(receiptId);
   await clock.advanceTime(100);
 
@@ -28,7 +28,7 @@ test('releases the lock on leaving Pay', async () => {
 });
 
 test('releases the lock after an outage during which the waiter left Pay', async () => {
-  const { phone, clock, startOutage, endOutage, otherPhone, receiptId } = await openWithLock();
+  const { phone, clock, startOutage, endOutage, otherPhone, receiptId } = await createLockFixture();
   await startOutage(phone);
   phone.actions.closePayment(receiptId);
   await endOutage(phone);
@@ -38,7 +38,7 @@ test('releases the lock after an outage during which the waiter left Pay', async
 });
 
 test('lets the lock expire after 120 s on Pay', async () => {
-  const { phone, clock, otherPhone } = await openWithLock();
+  const { phone, clock, otherPhone } = await createLockFixture();
   await clock.advanceTime(121_000);
 
   expect(otherPhone.getTable('t-1')).toMatchObject({
@@ -49,7 +49,7 @@ test('lets the lock expire after 120 s on Pay', async () => {
 });
 
 test('renews the lock when a part is added', async () => {
-  const { phone, clock, otherPhone, receiptId } = await openWithLock();
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
   await clock.advanceTime(100_000);
   phone.actions.addPaymentPart(receiptId, 'credit');
   await clock.advanceTime(100_000);
@@ -57,8 +57,26 @@ test('renews the lock when a part is added', async () => {
   expect(otherPhone.getTable('t-1').status).toBe('locked');
 });
 
+test('renews the lock when a voucher is applied', async () => {
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
+  await clock.advanceTime(100_000);
+  phone.actions.applyVoucher(receiptId, { code: 'GS-1', amountCents: 100, balanceCents: 100 });
+  await clock.advanceTime(100_000);
+
+  expect(otherPhone.getTable('t-1').status).toBe('locked');
+});
+
+test('does not expire a lock on a device whose clock is 1 h ahead', async () => {
+  const { clock, otherPhone, waitUntilSynced } = await createLockFixture();
+  otherPhone.services.clock = { ...clock, getTimeMs: () => clock.getTimeMs() + 3_600_000 };
+  otherPhone.restartApp();
+  await waitUntilSynced(otherPhone);
+
+  expect(otherPhone.getTable('t-1').status).toBe('locked');
+});
+
 test('finishes a payment after its lock has expired', async () => {
-  const { phone, clock, waitForResult, receiptId } = await openWithLock();
+  const { phone, clock, waitForResult, receiptId } = await createLockFixture();
   phone.actions.addPaymentPart(receiptId, 'credit');
   await clock.advanceTime(130_000);
 
@@ -66,7 +84,7 @@ test('finishes a payment after its lock has expired', async () => {
 });
 
 test('keeps the lock on leaving Pay while the payment is pending', async () => {
-  const { phone, clock, otherPhone, receiptId } = await openWithLock();
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
   phone.actions.addPaymentPart(receiptId, 'credit');
   phone.requestPlans.sendWrite = { fault: 'request_dropped' };
   void phone.actions.finishPayment(receiptId);
@@ -77,7 +95,7 @@ test('keeps the lock on leaving Pay while the payment is pending', async () => {
 });
 
 test('keeps the lock of a second visit when the release of the first arrives late', async () => {
-  const { phone, clock, otherPhone, receiptId } = await openWithLock();
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
   phone.requestPlans.unlockReceipt = { requestDelayMs: 500 };
   phone.actions.closePayment(receiptId);
   phone.actions.openPayment(receiptId);
@@ -87,7 +105,7 @@ test('keeps the lock of a second visit when the release of the first arrives lat
 });
 
 test('leaves no lock when a renewal arrives after the release', async () => {
-  const { phone, clock, otherPhone, receiptId } = await openWithLock();
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
   phone.requestPlans.lockReceipt = { requestDelayMs: 500 };
   phone.actions.addPaymentPart(receiptId, 'cash');
   phone.actions.closePayment(receiptId);
@@ -97,7 +115,7 @@ test('leaves no lock when a renewal arrives after the release', async () => {
 });
 
 test('takes the lock when the receipt changes while the request is in flight', async () => {
-  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.openPayment(receiptId);
   operator.addItems(receiptId, [{ productId: 'cola', qty: 1 }]);
@@ -107,7 +125,7 @@ test('takes the lock when the receipt changes while the request is in flight', a
 });
 
 test('finishes a payment without waiting for the lock call', async () => {
-  const { phone, clock, createReceipt } = await openRestaurant();
+  const { phone, clock, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.requestPlans.lockReceipt = { fault: 'request_dropped' };
   phone.actions.openPayment(receiptId);

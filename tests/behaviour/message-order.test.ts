@@ -1,4 +1,4 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 /** Returns once the register has answered a poll, whose response arrives 1 s later. */
 async function startSlowPoll({ phone, clock, waitUntil }) {
@@ -9,7 +9,7 @@ async function startSlowPoll({ phone, clock, waitUntil }) {
 }
 
 test('ignores a response that is older than an event', async () => {
-  const { phone, clock, operator, waitForResult } = await openRestaurant();
+  const { phone, clock, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { responseDelayMs: 1000 };
   const outcome = phone.actions.sendDraft(receiptId);
@@ -21,7 +21,7 @@ test('ignores a response that is older than an event', async () => {
 });
 
 test('ignores an event that is older than a response', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.eventPlan = { delayMs: 500 };
   const receiptId = phone.startDraft('t-1', 'lager');
   void phone.actions.sendDraft(receiptId);
@@ -34,7 +34,7 @@ test('ignores an event that is older than a response', async () => {
 });
 
 test('does not revive a closed receipt from a late response', async () => {
-  const { phone, clock, operator, createReceipt } = await openRestaurant();
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.requestPlans.lockReceipt = { responseDelayMs: 7000 };
   phone.actions.openPayment(receiptId);
@@ -46,7 +46,7 @@ test('does not revive a closed receipt from a late response', async () => {
 });
 
 test('does not revive a receipt from a stored result that is older than the snapshot', async () => {
-  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   void phone.actions.sendDraft(receiptId);
   phone.killApp();
@@ -58,8 +58,8 @@ test('does not revive a receipt from a stored result that is older than the snap
   expect(phone.getTable('t-1').status).toBe('free');
 });
 
-test('forgets a closed receipt after 60 s', async () => {
-  const { phone, clock, operator, createReceipt } = await openRestaurant();
+test('prunes a closed receipt after 60 s', async () => {
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
   operator.payReceipt(await createReceipt({ lager: 1 }));
   await clock.advanceTime(62_000);
 
@@ -67,9 +67,9 @@ test('forgets a closed receipt after 60 s', async () => {
 });
 
 test('keeps a new receipt that a late snapshot lacks', async () => {
-  const restaurant = await openRestaurant();
-  const { phone, clock } = restaurant;
-  await startSlowPoll(restaurant);
+  const fixture = await createPairedFixture();
+  const { phone, clock } = fixture;
+  await startSlowPoll(fixture);
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   await clock.advanceTime(1100);
 
@@ -77,10 +77,10 @@ test('keeps a new receipt that a late snapshot lacks', async () => {
 });
 
 test('does not revive a paid receipt from a late snapshot', async () => {
-  const restaurant = await openRestaurant();
-  const { phone, clock, createReceipt } = restaurant;
+  const fixture = await createPairedFixture();
+  const { phone, clock, createReceipt } = fixture;
   const receiptId = await createReceipt({ lager: 1 });
-  await startSlowPoll(restaurant);
+  await startSlowPoll(fixture);
   phone.actions.addPaymentPart(receiptId, 'cash');
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(1100);
@@ -89,10 +89,10 @@ test('does not revive a paid receipt from a late snapshot', async () => {
 });
 
 test('keeps a UI release from the stream that a late poll lacks', async () => {
-  const restaurant = await openRestaurant();
-  const { phone, clock, operator } = restaurant;
+  const fixture = await createPairedFixture();
+  const { phone, clock, operator } = fixture;
   phone.requestPlans.streamEvents = { requestDelayMs: 100 };
-  await startSlowPoll(restaurant);
+  await startSlowPoll(fixture);
   phone.eventPlan = {};
   operator.offerUiRelease({ version: '1.1.0' });
   await clock.advanceTime(5000);
@@ -101,7 +101,7 @@ test('keeps a UI release from the stream that a late poll lacks', async () => {
 });
 
 test('ignores a snapshot from the stream that is older than the last poll', async () => {
-  const { phone, clock, createReceipt, waitUntil } = await openRestaurant();
+  const { phone, clock, createReceipt, waitUntil } = await createPairedFixture();
   phone.requestPlans.getSnapshot = { requestDelayMs: 500 };
   phone.eventPlan = { fault: 'stream_stalled' };
   await waitUntil(() => phone.listRequests('getSnapshot').length > 0);

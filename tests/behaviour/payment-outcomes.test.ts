@@ -1,21 +1,21 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 const ENTERED_PARTS = [{ method: 'cash', amountCents: 2340, tenderedCents: 3000 }];
 
 /** A receipt of 2340 cents in Pay, with ENTERED_PARTS. */
-async function openWithPayment() {
-  const restaurant = await openRestaurant();
-  const { phone, createReceipt } = restaurant;
+async function createPaymentFixture() {
+  const fixture = await createPairedFixture();
+  const { phone, createReceipt } = fixture;
   const receiptId = await createReceipt({ schnitzel: 1, lager: 1 });
   phone.actions.openPayment(receiptId);
   phone.actions.addPaymentPart(receiptId, 'cash');
   const [{ id }] = phone.listParts(receiptId);
   phone.actions.updatePaymentPart(receiptId, id, { tenderedCents: 3000 });
-  return { ...restaurant, receiptId };
+  return { ...fixture, receiptId };
 }
 
 test('books one payment when Finish is tapped twice', async () => {
-  const { phone, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  const { phone, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
   void phone.actions.finishPayment(receiptId);
   void phone.actions.finishPayment(receiptId);
   await waitUntilSynced(phone);
@@ -26,7 +26,7 @@ test('books one payment when Finish is tapped twice', async () => {
 });
 
 test('shows the original number and change after a lost response and a kill', async () => {
-  const { phone, clock, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  const { phone, clock, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(1000);
@@ -41,7 +41,7 @@ test('shows the original number and change after a lost response and a kill', as
 });
 
 test('restores the parts after a lost request and a kill', async () => {
-  const { phone, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  const { phone, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
   phone.requestPlans.sendWrite = { fault: 'request_dropped' };
   void phone.actions.finishPayment(receiptId);
   phone.restartApp();
@@ -53,7 +53,7 @@ test('restores the parts after a lost request and a kill', async () => {
 });
 
 test('retries under one key for at most 8 s', async () => {
-  const { phone, clock, waitForResult, receiptId } = await openWithPayment();
+  const { phone, clock, waitForResult, receiptId } = await createPaymentFixture();
   phone.requestPlans.sendWrite = { fault: 'connection_refused' };
   const startTimeMs = clock.getTimeMs();
   expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('unknown');
@@ -64,7 +64,7 @@ test('retries under one key for at most 8 s', async () => {
 });
 
 test('ends the retries when offline begins, and sends nothing after the outage', async () => {
-  const { phone, clock, startOutage, endOutage, receiptId } = await openWithPayment();
+  const { phone, clock, startOutage, endOutage, receiptId } = await createPaymentFixture();
   phone.hasWifi = false;
   void phone.actions.finishPayment(receiptId);
   await startOutage(phone);
@@ -77,7 +77,7 @@ test('ends the retries when offline begins, and sends nothing after the outage',
 });
 
 test('resumes no retry after the app returns from the background', async () => {
-  const { phone, clock, operator, waitUntilSynced, receiptId } = await openWithPayment();
+  const { phone, clock, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
   phone.hasWifi = false;
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(100);
@@ -92,7 +92,7 @@ test('resumes no retry after the app returns from the background', async () => {
 });
 
 test('clears the notice of an aborted payment when a tap books it', async () => {
-  const { phone, waitForResult, waitUntilSynced, receiptId } = await openWithPayment();
+  const { phone, waitForResult, waitUntilSynced, receiptId } = await createPaymentFixture();
   phone.requestPlans.sendWrite = { fault: 'request_dropped' };
   void phone.actions.finishPayment(receiptId);
   await waitUntilSynced(phone);
@@ -103,7 +103,7 @@ test('clears the notice of an aborted payment when a tap books it', async () => 
 });
 
 test('freezes the parts while the outcome is unknown', async () => {
-  const { phone, waitForResult, receiptId } = await openWithPayment();
+  const { phone, waitForResult, receiptId } = await createPaymentFixture();
   phone.hasWifi = false;
   await waitForResult(phone.actions.finishPayment(receiptId));
   phone.actions.removePaymentPart(receiptId, phone.listParts(receiptId)[0].id);
@@ -113,7 +113,7 @@ test('freezes the parts while the outcome is unknown', async () => {
 });
 
 test('calls resolve until the register answers, although the event shows the receipt closed', async () => {
-  const { phone, clock, receiptId } = await openWithPayment();
+  const { phone, clock, receiptId } = await createPaymentFixture();
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
   phone.requestPlans.resolveWrite = { fault: 'server_error' };
   void phone.actions.finishPayment(receiptId);
@@ -129,7 +129,7 @@ test('calls resolve until the register answers, although the event shows the rec
 });
 
 test('reports a payment that failed to print as paid', async () => {
-  const { phone, operator, waitForResult, receiptId } = await openWithPayment();
+  const { phone, operator, waitForResult, receiptId } = await createPaymentFixture();
   operator.setSwitches({ hasPaper: false });
   await waitForResult(phone.actions.finishPayment(receiptId));
 
@@ -139,7 +139,7 @@ test('reports a payment that failed to print as paid', async () => {
 });
 
 test('deletes the stored record of a payment when its result is dismissed', async () => {
-  const { phone, waitForResult, receiptId } = await openWithPayment();
+  const { phone, waitForResult, receiptId } = await createPaymentFixture();
   await waitForResult(phone.actions.finishPayment(receiptId));
   phone.actions.dismissPaymentResult(receiptId);
 

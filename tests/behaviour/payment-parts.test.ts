@@ -1,18 +1,18 @@
 import { selectFinishBlocker } from '@/state/selectors';
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 const CARD_PARTS = [{ method: 'credit', amountCents: 2000 }];
 
 /** A receipt of 4 x 500 cents with CARD_PARTS. */
-async function openWithCardPart() {
-  const restaurant = await openRestaurant();
-  const receiptId = await restaurant.createReceipt({ strudel: 4 });
-  restaurant.phone.actions.addPaymentPart(receiptId, 'credit');
-  return { ...restaurant, receiptId };
+async function createCardPartFixture() {
+  const fixture = await createPairedFixture();
+  const receiptId = await fixture.createReceipt({ strudel: 4 });
+  fixture.phone.actions.addPaymentPart(receiptId, 'credit');
+  return { ...fixture, receiptId };
 }
 
 test('keeps the parts and disables Finish when the total rises', async () => {
-  const { phone, clock, operator, receiptId } = await openWithCardPart();
+  const { phone, clock, operator, receiptId } = await createCardPartFixture();
   operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
   await clock.advanceTime(100);
 
@@ -21,7 +21,7 @@ test('keeps the parts and disables Finish when the total rises', async () => {
 });
 
 test('keeps the parts and disables Finish when the total falls', async () => {
-  const { phone, clock, operator, receiptId } = await openWithCardPart();
+  const { phone, clock, operator, receiptId } = await createCardPartFixture();
   operator.reduceLine(receiptId, operator.getReceipt(receiptId).lines[0].id, 1);
   await clock.advanceTime(100);
 
@@ -29,8 +29,8 @@ test('keeps the parts and disables Finish when the total falls', async () => {
   expect(selectFinishBlocker(phone.getState(), receiptId)).toBe('overpaid');
 });
 
-test('keeps the parts when Finish meets a conflict', async () => {
-  const { phone, operator, waitForResult, receiptId } = await openWithCardPart();
+test('keeps the parts when Finish results in a conflict', async () => {
+  const { phone, operator, waitForResult, receiptId } = await createCardPartFixture();
   operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
 
   expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('conflict');
@@ -38,8 +38,17 @@ test('keeps the parts when Finish meets a conflict', async () => {
   expect(phone.listNoticeTypes()).toEqual(['conflict']);
 });
 
+test('keeps the parts when the register refuses the payment', async () => {
+  const { phone, waitForResult, receiptId } = await createCardPartFixture();
+  const error = { type: 'refused', code: 'register_unavailable', message: 'Closing the day' };
+  phone.fixedResults.sendWrite = { ok: false, error };
+
+  expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('refused');
+  expect(phone.listParts(receiptId)).toMatchObject(CARD_PARTS);
+});
+
 test('keeps a notice with the card amount, across a restart, when the receipt closes elsewhere', async () => {
-  const { phone, clock, operator, receiptId } = await openWithCardPart();
+  const { phone, clock, operator, receiptId } = await createCardPartFixture();
   operator.payReceipt(receiptId);
   await clock.advanceTime(100);
   phone.restartApp();
@@ -48,7 +57,7 @@ test('keeps a notice with the card amount, across a restart, when the receipt cl
 });
 
 test('books one of two simultaneous payments, and reports the parts of the other', async () => {
-  const { phone, operator, pairPhone, waitForResult, receiptId } = await openWithCardPart();
+  const { phone, operator, pairPhone, waitForResult, receiptId } = await createCardPartFixture();
   const otherPhone = await pairPhone();
   otherPhone.actions.addPaymentPart(receiptId, 'cash');
   void otherPhone.actions.finishPayment(receiptId);
@@ -62,7 +71,7 @@ test('books one of two simultaneous payments, and reports the parts of the other
 });
 
 test('keeps a prefilled cash part on leaving Pay after its Finish was aborted', async () => {
-  const { phone, createReceipt, waitUntilSynced } = await openRestaurant();
+  const { phone, createReceipt, waitUntilSynced } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.addPaymentPart(receiptId, 'cash');
   phone.requestPlans.sendWrite = { fault: 'request_dropped' };
@@ -74,7 +83,7 @@ test('keeps a prefilled cash part on leaving Pay after its Finish was aborted', 
 });
 
 test('does not treat a receipt as closed before the first snapshot after a restart', async () => {
-  const { phone, receiptId } = await openWithCardPart();
+  const { phone, receiptId } = await createCardPartFixture();
   const draftId = phone.startDraft('t-2', 'lager');
   phone.hasWifi = false;
   phone.restartApp();
@@ -86,7 +95,7 @@ test('does not treat a receipt as closed before the first snapshot after a resta
 });
 
 test('closes a receipt of 0 cents without parts', async () => {
-  const { phone, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ 'tap-water': 1 });
   expect(phone.getTable('t-1').status).toBe('occupied');
   await waitForResult(phone.actions.finishPayment(receiptId));
@@ -95,7 +104,7 @@ test('closes a receipt of 0 cents without parts', async () => {
 });
 
 test('does not send a payment for a negative total', async () => {
-  const { phone, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1, 'deposit-return': 3 });
 
   expect(selectFinishBlocker(phone.getState(), receiptId)).toBe('negative_total');
@@ -103,7 +112,7 @@ test('does not send a payment for a negative total', async () => {
 });
 
 test('refuses a voucher code that is already among the parts', async () => {
-  const { phone, operator, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, operator, createReceipt, waitForResult } = await createPairedFixture();
   const code = operator.issueVoucher({ kind: 'multi', balanceCents: 1000 });
   const receiptId = await createReceipt({ strudel: 5 });
   phone.actions.applyVoucher(receiptId, { code, amountCents: 1000, balanceCents: 1000 });
@@ -112,8 +121,8 @@ test('refuses a voucher code that is already among the parts', async () => {
   expect(result.value.valid).toBe(false);
 });
 
-test('removes only the voucher part when another phone has spent the voucher', async () => {
-  const { phone, operator, pairPhone, createReceipt, waitForResult } = await openRestaurant();
+test('removes only the voucher part when another phone has redeemed the voucher', async () => {
+  const { phone, operator, pairPhone, createReceipt, waitForResult } = await createPairedFixture();
   const code = operator.issueVoucher({ kind: 'multi', balanceCents: 1000 });
   const payWithVoucher = ({ actions }, receiptId) => {
     actions.applyVoucher(receiptId, { code, amountCents: 1000, balanceCents: 1000 });

@@ -1,4 +1,4 @@
-import { openRestaurant, REGISTER_HOST } from './test-restaurant';
+import { createPairedFixture, REGISTER_HOST } from './store-fixture';
 
 const NEW_HOST = '192.168.1.21';
 
@@ -12,9 +12,9 @@ async function revokePhone({ phone, operator, waitUntil }) {
 }
 
 test('deletes the token and the cached receipts when the device is revoked', async () => {
-  const restaurant = await openRestaurant();
-  const { phone } = restaurant;
-  await revokePhone(restaurant);
+  const fixture = await createPairedFixture();
+  const { phone } = fixture;
+  await revokePhone(fixture);
 
   expect(phone.getState().revokedConnection).toMatchObject({ registerId: 'register-1' });
   expect(phone.services.secureStorage.values.size).toBe(0);
@@ -22,7 +22,7 @@ test('deletes the token and the cached receipts when the device is revoked', asy
 });
 
 test('unpairs on a 401 to a write, and keeps its outcome unknown', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.fixedResults.sendWrite = { ok: false, error: { type: 'unauthorized' } };
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   await clock.advanceTime(100);
@@ -34,10 +34,10 @@ test('unpairs on a 401 to a write, and keeps its outcome unknown', async () => {
 });
 
 test('holds a draft across a revocation and a new pairing', async () => {
-  const restaurant = await openRestaurant();
-  const { phone, pairPhone, waitForResult } = restaurant;
+  const fixture = await createPairedFixture();
+  const { phone, pairPhone, waitForResult } = fixture;
   const receiptId = phone.startDraft('t-1', 'lager');
-  await revokePhone(restaurant);
+  await revokePhone(fixture);
   await pairPhone(phone);
 
   expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
@@ -45,14 +45,14 @@ test('holds a draft across a revocation and a new pairing', async () => {
 });
 
 test('resolves an unknown payment after a revocation, a restart and a new pairing', async () => {
-  const restaurant = await openRestaurant();
-  const { phone, clock, pairPhone, createReceipt } = restaurant;
+  const fixture = await createPairedFixture();
+  const { phone, clock, pairPhone, createReceipt } = fixture;
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.addPaymentPart(receiptId, 'credit');
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(100);
-  await revokePhone(restaurant);
+  await revokePhone(fixture);
   phone.restartApp();
   await pairPhone(phone);
 
@@ -62,7 +62,7 @@ test('resolves an unknown payment after a revocation, a restart and a new pairin
 });
 
 test('resolves an unknown order after pairing with the same register at a new address', async () => {
-  const { phone, registersByHost, pairPhone, startOutage } = await openRestaurant();
+  const { phone, registersByHost, pairPhone, startOutage } = await createPairedFixture();
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   await startOutage(phone);
@@ -76,7 +76,7 @@ test('resolves an unknown order after pairing with the same register at a new ad
 });
 
 test('shows a draft only while the phone is paired with its register', async () => {
-  const { phone, registersByHost, createRegister, pairPhone } = await openRestaurant();
+  const { phone, registersByHost, createRegister, pairPhone } = await createPairedFixture();
   phone.startDraft('t-1', 'lager');
   registersByHost.set(NEW_HOST, createRegister('register-2'));
   await pairPhone(phone, NEW_HOST);
@@ -87,7 +87,7 @@ test('shows a draft only while the phone is paired with its register', async () 
 });
 
 test('sends no token to another register at the old address', async () => {
-  const { phone, clock, registersByHost, createRegister } = await openRestaurant();
+  const { phone, clock, registersByHost, createRegister } = await createPairedFixture();
   registersByHost.set(REGISTER_HOST, createRegister('register-2'));
   phone.requests.length = 0;
   phone.restartApp();
@@ -101,7 +101,7 @@ test('sends no token to another register at the old address', async () => {
 test.each(['invalid_response', 'server_error', 'unauthorized'])(
   'sends no token once the address answers the status call with %s',
   async (type) => {
-    const { phone, clock, createReceipt, waitUntil } = await openRestaurant();
+    const { phone, clock, createReceipt, waitUntil } = await createPairedFixture();
     const receiptId = await createReceipt({ lager: 1 });
     phone.fixedResults.getStatus = { ok: false, error: { type } };
     phone.eventPlan = { fault: 'stream_stalled' };
@@ -120,7 +120,7 @@ test.each(['invalid_response', 'server_error', 'unauthorized'])(
 );
 
 test('stays paired when the 401 to a write comes from another register', async () => {
-  const { phone, clock, registersByHost, createRegister } = await openRestaurant();
+  const { phone, clock, registersByHost, createRegister } = await createPairedFixture();
   registersByHost.set(REGISTER_HOST, createRegister('register-2'));
   phone.eventPlan = { fault: 'stream_stalled' };
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
@@ -133,7 +133,7 @@ test('stays paired when the 401 to a write comes from another register', async (
 });
 
 test('reports a newer protocol, even if its status has no registerId, and keeps the draft', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   const value = { registerId: '', registerName: '', protocolVersion: 2 };
   phone.fixedResults.getStatus = { ok: true, value };

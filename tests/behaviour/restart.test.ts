@@ -1,5 +1,5 @@
 import { selectCanWrite } from '@/state/selectors';
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 /** Kills the app just before its storage write with index `writeIndex`, counted from this call. */
 function killBeforeWrite(phone, writeIndex) {
@@ -20,7 +20,7 @@ test.each([
 ])(
   'has an order either booked or unsent after a kill before %s',
   async (_step, writeIndex, expected) => {
-    const { phone, operator, waitUntil, waitUntilSynced } = await openRestaurant();
+    const { phone, operator, waitUntil, waitUntilSynced } = await createPairedFixture();
     const receiptId = phone.startDraft('t-1', 'lager');
     killBeforeWrite(phone, writeIndex);
     void phone.actions.sendDraft(receiptId);
@@ -43,7 +43,8 @@ test.each([
 ])(
   'has a payment either shown as paid or restored after a kill before %s',
   async (_step, writeIndex, expected) => {
-    const { phone, operator, createReceipt, waitUntil, waitUntilSynced } = await openRestaurant();
+    const { phone, operator, createReceipt, waitUntil, waitUntilSynced } =
+      await createPairedFixture();
     const receiptId = await createReceipt({ lager: 1 });
     phone.actions.addPaymentPart(receiptId, 'credit');
     killBeforeWrite(phone, writeIndex);
@@ -59,7 +60,7 @@ test.each([
 );
 
 test('applies a refusal once after a kill before it is stored', async () => {
-  const { phone, operator, waitUntil, waitUntilSynced } = await openRestaurant();
+  const { phone, operator, waitUntil, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager', 'schnitzel');
   operator.updateProduct('schnitzel', { active: false });
   killBeforeWrite(phone, 1);
@@ -73,7 +74,7 @@ test('applies a refusal once after a kill before it is stored', async () => {
 });
 
 test('restores a draft on its own receipt only', async () => {
-  const { phone, createReceipt, waitUntilSynced } = await openRestaurant();
+  const { phone, createReceipt, waitUntilSynced } = await createPairedFixture();
   const receiptId = await createReceipt({ tea: 1 });
   const otherReceiptId = await createReceipt({ cola: 1 });
   phone.addUnits(receiptId, 'lager');
@@ -85,7 +86,7 @@ test('restores a draft on its own receipt only', async () => {
 });
 
 test('holds a restored draft', async () => {
-  const { phone, waitForResult, waitUntilSynced } = await openRestaurant();
+  const { phone, waitForResult, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.restartApp();
   await waitUntilSynced(phone);
@@ -94,7 +95,7 @@ test('holds a restored draft', async () => {
 });
 
 test('shows the cached snapshot, with writes disabled, on a cold start without Wi-Fi', async () => {
-  const { phone, clock, createReceipt } = await openRestaurant();
+  const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 2 });
   await clock.advanceTime(5000);
   phone.hasWifi = false;
@@ -106,7 +107,7 @@ test('shows the cached snapshot, with writes disabled, on a cold start without W
 });
 
 test('caches the latest receipts at the move to the background', async () => {
-  const { phone, createReceipt } = await openRestaurant();
+  const { phone, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 2 });
   phone.suspendApp();
   phone.hasWifi = false;
@@ -116,7 +117,7 @@ test('caches the latest receipts at the move to the background', async () => {
 });
 
 test('drops a cached receipt that was paid while the app was closed', async () => {
-  const { phone, operator, createReceipt, waitUntilSynced } = await openRestaurant();
+  const { phone, operator, createReceipt, waitUntilSynced } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 2 });
   phone.suspendApp();
   operator.payReceipt(receiptId);
@@ -127,7 +128,7 @@ test('drops a cached receipt that was paid while the app was closed', async () =
 });
 
 test('restores a draft that repeats a register line with a note of 101 characters', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   const { id } = operator.createReceipt('t-1', [
     { productId: 'cola', qty: 1, note: 'n'.repeat(101) },
   ]);

@@ -1,8 +1,8 @@
 import { formatLines } from './test-phone';
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 test('sends a draft with one request', async () => {
-  const { phone, operator, waitForResult } = await openRestaurant();
+  const { phone, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager', 'lager');
   phone.requests.length = 0;
 
@@ -11,8 +11,17 @@ test('sends a draft with one request', async () => {
   expect(operator.getReceipt(receiptId).totalCents).toBe(900);
 });
 
-test('leaves no receipt behind when a new one is abandoned', async () => {
-  const { phone, operator, waitForResult } = await openRestaurant();
+test('books an order on the register within 3 s of Send', async () => {
+  const { phone, clock, operator } = await createPairedFixture();
+  const receiptId = phone.startDraft('t-1', 'lager', 'lager');
+  void phone.actions.sendDraft(receiptId);
+  await clock.advanceTime(3000);
+
+  expect(operator.getReceipt(receiptId).totalCents).toBe(900);
+});
+
+test('creates no receipt when the waiter leaves an empty draft', async () => {
+  const { phone, operator, waitForResult } = await createPairedFixture();
   await waitForResult(phone.actions.leaveReceipt(phone.startDraft('t-1')));
 
   expect(operator.listReceipts()).toEqual([]);
@@ -20,7 +29,7 @@ test('leaves no receipt behind when a new one is abandoned', async () => {
 });
 
 test('sends the draft when the waiter leaves its receipt', async () => {
-  const { phone, operator, waitForResult } = await openRestaurant();
+  const { phone, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   await waitForResult(phone.actions.leaveReceipt(receiptId));
 
@@ -30,7 +39,7 @@ test('sends the draft when the waiter leaves its receipt', async () => {
 test.each(['response_dropped', 'connection_reset', 'invalid_response', 'server_error'])(
   'books and prints an order once, with no conflict notice, after %s',
   async (fault) => {
-    const { phone, operator, waitForResult, waitUntilSynced } = await openRestaurant();
+    const { phone, operator, waitForResult, waitUntilSynced } = await createPairedFixture();
     const receiptId = phone.startDraft('t-1', 'lager', 'lager');
     phone.requestPlans.sendWrite = { fault };
     expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('unknown');
@@ -44,7 +53,7 @@ test.each(['response_dropped', 'connection_reset', 'invalid_response', 'server_e
 );
 
 test('books a duplicated request once', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { duplicateDelayMs: 500 };
   void phone.actions.sendDraft(receiptId);
@@ -54,7 +63,7 @@ test('books a duplicated request once', async () => {
 });
 
 test('keeps lines pending, and counts them once, when their event precedes the response', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { responseDelayMs: 3000 };
   void phone.actions.sendDraft(receiptId);
@@ -71,7 +80,7 @@ test('keeps lines pending, and counts them once, when their event precedes the r
 test.each([1, 2])(
   'keeps a product unsent that follows %i taps on Send in flight',
   async (tapCount) => {
-    const { phone, clock, operator } = await openRestaurant();
+    const { phone, clock, operator } = await createPairedFixture();
     const receiptId = phone.startDraft('t-1', 'lager');
     for (let index = 0; index < tapCount; index += 1) void phone.actions.sendDraft(receiptId);
     phone.addUnits(receiptId, 'schnitzel');
@@ -86,7 +95,7 @@ test.each([1, 2])(
 test.each(['sendDraft', 'leaveReceipt'])(
   '%s waits for the Send in flight, then sends the rest',
   async (actionName) => {
-    const { phone, operator, waitForResult } = await openRestaurant();
+    const { phone, operator, waitForResult } = await createPairedFixture();
     const receiptId = phone.startDraft('t-1', 'lager');
     void phone.actions.sendDraft(receiptId);
     phone.addUnits(receiptId, 'schnitzel');
@@ -97,7 +106,7 @@ test.each(['sendDraft', 'leaveReceipt'])(
 );
 
 test('returns the lines of a request that never arrived to the draft', async () => {
-  const { phone, operator, waitUntilSynced } = await openRestaurant();
+  const { phone, operator, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { fault: 'request_dropped' };
   void phone.actions.sendDraft(receiptId);
@@ -110,7 +119,7 @@ test('returns the lines of a request that never arrived to the draft', async () 
 });
 
 test('books nothing for a request that arrives after it was resolved as aborted', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { requestDelayMs: 20_000 };
   void phone.actions.sendDraft(receiptId);
@@ -121,7 +130,7 @@ test('books nothing for a request that arrives after it was resolved as aborted'
 });
 
 test('sends no second write to a receipt while the outcome of the first is unknown', async () => {
-  const { phone, waitForResult } = await openRestaurant();
+  const { phone, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { fault: 'server_error' };
   phone.requestPlans.resolveWrite = { fault: 'request_dropped' };
@@ -134,7 +143,7 @@ test('sends no second write to a receipt while the outcome of the first is unkno
 });
 
 test('prints only the second of two equal products, with its note', async () => {
-  const { phone, operator, waitForResult } = await openRestaurant();
+  const { phone, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'schnitzel');
   await waitForResult(phone.actions.sendDraft(receiptId));
   phone.addUnits(receiptId, 'schnitzel');
@@ -150,7 +159,7 @@ test('prints only the second of two equal products, with its note', async () => 
 });
 
 test('reports a kitchen ticket that failed to print, and sends the order once', async () => {
-  const { phone, operator, waitForResult } = await openRestaurant();
+  const { phone, operator, waitForResult } = await createPairedFixture();
   operator.setSwitches({ hasPaper: false });
   const receiptId = phone.startDraft('t-1', 'lager');
   await waitForResult(phone.actions.sendDraft(receiptId));
@@ -161,7 +170,7 @@ test('reports a kitchen ticket that failed to print, and sends the order once', 
 });
 
 test('reprices a draft when the catalog changes', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager', 'lager');
   operator.updateProduct('lager', { priceCents: 500 });
   await clock.advanceTime(100);

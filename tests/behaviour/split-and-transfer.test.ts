@@ -1,12 +1,12 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 /** A receipt of 4 x 450 cents, and a function that splits off one unit of that version. */
-async function openWithReceipt() {
-  const restaurant = await openRestaurant();
-  const { phone, operator, createReceipt } = restaurant;
+async function createSplitFixture() {
+  const fixture = await createPairedFixture();
+  const { phone, operator, createReceipt } = fixture;
   const receipt = operator.getReceipt(await createReceipt({ lager: 4 }));
   return {
-    ...restaurant,
+    ...fixture,
     receipt,
     splitOneUnit: () =>
       phone.actions.splitReceipt(receipt, [{ lineId: receipt.lines[0].id, qty: 1 }]),
@@ -15,7 +15,7 @@ async function openWithReceipt() {
 }
 
 test('splits off one unit without printing', async () => {
-  const { phone, operator, waitForResult, receipt, splitOneUnit } = await openWithReceipt();
+  const { phone, operator, waitForResult, receipt, splitOneUnit } = await createSplitFixture();
   const printJobs = operator.listPrintJobs();
   const { newReceiptId } = await waitForResult(splitOneUnit());
 
@@ -25,7 +25,7 @@ test('splits off one unit without printing', async () => {
 });
 
 test('splits once when Confirm is tapped twice', async () => {
-  const { phone, waitForResult, splitOneUnit, listTotals } = await openWithReceipt();
+  const { phone, waitForResult, splitOneUnit, listTotals } = await createSplitFixture();
   await waitForResult(Promise.all([splitOneUnit(), splitOneUnit()]));
 
   expect(listTotals()).toEqual([1350, 450]);
@@ -33,7 +33,7 @@ test('splits once when Confirm is tapped twice', async () => {
 });
 
 test('splits once when the response is lost and the app is killed', async () => {
-  const { phone, clock, waitUntilSynced, splitOneUnit, listTotals } = await openWithReceipt();
+  const { phone, clock, waitUntilSynced, splitOneUnit, listTotals } = await createSplitFixture();
   phone.requestPlans.sendWrite = { fault: 'connection_reset' };
   void splitOneUnit();
   await clock.advanceTime(1000);
@@ -46,7 +46,7 @@ test('splits once when the response is lost and the app is killed', async () => 
 
 test('does not split a receipt that changed after the waiter saw it', async () => {
   const { clock, operator, waitForResult, receipt, splitOneUnit, listTotals } =
-    await openWithReceipt();
+    await createSplitFixture();
   operator.addItems(receipt.id, [{ productId: 'pretzel', qty: 1 }]);
   await clock.advanceTime(100);
 
@@ -55,7 +55,7 @@ test('does not split a receipt that changed after the waiter saw it', async () =
 });
 
 test('keeps the remaining receipt on the table of the payment result', async () => {
-  const { phone, waitForResult, splitOneUnit } = await openWithReceipt();
+  const { phone, waitForResult, splitOneUnit } = await createSplitFixture();
   const { newReceiptId } = await waitForResult(splitOneUnit());
   phone.actions.addPaymentPart(newReceiptId, 'cash');
   await waitForResult(phone.actions.finishPayment(newReceiptId));
@@ -65,7 +65,7 @@ test('keeps the remaining receipt on the table of the payment result', async () 
 });
 
 test('moves a draft with the receipt that this phone transfers, without a conflict', async () => {
-  const { phone, waitForResult, receipt } = await openWithReceipt();
+  const { phone, waitForResult, receipt } = await createSplitFixture();
   phone.addUnits(receipt.id, 'cola');
   await waitForResult(phone.actions.transferReceipt(receipt, 't-2'));
 
@@ -75,7 +75,7 @@ test('moves a draft with the receipt that this phone transfers, without a confli
 
 test('does not merge into a receipt with a pending write', async () => {
   const { phone, operator, createReceipt, waitForResult, receipt, splitOneUnit } =
-    await openWithReceipt();
+    await createSplitFixture();
   const source = operator.getReceipt(await createReceipt({ tea: 1 }));
   void splitOneUnit();
 
@@ -84,7 +84,7 @@ test('does not merge into a receipt with a pending write', async () => {
 
 test('sends the draft of a merge target after the merge', async () => {
   const { phone, operator, createReceipt, waitForResult, receipt, listTotals } =
-    await openWithReceipt();
+    await createSplitFixture();
   const source = operator.getReceipt(await createReceipt({ tea: 1 }));
   phone.addUnits(receipt.id, 'cola');
   void phone.actions.mergeReceipts(source, receipt);

@@ -1,4 +1,4 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 const WORK_KEY = 'work.register-1';
 
@@ -8,7 +8,7 @@ function listQuarantinedValues({ services }) {
 }
 
 test('keeps an edit in memory and reports it when the storage is full', async () => {
-  const { phone } = await openRestaurant();
+  const { phone } = await createPairedFixture();
   phone.services.storage.isFull = true;
   const receiptId = phone.startDraft('t-1', 'lager', 'lager');
 
@@ -17,7 +17,7 @@ test('keeps an edit in memory and reports it when the storage is full', async ()
 });
 
 test('saves the edits in memory as soon as the storage has space', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.services.storage.isFull = true;
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.services.storage.isFull = false;
@@ -28,7 +28,7 @@ test('saves the edits in memory as soon as the storage has space', async () => {
 });
 
 test('does not send an order that cannot be persisted', async () => {
-  const { phone, waitForResult } = await openRestaurant();
+  const { phone, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.services.storage.isFull = true;
 
@@ -38,7 +38,7 @@ test('does not send an order that cannot be persisted', async () => {
 });
 
 test('does not send a payment that cannot be persisted', async () => {
-  const { phone, createReceipt, waitForResult } = await openRestaurant();
+  const { phone, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.addPaymentPart(receiptId, 'credit');
   phone.services.storage.isFull = true;
@@ -49,7 +49,7 @@ test('does not send a payment that cannot be persisted', async () => {
 });
 
 test('books an order once when the storage fills before its response', async () => {
-  const { phone, waitForResult, waitUntilSynced } = await openRestaurant();
+  const { phone, waitForResult, waitUntilSynced } = await createPairedFixture();
   const outcome = phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   phone.services.storage.isFull = true;
   await waitForResult(outcome);
@@ -64,7 +64,7 @@ test.each([
   ['a wrong shape', '{"formatVersion":1,"data":{"drafts":7}}'],
   ['a newer format', '{"formatVersion":999,"data":{}}'],
 ])('quarantines and reports stored work with %s', async (_description, text) => {
-  const { phone } = await openRestaurant();
+  const { phone } = await createPairedFixture();
   phone.services.storage.setItem(WORK_KEY, text);
   phone.restartApp();
 
@@ -73,7 +73,7 @@ test.each([
 });
 
 test('does not overwrite corrupt work that cannot be quarantined', async () => {
-  const { phone } = await openRestaurant();
+  const { phone } = await createPairedFixture();
   const { storage } = phone.services;
   storage.setItem(WORK_KEY, 'corrupt');
   storage.isFull = true;
@@ -85,20 +85,27 @@ test('does not overwrite corrupt work that cannot be quarantined', async () => {
   expect(listQuarantinedValues(phone)).toEqual(['corrupt']);
 });
 
-test('reports unreadable storage, and loads it intact at the next start', async () => {
-  const { phone } = await openRestaurant();
+test('reports unreadable storage', async () => {
+  const { phone } = await createPairedFixture();
+  phone.services.storage.isUnreadable = true;
+  phone.restartApp();
+
+  expect(phone.listNoticeTypes()).toEqual(['storage_read_failed']);
+});
+
+test('loads the work at the next start after the storage was unreadable', async () => {
+  const { phone } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.services.storage.isUnreadable = true;
   phone.restartApp();
-  expect(phone.listNoticeTypes()).toEqual(['storage_read_failed']);
-
   phone.services.storage.isUnreadable = false;
   phone.restartApp();
+
   expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
 });
 
 test('recovers the work by pairing again after the stored connection is corrupted', async () => {
-  const { phone, pairPhone } = await openRestaurant();
+  const { phone, pairPhone } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.services.storage.setItem('device', 'corrupt');
   phone.restartApp();
@@ -109,7 +116,7 @@ test('recovers the work by pairing again after the stored connection is corrupte
 });
 
 test.each(['storage', 'secureStorage'])('is unpaired when %s is empty', async (storageName) => {
-  const { phone } = await openRestaurant();
+  const { phone } = await createPairedFixture();
   phone.services[storageName].values.clear();
   phone.restartApp();
 
@@ -117,7 +124,7 @@ test.each(['storage', 'secureStorage'])('is unpaired when %s is empty', async (s
 });
 
 test('syncs without a notice when the cache is corrupt and full', async () => {
-  const { phone, createReceipt, waitUntilSynced } = await openRestaurant();
+  const { phone, createReceipt, waitUntilSynced } = await createPairedFixture();
   await createReceipt({ lager: 1 });
   phone.services.cacheStorage.setItem('snapshot', 'corrupt');
   phone.services.cacheStorage.isFull = true;

@@ -1,10 +1,10 @@
 import formatVersion1 from './stored-format-1.json';
-import { createRestaurant } from './test-restaurant';
+import { createStoreFixture } from './store-fixture';
 
 // Phones hold this data, so the fixture never changes. A new format gets a migration and a new file.
 
-function startFromFixture() {
-  const phone = createRestaurant().createPhone();
+function restoreStoredPhone() {
+  const phone = createStoreFixture().createPhone();
   for (const [storageName, documents] of Object.entries(formatVersion1)) {
     for (const [key, document] of Object.entries(documents)) {
       phone.services[storageName].setItem(key, JSON.stringify(document));
@@ -16,28 +16,28 @@ function startFromFixture() {
 }
 
 test('loads the connection and the preferences', () => {
-  expect(startFromFixture().getState()).toMatchObject({
+  expect(restoreStoredPhone().getState()).toMatchObject({
     connection: { registerId: 'register-1', host: '192.168.1.20', deviceLabel: 'Terrace' },
     preferences: { keepScreenOn: true, dismissedVersion: '1.1.0' },
   });
 });
 
 test('loads a draft', () => {
-  expect(startFromFixture().listUnsentLines('r-1')).toEqual([
+  expect(restoreStoredPhone().listUnsentLines('r-1')).toEqual([
     '2 Burger: no onion',
     '-1 Lager 0.5 L',
   ]);
 });
 
 test('loads payment parts', () => {
-  expect(startFromFixture().listParts('r-1')).toMatchObject([
+  expect(restoreStoredPhone().listParts('r-1')).toMatchObject([
     { method: 'voucher', amountCents: 300, voucherCode: 'GS-2041-7730' },
     { method: 'cash', amountCents: 300, tenderedCents: 500, tipCents: 50 },
   ]);
 });
 
 test('loads each kind of pending operation with its key', () => {
-  expect(startFromFixture().getState().work.operations).toMatchObject([
+  expect(restoreStoredPhone().getState().work.operations).toMatchObject([
     { id: 'op-1', kind: 'lines', status: 'unknown' },
     { id: 'op-2', kind: 'split', status: 'unknown' },
     { id: 'op-3', kind: 'transfer', status: 'unknown' },
@@ -46,13 +46,13 @@ test('loads each kind of pending operation with its key', () => {
 });
 
 test('loads a payment result', () => {
-  expect(startFromFixture().getState().work.paymentResults).toMatchObject([
+  expect(restoreStoredPhone().getState().work.paymentResults).toMatchObject([
     { payment: { registerReceiptNo: 'R-0007', changeCents: 550 } },
   ]);
 });
 
 test('loads each type of persistent notice', () => {
-  expect(startFromFixture().listNoticeTypes()).toEqual([
+  expect(restoreStoredPhone().listNoticeTypes()).toEqual([
     'line_refused',
     'order_not_printed',
     'write_refused',
@@ -63,13 +63,13 @@ test('loads each type of persistent notice', () => {
 });
 
 test('loads the order history', () => {
-  expect(startFromFixture().getState().history).toEqual({
+  expect(restoreStoredPhone().getState().history).toEqual({
     burger: { unitCount: 12, recentNotes: ['no onion'] },
   });
 });
 
 test('loads the cached catalog and receipts', () => {
-  expect(startFromFixture().getState()).toMatchObject({
+  expect(restoreStoredPhone().getState()).toMatchObject({
     catalog: { rooms: [{ name: 'Garden' }] },
     receipts: { 'r-1': { totalCents: 900 } },
   });

@@ -1,33 +1,39 @@
 import { selectCanWrite } from '@/state/selectors';
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 function listIntervalsMs(requests) {
   return requests.slice(1).map(({ timeMs }, index) => timeMs - requests[index].timeMs);
 }
 
 /** Leaves `phone` with working polls and no stream. */
-async function openWithoutStream(fault) {
-  const restaurant = await openRestaurant();
-  restaurant.phone.requestPlans.streamEvents = { fault };
-  restaurant.phone.actions.reconnectNow();
-  await restaurant.clock.advanceTime(5000);
-  restaurant.phone.requests.length = 0;
-  return restaurant;
+async function createPollingFixture(fault) {
+  const fixture = await createPairedFixture();
+  fixture.phone.requestPlans.streamEvents = { fault };
+  fixture.phone.actions.reconnectNow();
+  await fixture.clock.advanceTime(5000);
+  fixture.phone.requests.length = 0;
+  return fixture;
 }
 
-test('sends no request and notifies no subscriber while only heartbeats arrive', async () => {
-  const { phone, clock } = await openRestaurant();
-  const listener = jest.fn();
-  phone.subscribe(listener);
+test('sends no request while only heartbeats arrive', async () => {
+  const { phone, clock } = await createPairedFixture();
   phone.requests.length = 0;
   await clock.advanceTime(60_000);
 
   expect(phone.requests).toEqual([]);
+});
+
+test('notifies no subscriber while only heartbeats arrive', async () => {
+  const { phone, clock } = await createPairedFixture();
+  const listener = jest.fn();
+  phone.subscribe(listener);
+  await clock.advanceTime(60_000);
+
   expect(listener).not.toHaveBeenCalled();
 });
 
 test('shows a change within 3 s when the stream is half-open', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   phone.eventPlan = { fault: 'stream_stalled' };
   operator.createReceipt('t-1', [{ productId: 'lager', qty: 1 }]);
   await clock.advanceTime(3000);
@@ -36,7 +42,7 @@ test('shows a change within 3 s when the stream is half-open', async () => {
 });
 
 test('polls and reopens the stream after 2 s of silence', async () => {
-  const { phone, clock, createReceipt } = await openRestaurant();
+  const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 1 });
   phone.eventPlan = { fault: 'stream_stalled' };
   phone.requests.length = 0;
@@ -52,7 +58,7 @@ test('polls and reopens the stream after 2 s of silence', async () => {
 });
 
 test('polls at once when the first stream stays silent for 2 s', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.requestPlans.streamEvents = { fault: 'response_dropped' };
   phone.restartApp();
   await clock.advanceTime(2040);
@@ -63,7 +69,7 @@ test('polls at once when the first stream stays silent for 2 s', async () => {
 test.each(['response_dropped', 'server_error'])(
   'polls every 2 s while each stream ends in %s',
   async (fault) => {
-    const { phone, clock } = await openWithoutStream(fault);
+    const { phone, clock } = await createPollingFixture(fault);
     await clock.advanceTime(20_000);
 
     expect(phone.listRequests('getSnapshot')).toHaveLength(10);
@@ -71,7 +77,7 @@ test.each(['response_dropped', 'server_error'])(
 );
 
 test('stays live on polls that return 304', async () => {
-  const { phone, clock } = await openWithoutStream('response_dropped');
+  const { phone, clock } = await createPollingFixture('response_dropped');
   const listener = jest.fn();
   phone.subscribe(listener);
   await clock.advanceTime(30_000);
@@ -80,8 +86,8 @@ test('stays live on polls that return 304', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('shows a change that just misses a poll within 3 s', async () => {
-  const { phone, clock, operator, waitUntil } = await openWithoutStream('response_dropped');
+test('shows a change within 3 s when it directly follows a poll', async () => {
+  const { phone, clock, operator, waitUntil } = await createPollingFixture('response_dropped');
   await waitUntil(() => phone.listRequests('getSnapshot').length > 0);
   await clock.advanceTime(10);
   operator.createReceipt('t-1', [{ productId: 'lager', qty: 1 }]);
@@ -90,8 +96,8 @@ test('shows a change that just misses a poll within 3 s', async () => {
   expect(phone.getTable('t-1').openTotalCents).toBe(450);
 });
 
-test('goes offline 5 s after the last valid response, and keeps the receipts', async () => {
-  const { phone, clock, createReceipt } = await openRestaurant();
+test('goes offline 5 s after the last valid response', async () => {
+  const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 1 });
   phone.hasWifi = false;
   await clock.advanceTime(4999);
@@ -99,11 +105,18 @@ test('goes offline 5 s after the last valid response, and keeps the receipts', a
 
   await clock.advanceTime(1);
   expect(phone.getState().syncStatus).toBe('offline');
+});
+
+test('keeps the receipts while offline', async () => {
+  const { phone, createReceipt, startOutage } = await createPairedFixture();
+  await createReceipt({ lager: 1 });
+  await startOutage(phone);
+
   expect(phone.getTable('t-1').openTotalCents).toBe(450);
 });
 
 test('backs off by 1, 2, 4 and 8 s, then by 15 s', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.requestPlans.getStatus = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
   phone.requests.length = 0;
   phone.actions.reconnectNow();
@@ -113,7 +126,7 @@ test('backs off by 1, 2, 4 and 8 s, then by 15 s', async () => {
 });
 
 test('starts the backoff at 1 s again after a successful connection', async () => {
-  const { phone, clock, endOutage } = await openRestaurant();
+  const { phone, clock, endOutage } = await createPairedFixture();
   phone.hasWifi = false;
   await clock.advanceTime(60_000);
   await endOutage(phone);
@@ -126,7 +139,7 @@ test('starts the backoff at 1 s again after a successful connection', async () =
 });
 
 test('reconnects at once on Try now', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.hasWifi = false;
   await clock.advanceTime(60_000);
   phone.hasWifi = true;
@@ -137,7 +150,7 @@ test('reconnects at once on Try now', async () => {
 });
 
 test('sends nothing in the background', async () => {
-  const { phone, clock } = await openRestaurant();
+  const { phone, clock } = await createPairedFixture();
   phone.actions.setForeground(false);
   phone.requests.length = 0;
   await clock.advanceTime(60_000);
@@ -146,7 +159,7 @@ test('sends nothing in the background', async () => {
 });
 
 test('enables writes on foreground only with a fresh snapshot', async () => {
-  const { phone, clock, createReceipt } = await openRestaurant();
+  const { phone, clock, createReceipt } = await createPairedFixture();
   phone.suspendApp();
   await createReceipt({ lager: 1 });
   phone.resumeApp();
@@ -159,7 +172,7 @@ test('enables writes on foreground only with a fresh snapshot', async () => {
 });
 
 test('confirms an order on foreground that was in flight at the move to the background', async () => {
-  const { phone, clock, operator, waitUntilSynced } = await openRestaurant();
+  const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   phone.suspendApp();
   await clock.advanceTime(60_000);
@@ -170,19 +183,26 @@ test('confirms an order on foreground that was in flight at the move to the back
   expect(phone.listNoticeTypes()).toEqual(['order_sent']);
 });
 
-test('reports a disabled plugin, and reconnects when it is enabled', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+test('reports a disabled plugin', async () => {
+  const { phone, clock, operator } = await createPairedFixture();
   operator.setSwitches({ isPluginEnabled: false });
   await clock.advanceTime(2100);
-  expect(phone.getState()).toMatchObject({ syncStatus: 'offline', syncError: 'plugin_disabled' });
 
+  expect(phone.getState()).toMatchObject({ syncStatus: 'offline', syncError: 'plugin_disabled' });
+});
+
+test('reconnects when the plugin is enabled again', async () => {
+  const { phone, clock, operator } = await createPairedFixture();
+  operator.setSwitches({ isPluginEnabled: false });
+  await clock.advanceTime(2100);
   operator.setSwitches({ isPluginEnabled: true });
   await clock.advanceTime(1100);
+
   expect(phone.getState().syncStatus).toBe('live');
 });
 
 test('loads the catalog again after a failure', async () => {
-  const { phone, clock, operator } = await openRestaurant();
+  const { phone, clock, operator } = await createPairedFixture();
   phone.requestPlans.getCatalog = { fault: 'invalid_response' };
   operator.updateProduct('lager', { priceCents: 500 });
   await clock.advanceTime(100);
@@ -194,7 +214,7 @@ test('loads the catalog again after a failure', async () => {
 });
 
 test('measures the offset of a wrong device clock from serverTime', async () => {
-  const { phone, clock, waitUntilSynced } = await openRestaurant();
+  const { phone, clock, waitUntilSynced } = await createPairedFixture();
   phone.services.clock = { ...clock, getTimeMs: () => clock.getTimeMs() + 3_600_000 };
   phone.restartApp();
   await waitUntilSynced(phone);

@@ -1,7 +1,7 @@
-import { openRestaurant } from './test-restaurant';
+import { createPairedFixture } from './store-fixture';
 
 /** The register offers a release, whose download takes no time. */
-async function openWithRelease() {
+async function createReleaseFixture() {
   const reloadApp = jest.fn();
   const updater = {
     currentVersion: '1.0.0',
@@ -11,14 +11,14 @@ async function openWithRelease() {
       return null;
     },
   };
-  const restaurant = await openRestaurant({ updater });
-  restaurant.operator.offerUiRelease({ version: '1.1.0' });
-  await restaurant.clock.advanceTime(100);
-  return { ...restaurant, reloadApp };
+  const fixture = await createPairedFixture({ updater });
+  fixture.operator.offerUiRelease({ version: '1.1.0' });
+  await fixture.clock.advanceTime(100);
+  return { ...fixture, reloadApp };
 }
 
 test('reloads only after the write in flight and the one that waits for it', async () => {
-  const { phone, clock, reloadApp } = await openWithRelease();
+  const { phone, clock, reloadApp } = await createReleaseFixture();
   phone.requestPlans.sendWrite = { responseDelayMs: 1000 };
   const receiptId = phone.startDraft('t-1', 'lager');
   void phone.actions.sendDraft(receiptId);
@@ -34,7 +34,7 @@ test('reloads only after the write in flight and the one that waits for it', asy
 });
 
 test('does not wait for an operation whose outcome is unknown', async () => {
-  const { phone, waitForResult, reloadApp } = await openWithRelease();
+  const { phone, waitForResult, reloadApp } = await createReleaseFixture();
   phone.requestPlans.sendWrite = { fault: 'server_error' };
   await waitForResult(phone.actions.sendDraft(phone.startDraft('t-1', 'lager')));
   await phone.actions.loadUpdate();
@@ -43,7 +43,7 @@ test('does not wait for an operation whose outcome is unknown', async () => {
 });
 
 test('does not reload while a draft exists in memory only', async () => {
-  const { phone, clock, reloadApp } = await openWithRelease();
+  const { phone, clock, reloadApp } = await createReleaseFixture();
   phone.services.storage.isFull = true;
   phone.startDraft('t-1', 'lager');
   void phone.actions.loadUpdate();
@@ -56,7 +56,7 @@ test('does not reload while a draft exists in memory only', async () => {
 });
 
 test('loads once when the offer is dismissed and tapped again during the load', async () => {
-  const { phone, clock, reloadApp } = await openWithRelease();
+  const { phone, clock, reloadApp } = await createReleaseFixture();
   void phone.actions.loadUpdate();
   phone.actions.dismissUpdate();
   void phone.actions.loadUpdate();
@@ -66,7 +66,7 @@ test('loads once when the offer is dismissed and tapped again during the load', 
 });
 
 test('remembers a dismissed version across a restart', async () => {
-  const { phone } = await openWithRelease();
+  const { phone } = await createReleaseFixture();
   phone.actions.dismissUpdate();
   phone.restartApp();
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@/domain/receipt';
 import { getValue } from './results';
-import { createAddition, testContract, type Session } from './session';
+import { createAddition, testContract, type ContractSession } from './session';
 
-function reduceFirstLine(session: Session, receipt: Receipt, removedQty: number) {
+function reduceFirstLine(session: ContractSession, receipt: Receipt, removedQty: number) {
   const reductions = [{ lineId: receipt.lines[0]!.id, removedQty }];
   return session.client.sendWrite(session.createLinesWrite(receipt, { reductions }));
 }

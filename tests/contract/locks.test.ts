@@ -1,5 +1,12 @@
 import { getValue } from './results';
-import { createLock, testContract } from './session';
+import { createLock, testContract, type ContractSession } from './session';
+
+async function createLockedReceipt(session: ContractSession) {
+  const receipt = await session.createReceipt();
+  const lock = createLock(receipt);
+  getValue(await session.client.lockReceipt(lock, 1));
+  return { receipt, lock };
+}
 
 testContract('locks a receipt without changing its version', async (session) => {
   const receipt = await session.createReceipt();
@@ -33,9 +40,7 @@ testContract('advances sequenceNumber on lock and on release', async (session) =
 });
 
 testContract('releases a lock', async (session) => {
-  const receipt = await session.createReceipt();
-  const lock = createLock(receipt);
-  await session.client.lockReceipt(lock, 1);
+  const { lock } = await createLockedReceipt(session);
 
   const receipts = getValue(await session.client.unlockReceipt(lock));
 
@@ -51,9 +56,7 @@ testContract('refuses a lock with a stale baseVersion', async (session) => {
 });
 
 testContract('refuses a lock of a second device', async (session) => {
-  const receipt = await session.createReceipt();
-  const lock = createLock(receipt);
-  await session.client.lockReceipt(lock, 1);
+  const { receipt } = await createLockedReceipt(session);
   const otherClient = (await session.pairDevice('Ben')).client;
 
   const result = await otherClient.lockReceipt(createLock(receipt), 1);
@@ -62,9 +65,7 @@ testContract('refuses a lock of a second device', async (session) => {
 });
 
 testContract('reports the lock of another device before a stale baseVersion', async (session) => {
-  const receipt = await session.createReceipt();
-  const lock = createLock(receipt);
-  await session.client.lockReceipt(lock, 1);
+  const { receipt } = await createLockedReceipt(session);
   const otherClient = (await session.pairDevice('Ben')).client;
 
   const result = await otherClient.sendWrite(
@@ -75,9 +76,7 @@ testContract('reports the lock of another device before a stale baseVersion', as
 });
 
 testContract('accepts a payment from the owner of the lock', async (session) => {
-  const receipt = await session.createReceipt();
-  const lock = createLock(receipt);
-  await session.client.lockReceipt(lock, 1);
+  const { receipt } = await createLockedReceipt(session);
 
   const { receipts } = getValue(
     await session.payReceipt(receipt, [{ method: 'debit', amountCents: 900 }]),
@@ -87,18 +86,14 @@ testContract('accepts a payment from the owner of the lock', async (session) => 
 });
 
 testContract('ignores a release by another device', async (session) => {
-  const receipt = await session.createReceipt();
-  const lock = createLock(receipt);
-  await session.client.lockReceipt(lock, 1);
+  const { lock } = await createLockedReceipt(session);
   const otherClient = (await session.pairDevice('Ben')).client;
 
   expect(getValue(await otherClient.unlockReceipt(lock))).toMatchObject([{ state: 'paying' }]);
 });
 
 testContract('ignores the release of a replaced lock', async (session) => {
-  const receipt = await session.createReceipt();
-  const lock = createLock(receipt);
-  await session.client.lockReceipt(lock, 1);
+  const { receipt, lock } = await createLockedReceipt(session);
   await session.client.lockReceipt(createLock(receipt), 1);
 
   expect(getValue(await session.client.unlockReceipt(lock))).toMatchObject([{ state: 'paying' }]);

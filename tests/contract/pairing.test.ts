@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getValue } from './results';
-import { createLock, openStream, testContract } from './session';
+import { createLock, testContract } from './session';
+import { openStream } from './stream-reader';
 
 testContract('reports its identity and protocol version without a token', async (session) => {
   const { registerId, registerName } = session.pairing;

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter, on } from 'node:events';
 import type { Language } from '@/domain/language';
 import type { PaymentPart } from '@/domain/payment';
 import type { Receipt } from '@/domain/receipt';
 import type { LinesPayload, WriteRequest } from '@/domain/write';
-import type { RegisterEvent } from '@/register/events';
-import type { RegisterClient } from '@/register/register-client';
 import { getValue } from './results';
-import { ALL_TARGETS, type Target } from './targets';
-
-const STREAM_TIMEOUT_MS = 20_000;
+import { ALL_TARGETS, type ContractTarget } from './targets';
 
 type ReceiptReference = Pick<Receipt, 'id' | 'version'>;
 
@@ -21,29 +16,8 @@ export function createLock(receipt: Receipt) {
   return { receiptId: receipt.id, lockId: randomUUID() };
 }
 
-/** Resolves once the first event has arrived. The stream ends when its device is revoked. */
-export async function openStream(client: RegisterClient) {
-  const signal = AbortSignal.timeout(STREAM_TIMEOUT_MS);
-  const emitter = new EventEmitter();
-  const events = on(emitter, 'event', { signal });
-  const end = client.streamEvents((event) => emitter.emit('event', event), signal);
-
-  async function readEvent(isMatch: (event: RegisterEvent) => boolean): Promise<RegisterEvent> {
-    const [event] = (await events.next()).value;
-    return isMatch(event) ? event : readEvent(isMatch);
-  }
-
-  return {
-    firstEvent: await readEvent(() => true),
-    readEventOfType: (type: RegisterEvent['type']) => readEvent((event) => event.type === type),
-    readReceiptEvent: (id: string) =>
-      readEvent((event) => event.type === 'receipt.updated' && event.receipt.id === id),
-    waitForEnd: () => end.then(() => (signal.aborted ? 'timeout' : 'closed')),
-  };
-}
-
 /** Pairs a device, and prices one product (`drink`) at 450 cents and one (`food`) at 1200. */
-async function createSession({ createClient, operator, origin }: Target) {
+async function createSession({ createClient, operator, origin }: ContractTarget) {
   const anonymousClient = createClient({ deviceToken: null, language: 'en' });
   const deviceIds: string[] = [];
 
@@ -116,19 +90,20 @@ async function createSession({ createClient, operator, origin }: Target) {
         (job) => job.receiptId === receiptId && job.kind === kind,
       ),
     async restoreRegister() {
-      for (const { id, priceCents, active } of [drink, food])
+      for (const { id, priceCents, active } of [drink, food]) {
         await operator.updateProduct(id, { priceCents, active });
+      }
       for (const deviceId of deviceIds) await operator.revokeDevice(deviceId);
     },
   };
 }
 
-export type Session = Awaited<ReturnType<typeof createSession>>;
+export type ContractSession = Awaited<ReturnType<typeof createSession>>;
 
 /** Defines one test for each target. */
 export function testContract(
   title: string,
-  runTest: (session: Session) => Promise<void>,
+  runTest: (session: ContractSession) => Promise<void>,
   targets = ALL_TARGETS,
 ): void {
   test.each(Object.entries(targets))(`${title} (%s)`, async (_, createTarget) => {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@/domain/receipt';
 import { getValue } from './results';
-import { createAddition, testContract, type Session } from './session';
+import { createAddition, testContract, type ContractSession } from './session';
 
 function splitFirstLine(
-  session: Session,
+  session: ContractSession,
   receipt: Receipt,
   quantities: number[],
   newReceiptId: string = randomUUID(),

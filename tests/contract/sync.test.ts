@@ -1,5 +1,6 @@
 import { getValue } from './results';
-import { createLock, openStream, testContract } from './session';
+import { createAddition, createLock, testContract } from './session';
+import { openStream } from './stream-reader';
 
 testContract('starts each stream with a snapshot of the active receipts', async (session) => {
   const receipt = await session.createReceipt();
@@ -18,6 +19,16 @@ testContract('streams a complete receipt to another device', async (session) => 
   const receipt = await session.createReceipt();
 
   expect(await stream.readReceiptEvent(receipt.id)).toEqual({ type: 'receipt.updated', receipt });
+});
+
+testContract('streams non-ASCII text as UTF-8', async (session) => {
+  const stream = await openStream(session.client);
+
+  const { id } = await session.createReceipt([createAddition(session.drink, 1, 'süß, 2 €')]);
+
+  expect(await stream.readReceiptEvent(id)).toMatchObject({
+    receipt: { lines: [{ note: 'süß, 2 €' }] },
+  });
 });
 
 testContract('streams the closing of a receipt', async (session) => {

@@ -4,7 +4,8 @@ import type { RegisterClient } from '@/register/register-client';
 import type { ClientOptions } from '@dev/fake-register/in-process-client';
 import type { PrintJob } from '@dev/fake-register/register-state';
 import type { VoucherOptions } from '@dev/fake-register/vouchers';
-import { createInnRegister, startSimulator } from '@dev/simulator/simulator';
+import { createInnRegister } from '@dev/fakes/inn-register';
+import { startSimulator } from '@dev/simulator/simulator';
 
 /** The documented operator API. The contract suite has no other access to a register's state. */
 type ContractOperator = {
@@ -15,25 +16,25 @@ type ContractOperator = {
   listPrintJobs(): PrintJob[] | Promise<PrintJob[]>;
 };
 
-export type Target = {
+export type ContractTarget = {
   createClient(options: ClientOptions): RegisterClient;
   operator: ContractOperator;
   origin?: string;
   close?(): Promise<void>;
 };
 
-function createHttpTarget(url: string): Target {
+function createHttpTarget(url: string): ContractTarget {
   const { origin, hostname, port } = new URL(url);
   const address = { host: hostname, port: Number(port || 80) };
   const api = ky.create({ prefix: `${origin}/operator` });
-  const postForCode = async (path: string, json?: object) =>
+  const requestCode = async (path: string, json?: object) =>
     (await api.post(path, { json }).json<{ code: string }>()).code;
   return {
     origin,
     createClient: (options) => createHttpClient({ ...options, address, fetch }),
     operator: {
-      createPairingCode: () => postForCode('pairing-codes'),
-      issueVoucher: (options) => postForCode('vouchers', options),
+      createPairingCode: () => requestCode('pairing-codes'),
+      issueVoucher: (options) => requestCode('vouchers', options),
       updateProduct: (id, json) => api.patch(`products/${id}`, { json }).json(),
       revokeDevice: (id) => api.delete(`devices/${id}`),
       listPrintJobs: () => api.get('print-jobs').json<PrintJob[]>(),
@@ -41,12 +42,12 @@ function createHttpTarget(url: string): Target {
   };
 }
 
-async function startSimulatorTarget(): Promise<Target> {
+async function startSimulatorTarget(): Promise<ContractTarget> {
   const { port, close } = await startSimulator({ host: '127.0.0.1', port: 0 });
   return { ...createHttpTarget(`http://127.0.0.1:${port}`), close };
 }
 
-export type TargetFactories = Record<string, () => Target | Promise<Target>>;
+export type TargetFactories = Record<string, () => ContractTarget | Promise<ContractTarget>>;
 
 const REGISTER_URL = process.env.REGISTER_URL;
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@/domain/receipt';
 import { getValue } from './results';
-import { createAddition, createLock, testContract, type Session } from './session';
+import { createAddition, createLock, testContract, type ContractSession } from './session';
 
-function mergeReceipts(session: Session, source: Receipt, target: Receipt) {
+function mergeReceipts(session: ContractSession, source: Receipt, target: Receipt) {
   const mergeTarget = { receiptId: target.id, baseVersion: target.version };
   const payload = { tableId: target.tableId, mergeTarget };
   return session.client.sendWrite(session.createWrite('transfer', source, payload));

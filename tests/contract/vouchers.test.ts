@@ -2,18 +2,18 @@ import { randomUUID } from 'node:crypto';
 import type { PaymentPart } from '@/domain/payment';
 import type { Receipt } from '@/domain/receipt';
 import { getValue } from './results';
-import { createAddition, testContract, type Session } from './session';
+import { createAddition, testContract, type ContractSession } from './session';
 
 function createVoucherPart(voucherCode: string, amountCents: number): PaymentPart {
   return { method: 'voucher', voucherCode, amountCents };
 }
 
-function issueFoodVoucher({ operator, food }: Session) {
+function issueFoodVoucher({ operator, food }: ContractSession) {
   return operator.issueVoucher({ kind: 'single', balanceCents: 2000, taxRatePct: food.taxRatePct });
 }
 
 async function checkVoucher(
-  session: Session,
+  session: ContractSession,
   receipt: Receipt,
   code: string,
   parts: PaymentPart[] = [],
@@ -135,4 +135,14 @@ testContract('debits no voucher if one part is refused', async (session) => {
   await session.payReceipt(receipt, [createVoucherPart(code, 500), createVoucherPart(code, 400)]);
 
   expect((await checkVoucher(session, receipt, code)).balanceCents).toBe(500);
+});
+
+testContract('refuses a check for a closed receipt', async (session) => {
+  const code = await session.operator.issueVoucher({ kind: 'multi', balanceCents: 500 });
+  const receipt = await session.createReceipt();
+  await session.payReceipt(receipt, [{ method: 'debit', amountCents: 900 }]);
+
+  const result = await session.client.checkVoucher({ receiptId: receipt.id, code, parts: [] });
+
+  expect(result).toMatchObject({ error: { code: 'receipt_closed' } });
 });

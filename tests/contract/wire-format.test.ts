@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { createAddition, testContract, type Session } from './session';
+import { createAddition, testContract, type ContractSession } from './session';
 import { HTTP_TARGETS } from './targets';
 
-function testOverHttp(title: string, runTest: (session: Session) => Promise<void>) {
+function testOverHttp(title: string, runTest: (session: ContractSession) => Promise<void>) {
   testContract(title, runTest, HTTP_TARGETS);
 }
 
-function createTokenHeader({ pairing }: Session) {
+function createTokenHeader({ pairing }: ContractSession) {
   return { authorization: `Bearer ${pairing.deviceToken}` };
 }
 
-function createBody({ table, drink }: Session, fields = {}): string {
+function createBody({ table, drink }: ContractSession, fields = {}): string {
   const additions = [createAddition(drink)];
   return JSON.stringify({
     baseVersion: 0,
@@ -21,7 +21,7 @@ function createBody({ table, drink }: Session, fields = {}): string {
   });
 }
 
-async function postLines(session: Session, receiptId: string, body: string, headers = {}) {
+async function postLines(session: ContractSession, receiptId: string, body: string, headers = {}) {
   const response = await fetch(`${session.origin}/api/v1/receipts/${receiptId}/lines`, {
     method: 'POST',
     body,

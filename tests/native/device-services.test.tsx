@@ -9,7 +9,7 @@ import { secureStorage } from '@/platform/expo/secure-storage';
 
 jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null) }));
 jest.mock('expo-secure-store', () =>
-  jest.requireActual('@tests/updates/update-test-doubles').createMapStorage(),
+  jest.requireActual('@dev/fakes/memory-storage').createMemoryStorage(),
 );
 
 describe.each([

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { moveUnits, summarizeSplit } from '@/domain/split';
-import { createInnRegister } from '@dev/simulator/simulator';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { connectStore } from '@tests/support/store-services';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 200 };
@@ -33,7 +33,7 @@ async function splitOnRegister(items, moves) {
   return { original, summary, outcome, receipts: register.operator.listReceipts() };
 }
 
-function assertForAnySplit(checkSplit) {
+function assertSplitProperty(checkSplit) {
   return fc.assert(
     fc.asyncProperty(itemsArbitrary, movesArbitrary, async (items, moves) =>
       checkSplit(await splitOnRegister(items, moves)),
@@ -43,23 +43,23 @@ function assertForAnySplit(checkSplit) {
 }
 
 test('a split conserves cents', () =>
-  assertForAnySplit(({ original, receipts }) => {
+  assertSplitProperty(({ original, receipts }) => {
     expect(sumBy(receipts, (receipt) => receipt.totalCents)).toBe(original.totalCents);
   }));
 
 test('a split conserves units', () =>
-  assertForAnySplit(({ original, receipts }) => {
+  assertSplitProperty(({ original, receipts }) => {
     const listUnits = ({ lines }) => lines.flatMap((line) => Array(line.qty).fill(line.productId));
     expect(receipts.flatMap(listUnits).sort()).toEqual(listUnits(original).sort());
   }));
 
 test('Confirm is enabled exactly when the register accepts the split', () =>
-  assertForAnySplit(({ summary, outcome }) => {
+  assertSplitProperty(({ summary, outcome }) => {
     expect(outcome).toBe(summary.isValid ? 'confirmed' : 'refused');
   }));
 
 test('the register books the totals that Split shows', () =>
-  assertForAnySplit(({ summary, receipts }) => {
+  assertSplitProperty(({ summary, receipts }) => {
     fc.pre(summary.isValid);
     expect(receipts.map((receipt) => receipt.totalCents)).toEqual([
       summary.keptCents,

@@ -31,7 +31,7 @@ export async function splitReceipt(waiter) {
 export async function transferReceipt(waiter) {
   const receipt = await startCheckout(waiter);
   if (!receipt) return;
-  const tableId = waiter.random.drawItem(waiter.world.tableIds);
+  const tableId = waiter.random.drawItem(waiter.simulation.tableIds);
   await waiter.pressButton(() => waiter.callAction('transferReceipt', receipt, tableId));
 }
 
@@ -62,7 +62,7 @@ async function addShare(waiter, receiptId) {
 }
 
 async function addVoucher(waiter, receiptId) {
-  const result = await waiter.callAction('checkVoucher', receiptId, waiter.world.voucherCode);
+  const result = await waiter.callAction('checkVoucher', receiptId, waiter.simulation.voucherCode);
   await waiter.waitForNextTap();
   if (!result.value?.valid) return;
   const { code, applicableCents: amountCents, balanceCents } = result.value;
@@ -102,7 +102,7 @@ async function waitForSlowTerminal({ app: { clock }, waitForNextTap }) {
 }
 
 export async function payReceipt(waiter, requestedReceiptId) {
-  const { random, world, callAction } = waiter;
+  const { random, simulation, callAction } = waiter;
   const receiptId = (await startCheckout(waiter, requestedReceiptId))?.id;
   if (!receiptId) return;
   callAction('openPayment', receiptId);
@@ -110,7 +110,7 @@ export async function payReceipt(waiter, requestedReceiptId) {
   do {
     await enterParts(waiter, receiptId);
     if (random.drawBoolean(0.2)) await addTip(waiter, receiptId);
-    if (world.drawFault('slow_card_terminal', 0.02)) await waitForSlowTerminal(waiter);
+    if (simulation.drawFault('slow_card_terminal', 0.02)) await waitForSlowTerminal(waiter);
     if (random.drawBoolean(0.05)) break;
     outcome = await waiter.pressButton(() => {
       waiter.paymentOracle.recordFinishTap(receiptId);

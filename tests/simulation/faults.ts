@@ -8,45 +8,48 @@ function disableSwitch({ clock, register: { operator } }, switchName, durationMs
   clock.startTimer(durationMs, () => operator.setSwitches({ [switchName]: true }));
 }
 
-function sellOutProduct({ world: { clock, random, register }, durationMs }) {
+function sellOutProduct({ simulation: { clock, random, register }, durationMs }) {
   const productId = random.drawItem(PRODUCT_IDS);
   register.operator.updateProduct(productId, { active: false });
   clock.startTimer(durationMs, () => register.operator.updateProduct(productId, { active: true }));
 }
 
-function resetRegister({ world }) {
-  world.registerOracle.checkEpoch();
-  world.register.operator.resetState();
+function resetRegister({ simulation }) {
+  simulation.registerOracle.checkEpoch();
+  simulation.register.operator.resetState();
 }
 
-/** Each entry is `[weight, inject]`. */
+/** Each entry is `[weight, applyFault]`. */
 const FAULTS = {
   outage: [10, ({ phone, durationMs }) => phone.startOutage(durationMs)],
   background: [10, ({ phone, durationMs }) => phone.suspendApp(durationMs)],
   kill: [6, ({ phone }) => phone.killApp()],
   kill_at_storage_write: [12, ({ phone }) => phone.killAtNextWrite()],
   storage_full: [5, ({ phone, durationMs }) => phone.fillStorage(durationMs)],
-  revocation: [3, ({ world, phone }) => world.register.operator.revokeDevice(phone.getDeviceId())],
+  revocation: [
+    3,
+    ({ simulation, phone }) => simulation.register.operator.revokeDevice(phone.getDeviceId()),
+  ],
   sold_out: [3, sellOutProduct],
-  paper_out: [2, ({ world, durationMs }) => disableSwitch(world, 'hasPaper', durationMs)],
+  paper_out: [2, ({ simulation, durationMs }) => disableSwitch(simulation, 'hasPaper', durationMs)],
   reductions_off: [
     2,
-    ({ world, durationMs }) => disableSwitch(world, 'allowsReductions', durationMs),
+    ({ simulation, durationMs }) => disableSwitch(simulation, 'allowsReductions', durationMs),
   ],
-  plugin_off: [1, ({ world }) => disableSwitch(world, 'isPluginEnabled', 1000)],
+  plugin_off: [1, ({ simulation }) => disableSwitch(simulation, 'isPluginEnabled', 1000)],
   register_reset: [1, resetRegister],
 };
 
 const FAULT_NAMES = expandWeights(Object.entries(FAULTS).map(([name, [weight]]) => [weight, name]));
 
 /** Injects one random fault into the register, or into a phone that is paired and in use. */
-export function injectFault(world, phones) {
-  const { random } = world;
+export function injectFault(simulation, phones) {
+  const { random } = simulation;
   const phone = random.drawItem(phones);
   if (!phone.isActive() || !phone.getDeviceId()) return;
   const name = random.drawItem(FAULT_NAMES);
   const durationMs = random.drawInteger(100, random.drawItem([2000, 8000, MAX_FAULT_DURATION_MS]));
-  const [, inject] = FAULTS[name];
-  world.incrementCount('faults', name);
-  inject({ world, phone, durationMs });
+  const [, applyFault] = FAULTS[name];
+  simulation.incrementCount('faults', name);
+  applyFault({ simulation, phone, durationMs });
 }

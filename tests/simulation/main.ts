@@ -4,6 +4,14 @@ import { runSimulation } from './simulation';
 
 const PROGRESS_INTERVAL_SEEDS = 100;
 
+/** Adds each number in the nested record `counts` to the same key of `totals`. */
+function addCounts(totals, counts) {
+  // For the result undefined, mergeWith descends into the nested record.
+  mergeWith(totals, counts, (total = 0, count) =>
+    typeof count === 'number' ? total + count : undefined,
+  );
+}
+
 function printCounts(title, counts) {
   console.log(`${title}: ${sum(Object.values(counts))}`);
   for (const name of Object.keys(counts).sort()) console.log(`  ${name}: ${counts[name]}`);
@@ -24,9 +32,7 @@ async function runSeeds({ firstSeed, seedCount }) {
   for (; seed <= lastSeed; seed += 1) {
     const { violation, ...counts } = await runSimulation(seed);
     if (violation) exitWithFailure(seed, violation);
-    mergeWith(totals, counts, (total = 0, count) =>
-      typeof count === 'number' ? total + count : undefined,
-    );
+    addCounts(totals, counts);
     if (seed % PROGRESS_INTERVAL_SEEDS === 0) console.log(`Seed ${seed} passed`);
   }
 

@@ -109,7 +109,7 @@ async function editReceipt(waiter, receiptId) {
 }
 
 export async function orderOnNewReceipt(waiter) {
-  const tableId = waiter.random.drawItem(waiter.world.tableIds);
+  const tableId = waiter.random.drawItem(waiter.simulation.tableIds);
   const receiptId = await waiter.pressButton(() => waiter.callAction('startReceipt', tableId));
   await editReceipt(waiter, receiptId);
 }

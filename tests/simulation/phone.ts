@@ -8,14 +8,14 @@ import { createUnitOracle } from './unit-oracle';
 import { runWaiter } from './waiter';
 
 /** One phone with its storage, its network link, its waiter and the oracles that observe them. */
-export function createPhone(world, deviceLabel) {
-  const { clock, random, register, createId } = world;
+export function createPhone(simulation, deviceLabel) {
+  const { clock, random, register, createId } = simulation;
   const { operator } = register;
   const reportViolation = (invariant, message) =>
-    world.reportViolation(invariant, `${deviceLabel}: ${message}`);
+    simulation.reportViolation(invariant, `${deviceLabel}: ${message}`);
   const unitOracle = createUnitOracle(reportViolation);
   const paymentOracle = createPaymentOracle(clock, reportViolation);
-  const randomNetwork = createRandomNetwork(world);
+  const randomNetwork = createRandomNetwork(simulation);
   const memoryStorage = createMemoryStorage();
   let storageFullUntilMs = 0;
   let killPoint = null;
@@ -39,7 +39,7 @@ export function createPhone(world, deviceLabel) {
     const response = client.sendWrite(write);
     const after = operator.getReceipt(write.receiptId);
     if (before?.version !== after?.version) {
-      world.incrementCount('bookedWrites', write.kind);
+      simulation.incrementCount('bookedWrites', write.kind);
       unitOracle.recordBooking(write, before, after);
       if (write.kind === 'pay') paymentOracle.recordBooking(write, operator.listPayments().at(-1));
     }
@@ -53,7 +53,7 @@ export function createPhone(world, deviceLabel) {
     planRequest(request) {
       const [write] = request.parameters;
       if (request.method === 'sendWrite') {
-        world.sentKeys.add(write.id);
+        simulation.sentKeys.add(write.id);
         if (write.kind === 'pay') paymentOracle.checkTransmission(write);
       }
       return randomNetwork.planRequest(request);
@@ -74,7 +74,7 @@ export function createPhone(world, deviceLabel) {
     app.subscribe(({ syncStatus }) => {
       if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
     });
-    void runWaiter({ world, app, unitOracle, paymentOracle });
+    void runWaiter({ simulation, app, unitOracle, paymentOracle });
   }
 
   function killApp() {

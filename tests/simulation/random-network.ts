@@ -12,8 +12,8 @@ const STREAM_FAULTS = ['stream_stalled', 'stream_reset'];
 const EVENT_FAULT_FACTOR = 0.1;
 
 /** Plans the transmissions of one phone. See tests/support/faulty-client.ts. */
-export function createRandomNetwork(world) {
-  const { clock, random, drawFault } = world;
+export function createRandomNetwork(simulation) {
+  const { clock, random, drawFault } = simulation;
   let outage = { endTimeMs: 0 };
 
   const isInOutage = () => clock.getTimeMs() < outage.endTimeMs;
@@ -22,7 +22,7 @@ export function createRandomNetwork(world) {
   const drawLongDelayMs = () => random.drawInteger(50, random.drawItem([500, 3000, 20_000]));
 
   function drawDelayMs(fault, factor) {
-    if (world.isStopped) return 0;
+    if (simulation.isStopped) return 0;
     return drawFault(fault, factor) ? drawLongDelayMs() : random.drawInteger(1, 40);
   }
 

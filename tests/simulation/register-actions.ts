@@ -10,12 +10,15 @@ function drawItems({ random, register }) {
   return [{ productId, qty: random.drawInteger(1, 3) }];
 }
 
-function createReceipt(world) {
-  world.register.operator.createReceipt(world.random.drawItem(world.tableIds), drawItems(world));
+function createReceipt(simulation) {
+  simulation.register.operator.createReceipt(
+    simulation.random.drawItem(simulation.tableIds),
+    drawItems(simulation),
+  );
 }
 
-function addItems(world, receipt) {
-  world.register.operator.addItems(receipt.id, drawItems(world));
+function addItems(simulation, receipt) {
+  simulation.register.operator.addItems(receipt.id, drawItems(simulation));
 }
 
 function reduceLine({ random, register }, receipt) {
@@ -34,12 +37,12 @@ function changePrice({ random, register }) {
 }
 
 /** Every phone redeems the latest voucher, so they compete for its balance. */
-export function issueVoucher(world) {
-  const { random, register, registerOracle } = world;
+export function issueVoucher(simulation) {
+  const { random, register, registerOracle } = simulation;
   const kind = random.drawItem(['multi', 'single']);
   const balanceCents = random.drawInteger(500, 5000);
-  world.voucherCode = register.operator.issueVoucher({ kind, balanceCents });
-  registerOracle.recordVoucher(world.voucherCode, balanceCents);
+  simulation.voucherCode = register.operator.issueVoucher({ kind, balanceCents });
+  registerOracle.recordVoucher(simulation.voucherCode, balanceCents);
 }
 
 const ACTIONS = expandWeights([
@@ -52,9 +55,9 @@ const ACTIONS = expandWeights([
 ]);
 
 /** Performs one random action of the person at the register. */
-export function performRegisterAction(world) {
-  const receipt = world.random.drawItem(world.register.operator.listReceipts());
-  const performAction = receipt ? world.random.drawItem(ACTIONS) : createReceipt;
-  world.incrementCount('operations', `register.${performAction.name}`);
-  performAction(world, receipt);
+export function performRegisterAction(simulation) {
+  const receipt = simulation.random.drawItem(simulation.register.operator.listReceipts());
+  const performAction = receipt ? simulation.random.drawItem(ACTIONS) : createReceipt;
+  simulation.incrementCount('operations', `register.${performAction.name}`);
+  performAction(simulation, receipt);
 }

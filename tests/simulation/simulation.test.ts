@@ -1,4 +1,3 @@
-import { parseSeedRange } from './seed-range';
 import { runSimulation } from './simulation';
 
 // Multiples of 3 have the shortest fault phase.
@@ -13,21 +12,4 @@ test.each(QUICK_SEEDS)('holds every invariant for seed %i', async (seed) => {
 
 test('repeats a run exactly for the same seed', async () => {
   expect(await runSimulation(3)).toEqual(await runSimulation(3));
-});
-
-test('parses a seed range', () => {
-  expect(parseSeedRange(['--first-seed', '0', '--seed-count', '25'])).toEqual({
-    firstSeed: 0,
-    seedCount: 25,
-  });
-});
-
-test.each([
-  [['--seed-count', '0'], '--seed-count must be an integer from 1 to 4294967296, received "0"'],
-  [['--first-seed', '1.5'], '--first-seed must be an integer from 0 to 4294967296, received "1.5"'],
-  [['--first-seed', '4294967297'], 'received "4294967297"'],
-  [['--first-seed'], 'argument missing'],
-  [['--seeds', '3'], "Unknown option '--seeds'"],
-])('rejects the arguments %j', (args, message) => {
-  expect(() => parseSeedRange(args)).toThrow(message);
 });

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
-import { createFakeRegister } from '@dev/fake-register/fake-register';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createIdSequence } from '@dev/fakes/id-sequence';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { injectFault, MAX_FAULT_DURATION_MS } from './faults';
 import { createPhone } from './phone';
@@ -21,14 +21,13 @@ const NETWORK_FAULT_RATES = [0.01, 0.03, 0.1, 0.25];
 const MEAN_FAULT_INTERVALS_MS = [1000, 3000, 10_000];
 const MEAN_REGISTER_INTERVALS_MS = [500, 3000];
 
-function createWorld(seed) {
+function createSimulation(seed) {
   const clock = createVirtualClock();
   const startTimeMs = clock.getTimeMs();
   const random = createRandom(seed);
   const networkFaultRate = random.drawItem(NETWORK_FAULT_RATES);
-  let idCount = 0;
-  const createId = () => `id-${(idCount += 1)}`;
-  const register = createFakeRegister({ clock, createId, catalog: createInnCatalog('en') });
+  const createId = createIdSequence();
+  const register = createInnRegister({ clock, createId });
   const counts = { operations: {}, bookedWrites: {}, faults: {}, notices: {} };
   const violations = [];
 
@@ -40,7 +39,7 @@ function createWorld(seed) {
     violations.push(`invariant ${invariant} at ${clock.getTimeMs() - startTimeMs} ms: ${message}`);
   }
 
-  const world = {
+  const simulation = {
     clock,
     random,
     createId,
@@ -57,37 +56,37 @@ function createWorld(seed) {
 
     /** Returns true, and counts the fault, with a probability of `factor` times networkFaultRate. */
     drawFault(name, factor) {
-      const isInjected = !world.isStopped && random.drawBoolean(networkFaultRate * factor);
+      const isInjected = !simulation.isStopped && random.drawBoolean(networkFaultRate * factor);
       if (isInjected) incrementCount('faults', name);
       return isInjected;
     },
   };
-  return world;
+  return simulation;
 }
 
-function repeatUntilStopped(world, meanIntervalMs, runStep) {
-  world.clock.startTimer(world.random.drawInteger(0, 2 * meanIntervalMs), () => {
-    if (world.isStopped) return;
+function repeatUntilStopped(simulation, meanIntervalMs, runStep) {
+  simulation.clock.startTimer(simulation.random.drawInteger(0, 2 * meanIntervalMs), () => {
+    if (simulation.isStopped) return;
     runStep();
-    repeatUntilStopped(world, meanIntervalMs, runStep);
+    repeatUntilStopped(simulation, meanIntervalMs, runStep);
   });
 }
 
 /** The result depends only on `seed`. `violation` is the first one, or null. */
 export async function runSimulation(seed) {
-  const world = createWorld(seed);
-  const { clock, random, register } = world;
-  issueVoucher(world);
-  const phones = range(PHONE_COUNT).map((index) => createPhone(world, `Phone ${index + 1}`));
-  repeatUntilStopped(world, random.drawItem(MEAN_FAULT_INTERVALS_MS), () =>
-    injectFault(world, phones),
+  const simulation = createSimulation(seed);
+  const { clock, random, register } = simulation;
+  issueVoucher(simulation);
+  const phones = range(PHONE_COUNT).map((index) => createPhone(simulation, `Phone ${index + 1}`));
+  repeatUntilStopped(simulation, random.drawItem(MEAN_FAULT_INTERVALS_MS), () =>
+    injectFault(simulation, phones),
   );
-  repeatUntilStopped(world, random.drawItem(MEAN_REGISTER_INTERVALS_MS), () =>
-    performRegisterAction(world),
+  repeatUntilStopped(simulation, random.drawItem(MEAN_REGISTER_INTERVALS_MS), () =>
+    performRegisterAction(simulation),
   );
   await clock.advanceTime(FAULT_PHASES_MS[seed % FAULT_PHASES_MS.length]);
 
-  world.isStopped = true;
+  simulation.isStopped = true;
   for (const phone of phones) phone.cancelKill();
   await clock.advanceTime(RECOVERY_PHASE_MS);
   // A read expires the due locks, and their events must arrive before the comparison.
@@ -95,7 +94,7 @@ export async function runSimulation(seed) {
   await clock.advanceTime(0);
 
   for (const phone of phones) phone.checkFinalState();
-  world.registerOracle.checkEpoch();
-  const [violation = null] = world.violations;
-  return { violation, keyedWriteCount: world.sentKeys.size, ...world.counts };
+  simulation.registerOracle.checkEpoch();
+  const [violation = null] = simulation.violations;
+  return { violation, keyedWriteCount: simulation.sentKeys.size, ...simulation.counts };
 }

@@ -23,11 +23,11 @@ const TASKS = expandWeights([
 const DOUBLE_TAP_PROBABILITY = 0.15;
 
 /** Uses `app` through its public actions. It runs on `app.clock`, so it ends with the process. */
-export async function runWaiter({ world, app, unitOracle, paymentOracle }) {
-  const { random, register } = world;
+export async function runWaiter({ simulation, app, unitOracle, paymentOracle }) {
+  const { random, register } = simulation;
 
   function callAction(name, ...parameters) {
-    world.incrementCount('operations', name);
+    simulation.incrementCount('operations', name);
     return app.actions[name](...parameters);
   }
 
@@ -41,7 +41,7 @@ export async function runWaiter({ world, app, unitOracle, paymentOracle }) {
   }
 
   /** The oracles see each notice and result before the waiter dismisses it. */
-  function readScreen() {
+  function processNotices() {
     const state = app.getState();
     unitOracle.checkState(state);
     paymentOracle.checkState(state);
@@ -51,22 +51,22 @@ export async function runWaiter({ world, app, unitOracle, paymentOracle }) {
     if (result) {
       app.actions.dismissPaymentResult(result.payment.receiptId);
     } else if (entry) {
-      world.incrementCount('notices', entry.notice.type);
+      simulation.incrementCount('notices', entry.notice.type);
       app.actions.dismissNotice(entry.id);
     }
   }
 
-  /** Precedes every tap. After the faults have stopped, the waiter only pairs and reads. */
+  /** Precedes every tap. After the faults have stopped, the waiter only pairs and processes notices. */
   async function waitForNextTap() {
     do {
-      await waitForDelay(app.clock, world.isStopped ? 5000 : random.drawInteger(0, 200));
-      if (app.getState().connection) readScreen();
+      await waitForDelay(app.clock, simulation.isStopped ? 5000 : random.drawInteger(0, 200));
+      if (app.getState().connection) processNotices();
       else await pairDevice();
-    } while (world.isStopped || !app.isActive() || !app.getState().catalog);
+    } while (simulation.isStopped || !app.isActive() || !app.getState().catalog);
   }
 
   const waiter = {
-    world,
+    simulation,
     random,
     app,
     unitOracle,

@@ -1,16 +1,15 @@
 import type { WriteRequest } from '@/domain/write';
-import { systemClock } from '@/platform/clock';
 import type { RegisterEvent } from '@/register/events';
+import { createIdSequence } from '@dev/fakes/id-sequence';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { getValue } from '@tests/contract/results';
-import { createFakeRegister } from '@dev/fake-register/fake-register';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createVirtualClock } from '@tests/support/virtual-clock';
 
-/** A register on fake timers with one streaming client and one receipt of two lagers, 900 cents. */
-export async function createRegisterFixture(catalog = createInnCatalog('en')) {
-  jest.useFakeTimers({ now: new Date('2027-01-10T19:00:00Z') });
-  let idCount = 0;
-  const createId = () => `id-${++idCount}`;
-  const { createClient, operator } = createFakeRegister({ clock: systemClock, createId, catalog });
+/** A register on a virtual clock, with one streaming client and one receipt of 2 x 450 cents. */
+export async function createRegisterFixture(registerOverrides = {}) {
+  const clock = createVirtualClock();
+  const createId = createIdSequence();
+  const { createClient, operator } = createInnRegister({ clock, createId, ...registerOverrides });
   const anonymousClient = createClient({ deviceToken: null, language: 'en' });
   const sendCode = (code: string, idempotencyKey = createId()) =>
     anonymousClient.pairDevice({ code, deviceLabel: 'Anna', idempotencyKey });
@@ -36,5 +35,16 @@ export async function createRegisterFixture(catalog = createInnCatalog('en')) {
     new AbortController().signal,
   );
   const lock = { receiptId: receipt.id, lockId: 'lock-1' };
-  return { operator, client, receipt, lock, events, streamEnd, sendCode, sendWrite, pairClient };
+  return {
+    clock,
+    operator,
+    client,
+    receipt,
+    lock,
+    events,
+    streamEnd,
+    sendCode,
+    sendWrite,
+    pairClient,
+  };
 }

@@ -7,7 +7,7 @@ import ky, { type KyInstance } from 'ky';
 import { createHttpClient } from '@/register/http/http-client';
 import { startSimulator, type Simulator } from '@dev/simulator/simulator';
 import { getValue } from '@tests/contract/results';
-import { openStream } from '@tests/contract/session';
+import { openStream } from '@tests/contract/stream-reader';
 
 const host = '127.0.0.1';
 const releaseDirectory = mkdtempSync(path.join(tmpdir(), 'releases-'));

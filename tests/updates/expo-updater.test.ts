@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { createExpoUpdater } from '@/platform/updates/expo-updater';
+import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import {
   createFetchResult,
-  createMapStorage,
   createUpdatesModule,
   RUNNING_URL,
   throwDiskError,
@@ -12,7 +12,7 @@ const OFFERED_URL = 'http://127.0.0.1:8470/ui-releases/2027.3/ios.json';
 
 function createFixture(moduleOverrides = {}, entries = { 'updates.overrideUrl': RUNNING_URL }) {
   const updates = createUpdatesModule(moduleOverrides);
-  const storage = createMapStorage(entries);
+  const storage = createMemoryStorage(new Map(Object.entries(entries)));
   const updater = createExpoUpdater({
     updates,
     storage,

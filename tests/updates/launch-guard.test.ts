@@ -1,17 +1,13 @@
 import { systemClock } from '@/platform/clock';
 import { runLaunchGuard } from '@/platform/updates/launch-guard';
-import {
-  createMapStorage,
-  createUpdatesModule,
-  RUNNING_URL,
-  throwDiskError,
-} from './update-test-doubles';
+import { createMemoryStorage } from '@dev/fakes/memory-storage';
+import { createUpdatesModule, RUNNING_URL, throwDiskError } from './update-test-doubles';
 
 jest.useFakeTimers();
 
 function createFixture(moduleOverrides = {}, entries = { 'updates.overrideUrl': RUNNING_URL }) {
   const updates = createUpdatesModule(moduleOverrides);
-  const storage = createMapStorage(entries);
+  const storage = createMemoryStorage(new Map(Object.entries(entries)));
   /** Launches the app once per run duration and returns the guard's decisions. */
   const runLaunches = (...durationsMs) =>
     durationsMs.map((durationMs) => {
@@ -80,7 +76,7 @@ test('keeps a release that iOS reloaded into after an emergency launch', () => {
   expect(setOverride).not.toHaveBeenCalled();
 });
 
-test('leaves the override alone in a build with updates disabled', () => {
+test('does not change the override in a build with updates disabled', () => {
   const { runLaunches, setOverride } = createFixture({ isEnabled: false });
   runLaunches(0, 0, 0);
   expect(setOverride).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createExpoUpdater } from '@/platform/updates/expo-updater';
+import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { startSimulator } from '@dev/simulator/simulator';
 import { writeUiRelease } from '../../scripts/ui-release-writer';
 import { downloadRelease } from './download-release';
@@ -9,7 +10,7 @@ import {
   generateSigningIdentity,
   writeFixtureExport,
 } from './release-fixtures';
-import { createMapStorage, createUpdatesModule } from './update-test-doubles';
+import { createUpdatesModule } from './update-test-doubles';
 
 const FONT_MD5 = '47a282dfe68a42d302e22c4920ed9b5e';
 
@@ -67,7 +68,7 @@ test("serves a release at the URL and in the form that the app's updater expects
   });
   const updater = createExpoUpdater({
     updates,
-    storage: createMapStorage(),
+    storage: createMemoryStorage(),
     platform: 'android',
     currentVersion: '2027.1',
   });

@@ -1,14 +1,5 @@
 export const RUNNING_URL = 'http://127.0.0.1:8470/ui-releases/2027.2/ios.json';
 
-export function createMapStorage(entries = {}) {
-  const values = new Map(Object.entries(entries));
-  return {
-    getItem: (key) => values.get(key) ?? null,
-    setItem: (key, value) => values.set(key, value),
-    removeItem: (key) => values.delete(key),
-  };
-}
-
 export function throwDiskError() {
   throw new Error('database or disk is full');
 }

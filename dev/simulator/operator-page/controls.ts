@@ -4,10 +4,10 @@ import QRCode from 'qrcode';
 export type Html = ReturnType<typeof html>;
 
 /** An operator API call. `path` is relative to /operator. */
-type Action = { method: 'POST' | 'PATCH' | 'DELETE'; path: string; body?: object | null };
+type OperatorCall = { method: 'POST' | 'PATCH' | 'DELETE'; path: string; body?: object | null };
 
-/** The page's script sends `action` on a click. */
-export function renderButton(label: string, { method, path, body = {} }: Action): Html {
+/** The page's script sends the call on a click. */
+export function renderButton(label: string, { method, path, body = {} }: OperatorCall): Html {
   return html`<button
     type="button"
     data-method="${method}"

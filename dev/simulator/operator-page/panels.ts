@@ -69,7 +69,7 @@ function renderFaults(switches: Switches): Html {
   ]}`;
 }
 
-function renderSoldOut({ products }: Catalog): Html {
+function renderSoldOutCheckboxes({ products }: Catalog): Html {
   return html`${products.map(({ id, name, active }) => renderCheckbox(name, !active, `/products/${id}`, { active: !active }))}`;
 }
 
@@ -108,7 +108,7 @@ export function renderPanels(
       renderVoucher(voucher, catalog),
     ),
     faults: renderFaults(operator.getSwitches()),
-    products: renderSoldOut(catalog),
+    products: renderSoldOutCheckboxes(catalog),
     releases: renderReleases(operator.getUiRelease(), builtReleases),
   };
 }

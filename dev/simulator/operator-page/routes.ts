@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Hono, type Context } from 'hono';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
 import type { UiRelease } from '@/domain/ui-release';
 import type { Operator } from '@dev/fake-register/operator';
 import type { PairingDisplay } from '@dev/simulator/pairing-display';
@@ -8,13 +8,6 @@ import { renderPage } from './page';
 import { renderPanels } from './panels';
 
 const CONTENT_SECURITY_POLICY = "default-src 'self'; img-src data:; frame-ancestors 'none'";
-
-function createAssetHandler(fileName: string, mediaType: string) {
-  return async (context: Context) => {
-    const content = await readFile(path.join(__dirname, 'assets', fileName), 'utf8');
-    return context.body(content, 200, { 'content-type': `${mediaType}; charset=utf-8` });
-  };
-}
 
 export function createOperatorPageRoutes(
   operator: Operator,
@@ -26,8 +19,8 @@ export function createOperatorPageRoutes(
     context.header('content-security-policy', CONTENT_SECURITY_POLICY);
     return context.html(renderPage(operator.getCatalog()));
   });
-  routes.get('/operator/page.css', createAssetHandler('page.css', 'text/css'));
-  routes.get('/operator/page.js', createAssetHandler('page.js', 'text/javascript'));
+  routes.get('/operator/page.css', serveStatic({ path: path.join(__dirname, 'assets/page.css') }));
+  routes.get('/operator/page.js', serveStatic({ path: path.join(__dirname, 'assets/page.js') }));
   routes.get('/operator/panels', async (context) => {
     const panels = renderPanels(operator, pairingDisplay.getValidOffer(), listBuiltReleases());
     const entries = Object.entries(panels).map(async ([id, content]) => ({

@@ -65,7 +65,7 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
     return reloadApp();
   }
 
-  async function installOrRestore(request: LoadReleaseOptions): LoadResult {
+  async function installReleaseWithRollback(request: LoadReleaseOptions): LoadResult {
     const [storageError, previousUrl] = attempt(() => getOverrideUrl(storage));
     if (storageError) return 'download_failed';
 
@@ -84,8 +84,8 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
       if (!isRuntimeCompatible(request.release, updates.runtimeVersion)) return 'runtime_mismatch';
       if (!isValidUiVersion(request.release.version)) return 'download_failed';
 
-      // A concurrent load would take the first load's URL for the one to restore.
-      activeLoad ??= installOrRestore(request).finally(() => {
+      // A concurrent load would read the first load's URL as its previousUrl.
+      activeLoad ??= installReleaseWithRollback(request).finally(() => {
         activeLoad = null;
       });
       return activeLoad;

@@ -20,10 +20,11 @@ function listWrittenReceiptIds({ kind, payload, receiptId }: WriteRequest): stri
 }
 
 /** False if `result` describes other receipts than those that `request` writes. */
-function isResultOf(request: WriteRequest, result: WriteResult): boolean {
+function matchesRequest(request: WriteRequest, result: WriteResult): boolean {
   const receiptIds = listWrittenReceiptIds(request);
-  if (!result.ok)
+  if (!result.ok) {
     return result.error.type !== 'conflict' || receiptIds.includes(result.error.receipt.id);
+  }
   const { receipts, payment } = result.value;
   if (payment && payment.receiptId !== request.receiptId) return false;
   return receiptIds.every((id) => receipts.some((receipt) => receipt.id === id));
@@ -48,7 +49,7 @@ export function sendWrite(
   };
   return sendRequest(endpoint, options, async (response) => {
     const result = await decodeResponse<WriteResponse>(endpoint.response, response);
-    return isResultOf(request, result) ? result : INVALID_RESPONSE;
+    return matchesRequest(request, result) ? result : INVALID_RESPONSE;
   });
 }
 
@@ -68,7 +69,7 @@ async function decodeResolution(request: WriteRequest, response: Response): Prom
   const schema = ENDPOINTS_BY_KIND[request.kind].response;
   const result = decodeBody<WriteResponse>(schema, httpStatus, body);
   const isSettled = result.ok || isRejection(result.error);
-  return isSettled && isResultOf(request, result) ? result : INVALID_RESPONSE;
+  return isSettled && matchesRequest(request, result) ? result : INVALID_RESPONSE;
 }
 
 export function resolveWrite(

@@ -1,5 +1,5 @@
-import { createFakeRegister } from '@dev/fake-register/fake-register';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createIdSequence } from '@dev/fakes/id-sequence';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { createTestPhone } from './test-phone';
 
@@ -10,20 +10,19 @@ const STEP_MS = 10;
 const MAX_WAIT_MS = 60_000;
 
 /** A fake register on a virtual clock and a virtual network. */
-export function createRestaurant() {
+export function createStoreFixture() {
   const clock = createVirtualClock();
-  let idCount = 0;
-  const createId = () => `id-${(idCount += 1)}`;
-  const createRegister = (registerId) =>
-    createFakeRegister({ clock, createId, registerId, catalog: createInnCatalog('en') });
+  const createId = createIdSequence();
+  const createRegister = (registerId) => createInnRegister({ clock, createId, registerId });
   const register = createRegister('register-1');
   const { operator } = register;
   const registersByHost = new Map([[REGISTER_HOST, register]]);
 
   async function waitUntil(isExpected) {
     for (let elapsedMs = 0; !isExpected(); elapsedMs += STEP_MS) {
-      if (elapsedMs > MAX_WAIT_MS)
+      if (elapsedMs > MAX_WAIT_MS) {
         throw new Error(`${isExpected} is false after ${MAX_WAIT_MS} ms`);
+      }
       await clock.advanceTime(STEP_MS);
     }
   }
@@ -86,9 +85,16 @@ export function createRestaurant() {
   };
 }
 
-/** A restaurant with one paired, synced `phone`. */
-export async function openRestaurant(serviceOverrides) {
-  const restaurant = createRestaurant();
-  const phone = await restaurant.pairPhone(restaurant.createPhone(serviceOverrides));
-  return { ...restaurant, phone };
+/** A fixture with one paired, synced `phone`. */
+export async function createPairedFixture(serviceOverrides) {
+  const fixture = createStoreFixture();
+  const phone = await fixture.pairPhone(fixture.createPhone(serviceOverrides));
+  return { ...fixture, phone };
+}
+
+/** A fixture with one unpaired `phone` and a valid pairing `target`. */
+export function createUnpairedFixture(serviceOverrides) {
+  const fixture = createStoreFixture();
+  const target = { host: REGISTER_HOST, port: 8470, code: fixture.operator.createPairingCode() };
+  return { ...fixture, phone: fixture.createPhone(serviceOverrides), target };
 }
