@@ -66,6 +66,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.strict] },
+  { rules: { curly: ['error', 'multi-line'] } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   // Immer recipes remove record entries with delete.
   { files: ['src/state/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },

@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import type { SyncError } from '@/state/app-state';
+import { selectIsOffline } from '@/state/selectors';
 import { useActions, useAppState, useFormatters } from './app-context';
 import { ScreenBanner } from './screen-banner';
 
@@ -11,7 +12,7 @@ export function ConnectionBanner() {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { reconnectNow } = useActions();
-  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const isOffline = useAppState(selectIsOffline);
   const syncError = useAppState((state) => state.syncError);
   const catalogError = useAppState((state) => state.catalogError);
   const lastResponseTimeMs = useAppState((state) => state.lastResponseTimeMs);

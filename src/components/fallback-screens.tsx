@@ -1,59 +1,58 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 
-type FallbackScreenProps = ComponentProps<typeof EmptyState> & {
-  header?: ReactNode;
-  onLeave(): void;
-};
-
-export function FallbackScreen({ header, onLeave, ...content }: FallbackScreenProps) {
+/** Content whose only action is the return to Rooms. */
+export function FallbackContent({ onLeave, children }: PropsWithChildren<{ onLeave?(): void }>) {
   const { t } = useTranslation();
+
+  function handleLeave() {
+    router.dismissTo('/');
+    onLeave?.();
+  }
+
   return (
-    <Screen>
-      {header}
-      <ScreenContent>
-        <EmptyState {...content} />
-      </ScreenContent>
+    <>
+      <ScreenContent>{children}</ScreenContent>
       <ScreenFooter>
-        <Button label={t('common.backToTables')} onPress={onLeave} />
+        <Button label={t('common.backToTables')} onPress={handleLeave} />
       </ScreenFooter>
-    </Screen>
+    </>
   );
 }
 
 export function NotFoundScreen() {
   const { t } = useTranslation();
   return (
-    <FallbackScreen
-      icon={MapPinOff}
-      title={t('common.notFound.title')}
-      message={t('common.notFound.message')}
-      onLeave={() => router.dismissTo('/')}
-    />
+    <Screen>
+      <FallbackContent>
+        <EmptyState
+          icon={MapPinOff}
+          title={t('common.notFound.title')}
+          message={t('common.notFound.message')}
+        />
+      </FallbackContent>
+    </Screen>
   );
 }
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
-
-  function handleLeave() {
-    router.dismissTo('/');
-    void retry();
-  }
-
   return (
-    <FallbackScreen
-      tone="error"
-      icon={TriangleAlert}
-      title={t('common.crash.title')}
-      message={t('common.crash.message')}
-      onLeave={handleLeave}
-    />
+    <Screen>
+      <FallbackContent onLeave={() => void retry()}>
+        <EmptyState
+          tone="error"
+          icon={TriangleAlert}
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+        />
+      </FallbackContent>
+    </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { Table } from '@/domain/catalog';
 import type { TableSummary } from '@/domain/table-summary';
 import { selectTableSummary } from '@/state/order-selectors';
+import { selectIsOffline } from '@/state/selectors';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -44,7 +45,7 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const summary = useAppState(useShallow((state) => selectTableSummary(state, table.id)));
-  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const isOffline = useAppState(selectIsOffline);
   const age = useAge(summary.updatedAt);
 
   const { status, openReceiptCount } = summary;

@@ -9,8 +9,8 @@ export function useSendOnLeave(): void {
   const previousReceiptId = useRef(receiptId);
 
   useEffect(() => {
-    const leftReceiptId = previousReceiptId.current;
+    const exitedReceiptId = previousReceiptId.current;
     previousReceiptId.current = receiptId;
-    if (leftReceiptId && leftReceiptId !== receiptId) void leaveReceipt(leftReceiptId);
+    if (exitedReceiptId && exitedReceiptId !== receiptId) void leaveReceipt(exitedReceiptId);
   }, [leaveReceipt, receiptId]);
 }

@@ -26,7 +26,6 @@ export const catalogSchema = z.object({
 
 export type Room = z.infer<typeof roomSchema>;
 export type Table = z.infer<typeof tableSchema>;
-export type Category = z.infer<typeof categorySchema>;
 export type Product = z.infer<typeof productSchema>;
 export type Catalog = z.infer<typeof catalogSchema>;
 export type Capability = 'tips' | 'transfer';

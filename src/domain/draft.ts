@@ -7,8 +7,7 @@ import { additionSchema, reductionSchema } from './write';
 
 // A draft stays readable after its product leaves the catalog or its line leaves the receipt.
 const displayFields = { name: z.string(), unitCents: z.int() };
-// A note that is copied from a register line can exceed MAX_NOTE_LENGTH, and must still load.
-const draftLineSchema = additionSchema.extend({ ...displayFields, note: z.string() });
+const draftLineSchema = additionSchema.extend(displayFields);
 
 /** The unsent changes to one receipt. */
 export const draftSchema = z.object({

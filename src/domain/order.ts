@@ -122,3 +122,8 @@ export function buildOrder(
 export function hasLines({ sentLines, pendingLines, unsentLines }: Order): boolean {
   return sentLines.length + pendingLines.length + unsentLines.length > 0;
 }
+
+/** Returns why a receipt is no longer open. */
+export function getClosureCause(status: Order['status'] | undefined) {
+  return status === 'closed' || status === 'cancelled' ? status : 'missing';
+}

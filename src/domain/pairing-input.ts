@@ -20,12 +20,13 @@ export type ManualInputErrors = {
   code?: 'code_missing';
 };
 
-type Target = Address & { code: string };
+/** `host` and `code` are in canonical form. The host DEMO_HOST selects demo mode. */
+export type PairingTarget = Address & { code: string };
 
-export const DEMO_TARGET: Target = { host: DEMO_HOST, port: DEFAULT_PORT, code: '' };
+export const DEMO_TARGET: PairingTarget = { host: DEMO_HOST, port: DEFAULT_PORT, code: '' };
 
 /** Returns null if `text` is not the content of a register's QR code. */
-export function parsePairingQr(text: string): Target | null {
+export function parsePairingQr(text: string): PairingTarget | null {
   const [, target] = attempt(() => pairingQrSchema.parse(JSON.parse(text)));
   return target;
 }
@@ -49,7 +50,7 @@ function parsePort(text: string): number {
 }
 
 /** A port in the host field takes precedence over the port field. */
-export function parseManualInput(input: ManualInput): Target {
+export function parseManualInput(input: ManualInput): PairingTarget {
   const { host, embeddedPort } = splitHostInput(input.host);
   if (host === DEMO_HOST) return DEMO_TARGET;
   // A pairing code consists of digits, so a hyphen only groups them.

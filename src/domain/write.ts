@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { paymentPartSchema, type Payment } from './payment';
-import { counterSchema, idSchema, MAX_NOTE_LENGTH, qtySchema } from './primitives';
+import { counterSchema, idSchema, qtySchema } from './primitives';
 import type { Receipt } from './receipt';
 
 export const additionSchema = z.object({
   id: idSchema,
   productId: idSchema,
   qty: qtySchema,
-  note: z.string().max(MAX_NOTE_LENGTH),
+  // Not limited to MAX_NOTE_LENGTH: a repeated line can have a longer note from the register.
+  note: z.string(),
 });
 
 export const reductionSchema = z.object({ lineId: idSchema, removedQty: qtySchema });

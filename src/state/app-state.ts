@@ -17,7 +17,7 @@ export type SyncStatus = 'connecting' | 'live' | 'reconnecting' | 'offline';
 
 export type SyncError = TransportErrorType | 'wrong_register' | 'protocol_unsupported';
 
-export type UpdateState =
+type UpdateState =
   | { status: 'idle' }
   | { status: 'downloading'; progress: number }
   | { status: 'waiting_for_writes' }

@@ -1,5 +1,6 @@
+import type { PairingTarget } from '@/domain/pairing-input';
 import type { DeviceRepository } from './device-repository';
-import { createPairingRequester, type PairingFailure, type PairingTarget } from './pairing';
+import { createPairingRequester, type PairingFailure } from './pairing';
 import { selectCanWrite } from './selectors';
 import type { SessionManager } from './session-manager';
 import type { StoreContext } from './store-context';

@@ -38,8 +38,9 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
       lastResponseTimeMs = clock.getTimeMs();
       restartOfflineTimer();
       const { syncStatus, syncError } = store.getState();
-      if (syncStatus !== 'live' || syncError)
+      if (syncStatus !== 'live' || syncError) {
         store.setState({ syncStatus: 'live', syncError: null });
+      }
     },
 
     reportInterruption() {

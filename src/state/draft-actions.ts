@@ -22,6 +22,7 @@ import { listLastRound } from '@/domain/round';
 import { selectProduct } from './catalog-selectors';
 import { selectOrder } from './order-selectors';
 import { reconcileWork } from './reconcile-work';
+import { selectIsOffline } from './selectors';
 import type { StoreContext } from './store-context';
 
 /** Local edits to a draft. They work offline, and each is persisted. */
@@ -36,7 +37,7 @@ export function createDraftActions(context: StoreContext) {
   }
 
   function holdIfOffline(draft: Draft): Draft {
-    const isOffline = store.getState().syncStatus === 'offline';
+    const isOffline = selectIsOffline(store.getState());
     return isOffline ? { ...draft, holdReason: draft.holdReason ?? 'outage' } : draft;
   }
 

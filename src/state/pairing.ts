@@ -1,15 +1,13 @@
 import { memoize } from 'es-toolkit';
 import { match } from 'ts-pattern';
-import { DEMO_HOST, type Address } from '@/domain/address';
+import { DEMO_HOST } from '@/domain/address';
+import type { PairingTarget } from '@/domain/pairing-input';
 import type { RegisterError } from '@/register/errors';
 import type { SyncError } from './app-state';
 import type { Credentials } from './device-repository';
 import type { StoreServices } from './store-services';
 import { getSyncError } from './sync-error';
 import { verifyRegister } from './verify-register';
-
-/** `host` and `code` are in canonical form. The host DEMO_HOST selects demo mode. */
-export type PairingTarget = Address & { code: string };
 
 export type PairingFailure =
   | SyncError

@@ -10,6 +10,10 @@ export function selectCanWrite({ syncStatus }: AppState): boolean {
   return syncStatus === 'live' || syncStatus === 'reconnecting';
 }
 
+export function selectIsOffline({ syncStatus }: AppState): boolean {
+  return syncStatus === 'offline';
+}
+
 export function selectOperation(state: AppState, receiptId: string): PendingOp | undefined {
   return findOperation(state.work.operations, receiptId);
 }

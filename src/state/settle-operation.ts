@@ -47,7 +47,7 @@ function advanceBaseVersions(work: LocalWork, operation: PendingOp, { receipts }
   }
 }
 
-export function settleConfirmed(
+export function settleConfirmedOperation(
   context: StoreContext,
   operation: PendingOp,
   response: WriteResponse,
@@ -111,7 +111,7 @@ function rollBackRefused(
   return { type: 'write_refused', receiptId, tableId, kind, message };
 }
 
-export function settleRefused(
+export function settleRefusedOperation(
   context: StoreContext,
   operation: PendingOp,
   error: RefusalError,

@@ -4,7 +4,11 @@ import type { WriteResponse } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterClient } from '@/register/register-client';
 import { selectCanWrite } from './selectors';
-import { settleConfirmed, settleConflict, settleRefused } from './settle-operation';
+import {
+  settleConfirmedOperation,
+  settleConflict,
+  settleRefusedOperation,
+} from './settle-operation';
 import type { StoreContext } from './store-context';
 import type { LocalWork } from './stored-data';
 
@@ -52,7 +56,7 @@ export function createWriter(
 
   function applyResult(operation: PendingOp, result: RegisterResult<WriteResponse>): WriteOutcome {
     if (result.ok) {
-      settleConfirmed(context, operation, result.value);
+      settleConfirmedOperation(context, operation, result.value);
       return 'confirmed';
     }
     return match(result.error)
@@ -62,7 +66,7 @@ export function createWriter(
         return 'conflict';
       })
       .with({ type: 'refused' }, (error) => {
-        settleRefused(context, operation, error);
+        settleRefusedOperation(context, operation, error);
         return 'refused';
       })
       .with({ type: 'unauthorized' }, () => {

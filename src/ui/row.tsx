@@ -39,6 +39,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** Takes its content's size plus a share of the remaining space. */
   grow: { flexGrow: 1, flexShrink: 1 },
+  readableColumn: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
 });
 
 const styles = StyleSheet.create({

@@ -8,7 +8,8 @@ export function useAnnouncement(text: string | null): void {
   const isFocused = useEffectEvent(() => navigation.isFocused());
 
   useEffect(() => {
-    if (text && isFocused())
+    if (text && isFocused()) {
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+    }
   }, [text]);
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterAmount, renderPay } from '@tests/support/pay-screen';
+import { enterAmount, renderPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
 test('check 5: cash with change and a credit card settle a receipt, which prints and frees its table', async () => {

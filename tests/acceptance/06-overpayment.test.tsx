@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-screen';
+import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-driver';
 
 test('check 6: a card part above the amount due is rejected, and the remaining amount stays', async () => {
   await renderPay('€10.00', 'Credit');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { checkVoucher, renderPay } from '@tests/support/pay-screen';
+import { checkVoucher, renderPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
 test('check 8: a typed €10.00 voucher on a €15.00 receipt leaves €5.00', async () => {

@@ -11,7 +11,7 @@ test('check 9: a receipt that another device pays during an edit shows the notic
   await actions.finishPayment(receiptId);
 
   expect(await screen.findByText('Changed on another device')).toBeOnTheScreen();
-  expect(screen.getByText('This receipt has been paid')).toBeOnTheScreen();
+  expect(screen.getByText('This receipt has already been paid.')).toBeOnTheScreen();
   expect(screen.getByText('Not sent yet · €4.00')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
 });

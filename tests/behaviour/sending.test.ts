@@ -177,3 +177,17 @@ test('reprices a draft when the catalog changes', async () => {
 
   expect(phone.getOrder(receiptId).totalCents).toBe(1000);
 });
+
+test('sends a repeated register line whose note has 101 characters', async () => {
+  const { phone, clock, operator } = await createPairedFixture();
+  const { id } = operator.createReceipt('t-1', [
+    { productId: 'cola', qty: 1, note: 'n'.repeat(101) },
+  ]);
+  await clock.advanceTime(100);
+  phone.actions.repeatLastRound(id);
+
+  void phone.actions.sendDraft(id);
+  await clock.advanceTime(100);
+
+  expect(operator.getReceipt(id).totalCents).toBe(800);
+});

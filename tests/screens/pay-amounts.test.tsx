@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
-import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-screen';
+import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
 test('announces the change for a banknote key', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { performSystemBack } from '@tests/support/order-driver';
-import { getFinishButton, renderPay, renderTable } from '@tests/support/pay-screen';
+import { getFinishButton, renderPay, renderTable } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
 function waitForLockOwner({ operator, receipt }, deviceLabel) {

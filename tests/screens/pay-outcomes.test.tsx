@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { getFinishButton, renderPay } from '@tests/support/pay-screen';
+import { getFinishButton, renderPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
 beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderPay } from '@tests/support/pay-screen';
+import { renderPay } from '@tests/support/pay-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
 async function leaveChargedCard() {

@@ -53,14 +53,25 @@ test('freezes the lines of a Send whose response is lost', async () => {
   expect(screen.queryByRole('button', { name: /^(1×|Discard)/ })).not.toBeOnTheScreen();
 });
 
-test('a conflict marks the new line, and one tap sends the draft', async () => {
+async function renderConflict() {
   const { operator, receiptId } = await renderReceipt(ONE_COLA);
   await pressControl('One more Cola');
 
   operator.addItems(receiptId, [{ productId: 'burger', qty: 2 }]);
 
   await screen.findByText('Changed on another device');
+  return { operator };
+}
+
+test('a conflict marks the new line', async () => {
+  await renderConflict();
+
   expect(screen.getByRole('button', { name: /New/ })).toHaveTextContent(/Burger/);
+});
+
+test('one tap sends the draft after a conflict', async () => {
+  const { operator } = await renderConflict();
+
   await pressControl('Send my 1 item');
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 3200 }]));
 });
@@ -98,7 +109,9 @@ test('removing the last line cancels the receipt without a conflict banner', asy
 
   await pressControl('Send 1 change');
 
-  expect(await screen.findByText('This receipt has been cancelled or merged')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This receipt has been cancelled or merged into another one.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
 });
 
@@ -120,7 +133,7 @@ test('a receipt that the register no longer has leads back to Rooms', async () =
 
   operator.resetState();
 
-  await screen.findByText('This receipt is no longer open');
+  await screen.findByText('This receipt is no longer open.');
   await pressControl('Back to tables');
   expect(await screen.findByRole('button', { name: 'Table 2, Free' })).toBeOnTheScreen();
 });
@@ -135,7 +148,7 @@ test('the lock of another device disables Split and Pay', async () => {
   expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
 });
 
-test('offline disables Split and Pay, but not editing', async () => {
+test('offline disables Split and Pay', async () => {
   const { network } = await renderReceipt(ONE_COLA);
 
   network.setWifiEnabled(false);
@@ -143,7 +156,15 @@ test('offline disables Split and Pay, but not editing', async () => {
   await screen.findByText('No connection to the register');
   expect(screen.getByRole('button', { name: 'Split' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
+});
+
+test('a draft can be edited offline', async () => {
+  const { network } = await renderReceipt(ONE_COLA);
+  network.setWifiEnabled(false);
+  await screen.findByText('No connection to the register');
+
   await pressControl('One more Cola');
+
   expect(await findTotal()).toHaveTextContent('Total€8.00');
 });
 

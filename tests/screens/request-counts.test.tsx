@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { addLager, renderAddItems } from '@tests/support/order-driver';
-import { renderTable } from '@tests/support/pay-screen';
+import { renderTable } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { createTimerlessClock } from '@tests/support/timerless-clock';
 import { openTable, pressControl } from '@tests/support/user';

@@ -10,11 +10,15 @@ function orderLager(operator) {
   operator.createReceipt('t-2', [{ productId: 'lager', qty: 1 }]);
 }
 
-async function payAndVisitAnotherTable() {
+async function payByCard() {
   await openTable('2');
   await pressControl('Debit');
   await pressControl(/^Finish/);
   await screen.findByText('Table 2 is paid');
+}
+
+async function payAndVisitAnotherTable() {
+  await payByCard();
   await openTable('1');
   await pressControl('Back');
   await screen.findByText('Tables');
@@ -102,4 +106,21 @@ test('leads back from a screen that fails to render', async () => {
   await pressControl('Back to tables');
 
   expect(await screen.findByLabelText('Table 1, Free')).toBeOnTheScreen();
+});
+
+test('dismisses the payment result', async () => {
+  await renderApp({ prepareRegister: orderLager });
+  await payByCard();
+
+  await pressControl('Dismiss');
+
+  expect(screen.queryByText('Table 2 is paid')).toBeNull();
+});
+
+test('shows the Demo badge in demo mode', async () => {
+  await renderApp({ isPaired: false });
+
+  await pressControl('Try the demo');
+
+  expect(await screen.findByText('Demo')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { systemClock } from '@/platform/clock';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl } from '@tests/support/user';
@@ -48,4 +49,23 @@ test('disables the payment methods while another device holds the lock', async (
 
   await screen.findByText('Bar phone is taking the payment');
   expect(screen.getByRole('button', { name: 'Cash' })).toBeDisabled();
+});
+
+test('offers New receipt on an occupied table', async () => {
+  await renderOccupiedTable();
+
+  await pressControl('New receipt');
+
+  expect(await screen.findByLabelText('Show receipt, €0.00')).toBeOnTheScreen();
+});
+
+test('says to ask the device whose lock has expired', async () => {
+  const registerClock = { ...systemClock };
+  const { connectOtherDevice, receipt } = await renderOccupiedTable({ registerClock });
+  (await connectOtherDevice()).actions.openPayment(receipt.id);
+  await screen.findByText('Bar phone is taking the payment');
+
+  registerClock.getTimeMs = () => Date.now() + 121_000;
+
+  expect(await screen.findByText('Payment was started on Bar phone, ask first')).toBeOnTheScreen();
 });

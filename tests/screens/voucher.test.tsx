@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { addLager } from '@tests/support/order-driver';
-import { checkVoucher, enterAmount, renderPay } from '@tests/support/pay-screen';
+import { checkVoucher, enterAmount, renderPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
 

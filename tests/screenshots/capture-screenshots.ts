@@ -10,6 +10,14 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const CONCURRENT_PAGE_COUNT = 3;
 const CONTACT_SHEET_WIDTH = 2480;
 
+/** The captures on the sheet `overview`, which the README shows, with their captions. */
+const OVERVIEW_CAPTIONS = {
+  'phone/rooms/live': 'Rooms',
+  'phone/add-items/frequent': 'Add items',
+  'phone/split/partly-moved': 'Split',
+  'dark/pay/cash-with-tip': 'Pay',
+};
+
 const { values: options } = parseArgs({
   options: {
     // A regular expression for "variant/screen/state".
@@ -45,13 +53,13 @@ async function captureState(browser, baseURL, { scenario, variant, name }) {
     console.error(`${name} failed:\n${messages.join('\n')}`);
     process.exitCode = 1;
   }
-  return { image, state: scenario.state, sheetName: `${scenario.screen}-${variant}` };
+  return { image, name, caption: scenario.state, sheetName: `${scenario.screen}-${variant}` };
 }
 
 async function writeContactSheet(browser, sheetName, captures) {
   const figures = captures.map(
-    ({ state, image }) =>
-      `<div><p>${state}</p><img src="data:image/png;base64,${image.toString('base64')}"></div>`,
+    ({ caption, image }) =>
+      `<div><p>${caption}</p><img style="border-radius: 12px" src="data:image/png;base64,${image.toString('base64')}"></div>`,
   );
   const page = await browser.newPage({ viewport: { width: CONTACT_SHEET_WIDTH, height: 100 } });
   await page.setContent(
@@ -75,6 +83,10 @@ async function captureScreenshots() {
   )) {
     await writeContactSheet(browser, sheetName, sheetCaptures);
   }
+  const overviewCaptures = captures
+    .map((capture) => ({ ...capture, caption: OVERVIEW_CAPTIONS[capture.name] }))
+    .filter(({ caption }) => caption);
+  if (overviewCaptures.length > 0) await writeContactSheet(browser, 'overview', overviewCaptures);
   await browser.close();
   server.close();
   console.log(`Wrote ${captures.length} of ${results.length} screenshots to ${OUTPUT_DIRECTORY}/`);

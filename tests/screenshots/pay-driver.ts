@@ -1,4 +1,4 @@
-import { findReceiptId } from './evening';
+import { findReceiptId } from './receipt-fixtures';
 
 /** Extends the driver of a scenario with the steps of Pay on table 12. */
 export function createPayDriver(driver) {

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { escapeRegExp, noop } from 'es-toolkit';
 import { createFormatters } from '@/i18n/formatters';
 import { createI18n } from '@/i18n/i18n';
 import { systemClock } from '@/platform/clock';
-import { createFakeRegister } from '@dev/fake-register/fake-register';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { startSimulator } from '@dev/simulator/simulator';
 import { clickControl, openPreview, scanCode } from '@tests/support/preview';
 import { connectStore } from '@tests/support/store-services';
@@ -52,7 +51,7 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
   let clockOffsetMs = 0;
   const clock = { ...systemClock, getTimeMs: () => Date.now() + clockOffsetMs };
   const catalog = editCatalog(createInnCatalog(contextOptions.locale.slice(0, 2)));
-  const register = createFakeRegister({ clock, createId: randomUUID, catalog });
+  const register = createInnRegister({ clock, catalog });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   const otherDevice = await connectStore(register);
   const registerDriver = {

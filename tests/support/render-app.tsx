@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
@@ -8,10 +7,10 @@ import { AppProviders } from '@/components/app-providers';
 import { systemClock } from '@/platform/clock';
 import { createHttpClient } from '@/register/http/http-client';
 import { DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
-import { createFakeRegister } from '@dev/fake-register/fake-register';
 import { createInnCatalog } from '@dev/fake-register/inn-catalog';
 import { createFakeCamera } from '@dev/fakes/fake-camera';
 import { createFakePermission } from '@dev/fakes/fake-permission';
+import { createInnRegister } from '@dev/fakes/inn-register';
 import { startSimulator } from '@dev/simulator/simulator';
 import { connectStore, createStoreServices, pairStore } from './store-services';
 import { createTestNetwork } from './test-network';
@@ -32,11 +31,12 @@ export async function renderApp({
   isPaired = true,
   catalog = createInnCatalog('en'),
   prepareRegister = noop,
+  registerClock = systemClock,
   window = PHONE_WINDOW,
   services: serviceOverrides = {},
 } = {}) {
   Dimensions.set({ window: { scale: 2, fontScale: 1, ...window } });
-  const register = createFakeRegister({ clock: systemClock, createId: randomUUID, catalog });
+  const register = createInnRegister({ catalog, clock: registerClock });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   cleanups.push(simulator.close);
   prepareRegister(register.operator);

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useActions, useServices } from '@/components/app-context';
-import type { PairingFailure, PairingTarget } from '@/state/pairing';
+import type { PairingTarget } from '@/domain/pairing-input';
+import type { PairingFailure } from '@/state/pairing';
 
 export type ConnectFailure = PairingFailure | 'foreign_qr';
 

@@ -8,6 +8,7 @@ import { useActions, useAppState } from '@/components/app-context';
 import { LineSummary } from '@/components/line-summary';
 import type { ChangeLine, SentLine } from '@/domain/order';
 import { selectProduct } from '@/state/catalog-selectors';
+import { selectIsOffline } from '@/state/selectors';
 import { Badge } from '@/ui/badge';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { Icon } from '@/ui/icon';
@@ -30,7 +31,7 @@ type SentLineRowProps = RowProps<SentLine> & {
 export function SentLineRow({ line, position, isActive, onEdit, onReorder }: SentLineRowProps) {
   const { name, addedQty, removedQty } = line;
   const { t } = useTranslation();
-  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const isOffline = useAppState(selectIsOffline);
   const reorderLabelKey = addedQty > 0 ? 'order.line.oneMoreWithCount' : 'order.line.oneMore';
   return (
     <CardSegment {...position}>

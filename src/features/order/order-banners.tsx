@@ -7,6 +7,7 @@ import { ConnectionBanner } from '@/components/connection-banner';
 import { LockBanner } from '@/components/lock-banner';
 import { ScreenBanner } from '@/components/screen-banner';
 import type { Order } from '@/domain/order';
+import { selectIsOffline } from '@/state/selectors';
 
 const MAX_NAMED_LINE_COUNT = 3;
 
@@ -32,7 +33,7 @@ function ConflictBanner({ order, areLinesShown }: OrderBannersProps) {
 function UnknownOutcomeBanner({ order, areLinesShown }: OrderBannersProps) {
   const { t } = useTranslation();
   const { reconnectNow } = useActions();
-  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const isOffline = useAppState(selectIsOffline);
   const hasPendingLines = order.pendingLines.length > 0;
   if (hasPendingLines && areLinesShown) return null;
   // While offline, ConnectionBanner has the explanation and the action.

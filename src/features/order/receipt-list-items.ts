@@ -38,7 +38,8 @@ export function listReceiptItems(order: Order): ReceiptListItem[] {
     }
   }
   items.push(...listSectionItems('unsent', order.unsentLines));
-  if (order.isHeld && order.isActive)
+  if (order.isHeld && order.isActive) {
     items.push({ key: 'heldHint', type: 'hint', hint: 'heldHint' });
+  }
   return items;
 }

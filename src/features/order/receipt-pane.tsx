@@ -2,14 +2,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { ScreenBanner } from '@/components/screen-banner';
-import { hasLines, type Order } from '@/domain/order';
+import { getClosureCause, hasLines, type Order } from '@/domain/order';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
-import { sizes } from '@/ui/tokens';
 import type { EditTarget } from './line-editor';
 import { OrderBanners } from './order-banners';
 import { InactiveReceiptFooter, ReceiptFooter } from './receipt-footer';
@@ -52,9 +51,7 @@ function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 
 
 function InactiveContent({ order, isClosedElsewhere, onEdit }: ContentProps) {
   const { t } = useTranslation();
-  const status = order?.status;
-  const cause = status === 'closed' || status === 'cancelled' ? status : 'missing';
-  const text = t(`order.inactive.${cause}`);
+  const text = t(`common.receiptClosed.${getClosureCause(order?.status)}`);
   const hasList = order !== null && hasLines(order);
   return (
     <>
@@ -88,7 +85,7 @@ export function ReceiptPane({
   const { order, onEdit } = contentProps;
   return (
     <>
-      <View style={styles.content}>
+      <View style={layout.readableColumn}>
         {order?.isActive ? (
           <ActiveContent order={order} onEdit={onEdit} />
         ) : (
@@ -103,7 +100,3 @@ export function ReceiptPane({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
-});

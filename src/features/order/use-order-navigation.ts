@@ -61,7 +61,8 @@ export function useOrderNavigation({ receiptId, origin, isReceiptShown, isEditin
   }
 
   async function openCheckout(screen: 'split' | 'pay') {
-    // After a failure openAfterSending opens Receipt, whose content this screen already shows.
+    // A failure must stay on this screen, whereas openAfterSending would open another Receipt.
+    // openAfterSending then sends only the products that were tapped during this request.
     const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
     if (isConfirmed && canNavigate()) await openAfterSending({ receiptId }, screen);
   }

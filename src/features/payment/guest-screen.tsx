@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppState, useFormatters } from '@/components/app-context';
+import { ClosedReceipt } from '@/components/closed-receipt';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { TableHeader } from '@/components/table-header';
 import { useReceiptRoute } from '@/components/use-receipt-route';
@@ -10,7 +11,6 @@ import { Screen, ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { LineList } from './line-list';
-import { ClosedReceipt } from './unpayable-receipt';
 
 function GuestBill({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { ReceiptLine } from '@/domain/receipt';
 import { CardSegment } from '@/ui/card-segment';
 import { layout } from '@/ui/row';
-import { sizes, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 
 type LineListProps = { lines: ReceiptLine[]; renderLine(line: ReceiptLine): ReactNode };
 
 /** A scrolling card of read-only lines, which mounts only those near the viewport. */
 export function LineList({ lines, renderLine }: LineListProps) {
   return (
-    <View style={styles.column}>
+    <View style={layout.readableColumn}>
       <FlashList
         data={lines}
         keyExtractor={(line) => line.id}
@@ -27,6 +27,5 @@ export function LineList({ lines, renderLine }: LineListProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -34,6 +34,7 @@ function SuggestionKeys({ part, field, editor }: SuggestionKeysProps) {
       <QuickKey
         label={isTip ? formatShortMoney(baseCents) : t('payment.keys.exact')}
         detail={t(isTip ? 'payment.keys.noTip' : 'payment.keys.noChange')}
+        isNarrow={!isTip}
         isSelected={currentCents === baseCents}
         onPress={() => editor.applySuggestion(field, null)}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppState, useServices } from '@/components/app-context';
+import { ClosedReceipt } from '@/components/closed-receipt';
 import { TableHeader } from '@/components/table-header';
 import { useAppNavigation } from '@/components/use-app-navigation';
 import { useReceiptRoute } from '@/components/use-receipt-route';
@@ -12,9 +13,9 @@ import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
 import { PaymentForm } from './payment-form';
-import { ReceiptPane } from './receipt-pane';
+import { PaymentReceiptPane } from './payment-receipt-pane';
 import { UnknownOutcome } from './unknown-outcome';
-import { ClosedReceipt, NegativeTotal } from './unpayable-receipt';
+import { NegativeTotal } from './negative-total';
 import { useFrozenValue } from './use-frozen-value';
 import { usePaymentVisit } from './use-payment-visit';
 
@@ -52,8 +53,9 @@ export function PayScreen() {
   function renderContent() {
     if (operation?.kind === 'pay') return <UnknownOutcome parts={operation.payload.parts} />;
     if (!receipt) return <ClosedReceipt receiptId={receiptId} />;
-    if (receipt.totalCents < 0 && !draft?.parts.length)
+    if (receipt.totalCents < 0 && !draft?.parts.length) {
       return <NegativeTotal totalCents={receipt.totalCents} />;
+    }
     return (
       <PaymentForm
         receipt={receipt}
@@ -71,7 +73,7 @@ export function PayScreen() {
           <TableHeader tableId={tableId} subtitle={t('payment.title')} />
           {renderContent()}
         </View>
-        {isTablet && receipt && <ReceiptPane receipt={receipt} />}
+        {isTablet && receipt && <PaymentReceiptPane receipt={receipt} />}
       </View>
     </Screen>
   );

@@ -14,7 +14,7 @@ import type { Receipt } from '@/domain/receipt';
 import { selectFinishBlocker } from '@/state/selectors';
 import { layout } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
-import { sizes, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 import { AmountDue } from './amount-due';
 import { FinishBar } from './finish-bar';
 import { LeaveGuard } from './leave-guard';
@@ -88,7 +88,7 @@ export function PaymentForm({ receipt, draft, initialMethod, isWaiting }: Paymen
 
   return (
     <View style={[layout.fill, isWaiting && styles.frozen]}>
-      <View style={styles.column}>
+      <View style={layout.readableColumn}>
         <ScrollView
           ref={overview}
           alwaysBounceVertical={false}
@@ -136,7 +136,6 @@ export function PaymentForm({ receipt, draft, initialMethod, isWaiting }: Paymen
 
 const styles = StyleSheet.create({
   frozen: { pointerEvents: 'none' },
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   compactOverview: { flexGrow: 0, marginBottom: 10 },
   overviewContent: { flexGrow: 1 },
   summary: { gap: 10, paddingHorizontal: spacing.lg },

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
   },
-  narrow: { flex: 0.78 },
+  narrow: { flex: 0.86 },
 });

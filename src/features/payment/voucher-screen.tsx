@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState, useFormatters } from '@/components/app-context';
+import { ClosedReceipt } from '@/components/closed-receipt';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { LockBanner } from '@/components/lock-banner';
 import { TableHeader } from '@/components/table-header';
@@ -8,7 +9,6 @@ import { useAppNavigation } from '@/components/use-app-navigation';
 import { useReceiptRoute } from '@/components/use-receipt-route';
 import { calculateAvailableCents, type VoucherApplication } from '@/domain/payment-draft';
 import { Screen } from '@/ui/screen';
-import { ClosedReceipt } from './unpayable-receipt';
 import { useFrozenValue } from './use-frozen-value';
 import { VoucherForm } from './voucher-form';
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState } from '@/components/app-context';
 import { useGridColumnCount } from '@/components/table-grid';
 import { TILE_MIN_HEIGHT } from '@/components/table-tile';
+import { selectIsOffline } from '@/state/selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
@@ -19,9 +20,7 @@ export function RoomsPlaceholder() {
   const { t } = useTranslation();
   const { surfaceMuted: backgroundColor } = useColors();
   const columnCount = useGridColumnCount();
-  const hasFailed = useAppState(
-    (state) => state.syncStatus === 'offline' || state.catalogError !== null,
-  );
+  const hasFailed = useAppState((state) => selectIsOffline(state) || state.catalogError !== null);
 
   if (hasFailed) {
     return (

@@ -36,8 +36,9 @@ export function RoomsScreen() {
   function leaveRooms() {
     setQuery(null);
     const shownResult = getState().work.paymentResults.at(-1);
-    if (shownResult?.printStatus === 'printed')
+    if (shownResult?.printStatus === 'printed') {
       actions.dismissPaymentResult(shownResult.payment.receiptId);
+    }
   }
 
   function handlePress(table: Table) {

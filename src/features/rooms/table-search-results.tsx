@@ -27,8 +27,9 @@ export function TableSearchResults({ query, ...gridOptions }: GridOptions & { qu
   // Unlike `t`, `i18n.t` is the same function after the next mount.
   const matches = getTableSearch(tables, roomsById, i18n.t)(query);
 
-  if (matches.length > 0)
+  if (matches.length > 0) {
     return <TableGrid showsRoomNames tables={matches} filterKey={query} {...gridOptions} />;
+  }
   return (
     <ScreenContent>
       <EmptyState

@@ -15,7 +15,6 @@ import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { sizes } from '@/ui/tokens';
 import { SplitRow } from './split-row';
 import { SplitTotals } from './split-totals';
 
@@ -56,7 +55,7 @@ export function SplitEditor({ currentReceipt }: { currentReceipt: Receipt }) {
 
   return (
     <>
-      <View style={styles.content}>
+      <View style={layout.readableColumn}>
         <LockBanner receiptId={receipt.id} />
         {receipt.version !== initialVersion && (
           <ScreenBanner
@@ -92,7 +91,7 @@ export function SplitEditor({ currentReceipt }: { currentReceipt: Receipt }) {
           {isValid ? (
             <Button
               key="confirm-and-pay"
-              label={t('split.confirmAndPay')}
+              label={t(submission?.opensPay ? 'split.busy' : 'split.confirmAndPay')}
               isDisabled={!canSubmit}
               isBusy={submission?.opensPay}
               style={layout.fill}
@@ -114,6 +113,5 @@ export function SplitEditor({ currentReceipt }: { currentReceipt: Receipt }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   hint: { textAlign: 'center' },
 });

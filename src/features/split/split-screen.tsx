@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '@/components/app-context';
-import { ClosedReceiptScreen } from '@/components/closed-receipt-screen';
+import { ClosedReceipt } from '@/components/closed-receipt';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { TableHeader } from '@/components/table-header';
 import { useReceiptRoute } from '@/components/use-receipt-route';
@@ -11,7 +11,14 @@ export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const receipt = useAppState((state) => state.receipts[receiptId]);
-  if (!receipt) return <ClosedReceiptScreen tableId={tableId} />;
+  if (!receipt) {
+    return (
+      <Screen>
+        <TableHeader tableId={tableId} />
+        <ClosedReceipt receiptId={receiptId} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />

@@ -10,7 +10,7 @@ import type { Order } from '@/domain/order';
 import { calculateOpenCents } from '@/domain/table-summary';
 import { selectHasCapability } from '@/state/catalog-selectors';
 import { selectAttentionStatus } from '@/state/order-selectors';
-import { selectCanCheckOut } from '@/state/selectors';
+import { selectCanCheckOut, selectIsOffline } from '@/state/selectors';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -27,7 +27,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const { formatMoney } = useFormatters();
   const { openOrder, openAfterSending } = useAppNavigation();
   const age = useAge(receipt?.createdAt);
-  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const isOffline = useAppState(selectIsOffline);
   const status = useAppState((state) => selectAttentionStatus(state, order));
   const canTransfer = useAppState(
     (state) =>

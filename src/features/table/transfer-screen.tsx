@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/app-context';
-import { ClosedReceiptScreen } from '@/components/closed-receipt-screen';
+import { ClosedReceipt } from '@/components/closed-receipt';
 import { ConnectionBanner } from '@/components/connection-banner';
 import { LockBanner } from '@/components/lock-banner';
 import { RoomBrowser } from '@/components/room-browser';
@@ -24,7 +24,14 @@ export function TransferScreen() {
   const [roomId, setRoomId] = useState(sourceRoomId);
   const [targetTableId, setTargetTableId] = useState<string | null>(null);
 
-  if (!receipt) return <ClosedReceiptScreen tableId={tableId} />;
+  if (!receipt) {
+    return (
+      <Screen>
+        <TableHeader tableId={tableId} />
+        <ClosedReceipt receiptId={receiptId} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>

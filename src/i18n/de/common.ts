@@ -16,7 +16,11 @@ export const common: Translations['common'] = {
   unknownTable: 'Unbekannter Tisch',
   methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kredit', voucher: 'Gutschein' },
   conflictTitle: 'Auf anderem Gerät geändert',
-  receiptClosed: 'Dieser Bon wurde bezahlt, zusammengelegt oder storniert.',
+  receiptClosed: {
+    closed: 'Dieser Bon ist schon bezahlt.',
+    cancelled: 'Dieser Bon wurde storniert oder mit einem anderen zusammengelegt.',
+    missing: 'Dieser Bon ist nicht mehr offen.',
+  },
   lock: {
     foreignTitle: '{{label}} kassiert gerade',
     foreignMessage: 'Der Bon ist wieder frei, sobald dort kassiert oder abgebrochen wurde.',

@@ -46,9 +46,6 @@ export const order: Translations['order'] = {
   },
   empty: { title: 'Noch nichts bestellt', message: 'Hinzugefügte Artikel erscheinen hier.' },
   inactive: {
-    closed: 'Dieser Bon wurde bezahlt',
-    cancelled: 'Dieser Bon wurde storniert oder zusammengelegt',
-    missing: 'Dieser Bon ist nicht mehr offen',
     title: 'Bon abgeschlossen',
     moveDraft_one: '{{count}} Artikel auf neuen Bon',
     moveDraft_other: '{{count}} Artikel auf neuen Bon',

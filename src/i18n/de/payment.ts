@@ -77,11 +77,6 @@ export const payment: Translations['payment'] = {
     title: 'An der Kasse auszahlen',
     message: 'Der Gast bekommt Geld zurück. Das kann nur die Kasse buchen.',
   },
-  closed: {
-    closed: 'Dieser Bon ist schon bezahlt.',
-    cancelled: 'Dieser Bon wurde storniert oder mit einem anderen zusammengelegt.',
-    missing: 'Dieser Bon ist nicht mehr offen.',
-  },
   guest: { title: 'Gast zeigen', subtitle: 'Übersicht', disclaimer: 'Dies ist keine Rechnung' },
   voucher: {
     subtitle: 'Gutschein · {{amount}} offen',

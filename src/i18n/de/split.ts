@@ -9,6 +9,7 @@ export const split: Translations['split'] = {
   moveAll: 'Alle verschieben',
   confirm: 'Splitten',
   confirmAndPay: 'Splitten und kassieren',
+  busy: 'Wird gesplittet …',
   payAll: 'Alles zahlen · {{amount}}',
   moveAllHint: 'Gedrückt halten verschiebt die ganze Position.',
   nothingMoved: 'Antippen, was dieser Gast zahlt.',

@@ -14,7 +14,11 @@ export const common = {
   unknownTable: 'Unknown table',
   methods: { cash: 'Cash', debit: 'Debit', credit: 'Credit', voucher: 'Voucher' },
   conflictTitle: 'Changed on another device',
-  receiptClosed: 'This receipt has been paid, merged or cancelled.',
+  receiptClosed: {
+    closed: 'This receipt has already been paid.',
+    cancelled: 'This receipt has been cancelled or merged into another one.',
+    missing: 'This receipt is no longer open.',
+  },
   lock: {
     foreignTitle: '{{label}} is taking the payment',
     foreignMessage: 'You can change this receipt again when that is finished or cancelled.',

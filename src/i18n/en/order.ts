@@ -40,9 +40,6 @@ export const order = {
   unknown: { message: 'Send, Split and Pay wait for the result.', checkNow: 'Check now' },
   empty: { title: 'Nothing ordered yet', message: 'Items that you add appear here.' },
   inactive: {
-    closed: 'This receipt has been paid',
-    cancelled: 'This receipt has been cancelled or merged',
-    missing: 'This receipt is no longer open',
     title: 'Receipt closed',
     moveDraft_one: 'Move {{count}} item to a new receipt',
     moveDraft_other: 'Move {{count}} items to a new receipt',

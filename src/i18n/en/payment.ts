@@ -75,11 +75,6 @@ export const payment = {
     title: 'Pay out at the register',
     message: 'The guest gets money back. Only the register can book that.',
   },
-  closed: {
-    closed: 'This receipt has already been paid.',
-    cancelled: 'This receipt has been cancelled or merged into another one.',
-    missing: 'This receipt is no longer open.',
-  },
   guest: { title: 'Show guest', subtitle: 'Your order', disclaimer: 'This is not a receipt' },
   voucher: {
     subtitle: 'Voucher · {{amount}} remaining',

@@ -7,6 +7,7 @@ export const split = {
   moveAll: 'Move all',
   confirm: 'Confirm',
   confirmAndPay: 'Confirm and pay',
+  busy: 'Splitting…',
   payAll: 'Pay all · {{amount}}',
   moveAllHint: 'Hold an item to move all of it.',
   nothingMoved: 'Tap what this guest pays.',

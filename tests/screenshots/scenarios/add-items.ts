@@ -1,5 +1,5 @@
-import { findReceiptId } from '../evening';
-import { addProducts, openAddItems, sendItems } from '../ordering';
+import { findReceiptId } from '../receipt-fixtures';
+import { addProducts, openAddItems, sendItems } from '../order-driver';
 
 const FREQUENT_PRODUCT_IDS = [
   'lager',

@@ -1,4 +1,4 @@
-import { seedEvening } from '../evening';
+import { seedOpenReceipts } from '../receipt-fixtures';
 
 export const APP_SCENARIOS = [
   {
@@ -11,7 +11,7 @@ export const APP_SCENARIOS = [
   {
     state: 'error-boundary',
     logsErrors: true,
-    prepareRegister: seedEvening,
+    prepareRegister: seedOpenReceipts,
     async enterState({ page, t, waitForText, openTable }) {
       await waitForText(t('rooms.tile.free'));
       // The next render of an amount throws.

@@ -5,7 +5,7 @@ import {
   openReceipt,
   sendItems,
   typeNote,
-} from '../ordering';
+} from '../order-driver';
 
 const RECENT_NOTES = ['To share', 'Small portion', 'No cranberries'];
 const MAX_LENGTH_NOTE =

@@ -1,4 +1,4 @@
-import { seedEvening } from '../evening';
+import { seedOpenReceipts } from '../receipt-fixtures';
 import { createPayDriver } from '../pay-driver';
 
 function seedTable(qtyByProductId) {
@@ -197,7 +197,7 @@ export const PAY_SCENARIOS = [
   },
 ].map(({ enterState, ...scenario }) => ({
   screen: 'pay',
-  prepareRegister: seedEvening,
+  prepareRegister: seedOpenReceipts,
   enterState: (driver) => enterState(createPayDriver(driver)),
   ...scenario,
 }));

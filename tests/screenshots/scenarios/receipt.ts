@@ -1,5 +1,5 @@
-import { findReceiptId } from '../evening';
-import { enterDraft, openReceipt, sendItems, showReceipt } from '../ordering';
+import { findReceiptId } from '../receipt-fixtures';
+import { enterDraft, openReceipt, sendItems, showReceipt } from '../order-driver';
 
 async function openLongReceipt(driver, lineCount) {
   const { products } = driver.operator.getCatalog();
@@ -79,7 +79,7 @@ export const RECEIPT_SCENARIOS = [
     async enterState({ operator, ...driver }) {
       await enterDraft(driver);
       operator.payReceipt(findReceiptId(operator, 't-12'));
-      await driver.waitForText(driver.t('order.inactive.closed'));
+      await driver.waitForText(driver.t('common.receiptClosed.closed'));
     },
   },
   {
@@ -88,7 +88,7 @@ export const RECEIPT_SCENARIOS = [
       await openReceipt(driver);
       await driver.waitForText(driver.t('common.total'));
       operator.cancelReceipt(findReceiptId(operator, 't-12'));
-      await driver.waitForText(driver.t('order.inactive.cancelled'));
+      await driver.waitForText(driver.t('common.receiptClosed.cancelled'));
     },
   },
   {

@@ -1,4 +1,4 @@
-import { findReceiptId, leaveUnsentDraft, seedEvening } from '../evening';
+import { findReceiptId, leaveUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 function waitForTables({ t, waitForText }) {
   return waitForText(t('rooms.tile.free'));
@@ -132,4 +132,4 @@ export const ROOMS_SCENARIOS = [
       await waitForTables(driver);
     },
   },
-].map((scenario) => ({ screen: 'rooms', prepareRegister: seedEvening, ...scenario }));
+].map((scenario) => ({ screen: 'rooms', prepareRegister: seedOpenReceipts, ...scenario }));

@@ -1,4 +1,4 @@
-import { leaveUnsentDraft, seedEvening } from '../evening';
+import { leaveUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 async function openSettings({ t, clickControlStartingWith }) {
   await clickControlStartingWith(t('rooms.settings'));
@@ -48,7 +48,7 @@ export const SETTINGS_SCENARIOS = [
   },
   {
     state: 'disconnect-confirmation',
-    prepareRegister: seedEvening,
+    prepareRegister: seedOpenReceipts,
     async enterState(driver) {
       await leaveUnsentDraft(driver);
       await openSettings(driver);

@@ -1,5 +1,5 @@
 import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/press-guard';
-import { findReceiptId, seedEvening } from '../evening';
+import { findReceiptId, seedOpenReceipts } from '../receipt-fixtures';
 
 async function moveUnits(driver, productIds) {
   await driver.openTable('8');
@@ -43,4 +43,4 @@ export const SPLIT_SCENARIOS = [
       await driver.waitForText(driver.t('common.conflictTitle'));
     },
   },
-].map((scenario) => ({ screen: 'split', prepareRegister: seedEvening, ...scenario }));
+].map((scenario) => ({ screen: 'split', prepareRegister: seedOpenReceipts, ...scenario }));

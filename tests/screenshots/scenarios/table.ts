@@ -1,4 +1,4 @@
-import { findReceiptId, leaveUnsentDraft, seedEvening } from '../evening';
+import { findReceiptId, leaveUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 async function openTransfer({ t, openTable, clickControl }) {
   await openTable('8');
@@ -42,4 +42,4 @@ export const TABLE_SCENARIOS = [
       await driver.openTable('1');
     },
   },
-].map((scenario) => ({ screen: 'table', prepareRegister: seedEvening, ...scenario }));
+].map((scenario) => ({ screen: 'table', prepareRegister: seedOpenReceipts, ...scenario }));

@@ -1,4 +1,4 @@
-import { seedEvening } from '../evening';
+import { seedOpenReceipts } from '../receipt-fixtures';
 import { createPayDriver } from '../pay-driver';
 
 const CODE = 'GS-2041-7730';
@@ -53,7 +53,7 @@ export const VOUCHER_SCENARIOS = [
 ].map(({ enterState, ...scenario }) => ({
   screen: 'voucher',
   storage: { 'preview.cameraPermission': 'granted' },
-  prepareRegister: seedEvening,
+  prepareRegister: seedOpenReceipts,
   enterState: (driver) => enterState(createPayDriver(driver)),
   ...scenario,
 }));

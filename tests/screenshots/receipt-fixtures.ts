@@ -13,7 +13,7 @@ const ORDERS = [
 ];
 
 /** Opens receipts of different ages. Table 8 has €56.10, table 12 has €23.40, table 2 is free. */
-export function seedEvening({ operator, advanceMinutes }) {
+export function seedOpenReceipts({ operator, advanceMinutes }) {
   for (const [tableId, qtyByProductId, minuteCount] of ORDERS) {
     const items = Object.entries(qtyByProductId).map(([productId, qty]) => ({ productId, qty }));
     operator.createReceipt(tableId, items);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/app-context';
 import { LineSummary } from '@/components/line-summary';
 import type { Receipt } from '@/domain/receipt';
+import { selectIsOffline } from '@/state/selectors';
 import { layout, Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
@@ -11,11 +12,11 @@ import { sizes, spacing } from '@/ui/tokens';
 import { LineList } from './line-list';
 
 /** The receipt beside Pay on a tablet. */
-export function ReceiptPane({ receipt }: { receipt: Receipt }) {
+export function PaymentReceiptPane({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
-  const isOffline = useAppState((state) => state.syncStatus === 'offline');
+  const isOffline = useAppState(selectIsOffline);
   return (
     <View style={[styles.pane, { borderColor: colors.border }]}>
       <Row style={styles.header}>

@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { renderReceipt } from '@tests/support/order-driver';
+import { openTable, pressControl } from '@tests/support/user';
+
+/** A restart holds the draft, and ends on Rooms. */
+async function renderHeldDraft() {
+  const app = await renderReceipt([{ productId: 'cola', qty: 1 }]);
+  await pressControl('One more Cola');
+  await app.restartApp();
+  await screen.findByText('Live');
+  return app;
+}
+
+test('the bar on Rooms opens an unsent draft', async () => {
+  await renderHeldDraft();
+
+  await pressControl('Table 2: 1 item not sent');
+
+  expect(await screen.findByText('Not sent yet · €4.00')).toBeOnTheScreen();
+});
+
+test.each(['Cash', 'Split'])('%s on Table opens Receipt while a draft is held', async (label) => {
+  await renderHeldDraft();
+  await openTable('2');
+
+  await pressControl(label);
+
+  expect(await screen.findByText('Not sent yet · €4.00')).toBeOnTheScreen();
+});
+
+test('a conflict is a toast away from its receipt', async () => {
+  const { operator, receiptId } = await renderHeldDraft();
+
+  operator.addItems(receiptId, [{ productId: 'tea', qty: 1 }]);
+
+  expect(
+    await screen.findByText('Table 2: check the receipt before you continue.'),
+  ).toBeOnTheScreen();
+});
