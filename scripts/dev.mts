@@ -1,3 +1,4 @@
+// An ES module, because concurrently fails when tsx loads it as CommonJS.
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { concurrently } from 'concurrently';
@@ -8,7 +9,7 @@ import { LOOPBACK_HOST, selectAdvertisedHost, WILDCARD_HOST } from '@dev/simulat
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
 
-// These keep the Expo CLI off the internet and stop it from probing the local network.
+// With these, the Expo CLI works without internet and does not probe the local network.
 const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
