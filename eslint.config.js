@@ -33,6 +33,11 @@ const EXTRA_PATTERNS = {
 
 const NO_DEV = { regex: '^@(dev|tests)/|/dev/', message: 'src/ never imports dev/ or tests/.' };
 
+const NO_TOOLKIT_BARREL = {
+  regex: '^es-toolkit(/[^/]+)?$',
+  message: 'Metro bundles every export. Import one function, such as es-toolkit/array/uniq.',
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
 }
@@ -70,6 +75,13 @@ module.exports = defineConfig([
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   // Immer recipes remove record entries with delete.
   { files: ['src/state/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
+  // React Compiler silently skips a component whose syntax it does not support.
+  { files: ['src/**'], rules: { 'react-hooks/todo': 'error' } },
+  {
+    files: ['index.tsx', 'src/**', 'dev/fake-register/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [NO_TOOLKIT_BARREL] }] },
+  },
   restrictImports(['src/*.tsx'], [NO_DEV]),
   ...Object.entries(ALLOWED_LAYERS).map(restrictLayer),
   restrictImports(

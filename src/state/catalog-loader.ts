@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { RegisterClient } from '@/register/register-client';
 import type { StateStore } from './app-state';
 import { getSyncError } from './sync-error';

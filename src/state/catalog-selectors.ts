@@ -1,4 +1,5 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { weakMapMemoize } from 'reselect';
 import type { Capability, Catalog, Product, Table } from '@/domain/catalog';
 import type { AppState } from './app-state';

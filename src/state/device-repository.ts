@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt } from 'es-toolkit/util/attempt';
 import type { Connection } from '@/domain/connection';
 import type { BaseContext } from './store-context';
 import { deviceDataSchema, type DeviceData } from './stored-data';

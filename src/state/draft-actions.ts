@@ -1,4 +1,6 @@
-import { isEqual, partition, uniq } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Product } from '@/domain/catalog';
 import {
   addLines,

@@ -1,4 +1,6 @@
-import { groupBy, sortBy, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { weakMapMemoize } from 'reselect';
 import { hasChanges } from '@/domain/draft';
 import { buildOrder, type Order } from '@/domain/order';

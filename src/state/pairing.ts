@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { match } from 'ts-pattern';
 import { DEMO_HOST } from '@/domain/address';
 import type { PairingTarget } from '@/domain/pairing-input';

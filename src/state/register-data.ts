@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Receipt } from '@/domain/receipt';
 import type { Snapshot } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';

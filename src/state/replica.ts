@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import { isReceiptActive, type Receipt } from '@/domain/receipt';
 import type { Snapshot } from '@/domain/snapshot';
 import { EMPTY_REPLICA, type Replica } from './app-state';

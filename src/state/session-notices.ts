@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { SessionNotice } from '@/domain/notice';
 import type { StateStore } from './app-state';
 

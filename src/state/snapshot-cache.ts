@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import type { CancelTimer } from '@/platform/clock';
 import type { BaseContext } from './store-context';
 import { cachedCatalogSchema, cachedSnapshotSchema } from './stored-data';
