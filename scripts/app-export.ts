@@ -37,6 +37,17 @@ export function measureBytecodeBytes(exportDirectory: string, platform: Platform
   return statSync(path.join(exportDirectory, bundle)).size;
 }
 
+export function checkBytecodeSize(platform: Platform, byteCount: number): void {
+  if (byteCount <= MAX_BYTECODE_BYTES) return;
+  throw new Error(
+    `The ${platform} bytecode must have at most ${MAX_BYTECODE_BYTES} bytes, received ${byteCount}`,
+  );
+}
+
+export function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
+}
+
 /** Lists the bundled sources from tests/ and dev/, except the demo mode's dev/fake-register/. */
 export function findDevelopmentSources(exportDirectory: string, platform: Platform): string[] {
   const { bundle } = listExportedFiles(exportDirectory, platform);

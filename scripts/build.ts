@@ -4,15 +4,13 @@ import path from 'node:path';
 import {
   APP_CONFIG_FILE_NAME,
   APP_EXPORT_DIRECTORY,
+  checkBytecodeSize,
   findDevelopmentSources,
+  formatMegabytes,
   MAX_BYTECODE_BYTES,
   measureBytecodeBytes,
   PLATFORMS,
 } from './app-export';
-
-function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / 1_000_000).toFixed(2)} MB`;
-}
 
 execSync(`expo export --source-maps --output-dir ${APP_EXPORT_DIRECTORY}`, { stdio: 'inherit' });
 
@@ -21,7 +19,9 @@ for (const platform of PLATFORMS) {
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle must not contain ${developmentSources.join(', ')}`);
   }
-  const size = formatMegabytes(measureBytecodeBytes(APP_EXPORT_DIRECTORY, platform));
+  const byteCount = measureBytecodeBytes(APP_EXPORT_DIRECTORY, platform);
+  checkBytecodeSize(platform, byteCount);
+  const size = formatMegabytes(byteCount);
   console.log(`${platform}: ${size} of bytecode (limit ${formatMegabytes(MAX_BYTECODE_BYTES)})`);
 }
 

@@ -1,4 +1,8 @@
-import { findDevelopmentSources, measureBytecodeBytes } from '../../scripts/app-export';
+import {
+  checkBytecodeSize,
+  findDevelopmentSources,
+  measureBytecodeBytes,
+} from '../../scripts/app-export';
 import { writeFixtureExport } from './release-fixtures';
 
 test('finds bundled sources from dev/ and tests/', () => {
@@ -27,4 +31,12 @@ test('rejects a source map whose path format would hide dev/ sources', () => {
 
 test("measures the platform's bundle", () => {
   expect(measureBytecodeBytes(writeFixtureExport(), 'android')).toBe(16);
+});
+
+test('accepts bytecode of exactly 5.5 MB', () => {
+  expect(() => checkBytecodeSize('ios', 5_500_000)).not.toThrow();
+});
+
+test('rejects bytecode above 5.5 MB', () => {
+  expect(() => checkBytecodeSize('ios', 5_500_001)).toThrow('5500000 bytes, received 5500001');
 });
