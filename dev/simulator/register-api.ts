@@ -1,6 +1,5 @@
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
 import { cors } from 'hono/cors';
-import { streamSSE } from 'hono/streaming';
 import type { z } from 'zod';
 import { idSchema } from '@/domain/primitives';
 import type { WriteResponse } from '@/domain/write';
@@ -54,15 +53,20 @@ function encodeResolution(context: Context, result: RegisterResult<WriteResponse
     : context.json(body, httpStatus);
 }
 
+/** Not Hono's streamSSE: its chain of streams per device delays each event when many are paired. */
 function streamEvents(context: Context, client: InProcessClient): Response {
-  return streamSSE(context, async (stream) => {
-    const controller = new AbortController();
-    stream.onAbort(() => controller.abort());
-    await client.streamEvents(
-      (event) => void stream.writeSSE({ data: JSON.stringify(event) }),
-      controller.signal,
-    );
+  const controller = new AbortController();
+  const body = new ReadableStream({
+    async start(stream) {
+      await client.streamEvents(
+        (event) => stream.enqueue(Buffer.from(`data: ${JSON.stringify(event)}\n\n`)),
+        controller.signal,
+      );
+      if (!controller.signal.aborted) stream.close();
+    },
+    cancel: () => controller.abort(),
   });
+  return context.body(body, 200, { 'content-type': 'text/event-stream' });
 }
 
 /** Hono's bodyLimit throws for a request without Content-Length unless global Request is overridden. */
