@@ -70,7 +70,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.strict] },
+  { files: ['**/*.{ts,mts,tsx}'], extends: [typescriptEslint.configs.strict] },
   { rules: { curly: ['error', 'multi-line'] } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   // Immer recipes remove record entries with delete.

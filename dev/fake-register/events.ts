@@ -9,6 +9,6 @@ export function publishEvent(state: RegisterState, event: RegisterEvent): void {
 /** Closes the streams of deviceId, or all streams if it is omitted. */
 export function closeStreams(state: RegisterState, deviceId?: string): void {
   for (const stream of state.streams) {
-    if (deviceId === undefined || stream.deviceId === deviceId) stream.close();
+    if (deviceId === undefined || stream.deviceId === deviceId) stream.closeStream();
   }
 }

@@ -32,7 +32,7 @@ export type Switches = { isPluginEnabled: boolean; hasPaper: boolean; allowsRedu
 export type EventStream = {
   deviceId: string;
   sendEvent(event: RegisterEvent): void;
-  close(): void;
+  closeStream(): void;
 };
 
 /** `fingerprint` identifies the request. It is null for a key that was aborted before its request. */

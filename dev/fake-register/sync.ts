@@ -31,7 +31,7 @@ export function streamEvents(
   signal: AbortSignal,
 ): Promise<void> {
   return new Promise((resolve) => {
-    const stream: EventStream = { deviceId, sendEvent, close };
+    const stream: EventStream = { deviceId, sendEvent, closeStream };
     let cancelHeartbeat = state.clock.startTimer(HEARTBEAT_INTERVAL_MS, sendHeartbeat);
 
     function sendEvent(event: RegisterEvent) {
@@ -47,15 +47,15 @@ export function streamEvents(
       cancelHeartbeat = state.clock.startTimer(HEARTBEAT_INTERVAL_MS, sendHeartbeat);
     }
 
-    function close() {
+    function closeStream() {
       cancelHeartbeat();
       state.streams.delete(stream);
-      signal.removeEventListener('abort', close);
+      signal.removeEventListener('abort', closeStream);
       resolve();
     }
 
     state.streams.add(stream);
-    signal.addEventListener('abort', close);
+    signal.addEventListener('abort', closeStream);
     sendEvent({ type: 'snapshot', snapshot: createSnapshot(state) });
   });
 }

@@ -1,6 +1,5 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConnectionBanner } from '@/components/connection-banner';
@@ -24,18 +23,11 @@ type ContentProps = {
 
 function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 'onEdit'>) {
   const { t } = useTranslation();
-  // A hidden FlashList caches a height of 0 for each row, so it is mounted only while it has space.
-  const [hasSpace, setHasSpace] = useState(true);
   return (
     <>
       <OrderBanners order={order} areLinesShown />
       {hasLines(order) ? (
-        <View
-          style={layout.fill}
-          onLayout={({ nativeEvent }) => setHasSpace(nativeEvent.layout.height > 0)}
-        >
-          {hasSpace && <ReceiptList order={order} onEdit={onEdit} />}
-        </View>
+        <ReceiptList order={order} onEdit={onEdit} />
       ) : (
         <ScreenContent>
           <EmptyState

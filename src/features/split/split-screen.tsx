@@ -11,19 +11,11 @@ export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const receipt = useAppState((state) => state.receipts[receiptId]);
-  if (!receipt) {
-    return (
-      <Screen>
-        <TableHeader tableId={tableId} />
-        <ClosedReceipt receiptId={receiptId} />
-      </Screen>
-    );
-  }
   return (
     <Screen>
       <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
       <ConnectionBanner />
-      <SplitEditor currentReceipt={receipt} />
+      {receipt ? <SplitEditor currentReceipt={receipt} /> : <ClosedReceipt receiptId={receiptId} />}
     </Screen>
   );
 }
