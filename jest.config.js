@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '(@)?react-native',
   '(@)?expo',
@@ -53,6 +55,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Each suite that loads React Native leaves memory behind, so a worker restarts at this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedOptions,

@@ -35,7 +35,7 @@ function PassiveWrapper({ children }: PropsWithChildren) {
   return <View style={styles.passive}>{children}</View>;
 }
 
-/** Cards appear below the header and pills over its title, so neither covers Back or the footer. */
+/** Cards appear below the header and pills inside it, so neither covers Back or the footer. */
 export function Toasters() {
   const { top } = useSafeAreaInsets();
   return (
@@ -122,7 +122,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   pill: {
-    alignSelf: 'center',
+    alignSelf: 'flex-end',
+    // Ends left of the two icon buttons in the header of Rooms.
+    marginRight: 2 * sizes.touchTarget,
     minHeight: 44,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
