@@ -24,6 +24,18 @@ test('moves a receipt to a free table', async () => {
   expect(operator.listReceipts()).toMatchObject([{ tableId: 't-2', totalCents: 450 }]);
 });
 
+test('keeps the source table in the title while the response to a move is pending', async () => {
+  const { network } = await renderOccupiedTable();
+  network.holdResponses(/transfer/);
+
+  await pressControl('Move');
+  await openTable('2');
+  await pressControl('Move here');
+
+  await screen.findByLabelText(/^Table 2, €4.50/);
+  expect(screen.getByRole('heading', { name: 'Table 8' })).toBeOnTheScreen();
+});
+
 test('merges a receipt into the receipt of another table', async () => {
   const { operator } = await renderOccupiedTable();
   operator.createReceipt('t-2', [{ productId: 'tea', qty: 1 }]);

@@ -31,6 +31,14 @@ export function createTestNetwork(fetch) {
       return releaseRequests;
     },
 
+    /** The register handles the requests that match `pattern`, but their responses never arrive. */
+    holdResponses(pattern) {
+      interceptRequest = async (request, sendRequest) => {
+        const response = await sendRequest();
+        return pattern.test(request) ? new Promise(() => undefined) : response;
+      };
+    },
+
     /** The register handles the request that matches `pattern`; Wi-Fi fails before its response. */
     dropWifiAfter(pattern) {
       interceptRequest = async (request, sendRequest) => {

@@ -36,7 +36,7 @@ export function TransferScreen() {
   return (
     <Screen>
       <TableHeader
-        tableId={tableId}
+        tableId={receipt.tableId}
         subtitle={t('table.transfer.subtitle', { amount: formatMoney(receipt.totalCents) })}
       />
       <ConnectionBanner />
