@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
@@ -42,21 +43,27 @@ function restrictImports(files, patterns) {
   return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
 }
 
-function restrictLayer([layer, allowedLayers]) {
-  // A feature reaches its own files by relative path, so no feature can import another.
-  const importableLayers = layer === 'features' ? allowedLayers : [layer, ...allowedLayers];
+/** `directory` is a layer or one feature. It may import itself and `allowedLayers`. */
+function restrictDirectory(directory, allowedLayers) {
+  const importablePaths = [directory, ...allowedLayers];
   return restrictImports(
-    [`src/${layer}/**/*.{ts,tsx}`],
+    [`src/${directory}/**/*.{ts,tsx}`],
     [
       NO_DEV,
       { regex: '^\\.\\./', message: 'Use the @/ alias outside this directory.' },
       {
-        regex: `^@/(?!(${importableLayers.join('|')})/)`,
-        message: `${layer} may import only: ${importableLayers.join(', ')}.`,
+        regex: `^@/(?!(${importablePaths.join('|')})/)`,
+        message: `${directory} may import only: ${importablePaths.join(', ')}.`,
       },
-      ...(EXTRA_PATTERNS[layer] ?? []),
+      ...(EXTRA_PATTERNS[directory] ?? []),
     ],
   );
+}
+
+function restrictLayer([layer, allowedLayers]) {
+  const directories =
+    layer === 'features' ? readdirSync('src/features').map((name) => `features/${name}`) : [layer];
+  return directories.map((directory) => restrictDirectory(directory, allowedLayers));
 }
 
 module.exports = defineConfig([
@@ -75,6 +82,10 @@ module.exports = defineConfig([
   { files: TEST_FILES, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   // Immer recipes remove record entries with delete.
   { files: ['src/state/**'], rules: { '@typescript-eslint/no-dynamic-delete': 'off' } },
+  {
+    files: ['src/**', 'dev/**'],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   // React Compiler silently skips a component whose syntax it does not support.
   { files: ['src/**'], rules: { 'react-hooks/todo': 'error' } },
   {
@@ -83,7 +94,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [NO_TOOLKIT_BARREL] }] },
   },
   restrictImports(['src/*.tsx'], [NO_DEV]),
-  ...Object.entries(ALLOWED_LAYERS).map(restrictLayer),
+  ...Object.entries(ALLOWED_LAYERS).flatMap(restrictLayer),
   restrictImports(
     ['index.tsx'],
     [{ regex: 'dev/(?!fake-register/)', message: 'Only dev/fake-register ships in a release.' }],

@@ -2,8 +2,8 @@
 import { launchDecision } from '@/platform/launch-decision';
 import { registerRootComponent } from 'expo';
 import { fetch } from 'expo/fetch';
-import type { Services } from '@/components/services';
-import { isPrivateHost } from '@/domain/address';
+import type { Services } from '@/components/providers/services';
+import { isPrivateHost } from '@/domain/pairing/address';
 import { createExpoServices } from '@/platform/expo-services';
 import { createHttpClient } from '@/register/http/http-client';
 import { Root } from '@/root';

@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import type { Services } from '@/components/services';
+import type { Services } from '@/components/providers/services';
 import { systemClock } from '@/platform/clock';
 import { createHttpClient } from '@/register/http/http-client';
 import { createDemoClient, DEMO_VOUCHERS } from './fake-register/demo-client';

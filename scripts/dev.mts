@@ -3,7 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { concurrently } from 'concurrently';
 import QRCode from 'qrcode';
-import { DEFAULT_PORT } from '@/domain/address';
+import { DEFAULT_PORT } from '@/domain/pairing/address';
 import { LOOPBACK_HOST, selectAdvertisedHost, WILDCARD_HOST } from '@dev/simulator/advertised-host';
 
 const PHONE_PORT = 8081;

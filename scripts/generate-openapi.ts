@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
 import { groupBy, mapValues, omit, pascalCase } from 'es-toolkit';
 import { z } from 'zod';
-import { DEFAULT_PORT } from '@/domain/address';
-import { catalogSchema } from '@/domain/catalog';
-import { paymentPartSchema, paymentSchema } from '@/domain/payment';
+import { DEFAULT_PORT } from '@/domain/pairing/address';
+import { catalogSchema } from '@/domain/catalog/catalog';
+import { paymentPartSchema, paymentSchema } from '@/domain/payment/payment';
 import { counterSchema, idSchema, timestampSchema } from '@/domain/primitives';
-import { receiptSchema } from '@/domain/receipt';
+import { receiptSchema } from '@/domain/order/receipt';
 import { epochSchema, snapshotSchema } from '@/domain/snapshot';
 import { uiReleaseSchema } from '@/domain/ui-release';
 import { API_PREFIX, ENDPOINTS, formatPath, type Endpoint } from '@/register/http/endpoints';

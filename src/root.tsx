@@ -2,8 +2,8 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
-import { AppProviders } from '@/components/app-providers';
-import type { Services } from '@/components/services';
+import { AppProviders } from '@/components/providers/app-providers';
+import type { Services } from '@/components/providers/services';
 import { fontSources } from '@/ui/fonts';
 
 const routeContext = require.context('./app');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { catalogSchema } from '@/domain/catalog';
+import { catalogSchema } from '@/domain/catalog/catalog';
 import type { Language } from '@/domain/language';
 import { systemClock } from '@/platform/clock';
 import { getValue } from '@tests/contract/results';

@@ -1,8 +1,8 @@
 import type { Language } from '@/domain/language';
-import type { SampleVoucher } from '@/domain/voucher';
+import type { SampleVoucher } from '@/domain/payment/voucher';
 import type { RegisterClient } from '@/register/register-client';
 import { createInProcessClient } from './in-process-client';
-import { createInnCatalog } from './inn-catalog';
+import { createSampleCatalog } from './sample-catalog';
 import { createRegisterState, type RegisterOptions } from './register-state';
 import { issueVoucher } from './vouchers';
 
@@ -30,7 +30,7 @@ export function createDemoClient({ clock, createId, language }: DemoOptions): Re
   const state = createRegisterState({
     clock,
     createId,
-    catalog: createInnCatalog(language),
+    catalog: createSampleCatalog(language),
     registerId,
     registerName,
     receiptNumberPrefix: 'DEMO-',

@@ -1,4 +1,4 @@
-import type { Receipt, ReceiptLine } from '@/domain/receipt';
+import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
 import type { LinesPayload, PrintStatus, SplitPayload } from '@/domain/write';
 import { createSoldOutMessage, MESSAGES } from './messages';
 import { printOrder } from './printer';

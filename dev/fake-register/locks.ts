@@ -1,4 +1,4 @@
-import type { Receipt } from '@/domain/receipt';
+import type { Receipt } from '@/domain/order/receipt';
 import type { LockReference } from '@/register/register-client';
 import { getReceipt, getWritableReceipt, saveReceipt } from './receipts';
 import { getTimestamp, type Device, type RegisterState } from './register-state';

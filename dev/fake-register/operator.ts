@@ -1,6 +1,6 @@
-import type { Product } from '@/domain/catalog';
-import type { Payment, PaymentPart } from '@/domain/payment';
-import type { Receipt } from '@/domain/receipt';
+import type { Product } from '@/domain/catalog/catalog';
+import type { Payment, PaymentPart } from '@/domain/payment/payment';
+import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
 import { closeStreams, publishEvent } from './events';
 import { changeLines } from './lines';

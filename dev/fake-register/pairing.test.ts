@@ -1,6 +1,6 @@
 import { createRegisterFixture } from '@tests/simulator/register-fixture';
 
-async function createFixtureAfterWrongCodes(idempotencyKeys: string[]) {
+async function createFixtureAfterFailedAttempts(idempotencyKeys: string[]) {
   const fixture = await createRegisterFixture();
   for (const key of idempotencyKeys) await fixture.sendCode('wrong', key);
   return fixture;
@@ -19,13 +19,13 @@ test.each([
 });
 
 test('accepts a code after four wrong codes', async () => {
-  const { operator, sendCode } = await createFixtureAfterWrongCodes(['a', 'b', 'c', 'd']);
+  const { operator, sendCode } = await createFixtureAfterFailedAttempts(['a', 'b', 'c', 'd']);
 
   expect(await sendCode(operator.createPairingCode())).toMatchObject({ ok: true });
 });
 
 test('refuses any code after five wrong codes', async () => {
-  const { operator, sendCode } = await createFixtureAfterWrongCodes(['a', 'b', 'c', 'd', 'e']);
+  const { operator, sendCode } = await createFixtureAfterFailedAttempts(['a', 'b', 'c', 'd', 'e']);
 
   const result = await sendCode(operator.createPairingCode());
 
@@ -33,7 +33,7 @@ test('refuses any code after five wrong codes', async () => {
 });
 
 test('ends the rate limit after a minute', async () => {
-  const { clock, operator, sendCode } = await createFixtureAfterWrongCodes([
+  const { clock, operator, sendCode } = await createFixtureAfterFailedAttempts([
     'a',
     'b',
     'c',
@@ -47,7 +47,7 @@ test('ends the rate limit after a minute', async () => {
 });
 
 test('counts the retries of one wrong code once', async () => {
-  const { operator, sendCode } = await createFixtureAfterWrongCodes(['a', 'a', 'a', 'a', 'a']);
+  const { operator, sendCode } = await createFixtureAfterFailedAttempts(['a', 'a', 'a', 'a', 'a']);
 
   expect(await sendCode(operator.createPairingCode())).toMatchObject({ ok: true });
 });

@@ -11,7 +11,7 @@ import { captureResult, createAccessError, createRefusal, parseRequest } from '.
 
 const CODE_LIFETIME_MS = 5 * 60_000;
 const RATE_LIMIT_WINDOW_MS = 60_000;
-const MAX_WRONG_CODE_COUNT = 5;
+const MAX_FAILED_ATTEMPT_COUNT = 5;
 
 export function createPairingCode(state: RegisterState): string {
   const code = deriveDigits(state.createId(), 6);
@@ -26,13 +26,13 @@ export function isPairingCodeValid(state: RegisterState, code: string): boolean 
 }
 
 function isRateLimited(state: RegisterState): boolean {
-  const oldestCountedTimeMs = state.wrongCodeTimesMs.at(-MAX_WRONG_CODE_COUNT) ?? -Infinity;
+  const oldestCountedTimeMs = state.failedAttemptTimesMs.at(-MAX_FAILED_ATTEMPT_COUNT) ?? -Infinity;
   return state.clock.getTimeMs() - oldestCountedTimeMs < RATE_LIMIT_WINDOW_MS;
 }
 
 function redeemPairingCode(state: RegisterState, code: string, deviceLabel: string): Pairing {
   if (!state.pairingCodeExpiriesMs.has(code)) {
-    state.wrongCodeTimesMs.push(state.clock.getTimeMs());
+    state.failedAttemptTimesMs.push(state.clock.getTimeMs());
     throw createRefusal('pairing_code_invalid', MESSAGES.pairingCodeInvalid);
   }
   if (!isPairingCodeValid(state, code)) {

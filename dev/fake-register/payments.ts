@@ -4,8 +4,8 @@ import {
   findPaymentError,
   type Payment,
   type PaymentPart,
-} from '@/domain/payment';
-import type { Receipt } from '@/domain/receipt';
+} from '@/domain/payment/payment';
+import type { Receipt } from '@/domain/order/receipt';
 import type { WriteResponse } from '@/domain/write';
 import { MESSAGES } from './messages';
 import { printReceipt } from './printer';

@@ -4,8 +4,8 @@ import {
   calculateTipCents,
   type Payment,
   type PaymentPart,
-} from '@/domain/payment';
-import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/receipt';
+} from '@/domain/payment/payment';
+import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/order/receipt';
 import type { PrintStatus } from '@/domain/write';
 import { getTable } from './receipts';
 import type { PrintJob, RegisterState } from './register-state';

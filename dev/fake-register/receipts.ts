@@ -1,11 +1,11 @@
-import type { Table } from '@/domain/catalog';
+import type { Table } from '@/domain/catalog/catalog';
 import {
   calculateTotalCents,
   getLockStatus,
   isReceiptActive,
   NEW_RECEIPT_VERSION,
   type Receipt,
-} from '@/domain/receipt';
+} from '@/domain/order/receipt';
 import { publishEvent } from './events';
 import { MESSAGES } from './messages';
 import { getTimestamp, type Device, type RegisterState } from './register-state';

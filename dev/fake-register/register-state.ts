@@ -1,8 +1,8 @@
-import type { Catalog, Product, Table } from '@/domain/catalog';
-import type { Payment } from '@/domain/payment';
-import type { Receipt } from '@/domain/receipt';
+import type { Catalog, Product, Table } from '@/domain/catalog/catalog';
+import type { Payment } from '@/domain/payment/payment';
+import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
-import type { VoucherKind } from '@/domain/voucher';
+import type { VoucherKind } from '@/domain/payment/voucher';
 import type { WriteResponse } from '@/domain/write';
 import type { Clock } from '@/platform/clock';
 import type { RegisterResult } from '@/register/errors';
@@ -57,7 +57,7 @@ export type RegisterState = Required<RegisterOptions> &
     devicesByToken: Map<string, Device>;
     pairingCodeExpiriesMs: Map<string, number>;
     pairingResultsByKey: Map<string, StoredResult<Pairing>>;
-    wrongCodeTimesMs: number[];
+    failedAttemptTimesMs: number[];
     vouchersByKey: Map<string, Voucher>;
     payments: Payment[];
     printJobs: PrintJob[];
@@ -92,7 +92,7 @@ export function createRegisterState(options: RegisterOptions): RegisterState {
     devicesByToken: new Map(),
     pairingCodeExpiriesMs: new Map(),
     pairingResultsByKey: new Map(),
-    wrongCodeTimesMs: [],
+    failedAttemptTimesMs: [],
     vouchersByKey: new Map(),
     payments: [],
     printJobs: [],

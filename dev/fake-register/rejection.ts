@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Language } from '@/domain/language';
-import type { Receipt } from '@/domain/receipt';
+import type { Receipt } from '@/domain/order/receipt';
 import type {
   ConflictError,
   RefusalError,

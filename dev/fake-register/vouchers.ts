@@ -1,10 +1,10 @@
-import { calculateRemainingCents, type PaymentPart } from '@/domain/payment';
+import { calculateRemainingCents, type PaymentPart } from '@/domain/payment/payment';
 import { normalizeCode } from '@/domain/code';
 import type { Language } from '@/domain/language';
-import { calculateTotalCents, type Receipt } from '@/domain/receipt';
-import type { VoucherCheck } from '@/domain/voucher';
+import { calculateTotalCents, type Receipt } from '@/domain/order/receipt';
+import type { VoucherCheck } from '@/domain/payment/voucher';
 import { deriveDigits } from './digit-code';
-import { FOOD_TAX_RATE_PCT } from './inn-menu';
+import { FOOD_TAX_RATE_PCT } from './sample-menu';
 import { MESSAGES, type LocalizedText } from './messages';
 import type { RegisterState, Voucher } from './register-state';
 import { createRefusal } from './rejection';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Language } from '@/domain/language';
 import { counterSchema, idSchema } from '@/domain/primitives';
-import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/receipt';
+import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { epochSchema } from '@/domain/snapshot';
 import {
   linesPayloadSchema,

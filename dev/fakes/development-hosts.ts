@@ -1,4 +1,4 @@
-import { isPrivateHost } from '@/domain/address';
+import { isPrivateHost } from '@/domain/pairing/address';
 
 /** The release rule, plus loopback for the simulator. */
 export function isDevelopmentHost(host: string): boolean {

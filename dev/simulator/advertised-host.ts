@@ -1,4 +1,4 @@
-import { isPrivateHost } from '@/domain/address';
+import { isPrivateHost } from '@/domain/pairing/address';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 export const WILDCARD_HOST = '0.0.0.0';

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { DEFAULT_PORT } from '@/domain/address';
+import { DEFAULT_PORT } from '@/domain/pairing/address';
 import { LOOPBACK_HOST, WILDCARD_HOST } from './advertised-host';
 import { startSimulator } from './simulator';
 

@@ -1,9 +1,9 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { productSchema } from '@/domain/catalog';
+import { productSchema } from '@/domain/catalog/catalog';
 import { idSchema, qtySchema } from '@/domain/primitives';
 import { uiReleaseSchema } from '@/domain/ui-release';
-import { voucherKindSchema } from '@/domain/voucher';
+import { voucherKindSchema } from '@/domain/payment/voucher';
 import type { Operator } from '@dev/fake-register/operator';
 import type { PairingDisplay } from './pairing-display';
 import { parseBody } from './wire-format';

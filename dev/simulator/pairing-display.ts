@@ -1,4 +1,4 @@
-import type { Address } from '@/domain/address';
+import type { Address } from '@/domain/pairing/address';
 import type { Operator } from '@dev/fake-register/operator';
 
 export type PairingOffer = Address & { code: string; qrText: string };

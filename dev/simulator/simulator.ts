@@ -5,11 +5,11 @@ import { networkInterfaces } from 'node:os';
 import { getRequestListener } from '@hono/node-server';
 import { Hono } from 'hono';
 import { languageDetector } from 'hono/language';
-import type { Address } from '@/domain/address';
+import type { Address } from '@/domain/pairing/address';
 import { UI_RELEASES_PATH } from '@/domain/ui-release';
 import { API_PREFIX } from '@/register/http/endpoints';
 import type { FakeRegister } from '@dev/fake-register/fake-register';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { selectAdvertisedHost } from './advertised-host';
 import { createOperatorApi } from './operator-api';
 import { requireOperator } from './operator-guard';
@@ -23,7 +23,7 @@ type SimulatorOptions = {
   host: string;
   /** 0 selects a free port. */
   port: number;
-  /** Defaults to a new register with the English inn catalog. */
+  /** Defaults to a new register with the English sample catalog. */
   register?: FakeRegister;
   releaseDirectory?: string;
 };
@@ -61,7 +61,7 @@ function createApp(register: FakeRegister, address: Address, releaseDirectory?: 
 }
 
 export async function startSimulator(options: SimulatorOptions): Promise<Simulator> {
-  const { host, register = createInnRegister() } = options;
+  const { host, register = createSampleRegister() } = options;
   const server = createServer().listen(options.port, host);
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/fallback-screens';
+export { NotFoundScreen as default } from '@/components/navigation/fallback-screens';

@@ -1,11 +1,11 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useAppState } from '@/components/app-context';
-import { NoticeToasts } from '@/components/notice-toasts';
-import { Toasters } from '@/components/toast';
+import { useAppState } from '@/components/providers/app-context';
+import { NoticeToasts } from '@/components/notices/notice-toasts';
+import { Toasters } from '@/components/notices/toast';
 import { useColors } from '@/ui/theme';
 
-export { CrashScreen as ErrorBoundary } from '@/components/fallback-screens';
+export { CrashScreen as ErrorBoundary } from '@/components/navigation/fallback-screens';
 
 export default function RootLayout() {
   const { background } = useColors();

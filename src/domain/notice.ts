@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { Draft } from './draft';
-import { paymentPartSchema } from './payment';
+import type { Draft } from './order/draft';
+import { paymentPartSchema } from './payment/payment';
 import { pendingOpSchema } from './pending-op';
 import { idSchema } from './primitives';
 

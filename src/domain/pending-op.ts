@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { draftSchema } from './draft';
+import { draftSchema } from './order/draft';
 import { counterSchema, idSchema, timestampSchema } from './primitives';
 import { epochSchema } from './snapshot';
 import { payPayloadSchema, splitPayloadSchema, transferPayloadSchema } from './write';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { counterSchema, timestampSchema } from './primitives';
-import { receiptSchema } from './receipt';
+import { receiptSchema } from './order/receipt';
 import { uiReleaseSchema } from './ui-release';
 
 /** Printable ASCII, because writes return the epoch in an HTTP header. */

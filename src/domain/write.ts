@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { paymentPartSchema, type Payment } from './payment';
+import { paymentPartSchema, type Payment } from './payment/payment';
 import { counterSchema, idSchema, qtySchema } from './primitives';
-import type { Receipt } from './receipt';
+import type { Receipt } from './order/receipt';
 
 export const additionSchema = z.object({
   id: idSchema,

@@ -1,4 +1,4 @@
-import type { Address } from '@/domain/address';
+import type { Address } from '@/domain/pairing/address';
 import type { UiRelease } from '@/domain/ui-release';
 
 /** After each failure the running version stays loaded. */

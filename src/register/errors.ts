@@ -1,4 +1,4 @@
-import type { Receipt } from '@/domain/receipt';
+import type { Receipt } from '@/domain/order/receipt';
 
 /** The register rejected a request because the receipt changed. `receipt` is its current state. */
 export type ConflictError = {

@@ -1,4 +1,4 @@
-import type { Receipt } from '@/domain/receipt';
+import type { Receipt } from '@/domain/order/receipt';
 import type { Snapshot } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 

@@ -1,8 +1,8 @@
-import type { Catalog } from '@/domain/catalog';
-import type { PaymentPart } from '@/domain/payment';
-import type { Receipt } from '@/domain/receipt';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { PaymentPart } from '@/domain/payment/payment';
+import type { Receipt } from '@/domain/order/receipt';
 import type { Snapshot } from '@/domain/snapshot';
-import type { VoucherCheck } from '@/domain/voucher';
+import type { VoucherCheck } from '@/domain/payment/voucher';
 import type { WriteRequest, WriteResponse } from '@/domain/write';
 import type { RegisterError, RegisterResult } from './errors';
 import type { RegisterEvent } from './events';

@@ -1,13 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Catalog } from '@/domain/catalog';
-import type { Connection } from '@/domain/connection';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { Connection } from '@/domain/pairing/connection';
 import type { NoticeEntry, SessionNotice } from '@/domain/notice';
-import type { OrderHistory } from '@/domain/order-history';
-import type { Receipt } from '@/domain/receipt';
+import type { OrderHistory } from '@/domain/catalog/order-history';
+import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
 import type { UpdateFailure } from '@/platform/updater';
 import type { TransportErrorType } from '@/register/errors';
-import type { DeviceData, LocalWork } from './stored-data';
+import type { DeviceData, LocalChanges } from './storage/stored-data';
 
 /**
  * `connecting`: no fresh snapshot yet, so writes wait. `reconnecting`: the last valid response is
@@ -50,9 +50,9 @@ export type AppState = DeviceData &
   RegisterState & {
     /** The connection that the register ended with a 401, until the next pairing. */
     revokedConnection: Connection | null;
-    /** True while a paired device shows Connect, to pair again without losing its work. */
+    /** True while a paired device shows Connect, to pair again without losing its local changes. */
     isPairingAgain: boolean;
-    work: LocalWork;
+    localChanges: LocalChanges;
     history: OrderHistory;
     sessionNotices: NoticeEntry<SessionNotice>[];
     update: UpdateState;
@@ -78,7 +78,7 @@ export const EMPTY_REGISTER_STATE: RegisterState = {
   clockOffsetMs: 0,
 };
 
-export const EMPTY_WORK: LocalWork = {
+export const EMPTY_LOCAL_CHANGES: LocalChanges = {
   drafts: {},
   paymentDrafts: {},
   operations: [],
@@ -92,7 +92,7 @@ export const INITIAL_STATE: AppState = {
   preferences: { keepScreenOn: false, dismissedVersion: null },
   revokedConnection: null,
   isPairingAgain: false,
-  work: EMPTY_WORK,
+  localChanges: EMPTY_LOCAL_CHANGES,
   history: {},
   sessionNotices: [],
   update: { status: 'idle' },

@@ -1,16 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { INITIAL_STATE } from './app-state';
-import { createConnectionActions } from './connection-actions';
-import { createDeviceRepository } from './device-repository';
-import { createDraftActions } from './draft-actions';
-import { createNoticeActions } from './notice-actions';
-import { createPaymentActions } from './payment-actions';
-import { createReceiptActions } from './receipt-actions';
-import { createSessionManager } from './session-manager';
+import { createConnectionActions } from './actions/connection-actions';
+import { createDeviceRepository } from './storage/device-repository';
+import { createDraftActions } from './actions/draft-actions';
+import { createNoticeActions } from './actions/notice-actions';
+import { createPaymentActions } from './actions/payment-actions';
+import { createReceiptActions } from './actions/receipt-actions';
+import { createSessionManager } from './session/session-manager';
 import { createNoticeQueue } from './session-notices';
 import type { StoreServices } from './store-services';
-import { createUpdateActions } from './update-actions';
-import { createWorkRepository } from './work-repository';
+import { createUpdateActions } from './actions/update-actions';
+import { createLocalChangesRepository } from './storage/local-changes-repository';
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
@@ -18,7 +18,10 @@ export type AppStore = ReturnType<typeof createAppStore>;
 export function createAppStore(services: StoreServices) {
   const store = createStore(() => INITIAL_STATE);
   const baseContext = { store, services, showNotice: createNoticeQueue(store, services.createId) };
-  const context = { ...baseContext, workRepository: createWorkRepository(baseContext) };
+  const context = {
+    ...baseContext,
+    localChangesRepository: createLocalChangesRepository(baseContext),
+  };
   const deviceRepository = createDeviceRepository(context);
   const sessionManager = createSessionManager(context, deviceRepository);
 

@@ -1,9 +1,5 @@
-import type { StateStore } from './app-state';
-import type { ShowNotice } from './session-notices';
-import type { StoreServices } from './store-services';
-import type { WorkRepository } from './work-repository';
+import type { BaseContext } from './base-context';
+import type { LocalChangesRepository } from './storage/local-changes-repository';
 
-export type BaseContext = { store: StateStore; services: StoreServices; showNotice: ShowNotice };
-
-/** What every module of the store receives. */
-export type StoreContext = BaseContext & { workRepository: WorkRepository };
+/** The dependencies of the actions and the session. */
+export type StoreContext = BaseContext & { localChangesRepository: LocalChangesRepository };

@@ -1,4 +1,4 @@
-import type { Address } from '@/domain/address';
+import type { Address } from '@/domain/pairing/address';
 import type { DeviceServices } from '@/platform/device-services';
 import type { RegisterClient } from '@/register/register-client';
 

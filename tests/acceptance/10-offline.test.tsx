@@ -6,13 +6,13 @@ test('check 10: without Wi-Fi, Receipt shows the banner and disables Send and Pa
   const { network } = await renderReceipt([{ productId: 'cola', qty: 1 }]);
   await pressControl('One more Cola');
 
-  network.setWifiEnabled(false);
+  network.setLinkEnabled(false);
 
   expect(await screen.findByText('No connection to the register')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send 1 item' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
 
-  network.setWifiEnabled(true);
+  network.setLinkEnabled(true);
 
   expect(await screen.findByText('Live')).toBeOnTheScreen();
   expect(screen.queryByText('No connection to the register')).not.toBeOnTheScreen();

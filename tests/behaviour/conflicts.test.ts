@@ -22,7 +22,7 @@ test('keeps the baseVersion of a draft when the register changes its receipt', a
   await clock.advanceTime(100);
   phone.addUnits(receiptId, 'lager');
 
-  expect(phone.getState().work.drafts[receiptId].baseVersion).toBe(1);
+  expect(phone.getState().localChanges.drafts[receiptId].baseVersion).toBe(1);
   expect(phone.getOrder(receiptId).hasConflict).toBe(true);
 });
 
@@ -32,7 +32,7 @@ test('does not send a conflicting draft on leaving', async () => {
   phone.addUnits(receiptId, 'lager');
   operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
   await clock.advanceTime(100);
-  await waitForResult(phone.actions.leaveReceipt(receiptId));
+  await waitForResult(phone.actions.autoSendDraft(receiptId));
 
   expect(phone.listRequests('sendWrite')).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { DEMO_TARGET } from '@/domain/pairing-input';
+import { DEMO_TARGET } from '@/domain/pairing/pairing-input';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { createUnpairedFixture } from './store-fixture';
 
@@ -6,7 +6,7 @@ test('shows no permission prompt on Try now in demo mode', async () => {
   const localNetworkPermission = createFakePermission('undetermined');
   const { phone } = createUnpairedFixture({ localNetworkPermission });
   await phone.actions.pairDevice(DEMO_TARGET);
-  phone.actions.reconnectNow();
+  phone.actions.resetBackoff();
 
   expect(await localNetworkPermission.getStatus()).toBe('undetermined');
 });

@@ -9,7 +9,7 @@ test('removes the device from the register on Disconnect', async () => {
   expect(phone.getState()).toMatchObject({ connection: null, revokedConnection: null });
 });
 
-test('deletes the token, the work and the cache on Disconnect while offline', async () => {
+test('deletes the token, the local changes and the cache on Disconnect while offline', async () => {
   const { phone, waitForResult, startOutage } = await createPairedFixture();
   await waitForResult(phone.actions.sendDraft(phone.startDraft('t-1', 'lager')));
   phone.startDraft('t-2', 'lager');

@@ -5,7 +5,7 @@ test('starts one receipt when New receipt is tapped twice', async () => {
   phone.actions.startReceipt('t-1');
   phone.actions.startReceipt('t-1');
 
-  expect(Object.keys(phone.getState().work.drafts)).toHaveLength(1);
+  expect(Object.keys(phone.getState().localChanges.drafts)).toHaveLength(1);
 });
 
 test('refuses a note for a line that has been sent meanwhile', async () => {
@@ -25,7 +25,7 @@ test('does not send a draft on leaving after it was moved to a new receipt', asy
   operator.payReceipt(receiptId);
   await clock.advanceTime(100);
 
-  await waitForResult(phone.actions.leaveReceipt(phone.actions.moveDraftToNewReceipt(receiptId)));
+  await waitForResult(phone.actions.autoSendDraft(phone.actions.moveDraftToNewReceipt(receiptId)));
 
   expect(phone.listRequests('sendWrite')).toEqual([]);
 });
@@ -38,7 +38,7 @@ test('holds a draft that Undo restores during an outage', async () => {
 
   phone.actions.undoDiscard(phone.getState().sessionNotices[0].id);
 
-  expect(phone.getOrder(receiptId).isHeld).toBe(true);
+  expect(phone.getOrder(receiptId).isAutoSendDisabled).toBe(true);
 });
 
 test('refuses an edit of a line whose Send is in flight', async () => {

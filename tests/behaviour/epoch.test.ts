@@ -69,7 +69,7 @@ test('keeps the notice of an unknowable outcome across restarts until it is dism
   phone.restartApp();
   expect(phone.listNoticeTypes()).toEqual(['outcome_unknowable']);
 
-  phone.actions.dismissNotice(phone.getState().work.notices[0].id);
+  phone.actions.dismissNotice(phone.getState().localChanges.notices[0].id);
   phone.restartApp();
   expect(phone.listNoticeTypes()).toEqual([]);
 });

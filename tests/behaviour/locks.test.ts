@@ -133,5 +133,5 @@ test('finishes a payment without waiting for the lock call', async () => {
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(20);
 
-  expect(phone.getState().work.paymentResults).toHaveLength(1);
+  expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
 });

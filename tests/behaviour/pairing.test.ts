@@ -76,7 +76,7 @@ test('sends no request when local network access is denied', async () => {
 test('requests local network access again on Try now', async () => {
   const { phone } = await createPairedFixture();
   const requestAccess = jest.spyOn(phone.services.localNetworkPermission, 'requestAccess');
-  phone.actions.reconnectNow();
+  phone.actions.resetBackoff();
 
   expect(requestAccess).toHaveBeenCalledTimes(1);
 });
@@ -85,8 +85,8 @@ test('reconnects on Try now while the permission prompt is unanswered', async ()
   const { phone, clock, startOutage } = await createPairedFixture();
   phone.services.localNetworkPermission.requestAccess = () => new Promise(noop);
   await startOutage(phone);
-  phone.hasWifi = true;
-  phone.actions.reconnectNow();
+  phone.isLinkUp = true;
+  phone.actions.resetBackoff();
   await clock.advanceTime(40);
 
   expect(phone.getState().syncStatus).toBe('live');

@@ -33,7 +33,7 @@ test('shows the original number and change after a lost response and a kill', as
   phone.restartApp();
   await waitUntilSynced(phone);
 
-  expect(phone.getState().work.paymentResults).toMatchObject([
+  expect(phone.getState().localChanges.paymentResults).toMatchObject([
     { payment: { registerReceiptNo: 'R-0001', changeCents: 660 } },
   ]);
   expect(operator.listPayments()).toHaveLength(1);
@@ -65,7 +65,7 @@ test('retries under one key for at most 8 s', async () => {
 
 test('ends the retries when offline begins, and sends nothing after the outage', async () => {
   const { phone, clock, startOutage, endOutage, receiptId } = await createPaymentFixture();
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   void phone.actions.finishPayment(receiptId);
   await startOutage(phone);
   phone.requests.length = 0;
@@ -78,12 +78,12 @@ test('ends the retries when offline begins, and sends nothing after the outage',
 
 test('resumes no retry after the app returns from the background', async () => {
   const { phone, clock, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(100);
   phone.suspendApp();
   await clock.advanceTime(600_000);
-  phone.hasWifi = true;
+  phone.isLinkUp = true;
   phone.resumeApp();
   await waitUntilSynced(phone);
 
@@ -104,7 +104,7 @@ test('clears the notice of an aborted payment when a tap books it', async () => 
 
 test('freezes the parts while the outcome is unknown', async () => {
   const { phone, waitForResult, receiptId } = await createPaymentFixture();
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   await waitForResult(phone.actions.finishPayment(receiptId));
   phone.actions.removePaymentPart(receiptId, phone.listParts(receiptId)[0].id);
   phone.actions.discardPayment(receiptId);
@@ -125,7 +125,7 @@ test('calls resolve until the register answers, although the event shows the rec
 
   phone.requestPlans = {};
   await clock.advanceTime(1100);
-  expect(phone.getState().work.paymentResults).toHaveLength(1);
+  expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
 });
 
 test('reports a payment that failed to print as paid', async () => {
@@ -133,7 +133,7 @@ test('reports a payment that failed to print as paid', async () => {
   operator.setSwitches({ hasPaper: false });
   await waitForResult(phone.actions.finishPayment(receiptId));
 
-  expect(phone.getState().work.paymentResults).toMatchObject([
+  expect(phone.getState().localChanges.paymentResults).toMatchObject([
     { payment: { registerReceiptNo: 'R-0001' }, printStatus: 'failed' },
   ]);
 });

@@ -1,4 +1,4 @@
-import { selectFinishBlocker } from '@/state/selectors';
+import { selectFinishBlocker } from '@/state/selectors/status-selectors';
 import { createPairedFixture } from './store-fixture';
 
 const CARD_PARTS = [{ method: 'credit', amountCents: 2000 }];
@@ -64,7 +64,7 @@ test('books one of two simultaneous payments, and reports the parts of the other
   await waitForResult(phone.actions.finishPayment(receiptId));
 
   expect(operator.listPayments()).toMatchObject([{ parts: [{ method: 'cash' }] }]);
-  expect(phone.getState().work).toMatchObject({
+  expect(phone.getState().localChanges).toMatchObject({
     paymentResults: [],
     notices: [{ notice: { type: 'payment_orphaned', parts: CARD_PARTS } }],
   });
@@ -85,9 +85,9 @@ test('keeps a prefilled cash part on leaving Pay after its Finish was aborted', 
 test('does not treat a receipt as closed before the first snapshot after a restart', async () => {
   const { phone, receiptId } = await createCardPartFixture();
   const draftId = phone.startDraft('t-2', 'lager');
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   phone.restartApp();
-  // Undo compares all local work with the receipts, and the cache does not have this one yet.
+  // Undo compares all local changes with the receipts, and the cache does not have this one yet.
   phone.actions.discardDraft(draftId);
   phone.actions.undoDiscard(phone.getState().sessionNotices[0].id);
 

@@ -29,7 +29,7 @@ test('unpairs on a 401 to a write, and keeps its outcome unknown', async () => {
 
   expect(phone.getState()).toMatchObject({
     connection: null,
-    work: { operations: [{ status: 'unknown' }] },
+    localChanges: { operations: [{ status: 'unknown' }] },
   });
 });
 
@@ -56,7 +56,7 @@ test('resolves an unknown payment after a revocation, a restart and a new pairin
   phone.restartApp();
   await pairPhone(phone);
 
-  expect(phone.getState().work.paymentResults).toMatchObject([
+  expect(phone.getState().localChanges.paymentResults).toMatchObject([
     { payment: { registerReceiptNo: 'R-0001' } },
   ]);
 });
@@ -68,7 +68,7 @@ test('resolves an unknown order after pairing with the same register at a new ad
   await startOutage(phone);
   registersByHost.set(NEW_HOST, registersByHost.get(REGISTER_HOST));
   registersByHost.delete(REGISTER_HOST);
-  phone.hasWifi = true;
+  phone.isLinkUp = true;
   await pairPhone(phone, NEW_HOST);
 
   expect(phone.getTable('t-1')).toMatchObject({ status: 'occupied', openTotalCents: 450 });
@@ -137,7 +137,7 @@ test('reports a newer protocol, even if its status has no registerId, and keeps 
   const receiptId = phone.startDraft('t-1', 'lager');
   const value = { registerId: '', registerName: '', protocolVersion: 2 };
   phone.fixedResults.getStatus = { ok: true, value };
-  phone.actions.reconnectNow();
+  phone.actions.resetBackoff();
   await clock.advanceTime(100);
 
   expect(phone.getState()).toMatchObject({

@@ -1,4 +1,4 @@
-import { selectCanWrite } from '@/state/selectors';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { createPairedFixture } from './store-fixture';
 
 /** Kills the app just before its storage write with index `writeIndex`, counted from this call. */
@@ -54,7 +54,7 @@ test.each([
     await waitUntilSynced(phone);
 
     expect(operator.listPayments()).toHaveLength(expected.paymentCount);
-    expect(phone.getState().work.paymentResults).toHaveLength(expected.paymentCount);
+    expect(phone.getState().localChanges.paymentResults).toHaveLength(expected.paymentCount);
     expect(phone.listParts(receiptId)).toHaveLength(expected.partCount);
   },
 );
@@ -98,7 +98,7 @@ test('shows the cached snapshot, with writes disabled, on a cold start without W
   const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 2 });
   await clock.advanceTime(5000);
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   phone.restartApp();
 
   expect(phone.getState().catalog.rooms).toHaveLength(3);
@@ -110,7 +110,7 @@ test('caches the latest receipts at the move to the background', async () => {
   const { phone, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 2 });
   phone.suspendApp();
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   phone.restartApp();
 
   expect(phone.getTable('t-1').openTotalCents).toBe(900);

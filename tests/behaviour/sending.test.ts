@@ -22,16 +22,16 @@ test('books an order on the register within 3 s of Send', async () => {
 
 test('creates no receipt when the waiter leaves an empty draft', async () => {
   const { phone, operator, waitForResult } = await createPairedFixture();
-  await waitForResult(phone.actions.leaveReceipt(phone.startDraft('t-1')));
+  await waitForResult(phone.actions.autoSendDraft(phone.startDraft('t-1')));
 
   expect(operator.listReceipts()).toEqual([]);
-  expect(phone.getState().work.drafts).toEqual({});
+  expect(phone.getState().localChanges.drafts).toEqual({});
 });
 
 test('sends the draft when the waiter leaves its receipt', async () => {
   const { phone, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
-  await waitForResult(phone.actions.leaveReceipt(receiptId));
+  await waitForResult(phone.actions.autoSendDraft(receiptId));
 
   expect(operator.getReceipt(receiptId).totalCents).toBe(450);
 });
@@ -92,7 +92,7 @@ test.each([1, 2])(
   },
 );
 
-test.each(['sendDraft', 'leaveReceipt'])(
+test.each(['sendDraft', 'autoSendDraft'])(
   '%s waits for the Send in flight, then sends the rest',
   async (actionName) => {
     const { phone, operator, waitForResult } = await createPairedFixture();
@@ -163,7 +163,7 @@ test('reports a kitchen ticket that failed to print, and sends the order once', 
   operator.setSwitches({ hasPaper: false });
   const receiptId = phone.startDraft('t-1', 'lager');
   await waitForResult(phone.actions.sendDraft(receiptId));
-  await waitForResult(phone.actions.leaveReceipt(receiptId));
+  await waitForResult(phone.actions.autoSendDraft(receiptId));
 
   expect(operator.getReceipt(receiptId).totalCents).toBe(450);
   expect(phone.listNoticeTypes()).toEqual(['order_not_printed']);

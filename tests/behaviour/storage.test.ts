@@ -1,6 +1,6 @@
 import { createPairedFixture } from './store-fixture';
 
-const WORK_KEY = 'work.register-1';
+const CHANGES_KEY = 'work.register-1';
 
 function listQuarantinedValues({ services }) {
   const entries = [...services.storage.values].filter(([key]) => key.includes('.quarantine.'));
@@ -63,22 +63,22 @@ test.each([
   ['truncated JSON', '{"formatVersion":1,"data":{"dra'],
   ['a wrong shape', '{"formatVersion":1,"data":{"drafts":7}}'],
   ['a newer format', '{"formatVersion":999,"data":{}}'],
-])('quarantines and reports stored work with %s', async (_description, text) => {
+])('quarantines and reports stored local changes with %s', async (_description, text) => {
   const { phone } = await createPairedFixture();
-  phone.services.storage.setItem(WORK_KEY, text);
+  phone.services.storage.setItem(CHANGES_KEY, text);
   phone.restartApp();
 
   expect(phone.listNoticeTypes()).toEqual(['storage_read_failed']);
   expect(listQuarantinedValues(phone)).toEqual([text]);
 });
 
-test('does not overwrite corrupt work that cannot be quarantined', async () => {
+test('does not overwrite corrupt local changes that cannot be quarantined', async () => {
   const { phone } = await createPairedFixture();
   const { storage } = phone.services;
-  storage.setItem(WORK_KEY, 'corrupt');
+  storage.setItem(CHANGES_KEY, 'corrupt');
   storage.isFull = true;
   phone.restartApp();
-  expect(storage.getItem(WORK_KEY)).toBe('corrupt');
+  expect(storage.getItem(CHANGES_KEY)).toBe('corrupt');
 
   storage.isFull = false;
   phone.startDraft('t-1', 'lager');
@@ -93,7 +93,7 @@ test('reports unreadable storage', async () => {
   expect(phone.listNoticeTypes()).toEqual(['storage_read_failed']);
 });
 
-test('loads the work at the next start after the storage was unreadable', async () => {
+test('loads the local changes at the next start after the storage was unreadable', async () => {
   const { phone } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.services.storage.isUnreadable = true;
@@ -104,7 +104,7 @@ test('loads the work at the next start after the storage was unreadable', async 
   expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
 });
 
-test('recovers the work by pairing again after the stored connection is corrupted', async () => {
+test('recovers the local changes by pairing again after the stored connection is corrupted', async () => {
   const { phone, pairPhone } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.services.storage.setItem('device', 'corrupt');

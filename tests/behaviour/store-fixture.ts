@@ -1,5 +1,5 @@
 import { createIdSequence } from '@dev/fakes/id-sequence';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { createTestPhone } from './test-phone';
 
@@ -13,7 +13,7 @@ const MAX_WAIT_MS = 60_000;
 export function createStoreFixture() {
   const clock = createVirtualClock();
   const createId = createIdSequence();
-  const createRegister = (registerId) => createInnRegister({ clock, createId, registerId });
+  const createRegister = (registerId) => createSampleRegister({ clock, createId, registerId });
   const register = createRegister('register-1');
   const { operator } = register;
   const registersByHost = new Map([[REGISTER_HOST, register]]);
@@ -38,8 +38,8 @@ export function createStoreFixture() {
   /** Advances the clock until `phone` is live, has the catalog and has no pending operation. */
   function waitUntilSynced(phone) {
     return waitUntil(() => {
-      const { syncStatus, catalog, work } = phone.getState();
-      return syncStatus === 'live' && catalog !== null && work.operations.length === 0;
+      const { syncStatus, catalog, localChanges } = phone.getState();
+      return syncStatus === 'live' && catalog !== null && localChanges.operations.length === 0;
     });
   }
 
@@ -74,12 +74,12 @@ export function createStoreFixture() {
     },
 
     async startOutage(phone) {
-      phone.hasWifi = false;
+      phone.isLinkUp = false;
       await waitUntil(() => phone.getState().syncStatus === 'offline');
     },
 
     async endOutage(phone) {
-      phone.hasWifi = true;
+      phone.isLinkUp = true;
       await waitUntilSynced(phone);
     },
   };

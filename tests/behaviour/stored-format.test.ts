@@ -37,7 +37,7 @@ test('loads payment parts', () => {
 });
 
 test('loads each kind of pending operation with its key', () => {
-  expect(restoreStoredPhone().getState().work.operations).toMatchObject([
+  expect(restoreStoredPhone().getState().localChanges.operations).toMatchObject([
     { id: 'op-1', kind: 'lines', status: 'unknown' },
     { id: 'op-2', kind: 'split', status: 'unknown' },
     { id: 'op-3', kind: 'transfer', status: 'unknown' },
@@ -46,7 +46,7 @@ test('loads each kind of pending operation with its key', () => {
 });
 
 test('loads a payment result', () => {
-  expect(restoreStoredPhone().getState().work.paymentResults).toMatchObject([
+  expect(restoreStoredPhone().getState().localChanges.paymentResults).toMatchObject([
     { payment: { registerReceiptNo: 'R-0007', changeCents: 550 } },
   ]);
 });

@@ -1,4 +1,4 @@
-import { selectCanWrite } from '@/state/selectors';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { createPairedFixture } from './store-fixture';
 
 function listIntervalsMs(requests) {
@@ -9,7 +9,7 @@ function listIntervalsMs(requests) {
 async function createPollingFixture(fault) {
   const fixture = await createPairedFixture();
   fixture.phone.requestPlans.streamEvents = { fault };
-  fixture.phone.actions.reconnectNow();
+  fixture.phone.actions.resetBackoff();
   await fixture.clock.advanceTime(5000);
   fixture.phone.requests.length = 0;
   return fixture;
@@ -99,7 +99,7 @@ test('shows a change within 3 s when it directly follows a poll', async () => {
 test('goes offline 5 s after the last valid response', async () => {
   const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 1 });
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   await clock.advanceTime(4999);
   expect(phone.getState().syncStatus).toBe('reconnecting');
 
@@ -119,7 +119,7 @@ test('backs off by 1, 2, 4 and 8 s, then by 15 s', async () => {
   const { phone, clock } = await createPairedFixture();
   phone.requestPlans.getStatus = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
   phone.requests.length = 0;
-  phone.actions.reconnectNow();
+  phone.actions.resetBackoff();
   await clock.advanceTime(45_000);
 
   expect(listIntervalsMs(phone.requests)).toEqual([1000, 2000, 4000, 8000, 15_000, 15_000]);
@@ -127,7 +127,7 @@ test('backs off by 1, 2, 4 and 8 s, then by 15 s', async () => {
 
 test('starts the backoff at 1 s again after a successful connection', async () => {
   const { phone, clock, endOutage } = await createPairedFixture();
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   await clock.advanceTime(60_000);
   await endOutage(phone);
   phone.requestPlans.getStatus = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
@@ -140,10 +140,10 @@ test('starts the backoff at 1 s again after a successful connection', async () =
 
 test('reconnects at once on Try now', async () => {
   const { phone, clock } = await createPairedFixture();
-  phone.hasWifi = false;
+  phone.isLinkUp = false;
   await clock.advanceTime(60_000);
-  phone.hasWifi = true;
-  phone.actions.reconnectNow();
+  phone.isLinkUp = true;
+  phone.actions.resetBackoff();
   await clock.advanceTime(40);
 
   expect(phone.getState()).toMatchObject({ syncStatus: 'live', syncError: null });

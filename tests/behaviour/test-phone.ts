@@ -1,5 +1,5 @@
-import { selectProduct } from '@/state/catalog-selectors';
-import { selectOrder, selectTableSummary } from '@/state/order-selectors';
+import { selectProduct } from '@/state/selectors/catalog-selectors';
+import { selectOrder, selectTableSummary } from '@/state/selectors/order-selectors';
 import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { createStoreServices } from '@tests/support/store-services';
 import { launchApp } from '@tests/support/virtual-app';
@@ -50,11 +50,11 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
     planRequest(request) {
       requests.push({ ...request, timeMs: clock.getTimeMs() });
       const plan = { fault: 'none', requestDelayMs: LATENCY_MS, responseDelayMs: LATENCY_MS };
-      if (!phone.hasWifi) return { ...plan, fault: 'connection_refused' };
+      if (!phone.isLinkUp) return { ...plan, fault: 'connection_refused' };
       return { ...plan, ...phone.requestPlans[request.method] };
     },
     planEvent: () => ({
-      fault: phone.hasWifi ? 'none' : 'stream_stalled',
+      fault: phone.isLinkUp ? 'none' : 'stream_stalled',
       delayMs: LATENCY_MS,
       ...phone.eventPlan,
     }),
@@ -69,7 +69,7 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
 
   const phone = {
     services,
-    hasWifi: true,
+    isLinkUp: true,
     /** Overrides of the transmission plan, by method. See tests/support/faulty-client.ts. */
     requestPlans: {},
     eventPlan: {},
@@ -82,12 +82,12 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
     getOrder: (receiptId) => selectOrder(phone.getState(), receiptId),
     getTable: (tableId) => selectTableSummary(phone.getState(), tableId),
     listUnsentLines: (receiptId) => formatLines(phone.getOrder(receiptId).unsentLines),
-    listParts: (receiptId) => phone.getState().work.paymentDrafts[receiptId]?.parts ?? [],
+    listParts: (receiptId) => phone.getState().localChanges.paymentDrafts[receiptId]?.parts ?? [],
     listNoticeTypes: () => phone.listNotices().map(({ type }) => type),
 
     listNotices() {
-      const { sessionNotices, work } = phone.getState();
-      return [...sessionNotices, ...work.notices].map(({ notice }) => notice);
+      const { sessionNotices, localChanges } = phone.getState();
+      return [...sessionNotices, ...localChanges.notices].map(({ notice }) => notice);
     },
 
     addUnits(receiptId, ...productIds) {

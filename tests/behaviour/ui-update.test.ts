@@ -23,7 +23,7 @@ test('reloads only after the write in flight and the one that waits for it', asy
   const receiptId = phone.startDraft('t-1', 'lager');
   void phone.actions.sendDraft(receiptId);
   phone.addUnits(receiptId, 'cola');
-  void phone.actions.leaveReceipt(receiptId);
+  void phone.actions.autoSendDraft(receiptId);
   void phone.actions.loadUpdate();
   await clock.advanceTime(2000);
   expect(phone.getState().update.status).toBe('waiting_for_writes');

@@ -1,4 +1,4 @@
-import type { PaymentPart } from '@/domain/payment';
+import type { PaymentPart } from '@/domain/payment/payment';
 import { getValue } from './results';
 import { testContract } from './session';
 

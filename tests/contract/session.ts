@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Language } from '@/domain/language';
-import type { PaymentPart } from '@/domain/payment';
-import type { Receipt } from '@/domain/receipt';
+import type { PaymentPart } from '@/domain/payment/payment';
+import type { Receipt } from '@/domain/order/receipt';
 import type { LinesPayload, WriteRequest } from '@/domain/write';
 import { getValue } from './results';
 import { ALL_TARGETS, type ContractTarget } from './targets';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Receipt } from '@/domain/receipt';
+import type { Receipt } from '@/domain/order/receipt';
 import { getValue } from './results';
 import { createAddition, testContract, type ContractSession } from './session';
 

@@ -4,7 +4,7 @@ import type { RegisterClient } from '@/register/register-client';
 import type { ClientOptions } from '@dev/fake-register/in-process-client';
 import type { PrintJob } from '@dev/fake-register/register-state';
 import type { VoucherOptions } from '@dev/fake-register/vouchers';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
 
 /** The documented operator API. The contract suite has no other access to a register's state. */
@@ -57,4 +57,4 @@ export const HTTP_TARGETS: TargetFactories = REGISTER_URL
 
 export const ALL_TARGETS: TargetFactories = REGISTER_URL
   ? HTTP_TARGETS
-  : { 'in process': createInnRegister, ...HTTP_TARGETS };
+  : { 'in process': createSampleRegister, ...HTTP_TARGETS };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { PaymentPart } from '@/domain/payment';
-import type { Receipt } from '@/domain/receipt';
+import type { PaymentPart } from '@/domain/payment/payment';
+import type { Receipt } from '@/domain/order/receipt';
 import { getValue } from './results';
 import { createAddition, testContract, type ContractSession } from './session';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
-import { listCountedParts } from '@/domain/payment-draft';
-import { selectFinishBlocker } from '@/state/selectors';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { listCountedParts } from '@/domain/payment/payment-draft';
+import { selectFinishBlocker } from '@/state/selectors/status-selectors';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { connectStore } from '@tests/support/store-services';
 
 const SEED = 2340;
@@ -29,7 +29,7 @@ const editArbitrary = fc.record({
 });
 
 function getDraft(store, receiptId) {
-  return store.getState().work.paymentDrafts[receiptId];
+  return store.getState().localChanges.paymentDrafts[receiptId];
 }
 
 async function applyEdit(store, receiptId, { type, method, code, field, cents, index }) {
@@ -72,8 +72,8 @@ test('Finish is enabled exactly when the register accepts the parts', async () =
     fc.array(editArbitrary, { maxLength: 12, size: 'max' }),
     fc.subarray(['tips']),
     async (items, edits, capabilities) => {
-      const catalog = { ...createInnCatalog('en'), capabilities };
-      const register = createInnRegister({ catalog });
+      const catalog = { ...createSampleCatalog('en'), capabilities };
+      const register = createSampleRegister({ catalog });
       for (const voucher of VOUCHERS) register.operator.issueVoucher(voucher);
       const receipt = register.operator.createReceipt('t-1', items);
       const store = await connectStore(register);

@@ -1,7 +1,7 @@
 import { range, sum } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { addMethodPart, createPaymentDraft, shareEvenly } from '@/domain/payment-draft';
-import { MAX_GUEST_COUNT } from '@/domain/shares';
+import { addMethodPart, createPaymentDraft, shareEvenly } from '@/domain/payment/payment-draft';
+import { MAX_GUEST_COUNT } from '@/domain/payment/shares';
 
 const RUN_OPTIONS = { seed: 2340, numRuns: 1000 };
 

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TAB_ROLE } from '@/ui/chip';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
 import { longPressControl, pressControl, typeText } from '@tests/support/user';
 
@@ -57,7 +57,7 @@ test('a sold-out product is disabled', async () => {
 });
 
 test('a catalog without products shows the empty state', async () => {
-  await renderAddItems({ catalog: { ...createInnCatalog('en'), products: [] } });
+  await renderAddItems({ catalog: { ...createSampleCatalog('en'), products: [] } });
 
   expect(await screen.findByText('The menu is empty')).toBeOnTheScreen();
 });

@@ -86,7 +86,7 @@ test('pairs on retry once the plugin is on', async () => {
 
 test('names an unreachable register', async () => {
   const { scanTarget, network } = await renderScanner();
-  network.setWifiEnabled(false);
+  network.setLinkEnabled(false);
 
   await scanTarget();
 

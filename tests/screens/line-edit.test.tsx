@@ -95,7 +95,7 @@ test('closing with a typed note asks first and can keep it', async () => {
 
 test('a Send that is confirmed during an edit keeps the typed note', async () => {
   const { network, services } = await renderAddItems();
-  const releaseRequests = network.holdRequests(/lines$/);
+  const releaseRequests = network.deferRequests(/lines$/);
   await addLager();
   await pressControl('Send 1 item');
   await openLagerEdit();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
@@ -91,7 +91,9 @@ test('blocks Finish while the typed total is below the amount', async () => {
 });
 
 test('offers no tip on a register without the tips capability', async () => {
-  await renderPay('€23.40', 'Cash', { catalog: { ...createInnCatalog('en'), capabilities: [] } });
+  await renderPay('€23.40', 'Cash', {
+    catalog: { ...createSampleCatalog('en'), capabilities: [] },
+  });
 
   await pressControl('€30 €6.60 back');
 

@@ -11,7 +11,7 @@ function waitForLockOwner({ operator, receipt }, deviceLabel) {
 async function renderLockedPay() {
   const app = await renderTable('€23.40');
   const otherDevice = await app.connectOtherDevice();
-  const releaseRequests = app.network.holdRequests(/locks/);
+  const releaseRequests = app.network.deferRequests(/locks/);
   await pressControl('Debit');
   await screen.findByText('Amount due');
   otherDevice.actions.openPayment(app.receipt.id);
@@ -31,7 +31,7 @@ test('holds the lock from entering Pay until leaving it', async () => {
 
 test('finishes while the lock request is still in flight', async () => {
   const { network } = await renderTable('€23.40');
-  network.holdRequests(/locks/);
+  network.deferRequests(/locks/);
 
   await pressControl('Debit');
   await pressControl('Finish · €23.40');

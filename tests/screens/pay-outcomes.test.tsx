@@ -7,7 +7,7 @@ beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear
 
 test('replaces Finish with a disabled button until the register answers', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
-  network.holdRequests(/payment$/);
+  network.deferRequests(/payment$/);
 
   await pressControl('Finish · €23.40');
 
@@ -38,12 +38,12 @@ test('never reports its own payment as made on another device', async () => {
 
 test('returns to Rooms when an unknown outcome resolves to paid', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
-  network.dropWifiAfter(/payment$/);
+  network.disableLinkAfter(/payment$/);
   await pressControl('Finish · €23.40');
   await screen.findByText('Checking the payment');
   expect(screen.getByLabelText('Debit €23.40')).toBeOnTheScreen();
 
-  network.setWifiEnabled(true);
+  network.setLinkEnabled(true);
 
   expect(await screen.findByText('Table 2 is paid')).toBeOnTheScreen();
 });
@@ -51,7 +51,7 @@ test('returns to Rooms when an unknown outcome resolves to paid', async () => {
 test('disables Finish and keeps the parts while offline', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
 
-  network.setWifiEnabled(false);
+  network.setLinkEnabled(false);
 
   await screen.findByText('No connection to the register');
   expect(getFinishButton()).toBeDisabled();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderPay } from '@tests/support/pay-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
-async function leaveChargedCard() {
+async function exitWithChargedCard() {
   const app = await renderPay('€23.40', 'Debit');
   await pressControl('Back');
   await pressControl('Charged, finish later');
@@ -11,7 +11,7 @@ async function leaveChargedCard() {
 }
 
 test('continues an unfinished payment from Table', async () => {
-  await leaveChargedCard();
+  await exitWithChargedCard();
 
   await pressControl('Continue the payment');
 
@@ -19,7 +19,7 @@ test('continues an unfinished payment from Table', async () => {
 });
 
 test('does not replace a charged card part with another method', async () => {
-  await leaveChargedCard();
+  await exitWithChargedCard();
   await pressControl('Continue the payment');
   await screen.findByText('Amount due');
 
@@ -29,7 +29,7 @@ test('does not replace a charged card part with another method', async () => {
 });
 
 test('says why the method tapped on Table was not added', async () => {
-  await leaveChargedCard();
+  await exitWithChargedCard();
 
   await pressControl('Cash');
 
@@ -37,7 +37,7 @@ test('says why the method tapped on Table was not added', async () => {
 });
 
 test('does not merge a receipt that has a charged card part', async () => {
-  const { operator } = await leaveChargedCard();
+  const { operator } = await exitWithChargedCard();
   operator.createReceipt('t-3', [{ productId: 'tea', qty: 1 }]);
 
   await pressControl('Move');

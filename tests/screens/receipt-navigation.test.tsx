@@ -87,7 +87,7 @@ test('a refused Send after a shortcut shows Receipt with the other lines unsent'
 
 test('a product tapped during a Send keeps Add items open and goes with the next Send', async () => {
   const { operator, network } = await renderAddItems();
-  const releaseRequests = network.holdRequests(/lines$/);
+  const releaseRequests = network.deferRequests(/lines$/);
   await addLager();
   await pressControl('Send 1 item');
   await pressControl(/^Pils 0.3 L,/);

@@ -43,7 +43,7 @@ test('Repeat names the sold-out product and adds the others', async () => {
 
 test('freezes the lines of a Send whose response is lost', async () => {
   const { network } = await renderReceipt([{ productId: 'cola', qty: 2 }]);
-  network.dropWifiAfter(/lines$/);
+  network.disableLinkAfter(/lines$/);
   await pressControl('One more Cola');
 
   await pressControl('Send 1 item');
@@ -151,7 +151,7 @@ test('the lock of another device disables Split and Pay', async () => {
 test('offline disables Split and Pay', async () => {
   const { network } = await renderReceipt(ONE_COLA);
 
-  network.setWifiEnabled(false);
+  network.setLinkEnabled(false);
 
   await screen.findByText('No connection to the register');
   expect(screen.getByRole('button', { name: 'Split' })).toBeDisabled();
@@ -160,7 +160,7 @@ test('offline disables Split and Pay', async () => {
 
 test('a draft can be edited offline', async () => {
   const { network } = await renderReceipt(ONE_COLA);
-  network.setWifiEnabled(false);
+  network.setLinkEnabled(false);
   await screen.findByText('No connection to the register');
 
   await pressControl('One more Cola');

@@ -33,7 +33,7 @@ test('sends an order for a free table with one request', async () => {
 
 test('pays with one request beside the lock request, which is held', async () => {
   const { network } = await renderTable('€23.40', { services });
-  const releaseRequests = network.holdRequests(/locks/);
+  const releaseRequests = network.deferRequests(/locks/);
   network.requests.length = 0;
 
   await pressControl('Debit');

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import { systemClock } from '@/platform/clock';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
 
@@ -17,7 +17,7 @@ async function payByCard() {
   await screen.findByText('Table 2 is paid');
 }
 
-async function payAndVisitAnotherTable() {
+async function payAndOpenAnotherTable() {
   await payByCard();
   await openTable('1');
   await pressControl('Back');
@@ -44,7 +44,7 @@ test('takes ages from the register’s clock', async () => {
 
 test('follows the device’s language and region, in the register’s currency', async () => {
   await renderApp({
-    catalog: { ...createInnCatalog('de'), currency: 'CHF' },
+    catalog: { ...createSampleCatalog('de'), currency: 'CHF' },
     prepareRegister: orderLager,
     services: { locale: { language: 'de', formatTag: 'de-DE' } },
   });
@@ -73,7 +73,7 @@ test('opens Table on a long press when the table has several receipts', async ()
 test('clears the payment result when another table is opened', async () => {
   await renderApp({ prepareRegister: orderLager });
 
-  await payAndVisitAnotherTable();
+  await payAndOpenAnotherTable();
 
   expect(screen.queryByText('Table 2 is paid')).toBeNull();
 });
@@ -82,7 +82,7 @@ test('keeps the result of a receipt that was not printed when another table is o
   const { operator } = await renderApp({ prepareRegister: orderLager });
   operator.setSwitches({ hasPaper: false });
 
-  await payAndVisitAnotherTable();
+  await payAndOpenAnotherTable();
 
   expect(screen.getByText(/^Receipt R-0001 not printed/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { systemClock } from '@/platform/clock';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl } from '@tests/support/user';
 
@@ -26,7 +26,7 @@ test('moves a receipt to a free table', async () => {
 
 test('keeps the source table in the title while the response to a move is pending', async () => {
   const { network } = await renderOccupiedTable();
-  network.holdResponses(/transfer/);
+  network.dropResponses(/transfer/);
 
   await pressControl('Move');
   await openTable('2');
@@ -49,7 +49,7 @@ test('merges a receipt into the receipt of another table', async () => {
 });
 
 test('hides Move when the register lacks the transfer capability', async () => {
-  await renderOccupiedTable({ catalog: { ...createInnCatalog('en'), capabilities: [] } });
+  await renderOccupiedTable({ catalog: { ...createSampleCatalog('en'), capabilities: [] } });
 
   expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
 });

@@ -3,7 +3,7 @@ import { renderReceipt } from '@tests/support/order-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
 /** A restart holds the draft, and ends on Rooms. */
-async function renderHeldDraft() {
+async function renderBlockedDraft() {
   const app = await renderReceipt([{ productId: 'cola', qty: 1 }]);
   await pressControl('One more Cola');
   await app.restartApp();
@@ -12,7 +12,7 @@ async function renderHeldDraft() {
 }
 
 test('the bar on Rooms opens an unsent draft', async () => {
-  await renderHeldDraft();
+  await renderBlockedDraft();
 
   await pressControl('Table 2: 1 item not sent');
 
@@ -20,7 +20,7 @@ test('the bar on Rooms opens an unsent draft', async () => {
 });
 
 test.each(['Cash', 'Split'])('%s on Table opens Receipt while a draft is held', async (label) => {
-  await renderHeldDraft();
+  await renderBlockedDraft();
   await openTable('2');
 
   await pressControl(label);
@@ -29,7 +29,7 @@ test.each(['Cash', 'Split'])('%s on Table opens Receipt while a draft is held', 
 });
 
 test('a conflict is a toast away from its receipt', async () => {
-  const { operator, receiptId } = await renderHeldDraft();
+  const { operator, receiptId } = await renderBlockedDraft();
 
   operator.addItems(receiptId, [{ productId: 'tea', qty: 1 }]);
 

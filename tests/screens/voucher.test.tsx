@@ -138,7 +138,7 @@ test('clears the result when the code is edited', async () => {
 
 test('offers a retry when the register does not answer', async () => {
   const { operator, network } = await renderVoucher('€15.00');
-  const releaseRequests = network.holdRequests(/voucher-check$/);
+  const releaseRequests = network.deferRequests(/voucher-check$/);
   await checkVoucher('GS-10');
   await screen.findByText('Checking the voucher');
 

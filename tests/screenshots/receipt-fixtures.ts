@@ -26,7 +26,7 @@ export function findReceiptId(operator, tableId) {
 }
 
 /** Ends on Rooms with three unsent items on table 12: a restart holds a draft back. */
-export async function leaveUnsentDraft(driver) {
+export async function createUnsentDraft(driver) {
   await driver.openTable('12');
   await driver.clickControl(driver.t('table.repeat'));
   await driver.page.goto('/');

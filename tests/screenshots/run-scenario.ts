@@ -2,8 +2,8 @@ import { escapeRegExp, noop } from 'es-toolkit';
 import { createFormatters } from '@/i18n/formatters';
 import { createI18n } from '@/i18n/i18n';
 import { systemClock } from '@/platform/clock';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
 import { clickControl, openPreview, scanCode } from '@tests/support/preview';
 import { connectStore } from '@tests/support/store-services';
@@ -38,7 +38,7 @@ function createPageDriver(page, locale) {
       await scanCode(page, text);
     },
     /** Requests that match `pattern` get no response. */
-    holdRequests: (pattern) => page.route(pattern, noop),
+    deferRequests: (pattern) => page.route(pattern, noop),
   };
 }
 
@@ -50,8 +50,8 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
   const { isPaired = true, editCatalog = (catalog) => catalog, storage } = scenario;
   let clockOffsetMs = 0;
   const clock = { ...systemClock, getTimeMs: () => Date.now() + clockOffsetMs };
-  const catalog = editCatalog(createInnCatalog(contextOptions.locale.slice(0, 2)));
-  const register = createInnRegister({ clock, catalog });
+  const catalog = editCatalog(createSampleCatalog(contextOptions.locale.slice(0, 2)));
+  const register = createSampleRegister({ clock, catalog });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   const otherDevice = await connectStore(register);
   const registerDriver = {

@@ -1,4 +1,4 @@
-import { selectCanCheckOut, selectFinishBlocker } from '@/state/selectors';
+import { selectCanCheckOut, selectFinishBlocker } from '@/state/selectors/status-selectors';
 import { expandWeights } from './random';
 
 const DIRECT_METHODS = ['cash', 'debit', 'credit'];
@@ -43,7 +43,7 @@ export async function mergeReceipts(waiter) {
 }
 
 function listParts({ app }, receiptId) {
-  return app.getState().work.paymentDrafts[receiptId]?.parts ?? [];
+  return app.getState().localChanges.paymentDrafts[receiptId]?.parts ?? [];
 }
 
 async function editParts(waiter, actionName, receiptId, ...parameters) {
@@ -119,5 +119,5 @@ export async function payReceipt(waiter, requestedReceiptId) {
     await waiter.waitForNextTap();
   } while (outcome !== 'confirmed' && random.drawBoolean(0.6));
   callAction('closePayment', receiptId);
-  void callAction('leaveReceipt', receiptId);
+  void callAction('autoSendDraft', receiptId);
 }

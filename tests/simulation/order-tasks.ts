@@ -1,6 +1,6 @@
-import { listLastRound } from '@/domain/round';
-import { selectProduct } from '@/state/catalog-selectors';
-import { selectAttentionOrders } from '@/state/order-selectors';
+import { listLastRound } from '@/domain/order/round';
+import { selectProduct } from '@/state/selectors/catalog-selectors';
+import { selectAlertOrders } from '@/state/selectors/order-selectors';
 import { expandWeights } from './random';
 import { PRODUCT_IDS } from './register-actions';
 
@@ -50,7 +50,7 @@ function removeUnsentLine({ random, unitOracle, callAction }, { receiptId, unsen
 }
 
 function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLines }) {
-  const line = random.drawItem(sentLines.filter(({ isFrozen }) => !isFrozen));
+  const line = random.drawItem(sentLines.filter(({ hasPendingReduction }) => !hasPendingReduction));
   if (!line) return;
   const qty = random.drawInteger(0, line.qty + 1);
   unitOracle.recordRemoval([{ ...line, qty: -line.removedQty }]);
@@ -105,7 +105,7 @@ async function editReceipt(waiter, receiptId) {
     await waiter.pressButton(() => callAction('sendDraft', receiptId), { awaitsResult });
   } while (random.drawBoolean(0.6));
   await waiter.waitForNextTap();
-  void callAction('leaveReceipt', receiptId);
+  void callAction('autoSendDraft', receiptId);
 }
 
 export async function orderOnNewReceipt(waiter) {
@@ -121,7 +121,7 @@ export async function editOpenReceipt(waiter) {
 
 /** Opens a draft from the bar on Rooms. The draft of a closed receipt moves to a new one. */
 export async function resumeDraft(waiter) {
-  const order = waiter.random.drawItem(selectAttentionOrders(waiter.app.getState()));
+  const order = waiter.random.drawItem(selectAlertOrders(waiter.app.getState()));
   if (!order || order.unsentLines.length === 0) return;
   if (order.isActive) return editReceipt(waiter, order.receiptId);
 

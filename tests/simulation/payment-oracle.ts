@@ -43,23 +43,25 @@ export function createPaymentOracle(clock, reportViolation) {
       chargedCentsByReceiptId.set(receiptId, sumCardCents(payload.parts));
     },
 
-    checkState({ work }) {
-      for (const { payment } of work.paymentResults) checkResult(payment);
-      for (const { id, notice } of work.notices) {
+    checkState({ localChanges }) {
+      for (const { payment } of localChanges.paymentResults) checkResult(payment);
+      for (const { id, notice } of localChanges.notices) {
         if (notice.type !== 'payment_orphaned' && notice.operation?.kind !== 'pay') continue;
         unreportedKeys.delete(id);
         chargedCentsByReceiptId.delete(notice.receiptId);
       }
       for (const [receiptId, chargedCents] of chargedCentsByReceiptId) {
-        if (sumCardCents(work.paymentDrafts[receiptId]?.parts) !== chargedCents) {
+        if (sumCardCents(localChanges.paymentDrafts[receiptId]?.parts) !== chargedCents) {
           reportViolation(2, `receipt ${receiptId} lost card parts of ${chargedCents} cents`);
         }
       }
     },
 
-    checkFinalState({ work }) {
+    checkFinalState({ localChanges }) {
       for (const key of unreportedKeys) reportViolation(2, `booked payment ${key} was never shown`);
-      for (const { id } of work.operations) reportViolation(3, `operation ${id} remains unknown`);
+      for (const { id } of localChanges.operations) {
+        reportViolation(3, `operation ${id} remains unknown`);
+      }
     },
   };
 }

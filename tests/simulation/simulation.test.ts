@@ -1,9 +1,9 @@
 import { runSimulation } from './simulation';
 
 // Multiples of 3 have the shortest fault phase.
-const QUICK_SEEDS = [3, 6, 9, 12, 15, 18, 21, 24];
+const SHORT_RUN_SEEDS = [3, 6, 9, 12, 15, 18, 21, 24];
 
-test.each(QUICK_SEEDS)('holds every invariant for seed %i', async (seed) => {
+test.each(SHORT_RUN_SEEDS)('holds every invariant for seed %i', async (seed) => {
   const { violation, bookedWrites } = await runSimulation(seed);
 
   expect(violation).toBeNull();

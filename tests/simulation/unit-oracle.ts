@@ -1,5 +1,5 @@
-import { listChangeLines } from '@/domain/order';
-import { selectAttentionOrders } from '@/state/order-selectors';
+import { listChangeLines } from '@/domain/order/order';
+import { selectAlertOrders } from '@/state/selectors/order-selectors';
 
 /** Returns the additions, and the reductions with a negative qty, between two receipt states. */
 function diffLines(before, after) {
@@ -28,7 +28,7 @@ function addCounts(countsByItem, lines, factor) {
 export function createUnitOracle(reportViolation) {
   const expectedCounts = new Map();
   const bookedKeys = new Set();
-  const unknowableKeys = new Set();
+  const indeterminateKeys = new Set();
   const refusedLinesByKey = new Map();
   const reportedLineIdsByKey = new Map();
   let unsavedEdits = [];
@@ -48,9 +48,9 @@ export function createUnitOracle(reportViolation) {
     }
   }
 
-  function recordUnknowableNotice(key, { operation }) {
-    if (operation.kind !== 'lines' || bookedKeys.has(key) || unknowableKeys.has(key)) return;
-    unknowableKeys.add(key);
+  function recordIndeterminateNotice(key, { operation }) {
+    if (operation.kind !== 'lines' || bookedKeys.has(key) || indeterminateKeys.has(key)) return;
+    indeterminateKeys.add(key);
     const lines = listChangeLines(operation.payload);
     const unreportedLines = lines.filter(({ id }) => id !== reportedLineIdsByKey.get(key));
     addCounts(expectedCounts, unreportedLines, -1);
@@ -79,9 +79,9 @@ export function createUnitOracle(reportViolation) {
     },
 
     checkState(state) {
-      for (const { id, notice } of state.work.notices) {
+      for (const { id, notice } of state.localChanges.notices) {
         if (notice.type === 'line_refused') recordRefusalNotice(id, notice);
-        if (notice.type === 'outcome_unknowable') recordUnknowableNotice(id, notice);
+        if (notice.type === 'outcome_unknowable') recordIndeterminateNotice(id, notice);
         if (['write_aborted', 'write_refused'].includes(notice.type) && bookedKeys.has(id)) {
           reportViolation(1, `${notice.type} is shown for the booked ${notice.kind} write ${id}`);
         }
@@ -95,9 +95,9 @@ export function createUnitOracle(reportViolation) {
       }
 
       // The units of a pending operation may be booked or not.
-      if (state.work.operations.length > 0) return;
+      if (state.localChanges.operations.length > 0) return;
       const differences = new Map(expectedCounts);
-      for (const order of selectAttentionOrders(state)) {
+      for (const order of selectAlertOrders(state)) {
         addCounts(differences, order.unsentLines, -1);
       }
       for (const [item, count] of differences) {

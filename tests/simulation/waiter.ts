@@ -1,4 +1,4 @@
-import { selectOrder } from '@/state/order-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { waitForDelay } from '@tests/support/virtual-clock';
 import { mergeReceipts, payReceipt, splitReceipt, transferReceipt } from './checkout-tasks';
 import { editOpenReceipt, orderOnNewReceipt, resumeDraft } from './order-tasks';
@@ -6,7 +6,7 @@ import { expandWeights } from './random';
 
 function retryConnection({ app, random, callAction }) {
   const isOffline = app.getState().syncStatus === 'offline';
-  if (isOffline && random.drawBoolean(0.3)) callAction('reconnectNow');
+  if (isOffline && random.drawBoolean(0.3)) callAction('resetBackoff');
 }
 
 const TASKS = expandWeights([
@@ -45,8 +45,8 @@ export async function runWaiter({ simulation, app, unitOracle, paymentOracle }) 
     const state = app.getState();
     unitOracle.checkState(state);
     paymentOracle.checkState(state);
-    const [result] = state.work.paymentResults;
-    const [entry] = [...state.work.notices, ...state.sessionNotices];
+    const [result] = state.localChanges.paymentResults;
+    const [entry] = [...state.localChanges.notices, ...state.sessionNotices];
     if (random.drawBoolean(0.5)) return;
     if (result) {
       app.actions.dismissPaymentResult(result.payment.receiptId);

@@ -1,7 +1,7 @@
 import type { WriteRequest } from '@/domain/write';
 import type { RegisterEvent } from '@/register/events';
 import { createIdSequence } from '@dev/fakes/id-sequence';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { getValue } from '@tests/contract/results';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 
@@ -9,7 +9,11 @@ import { createVirtualClock } from '@tests/support/virtual-clock';
 export async function createRegisterFixture(registerOverrides = {}) {
   const clock = createVirtualClock();
   const createId = createIdSequence();
-  const { createClient, operator } = createInnRegister({ clock, createId, ...registerOverrides });
+  const { createClient, operator } = createSampleRegister({
+    clock,
+    createId,
+    ...registerOverrides,
+  });
   const anonymousClient = createClient({ deviceToken: null, language: 'en' });
   const sendCode = (code: string, idempotencyKey = createId()) =>
     anonymousClient.pairDevice({ code, deviceLabel: 'Anna', idempotencyKey });

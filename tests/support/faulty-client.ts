@@ -3,13 +3,13 @@ import { REQUEST_TIMEOUT_MS } from '@/register/register-client';
 
 /** Whether the request reaches the register, and what the client gets instead of the response. */
 const FAULT_EFFECTS = {
-  none: { arrives: true },
-  connection_refused: { arrives: false, errorType: 'unreachable' },
-  request_dropped: { arrives: false, isSilent: true },
-  response_dropped: { arrives: true, isSilent: true },
-  connection_reset: { arrives: true, errorType: 'unreachable' },
-  invalid_response: { arrives: true, errorType: 'invalid_response' },
-  server_error: { arrives: true, errorType: 'server_error' },
+  none: { isDelivered: true },
+  connection_refused: { isDelivered: false, errorType: 'unreachable' },
+  request_dropped: { isDelivered: false, isResponseDropped: true },
+  response_dropped: { isDelivered: true, isResponseDropped: true },
+  connection_reset: { isDelivered: true, errorType: 'unreachable' },
+  invalid_response: { isDelivered: true, errorType: 'invalid_response' },
+  server_error: { isDelivered: true, errorType: 'server_error' },
 };
 
 const RETRY_DELAYS_MS = [250, 500, 1000, 2000, 2000, 2000];
@@ -34,14 +34,14 @@ export function createFaultyClient({ clock, appClock, network, address, deviceTo
     const sentToken = PUBLIC_METHODS.includes(method) ? null : deviceToken;
     const request = { method, parameters, address, deviceToken: sentToken };
     const plan = network.planRequest(request);
-    const { arrives, errorType, isSilent } = FAULT_EFFECTS[plan.fault];
+    const { isDelivered, errorType, isResponseDropped } = FAULT_EFFECTS[plan.fault];
 
     clock.startTimer(plan.requestDelayMs, async () => {
       // A stream without a response delivers no event, so the register need not open it.
-      const isHandled = method === 'streamEvents' ? plan.fault === 'none' : arrives;
+      const isHandled = method === 'streamEvents' ? plan.fault === 'none' : isDelivered;
       const response = isHandled ? await network.handleRequest(request) : null;
       const result = errorType ? createFailure(errorType) : response;
-      if (!isSilent) appClock.startTimer(plan.responseDelayMs, () => onResult(result));
+      if (!isResponseDropped) appClock.startTimer(plan.responseDelayMs, () => onResult(result));
     });
     if (plan.duplicateDelayMs) {
       clock.startTimer(plan.duplicateDelayMs, () => network.handleRequest(request));

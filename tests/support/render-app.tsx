@@ -3,14 +3,14 @@ import { noop } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
-import { AppProviders } from '@/components/app-providers';
+import { AppProviders } from '@/components/providers/app-providers';
 import { systemClock } from '@/platform/clock';
 import { createHttpClient } from '@/register/http/http-client';
 import { DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
-import { createInnCatalog } from '@dev/fake-register/inn-catalog';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createFakeCamera } from '@dev/fakes/fake-camera';
 import { createFakePermission } from '@dev/fakes/fake-permission';
-import { createInnRegister } from '@dev/fakes/inn-register';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
 import { connectStore, createStoreServices, pairStore } from './store-services';
 import { createTestNetwork } from './test-network';
@@ -29,14 +29,14 @@ afterEach(async () => {
  */
 export async function renderApp({
   isPaired = true,
-  catalog = createInnCatalog('en'),
+  catalog = createSampleCatalog('en'),
   prepareRegister = noop,
   registerClock = systemClock,
   window = PHONE_WINDOW,
   services: serviceOverrides = {},
 } = {}) {
   Dimensions.set({ window: { scale: 2, fontScale: 1, ...window } });
-  const register = createInnRegister({ catalog, clock: registerClock });
+  const register = createSampleRegister({ catalog, clock: registerClock });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   cleanups.push(simulator.close);
   prepareRegister(register.operator);

@@ -1,29 +1,32 @@
 /** Wraps `fetch`, to record the requests of one device and to interrupt them. */
 export function createTestNetwork(fetch) {
-  let wifi = new AbortController();
+  let linkController = new AbortController();
   let interceptRequest = (_request, sendRequest) => sendRequest();
   const requests = [];
 
-  function setWifiEnabled(isEnabled) {
-    wifi.abort();
-    if (isEnabled) wifi = new AbortController();
+  function setLinkEnabled(isEnabled) {
+    linkController.abort();
+    if (isEnabled) linkController = new AbortController();
   }
 
   return {
     /** Each request as "METHOD path". */
     requests,
-    setWifiEnabled,
+    setLinkEnabled,
 
     fetch(request, options) {
       const description = `${request.method} ${new URL(request.url).pathname}`;
       requests.push(description);
       return interceptRequest(description, () =>
-        fetch(request, { ...options, signal: AbortSignal.any([request.signal, wifi.signal]) }),
+        fetch(request, {
+          ...options,
+          signal: AbortSignal.any([request.signal, linkController.signal]),
+        }),
       );
     },
 
     /** Delays the requests that match `pattern` until the returned function is called. */
-    holdRequests(pattern) {
+    deferRequests(pattern) {
       let releaseRequests;
       const released = new Promise((resolve) => (releaseRequests = resolve));
       interceptRequest = (request, sendRequest) =>
@@ -32,7 +35,7 @@ export function createTestNetwork(fetch) {
     },
 
     /** The register handles the requests that match `pattern`, but their responses never arrive. */
-    holdResponses(pattern) {
+    dropResponses(pattern) {
       interceptRequest = async (request, sendRequest) => {
         const response = await sendRequest();
         return pattern.test(request) ? new Promise(() => undefined) : response;
@@ -40,11 +43,11 @@ export function createTestNetwork(fetch) {
     },
 
     /** The register handles the request that matches `pattern`; Wi-Fi fails before its response. */
-    dropWifiAfter(pattern) {
+    disableLinkAfter(pattern) {
       interceptRequest = async (request, sendRequest) => {
         const response = await sendRequest();
         if (!pattern.test(request)) return response;
-        setWifiEnabled(false);
+        setLinkEnabled(false);
         throw new TypeError(`Response to ${request} was dropped`);
       };
     },

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { html } from 'hono/html';
-import type { Catalog } from '@/domain/catalog';
+import type { Catalog } from '@/domain/catalog/catalog';
 import { MAX_QTY } from '@/domain/primitives';
 import type { Html } from './controls';
 

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
-import { formatAddress } from '@/domain/address';
-import type { Catalog } from '@/domain/catalog';
-import type { Receipt } from '@/domain/receipt';
+import { formatAddress } from '@/domain/pairing/address';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
 import type { Operator } from '@dev/fake-register/operator';
 import type { Device, Switches, Voucher } from '@dev/fake-register/register-state';

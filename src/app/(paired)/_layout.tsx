@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { SessionEffects } from '@/components/session-effects';
+import { SessionEffects } from '@/components/providers/session-effects';
 
 export const unstable_settings = { anchor: 'index' };
 

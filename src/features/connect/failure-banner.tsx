@@ -7,7 +7,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { match } from 'ts-pattern';
-import { useAppState, useServices } from '@/components/app-context';
+import { useAppState, useServices } from '@/components/providers/app-context';
 import { Banner } from '@/ui/banner';
 import type { ConnectFailure } from './use-pairing';
 

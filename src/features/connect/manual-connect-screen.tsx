@@ -3,12 +3,16 @@ import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
-import { useAppState, useServices } from '@/components/app-context';
-import { CameraDeniedNotice } from '@/components/camera-denied-notice';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import { usePermission } from '@/components/use-permission';
-import { DEFAULT_PORT } from '@/domain/address';
-import { parseManualInput, validateManualInput, type ManualInput } from '@/domain/pairing-input';
+import { useAppState, useServices } from '@/components/providers/app-context';
+import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { usePermission } from '@/components/scanner/use-permission';
+import { DEFAULT_PORT } from '@/domain/pairing/address';
+import {
+  parseManualInput,
+  validateManualInput,
+  type ManualInput,
+} from '@/domain/pairing/pairing-input';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';

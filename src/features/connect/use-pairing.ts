@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useActions, useServices } from '@/components/app-context';
-import type { PairingTarget } from '@/domain/pairing-input';
-import type { PairingFailure } from '@/state/pairing';
+import { useActions, useServices } from '@/components/providers/app-context';
+import type { PairingTarget } from '@/domain/pairing/pairing-input';
+import type { PairingFailure } from '@/state/session/pairing';
 
 export type ConnectFailure = PairingFailure | 'foreign_qr';
 

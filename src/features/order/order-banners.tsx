@@ -2,23 +2,23 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useActions, useAppState } from '@/components/app-context';
-import { ConnectionBanner } from '@/components/connection-banner';
-import { LockBanner } from '@/components/lock-banner';
-import { ScreenBanner } from '@/components/screen-banner';
-import type { Order } from '@/domain/order';
-import { selectIsOffline } from '@/state/selectors';
+import { useActions, useAppState } from '@/components/providers/app-context';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { LockBanner } from '@/components/notices/lock-banner';
+import { ScreenBanner } from '@/components/notices/screen-banner';
+import type { Order } from '@/domain/order/order';
+import { selectIsOffline } from '@/state/selectors/status-selectors';
 
 const MAX_NAMED_LINE_COUNT = 3;
 
-/** Without `areLinesShown`, the banners also say what the receipt's lines would. */
-type OrderBannersProps = { order: Order; areLinesShown: boolean };
+/** Without `areLinesVisible`, the banners also say what the receipt's lines would. */
+type OrderBannersProps = { order: Order; areLinesVisible: boolean };
 
-function ConflictBanner({ order, areLinesShown }: OrderBannersProps) {
+function ConflictBanner({ order, areLinesVisible }: OrderBannersProps) {
   const { t } = useTranslation();
   const newLines = order.sentLines.filter((line) => line.isNew);
   const namesLines =
-    !areLinesShown && newLines.length > 0 && newLines.length <= MAX_NAMED_LINE_COUNT;
+    !areLinesVisible && newLines.length > 0 && newLines.length <= MAX_NAMED_LINE_COUNT;
   const lines = newLines.map(({ qty, name }) => `${qty}× ${name}`).join(', ');
   return (
     <ScreenBanner
@@ -30,16 +30,16 @@ function ConflictBanner({ order, areLinesShown }: OrderBannersProps) {
   );
 }
 
-function UnknownOutcomeBanner({ order, areLinesShown }: OrderBannersProps) {
+function UnknownOutcomeBanner({ order, areLinesVisible }: OrderBannersProps) {
   const { t } = useTranslation();
-  const { reconnectNow } = useActions();
+  const { resetBackoff } = useActions();
   const isOffline = useAppState(selectIsOffline);
   const hasPendingLines = order.pendingLines.length > 0;
-  if (hasPendingLines && areLinesShown) return null;
+  if (hasPendingLines && areLinesVisible) return null;
   // While offline, ConnectionBanner has the explanation and the action.
   const details = !isOffline && {
     message: t('order.unknown.message'),
-    action: { label: t('order.unknown.checkNow'), onPress: reconnectNow },
+    action: { label: t('order.unknown.checkNow'), onPress: resetBackoff },
   };
   const title = t(hasPendingLines ? 'order.sections.unknown' : 'table.unknown');
   return <ScreenBanner tone="warning" icon={Hourglass} title={title} {...details} />;

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '@/components/app-context';
-import { TableHeader } from '@/components/table-header';
-import { useRoomName } from '@/components/table-title';
-import { useReceiptRoute } from '@/components/use-receipt-route';
-import { selectOrder } from '@/state/order-selectors';
+import { useAppState } from '@/components/providers/app-context';
+import { TableHeader } from '@/components/tables/table-header';
+import { useRoomName } from '@/components/tables/table-title';
+import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { Screen } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
-import { LineEditor, type EditTarget } from './line-editor';
-import { MenuFooter } from './menu-footer';
-import { MenuPane } from './menu-pane';
-import { ReceiptPane } from './receipt-pane';
+import { LineEditor, type EditTarget } from './line-edit/line-editor';
+import { MenuFooter } from './menu/menu-footer';
+import { MenuPane } from './menu/menu-pane';
+import { ReceiptPane } from './receipt/receipt-pane';
 import { TabletLayout } from './tablet-layout';
-import { useIsClosedElsewhere } from './use-is-closed-elsewhere';
+import { useIsClosedRemotely } from './use-is-closed-remotely';
 import { useOrderNavigation } from './use-order-navigation';
 
 /** Shows `phonePane` on a phone and both panes on a tablet. An inactive receipt has no menu. */
@@ -20,7 +20,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const { t } = useTranslation();
   const { receiptId, tableId, origin } = useReceiptRoute();
   const order = useAppState((state) => selectOrder(state, receiptId));
-  const isClosedElsewhere = useIsClosedElsewhere(order);
+  const isClosedRemotely = useIsClosedRemotely(order);
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const activePane = useIsTablet() ? 'both' : phonePane;
@@ -28,7 +28,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const navigation = useOrderNavigation({
     receiptId,
     origin,
-    isReceiptShown: pane !== 'menu',
+    isReceiptVisible: pane !== 'menu',
     isEditingLine: editTarget !== null,
   });
 
@@ -40,7 +40,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
     <ReceiptPane
       key={receiptId}
       order={order}
-      isClosedElsewhere={isClosedElsewhere}
+      isClosedRemotely={isClosedRemotely}
       navigation={navigation}
       onEdit={setEditTarget}
     />

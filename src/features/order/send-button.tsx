@@ -1,9 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useAppState } from '@/components/app-context';
-import type { Order } from '@/domain/order';
-import { selectCanCheckOut } from '@/state/selectors';
+import { useAppState } from '@/components/providers/app-context';
+import type { Order } from '@/domain/order/order';
+import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 
 function getVariant({ operation, unsentLines, hasConflict }: Order) {

@@ -1,16 +1,16 @@
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { useAppState, useAppStore } from '@/components/app-context';
+import { useAppState, useAppStore } from '@/components/providers/app-context';
 import {
   getReceiptHref,
   useAppNavigation,
   type ReceiptParams,
-} from '@/components/use-app-navigation';
+} from '@/components/navigation/use-app-navigation';
 import type { AppState } from '@/state/app-state';
-import { selectOrder } from '@/state/order-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
 
 type Options = Pick<ReceiptParams, 'receiptId' | 'origin'> & {
-  isReceiptShown: boolean;
+  isReceiptVisible: boolean;
   isEditingLine: boolean;
 };
 
@@ -21,22 +21,27 @@ function selectHasDraft(state: AppState, receiptId: string): boolean {
 }
 
 /** The actions of Receipt and Add items that can lead to another screen. */
-export function useOrderNavigation({ receiptId, origin, isReceiptShown, isEditingLine }: Options) {
+export function useOrderNavigation({
+  receiptId,
+  origin,
+  isReceiptVisible,
+  isEditingLine,
+}: Options) {
   const router = useRouter();
   const { getState, actions } = useAppStore();
   const { isFocused, openReceipt, openAfterSending, returnToRooms } = useAppNavigation();
   const hasDraft = useAppState((state) => selectHasDraft(state, receiptId));
-  const [isLeaving, setIsLeaving] = useState(false);
+  const [isExiting, setIsExiting] = useState(false);
 
   // With origin `receipt`, Receipt is the previous screen, so Back needs no redirection.
-  const redirectsBack = hasDraft && !isReceiptShown && origin !== 'receipt';
-  usePreventRemove(redirectsBack && !isLeaving, () => setIsLeaving(true));
+  const redirectsBack = hasDraft && !isReceiptVisible && origin !== 'receipt';
+  usePreventRemove(redirectsBack && !isExiting, () => setIsExiting(true));
 
   // An effect, because the route can be removed only after the render that ends the prevention.
   // dismissTo replaces this screen if the stack holds no Receipt.
   useEffect(() => {
-    if (isLeaving) router.dismissTo(getReceiptHref({ receiptId, origin }));
-  }, [isLeaving, origin, receiptId, router]);
+    if (isExiting) router.dismissTo(getReceiptHref({ receiptId, origin }));
+  }, [isExiting, origin, receiptId, router]);
 
   const isEditingLineRef = useRef(isEditingLine);
   useEffect(() => {
@@ -49,7 +54,7 @@ export function useOrderNavigation({ receiptId, origin, isReceiptShown, isEditin
   }
 
   function showReceipt() {
-    if (!isReceiptShown) setIsLeaving(true);
+    if (!isReceiptVisible) setIsExiting(true);
   }
 
   async function sendDraft() {

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '@/components/app-context';
+import { useFormatters } from '@/components/providers/app-context';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 

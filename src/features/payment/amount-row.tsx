@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useFormatters } from '@/components/app-context';
+import { useFormatters } from '@/components/providers/app-context';
 import { LabeledRow } from '@/ui/row';
 import { Amount } from '@/ui/text';
 

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '@/components/app-context';
+import { useFormatters } from '@/components/providers/app-context';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAppState, useFormatters } from '@/components/app-context';
-import { ClosedReceipt } from '@/components/closed-receipt';
-import { ConnectionBanner } from '@/components/connection-banner';
-import { TableHeader } from '@/components/table-header';
-import { useReceiptRoute } from '@/components/use-receipt-route';
-import { calculateTotalCents, type Receipt } from '@/domain/receipt';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { TableHeader } from '@/components/tables/table-header';
+import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { calculateTotalCents, type Receipt } from '@/domain/order/receipt';
 import { layout, Row } from '@/ui/row';
 import { Screen, ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ReceiptLine } from '@/domain/receipt';
+import type { ReceiptLine } from '@/domain/order/receipt';
 import { CardSegment } from '@/ui/card-segment';
 import { layout } from '@/ui/row';
 import { spacing } from '@/ui/tokens';

@@ -1,6 +1,6 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
-import { FallbackContent } from '@/components/fallback-screens';
+import { FallbackContent } from '@/components/navigation/fallback-screens';
 import { Banner } from '@/ui/banner';
 import { AmountDue } from './amount-due';
 

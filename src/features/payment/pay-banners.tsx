@@ -2,12 +2,12 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppState, useFormatters } from '@/components/app-context';
-import { ConnectionBanner } from '@/components/connection-banner';
-import { LockBanner } from '@/components/lock-banner';
-import { ScreenBanner } from '@/components/screen-banner';
-import type { Receipt } from '@/domain/receipt';
-import { selectLockStatus } from '@/state/selectors';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { LockBanner } from '@/components/notices/lock-banner';
+import { ScreenBanner } from '@/components/notices/screen-banner';
+import type { Receipt } from '@/domain/order/receipt';
+import { selectLockStatus } from '@/state/selectors/status-selectors';
 
 /** `baseVersion` is the receipt version for which the parts were entered. */
 export function PayBanners({ receipt, baseVersion }: { receipt: Receipt; baseVersion: number }) {

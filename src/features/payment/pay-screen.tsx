@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { useAppState, useServices } from '@/components/app-context';
-import { ClosedReceipt } from '@/components/closed-receipt';
-import { TableHeader } from '@/components/table-header';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import { useReceiptRoute } from '@/components/use-receipt-route';
-import { createPaymentDraft } from '@/domain/payment-draft';
-import { selectOperation } from '@/state/selectors';
+import { useAppState, useServices } from '@/components/providers/app-context';
+import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { TableHeader } from '@/components/tables/table-header';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { createPaymentDraft } from '@/domain/payment/payment-draft';
+import { selectOperation } from '@/state/selectors/status-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
@@ -16,8 +16,8 @@ import { PaymentForm } from './payment-form';
 import { PaymentReceiptPane } from './payment-receipt-pane';
 import { UnknownOutcome } from './unknown-outcome';
 import { NegativeTotal } from './negative-total';
-import { useFrozenValue } from './use-frozen-value';
-import { usePaymentVisit } from './use-payment-visit';
+import { useLatchedValue } from './use-latched-value';
+import { usePaymentLock } from './use-payment-lock';
 
 export function PayScreen() {
   const { receiptId, tableId, method } = useReceiptRoute();
@@ -26,21 +26,21 @@ export function PayScreen() {
   const { returnToRooms } = useAppNavigation();
   const isTablet = useIsTablet();
   const isPaid = useAppState((state) =>
-    state.work.paymentResults.some(({ payment }) => payment.receiptId === receiptId),
+    state.localChanges.paymentResults.some(({ payment }) => payment.receiptId === receiptId),
   );
   const current = useAppState(
     useShallow((state) => ({
       receipt: state.receipts[receiptId],
-      draft: state.work.paymentDrafts[receiptId],
+      draft: state.localChanges.paymentDrafts[receiptId],
       operation: selectOperation(state, receiptId),
     })),
   );
   const isSending = current.operation?.kind === 'pay' && current.operation.status === 'sending';
   const isWaiting = isSending || isPaid;
   // This device's payment closes the receipt and deletes the draft before Rooms is shown.
-  const { receipt, draft, operation } = useFrozenValue(current, isWaiting);
+  const { receipt, draft, operation } = useLatchedValue(current, isWaiting);
 
-  usePaymentVisit(receiptId, method);
+  usePaymentLock(receiptId, method);
 
   const handlePaid = useEffectEvent(() => {
     playHaptic('success');

@@ -1,31 +1,35 @@
 import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useActions, useAppState, useServices } from '@/components/app-context';
-import { MethodButtons } from '@/components/method-buttons';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import { calculateRemainingCents, calculateTipCents, type PaymentMethod } from '@/domain/payment';
+import { useActions, useAppState, useServices } from '@/components/providers/app-context';
+import { MethodButtons } from '@/components/payment/method-buttons';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import {
+  calculateRemainingCents,
+  calculateTipCents,
+  type PaymentMethod,
+} from '@/domain/payment/payment';
 import {
   calculateAvailableCents,
   listCountedParts,
   type PaymentDraft,
-} from '@/domain/payment-draft';
-import { getPaymentStatus } from '@/domain/payment-status';
-import type { Receipt } from '@/domain/receipt';
-import { selectFinishBlocker } from '@/state/selectors';
+} from '@/domain/payment/payment-draft';
+import { getPaymentStatus } from '@/domain/payment/payment-status';
+import type { Receipt } from '@/domain/order/receipt';
+import { selectFinishBlocker } from '@/state/selectors/status-selectors';
 import { layout } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { spacing } from '@/ui/tokens';
 import { AmountDue } from './amount-due';
 import { FinishBar } from './finish-bar';
-import { LeaveGuard } from './leave-guard';
-import { MethodGrid } from './method-grid';
-import { PartKeys } from './part-keys';
-import { PartList } from './part-list';
+import { NavigationGuard } from './navigation-guard';
+import { MethodGrid } from './parts/method-grid';
+import { PartKeys } from './parts/part-keys';
+import { PartList } from './parts/part-list';
 import { PayBanners } from './pay-banners';
-import { PaymentHint } from './payment-hint';
-import { PaymentOptions } from './payment-options';
-import { PaymentSummary } from './payment-summary';
-import { usePartEditor } from './use-part-editor';
+import { PaymentHint } from './parts/payment-hint';
+import { PaymentOptions } from './parts/payment-options';
+import { PaymentSummary } from './parts/payment-summary';
+import { usePartEditor } from './parts/use-part-editor';
 
 type PaymentFormProps = {
   receipt: Receipt;
@@ -129,7 +133,7 @@ export function PaymentForm({ receipt, draft, initialMethod, isWaiting }: Paymen
           onFinish={() => void finishPayment(receiptId)}
         />
       </ScreenFooter>
-      {!isWaiting && <LeaveGuard draft={draft} />}
+      {!isWaiting && <NavigationGuard draft={draft} />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppState, useFormatters } from '@/components/app-context';
-import { LineSummary } from '@/components/line-summary';
-import type { Receipt } from '@/domain/receipt';
-import { selectIsOffline } from '@/state/selectors';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { LineSummary } from '@/components/lines/line-summary';
+import type { Receipt } from '@/domain/order/receipt';
+import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { layout, Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';

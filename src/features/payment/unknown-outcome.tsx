@@ -1,9 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { useActions, useFormatters } from '@/components/app-context';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import { calculateChangeCents, calculateTipCents, type PaymentPart } from '@/domain/payment';
+import { useActions, useFormatters } from '@/components/providers/app-context';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import {
+  calculateChangeCents,
+  calculateTipCents,
+  type PaymentPart,
+} from '@/domain/payment/payment';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,7 +21,7 @@ import { AmountRow } from './amount-row';
 export function UnknownOutcome({ parts }: { parts: PaymentPart[] }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { reconnectNow } = useActions();
+  const { resetBackoff } = useActions();
   const { returnToRooms } = useAppNavigation();
   const tipCents = calculateTipCents(parts);
   const changeCents = calculateChangeCents(parts);
@@ -59,7 +63,7 @@ export function UnknownOutcome({ parts }: { parts: PaymentPart[] }) {
             icon={RefreshCw}
             label={t('payment.unknown.checkNow')}
             style={layout.grow}
-            onPress={reconnectNow}
+            onPress={resetBackoff}
           />
         </Row>
       </ScreenFooter>

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTranslation } from 'react-i18next';
-import { useAppState, useFormatters } from '@/components/app-context';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import type { Order } from '@/domain/order';
-import { countUnits } from '@/domain/receipt';
-import { calculateOpenCents } from '@/domain/table-summary';
-import { selectCanCheckOut } from '@/state/selectors';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import type { Order } from '@/domain/order/order';
+import { countUnits } from '@/domain/order/receipt';
+import { calculateOpenCents } from '@/domain/order/table-summary';
+import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -17,9 +17,9 @@ export function RemainingReceipts({ tableId, orders, onContinue }: RemainingRece
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { openTable, openAfterSending } = useAppNavigation();
-  const soleOrder = orders.length === 1 ? orders[0] : undefined;
+  const singleOrder = orders.length === 1 ? orders[0] : undefined;
   const canCheckOut = useAppState(
-    (state) => soleOrder && selectCanCheckOut(state, soleOrder.receiptId),
+    (state) => singleOrder && selectCanCheckOut(state, singleOrder.receiptId),
   );
 
   function openCheckout({ receiptId }: Order, screen: 'split' | 'pay') {
@@ -37,22 +37,22 @@ export function RemainingReceipts({ tableId, orders, onContinue }: RemainingRece
       <Text variant="label" color="onInverseSecondary">
         {t('rooms.result.stillOpen', { amount: formatMoney(sumBy(orders, calculateOpenCents)) })}
       </Text>
-      {soleOrder && canCheckOut ? (
+      {singleOrder && canCheckOut ? (
         <Row>
           <Button
             isCompact
             tone="neutral"
             label={t('rooms.result.payRest')}
             style={layout.fill}
-            onPress={() => openCheckout(soleOrder, 'pay')}
+            onPress={() => openCheckout(singleOrder, 'pay')}
           />
-          {countUnits(soleOrder.sentLines) > 1 && (
+          {countUnits(singleOrder.sentLines) > 1 && (
             <Button
               isCompact
               tone="success"
               label={t('rooms.result.splitNext')}
               style={layout.fill}
-              onPress={() => openCheckout(soleOrder, 'split')}
+              onPress={() => openCheckout(singleOrder, 'split')}
             />
           )}
         </Row>

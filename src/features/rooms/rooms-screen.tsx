@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppState, useAppStore } from '@/components/app-context';
-import { ConnectionBanner } from '@/components/connection-banner';
-import { RoomBrowser } from '@/components/room-browser';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import { useHardwareBack } from '@/components/use-hardware-back';
-import type { Table } from '@/domain/catalog';
-import { selectAttentionOrders, selectTableOrders } from '@/state/order-selectors';
+import { useAppState, useAppStore } from '@/components/providers/app-context';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { RoomBrowser } from '@/components/tables/room-browser';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { useHardwareBack } from '@/components/navigation/use-hardware-back';
+import type { Table } from '@/domain/catalog/catalog';
+import { selectAlertOrders, selectTableOrders } from '@/state/selectors/order-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { sizes, spacing } from '@/ui/tokens';
-import { AttentionBars } from './attention-bars';
+import { AlertBars } from './alert-bars';
 import { PaymentResultCard } from './payment-result-card';
 import { RoomsHeader } from './rooms-header';
 import { RoomsPlaceholder } from './rooms-placeholder';
@@ -23,8 +23,8 @@ export function RoomsScreen() {
   const { openTable, openReceipt } = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
   const hasCatalog = useAppState((state) => state.catalog !== null);
-  const hasAttentionBars = useAppState((state) => selectAttentionOrders(state).length > 0);
-  const result = useAppState((state) => state.work.paymentResults.at(-1));
+  const hasAlertBars = useAppState((state) => selectAlertOrders(state).length > 0);
+  const result = useAppState((state) => state.localChanges.paymentResults.at(-1));
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
   const [resultHeight, setResultHeight] = useState(0);
@@ -33,23 +33,23 @@ export function RoomsScreen() {
   useHardwareBack(isSearching, () => setQuery(null));
 
   /** A result that was not printed stays until it is dismissed. */
-  function leaveRooms() {
+  function resetTransientState() {
     setQuery(null);
-    const shownResult = getState().work.paymentResults.at(-1);
-    if (shownResult?.printStatus === 'printed') {
-      actions.dismissPaymentResult(shownResult.payment.receiptId);
+    const visibleResult = getState().localChanges.paymentResults.at(-1);
+    if (visibleResult?.printStatus === 'printed') {
+      actions.dismissPaymentResult(visibleResult.payment.receiptId);
     }
   }
 
   function handlePress(table: Table) {
-    leaveRooms();
+    resetTransientState();
     openTable(table.id);
   }
 
   function handleLongPress(table: Table) {
     const [order, secondOrder] = selectTableOrders(getState(), table.id);
     if (secondOrder || order?.isActive === false) return handlePress(table);
-    leaveRooms();
+    resetTransientState();
     const receiptId = order?.receiptId ?? actions.startReceipt(table.id);
     openReceipt({ receiptId, origin: 'shortcut' }, 'add');
   }
@@ -72,22 +72,19 @@ export function RoomsScreen() {
         )}
         {result && !isSearching && (
           <View
-            style={[
-              styles.overlay,
-              { paddingBottom: (hasAttentionBars ? 0 : bottom) + spacing.md },
-            ]}
+            style={[styles.overlay, { paddingBottom: (hasAlertBars ? 0 : bottom) + spacing.md }]}
             onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
           >
             <PaymentResultCard
               key={result.payment.receiptId}
               result={result}
-              onContinue={leaveRooms}
+              onContinue={resetTransientState}
               onDismiss={() => actions.dismissPaymentResult(result.payment.receiptId)}
             />
           </View>
         )}
       </View>
-      {hasAttentionBars && <AttentionBars />}
+      {hasAlertBars && <AlertBars />}
       <UpdateNotice />
     </Screen>
   );

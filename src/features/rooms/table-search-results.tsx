@@ -2,12 +2,12 @@ import type { TFunction } from 'i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { weakMapMemoize } from 'reselect';
-import { useAppState } from '@/components/app-context';
-import { TableGrid, type GridOptions } from '@/components/table-grid';
-import { formatTableTitle } from '@/components/table-title';
-import type { Room, Table } from '@/domain/catalog';
-import { createSearch } from '@/domain/search';
-import { selectCatalogIndex } from '@/state/catalog-selectors';
+import { useAppState } from '@/components/providers/app-context';
+import { TableGrid, type GridOptions } from '@/components/tables/table-grid';
+import { formatTableTitle } from '@/components/tables/table-title';
+import type { Room, Table } from '@/domain/catalog/catalog';
+import { createSearch } from '@/domain/catalog/search';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent } from '@/ui/screen';
 

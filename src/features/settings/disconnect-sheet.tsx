@@ -1,22 +1,22 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { useActions, useAppState, useFormatters } from '@/components/app-context';
-import { formatTableTitle } from '@/components/table-title';
-import { countDraftUnits, hasChanges } from '@/domain/draft';
-import { calculateChargeCents } from '@/domain/payment';
-import { listCountedParts } from '@/domain/payment-draft';
-import { selectCatalogIndex } from '@/state/catalog-selectors';
+import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import { formatTableTitle } from '@/components/tables/table-title';
+import { countDraftUnits, hasChanges } from '@/domain/order/draft';
+import { calculateChargeCents } from '@/domain/payment/payment';
+import { listCountedParts } from '@/domain/payment/payment-draft';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-/** Describes each piece of local work that Disconnect deletes. */
-function useLossDescriptions(): string[] {
+/** Describes each piece of local changes that Disconnect deletes. */
+function useDeletionWarnings(): string[] {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { drafts, operations, paymentDrafts, notices } = useAppState((state) => state.work);
+  const { drafts, operations, paymentDrafts, notices } = useAppState((state) => state.localChanges);
   const { tablesById } = useAppState(selectCatalogIndex);
   const getTitle = ({ tableId }: { tableId: string }) =>
     formatTableTitle(t, tablesById.get(tableId));
@@ -45,7 +45,7 @@ function useLossDescriptions(): string[] {
 export function DisconnectSheet({ isDemo, onClose }: { isDemo: boolean; onClose(): void }) {
   const { t } = useTranslation();
   const { disconnectDevice } = useActions();
-  const losses = useLossDescriptions();
+  const warnings = useDeletionWarnings();
   return (
     <Sheet
       title={t('settings.disconnect.title')}
@@ -64,12 +64,12 @@ export function DisconnectSheet({ isDemo, onClose }: { isDemo: boolean; onClose(
       <Text color="textSecondary">
         {t(isDemo ? 'settings.disconnect.demoMessage' : 'settings.disconnect.message')}
       </Text>
-      {losses.length > 0 && (
+      {warnings.length > 0 && (
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          title={t('settings.disconnect.lossTitle')}
-          message={losses.join('\n')}
+          title={t('settings.disconnect.deletionTitle')}
+          message={warnings.join('\n')}
         />
       )}
     </Sheet>

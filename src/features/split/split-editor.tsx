@@ -4,13 +4,18 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useActions, useAppState, useFormatters, useServices } from '@/components/app-context';
-import { LockBanner } from '@/components/lock-banner';
-import { ScreenBanner } from '@/components/screen-banner';
-import { getReceiptHref, useAppNavigation } from '@/components/use-app-navigation';
-import type { Receipt, ReceiptLine } from '@/domain/receipt';
-import { getMovedQty, moveUnits, summarizeSplit, type SplitSelection } from '@/domain/split';
-import { selectCanCheckOut } from '@/state/selectors';
+import {
+  useActions,
+  useAppState,
+  useFormatters,
+  useServices,
+} from '@/components/providers/app-context';
+import { LockBanner } from '@/components/notices/lock-banner';
+import { ScreenBanner } from '@/components/notices/screen-banner';
+import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
+import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
+import { getMovedQty, moveUnits, summarizeSplit, type SplitSelection } from '@/domain/order/split';
+import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';

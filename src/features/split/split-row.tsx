@@ -9,9 +9,9 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { useFormatters } from '@/components/app-context';
-import { LineNote } from '@/components/line-summary';
-import { calculateTotalCents, type ReceiptLine } from '@/domain/receipt';
+import { useFormatters } from '@/components/providers/app-context';
+import { LineNote } from '@/components/lines/line-summary';
+import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '@/components/app-context';
-import { ClosedReceipt } from '@/components/closed-receipt';
-import { ConnectionBanner } from '@/components/connection-banner';
-import { TableHeader } from '@/components/table-header';
-import { useReceiptRoute } from '@/components/use-receipt-route';
+import { useAppState } from '@/components/providers/app-context';
+import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { TableHeader } from '@/components/tables/table-header';
+import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import { Screen } from '@/ui/screen';
 import { SplitEditor } from './split-editor';
 

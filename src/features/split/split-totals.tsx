@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '@/components/app-context';
+import { useFormatters } from '@/components/providers/app-context';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';

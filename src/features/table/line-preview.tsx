@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Order } from '@/domain/order';
+import type { Order } from '@/domain/order/order';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';

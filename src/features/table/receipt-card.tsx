@@ -2,15 +2,15 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppState, useFormatters } from '@/components/app-context';
-import { describeAttention } from '@/components/attention';
-import { useAge } from '@/components/use-age';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import type { Order } from '@/domain/order';
-import { calculateOpenCents } from '@/domain/table-summary';
-import { selectHasCapability } from '@/state/catalog-selectors';
-import { selectAttentionStatus } from '@/state/order-selectors';
-import { selectCanCheckOut, selectIsOffline } from '@/state/selectors';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { getStatusLabels } from '@/components/tables/status-labels';
+import { useAge } from '@/components/tables/use-age';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import type { Order } from '@/domain/order/order';
+import { calculateOpenCents } from '@/domain/order/table-summary';
+import { selectHasCapability } from '@/state/selectors/catalog-selectors';
+import { selectOrderStatus } from '@/state/selectors/order-selectors';
+import { selectCanCheckOut, selectIsOffline } from '@/state/selectors/status-selectors';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -28,7 +28,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const { openOrder, openAfterSending } = useAppNavigation();
   const age = useAge(receipt?.createdAt);
   const isOffline = useAppState(selectIsOffline);
-  const status = useAppState((state) => selectAttentionStatus(state, order));
+  const status = useAppState((state) => selectOrderStatus(state, order));
   const canTransfer = useAppState(
     (state) =>
       order.isActive &&
@@ -37,7 +37,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   );
 
   const lockedByDevice = receipt?.lock?.deviceLabel ?? null;
-  const attention = describeAttention(t, { status, unsentUnitCount, lockedByDevice });
+  const statusLabels = getStatusLabels(t, { status, unsentUnitCount, lockedByDevice });
   const title = t('table.receiptTitle', { number: receiptNumber });
   const total = formatMoney(calculateOpenCents(order));
   const origin = receipt
@@ -56,7 +56,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
             <View style={layout.fill}>
               <Text variant="strong">{title}</Text>
               <Text variant="caption" color="textSecondary">
-                {order.isActive ? origin : t('table.closedElsewhere')}
+                {order.isActive ? origin : t('table.closedRemotely')}
               </Text>
             </View>
             <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>
@@ -80,11 +80,11 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
           </Touchable>
         )}
       </View>
-      {attention && (
+      {statusLabels && (
         <Banner
           tone={status === 'unsent' ? 'info' : 'warning'}
-          icon={attention.icon}
-          title={attention.text}
+          icon={statusLabels.icon}
+          title={statusLabels.text}
           action={status === 'unfinished' ? continueAction : undefined}
         />
       )}

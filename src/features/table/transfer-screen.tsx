@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppState, useFormatters } from '@/components/app-context';
-import { ClosedReceipt } from '@/components/closed-receipt';
-import { ConnectionBanner } from '@/components/connection-banner';
-import { LockBanner } from '@/components/lock-banner';
-import { RoomBrowser } from '@/components/room-browser';
-import { TableHeader } from '@/components/table-header';
-import { useReceiptRoute } from '@/components/use-receipt-route';
-import type { Receipt } from '@/domain/receipt';
-import { selectTable } from '@/state/catalog-selectors';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { LockBanner } from '@/components/notices/lock-banner';
+import { RoomBrowser } from '@/components/tables/room-browser';
+import { TableHeader } from '@/components/tables/table-header';
+import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import type { Receipt } from '@/domain/order/receipt';
+import { selectTable } from '@/state/selectors/catalog-selectors';
 import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
 

@@ -4,14 +4,19 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { useActions, useAppState, useFormatters, useServices } from '@/components/app-context';
-import { useTableTitle } from '@/components/table-title';
-import { useAppNavigation } from '@/components/use-app-navigation';
-import { listCountedParts } from '@/domain/payment-draft';
-import type { Receipt } from '@/domain/receipt';
-import { selectTableOrders } from '@/state/order-selectors';
-import { selectCanCheckOut, selectOperation } from '@/state/selectors';
-import type { WriteOutcome } from '@/state/writer';
+import {
+  useActions,
+  useAppState,
+  useFormatters,
+  useServices,
+} from '@/components/providers/app-context';
+import { useTableTitle } from '@/components/tables/table-title';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { listCountedParts } from '@/domain/payment/payment-draft';
+import type { Receipt } from '@/domain/order/receipt';
+import { selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectCanCheckOut, selectOperation } from '@/state/selectors/status-selectors';
+import type { WriteOutcome } from '@/state/writes/writer';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
@@ -43,7 +48,7 @@ export function TransferSheet({
   const canSubmit = useAppState((state) => selectCanCheckOut(state, receipt.id)) && !operation;
   // A merge cancels the receipt, and with it the payment that was begun for it.
   const hasParts = useAppState(
-    (state) => listCountedParts(state.work.paymentDrafts[receipt.id]).length > 0,
+    (state) => listCountedParts(state.localChanges.paymentDrafts[receipt.id]).length > 0,
   );
   const [hasConflict, setHasConflict] = useState(false);
 

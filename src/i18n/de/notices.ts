@@ -22,13 +22,13 @@ export const notices: Translations['notices'] = {
   aborted: 'Bei der Kasse ist nichts angekommen. Es wurde nichts gebucht.',
   paymentAborted:
     'Bei der Kasse ist nichts angekommen. Erneut abschließen, die Karte nicht noch einmal belasten.',
-  unknowable: {
+  indeterminate: {
     lines: '{{table}}: Bestellung an der Kasse prüfen',
     split: '{{table}}: Split an der Kasse prüfen',
     transfer: '{{table}}: Umbuchung an der Kasse prüfen',
     pay: '{{table}}: Zahlung an der Kasse prüfen',
   },
-  unknowableMessage: 'Die Kasse wurde zurückgesetzt, bevor sie geantwortet hat.',
+  indeterminateMessage: 'Die Kasse wurde zurückgesetzt, bevor sie geantwortet hat.',
   orphaned: '{{table}} ist nicht mehr offen',
   orphanedCard: '{{amount}} am Kartenterminal prüfen: Der Gast hat vielleicht doppelt bezahlt.',
   orphanedParts: 'Hier eingegeben und nicht gebucht: {{parts}}',

@@ -24,7 +24,7 @@ export const order: Translations['order'] = {
     unknown: 'Evtl. gebucht, nicht neu bonieren',
     unknownHint: 'Senden und Kassieren gehen wieder, sobald die Kasse antwortet.',
     unsent: 'Nicht gesendet · {{amount}}',
-    heldHint:
+    manualSendHint:
       'Wird nicht automatisch gesendet. Vor dem Splitten oder Kassieren senden oder verwerfen.',
   },
   line: {

@@ -60,7 +60,7 @@ export const payment: Translations['payment'] = {
     guests_other: '{{count}} Gäste',
     next: 'Weiter: Gast {{number}} von {{count}} · {{amount}}',
   },
-  leave: {
+  exit: {
     title: 'Wurde die Karte belastet?',
     message: '{{amount}} per Karte sind an der Kasse noch nicht gebucht.',
     stay: 'Weiter kassieren',

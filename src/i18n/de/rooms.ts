@@ -30,7 +30,7 @@ export const rooms: Translations['rooms'] = {
   unfinishedPayment: 'Zahlung nicht abgeschlossen',
   age: {
     short: { now: 'jetzt', minutes: '{{value}} Min', hours: '{{value}} Std' },
-    spoken: { now: 'jetzt', minutes: '{{value}} Min. her', hours: '{{value}} Std. her' },
+    accessible: { now: 'jetzt', minutes: '{{value}} Min. her', hours: '{{value}} Std. her' },
     long: { now: 'gerade eben', minutes: 'vor {{value}} Min.', hours: 'vor {{value}} Std.' },
   },
   unsentBar_one: '{{table}}: {{count}} Artikel nicht gesendet',

@@ -27,7 +27,7 @@ export const settings: Translations['settings'] = {
     message: 'Danach ist ein neuer Kopplungscode der Kasse nötig.',
     demoMessage: 'Die Demo und ihre Bons werden gelöscht.',
     confirm: 'Jetzt trennen',
-    lossTitle: 'Das geht verloren',
+    deletionTitle: 'Das geht verloren',
     unknown: '{{table}}: das Ergebnis einer Buchung, die vielleicht angekommen ist',
     parts: '{{table}}: {{amount}} als Zahlung eingegeben',
     notices_one: '{{count}} ungelesene Warnung',

@@ -7,7 +7,7 @@ export const table: Translations['table'] = {
   receiptTitle: 'Bon {{number}}',
   createdBy: { register: 'Kasse', device: 'Handy' },
   localOnly: 'Nur auf diesem Gerät',
-  closedElsewhere: 'Auf anderem Gerät abgeschlossen',
+  closedRemotely: 'Auf anderem Gerät abgeschlossen',
   moreLines: '+ {{count}} weitere',
   unsent_one: '{{count}} Artikel nicht gesendet',
   unsent_other: '{{count}} Artikel nicht gesendet',

@@ -19,13 +19,13 @@ export const notices = {
   },
   aborted: 'It did not reach the register. Nothing was booked.',
   paymentAborted: 'It did not reach the register. Tap Finish again; don’t charge the card twice.',
-  unknowable: {
+  indeterminate: {
     lines: '{{table}}: check this order at the register',
     split: '{{table}}: check the split at the register',
     transfer: '{{table}}: check the move at the register',
     pay: '{{table}}: check this payment at the register',
   },
-  unknowableMessage: 'The register was reset before it answered.',
+  indeterminateMessage: 'The register was reset before it answered.',
   orphaned: '{{table}} is no longer open',
   orphanedCard: 'Check {{amount}} on the card terminal: the guest may have paid twice.',
   orphanedParts: 'Entered here and not booked: {{parts}}',

@@ -22,7 +22,8 @@ export const order = {
     unknown: 'May have arrived, don’t enter again',
     unknownHint: 'You can send and pay again as soon as the register answers.',
     unsent: 'Not sent yet · {{amount}}',
-    heldHint: 'Send or discard these before you split or pay. They are not sent automatically.',
+    manualSendHint:
+      'Send or discard these before you split or pay. They are not sent automatically.',
   },
   line: {
     new: 'New',

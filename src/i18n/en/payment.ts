@@ -58,7 +58,7 @@ export const payment = {
     guests_other: '{{count}} guests',
     next: 'Next: guest {{number}} of {{count}} · {{amount}}',
   },
-  leave: {
+  exit: {
     title: 'Has the card been charged?',
     message: '{{amount}} by card is not booked on the register yet.',
     stay: 'Stay and finish',

@@ -28,7 +28,7 @@ export const rooms = {
   unfinishedPayment: 'Your payment is not finished',
   age: {
     short: { now: 'now', minutes: '{{value}} min', hours: '{{value}} h' },
-    spoken: { now: 'now', minutes: '{{value}} min ago', hours: '{{value}} h ago' },
+    accessible: { now: 'now', minutes: '{{value}} min ago', hours: '{{value}} h ago' },
     long: { now: 'just now', minutes: '{{value}} min ago', hours: '{{value}} h ago' },
   },
   unsentBar_one: '{{table}}: {{count}} item not sent',

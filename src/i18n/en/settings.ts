@@ -25,7 +25,7 @@ export const settings = {
     message: 'To use it again, you need a new pairing code from the register.',
     demoMessage: 'The demo and its receipts are deleted.',
     confirm: 'Disconnect now',
-    lossTitle: 'This will be lost',
+    deletionTitle: 'This will be lost',
     unknown: '{{table}}: the result of a change that may have arrived',
     parts: '{{table}}: {{amount}} entered as payment',
     notices_one: '{{count}} unread warning',

@@ -5,7 +5,7 @@ export const table = {
   receiptTitle: 'Receipt {{number}}',
   createdBy: { register: 'Register', device: 'Phone' },
   localOnly: 'Only on this device',
-  closedElsewhere: 'Closed on another device',
+  closedRemotely: 'Closed on another device',
   moreLines: '+ {{count}} more',
   unsent_one: '{{count}} item not sent',
   unsent_other: '{{count}} items not sent',

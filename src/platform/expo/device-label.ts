@@ -1,6 +1,6 @@
 import * as Device from 'expo-device';
 import { Platform } from 'react-native';
-import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/connection';
+import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/pairing/connection';
 
 export function getDefaultDeviceLabel(): string {
   // Without a restricted entitlement, iOS reports "iPhone" as the name of every phone.

@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit/util/attempt';
 import { z } from 'zod';
-import { formatAddress } from '@/domain/address';
+import { formatAddress } from '@/domain/pairing/address';
 import { isRuntimeCompatible, isValidUiVersion, UI_RELEASES_PATH } from '@/domain/ui-release';
 import { appVersionsSchema } from '@/platform/app-versions';
 import type { KeyValueStorage } from '@/platform/storage';

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { catalogSchema } from '@/domain/catalog';
-import { paymentSchema } from '@/domain/payment';
+import { catalogSchema } from '@/domain/catalog/catalog';
+import { paymentSchema } from '@/domain/payment/payment';
 import { counterSchema, idSchema } from '@/domain/primitives';
-import { receiptSchema } from '@/domain/receipt';
+import { receiptSchema } from '@/domain/order/receipt';
 import { epochSchema, snapshotSchema } from '@/domain/snapshot';
-import { voucherCheckSchema } from '@/domain/voucher';
+import { voucherCheckSchema } from '@/domain/payment/voucher';
 import {
   linesPayloadSchema,
   payPayloadSchema,

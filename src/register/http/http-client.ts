@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Receipt } from '@/domain/receipt';
+import type { Receipt } from '@/domain/order/receipt';
 import type { RegisterResult } from '@/register/errors';
 import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
 import { decodeResponse } from './decode-response';

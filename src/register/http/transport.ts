@@ -1,5 +1,5 @@
 import ky, { isTimeoutError } from 'ky';
-import { formatAddress, type Address } from '@/domain/address';
+import { formatAddress, type Address } from '@/domain/pairing/address';
 import type { Language } from '@/domain/language';
 import type { RegisterResult, TransportErrorType } from '@/register/errors';
 import { REQUEST_TIMEOUT_MS } from '@/register/register-client';

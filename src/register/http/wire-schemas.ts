@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/connection';
+import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/pairing/connection';
 import { counterSchema, idSchema, timestampSchema } from '@/domain/primitives';
-import { receiptSchema } from '@/domain/receipt';
+import { receiptSchema } from '@/domain/order/receipt';
 import { snapshotSchema } from '@/domain/snapshot';
 import { uiReleaseSchema } from '@/domain/ui-release';
 

@@ -45,7 +45,7 @@ export const CONNECT_SCENARIOS = [
   {
     state: 'pairing',
     async enterState(driver) {
-      await driver.holdRequests(/pairings/);
+      await driver.deferRequests(/pairings/);
       await submitForm(driver);
     },
   },

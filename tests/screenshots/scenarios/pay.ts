@@ -99,8 +99,8 @@ export const PAY_SCENARIOS = [
   },
   {
     state: 'waiting',
-    async enterState({ openPay, holdRequests, clickFinish }) {
-      await holdRequests('**/payment');
+    async enterState({ openPay, deferRequests, clickFinish }) {
+      await deferRequests('**/payment');
       await openPay('debit');
       await clickFinish();
     },
@@ -119,7 +119,7 @@ export const PAY_SCENARIOS = [
     state: 'unknown',
     async enterState(driver) {
       await enterMixedParts(driver);
-      await driver.holdRequests('**/payment');
+      await driver.deferRequests('**/payment');
       await driver.clickFinish();
       await driver.disconnectRegister();
       await driver.waitForText(driver.t('payment.unknown.title'));
@@ -151,8 +151,8 @@ export const PAY_SCENARIOS = [
   },
   {
     state: 'locked',
-    async enterState({ t, otherDevice, receiptId, holdRequests, openPay, waitForText }) {
-      await holdRequests('**/locks/*');
+    async enterState({ t, otherDevice, receiptId, deferRequests, openPay, waitForText }) {
+      await deferRequests('**/locks/*');
       await openPay('debit');
       otherDevice.actions.openPayment(receiptId);
       await waitForText(t('common.lock.foreignMessage'));

@@ -1,4 +1,4 @@
-import { findReceiptId, leaveUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
+import { findReceiptId, createUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 function waitForTables({ t, waitForText }) {
   return waitForText(t('rooms.tile.free'));
@@ -25,8 +25,8 @@ export const ROOMS_SCENARIOS = [
     state: 'first-load',
     isPaired: false,
     storage: { 'preview.cameraPermission': 'granted' },
-    async enterState({ page, t, holdRequests, scanText, simulator, operator }) {
-      await holdRequests(/catalog/);
+    async enterState({ page, t, deferRequests, scanText, simulator, operator }) {
+      await deferRequests(/catalog/);
       await scanText(
         JSON.stringify({
           host: '127.0.0.1',
@@ -82,7 +82,7 @@ export const ROOMS_SCENARIOS = [
       await page.getByRole('textbox').fill('2');
     },
   },
-  { state: 'unsent-marker', enterState: leaveUnsentDraft },
+  { state: 'unsent-marker', enterState: createUnsentDraft },
   {
     state: 'lock-expired',
     async enterState({ t, operator, otherDevice, advanceMinutes, waitForText }) {
@@ -110,7 +110,7 @@ export const ROOMS_SCENARIOS = [
   {
     state: 'payment-unknown',
     async enterState(driver) {
-      await driver.holdRequests(/api.*(payment|resolve)/);
+      await driver.deferRequests(/api.*(payment|resolve)/);
       await finishCashPayment(driver);
       await driver.page.goto('/');
       await driver.waitForText(driver.t('rooms.tile.unknown'));

@@ -1,4 +1,4 @@
-import { leaveUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
+import { createUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 async function openSettings({ t, clickControlStartingWith }) {
   await clickControlStartingWith(t('rooms.settings'));
@@ -50,7 +50,7 @@ export const SETTINGS_SCENARIOS = [
     state: 'disconnect-confirmation',
     prepareRegister: seedOpenReceipts,
     async enterState(driver) {
-      await leaveUnsentDraft(driver);
+      await createUnsentDraft(driver);
       await openSettings(driver);
       await driver.clickControl(driver.t('settings.disconnect.action'));
     },

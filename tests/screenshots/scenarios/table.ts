@@ -1,4 +1,4 @@
-import { findReceiptId, leaveUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
+import { findReceiptId, createUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 async function openTransfer({ t, openTable, clickControl }) {
   await openTable('8');
@@ -29,7 +29,7 @@ export const TABLE_SCENARIOS = [
   {
     state: 'unsent-draft',
     async enterState(driver) {
-      await leaveUnsentDraft(driver);
+      await createUnsentDraft(driver);
       await driver.openTable('12');
     },
   },

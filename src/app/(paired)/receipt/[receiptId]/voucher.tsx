@@ -1,1 +1,1 @@
-export { VoucherScreen as default } from '@/features/payment/voucher-screen';
+export { VoucherScreen as default } from '@/features/payment/voucher/voucher-screen';

@@ -1,0 +1,59 @@
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ChangeLine } from '@/domain/order/order';
+import { calculateTotalCents } from '@/domain/order/receipt';
+import { QuantityBadge } from '@/ui/badge';
+import { Icon } from '@/ui/icon';
+import { layout, Row } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { sizes, spacing, type Tone } from '@/ui/tokens';
+import { useFormatters } from '@/components/providers/app-context';
+
+export function LineNote({ note }: { note: string }) {
+  if (note === '') return null;
+  return (
+    <Row style={styles.note}>
+      <Icon icon={MessageSquareText} size={14} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" style={layout.fill}>
+        {note}
+      </Text>
+    </Row>
+  );
+}
+
+type LineSummaryProps = PropsWithChildren<{
+  line: ChangeLine;
+  /** The tone of the quantity. `muted` also greys the text. */
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}>;
+
+/** Quantity, name, note and total of one line. `children` appear below the name. */
+export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
+  const { formatMoney } = useFormatters();
+  const color = tone === 'muted' ? 'textSecondary' : 'text';
+  return (
+    <Row style={[styles.row, style]}>
+      <QuantityBadge qty={line.qty} tone={tone} />
+      <View style={layout.fill}>
+        <Text variant="item" color={color} android_hyphenationFrequency="normal">
+          {line.name}
+        </Text>
+        <LineNote note={line.note} />
+        {children}
+      </View>
+      <Amount color={color}>{formatMoney(calculateTotalCents([line]))}</Amount>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  note: { gap: spacing.xs },
+});

@@ -1,0 +1,58 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
+
+/** Content whose only action is the return to Rooms. */
+export function FallbackContent({ onExit, children }: PropsWithChildren<{ onExit?(): void }>) {
+  const { t } = useTranslation();
+
+  function handleExit() {
+    router.dismissTo('/');
+    onExit?.();
+  }
+
+  return (
+    <>
+      <ScreenContent>{children}</ScreenContent>
+      <ScreenFooter>
+        <Button label={t('common.backToTables')} onPress={handleExit} />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <FallbackContent>
+        <EmptyState
+          icon={MapPinOff}
+          title={t('common.notFound.title')}
+          message={t('common.notFound.message')}
+        />
+      </FallbackContent>
+    </Screen>
+  );
+}
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <FallbackContent onExit={() => void retry()}>
+        <EmptyState
+          tone="error"
+          icon={TriangleAlert}
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}
+        />
+      </FallbackContent>
+    </Screen>
+  );
+}

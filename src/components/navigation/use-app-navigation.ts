@@ -1,0 +1,53 @@
+import { useNavigation, useRouter } from 'expo-router';
+import type { Order } from '@/domain/order/order';
+import type { PaymentMethod } from '@/domain/payment/payment';
+import { useActions } from '@/components/providers/app-context';
+
+type ReceiptScreen = 'add' | 'split' | 'pay' | 'voucher' | 'guest' | 'transfer';
+
+/** The route parameters of a receipt's screens. */
+export type ReceiptParams = {
+  receiptId: string;
+  /** Where Add items was opened, which decides where Send and Back lead. */
+  origin?: 'shortcut' | 'table' | 'receipt';
+  /** The part that Pay prefills. */
+  method?: PaymentMethod;
+};
+
+export function getReceiptHref(params: ReceiptParams, screen?: ReceiptScreen) {
+  return { pathname: screen ? `/receipt/[receiptId]/${screen}` : '/receipt/[receiptId]', params };
+}
+
+function getTableHref(tableId: string) {
+  return { pathname: '/table/[tableId]', params: { tableId } };
+}
+
+/** `navigate` reuses an equal top screen, so a double tap opens a screen once. */
+export function useAppNavigation() {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const { flushDraft } = useActions();
+
+  return {
+    /** Check this after an await: the waiter may have left the screen meanwhile. */
+    isFocused: () => navigation.isFocused(),
+    goBack: () => router.back(),
+    returnToRooms: () => router.dismissTo('/'),
+    openTable: (tableId: string) => router.navigate(getTableHref(tableId)),
+    returnToTable: (tableId: string) => router.dismissTo(getTableHref(tableId)),
+    openReceipt: (params: ReceiptParams, screen?: ReceiptScreen) =>
+      router.navigate(getReceiptHref(params, screen)),
+
+    /** Opens Pay while the order's payment is pending, and otherwise Receipt. */
+    openOrder: ({ receiptId, operation }: Order) =>
+      router.navigate(getReceiptHref({ receiptId }, operation?.kind === 'pay' ? 'pay' : undefined)),
+
+    /** Sends the draft first. If changes remain unsent, it opens Receipt instead of `screen`. */
+    async openAfterSending(params: ReceiptParams, screen: 'split' | 'pay' | 'transfer') {
+      const { receiptId } = params;
+      const isSent = (await flushDraft(receiptId)) === 'confirmed';
+      if (!navigation.isFocused()) return;
+      router.navigate(isSent ? getReceiptHref(params, screen) : getReceiptHref({ receiptId }));
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { selectOrder } from '@/state/selectors/order-selectors';
+import { useAppState } from '@/components/providers/app-context';
+import type { ReceiptParams } from './use-app-navigation';
+
+/** The parameters of a receipt's screen. `tableId` keeps its last value once the receipt is gone. */
+export function useReceiptRoute(): ReceiptParams & { tableId: string } {
+  const params = useLocalSearchParams<ReceiptParams>();
+  const currentTableId = useAppState((state) => selectOrder(state, params.receiptId)?.tableId);
+  const [tableId, setTableId] = useState(currentTableId ?? '');
+  if (currentTableId !== undefined && currentTableId !== tableId) setTableId(currentTableId);
+  return { ...params, tableId };
+}

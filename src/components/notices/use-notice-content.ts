@@ -1,0 +1,116 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Check from 'lucide-react-native/icons/check';
+import Printer from 'lucide-react-native/icons/printer';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
+import { countDraftUnits } from '@/domain/order/draft';
+import type { NoticeEntry } from '@/domain/notice';
+import { listChangeLines } from '@/domain/order/order';
+import { calculateChargeCents, isCardPart, type PaymentPart } from '@/domain/payment/payment';
+import type { PendingOp } from '@/domain/pending-op';
+import { MAX_QTY } from '@/domain/primitives';
+import type { BannerContent } from '@/ui/banner';
+import { useActions, useFormatters } from '@/components/providers/app-context';
+import { useTableTitle } from '@/components/tables/table-title';
+
+function createError(title: string, message?: string): BannerContent {
+  return { tone: 'error', icon: CircleAlert, title, message };
+}
+
+function createWarning(title: string, message?: string, icon = TriangleAlert): BannerContent {
+  return { tone: 'warning', icon, title, message };
+}
+
+/** Translates a notice of the store into text for the waiter. */
+export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { undoDiscard } = useActions();
+  const table = useTableTitle('tableId' in notice ? notice.tableId : '');
+
+  function describeParts(parts: PaymentPart[]) {
+    return parts
+      .map(
+        (part) =>
+          `${t(`common.methods.${part.method}`)} ${formatMoney(calculateChargeCents(part))}`,
+      )
+      .join(', ');
+  }
+
+  function describeOrphanedParts(parts: PaymentPart[]) {
+    const cardCents = sumBy(parts.filter(isCardPart), calculateChargeCents);
+    const partList = t('notices.orphanedParts', { parts: describeParts(parts) });
+    if (cardCents === 0) return partList;
+    return `${t('notices.orphanedCard', { amount: formatMoney(cardCents) })} ${partList}`;
+  }
+
+  function describeOperation(operation: PendingOp) {
+    if (operation.kind === 'pay') return describeParts(operation.payload.parts);
+    if (operation.kind !== 'lines') return '';
+    return listChangeLines(operation.payload)
+      .map(({ qty, name, note }) => `${qty}× ${name}${note && ` (${note})`}`)
+      .join(', ');
+  }
+
+  return match(notice)
+    .returnType<BannerContent>()
+    .with({ type: 'order_sent' }, ({ unitCount, hasReductions }) => ({
+      tone: 'inverse',
+      icon: Check,
+      title: hasReductions
+        ? t('notices.changesSent')
+        : t('notices.orderSent', { count: unitCount }),
+    }))
+    .with({ type: 'draft_discarded' }, ({ draft }) => ({
+      tone: 'inverse',
+      icon: Trash,
+      title: t('notices.discarded', { count: countDraftUnits(draft) }),
+      action: { label: t('notices.undo'), onPress: () => undoDiscard(id) },
+    }))
+    .with({ type: 'conflict' }, () =>
+      createWarning(t('common.conflictTitle'), t('notices.conflictMessage', { table }), RefreshCw),
+    )
+    .with({ type: 'products_unavailable' }, ({ names }) =>
+      createWarning(t('notices.soldOut'), names.join(', ')),
+    )
+    .with({ type: 'qty_limit' }, () => createWarning(t('notices.qtyLimit', { max: MAX_QTY })))
+    .with({ type: 'order_not_printed' }, () =>
+      createWarning(t('notices.notPrinted'), table, Printer),
+    )
+    .with({ type: 'register_reset' }, () =>
+      createWarning(t('notices.registerReset'), t('notices.registerResetMessage')),
+    )
+    .with({ type: 'outcome_unknowable' }, ({ operation }) =>
+      createWarning(
+        t(`notices.indeterminate.${operation.kind}`, { table }),
+        `${t('notices.indeterminateMessage')} ${describeOperation(operation)}`,
+      ),
+    )
+    .with({ type: 'payment_orphaned' }, ({ parts }) =>
+      createWarning(t('notices.orphaned', { table }), describeOrphanedParts(parts)),
+    )
+    .with({ type: 'line_refused' }, ({ qty, name, message }) => {
+      const key = qty > 0 ? 'notices.additionRefused' : 'notices.reductionRefused';
+      return createError(t(key, { table, qty: Math.abs(qty), name }), message);
+    })
+    .with({ type: 'write_refused' }, ({ kind, message }) =>
+      createError(t(`notices.failed.${kind}`, { table }), message),
+    )
+    .with({ type: 'write_aborted' }, ({ kind }) =>
+      createError(
+        t(`notices.failed.${kind}`, { table }),
+        t(kind === 'pay' ? 'notices.paymentAborted' : 'notices.aborted'),
+      ),
+    )
+    .with({ type: 'storage_write_failed' }, () =>
+      createError(t('notices.storageWriteFailed'), t('notices.storageWriteFailedMessage')),
+    )
+    .with({ type: 'storage_read_failed' }, () =>
+      createError(t('notices.storageReadFailed'), t('notices.storageReadFailedMessage')),
+    )
+    .exhaustive();
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/payment/payment';
+import { Icon } from '@/ui/icon';
+import { ButtonRow } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, sizes, spacing, tones } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { METHOD_ICONS } from './method-icons';
+
+type MethodButtonsProps = {
+  tone: 'success' | 'surface';
+  isDisabled?: boolean;
+  onSelect(method: PaymentMethod): void;
+};
+
+export function MethodButtons({ tone, isDisabled = false, onSelect }: MethodButtonsProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { background, foreground } = tones[tone];
+  const isOutlined = tone === 'surface';
+  const colorStyle = {
+    backgroundColor: colors[background],
+    borderColor: colors[isOutlined ? 'border' : background],
+  };
+  return (
+    <ButtonRow>
+      {PAYMENT_METHODS.map((method) => (
+        <Touchable
+          key={method}
+          disabled={isDisabled}
+          isRepeatable={false}
+          style={[styles.button, colorStyle, isDisabled && styles.disabled]}
+          onPress={() => onSelect(method)}
+        >
+          <Icon icon={METHOD_ICONS[method]} size={20} color={isOutlined ? 'primary' : foreground} />
+          <Text variant="captionStrong" color={foreground}>
+            {t(`common.methods.${method}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: sizes.button,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.field,
+    borderWidth: 1,
+  },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,60 @@
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { match } from 'ts-pattern';
+import type { TableSummary } from '@/domain/order/table-summary';
+
+type StatusSource = Pick<TableSummary, 'status' | 'unsentUnitCount' | 'lockedByDevice'>;
+
+/** `shortText` fits a tile; `accessibilityLabel` starts with the same words. */
+type StatusLabels = {
+  icon: LucideIcon;
+  shortText: string;
+  accessibilityLabel: string;
+  text: string;
+};
+
+/** Describes why a table or receipt needs the waiter's attention. Returns null if it does not. */
+export function getStatusLabels(
+  t: TFunction,
+  { status, unsentUnitCount: count, lockedByDevice }: StatusSource,
+): StatusLabels | null {
+  const label = lockedByDevice ?? '';
+  return match(status)
+    .with('free', 'occupied', () => null)
+    .with('unsent', () => ({
+      icon: CircleAlert,
+      shortText: t('rooms.tile.unsent', { count }),
+      accessibilityLabel: t('rooms.tile.unsent', { count }),
+      text: t('table.unsent', { count }),
+    }))
+    .with('unknown', () => ({
+      icon: Hourglass,
+      shortText: t('rooms.tile.unknown'),
+      accessibilityLabel: `${t('rooms.tile.unknown')}: ${t('table.unknown')}`,
+      text: t('table.unknown'),
+    }))
+    .with('locked', () => ({
+      icon: Lock,
+      shortText: label,
+      accessibilityLabel: t('common.lock.foreignTitle', { label }),
+      text: t('common.lock.foreignTitle', { label }),
+    }))
+    .with('lock_expired', () => ({
+      icon: LockOpen,
+      shortText: t('rooms.tile.askDevice', { label }),
+      accessibilityLabel: `${t('rooms.tile.askDevice', { label })}: ${t('rooms.tile.unfinished')}`,
+      text: t('common.lock.expiredTitle', { label }),
+    }))
+    .with('unfinished', () => ({
+      icon: Wallet,
+      shortText: t('rooms.tile.unfinished'),
+      accessibilityLabel: t('rooms.tile.unfinished'),
+      text: t('rooms.unfinishedPayment'),
+    }))
+    .exhaustive();
+}

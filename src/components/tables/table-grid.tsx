@@ -1,0 +1,66 @@
+import { FlashList } from '@shopify/flash-list';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Table } from '@/domain/catalog/catalog';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { useIsTablet } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+import { useAppState } from '@/components/providers/app-context';
+import { TableTile, type TileHandlers } from './table-tile';
+import { useScrollReset } from '@/components/use-scroll-reset';
+
+const MIN_CELL_WIDTH = { phone: 110, tablet: 156 };
+
+export function useGridColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = MIN_CELL_WIDTH[useIsTablet() ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
+  return Math.max(Math.floor((width - 2 * spacing.md) / cellWidth), 1);
+}
+
+export type GridOptions = TileHandlers & {
+  /** The height of the content that floats over the end of the grid. */
+  overlayHeight?: number;
+};
+
+type TableGridProps = GridOptions & {
+  tables: Table[];
+  /** The grid scrolls to its start when this value changes. */
+  filterKey: string;
+  showsRoomNames?: boolean;
+};
+
+export function TableGrid({
+  tables,
+  filterKey,
+  showsRoomNames = false,
+  overlayHeight = 0,
+  onPress,
+  onLongPress,
+}: TableGridProps) {
+  const { bottom } = useSafeAreaInsets();
+  const { roomsById } = useAppState(selectCatalogIndex);
+  const columnCount = useGridColumnCount();
+  const listRef = useScrollReset<Table>(filterKey);
+  return (
+    <FlashList
+      ref={listRef}
+      data={tables}
+      numColumns={columnCount}
+      keyExtractor={(table) => table.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.md,
+        paddingBottom: Math.max(overlayHeight, bottom) + spacing.md,
+      }}
+      renderItem={({ item: table }) => (
+        <TableTile
+          table={table}
+          roomName={showsRoomNames ? roomsById.get(table.roomId)?.name : undefined}
+          onPress={onPress}
+          onLongPress={onLongPress}
+        />
+      )}
+    />
+  );
+}

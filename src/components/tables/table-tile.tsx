@@ -1,0 +1,155 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
+import type { Table } from '@/domain/catalog/catalog';
+import type { TableSummary } from '@/domain/order/table-summary';
+import { selectTableSummary } from '@/state/selectors/order-selectors';
+import { selectIsOffline } from '@/state/selectors/status-selectors';
+import { Icon } from '@/ui/icon';
+import { layout, Row } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { durationsMs, radii, spacing, tones, type ColorName, type TextVariant } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { getStatusLabels } from './status-labels';
+import { formatTableTitle } from './table-title';
+import { useAge } from './use-age';
+
+type TileColors = { background: ColorName; foreground: ColorName; secondary?: ColorName };
+
+function getTileColors(status: TableSummary['status'], isOffline: boolean): TileColors {
+  if (status === 'free') return { ...tones.surface, secondary: 'textSecondary' };
+  // This device's own local changes is current even offline, so it keeps its color.
+  if (status === 'unsent') return tones.unsent;
+  if (status === 'unknown' || status === 'unfinished') return tones.warning;
+  if (isOffline) return tones.muted;
+  if (status !== 'occupied') return tones.warning;
+  return { background: 'occupied', foreground: 'onOccupied', secondary: 'onOccupiedSecondary' };
+}
+
+function getNameVariant(name: string): TextVariant {
+  if (name.length <= 2) return 'title';
+  if (name.length <= 5) return 'heading';
+  return name.length <= 10 ? 'labelStrong' : 'captionStrong';
+}
+
+export type TileHandlers = { onPress(table: Table): void; onLongPress?(table: Table): void };
+
+type TableTileProps = TileHandlers & { table: Table; roomName?: string };
+
+export function TableTile({ table, roomName, onPress, onLongPress }: TableTileProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const summary = useAppState(useShallow((state) => selectTableSummary(state, table.id)));
+  const isOffline = useAppState(selectIsOffline);
+  const age = useAge(summary.updatedAt);
+
+  const { status, openReceiptCount } = summary;
+  const tileColors = getTileColors(status, isOffline);
+  const { background, foreground } = tileColors;
+  const secondary = tileColors.secondary ?? foreground;
+  const isFree = status === 'free';
+  const statusLabels = getStatusLabels(t, summary);
+  const total = isFree ? null : formatMoney(summary.openTotalCents);
+  const caption = isFree
+    ? t('rooms.tile.free')
+    : t('rooms.tile.lines', { count: summary.lineCount });
+  const receiptCount =
+    openReceiptCount > 1 && t('rooms.tile.receipts', { count: openReceiptCount });
+  const subtitle = [roomName, receiptCount].filter(Boolean).join(', ');
+  // The visible words keep their order, so that voice control finds the tile by them.
+  const labelParts = [
+    formatTableTitle(t, table),
+    subtitle,
+    total,
+    statusLabels?.accessibilityLabel ?? caption,
+    age?.accessible,
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(table)}
+      longPress={
+        onLongPress && { label: t('rooms.tile.addItems'), onLongPress: () => onLongPress(table) }
+      }
+      style={styles.cell}
+    >
+      <View style={styles.tile}>
+        <Animated.View
+          // The key prevents a color transition when the list recycles this tile for another table.
+          // The text is a sibling, so that it is not mounted again.
+          key={table.id}
+          style={[
+            StyleSheet.absoluteFill,
+            styles.background,
+            {
+              backgroundColor: colors[background],
+              borderColor: colors[isFree ? 'border' : background],
+              transitionProperty: ['backgroundColor', 'borderColor'],
+              transitionDuration: isMotionReduced ? 0 : durationsMs.regular,
+            },
+          ]}
+        />
+        <Row style={styles.nameRow}>
+          <Text variant={getNameVariant(table.name)} color={foreground} style={layout.fill}>
+            {table.name}
+          </Text>
+          {statusLabels && (
+            <View style={styles.marker}>
+              <Icon icon={statusLabels.icon} size={18} color={foreground} />
+            </View>
+          )}
+        </Row>
+        <View>
+          {subtitle !== '' && (
+            <Text variant="small" color={secondary}>
+              {subtitle}
+            </Text>
+          )}
+          {total !== null && (
+            <Amount variant={total.length > 8 ? 'labelStrong' : 'strong'} color={foreground}>
+              {total}
+            </Amount>
+          )}
+          <View style={styles.captionRow}>
+            <Text variant="small" color={secondary} numberOfLines={2}>
+              {statusLabels?.shortText ?? caption}
+            </Text>
+            {!statusLabels && age && (
+              <Text variant="small" color={secondary}>
+                {age.short}
+              </Text>
+            )}
+          </View>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+export const TILE_MIN_HEIGHT = 112;
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    minHeight: TILE_MIN_HEIGHT,
+    paddingHorizontal: 11,
+    paddingVertical: 10,
+  },
+  background: { borderRadius: radii.card, borderWidth: 1 },
+  nameRow: { alignItems: 'flex-start', gap: 0 },
+  marker: { paddingTop: 2 },
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
+});

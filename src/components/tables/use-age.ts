@@ -1,0 +1,35 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppState, useServices } from '@/components/providers/app-context';
+
+const REFRESH_INTERVAL_MS = 10_000;
+
+function subscribeToInterval(onTick: () => void) {
+  const intervalId = setInterval(onTick, REFRESH_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+function getAgeUnit(minuteCount: number) {
+  if (minuteCount < 1) return { unit: 'now', value: 0 } as const;
+  if (minuteCount < 60) return { unit: 'minutes', value: minuteCount } as const;
+  return { unit: 'hours', value: Math.floor(minuteCount / 60) } as const;
+}
+
+/** Describes the time since `timestamp` by the register's clock. Returns null without one. */
+export function useAge(timestamp: string | null | undefined) {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const clockOffsetMs = useAppState((state) => state.clockOffsetMs);
+  const minuteCount = useSyncExternalStore(subscribeToInterval, () =>
+    timestamp
+      ? Math.floor((clock.getTimeMs() + clockOffsetMs - Date.parse(timestamp)) / 60_000)
+      : null,
+  );
+  if (minuteCount === null) return null;
+  const { unit, value } = getAgeUnit(minuteCount);
+  return {
+    short: t(`rooms.age.short.${unit}`, { value }),
+    accessible: t(`rooms.age.accessible.${unit}`, { value }),
+    long: t(`rooms.age.long.${unit}`, { value }),
+  };
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { counterSchema, idSchema } from '@/domain/primitives';
+
+const roomSchema = z.object({ id: idSchema, name: z.string(), sort: z.number() });
+const tableSchema = z.object({ id: idSchema, roomId: idSchema, name: z.string() });
+const categorySchema = z.object({ id: idSchema, name: z.string(), sort: z.number() });
+
+export const productSchema = z.object({
+  id: idSchema,
+  categoryId: idSchema,
+  name: z.string(),
+  priceCents: z.int(),
+  taxRatePct: z.number(),
+  active: z.boolean(),
+});
+
+export const catalogSchema = z.object({
+  catalogVersion: counterSchema,
+  currency: z.string().regex(/^[A-Z]{3}$/),
+  capabilities: z.array(z.string()),
+  rooms: z.array(roomSchema),
+  tables: z.array(tableSchema),
+  categories: z.array(categorySchema),
+  products: z.array(productSchema),
+});
+
+export type Room = z.infer<typeof roomSchema>;
+export type Table = z.infer<typeof tableSchema>;
+export type Product = z.infer<typeof productSchema>;
+export type Catalog = z.infer<typeof catalogSchema>;
+export type Capability = 'tips' | 'transfer';

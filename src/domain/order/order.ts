@@ -1,0 +1,130 @@
+import type { Product } from '@/domain/catalog/catalog';
+import { countDraftUnits, findEqualLine, hasChanges, type Draft } from './draft';
+import type { PendingOp } from '@/domain/pending-op';
+import {
+  calculateTotalCents,
+  isReceiptActive,
+  NEW_RECEIPT_VERSION,
+  type Receipt,
+  type ReceiptLine,
+} from './receipt';
+
+/** An addition, or a reduction with a negative qty and the id of the sent line. */
+export type ChangeLine = Pick<ReceiptLine, 'id' | 'name' | 'qty' | 'unitCents' | 'note'>;
+
+export type SentLine = ReceiptLine & {
+  /** The units that the draft removes. */
+  removedQty: number;
+  /** The unsent units with the same product and note. */
+  addedQty: number;
+  /** A pending operation reduces this line, so it cannot be edited. */
+  hasPendingReduction: boolean;
+  /** Another device added this line after the first edit of the draft. */
+  isNew: boolean;
+};
+
+/** One receipt as the waiter sees it: the register's state with this device's changes on top. */
+export type Order = {
+  receiptId: string;
+  tableId: string;
+  /** `new` is not on the register yet. `missing` has left it, and this device saw no event. */
+  status: 'new' | 'missing' | Receipt['state'];
+  isActive: boolean;
+  receipt: Receipt | undefined;
+  operation: PendingOp | undefined;
+  hasConflict: boolean;
+  /** Only an explicit Send sends the unsent lines. */
+  isAutoSendDisabled: boolean;
+  sentLines: SentLine[];
+  /** The changes in `operation`. */
+  pendingLines: ChangeLine[];
+  unsentLines: ChangeLine[];
+  unsentUnitCount: number;
+  totalCents: number;
+};
+
+type ProductIndex = ReadonlyMap<string, Product>;
+
+/** Additions take the catalog's current price, as they will on the register. */
+export function listChangeLines(draft: Draft, productsById?: ProductIndex): ChangeLine[] {
+  return [
+    ...draft.additions.map((line) => ({
+      ...line,
+      unitCents: productsById?.get(line.productId)?.priceCents ?? line.unitCents,
+    })),
+    ...draft.reductions.map(({ lineId, name, removedQty, unitCents }) => ({
+      id: lineId,
+      name,
+      qty: -removedQty,
+      unitCents,
+      note: '',
+    })),
+  ];
+}
+
+function getAutoSendBlocker(draft: Draft | undefined): Draft['holdReason'] {
+  return draft && hasChanges(draft) ? draft.holdReason : null;
+}
+
+function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): SentLine[] {
+  // The event of a write can precede its response. Its lines stay pending until it is settled.
+  const pendingLineIds = new Set(pendingDraft?.additions.map((line) => line.id));
+  const baseLineIds = getAutoSendBlocker(draft) === 'conflict' ? new Set(draft?.baseLineIds) : null;
+  return (receipt?.lines ?? [])
+    .filter((line) => !pendingLineIds.has(line.id))
+    .map((line) => ({
+      ...line,
+      removedQty: draft?.reductions.find(({ lineId }) => lineId === line.id)?.removedQty ?? 0,
+      addedQty: findEqualLine(draft?.additions ?? [], line)?.qty ?? 0,
+      hasPendingReduction:
+        pendingDraft?.reductions.some(({ lineId }) => lineId === line.id) ?? false,
+      isNew: baseLineIds !== null && !baseLineIds.has(line.id),
+    }));
+}
+
+/** Returns null if `receipt`, `draft` and `operation` are all absent. */
+export function buildOrder(
+  productsById: ProductIndex,
+  receipt: Receipt | undefined,
+  draft: Draft | undefined,
+  operation: PendingOp | undefined,
+): Order | null {
+  const localSource = draft ?? operation;
+  const source = receipt ? { receiptId: receipt.id, tableId: receipt.tableId } : localSource;
+  if (!source) return null;
+
+  const pendingDraft = operation?.kind === 'lines' ? operation.payload : undefined;
+  const sentLines = listSentLines(receipt, draft, pendingDraft);
+  const pendingLines = pendingDraft ? listChangeLines(pendingDraft, productsById) : [];
+  const unsentLines = draft ? listChangeLines(draft, productsById) : [];
+  // A receipt that is newer than the operation may already include its reductions.
+  const countedPendingLines = pendingLines.filter(
+    (line) => line.qty > 0 || receipt?.version === operation?.baseVersion,
+  );
+  const isNew = localSource?.baseVersion === NEW_RECEIPT_VERSION;
+
+  return {
+    receiptId: source.receiptId,
+    tableId: source.tableId,
+    status: receipt?.state ?? (isNew ? 'new' : 'missing'),
+    isActive: receipt ? isReceiptActive(receipt) : isNew,
+    receipt,
+    operation,
+    hasConflict: getAutoSendBlocker(draft) === 'conflict',
+    isAutoSendDisabled: getAutoSendBlocker(draft) !== null,
+    sentLines,
+    pendingLines,
+    unsentLines,
+    unsentUnitCount: draft ? countDraftUnits(draft) : 0,
+    totalCents: calculateTotalCents([...sentLines, ...countedPendingLines, ...unsentLines]),
+  };
+}
+
+export function hasLines({ sentLines, pendingLines, unsentLines }: Order): boolean {
+  return sentLines.length + pendingLines.length + unsentLines.length > 0;
+}
+
+/** Returns why a receipt is no longer open. */
+export function getClosureCause(status: Order['status'] | undefined) {
+  return status === 'closed' || status === 'cancelled' ? status : 'missing';
+}

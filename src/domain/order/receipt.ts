@@ -1,0 +1,58 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { z } from 'zod';
+import { counterSchema, idSchema, qtySchema, timestampSchema } from '@/domain/primitives';
+
+const receiptLineSchema = z.object({
+  id: idSchema,
+  productId: idSchema,
+  name: z.string(),
+  qty: qtySchema,
+  unitCents: z.int(),
+  note: z.string(),
+  sent: z.boolean(),
+  orderedAt: timestampSchema,
+});
+
+export const receiptSchema = z.object({
+  id: idSchema,
+  tableId: idSchema,
+  state: z.enum(['open', 'paying', 'closed', 'cancelled']),
+  lines: z.array(receiptLineSchema),
+  totalCents: z.int(),
+  version: z.int().positive(),
+  sequenceNumber: counterSchema,
+  createdBy: z.enum(['register', 'device']),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  lock: z
+    .object({ deviceId: idSchema, deviceLabel: z.string(), expiresAt: timestampSchema })
+    .nullable(),
+});
+
+export type ReceiptLine = z.infer<typeof receiptLineSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** The baseVersion of a receipt that does not exist on the register yet. */
+export const NEW_RECEIPT_VERSION = 0;
+
+export type LockStatus = 'none' | 'own' | 'own_expired' | 'foreign' | 'foreign_expired';
+
+export function calculateTotalCents(lines: readonly { qty: number; unitCents: number }[]): number {
+  return sumBy(lines, (line) => line.qty * line.unitCents);
+}
+
+export function countUnits(lines: readonly { qty: number }[]): number {
+  return sumBy(lines, (line) => line.qty);
+}
+
+export function isReceiptActive(receipt: Receipt): boolean {
+  return receipt.state === 'open' || receipt.state === 'paying';
+}
+
+/** The register expires locks: an expired lock is one that remains on an `open` receipt. */
+export function getLockStatus(receipt: Receipt, deviceId: string | undefined): LockStatus {
+  if (!receipt.lock) return 'none';
+  const isExpired = receipt.state !== 'paying';
+  if (receipt.lock.deviceId === deviceId) return isExpired ? 'own_expired' : 'own';
+  return isExpired ? 'foreign_expired' : 'foreign';
+}

@@ -1,0 +1,44 @@
+import { clamp } from 'es-toolkit/math/clamp';
+import { calculateTotalCents, countUnits, type ReceiptLine } from './receipt';
+import type { SplitPayload } from '@/domain/write';
+
+/** The units that move to the new receipt, by line id. */
+export type SplitSelection = Record<string, number>;
+
+type SplitSummary = {
+  movedLines: SplitPayload['lines'];
+  movedCents: number;
+  keptCents: number;
+  /** Both receipts have at least one unit. */
+  isValid: boolean;
+};
+
+/** Capped at `line.qty`, which another device may have reduced. */
+export function getMovedQty(selection: SplitSelection, line: ReceiptLine): number {
+  return Math.min(selection[line.id] ?? 0, line.qty);
+}
+
+/** A negative `unitCount` moves units back. */
+export function moveUnits(
+  selection: SplitSelection,
+  line: ReceiptLine,
+  unitCount: number,
+): SplitSelection {
+  return { ...selection, [line.id]: clamp(getMovedQty(selection, line) + unitCount, 0, line.qty) };
+}
+
+export function summarizeSplit(
+  lines: readonly ReceiptLine[],
+  selection: SplitSelection,
+): SplitSummary {
+  const movedLines = lines
+    .map((line) => ({ ...line, qty: getMovedQty(selection, line) }))
+    .filter((line) => line.qty > 0);
+  const movedCents = calculateTotalCents(movedLines);
+  return {
+    movedLines: movedLines.map(({ id, qty }) => ({ lineId: id, qty })),
+    movedCents,
+    keptCents: calculateTotalCents(lines) - movedCents,
+    isValid: movedLines.length > 0 && countUnits(movedLines) < countUnits(lines),
+  };
+}

@@ -1,0 +1,65 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import type { Order } from './order';
+import { listCountedParts, type PaymentDraft } from '@/domain/payment/payment-draft';
+import { calculateTotalCents, getLockStatus } from './receipt';
+
+/** Ordered by priority: a table shows the first status that one of its orders has. */
+const ORDER_STATUSES = [
+  'unknown',
+  'unsent',
+  'locked',
+  'lock_expired',
+  'unfinished',
+  'occupied',
+] as const;
+
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export type DeviceView = {
+  deviceId: string | undefined;
+  paymentDrafts: Record<string, PaymentDraft>;
+};
+
+export type TableSummary = {
+  status: OrderStatus | 'free';
+  openTotalCents: number;
+  openReceiptCount: number;
+  lineCount: number;
+  unsentUnitCount: number;
+  lockedByDevice: string | null;
+  updatedAt: string | null;
+};
+
+export function getOrderStatus(order: Order, device: DeviceView): OrderStatus {
+  if (order.operation?.status === 'unknown') return 'unknown';
+  if (order.unsentUnitCount > 0) return 'unsent';
+  const lockStatus = order.receipt ? getLockStatus(order.receipt, device.deviceId) : 'none';
+  if (lockStatus === 'foreign') return 'locked';
+  if (lockStatus === 'foreign_expired') return 'lock_expired';
+  const hasParts = listCountedParts(device.paymentDrafts[order.receiptId]).length > 0;
+  return hasParts || lockStatus === 'own_expired' ? 'unfinished' : 'occupied';
+}
+
+export function summarizeTable(orders: readonly Order[], device: DeviceView): TableSummary {
+  const statuses = orders.map((order) => getOrderStatus(order, device));
+  const status = ORDER_STATUSES.find((candidate) => statuses.includes(candidate));
+  const highestPriorityOrder = status && orders[statuses.indexOf(status)];
+  const activeOrders = orders.filter((order) => order.isActive);
+  const receipts = activeOrders.flatMap((order) => order.receipt ?? []);
+  return {
+    status: status ?? 'free',
+    openTotalCents: sumBy(orders, calculateOpenCents),
+    openReceiptCount: activeOrders.length,
+    lineCount: sumBy(activeOrders, (order) => order.sentLines.length + order.pendingLines.length),
+    unsentUnitCount: sumBy(orders, (order) => order.unsentUnitCount),
+    lockedByDevice: highestPriorityOrder?.receipt?.lock?.deviceLabel ?? null,
+    updatedAt: maxBy(receipts, ({ updatedAt }) => Date.parse(updatedAt))?.updatedAt ?? null,
+  };
+}
+
+/** Of a receipt that was closed under a draft, only the unsent additions are still open. */
+export function calculateOpenCents(order: Order): number {
+  if (order.isActive) return order.totalCents;
+  return calculateTotalCents(order.unsentLines.filter((line) => line.qty > 0));
+}

@@ -1,0 +1,104 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Split from 'lucide-react-native/icons/split';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { hasLines, type Order } from '@/domain/order/order';
+import { countUnits } from '@/domain/order/receipt';
+import { selectCanCheckOut } from '@/state/selectors/status-selectors';
+import { Button } from '@/ui/button';
+import { layout, Row } from '@/ui/row';
+import { ScreenFooter } from '@/ui/screen';
+import { Amount, Text } from '@/ui/text';
+import { useIsTablet } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+import { SendButton } from '@/features/order/send-button';
+import type { OrderNavigation } from '@/features/order/use-order-navigation';
+
+const SECONDARY_PROPS = { isCompact: true, tone: 'neutral', style: layout.grow } as const;
+
+function getPrimaryAction(order: Order, isMenuVisible: boolean) {
+  if (!hasLines(order)) return isMenuVisible ? 'send' : 'add';
+  return order.unsentLines.length > 0 || order.pendingLines.length > 0 ? 'send' : 'pay';
+}
+
+export function ReceiptFooter({
+  order,
+  navigation,
+}: {
+  order: Order;
+  navigation: OrderNavigation;
+}) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isMenuVisible = useIsTablet();
+  const isWritable = useAppState((state) => selectCanCheckOut(state, order.receiptId));
+  const canCheckOut = isWritable && hasLines(order) && !order.isAutoSendDisabled;
+  const primaryAction = getPrimaryAction(order, isMenuVisible);
+  const addProps = { icon: Plus, onPress: navigation.openAddItems };
+  const payProps = {
+    icon: Wallet,
+    label: t('order.pay'),
+    isDisabled: !canCheckOut,
+    onPress: () => navigation.openCheckout('pay'),
+  };
+
+  return (
+    <ScreenFooter>
+      <Row accessible style={styles.total}>
+        <Text variant="strong" style={layout.fill}>
+          {t('common.total')}
+        </Text>
+        <Amount variant="title">{formatMoney(order.totalCents)}</Amount>
+      </Row>
+      <Row style={styles.secondaryActions}>
+        {!isMenuVisible && primaryAction !== 'add' && (
+          <Button
+            {...SECONDARY_PROPS}
+            {...addProps}
+            label={t('order.addItemsShort')}
+            accessibleLabel={t('order.addItems')}
+          />
+        )}
+        <Button
+          {...SECONDARY_PROPS}
+          icon={Split}
+          label={t('order.split')}
+          isDisabled={!canCheckOut}
+          onPress={() => navigation.openCheckout('split')}
+        />
+        {primaryAction !== 'pay' && <Button {...SECONDARY_PROPS} {...payProps} />}
+      </Row>
+      {primaryAction === 'add' && <Button {...addProps} label={t('order.addItems')} />}
+      {primaryAction === 'send' && <SendButton order={order} onPress={navigation.sendDraft} />}
+      {primaryAction === 'pay' && <Button {...payProps} />}
+    </ScreenFooter>
+  );
+}
+
+type InactiveReceiptFooterProps = { order: Order | null; navigation: OrderNavigation };
+
+export function InactiveReceiptFooter({ order, navigation }: InactiveReceiptFooterProps) {
+  const { t } = useTranslation();
+  const addedUnitCount = countUnits(order?.unsentLines.filter((line) => line.qty > 0) ?? []);
+  return (
+    <ScreenFooter>
+      {addedUnitCount > 0 ? (
+        <Button
+          key="move"
+          tone="unsent"
+          label={t('order.inactive.moveDraft', { count: addedUnitCount })}
+          onPress={navigation.moveDraftToNewReceipt}
+        />
+      ) : (
+        <Button key="exit" label={t('common.backToTables')} onPress={navigation.returnToRooms} />
+      )}
+    </ScreenFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingHorizontal: spacing.xs },
+  secondaryActions: { flexWrap: 'wrap' },
+});

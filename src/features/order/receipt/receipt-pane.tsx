@@ -1,0 +1,94 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { ScreenBanner } from '@/components/notices/screen-banner';
+import { getClosureCause, hasLines, type Order } from '@/domain/order/order';
+import { EmptyState } from '@/ui/empty-state';
+import { layout } from '@/ui/row';
+import { ScreenContent } from '@/ui/screen';
+import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { OrderBanners } from '@/features/order/order-banners';
+import { InactiveReceiptFooter, ReceiptFooter } from './receipt-footer';
+import { ReceiptList } from './receipt-list';
+import type { OrderNavigation } from '@/features/order/use-order-navigation';
+
+type ContentProps = {
+  /** Null if the receipt has left the register and this device has no changes to it. */
+  order: Order | null;
+  isClosedRemotely: boolean;
+  onEdit(target: EditTarget): void;
+};
+
+function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 'onEdit'>) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <OrderBanners order={order} areLinesVisible />
+      {hasLines(order) ? (
+        <ReceiptList order={order} onEdit={onEdit} />
+      ) : (
+        <ScreenContent>
+          <EmptyState
+            icon={ReceiptText}
+            title={t('order.empty.title')}
+            message={t('order.empty.message')}
+          />
+        </ScreenContent>
+      )}
+    </>
+  );
+}
+
+function InactiveContent({ order, isClosedRemotely, onEdit }: ContentProps) {
+  const { t } = useTranslation();
+  const text = t(`common.receiptClosed.${getClosureCause(order?.status)}`);
+  const hasList = order !== null && hasLines(order);
+  return (
+    <>
+      <ConnectionBanner />
+      {isClosedRemotely && (
+        <ScreenBanner
+          tone="warning"
+          icon={RefreshCw}
+          title={t('common.conflictTitle')}
+          message={hasList ? text : undefined}
+        />
+      )}
+      {!isClosedRemotely && hasList && (
+        <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
+      )}
+      {hasList ? (
+        <ReceiptList order={order} onEdit={onEdit} />
+      ) : (
+        <ScreenContent>
+          <EmptyState icon={ReceiptText} title={t('order.inactive.title')} message={text} />
+        </ScreenContent>
+      )}
+    </>
+  );
+}
+
+export function ReceiptPane({
+  navigation,
+  ...contentProps
+}: ContentProps & { navigation: OrderNavigation }) {
+  const { order, onEdit } = contentProps;
+  return (
+    <>
+      <View style={layout.readableColumn}>
+        {order?.isActive ? (
+          <ActiveContent order={order} onEdit={onEdit} />
+        ) : (
+          <InactiveContent {...contentProps} />
+        )}
+      </View>
+      {order?.isActive ? (
+        <ReceiptFooter order={order} navigation={navigation} />
+      ) : (
+        <InactiveReceiptFooter order={order} navigation={navigation} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, sizes, tones } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+export const KEY_GAP = 6;
+
+export function KeyRow({ children }: PropsWithChildren) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+type SuggestionKeyProps = {
+  label: string;
+  /** What the key results in, such as the change. */
+  detail: string;
+  isSelected?: boolean;
+  /** Leaves more width for the keys that show amounts. */
+  isNarrow?: boolean;
+  onPress(): void;
+};
+
+export function SuggestionKey({
+  label,
+  detail,
+  isSelected = false,
+  isNarrow = false,
+  onPress,
+}: SuggestionKeyProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const name = `${label} ${detail}`;
+  const { background, foreground } = tones[isSelected ? 'inverse' : 'surface'];
+  const borderColor = isSelected ? colors.inverse : colors.border;
+  return (
+    <Touchable
+      // The role `button` has no selected state, so the label carries it.
+      aria-label={isSelected ? t('payment.selected', { name }) : name}
+      style={[
+        styles.key,
+        isNarrow && styles.narrow,
+        { backgroundColor: colors[background], borderColor },
+      ]}
+      onPress={onPress}
+    >
+      <Amount variant="labelStrong" color={foreground}>
+        {label}
+      </Amount>
+      <Amount variant="small" color={isSelected ? 'onInverseSecondary' : 'textSecondary'}>
+        {detail}
+      </Amount>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.field,
+    borderWidth: 1,
+  },
+  narrow: { flex: 0.86 },
+});

@@ -1,8 +1,0 @@
-import { useState } from 'react';
-
-/** Returns `value`, or, while `isFrozen`, the last value from before. */
-export function useFrozenValue<Value>(value: Value, isFrozen: boolean): Value {
-  const [lastValue, setLastValue] = useState(value);
-  if (!isFrozen && value !== lastValue) setLastValue(value);
-  return isFrozen ? lastValue : value;
-}

@@ -1,0 +1,133 @@
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useRef, useState, type ComponentRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useFormatters } from '@/components/providers/app-context';
+import type { VoucherApplication } from '@/domain/payment/payment-draft';
+import type { Receipt } from '@/domain/order/receipt';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ScreenFooter } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
+import { AmountKeypad, KeypadMessage } from '@/features/payment/keypad/amount-keypad';
+import { useAmountInput } from '@/features/payment/keypad/use-amount-input';
+import { useVoucherCheck } from './use-voucher-check';
+import { VoucherCard } from './voucher-card';
+import { VoucherCodeEntry } from './voucher-code-entry';
+
+type VoucherFormProps = {
+  receipt: Receipt;
+  availableCents: number;
+  onApply(application: VoucherApplication): void;
+};
+
+export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { check, checkCode } = useVoucherCheck(receipt);
+  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [isEditing, setIsEditing] = useState(false);
+  const [typedCents, setTypedCents] = useState<number | null>(null);
+
+  const voucher = check.status === 'accepted' ? check.voucher : null;
+  const limitCents = Math.min(voucher?.applicableCents ?? 0, availableCents);
+  const limit = { amount: formatMoney(limitCents) };
+  const requestedCents = typedCents ?? limitCents;
+  const amountCents = requestedCents > limitCents ? 0 : requestedCents;
+  const limitCause = limitCents < availableCents ? 'aboveVoucher' : 'aboveRemaining';
+  const input = useAmountInput({
+    validateCents: (cents) =>
+      cents > limitCents ? t(`payment.keypad.${limitCause}`, limit) : undefined,
+    onChange: (cents) => setTypedCents(cents ?? 0),
+  });
+
+  function handleCode(code: string | null) {
+    setIsEditing(false);
+    setTypedCents(null);
+    checkCode(code);
+  }
+
+  function openKeypad() {
+    Keyboard.dismiss();
+    input.resetText();
+    setIsEditing(true);
+  }
+
+  const scrollToResult = () => scrollView.current?.scrollToEnd();
+  const applyLabel =
+    amountCents > 0
+      ? t('payment.voucher.applyAmount', { amount: formatMoney(amountCents) })
+      : t('payment.voucher.apply');
+
+  return (
+    <>
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onContentSizeChange={scrollToResult}
+        // The keypad or the keyboard has shrunk the viewport. The field in use must stay in view.
+        onLayout={() => (isEditing || !voucher) && scrollToResult()}
+      >
+        <VoucherCodeEntry status={check.status} onCode={handleCode} />
+        {check.status === 'refused' && (
+          <Banner
+            tone="error"
+            icon={TicketX}
+            title={t('payment.voucher.refused')}
+            message={check.message}
+          />
+        )}
+        {check.status === 'unanswered' && (
+          <Banner
+            tone="warning"
+            icon={WifiOff}
+            title={t('payment.voucher.noAnswer')}
+            message={t('payment.voucher.noAnswerMessage')}
+          />
+        )}
+        {voucher && (
+          <VoucherCard
+            voucher={voucher}
+            amountCents={amountCents}
+            availableCents={availableCents}
+            input={isEditing ? input : undefined}
+            onEdit={openKeypad}
+          />
+        )}
+      </ScrollView>
+      <ScreenFooter>
+        {check.status === 'idle' && (
+          <Text variant="label" color="textSecondary" style={styles.hint}>
+            {t('payment.voucher.hint')}
+          </Text>
+        )}
+        {voucher && isEditing && (
+          <AmountKeypad onKey={input.pressKey} onClose={() => setIsEditing(false)}>
+            <KeypadMessage hint={t('payment.keypad.limit', limit)} error={input.error} />
+          </AmountKeypad>
+        )}
+        <Button
+          label={check.status === 'checking' ? t('payment.voucher.checking') : applyLabel}
+          isDisabled={amountCents === 0}
+          isBusy={check.status === 'checking'}
+          onPress={() => voucher && onApply({ ...voucher, amountCents })}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    alignSelf: 'center',
+    gap: spacing.md,
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  hint: { textAlign: 'center' },
+});

@@ -1,0 +1,178 @@
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { Product } from '@/domain/catalog/catalog';
+import {
+  addLines,
+  applyLineEdit,
+  createNewReceiptDraft,
+  editUnsentLine,
+  exceedsMaxQty,
+  hasChanges,
+  mergeDrafts,
+  rebaseDraft,
+  removeChange,
+  removeProductUnit,
+  setSentLineQty,
+  type Draft,
+  type DraftLine,
+  type LineEdit,
+} from '@/domain/order/draft';
+import { findOperation } from '@/domain/pending-op';
+import type { ReceiptLine } from '@/domain/order/receipt';
+import { listLastRound } from '@/domain/order/round';
+import { selectProduct } from '@/state/selectors/catalog-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
+import { detectConflicts } from '@/state/writes/conflict-detection';
+import { selectIsOffline } from '@/state/selectors/status-selectors';
+import type { StoreContext } from '@/state/store-context';
+
+/** Local edits to a draft. They work offline, and each is persisted. */
+export function createDraftActions(context: StoreContext) {
+  const { store, services, localChangesRepository, showNotice } = context;
+  const { createId } = services;
+
+  function saveDraft(draft: Draft) {
+    localChangesRepository.updateChanges((localChanges) => {
+      localChanges.drafts[draft.receiptId] = draft;
+    });
+  }
+
+  function disableAutoSendIfOffline(draft: Draft): Draft {
+    const isOffline = selectIsOffline(store.getState());
+    return isOffline ? { ...draft, holdReason: draft.holdReason ?? 'outage' } : draft;
+  }
+
+  /** The first edit bases the draft on the version that the waiter sees. */
+  function getEditableDraft(receiptId: string): Draft | null {
+    const state = store.getState();
+    const draft = state.localChanges.drafts[receiptId];
+    if (draft && hasChanges(draft)) return draft;
+    const order = selectOrder(state, receiptId);
+    if (!order?.isActive) return null;
+    const emptyDraft = createNewReceiptDraft(receiptId, order.tableId);
+    return order.receipt ? rebaseDraft(emptyDraft, order.receipt) : emptyDraft;
+  }
+
+  /** Returns false if the edit was not applied. */
+  function editDraft(receiptId: string, applyEdit: (draft: Draft) => Draft): boolean {
+    const draft = getEditableDraft(receiptId);
+    if (!draft) return false;
+    const edited = applyEdit(draft);
+    if (exceedsMaxQty(edited)) {
+      showNotice({ type: 'qty_limit' });
+      return false;
+    }
+    saveDraft(disableAutoSendIfOffline(edited));
+    return true;
+  }
+
+  function createLine({ id: productId, name, priceCents }: Product): DraftLine {
+    return { id: createId(), productId, name, unitCents: priceCents, qty: 1, note: '' };
+  }
+
+  /** Copies sent lines into the draft, and names those that are sold out. */
+  function reorderLines(receiptId: string, lines: ReceiptLine[]): boolean {
+    const [available, unavailable] = partition(
+      lines,
+      (line) => selectProduct(store.getState(), line.productId)?.active === true,
+    );
+    if (unavailable.length > 0) {
+      showNotice({
+        type: 'products_unavailable',
+        names: uniq(unavailable.map(({ name }) => name)),
+      });
+    }
+    const copies = available.map(({ productId, name, unitCents, qty, note }) => ({
+      id: createId(),
+      productId,
+      name,
+      unitCents,
+      qty,
+      note,
+    }));
+    return copies.length > 0 && editDraft(receiptId, (draft) => addLines(draft, copies));
+  }
+
+  return {
+    /** Returns the id of a new receipt, which the register learns of at the first Send. */
+    startReceipt(tableId: string): string {
+      const { drafts, operations } = store.getState().localChanges;
+      // A double tap starts one receipt.
+      const unusedDraft = Object.values(drafts).find(
+        (draft) =>
+          isEqual(draft, createNewReceiptDraft(draft.receiptId, tableId)) &&
+          !findOperation(operations, draft.receiptId),
+      );
+      const receiptId = unusedDraft?.receiptId ?? createId();
+      saveDraft(createNewReceiptDraft(receiptId, tableId));
+      return receiptId;
+    },
+
+    addProductUnit: (receiptId: string, product: Product) =>
+      editDraft(receiptId, (draft) => addLines(draft, [createLine(product)])),
+
+    removeProductUnit: (receiptId: string, productId: string) =>
+      editDraft(receiptId, (draft) => removeProductUnit(draft, productId)),
+
+    addEditedLine: (receiptId: string, product: Product, edit: LineEdit) =>
+      editDraft(receiptId, (draft) =>
+        addLines(draft, applyLineEdit(createLine(product), edit, createId())),
+      ),
+
+    /** Returns false if the line has left the draft, so that a note never looks saved. */
+    editUnsentLine(receiptId: string, lineId: string, edit: LineEdit): boolean {
+      const additions = store.getState().localChanges.drafts[receiptId]?.additions;
+      if (!additions?.some(({ id }) => id === lineId)) return false;
+      return editDraft(receiptId, (draft) => editUnsentLine(draft, lineId, edit, createId()));
+    },
+
+    setSentLineQty: (receiptId: string, line: ReceiptLine, qty: number) =>
+      editDraft(receiptId, (draft) => setSentLineQty(draft, line, qty, createId())),
+
+    /** Removes an unsent line, or cancels the reduction of a sent line. */
+    removeChange: (receiptId: string, lineId: string) =>
+      editDraft(receiptId, (draft) => removeChange(draft, lineId)),
+
+    reorderOneUnit: (receiptId: string, line: ReceiptLine) =>
+      reorderLines(receiptId, [{ ...line, qty: 1 }]),
+
+    repeatLastRound: (receiptId: string) =>
+      reorderLines(receiptId, listLastRound(store.getState().receipts[receiptId]?.lines ?? [])),
+
+    discardDraft(receiptId: string) {
+      const draft = store.getState().localChanges.drafts[receiptId];
+      if (!draft || !hasChanges(draft)) return;
+      saveDraft({ ...draft, additions: [], reductions: [], holdReason: null });
+      showNotice({ type: 'draft_discarded', draft });
+    },
+
+    /** Undoes the discard that the notice `noticeId` reports. A second call does nothing. */
+    undoDiscard(noticeId: string) {
+      const { sessionNotices, localChanges } = store.getState();
+      const [[entry], otherEntries] = partition(sessionNotices, ({ id }) => id === noticeId);
+      if (entry?.notice.type !== 'draft_discarded') return;
+      const { draft } = entry.notice;
+      store.setState({ sessionNotices: otherEntries });
+      saveDraft(disableAutoSendIfOffline(mergeDrafts(draft, localChanges.drafts[draft.receiptId])));
+      detectConflicts(context);
+    },
+
+    /** Moves the additions of a closed receipt's draft to a new receipt, and returns its id. */
+    moveDraftToNewReceipt(receiptId: string): string | null {
+      const draft = store.getState().localChanges.drafts[receiptId];
+      if (!draft) return null;
+      const newDraft: Draft = {
+        ...createNewReceiptDraft(createId(), draft.tableId),
+        additions: draft.additions,
+        // The closed receipt may already include these lines, so leaving must not send them.
+        holdReason: 'refusal',
+      };
+      localChangesRepository.updateChanges((localChanges) => {
+        delete localChanges.drafts[receiptId];
+        localChanges.drafts[newDraft.receiptId] = newDraft;
+      });
+      return newDraft.receiptId;
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
+import type { Receipt } from '@/domain/order/receipt';
+import type { SplitPayload, TransferPayload } from '@/domain/write';
+import type { GetSession } from '@/state/session/session';
+import type { StoreContext } from '@/state/store-context';
+import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
+
+/** The writes that change a receipt's content: lines, split and transfer. */
+export function createReceiptActions(
+  { store, services, localChangesRepository }: StoreContext,
+  getSession: GetSession,
+) {
+  async function submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
+    return getSession()?.writer.submitWrite(intent) ?? 'not_sent';
+  }
+
+  function getUnsentDraft(receiptId: string): Draft | undefined {
+    const draft = store.getState().localChanges.drafts[receiptId];
+    return draft && hasChanges(draft) ? draft : undefined;
+  }
+
+  function disableDraftAutoSend(receiptId: string) {
+    localChangesRepository.updateChanges((localChanges) => {
+      const draft = localChanges.drafts[receiptId];
+      if (draft) draft.holdReason ??= 'outage';
+    });
+  }
+
+  async function submitDraft(draft: Draft): Promise<WriteOutcome> {
+    const { receiptId, tableId, baseVersion } = draft;
+    const outcome = await submitWrite({
+      kind: 'lines',
+      receiptId,
+      tableId,
+      baseVersion,
+      payload: draft,
+    });
+    if (outcome === 'not_sent') disableDraftAutoSend(receiptId);
+    return outcome;
+  }
+
+  /**
+   * Waits for the write in flight, then sends the draft unless it is held. Resolves with
+   * `confirmed` if the register has every change to the receipt.
+   */
+  async function flushDraft(receiptId: string): Promise<WriteOutcome> {
+    const pendingOutcome = getSession()?.writer.getPendingOutcome(receiptId);
+    if (pendingOutcome) {
+      const outcome = await pendingOutcome;
+      if (outcome === 'confirmed') return flushDraft(receiptId);
+      disableDraftAutoSend(receiptId);
+      return outcome;
+    }
+    const draft = getUnsentDraft(receiptId);
+    if (!draft) return 'confirmed';
+    return draft.holdReason ? 'not_sent' : submitDraft(draft);
+  }
+
+  function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {
+    return submitWrite({ kind: 'transfer', receiptId: id, tableId, baseVersion: version, payload });
+  }
+
+  return {
+    flushDraft,
+
+    /** The waiter's explicit Send. It sends a held draft too, and accepts a displayed conflict. */
+    async sendDraft(receiptId: string): Promise<WriteOutcome> {
+      const draft = getUnsentDraft(receiptId);
+      const pendingOutcome = getSession()?.writer.getPendingOutcome(receiptId);
+      // The second tap of a double tap must not send the changes that are entered after it.
+      if (!draft) return pendingOutcome ?? 'confirmed';
+      if (pendingOutcome) return flushDraft(receiptId);
+      const receipt = store.getState().receipts[receiptId];
+      const acceptsConflict = receipt && draft.holdReason === 'conflict';
+      return submitDraft(acceptsConflict ? rebaseDraft(draft, receipt) : draft);
+    },
+
+    /** Call when the waiter leaves the screens of a receipt. */
+    async autoSendDraft(receiptId: string): Promise<void> {
+      if (getUnsentDraft(receiptId)) {
+        await flushDraft(receiptId);
+        return;
+      }
+      localChangesRepository.updateChanges((localChanges) => {
+        delete localChanges.drafts[receiptId];
+      });
+    },
+
+    /** `receipt` is the version that the waiter saw. */
+    async splitReceipt({ id, tableId, version }: Receipt, lines: SplitPayload['lines']) {
+      const newReceiptId = services.createId();
+      const outcome = await submitWrite({
+        kind: 'split',
+        receiptId: id,
+        tableId,
+        baseVersion: version,
+        payload: { newReceiptId, lines },
+      });
+      return { outcome, newReceiptId };
+    },
+
+    transferReceipt: (receipt: Receipt, tableId: string) => submitTransfer(receipt, { tableId }),
+
+    async mergeReceipts(source: Receipt, target: Receipt): Promise<WriteOutcome> {
+      if (getSession()?.writer.getPendingOutcome(target.id)) return 'not_sent';
+      const mergeTarget = { receiptId: target.id, baseVersion: target.version };
+      return submitTransfer(source, { tableId: target.tableId, mergeTarget });
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { weakMapMemoize } from 'reselect';
+import { hasChanges } from '@/domain/order/draft';
+import { buildOrder, type Order } from '@/domain/order/order';
+import {
+  getOrderStatus,
+  summarizeTable,
+  type OrderStatus,
+  type DeviceView,
+  type TableSummary,
+} from '@/domain/order/table-summary';
+import type { AppState } from '@/state/app-state';
+import { selectCatalogIndex } from './catalog-selectors';
+import { selectOperation } from './status-selectors';
+
+// Every argument is an object or undefined, so the caches hold no key strongly.
+const buildMemoizedOrder = weakMapMemoize(buildOrder);
+
+const groupReceiptsByTableId = weakMapMemoize((receipts: AppState['receipts']) =>
+  groupBy(Object.values(receipts), (receipt) => receipt.tableId),
+);
+
+/** The result keeps its identity until the receipt, its local changes or the catalog change. */
+export function selectOrder(state: AppState, receiptId: string): Order | null {
+  return buildMemoizedOrder(
+    selectCatalogIndex(state).productsById,
+    state.receipts[receiptId] ?? state.closedReceipts[receiptId],
+    state.localChanges.drafts[receiptId],
+    selectOperation(state, receiptId),
+  );
+}
+
+function selectOrders(state: AppState, receiptIds: string[]): Order[] {
+  return uniq(receiptIds).flatMap((receiptId) => selectOrder(state, receiptId) ?? []);
+}
+
+/** The orders with unsent changes or a pending write. */
+function selectLocallyChangedOrders(state: AppState): Order[] {
+  const { drafts, operations } = state.localChanges;
+  const sources = [...operations, ...Object.values(drafts).filter(hasChanges)];
+  return selectOrders(
+    state,
+    sources.map(({ receiptId }) => receiptId),
+  );
+}
+
+/** The orders with unsent changes or an unknown outcome. Compare the result shallowly. */
+export function selectAlertOrders(state: AppState): Order[] {
+  return selectLocallyChangedOrders(state).filter(
+    (order) => order.unsentUnitCount > 0 || order.operation?.status === 'unknown',
+  );
+}
+
+/** A table's receipts, oldest first, then its local-only orders. Compare the result shallowly. */
+export function selectTableOrders(state: AppState, tableId: string): Order[] {
+  const receipts = groupReceiptsByTableId(state.receipts)[tableId] ?? [];
+  const localOrders = selectLocallyChangedOrders(state).filter(
+    (order) => order.tableId === tableId,
+  );
+  return selectOrders(state, [
+    ...sortBy(receipts, [({ createdAt }) => Date.parse(createdAt)]).map(({ id }) => id),
+    ...localOrders.map(({ receiptId }) => receiptId),
+  ]);
+}
+
+function selectDeviceView({ connection, localChanges }: AppState): DeviceView {
+  return { deviceId: connection?.id, paymentDrafts: localChanges.paymentDrafts };
+}
+
+export function selectOrderStatus(state: AppState, order: Order): OrderStatus {
+  return getOrderStatus(order, selectDeviceView(state));
+}
+
+/** Compare the result shallowly. */
+export function selectTableSummary(state: AppState, tableId: string): TableSummary {
+  return summarizeTable(selectTableOrders(state, tableId), selectDeviceView(state));
+}
+
+export function selectOccupiedTableCount(state: AppState, roomId: string): number {
+  const receiptsByTableId = groupReceiptsByTableId(state.receipts);
+  const tables = selectCatalogIndex(state).tablesByRoomId[roomId] ?? [];
+  return tables.filter((table) => receiptsByTableId[table.id]).length;
+}

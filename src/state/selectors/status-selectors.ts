@@ -1,0 +1,46 @@
+import { findPaymentError, type PaymentError } from '@/domain/payment/payment';
+import { listCountedParts } from '@/domain/payment/payment-draft';
+import { findOperation, type PendingOp } from '@/domain/pending-op';
+import { getLockStatus, type LockStatus } from '@/domain/order/receipt';
+import type { AppState } from '@/state/app-state';
+
+export type FinishBlocker = PaymentError | 'closed' | 'pending' | 'offline' | 'locked';
+
+export function selectCanWrite({ syncStatus }: AppState): boolean {
+  return syncStatus === 'live' || syncStatus === 'reconnecting';
+}
+
+export function selectIsOffline({ syncStatus }: AppState): boolean {
+  return syncStatus === 'offline';
+}
+
+export function selectOperation(state: AppState, receiptId: string): PendingOp | undefined {
+  return findOperation(state.localChanges.operations, receiptId);
+}
+
+export function selectLockStatus(state: AppState, receiptId: string): LockStatus {
+  const receipt = state.receipts[receiptId];
+  return receipt ? getLockStatus(receipt, state.connection?.id) : 'none';
+}
+
+/** True if Split, Pay or a transfer can start on the receipt. */
+export function selectCanCheckOut(state: AppState, receiptId: string): boolean {
+  return (
+    selectCanWrite(state) &&
+    selectLockStatus(state, receiptId) !== 'foreign' &&
+    selectOperation(state, receiptId)?.status !== 'unknown'
+  );
+}
+
+/** Returns why Finish is disabled, or null if it is enabled. */
+export function selectFinishBlocker(state: AppState, receiptId: string): FinishBlocker | null {
+  const receipt = state.receipts[receiptId];
+  if (selectOperation(state, receiptId)) return 'pending';
+  if (!receipt) return 'closed';
+  if (!selectCanWrite(state)) return 'offline';
+  if (selectLockStatus(state, receiptId) === 'foreign') return 'locked';
+  return findPaymentError(
+    receipt.totalCents,
+    listCountedParts(state.localChanges.paymentDrafts[receiptId]),
+  );
+}

@@ -1,0 +1,69 @@
+import { EMPTY_REGISTER_STATE } from '@/state/app-state';
+import type { Credentials } from '@/state/storage/device-repository';
+import { openSnapshotCache } from '@/state/storage/snapshot-cache';
+import type { StoreContext } from '@/state/store-context';
+import { createSyncLoop } from '@/state/sync/sync-loop';
+import { verifyRegister } from './verify-register';
+import { disableAutoSend } from '@/state/storage/local-changes-repository';
+import { createWriter } from '@/state/writes/writer';
+
+export type Session = ReturnType<typeof openSession>;
+
+/** Returns the session, or null while the device is unpaired. */
+export type GetSession = () => Session | null;
+
+/** Creates everything that lives as long as one pairing. Syncing starts with `restartSync`. */
+export function openSession(
+  context: StoreContext,
+  { connection, deviceToken }: Credentials,
+  onUnauthorized: () => void,
+) {
+  const { store, services, localChangesRepository } = context;
+  const { host, port, registerId, demo } = connection;
+  const client = demo
+    ? services.createDemoClient()
+    : services.createHttpClient({ host, port }, deviceToken);
+
+  localChangesRepository.loadChanges(connection);
+  const cache = demo ? null : openSnapshotCache(context, registerId);
+  const writer = createWriter(context, client, () => void confirmRevocation());
+  const syncLoop = createSyncLoop(context, {
+    client,
+    registerId,
+    onResponse() {
+      localChangesRepository.flushChanges();
+      writer.resolvePendingOperations();
+    },
+    onOffline: handleOutage,
+    onUnauthorized,
+  });
+  let isClosed = false;
+
+  function handleOutage() {
+    writer.abortRequests();
+    localChangesRepository.updateChanges(disableAutoSend);
+  }
+
+  /** The 401 to a write may come from another machine that has just taken the address. */
+  async function confirmRevocation() {
+    const statusError = await verifyRegister(client, registerId);
+    if (!statusError && !isClosed) onUnauthorized();
+  }
+
+  function suspendSession() {
+    syncLoop.stopSync();
+    // A suspended retry would resume at any later time, possibly on another network.
+    writer.abortRequests();
+    localChangesRepository.flushChanges();
+  }
+
+  function closeSession() {
+    isClosed = true;
+    cache?.deleteCache();
+    syncLoop.stopSync();
+    handleOutage();
+    store.setState(EMPTY_REGISTER_STATE);
+  }
+
+  return { client, writer, restartSync: syncLoop.restartSync, suspendSession, closeSession };
+}

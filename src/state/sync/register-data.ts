@@ -1,0 +1,60 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { Receipt } from '@/domain/order/receipt';
+import type { Snapshot } from '@/domain/snapshot';
+import type { UiRelease } from '@/domain/ui-release';
+import { detectConflicts } from '@/state/writes/conflict-detection';
+import { mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
+import type { StoreContext } from '@/state/store-context';
+import { disableAutoSend } from '@/state/storage/local-changes-repository';
+
+/** Far above REQUEST_TIMEOUT_MS, after which no response to an earlier request is accepted. */
+const CLOSED_RECEIPT_RETENTION_MS = 60_000;
+
+/** Smaller differences are network jitter, and must not cause a render. */
+const CLOCK_OFFSET_TOLERANCE_MS = 10_000;
+
+export function applyReceipts(context: StoreContext, receipts: readonly Receipt[]): void {
+  for (const receipt of receipts) {
+    const changes = mergeReceipt(context.store.getState(), receipt);
+    if (changes) context.store.setState(changes);
+  }
+  detectConflicts(context);
+}
+
+export function applyUiRelease({ store }: StoreContext, uiRelease: UiRelease | null): void {
+  if (!isEqual(uiRelease, store.getState().uiRelease)) store.setState({ uiRelease });
+}
+
+export function applyServerTime({ store, services }: StoreContext, serverTime: string): void {
+  const state = store.getState();
+  const serverTimeMs = Date.parse(serverTime);
+  const clockOffsetMs = serverTimeMs - services.clock.getTimeMs();
+  if (Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) {
+    store.setState({ clockOffsetMs });
+  }
+
+  // The stored result of a pending operation can be of any age.
+  if (state.localChanges.operations.length > 0) return;
+  const closedReceipts = pruneClosedReceipts(
+    state,
+    ({ id, updatedAt }) =>
+      !state.localChanges.drafts[id] &&
+      serverTimeMs - Date.parse(updatedAt) > CLOSED_RECEIPT_RETENTION_MS,
+  );
+  if (closedReceipts) store.setState({ closedReceipts });
+}
+
+export function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
+  const { store, localChangesRepository, showNotice } = context;
+  const previous = store.getState();
+  const replica = mergeSnapshot(previous, snapshot);
+  if (!replica) return;
+  store.setState(replica);
+  if (previous.epoch !== null && previous.epoch !== snapshot.epoch) {
+    localChangesRepository.updateChanges(disableAutoSend);
+    showNotice({ type: 'register_reset' });
+  }
+  detectConflicts(context);
+  applyUiRelease(context, snapshot.uiRelease);
+  applyServerTime(context, snapshot.serverTime);
+}

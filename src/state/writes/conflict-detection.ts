@@ -1,0 +1,62 @@
+import { hasChanges, type Draft } from '@/domain/order/draft';
+import { listCountedParts, type PaymentDraft } from '@/domain/payment/payment-draft';
+import { findOperation } from '@/domain/pending-op';
+import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
+import { EMPTY_REPLICA } from '@/state/app-state';
+import type { StoreContext } from '@/state/store-context';
+import type { LocalChanges } from '@/state/storage/stored-data';
+
+function detectDraftConflict(context: StoreContext, draft: Draft, receipt: Receipt | undefined) {
+  if (!hasChanges(draft) || draft.baseVersion === (receipt?.version ?? NEW_RECEIPT_VERSION)) return;
+  const { receiptId } = draft;
+  const { tableId } = receipt ?? draft;
+  if (draft.holdReason === 'conflict' && draft.tableId === tableId) return;
+  context.localChangesRepository.updateChanges((localChanges) => {
+    localChanges.drafts[receiptId] = { ...draft, tableId, holdReason: 'conflict' };
+  });
+  context.showNotice({ type: 'conflict', receiptId, tableId });
+}
+
+function hasIndeterminatePayment({ notices }: LocalChanges, receiptId: string): boolean {
+  return notices.some(
+    ({ notice }) =>
+      notice.type === 'outcome_unknowable' &&
+      notice.operation.kind === 'pay' &&
+      notice.receiptId === receiptId,
+  );
+}
+
+/** The guest may already have paid the parts, so they move into a notice. */
+function orphanPaymentDraft(
+  { localChangesRepository, services }: StoreContext,
+  draft: PaymentDraft,
+) {
+  const { receiptId, tableId } = draft;
+  const parts = listCountedParts(draft);
+  localChangesRepository.updateChanges((localChanges) => {
+    delete localChanges.paymentDrafts[receiptId];
+    // The notice of an unknowable payment lists the same parts, which may have been booked.
+    if (parts.length === 0 || hasIndeterminatePayment(localChanges, receiptId)) return;
+    localChanges.notices.push({
+      id: services.createId(),
+      notice: { type: 'payment_orphaned', receiptId, tableId, parts },
+    });
+  });
+}
+
+/** Detects drafts and payment drafts whose receipt another device has changed or closed. */
+export function detectConflicts(context: StoreContext): void {
+  const { localChanges, receipts, snapshotSequenceNumber } = context.store.getState();
+  // Until the first snapshot, `receipts` is empty or cached, and can be older than `localChanges`.
+  if (snapshotSequenceNumber === EMPTY_REPLICA.snapshotSequenceNumber) return;
+  // While an operation is pending, a change to its receipt may be its own effect.
+  const isSettled = ({ receiptId }: { receiptId: string }) =>
+    !findOperation(localChanges.operations, receiptId);
+
+  for (const draft of Object.values(localChanges.drafts).filter(isSettled)) {
+    detectDraftConflict(context, draft, receipts[draft.receiptId]);
+  }
+  for (const draft of Object.values(localChanges.paymentDrafts).filter(isSettled)) {
+    if (!receipts[draft.receiptId]) orphanPaymentDraft(context, draft);
+  }
+}

@@ -1,0 +1,142 @@
+import { match } from 'ts-pattern';
+import {
+  countDraftUnits,
+  mergeDrafts,
+  rebaseDraft,
+  removeChange,
+  type Draft,
+} from '@/domain/order/draft';
+import type { PersistentNotice } from '@/domain/notice';
+import { listChangeLines } from '@/domain/order/order';
+import { getBaseVersion, type PendingOp } from '@/domain/pending-op';
+import type { WriteResponse } from '@/domain/write';
+import type { ConflictError, RefusalError } from '@/register/errors';
+import { detectConflicts } from './conflict-detection';
+import { applyReceipts } from '@/state/sync/register-data';
+import type { StoreContext } from '@/state/store-context';
+import type { LocalChanges } from '@/state/storage/stored-data';
+
+// Each function removes the operation and records its consequences in one storage write.
+
+function removeOperation(localChanges: LocalChanges, operation: PendingOp) {
+  localChanges.operations = localChanges.operations.filter(({ id }) => id !== operation.id);
+}
+
+function addNotice(localChanges: LocalChanges, operation: PendingOp, notice: PersistentNotice) {
+  localChanges.notices.push({ id: operation.id, notice });
+}
+
+function restoreDraft(localChanges: LocalChanges, draft: Draft) {
+  const laterDraft = localChanges.drafts[draft.receiptId];
+  localChanges.drafts[draft.receiptId] = mergeDrafts(
+    { ...draft, holdReason: 'refusal' },
+    laterDraft,
+  );
+}
+
+/** The device's own write is no conflict for the changes entered on the same version. */
+function advanceBaseVersions(
+  localChanges: LocalChanges,
+  operation: PendingOp,
+  { receipts }: WriteResponse,
+) {
+  for (const receipt of receipts) {
+    const baseVersion = getBaseVersion(operation, receipt.id);
+    const draft = localChanges.drafts[receipt.id];
+    const paymentDraft = localChanges.paymentDrafts[receipt.id];
+    if (draft && draft.baseVersion === baseVersion) {
+      localChanges.drafts[receipt.id] = rebaseDraft(draft, receipt);
+    }
+    if (paymentDraft && paymentDraft.baseVersion === baseVersion) {
+      paymentDraft.baseVersion = receipt.version;
+      paymentDraft.tableId = receipt.tableId;
+    }
+  }
+}
+
+export function applyConfirmation(
+  context: StoreContext,
+  operation: PendingOp,
+  response: WriteResponse,
+): void {
+  const { localChangesRepository, showNotice } = context;
+  const { receiptId, tableId } = operation;
+  const { payment, printStatus = 'printed' } = response;
+
+  localChangesRepository.updateChanges((localChanges) => {
+    removeOperation(localChanges, operation);
+    advanceBaseVersions(localChanges, operation, response);
+    if (payment) {
+      delete localChanges.paymentDrafts[receiptId];
+      localChanges.paymentResults.push({ tableId, payment, printStatus });
+    } else if (printStatus === 'failed') {
+      addNotice(localChanges, operation, { type: 'order_not_printed', receiptId, tableId });
+    }
+  });
+  applyReceipts(context, response.receipts);
+
+  if (operation.kind !== 'lines') return;
+  localChangesRepository.recordOrder(operation.payload.additions);
+  if (printStatus === 'printed') {
+    const unitCount = countDraftUnits(operation.payload);
+    const hasReductions = operation.payload.reductions.length > 0;
+    showNotice({ type: 'order_sent', receiptId, tableId, unitCount, hasReductions });
+  }
+}
+
+export function applyConflict(
+  context: StoreContext,
+  operation: PendingOp,
+  { receipt }: ConflictError,
+): void {
+  context.localChangesRepository.updateChanges((localChanges) => {
+    removeOperation(localChanges, operation);
+    if (operation.kind === 'lines') restoreDraft(localChanges, operation.payload);
+  });
+  applyReceipts(context, [receipt]);
+  context.showNotice({ type: 'conflict', receiptId: receipt.id, tableId: receipt.tableId });
+}
+
+/** Returns the unsent changes and parts to the waiter, except the line or voucher at fault. */
+function rollBackOperation(
+  localChanges: LocalChanges,
+  operation: PendingOp,
+  { message, lineId, voucherCode }: RefusalError,
+): PersistentNotice {
+  const { receiptId, tableId, kind } = operation;
+  if (operation.kind === 'lines') {
+    const line = listChangeLines(operation.payload).find(({ id }) => id === lineId);
+    restoreDraft(localChanges, line ? removeChange(operation.payload, line.id) : operation.payload);
+    if (line) {
+      return { type: 'line_refused', receiptId, tableId, name: line.name, qty: line.qty, message };
+    }
+  }
+  const paymentDraft = localChanges.paymentDrafts[receiptId];
+  if (paymentDraft && voucherCode) {
+    paymentDraft.parts = paymentDraft.parts.filter((part) => part.voucherCode !== voucherCode);
+  }
+  return { type: 'write_refused', receiptId, tableId, kind, message };
+}
+
+export function applyRefusal(
+  context: StoreContext,
+  operation: PendingOp,
+  error: RefusalError,
+): void {
+  const { receiptId, tableId, kind } = operation;
+  context.localChangesRepository.updateChanges((localChanges) => {
+    removeOperation(localChanges, operation);
+    const notice = match(error.code)
+      .returnType<PersistentNotice>()
+      // The write may have been booked before the reset, so its lines must not be offered again.
+      .with('epoch_changed', () => ({ type: 'outcome_unknowable', receiptId, tableId, operation }))
+      .with('operation_aborted', () => {
+        if (operation.kind === 'lines') restoreDraft(localChanges, operation.payload);
+        return { type: 'write_aborted', receiptId, tableId, kind };
+      })
+      .otherwise(() => rollBackOperation(localChanges, operation, error));
+    addNotice(localChanges, operation, notice);
+  });
+  // Conflict detection was suspended for this receipt while the operation was pending.
+  detectConflicts(context);
+}

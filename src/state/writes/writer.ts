@@ -1,0 +1,124 @@
+import { match } from 'ts-pattern';
+import { findOperation, type PendingOp } from '@/domain/pending-op';
+import type { WriteResponse } from '@/domain/write';
+import type { RegisterResult } from '@/register/errors';
+import type { RegisterClient } from '@/register/register-client';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
+import { applyConfirmation, applyConflict, applyRefusal } from './write-results';
+import type { StoreContext } from '@/state/store-context';
+import type { LocalChanges } from '@/state/storage/stored-data';
+
+/** `not_sent`: the device is offline, the receipt has a pending write, or the storage failed. */
+export type WriteOutcome = 'confirmed' | 'conflict' | 'refused' | 'unknown' | 'not_sent';
+
+type WithoutGeneratedFields<Operation> = Operation extends PendingOp
+  ? Omit<Operation, 'id' | 'epoch' | 'createdAt' | 'status'>
+  : never;
+
+export type WriteIntent = WithoutGeneratedFields<PendingOp>;
+
+type ActiveRequest = { outcome: Promise<WriteOutcome>; controller: AbortController };
+
+function addOperation(localChanges: LocalChanges, operation: PendingOp) {
+  localChanges.operations.push(operation);
+  if (operation.kind === 'lines') delete localChanges.drafts[operation.receiptId];
+  // This attempt supersedes the failure notice of the previous one.
+  localChanges.notices = localChanges.notices.filter(
+    ({ notice }) =>
+      !(
+        'kind' in notice &&
+        notice.kind === operation.kind &&
+        notice.receiptId === operation.receiptId
+      ),
+  );
+}
+
+/** The single write path: persist the operation, send it, then settle or resolve it. */
+export function createWriter(
+  context: StoreContext,
+  client: RegisterClient,
+  onUnauthorized: () => void,
+) {
+  const { store, services, localChangesRepository } = context;
+  const requestsByOperationId = new Map<string, ActiveRequest>();
+
+  function markUnknown(operation: PendingOp): WriteOutcome {
+    localChangesRepository.updateChanges((localChanges) => {
+      const stored = localChanges.operations.find(({ id }) => id === operation.id);
+      if (stored) stored.status = 'unknown';
+    });
+    return 'unknown';
+  }
+
+  function applyResult(operation: PendingOp, result: RegisterResult<WriteResponse>): WriteOutcome {
+    if (result.ok) {
+      applyConfirmation(context, operation, result.value);
+      return 'confirmed';
+    }
+    return match(result.error)
+      .returnType<WriteOutcome>()
+      .with({ type: 'conflict' }, (error) => {
+        applyConflict(context, operation, error);
+        return 'conflict';
+      })
+      .with({ type: 'refused' }, (error) => {
+        applyRefusal(context, operation, error);
+        return 'refused';
+      })
+      .with({ type: 'unauthorized' }, () => {
+        onUnauthorized();
+        return markUnknown(operation);
+      })
+      .otherwise(() => markUnknown(operation));
+  }
+
+  function startRequest(operation: PendingOp, method: 'sendWrite' | 'resolveWrite') {
+    const { epoch } = store.getState();
+    const controller = new AbortController();
+    const outcome = client[method](operation, controller.signal).then((result) => {
+      requestsByOperationId.delete(operation.id);
+      const isOutdated = controller.signal.aborted || store.getState().epoch !== epoch;
+      return isOutdated ? markUnknown(operation) : applyResult(operation, result);
+    });
+    requestsByOperationId.set(operation.id, { outcome, controller });
+    return outcome;
+  }
+
+  return {
+    async submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
+      const state = store.getState();
+      if (!selectCanWrite(state) || state.epoch === null) return 'not_sent';
+      if (findOperation(state.localChanges.operations, intent.receiptId)) return 'not_sent';
+      const operation: PendingOp = {
+        ...intent,
+        id: services.createId(),
+        epoch: state.epoch,
+        createdAt: new Date(services.clock.getTimeMs()).toISOString(),
+        status: 'sending',
+      };
+      const isPersisted = localChangesRepository.commitChanges((localChanges) =>
+        addOperation(localChanges, operation),
+      );
+      return isPersisted ? startRequest(operation, 'sendWrite') : 'not_sent';
+    },
+
+    /** Returns the outcome of the pending write to `receiptId`, or null if there is none. */
+    getPendingOutcome(receiptId: string): Promise<WriteOutcome> | null {
+      const operation = findOperation(store.getState().localChanges.operations, receiptId);
+      if (!operation) return null;
+      const request = operation.status === 'sending' && requestsByOperationId.get(operation.id);
+      return request ? request.outcome : Promise.resolve('unknown');
+    },
+
+    /** Asks for the result of each operation that has no request in flight. Sends none again. */
+    resolvePendingOperations() {
+      for (const operation of store.getState().localChanges.operations) {
+        if (!requestsByOperationId.has(operation.id)) void startRequest(operation, 'resolveWrite');
+      }
+    },
+
+    abortRequests() {
+      for (const { controller } of requestsByOperationId.values()) controller.abort();
+    },
+  };
+}
