@@ -27,7 +27,12 @@ export function createPreviewServices(): Services {
   addEventListener('paste', (event) => scanCode(event.clipboardData?.getData('text') ?? ''));
 
   return {
-    storage: localStorage,
+    storage: {
+      getItem: (key) => localStorage.getItem(key),
+      setItem: (key, value) => localStorage.setItem(key, value),
+      removeItem: (key) => localStorage.removeItem(key),
+      listKeys: () => Object.keys(localStorage),
+    },
     cacheStorage: localStorage,
     secureStorage: localStorage,
     clock: systemClock,

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Language } from '@/domain/language';
 import type { Clock } from './clock';
-import type { KeyValueStorage } from './storage';
+import type { KeyValueStorage, ListableStorage } from './storage';
 import type { Updater } from './updater';
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
@@ -32,7 +32,7 @@ export type Locale = {
 
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export type DeviceServices = {
-  storage: KeyValueStorage;
+  storage: ListableStorage;
   /** Excluded from backups. The system may clear it at any time. */
   cacheStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;

@@ -4,3 +4,5 @@ export type KeyValueStorage = {
   setItem(key: string, value: string): void;
   removeItem(key: string): void;
 };
+
+export type ListableStorage = KeyValueStorage & { listKeys(): string[] };

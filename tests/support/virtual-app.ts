@@ -32,7 +32,7 @@ export function launchApp(services, network) {
 
   // The code that is running at a kill continues, so its writes and requests are discarded.
   const guardStorage = (storage) => ({
-    getItem: (key) => storage.getItem(key),
+    ...storage,
     setItem: (key, value) => isKilled || storage.setItem(key, value),
     removeItem: (key) => isKilled || storage.removeItem(key),
   });

@@ -1,9 +1,10 @@
 import { Storage } from 'expo-sqlite/kv-store';
-import type { KeyValueStorage } from '@/platform/storage';
+import type { ListableStorage } from '@/platform/storage';
 
 /** Each call is one SQLite transaction. */
-export const databaseStorage: KeyValueStorage = {
+export const databaseStorage: ListableStorage = {
   getItem: (key) => Storage.getItemSync(key),
   setItem: (key, value) => Storage.setItemSync(key, value),
   removeItem: (key) => Storage.removeItemSync(key),
+  listKeys: () => Storage.getAllKeysSync(),
 };
