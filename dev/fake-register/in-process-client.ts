@@ -1,4 +1,5 @@
 import type { Language } from '@/domain/language';
+import { unbookedReportSchema } from '@/domain/payment/unbooked-payment';
 import { payPayloadSchema, type WriteRequest } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
 import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
@@ -8,6 +9,7 @@ import { getActiveReceipt } from './receipts';
 import type { Device, RegisterState } from './register-state';
 import { captureResult, createAccessError, parseRequest } from './rejection';
 import { getChangedSnapshot, streamEvents } from './sync';
+import { reportUnbookedPayment } from './unbooked-payments';
 import { checkVoucher } from './vouchers';
 import { handleWrite, resolveWrite } from './writes';
 
@@ -81,6 +83,10 @@ export function createInProcessClient(
     lockReceipt: (lock, baseVersion) =>
       runAuthenticatedCall((device) => [lockReceipt(state, device, lock, baseVersion)]),
     unlockReceipt: (lock) => runAuthenticatedCall((device) => [unlockReceipt(state, device, lock)]),
+    reportUnbookedPayment: (receiptId, report) =>
+      runAuthenticatedCall((device) => [
+        reportUnbookedPayment(state, device, receiptId, parseRequest(unbookedReportSchema, report)),
+      ]),
     checkVoucher: (request) =>
       runAuthenticatedCall(() => {
         const { parts } = parseRequest(payPayloadSchema, request);

@@ -1,10 +1,11 @@
-import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
+import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/order/receipt';
 import type { LinesPayload, PrintStatus, SplitPayload } from '@/domain/write';
 import { createSoldOutMessage, MESSAGES } from './messages';
 import { printOrder } from './printer';
 import { cancelReceipt, createEmptyReceipt, updateReceipt } from './receipts';
 import type { RegisterState } from './register-state';
 import { createRefusal } from './rejection';
+import { mergeUnbookedPayments } from './unbooked-payments';
 
 type Addition = LinesPayload['additions'][number];
 
@@ -84,6 +85,9 @@ export function splitReceipt(
   if (keptLines.length === 0 || removedLines.length === 0) {
     throw createRefusal('split_invalid', MESSAGES.splitInvalid);
   }
+  if (calculateTotalCents(keptLines) < 0 || calculateTotalCents(removedLines) < 0) {
+    throw createRefusal('split_invalid', MESSAGES.splitNegative);
+  }
   const target = createEmptyReceipt(state, {
     id: payload.newReceiptId,
     tableId: source.tableId,
@@ -109,6 +113,9 @@ export function mergeReceipts(state: RegisterState, source: Receipt, target: Rec
   }
   return [
     cancelReceipt(state, { ...source, lines: [] }),
-    updateReceipt(state, target, { lines: [...linesById.values()] }),
+    updateReceipt(state, target, {
+      lines: [...linesById.values()],
+      unbookedPayments: mergeUnbookedPayments(source, target),
+    }),
   ];
 }

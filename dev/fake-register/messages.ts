@@ -74,6 +74,10 @@ export const MESSAGES = {
     en: 'Each receipt needs at least one item.',
     de: 'Jeder Bon braucht mindestens einen Artikel.',
   },
+  splitNegative: {
+    en: 'Neither receipt may be negative.',
+    de: 'Kein Bon darf negativ sein.',
+  },
   paymentInvalid: {
     en: 'These amounts do not settle the receipt.',
     de: 'Diese Beträge gleichen den Bon nicht aus.',

@@ -1,5 +1,6 @@
 import {
   calculateChangeCents,
+  calculateChargeCents,
   calculateTipCents,
   findPaymentError,
   type Payment,
@@ -9,12 +10,13 @@ import type { Receipt } from '@/domain/order/receipt';
 import type { WriteResponse } from '@/domain/write';
 import { MESSAGES } from './messages';
 import { printReceipt } from './printer';
-import { updateReceipt } from './receipts';
+import { endReceipt } from './receipts';
 import type { RegisterState } from './register-state';
 import { createRefusal } from './rejection';
 import { debitVouchers } from './vouchers';
 
-function hasFieldsOfMethod(part: PaymentPart): boolean {
+function isValidPart(part: PaymentPart): boolean {
+  if (calculateChargeCents(part) === 0) return false;
   if (part.method !== 'cash' && part.tenderedCents !== undefined) return false;
   if (part.method !== 'voucher') return part.voucherCode === undefined;
   return part.voucherCode !== undefined && !part.tipCents;
@@ -29,7 +31,7 @@ export function payReceipt(
   if (paymentError === 'negative_total') {
     throw createRefusal('payment_invalid', MESSAGES.negativeTotal);
   }
-  if (paymentError || !parts.every(hasFieldsOfMethod)) {
+  if (paymentError || !parts.every(isValidPart)) {
     throw createRefusal('payment_invalid', MESSAGES.paymentInvalid);
   }
   if (calculateTipCents(parts) > 0 && !state.catalog.capabilities.includes('tips')) {
@@ -47,7 +49,7 @@ export function payReceipt(
   };
   state.payments.push(payment);
   return {
-    receipts: [updateReceipt(state, receipt, { state: 'closed', lock: null })],
+    receipts: [endReceipt(state, receipt, 'closed')],
     payment,
     printStatus: printReceipt(state, receipt, payment),
   };

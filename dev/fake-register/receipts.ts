@@ -65,6 +65,7 @@ export function createEmptyReceipt(
     createdAt,
     updatedAt: createdAt,
     lock: null,
+    unbookedPayments: [],
   };
 }
 
@@ -84,7 +85,7 @@ export function saveReceipt(state: RegisterState, receipt: Receipt): Receipt {
 export function updateReceipt(
   state: RegisterState,
   receipt: Receipt,
-  changes: Partial<Pick<Receipt, 'lines' | 'tableId' | 'state' | 'lock'>>,
+  changes: Partial<Pick<Receipt, 'lines' | 'tableId' | 'state' | 'lock' | 'unbookedPayments'>>,
 ): Receipt {
   return saveReceipt(state, {
     ...receipt,
@@ -95,6 +96,14 @@ export function updateReceipt(
   });
 }
 
+export function endReceipt(
+  state: RegisterState,
+  receipt: Receipt,
+  finalState: 'closed' | 'cancelled',
+): Receipt {
+  return updateReceipt(state, receipt, { state: finalState, lock: null, unbookedPayments: [] });
+}
+
 export function cancelReceipt(state: RegisterState, receipt: Receipt): Receipt {
-  return updateReceipt(state, receipt, { state: 'cancelled', lock: null });
+  return endReceipt(state, receipt, 'cancelled');
 }

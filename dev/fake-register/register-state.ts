@@ -47,6 +47,7 @@ type EpochState = {
   activeReceiptsById: Map<string, Receipt>;
   lockIdsByReceiptId: Map<string, string>;
   releasedLockKeys: Set<string>;
+  unbookedRevisionsByKey: Map<string, number>;
   writeResultsByKey: Map<string, StoredResult<WriteResponse>>;
 };
 
@@ -76,6 +77,7 @@ export function createEpochState(epoch: string): EpochState {
     activeReceiptsById: new Map(),
     lockIdsByReceiptId: new Map(),
     releasedLockKeys: new Set(),
+    unbookedRevisionsByKey: new Map(),
     writeResultsByKey: new Map(),
   };
 }

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit/math/range';
 import type { Catalog, Product, Table } from '@/domain/catalog/catalog';
 import type { Language } from '@/domain/language';
+import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
 import { SAMPLE_MENU } from './sample-menu';
 
 const ROOMS = [
@@ -38,6 +39,7 @@ export function createSampleCatalog(language: Language): Catalog {
   return {
     catalogVersion: 1,
     currency: 'EUR',
+    ...EURO_CASH_UNITS,
     capabilities: ['tips', 'transfer'],
     rooms: ROOMS.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
     tables: createTables(),

@@ -158,6 +158,11 @@ export function createRegisterApi(register: FakeRegister): Hono {
     const result = await client.unlockReceipt(getLockReference(context));
     return context.json({ receipts: unwrapResult(result) });
   });
+  addRoute(ENDPOINTS.reportUnbookedPayment, async (context, client) => {
+    const report = await parseBody(context, ENDPOINTS.reportUnbookedPayment.body);
+    const result = await client.reportUnbookedPayment(getId(context, 'receiptId'), report);
+    return context.json({ receipts: unwrapResult(result) });
+  });
   addJsonRoute(ENDPOINTS.checkVoucher, async (context, client) => {
     const body = await parseBody(context, ENDPOINTS.checkVoucher.body);
     return client.checkVoucher({ ...body, receiptId: getId(context, 'receiptId') });

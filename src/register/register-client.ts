@@ -2,6 +2,7 @@ import type { Catalog } from '@/domain/catalog/catalog';
 import type { PaymentPart } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
 import type { Snapshot } from '@/domain/snapshot';
+import type { UnbookedReport } from '@/domain/payment/unbooked-payment';
 import type { VoucherCheck } from '@/domain/payment/voucher';
 import type { WriteRequest, WriteResponse } from '@/domain/write';
 import type { RegisterError, RegisterResult } from './errors';
@@ -61,5 +62,6 @@ export type RegisterClient = {
   resolveWrite(request: WriteRequest, signal?: AbortSignal): AsyncResult<WriteResponse>;
   lockReceipt(lock: LockReference, baseVersion: number): AsyncResult<Receipt[]>;
   unlockReceipt(lock: LockReference): AsyncResult<Receipt[]>;
+  reportUnbookedPayment(receiptId: string, report: UnbookedReport): AsyncResult<Receipt[]>;
   checkVoucher(request: VoucherCheckRequest): AsyncResult<VoucherCheck>;
 };

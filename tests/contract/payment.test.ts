@@ -51,6 +51,15 @@ testContract('refuses a second payment under another key', async (session) => {
   expect(result).toMatchObject({ error: { code: 'receipt_closed' } });
 });
 
+testContract('refuses a part without an amount or a tip', async (session) => {
+  const result = await session.payReceipt(await session.createReceipt(), [
+    { method: 'debit', amountCents: 900 },
+    { method: 'cash', amountCents: 0 },
+  ]);
+
+  expect(result).toMatchObject({ error: { code: 'payment_invalid' } });
+});
+
 const INVALID_PARTS: Record<string, PaymentPart> = {
   'below the total': { method: 'debit', amountCents: 899 },
   'above the total': { method: 'credit', amountCents: 901 },

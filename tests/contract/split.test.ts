@@ -60,6 +60,21 @@ testContract('refuses a split onto an existing receipt id', async (session) => {
   expect(result).toMatchObject({ error: { code: 'split_invalid' } });
 });
 
+for (const [description, lineIndex] of Object.entries({ source: 0, 'new receipt': 1 })) {
+  testContract(`refuses a split that makes the ${description} negative`, async (session) => {
+    await session.operator.updateProduct(session.food.id, { priceCents: -200 });
+    const additions = [createAddition(session.drink), createAddition(session.food)];
+    const receipt = await session.createReceipt(additions);
+    const lines = [{ lineId: additions[lineIndex]!.id, qty: 1 }];
+
+    const result = await session.client.sendWrite(
+      session.createWrite('split', receipt, { newReceiptId: randomUUID(), lines }),
+    );
+
+    expect(result).toMatchObject({ error: { code: 'split_invalid' } });
+  });
+}
+
 const INVALID_QUANTITIES = {
   'no unit': [],
   'every unit': [2],

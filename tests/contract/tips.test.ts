@@ -20,3 +20,14 @@ testContract('does not count a tip toward the total', async (session) => {
 
   expect(result).toMatchObject({ error: { code: 'payment_invalid' } });
 });
+
+testContract('books a tip in a part with amountCents 0', async (session) => {
+  const receipt = await session.createReceipt();
+
+  const result = await session.payReceipt(receipt, [
+    { method: 'debit', amountCents: 900 },
+    { method: 'cash', amountCents: 0, tipCents: 200, tenderedCents: 500 },
+  ]);
+
+  expect(getValue(result).payment?.changeCents).toBe(300);
+});

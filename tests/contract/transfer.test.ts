@@ -40,6 +40,20 @@ testContract('merges into another receipt and cancels the source', async (sessio
   ]);
 });
 
+testContract('adds the unbooked sums of the source to those of the target', async (session) => {
+  const source = await session.createReceipt();
+  const target = await session.createReceipt();
+  await session.client.reportUnbookedPayment(source.id, { amountCents: 500, revision: 1 });
+  await session.client.reportUnbookedPayment(target.id, { amountCents: 200, revision: 2 });
+
+  const { receipts } = getValue(await mergeReceipts(session, source, target));
+
+  expect(receipts).toMatchObject([
+    { unbookedPayments: [] },
+    { unbookedPayments: [{ deviceLabel: 'Anna', amountCents: 700 }] },
+  ]);
+});
+
 testContract('joins the parts of a split line in a merge', async (session) => {
   const receipt = await session.createReceipt();
   const payload = { newReceiptId: randomUUID(), lines: [{ lineId: receipt.lines[0]!.id, qty: 1 }] };

@@ -19,6 +19,7 @@ export const CLOSED_RECEIPT = {
   createdAt: TIMESTAMP,
   updatedAt: TIMESTAMP,
   lock: null,
+  unbookedPayments: [],
 };
 
 export const PAY_REQUEST = {

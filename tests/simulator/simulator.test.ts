@@ -111,6 +111,17 @@ describe('access', () => {
 });
 
 describe('operator page', () => {
+  test('shows what a device may have collected', async () => {
+    const client = createClient(getValue(await pairDevice()).deviceToken);
+    const receipt = simulator.register.operator.createReceipt('t-2', [
+      { productId: 'lager', qty: 6 },
+    ]);
+
+    await client.reportUnbookedPayment(receipt.id, { amountCents: 2340, revision: 1 });
+
+    expect(await getPanels()).toContain('Anna may have collected €23.40');
+  });
+
   test.each([
     ['', 'text/html'],
     ['operator/page.css', 'text/css'],

@@ -37,6 +37,7 @@ function renderReceipt(receipt: Receipt, catalog: Catalog): Html {
       <strong>${formatCents(receipt.totalCents, catalog)}</strong>
     </div>
     ${receipt.state === 'paying' ? html`<p class="notice">Paying on ${receipt.lock?.deviceLabel}</p>` : ''}
+    ${receipt.unbookedPayments.map(({ deviceLabel, amountCents }) => html`<p class="notice">${deviceLabel} may have collected ${formatCents(amountCents, catalog)}</p>`)}
     <ul>
       ${receipt.lines.map(({ qty, name, note }) => html`<li>${qty} × ${name} <span class="muted">${note}</span></li>`)}
     </ul>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
 import { counterSchema, idSchema } from '@/domain/primitives';
 
 const roomSchema = z.object({ id: idSchema, name: z.string(), sort: z.number() });
@@ -17,6 +18,10 @@ export const productSchema = z.object({
 export const catalogSchema = z.object({
   catalogVersion: counterSchema,
   currency: z.string().regex(/^[A-Z]{3}$/),
+  cashIncrementCents: z.int().positive().default(EURO_CASH_UNITS.cashIncrementCents),
+  banknoteDenominationsCents: z
+    .array(z.int().positive())
+    .default(EURO_CASH_UNITS.banknoteDenominationsCents),
   capabilities: z.array(z.string()),
   rooms: z.array(roomSchema),
   tables: z.array(tableSchema),

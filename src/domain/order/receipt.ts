@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
+import { unbookedPaymentSchema } from '@/domain/payment/unbooked-payment';
 import { counterSchema, idSchema, qtySchema, timestampSchema } from '@/domain/primitives';
 
 const receiptLineSchema = z.object({
@@ -27,6 +28,7 @@ export const receiptSchema = z.object({
   lock: z
     .object({ deviceId: idSchema, deviceLabel: z.string(), expiresAt: timestampSchema })
     .nullable(),
+  unbookedPayments: z.array(unbookedPaymentSchema).default([]),
 });
 
 export type ReceiptLine = z.infer<typeof receiptLineSchema>;

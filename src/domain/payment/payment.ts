@@ -6,7 +6,8 @@ export const PAYMENT_METHODS = ['cash', 'debit', 'credit', 'voucher'] as const;
 
 export const paymentPartSchema = z.object({
   method: z.enum(PAYMENT_METHODS),
-  amountCents: z.int().positive(),
+  /** 0 only for a part with a tip. */
+  amountCents: z.int().nonnegative(),
   tenderedCents: z.int().nonnegative().optional(),
   tipCents: z.int().nonnegative().optional(),
   voucherCode: z.string().optional(),

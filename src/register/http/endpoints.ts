@@ -4,6 +4,7 @@ import { paymentSchema } from '@/domain/payment/payment';
 import { counterSchema, idSchema } from '@/domain/primitives';
 import { receiptSchema } from '@/domain/order/receipt';
 import { epochSchema, snapshotSchema } from '@/domain/snapshot';
+import { unbookedReportSchema } from '@/domain/payment/unbooked-payment';
 import { voucherCheckSchema } from '@/domain/payment/voucher';
 import {
   linesPayloadSchema,
@@ -116,6 +117,12 @@ export const ENDPOINTS = {
   unlockReceipt: {
     method: 'DELETE',
     path: '/receipts/:receiptId/locks/:lockId',
+    response: receiptsSchema,
+  },
+  reportUnbookedPayment: {
+    method: 'PUT',
+    path: '/receipts/:receiptId/unbooked-payment',
+    body: unbookedReportSchema,
     response: receiptsSchema,
   },
   checkVoucher: {

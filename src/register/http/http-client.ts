@@ -69,6 +69,10 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
       ),
     unlockReceipt: (lock) =>
       callEndpoint(ENDPOINTS.unlockReceipt, { pathParameters: lock }).then(extractReceipts),
+    reportUnbookedPayment: (receiptId, body) =>
+      callEndpoint(ENDPOINTS.reportUnbookedPayment, { pathParameters: { receiptId }, body }).then(
+        extractReceipts,
+      ),
     checkVoucher: ({ receiptId, ...body }) =>
       callEndpoint(ENDPOINTS.checkVoucher, { pathParameters: { receiptId }, body }),
   };
