@@ -1,3 +1,16 @@
+#root {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  overflow: hidden;
+}
+
+/* TextField draws its own focus border. */
+input,
+textarea {
+  outline: none;
+}
+
 /*
  * On a phone, a covered screen keeps its size. The router's web stack collapses it instead, and a
  * FlashList whose rows measure 0 mounts all of them. Remove this once either library prevents that.

@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppState } from '@/components/providers/app-context';
 import { NoticeToasts } from '@/components/notices/notice-toasts';
 import { Toasters } from '@/components/notices/toast';
@@ -13,16 +14,18 @@ export default function RootLayout() {
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={isPaired}>
-          <Stack.Screen name="(paired)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isPaired}>
-          <Stack.Screen name="connect" />
-        </Stack.Protected>
-      </Stack>
-      <Toasters />
-      <NoticeToasts />
+      <SafeAreaProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={isPaired}>
+            <Stack.Screen name="(paired)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isPaired}>
+            <Stack.Screen name="connect" />
+          </Stack.Protected>
+        </Stack>
+        <Toasters />
+        <NoticeToasts />
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }

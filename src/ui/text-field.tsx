@@ -131,7 +131,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingLeft: 0,
     paddingRight: spacing.sm,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

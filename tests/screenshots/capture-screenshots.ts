@@ -18,6 +18,14 @@ const OVERVIEW_CAPTIONS = {
   'dark/pay/cash-with-tip': 'Pay',
 };
 
+/** Draws a clock and a home indicator in the insets, so that a capture shows any overlap. */
+const SYSTEM_BARS_CSS = `
+  html::before, html::after { position: fixed; z-index: 99999; mix-blend-mode: difference }
+  html::before { content: '9:41'; top: 0; left: 32px; color: white;
+    font: bold 15px/env(safe-area-inset-top) sans-serif }
+  html::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px;
+    border-radius: 3px; background: white }`;
+
 const { values: options } = parseArgs({
   options: {
     // A regular expression for "variant/screen/state".
@@ -46,7 +54,10 @@ async function captureState(browser, baseURL, { scenario, variant, name }) {
     scenario,
     { ...VARIANTS[variant], baseURL },
     async (page) => {
-      image = await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+      image = await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${name}.png`,
+        style: SYSTEM_BARS_CSS,
+      });
     },
   ).catch((error) => [error.message]);
   if (messages.length > 0 && !(image && scenario.logsErrors)) {

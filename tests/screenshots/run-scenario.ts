@@ -5,18 +5,24 @@ import { systemClock } from '@/platform/clock';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
-import { clickControl, openPreview, scanCode } from '@tests/support/preview';
+import { clickControl, openPreview, PHONE_DISPLAY, scanCode } from '@tests/support/preview';
 import { connectStore } from '@tests/support/store-services';
 
-const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', colorScheme: 'light' };
+const PHONE = { ...PHONE_DISPLAY, locale: 'en-GB', colorScheme: 'light' };
+const TABLET = { ...PHONE, insets: { top: 24, bottom: 20 } };
 
-/** Playwright context options by variant name. */
+/** The options of `openPreview` by variant name. */
 export const VARIANTS = {
   phone: PHONE,
   dark: { ...PHONE, colorScheme: 'dark' },
-  'small-german': { ...PHONE, viewport: { width: 360, height: 640 }, locale: 'de-DE' },
-  'tablet-landscape': { ...PHONE, viewport: { width: 1180, height: 820 } },
-  'tablet-portrait': { ...PHONE, viewport: { width: 820, height: 1180 } },
+  'small-german': {
+    ...PHONE,
+    viewport: { width: 360, height: 640 },
+    insets: { top: 24, bottom: 24 },
+    locale: 'de-DE',
+  },
+  'tablet-landscape': { ...TABLET, viewport: { width: 1180, height: 820 } },
+  'tablet-portrait': { ...TABLET, viewport: { width: 820, height: 1180 } },
 };
 
 const ANIMATION_SETTLE_MS = 600;

@@ -3,15 +3,22 @@ import { findChromiumPath } from '@dev/chromium';
 import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { createStoreServices, pairStore } from './store-services';
 
+/** An iPhone with a Dynamic Island. */
+export const PHONE_DISPLAY = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 59, bottom: 34 },
+};
+
 export function getLaunchOptions() {
   return { executablePath: findChromiumPath(), args: ['--disable-quic'] };
 }
 
 /**
  * Opens the preview as a phone of its own, paired with `simulator` if one is given. `storage` holds
- * localStorage items; the other options are Playwright's context options.
+ * localStorage items and `insets` the safe-area insets; the rest are Playwright's context options.
  */
-export async function openPreview(browser, { simulator, storage = {}, ...contextOptions }) {
+export async function openPreview(browser, options) {
+  const { simulator, storage = {}, insets, ...contextOptions } = { ...PHONE_DISPLAY, ...options };
   const values = new Map(Object.entries(storage));
   if (simulator) {
     const sharedStorage = createMemoryStorage(values);
@@ -24,12 +31,13 @@ export async function openPreview(browser, { simulator, storage = {}, ...context
   }
   const localStorage = [...values].map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     storageState: { cookies: [], origins: [{ origin: contextOptions.baseURL, localStorage }] },
     ...contextOptions,
   });
   const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto('/');
   return page;
 }
