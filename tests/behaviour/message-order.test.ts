@@ -49,6 +49,7 @@ test('does not revive a receipt from a stored result that is older than the snap
   const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   void phone.actions.sendDraft(receiptId);
+  await clock.advanceTime(1);
   phone.killApp();
   await clock.advanceTime(3_600_000);
   operator.payReceipt(receiptId);

@@ -31,8 +31,9 @@ describe.each([
   }
 
   test('sends one request online', async () => {
-    const { phone, callAction } = await createActionFixture();
+    const { phone, clock, callAction } = await createActionFixture();
     callAction();
+    await clock.advanceTime(0);
 
     expect(phone.listRequests(clientMethod)).toHaveLength(1);
   });

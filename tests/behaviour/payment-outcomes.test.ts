@@ -41,9 +41,10 @@ test('shows the original number and change after a lost response and a kill', as
 });
 
 test('restores the parts after a lost request and a kill', async () => {
-  const { phone, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
+  const { phone, clock, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
   phone.requestPlans.sendWrite = { fault: 'request_dropped' };
   void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(1000);
   phone.restartApp();
   await waitUntilSynced(phone);
 
@@ -52,15 +53,33 @@ test('restores the parts after a lost request and a kill', async () => {
   expect(phone.listNotices()).toMatchObject([{ type: 'write_aborted', kind: 'pay' }]);
 });
 
-test('retries under one key for at most 8 s', async () => {
+test('retries after 250, 500 and 1000 ms, then every 2 s', async () => {
   const { phone, clock, waitForResult, receiptId } = await createPaymentFixture();
-  phone.requestPlans.sendWrite = { fault: 'connection_refused' };
+  const plan = { fault: 'connection_refused', requestDelayMs: 0, responseDelayMs: 0 };
+  phone.requestPlans.sendWrite = plan;
   const startTimeMs = clock.getTimeMs();
-  expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('unknown');
+  await waitForResult(phone.actions.finishPayment(receiptId));
 
-  const keys = phone.listRequests('sendWrite').map(({ parameters }) => parameters[0].id);
-  expect(clock.getTimeMs() - startTimeMs).toBeLessThanOrEqual(8000);
+  const offsetsMs = phone.listRequests('sendWrite').map(({ timeMs }) => timeMs - startTimeMs);
+  expect(offsetsMs).toEqual([0, 250, 750, 1750, 3750, 5750, 7750]);
+});
+
+test('sends every retry under the first idempotency key', async () => {
+  const { phone, waitForResult, receiptId } = await createPaymentFixture();
+  phone.requestPlans.sendWrite = { fault: 'connection_reset' };
+  await waitForResult(phone.actions.finishPayment(receiptId));
+
+  const keys = phone.listReceivedCalls('sendWrite').map(({ parameters }) => parameters[0].id);
   expect(keys).toEqual(Array(7).fill(keys[0]));
+});
+
+test('reports an unknown outcome after 8 s without a response', async () => {
+  const { phone, clock, waitForResult, receiptId } = await createPaymentFixture();
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  const startTimeMs = clock.getTimeMs();
+
+  expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('unknown');
+  expect(clock.getTimeMs() - startTimeMs).toBe(8000);
 });
 
 test('ends the retries when offline begins, and sends nothing after the outage', async () => {

@@ -62,9 +62,10 @@ test('resolves an unknown payment after a revocation, a restart and a new pairin
 });
 
 test('resolves an unknown order after pairing with the same register at a new address', async () => {
-  const { phone, registersByHost, pairPhone, startOutage } = await createPairedFixture();
+  const { phone, clock, registersByHost, pairPhone, startOutage } = await createPairedFixture();
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(1);
   await startOutage(phone);
   registersByHost.set(NEW_HOST, registersByHost.get(REGISTER_HOST));
   registersByHost.delete(REGISTER_HOST);

@@ -174,6 +174,7 @@ test('enables writes on foreground only with a fresh snapshot', async () => {
 test('confirms an order on foreground that was in flight at the move to the background', async () => {
   const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(1);
   phone.suspendApp();
   await clock.advanceTime(60_000);
   phone.resumeApp();

@@ -45,6 +45,7 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
     ...overrides,
   });
   const requests = [];
+  const receivedCalls = [];
 
   const network = {
     planRequest(request) {
@@ -58,27 +59,39 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
       delayMs: LATENCY_MS,
       ...phone.eventPlan,
     }),
-    handleRequest({ method, parameters, address, deviceToken }) {
-      const client = registersByHost
-        .get(address.host)
-        ?.createClient({ deviceToken, language: 'en' });
-      if (!client) return { ok: false, error: { type: 'unreachable' } };
-      return phone.fixedResults[method] ?? client[method](...parameters);
+    getBytesPerSecond: () => phone.bytesPerSecond,
+    findRegister: (host) => registersByHost.get(host),
+    async handleCall(client, method, parameters) {
+      receivedCalls.push({ method, parameters });
+      if (phone.fixedResults[method]) return phone.fixedResults[method];
+      if (method !== 'streamEvents') return replaceJson(await client[method](...parameters));
+      const [onEvent, signal] = parameters;
+      return client.streamEvents((event) => onEvent(replaceJson(event)), signal);
     },
   };
+
+  function replaceJson(value) {
+    return JSON.parse(JSON.stringify(value, phone.jsonReplacer));
+  }
 
   const phone = {
     services,
     isLinkUp: true,
-    /** Overrides of the transmission plan, by method. See tests/support/faulty-client.ts. */
+    /** The bandwidth that all response bodies and events share. 0 stalls them for good. */
+    bytesPerSecond: Infinity,
+    /** Overrides of the transmission plan, by method. See tests/support/virtual-fetch.ts. */
     requestPlans: {},
     eventPlan: {},
-    /** Results that replace the register's, by method. */
+    /** Results that replace the register's, by method. Transport errors are `requestPlans`. */
     fixedResults: {},
-    /** Every transmission, retries included. */
+    /** A replacer for JSON.stringify that alters every result and event of the register. */
+    jsonReplacer: undefined,
+    /** Every transmission, retries included. One starts a few microtasks after its call. */
     requests,
 
     listRequests: (method) => requests.filter((request) => request.method === method),
+    /** The calls of `method` as the simulator decoded them from the requests. */
+    listReceivedCalls: (method) => receivedCalls.filter((call) => call.method === method),
     getOrder: (receiptId) => selectOrder(phone.getState(), receiptId),
     getTable: (tableId) => selectTableSummary(phone.getState(), tableId),
     listUnsentLines: (receiptId) => formatLines(phone.getOrder(receiptId).unsentLines),

@@ -17,6 +17,8 @@ export function createPhone(simulation, deviceLabel) {
   const paymentOracle = createPaymentOracle(clock, reportViolation);
   const randomNetwork = createRandomNetwork(simulation);
   const memoryStorage = createMemoryStorage();
+  // The oracles need the app's own fields of a write, which the request omits.
+  const sentWritesByKey = new Map();
   let storageFullUntilMs = 0;
   let killPoint = null;
   let app;
@@ -34,9 +36,10 @@ export function createPhone(simulation, deviceLabel) {
   };
 
   /** Detects a booking from the register's state, whatever the response says. */
-  async function handleWrite(client, write) {
+  async function handleWrite(client, receivedWrite) {
+    const write = sentWritesByKey.get(receivedWrite.id);
     const before = operator.getReceipt(write.receiptId);
-    const response = client.sendWrite(write);
+    const response = client.sendWrite(receivedWrite);
     const after = operator.getReceipt(write.receiptId);
     if (before?.version !== after?.version) {
       simulation.incrementCount('bookedWrites', write.kind);
@@ -54,15 +57,15 @@ export function createPhone(simulation, deviceLabel) {
       const [write] = request.parameters;
       if (request.method === 'sendWrite') {
         simulation.sentKeys.add(write.id);
+        sentWritesByKey.set(write.id, write);
         if (write.kind === 'pay') paymentOracle.checkTransmission(write);
       }
       return randomNetwork.planRequest(request);
     },
-    handleRequest({ method, parameters, deviceToken }) {
-      const client = register.createClient({ deviceToken, language: 'en' });
-      if (method === 'sendWrite') return handleWrite(client, ...parameters);
-      return client[method](...parameters);
-    },
+    getBytesPerSecond: () => Infinity,
+    findRegister: () => register,
+    handleCall: (client, method, parameters) =>
+      method === 'sendWrite' ? handleWrite(client, ...parameters) : client[method](...parameters),
   };
 
   const overrides = { clock, createId, storage, defaultDeviceLabel: deviceLabel };

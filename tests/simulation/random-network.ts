@@ -11,7 +11,7 @@ const STREAM_FAULTS = ['stream_stalled', 'stream_reset'];
 /** Events are about ten times as frequent as requests. */
 const EVENT_FAULT_FACTOR = 0.1;
 
-/** Plans the transmissions of one phone. See tests/support/faulty-client.ts. */
+/** Plans the transmissions of one phone. See tests/support/virtual-fetch.ts. */
 export function createRandomNetwork(simulation) {
   const { clock, random, drawFault } = simulation;
   let outage = { endTimeMs: 0 };

@@ -1,11 +1,12 @@
 import { createAppStore } from '@/state/app-store';
-import { createFaultyClient } from './faulty-client';
+import { createVirtualClient } from './virtual-client';
+import { createVirtualFetch } from './virtual-fetch';
 
-const NO_TRANSMISSION = { fault: 'request_dropped', requestDelayMs: 0 };
+const NO_TRANSMISSION = { fault: 'request_dropped', requestDelayMs: 0, responseDelayMs: 0 };
 
 /**
  * Starts the production store as one process of a phone, in the foreground. `services.clock` is a
- * virtual clock, and `network` is described in faulty-client.ts.
+ * virtual clock, and `network` is described in virtual-fetch.ts.
  */
 export function launchApp(services, network) {
   const { clock } = services;
@@ -40,6 +41,7 @@ export function launchApp(services, network) {
     ...network,
     planRequest: (request) => (isKilled ? NO_TRANSMISSION : network.planRequest(request)),
   };
+  const fetch = createVirtualFetch({ clock, appClock, network: appNetwork });
 
   const store = createAppStore({
     ...services,
@@ -48,7 +50,7 @@ export function launchApp(services, network) {
     cacheStorage: guardStorage(services.cacheStorage),
     secureStorage: guardStorage(services.secureStorage),
     createHttpClient: (address, deviceToken) =>
-      createFaultyClient({ clock, appClock, network: appNetwork, address, deviceToken }),
+      createVirtualClient(appClock, { address, deviceToken, language: 'en', fetch }),
   });
   store.actions.setForeground(true);
 

@@ -1,0 +1,33 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { mapValues } from 'es-toolkit';
+import { createHttpClient } from '@/register/http/http-client';
+
+const callStorage = new AsyncLocalStorage();
+
+// ky accepts no clock, so within a call its three globals use the clock of that call.
+const { setTimeout, clearTimeout, performance } = globalThis;
+Object.assign(globalThis, {
+  setTimeout(onExpire, delayMs, ...parameters) {
+    const call = callStorage.getStore();
+    if (!call) return setTimeout(onExpire, delayMs, ...parameters);
+    return { cancelTimer: call.clock.startTimer(delayMs, onExpire) };
+  },
+  clearTimeout: (timer) => (timer?.cancelTimer ? timer.cancelTimer() : clearTimeout(timer)),
+  performance: { now: () => callStorage.getStore()?.clock.getTimeMs() ?? performance.now() },
+});
+
+/** Returns the `method` and `parameters` of the client call that is running. */
+export function getCurrentCall() {
+  const { method, parameters } = callStorage.getStore();
+  return { method, parameters };
+}
+
+/** The production HTTP client, with its timeouts and retry delays on `clock`. */
+export function createVirtualClient(clock, transportOptions) {
+  return mapValues(
+    createHttpClient(transportOptions),
+    (callMethod, method) =>
+      (...parameters) =>
+        callStorage.run({ clock, method, parameters }, callMethod, ...parameters),
+  );
+}
