@@ -1,4 +1,4 @@
-import type { Product } from '@/domain/catalog/catalog';
+import type { Catalog, Product } from '@/domain/catalog/catalog';
 import type { Payment, PaymentPart } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
@@ -15,20 +15,28 @@ import { issueVoucher, type VoucherOptions } from './vouchers';
 
 type OrderItem = { productId: string; qty: number; note?: string };
 type ProductChanges = Partial<Pick<Product, 'priceCents' | 'active'>>;
+type CatalogChanges = Partial<Omit<Catalog, 'catalogVersion'>>;
 
 function addItems(state: RegisterState, receipt: Receipt, items: readonly OrderItem[]): Receipt {
   const additions = items.map((item) => ({ ...item, id: state.createId(), note: item.note ?? '' }));
   return changeLines(state, receipt, { additions, reductions: [] }).receipt;
 }
 
+function replaceCatalog(state: RegisterState, changes: CatalogChanges): Catalog {
+  const catalogVersion = state.catalog.catalogVersion + 1;
+  state.catalog = { ...state.catalog, ...changes, catalogVersion };
+  state.productsById = new Map(state.catalog.products.map((product) => [product.id, product]));
+  for (const table of state.catalog.tables) state.tablesById.set(table.id, table);
+  publishEvent(state, { type: 'catalog.updated', catalogVersion });
+  return state.catalog;
+}
+
 function updateProduct(state: RegisterState, productId: string, changes: ProductChanges): Product {
   const currentProduct = state.productsById.get(productId);
   if (!currentProduct) throw createRefusal('not_found', MESSAGES.productNotFound);
   const product = { ...currentProduct, ...changes };
-  state.productsById.set(productId, product);
-  const catalogVersion = state.catalog.catalogVersion + 1;
-  state.catalog = { ...state.catalog, catalogVersion, products: [...state.productsById.values()] };
-  publishEvent(state, { type: 'catalog.updated', catalogVersion });
+  const products = state.catalog.products.map((item) => (item.id === productId ? product : item));
+  replaceCatalog(state, { products });
   return product;
 }
 
@@ -73,6 +81,8 @@ export function createOperator(state: RegisterState) {
     listVouchers: () => [...state.vouchersByKey.values()].map((voucher) => ({ ...voucher })),
 
     getCatalog: () => state.catalog,
+    /** Replaces each field in `changes`. Open receipts keep their lines and their tableId. */
+    replaceCatalog: (changes: CatalogChanges) => replaceCatalog(state, changes),
     updateProduct: (productId: string, changes: ProductChanges) =>
       updateProduct(state, productId, changes),
 

@@ -26,7 +26,7 @@ export function payReceipt(
   state: RegisterState,
   receipt: Receipt,
   parts: PaymentPart[],
-): Required<WriteResponse> {
+): WriteResponse & { payment: Payment } {
   const paymentError = findPaymentError(receipt.totalCents, parts);
   if (paymentError === 'negative_total') {
     throw createRefusal('payment_invalid', MESSAGES.negativeTotal);

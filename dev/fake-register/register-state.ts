@@ -54,6 +54,7 @@ type EpochState = {
 export type RegisterState = Required<RegisterOptions> &
   EpochState & {
     productsById: Map<string, Product>;
+    /** Includes deleted tables: guests may still sit there, with a receipt or an unsent order. */
     tablesById: Map<string, Table>;
     devicesByToken: Map<string, Device>;
     pairingCodeExpiriesMs: Map<string, number>;

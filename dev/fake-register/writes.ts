@@ -16,7 +16,7 @@ import { applyRequestOnce } from './idempotency';
 import { changeLines, mergeReceipts, splitReceipt } from './lines';
 import { MESSAGES } from './messages';
 import { payReceipt } from './payments';
-import { createEmptyReceipt, getTable, getWritableReceipt, updateReceipt } from './receipts';
+import { createEmptyReceipt, getWritableReceipt, updateReceipt } from './receipts';
 import type { Device, RegisterState } from './register-state';
 import { captureResult, createRefusal, parseRequest, unwrapResult } from './rejection';
 
@@ -47,7 +47,11 @@ function transferReceipt(
   if (!state.catalog.capabilities.includes('transfer')) {
     throw createRefusal('not_found', MESSAGES.unsupported);
   }
-  if (!mergeTarget) return [updateReceipt(state, source, { tableId: getTable(state, tableId).id })];
+  if (!mergeTarget) {
+    const isListed = state.catalog.tables.some(({ id }) => id === tableId);
+    if (!isListed) throw createRefusal('not_found', MESSAGES.tableNotFound);
+    return [updateReceipt(state, source, { tableId })];
+  }
   const target = getWritableReceipt(state, device, mergeTarget);
   if (target.id === source.id || target.tableId !== tableId) {
     throw createRefusal('invalid_request', MESSAGES.invalidRequest);

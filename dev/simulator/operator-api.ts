@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
-import { productSchema } from '@/domain/catalog/catalog';
+import { catalogSchema, productSchema } from '@/domain/catalog/catalog';
 import { idSchema, qtySchema } from '@/domain/primitives';
 import { uiReleaseSchema } from '@/domain/ui-release';
 import { voucherKindSchema } from '@/domain/payment/voucher';
@@ -10,6 +10,7 @@ import { parseBody } from './wire-format';
 
 const itemSchema = z.object({ productId: idSchema, qty: qtySchema });
 const newReceiptSchema = itemSchema.extend({ tableId: idSchema });
+const catalogChangesSchema = catalogSchema.omit({ catalogVersion: true }).partial();
 const productChangesSchema = productSchema.pick({ priceCents: true, active: true }).partial();
 
 const newVoucherSchema = z.object({
@@ -52,6 +53,9 @@ export function createOperatorApi(operator: Operator, pairingDisplay: PairingDis
     const options = await parseBody(context, newVoucherSchema);
     return context.json({ code: operator.issueVoucher(options) });
   });
+  api.put('/catalog', async (context) =>
+    context.json(operator.replaceCatalog(await parseBody(context, catalogChangesSchema))),
+  );
   api.patch('/products/:id', async (context) => {
     const changes = await parseBody(context, productChangesSchema);
     return context.json(operator.updateProduct(context.req.param('id'), changes));
