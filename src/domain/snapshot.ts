@@ -15,4 +15,14 @@ export const snapshotSchema = z.object({
   receipts: z.array(receiptSchema),
 });
 
-export type Snapshot = z.infer<typeof snapshotSchema>;
+/** The readable fields of a receipt that violates the protocol. An unreadable id is null. */
+export type MalformedReceipt = {
+  id: string | null;
+  tableId: string | null;
+  /** 0 if it is unreadable. */
+  sequenceNumber: number;
+  /** False only if the receipt's state is `closed` or `cancelled`. */
+  isActive: boolean;
+};
+
+export type Snapshot = z.infer<typeof snapshotSchema> & { malformedReceipts?: MalformedReceipt[] };

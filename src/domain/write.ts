@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { paymentPartSchema, type Payment } from './payment/payment';
 import { counterSchema, idSchema, qtySchema } from './primitives';
 import type { Receipt } from './order/receipt';
+import type { MalformedReceipt } from './snapshot';
 
 export const additionSchema = z.object({
   id: idSchema,
@@ -48,4 +49,9 @@ export type WriteRequest = { id: string; epoch: string; receiptId: string; baseV
 );
 
 /** `printStatus` is present for kinds `lines` and `pay`; `payment` for kind `pay`. */
-export type WriteResponse = { receipts: Receipt[]; printStatus?: PrintStatus; payment?: Payment };
+export type WriteResponse = {
+  receipts: Receipt[];
+  malformedReceipts?: MalformedReceipt[];
+  printStatus?: PrintStatus;
+  payment?: Payment;
+};

@@ -28,7 +28,10 @@ export type TransportErrorType =
   | 'plugin_disabled'
   | 'too_many_attempts';
 
-export type RegisterError = ConflictError | RefusalError | { type: TransportErrorType };
+/** `cause` is the exception or validation error behind `type`, if there is one. */
+type TransportError = { type: TransportErrorType; cause?: unknown };
+
+export type RegisterError = ConflictError | RefusalError | TransportError;
 
 export type RegisterResult<Value> =
   { ok: true; value: Value } | { ok: false; error: RegisterError };

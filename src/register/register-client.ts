@@ -33,6 +33,7 @@ type AsyncResult<Value> = Promise<RegisterResult<Value>>;
 /**
  * The app's only access to a register. No method rejects. Each except `streamEvents` settles within
  * REQUEST_TIMEOUT_MS. Aborting `signal` settles a call at once with the error `unreachable`.
+ * `onProgress` is called whenever bytes of a successful response arrive.
  */
 export type RegisterClient = {
   /** Sends no device token. */
@@ -46,11 +47,13 @@ export type RegisterClient = {
   getSnapshot(
     etag: string | null,
     signal?: AbortSignal,
+    onProgress?: () => void,
   ): AsyncResult<{ snapshot: Snapshot; etag: string | null } | null>;
   /** Calls `onEvent` in order until the stream ends, then resolves with the cause. Never retries. */
   streamEvents(
     onEvent: (event: RegisterEvent) => void,
     signal: AbortSignal,
+    onProgress?: () => void,
   ): Promise<RegisterError>;
   /** Retries transport failures under the same idempotency key. */
   sendWrite(request: WriteRequest, signal?: AbortSignal): AsyncResult<WriteResponse>;

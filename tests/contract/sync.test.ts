@@ -112,3 +112,15 @@ testContract('numbers changes across all receipts', async (session) => {
 
   expect(secondReceipt.sequenceNumber).toBeGreaterThan(firstReceipt.sequenceNumber);
 });
+
+testContract('serves no malformed receipt', async (session) => {
+  await session.createReceipt();
+
+  const result = getValue(await session.client.getSnapshot(null));
+
+  expect(result?.snapshot).not.toHaveProperty('malformedReceipts');
+});
+
+testContract('serves no malformed catalog record', async (session) => {
+  expect(getValue(await session.client.getCatalog())).not.toHaveProperty('malformedCounts');
+});

@@ -54,6 +54,14 @@ export function createStubbedClient(status: number, body: object | string | null
   return createClient(async () => new Response(text, { status }));
 }
 
+export const encodeEvents = (...events: object[]) =>
+  Buffer.from(events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join(''));
+
+export function createStreamingClient(chunks: Uint8Array[]) {
+  const headers = { 'content-type': 'text/event-stream; charset=utf-8' };
+  return createClient(async () => new Response(ReadableStream.from(chunks), { headers }));
+}
+
 export async function collectEvents(client: RegisterClient) {
   const events: RegisterEvent[] = [];
   const { signal } = new AbortController();

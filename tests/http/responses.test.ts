@@ -1,5 +1,6 @@
 import {
   CLOSED_RECEIPT,
+  createClient,
   createStubbedClient,
   OVERSIZED_TEXT,
   PAY_REQUEST,
@@ -113,4 +114,29 @@ test('rejects status 304 for a snapshot request without an ETag', async () => {
   const result = await createStubbedClient(304, null).getSnapshot(null);
 
   expect(result).toMatchObject({ error: { type: 'invalid_response' } });
+});
+
+test('returns the exception of fetch as the cause', async () => {
+  const exception = new Error('The network connection was lost');
+
+  const result = await createClient(() => Promise.reject(exception)).getSnapshot(null);
+
+  expect(result).toEqual({ ok: false, error: { type: 'unreachable', cause: exception } });
+});
+
+test('returns the syntax error of a body as the cause', async () => {
+  const result = await createStubbedClient(200, HTML).getCatalog();
+
+  expect(result).toMatchObject({ error: { cause: { name: 'SyntaxError' } } });
+});
+
+test.each([
+  [200, 1],
+  [500, 0],
+])('reports the body of a snapshot with status %i as progress %i times', async (status, count) => {
+  const onProgress = jest.fn();
+
+  await createStubbedClient(status, '{}').getSnapshot(null, undefined, onProgress);
+
+  expect(onProgress).toHaveBeenCalledTimes(count);
 });

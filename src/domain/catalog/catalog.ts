@@ -32,5 +32,7 @@ export const catalogSchema = z.object({
 export type Room = z.infer<typeof roomSchema>;
 export type Table = z.infer<typeof tableSchema>;
 export type Product = z.infer<typeof productSchema>;
-export type Catalog = z.infer<typeof catalogSchema>;
+export type RecordCounts = Record<'rooms' | 'tables' | 'categories' | 'products', number>;
+/** `malformedCounts` is present if the client left out records that violate the protocol. */
+export type Catalog = z.infer<typeof catalogSchema> & { malformedCounts?: RecordCounts };
 export type Capability = 'tips' | 'transfer';

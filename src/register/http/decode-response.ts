@@ -1,20 +1,31 @@
+import { attempt } from 'es-toolkit/util/attempt';
 import { match, P } from 'ts-pattern';
 import type { z } from 'zod';
 import type { RegisterError, RegisterResult } from '@/register/errors';
-import { parseJson } from './response-body';
+import { malformedConflictSchema } from './record-schemas';
 import { conflictBodySchema, errorBodySchema } from './wire-schemas';
 
 export const INVALID_RESPONSE = { ok: false, error: { type: 'invalid_response' } } as const;
+
+function classifyStatus(status: number) {
+  return status >= 500 ? 'server_error' : 'invalid_response';
+}
 
 /** A status without its error body may come from a proxy or another server, so it decides nothing. */
 function decodeError(status: number, body: unknown): RegisterError {
   const error = errorBodySchema.safeParse(body).data;
   const conflict = conflictBodySchema.safeParse(body).data;
-  return match({ status, error, conflict })
+  const malformedConflict = malformedConflictSchema.safeParse(body).data;
+  return match({ status, error, conflict, malformedConflict })
     .returnType<RegisterError>()
     .with({ status: 409, conflict: P.nonNullable.select() }, (fields) => ({
       type: 'conflict',
       ...fields,
+    }))
+    .with({ status: 409, malformedConflict: P.nonNullable.select() }, ({ code, message }) => ({
+      type: 'refused',
+      code,
+      message,
     }))
     .with({ status: P.union(400, 404, 413, 422), error: P.nonNullable.select() }, (fields) => ({
       type: 'refused',
@@ -25,7 +36,7 @@ function decodeError(status: number, body: unknown): RegisterError {
       type: 'too_many_attempts',
     }))
     .with({ status: 503, error: { code: 'plugin_disabled' } }, () => ({ type: 'plugin_disabled' }))
-    .otherwise(() => ({ type: status >= 500 ? 'server_error' : 'invalid_response' }));
+    .otherwise(() => ({ type: classifyStatus(status) }));
 }
 
 export function decodeBody<Value>(
@@ -34,13 +45,18 @@ export function decodeBody<Value>(
   body: unknown,
 ): RegisterResult<Value> {
   if (status !== 200 && status !== 204) return { ok: false, error: decodeError(status, body) };
-  const parsed = schema.safeParse(status === 204 ? null : body);
-  return parsed.success ? { ok: true, value: parsed.data } : INVALID_RESPONSE;
+  const parsed = schema.safeParse(body);
+  if (parsed.success) return { ok: true, value: parsed.data };
+  return { ok: false, error: { type: 'invalid_response', cause: parsed.error } };
 }
 
 export async function decodeResponse<Value>(
   schema: z.ZodType<Value>,
   response: Response,
 ): Promise<RegisterResult<Value>> {
-  return decodeBody(schema, response.status, parseJson(await response.text()));
+  const { status } = response;
+  const text = await response.text();
+  const [cause, body] = attempt((): unknown => (status === 204 ? null : JSON.parse(text)));
+  if (cause) return { ok: false, error: { type: classifyStatus(status), cause } };
+  return decodeBody(schema, status, body);
 }

@@ -5,6 +5,7 @@ import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-clien
 import { decodeResponse } from './decode-response';
 import { ENDPOINTS, type Endpoint } from './endpoints';
 import { streamEvents } from './event-stream';
+import { tolerantCatalogSchema, tolerantSnapshotSchema } from './record-schemas';
 import {
   createTransport,
   RETRY_LIMITS,
@@ -49,18 +50,19 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
       }),
     renameDevice: (deviceLabel) => callEndpoint(ENDPOINTS.renameDevice, { body: { deviceLabel } }),
     unpairDevice: () => callEndpoint(ENDPOINTS.unpairDevice),
-    getCatalog: () => callEndpoint(ENDPOINTS.getCatalog),
-    getSnapshot(etag, signal) {
+    getCatalog: () => callEndpoint({ ...ENDPOINTS.getCatalog, response: tolerantCatalogSchema }),
+    getSnapshot(etag, signal, onProgress) {
       const headers = etag === null ? undefined : { 'if-none-match': etag };
-      const options = { headers, retryLimit: RETRY_LIMITS.none, signal };
+      const options = { headers, retryLimit: RETRY_LIMITS.none, signal, onProgress };
       return sendRequest(ENDPOINTS.getSnapshot, options, async (response) => {
         if (etag !== null && response.status === 304) return { ok: true, value: null };
-        const result = await decodeResponse(ENDPOINTS.getSnapshot.response, response);
+        const result = await decodeResponse(tolerantSnapshotSchema, response);
         if (!result.ok) return result;
         return { ok: true, value: { snapshot: result.value, etag: response.headers.get('etag') } };
       });
     },
-    streamEvents: (onEvent, signal) => streamEvents(sendRequest, onEvent, signal),
+    streamEvents: (onEvent, signal, onProgress) =>
+      streamEvents(sendRequest, onEvent, signal, onProgress),
     sendWrite: (request, signal) => sendWrite(sendRequest, request, signal),
     resolveWrite: (request, signal) => resolveWrite(sendRequest, request, signal),
     lockReceipt: (lock, baseVersion) =>

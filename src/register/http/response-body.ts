@@ -5,8 +5,8 @@ export const MAX_RESPONSE_SIZE = 8 * 1024 * 1024;
 export class ProtocolError extends Error {
   readonly type: 'invalid_response' | 'response_too_large';
 
-  constructor(type: ProtocolError['type']) {
-    super(`The response violates the protocol: ${type}`);
+  constructor(type: ProtocolError['type'], options?: ErrorOptions) {
+    super(`The response violates the protocol: ${type}`, options);
     this.type = type;
   }
 }
@@ -28,22 +28,17 @@ export async function readChunks(
  * Returns a copy of `response` with its body in memory. This replaces ky's maxResponseSize, which
  * passes a stream to the Response constructor: React Native's Response accepts no stream.
  */
-export async function bufferResponse(response: Response): Promise<Response> {
+export async function bufferResponse(
+  response: Response,
+  onProgress?: () => void,
+): Promise<Response> {
   let body = '';
   let totalByteCount = 0;
   await readChunks(response, (text, byteCount) => {
     totalByteCount += byteCount;
     if (totalByteCount > MAX_RESPONSE_SIZE) throw new ProtocolError('response_too_large');
     body += text;
+    if (response.status === 200) onProgress?.();
   });
   return new Response(body || null, { status: response.status, headers: response.headers });
-}
-
-/** Returns undefined, which no wire schema accepts, if `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }

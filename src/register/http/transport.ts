@@ -31,6 +31,8 @@ export type RequestOptions = {
   signal?: AbortSignal;
   /** If true, the body of a 200 response has no size limit and no timeout. */
   isStream?: boolean;
+  /** Called for each chunk of a 200 response, unless `isStream` is true. */
+  onProgress?: () => void;
 };
 
 /** Sends a request and returns the result of readResponse. Never rejects. */
@@ -76,10 +78,12 @@ export function createTransport({
   });
 
   /** Reads the body as part of the attempt, so that ky's timeout and retries cover it. */
-  async function fetchResponse(request: Request, isStream = false): Promise<Response> {
+  async function fetchResponse(
+    request: Request,
+    { isStream, onProgress }: RequestOptions,
+  ): Promise<Response> {
     const response = await fetch(request, FETCH_OPTIONS);
-    if (response.type === 'opaqueredirect') throw new ProtocolError('invalid_response');
-    return isStream && response.status === 200 ? response : bufferResponse(response);
+    return isStream && response.status === 200 ? response : bufferResponse(response, onProgress);
   }
 
   return async (endpoint, options, readResponse) => {
@@ -100,13 +104,13 @@ export function createTransport({
         retry: { limit: options.retryLimit ?? RETRY_LIMITS.short },
         context: { isPublic: endpoint.isPublic },
         signal: controller.signal,
-        fetch: (request) => fetchResponse(request, options.isStream),
+        fetch: (request) => fetchResponse(request, options),
       });
       return await readResponse(response);
     } catch (exception) {
       // Only an abort closes the connection on iOS; cancelling the body's reader does not.
       abortRequest();
-      return { ok: false, error: { type: classifyException(exception) } };
+      return { ok: false, error: { type: classifyException(exception), cause: exception } };
     } finally {
       signal?.removeEventListener('abort', abortRequest);
     }

@@ -20,10 +20,20 @@ export const conflictBodySchema = z.object({
   receipt: receiptSchema,
 });
 
+export const catalogEventSchema = z.object({
+  type: z.literal('catalog.updated'),
+  catalogVersion: counterSchema,
+});
+
+export const heartbeatSchema = z.object({
+  type: z.literal('heartbeat'),
+  serverTime: timestampSchema,
+});
+
 export const eventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('snapshot'), snapshot: snapshotSchema }),
   z.object({ type: z.literal('receipt.updated'), receipt: receiptSchema }),
-  z.object({ type: z.literal('catalog.updated'), catalogVersion: counterSchema }),
+  catalogEventSchema,
   z.object({ type: z.literal('ui.updated'), uiRelease: uiReleaseSchema.nullable() }),
-  z.object({ type: z.literal('heartbeat'), serverTime: timestampSchema }),
+  heartbeatSchema,
 ]);

@@ -1,7 +1,9 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { WriteRequest, WriteResponse } from '@/domain/write';
 import type { RegisterError, RegisterResult } from '@/register/errors';
 import { decodeBody, decodeResponse, INVALID_RESPONSE } from './decode-response';
 import { ENDPOINTS } from './endpoints';
+import { createTolerantWriteSchema } from './record-schemas';
 import { RETRY_LIMITS, type SendRequest } from './transport';
 
 type WriteResult = RegisterResult<WriteResponse>;
@@ -12,6 +14,10 @@ const ENDPOINTS_BY_KIND = {
   transfer: ENDPOINTS.transferReceipt,
   pay: ENDPOINTS.payReceipt,
 };
+
+const RESPONSE_SCHEMAS_BY_KIND = mapValues(ENDPOINTS_BY_KIND, ({ response }) =>
+  createTolerantWriteSchema(response),
+);
 
 function listWrittenReceiptIds({ kind, payload, receiptId }: WriteRequest): string[] {
   if (kind === 'split') return [receiptId, payload.newReceiptId];
@@ -25,9 +31,10 @@ function matchesRequest(request: WriteRequest, result: WriteResult): boolean {
   if (!result.ok) {
     return result.error.type !== 'conflict' || receiptIds.includes(result.error.receipt.id);
   }
-  const { receipts, payment } = result.value;
+  const { receipts, malformedReceipts = [], payment } = result.value;
   if (payment && payment.receiptId !== request.receiptId) return false;
-  return receiptIds.every((id) => receipts.some((receipt) => receipt.id === id));
+  const returnedIds = [...receipts, ...malformedReceipts].map(({ id }) => id);
+  return receiptIds.every((id) => returnedIds.includes(id));
 }
 
 function isRejection(error: RegisterError): boolean {
@@ -48,7 +55,7 @@ export function sendWrite(
     signal,
   };
   return sendRequest(endpoint, options, async (response) => {
-    const result = await decodeResponse<WriteResponse>(endpoint.response, response);
+    const result = await decodeResponse(RESPONSE_SCHEMAS_BY_KIND[request.kind], response);
     return matchesRequest(request, result) ? result : INVALID_RESPONSE;
   });
 }
@@ -66,8 +73,7 @@ async function decodeResolution(request: WriteRequest, response: Response): Prom
     return { ok: false, error: { type: 'refused', code: 'operation_aborted', message } };
   }
   const { httpStatus, body } = resolution.value;
-  const schema = ENDPOINTS_BY_KIND[request.kind].response;
-  const result = decodeBody<WriteResponse>(schema, httpStatus, body);
+  const result = decodeBody(RESPONSE_SCHEMAS_BY_KIND[request.kind], httpStatus, body);
   const isSettled = result.ok || isRejection(result.error);
   return isSettled && matchesRequest(request, result) ? result : INVALID_RESPONSE;
 }

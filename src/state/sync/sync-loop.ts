@@ -48,6 +48,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     match(event)
       .with({ type: 'heartbeat' }, ({ serverTime }) => applyServerTime(context, serverTime))
       .with({ type: 'receipt.updated' }, ({ receipt }) => applyReceipts(context, [receipt]))
+      .with({ type: 'receipt.malformed' }, () => streamController?.abort())
       .with({ type: 'snapshot' }, ({ snapshot }) => {
         applySnapshot(context, snapshot);
         catalogLoader.setRemoteVersion(snapshot.catalogVersion);

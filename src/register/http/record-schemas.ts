@@ -1,0 +1,123 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { z } from 'zod';
+import { catalogSchema, type Catalog } from '@/domain/catalog/catalog';
+import {
+  calculateTotalCents,
+  isReceiptActive,
+  receiptSchema,
+  type Receipt,
+} from '@/domain/order/receipt';
+import { counterSchema, idSchema } from '@/domain/primitives';
+import { snapshotSchema, type MalformedReceipt, type Snapshot } from '@/domain/snapshot';
+import { uiReleaseSchema } from '@/domain/ui-release';
+import type { WriteResponse } from '@/domain/write';
+import type { RegisterEvent } from '@/register/events';
+import { catalogEventSchema, conflictBodySchema, heartbeatSchema } from './wire-schemas';
+
+// ENDPOINTS states what a register must send. The client parses with the schemas below, which
+// validate each record alone, so that a malformed record invalidates only itself.
+
+const recordsSchema = z.array(z.unknown());
+const tolerantUiReleaseSchema = uiReleaseSchema.nullable().catch(null);
+
+const consistentReceiptSchema = receiptSchema.refine(
+  (receipt) =>
+    !isReceiptActive(receipt) || receipt.totalCents === calculateTotalCents(receipt.lines),
+);
+
+/** Accepts any value. */
+const malformedReceiptSchema = z
+  .object({
+    id: idSchema.nullable().catch(null),
+    tableId: idSchema.nullable().catch(null),
+    sequenceNumber: counterSchema.catch(0),
+    state: receiptSchema.shape.state.catch('open'),
+  })
+  .catch({ id: null, tableId: null, sequenceNumber: 0, state: 'open' })
+  .transform(({ state, ...fields }): MalformedReceipt => ({
+    ...fields,
+    isActive: state !== 'closed' && state !== 'cancelled',
+  }));
+
+function partitionReceipts(records: unknown[]): Pick<Snapshot, 'receipts' | 'malformedReceipts'> {
+  const receipts: Receipt[] = [];
+  const malformedReceipts: MalformedReceipt[] = [];
+  for (const record of records) {
+    const parsed = consistentReceiptSchema.safeParse(record);
+    if (parsed.success) receipts.push(parsed.data);
+    else malformedReceipts.push(malformedReceiptSchema.parse(record));
+  }
+  return malformedReceipts.length > 0 ? { receipts, malformedReceipts } : { receipts };
+}
+
+export const tolerantSnapshotSchema = snapshotSchema
+  .extend({ uiRelease: tolerantUiReleaseSchema, receipts: recordsSchema })
+  .transform((snapshot): Snapshot => ({ ...snapshot, ...partitionReceipts(snapshot.receipts) }));
+
+export function createTolerantWriteSchema(responseSchema: z.ZodObject<{ receipts: z.ZodType }>) {
+  return responseSchema
+    .extend({ receipts: recordsSchema })
+    .transform((response): WriteResponse => ({
+      ...response,
+      ...partitionReceipts(response.receipts),
+    }));
+}
+
+/** A 409 rejects its write even if the client cannot read the current receipt. */
+export const malformedConflictSchema = conflictBodySchema.extend({
+  receipt: z.object({ id: idSchema }),
+});
+
+/** Without `id` and `sequenceNumber` the change has no order, and only a snapshot can repair that. */
+const malformedReceiptEventSchema = z
+  .object({
+    type: z.literal('receipt.updated'),
+    receipt: malformedReceiptSchema.refine(({ id, sequenceNumber }) => id && sequenceNumber > 0),
+  })
+  .transform(({ receipt }) => ({ type: 'receipt.malformed', receipt }) as const);
+
+export const tolerantEventSchema: z.ZodType<RegisterEvent> = z.union([
+  heartbeatSchema,
+  z.object({ type: z.literal('receipt.updated'), receipt: consistentReceiptSchema }),
+  malformedReceiptEventSchema,
+  z.object({ type: z.literal('snapshot'), snapshot: tolerantSnapshotSchema }),
+  z.object({ type: z.literal('ui.updated'), uiRelease: tolerantUiReleaseSchema }),
+  catalogEventSchema,
+]);
+
+/** Returns the valid `records`. Of several with one id, only the first is valid. */
+function filterValidRecords<Item extends { id: string }>(
+  schema: z.ZodArray<z.ZodType<Item>>,
+  records: unknown[],
+): Item[] {
+  const items = records.flatMap((record) => schema.element.safeParse(record).data ?? []);
+  return uniqBy(items, ({ id }) => id);
+}
+
+export const tolerantCatalogSchema = catalogSchema
+  .extend({
+    capabilities: recordsSchema,
+    rooms: recordsSchema,
+    tables: recordsSchema,
+    categories: recordsSchema,
+    products: recordsSchema,
+  })
+  .transform((input): Catalog => {
+    const { shape } = catalogSchema;
+    const catalog = {
+      ...input,
+      capabilities: input.capabilities.filter((capability) => typeof capability === 'string'),
+      rooms: filterValidRecords(shape.rooms, input.rooms),
+      tables: filterValidRecords(shape.tables, input.tables),
+      categories: filterValidRecords(shape.categories, input.categories),
+      products: filterValidRecords(shape.products, input.products),
+    };
+    const malformedCounts = {
+      rooms: input.rooms.length - catalog.rooms.length,
+      tables: input.tables.length - catalog.tables.length,
+      categories: input.categories.length - catalog.categories.length,
+      products: input.products.length - catalog.products.length,
+    };
+    const hasMalformedRecords = Object.values(malformedCounts).some((count) => count > 0);
+    return hasMalformedRecords ? { ...catalog, malformedCounts } : catalog;
+  });
