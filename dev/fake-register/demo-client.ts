@@ -41,6 +41,9 @@ export function createDemoClient({ clock, createId, language }: DemoOptions): Re
   }
   return {
     ...createInProcessClient(state, { deviceToken, language }),
-    pairDevice: async () => ({ ok: true, value: { ...IDENTITY, registerName } }),
+    pairDevice: async ({ deviceLabel }) => ({
+      ok: true,
+      value: { ...IDENTITY, deviceLabel, registerName },
+    }),
   };
 }

@@ -53,7 +53,8 @@ export function createInProcessClient(
         () => ({ registerId, registerName, protocolVersion: PROTOCOL_VERSION }),
         signal,
       ),
-    pairDevice: (request) => runPublicCall(() => pairDevice(state, request, language)),
+    pairDevice: (request, signal) =>
+      runPublicCall(() => pairDevice(state, request, language), signal),
     renameDevice: (deviceLabel) =>
       runAuthenticatedCall((device) => {
         renameDevice(device, deviceLabel);

@@ -1,4 +1,5 @@
 import type { Language } from '@/domain/language';
+import { ENDPOINTS } from '@/register/http/endpoints';
 import { deviceLabelSchema } from '@/register/http/wire-schemas';
 import type { Pairing, PairingRequest } from '@/register/register-client';
 import { deriveDigits } from './digit-code';
@@ -30,7 +31,18 @@ function isRateLimited(state: RegisterState): boolean {
   return state.clock.getTimeMs() - oldestCountedTimeMs < RATE_LIMIT_WINDOW_MS;
 }
 
-function redeemPairingCode(state: RegisterState, code: string, deviceLabel: string): Pairing {
+function deleteCredentials(state: RegisterState, deviceId: string): void {
+  for (const [deviceToken, device] of state.devicesByToken) {
+    if (device.deviceId === deviceId) state.devicesByToken.delete(deviceToken);
+  }
+  closeStreams(state, deviceId);
+}
+
+/** A known `installationId` keeps its id, label and locks, and gets a new token. */
+function redeemPairingCode(
+  state: RegisterState,
+  { code, installationId, deviceLabel }: Omit<PairingRequest, 'idempotencyKey'>,
+): Pairing {
   if (!state.pairingCodeExpiriesMs.has(code)) {
     state.failedAttemptTimesMs.push(state.clock.getTimeMs());
     throw createRefusal('pairing_code_invalid', MESSAGES.pairingCodeInvalid);
@@ -39,10 +51,15 @@ function redeemPairingCode(state: RegisterState, code: string, deviceLabel: stri
     throw createRefusal('pairing_code_expired', MESSAGES.pairingCodeExpired);
   }
   state.pairingCodeExpiriesMs.delete(code);
-  const deviceId = state.createId();
+  const device = state.devicesByInstallationId.get(installationId) ?? {
+    deviceId: state.createId(),
+    deviceLabel,
+  };
+  state.devicesByInstallationId.set(installationId, device);
+  deleteCredentials(state, device.deviceId);
   const deviceToken = state.createId();
-  state.devicesByToken.set(deviceToken, { deviceId, deviceLabel });
-  return { deviceId, deviceToken, registerId: state.registerId, registerName: state.registerName };
+  state.devicesByToken.set(deviceToken, device);
+  return { ...device, deviceToken, registerId: state.registerId, registerName: state.registerName };
 }
 
 export function pairDevice(
@@ -50,12 +67,12 @@ export function pairDevice(
   request: PairingRequest,
   language: Language,
 ): Pairing {
-  const { code, idempotencyKey } = request;
-  const deviceLabel = parseRequest(deviceLabelSchema, request.deviceLabel);
+  const { idempotencyKey } = request;
+  const body = parseRequest(ENDPOINTS.pairDevice.body, request);
   const isRetry = state.pairingResultsByKey.has(idempotencyKey);
   if (!isRetry && isRateLimited(state)) throw createAccessError('too_many_attempts');
-  return applyRequestOnce(state.pairingResultsByKey, idempotencyKey, { code, deviceLabel }, () =>
-    captureResult(language, () => redeemPairingCode(state, code, deviceLabel)),
+  return applyRequestOnce(state.pairingResultsByKey, idempotencyKey, body, () =>
+    captureResult(language, () => redeemPairingCode(state, body)),
   );
 }
 
@@ -64,9 +81,6 @@ export function renameDevice(device: Device, deviceLabel: string): void {
 }
 
 export function revokeDevice(state: RegisterState, deviceId: string): void {
-  for (const [deviceToken, device] of state.devicesByToken) {
-    if (device.deviceId === deviceId) state.devicesByToken.delete(deviceToken);
-  }
-  closeStreams(state, deviceId);
+  deleteCredentials(state, deviceId);
   releaseDeviceLocks(state, deviceId);
 }

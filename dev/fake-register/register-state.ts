@@ -57,6 +57,8 @@ export type RegisterState = Required<RegisterOptions> &
     /** Includes deleted tables: guests may still sit there, with a receipt or an unsent order. */
     tablesById: Map<string, Table>;
     devicesByToken: Map<string, Device>;
+    /** Includes revoked devices, which get their id back when they pair again. */
+    devicesByInstallationId: Map<string, Device>;
     pairingCodeExpiriesMs: Map<string, number>;
     pairingResultsByKey: Map<string, StoredResult<Pairing>>;
     failedAttemptTimesMs: number[];
@@ -93,6 +95,7 @@ export function createRegisterState(options: RegisterOptions): RegisterState {
     productsById: new Map(options.catalog.products.map((product) => [product.id, product])),
     tablesById: new Map(options.catalog.tables.map((table) => [table.id, table])),
     devicesByToken: new Map(),
+    devicesByInstallationId: new Map(),
     pairingCodeExpiriesMs: new Map(),
     pairingResultsByKey: new Map(),
     failedAttemptTimesMs: [],

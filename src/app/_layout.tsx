@@ -10,16 +10,22 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/fallback-s
 
 export default function RootLayout() {
   const { background } = useColors();
-  const isPaired = useAppState((state) => state.connection !== null && !state.isPairingAgain);
+  const section = useAppState(({ loadError, pairing }) => {
+    if (loadError) return 'storage';
+    return pairing.status === 'paired' ? 'paired' : 'connect';
+  });
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
       <SafeAreaProvider>
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-          <Stack.Protected guard={isPaired}>
+          <Stack.Protected guard={section === 'paired'}>
             <Stack.Screen name="(paired)" />
           </Stack.Protected>
-          <Stack.Protected guard={!isPaired}>
+          <Stack.Protected guard={section === 'storage'}>
+            <Stack.Screen name="storage" />
+          </Stack.Protected>
+          <Stack.Protected guard={section === 'connect'}>
             <Stack.Screen name="connect" />
           </Stack.Protected>
         </Stack>

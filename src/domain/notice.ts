@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Draft } from './order/draft';
-import { paymentPartSchema } from './payment/payment';
+import { storedPartSchema } from './payment/stored-part';
 import { pendingOpSchema } from './pending-op';
 import { idSchema } from './primitives';
 
@@ -23,10 +23,13 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     message: z.string(),
   }),
   receiptNoticeSchema.extend({ type: z.literal('write_aborted'), kind: writeKindSchema }),
-  receiptNoticeSchema.extend({ type: z.literal('outcome_unknowable'), operation: pendingOpSchema }),
+  receiptNoticeSchema.extend({
+    type: z.literal('outcome_indeterminate'),
+    operation: pendingOpSchema,
+  }),
   receiptNoticeSchema.extend({
     type: z.literal('payment_orphaned'),
-    parts: z.array(paymentPartSchema),
+    parts: z.array(storedPartSchema),
   }),
 ]);
 
@@ -47,7 +50,8 @@ export type SessionNotice =
   | { type: 'qty_limit' }
   | { type: 'register_reset' }
   | { type: 'storage_write_failed' }
-  | { type: 'storage_read_failed' };
+  | { type: 'change_invalid' }
+  | { type: 'records_quarantined' };
 
 export type Notice = PersistentNotice | SessionNotice;
 

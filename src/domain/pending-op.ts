@@ -1,13 +1,26 @@
 import { z } from 'zod';
 import { draftSchema } from './order/draft';
-import { counterSchema, idSchema, timestampSchema } from './primitives';
-import { epochSchema } from './snapshot';
-import { payPayloadSchema, splitPayloadSchema, transferPayloadSchema } from './write';
+import { storedPartSchema } from './payment/stored-part';
+import { counterSchema, idSchema, qtySchema, timestampSchema } from './primitives';
+
+// These payloads are a stored format. They repeat the wire schemas, which the protocol can change.
+
+const splitPayloadSchema = z.object({
+  newReceiptId: idSchema,
+  lines: z.array(z.object({ lineId: idSchema, qty: qtySchema })),
+});
+
+const transferPayloadSchema = z.object({
+  tableId: idSchema,
+  mergeTarget: z.object({ receiptId: idSchema, baseVersion: counterSchema }).optional(),
+});
+
+const payPayloadSchema = z.object({ parts: z.array(storedPartSchema) });
 
 const baseSchema = z.object({
   /** The idempotency key. */
   id: idSchema,
-  epoch: epochSchema,
+  epoch: z.string(),
   receiptId: idSchema,
   tableId: idSchema,
   baseVersion: counterSchema,

@@ -4,7 +4,7 @@ import { counterSchema, idSchema, qtySchema } from './primitives';
 import type { Receipt } from './order/receipt';
 import type { MalformedReceipt } from './snapshot';
 
-export const additionSchema = z.object({
+const additionSchema = z.object({
   id: idSchema,
   productId: idSchema,
   qty: qtySchema,
@@ -12,7 +12,7 @@ export const additionSchema = z.object({
   note: z.string(),
 });
 
-export const reductionSchema = z.object({ lineId: idSchema, removedQty: qtySchema });
+const reductionSchema = z.object({ lineId: idSchema, removedQty: qtySchema });
 
 export const linesPayloadSchema = z.object({
   tableId: idSchema,

@@ -15,10 +15,17 @@ export const REQUEST_TIMEOUT_MS = 8000;
 
 type RegisterStatus = { registerId: string; registerName: string; protocolVersion: number };
 
-export type PairingRequest = { code: string; deviceLabel: string; idempotencyKey: string };
+export type PairingRequest = {
+  code: string;
+  /** Identifies the device across pairings. */
+  installationId: string;
+  deviceLabel: string;
+  idempotencyKey: string;
+};
 
 export type Pairing = {
   deviceId: string;
+  deviceLabel: string;
   deviceToken: string;
   registerId: string;
   registerName: string;
@@ -39,7 +46,7 @@ export type RegisterClient = {
   /** Sends no device token. */
   getStatus(signal?: AbortSignal): AsyncResult<RegisterStatus>;
   /** Sends no device token. */
-  pairDevice(request: PairingRequest): AsyncResult<Pairing>;
+  pairDevice(request: PairingRequest, signal?: AbortSignal): AsyncResult<Pairing>;
   renameDevice(deviceLabel: string): AsyncResult<null>;
   unpairDevice(): AsyncResult<null>;
   getCatalog(): AsyncResult<Catalog>;

@@ -1,13 +1,15 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Catalog } from '@/domain/catalog/catalog';
-import type { Connection } from '@/domain/pairing/connection';
+import type { PairingTarget } from '@/domain/pairing/pairing-input';
 import type { NoticeEntry, SessionNotice } from '@/domain/notice';
 import type { OrderHistory } from '@/domain/catalog/order-history';
 import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
 import type { UpdateFailure } from '@/platform/updater';
 import type { TransportErrorType } from '@/register/errors';
-import type { DeviceData, LocalChanges } from './storage/stored-data';
+import { DEVICE_DOCUMENT, type DeviceData } from './storage/documents/device';
+import { EMPTY_LOCAL_CHANGES, type LocalChanges } from './storage/documents/local-changes';
+import type { LoadError } from './storage/storage-result';
 
 /**
  * `connecting`: no fresh snapshot yet, so writes wait. `reconnecting`: the last valid response is
@@ -16,6 +18,21 @@ import type { DeviceData, LocalChanges } from './storage/stored-data';
 export type SyncStatus = 'connecting' | 'live' | 'reconnecting' | 'offline';
 
 export type SyncError = TransportErrorType | 'wrong_register' | 'protocol_unsupported';
+
+/** `wrong_register`: the target is not the register of the unsent data, and needs a confirmation. */
+export type PairingFailure =
+  | SyncError
+  | 'foreign_qr'
+  | 'host_not_allowed'
+  | 'local_network_denied'
+  | 'pairing_code_invalid'
+  | 'pairing_code_expired'
+  | 'storage_failed';
+
+type PairingAttempt =
+  | { status: 'idle' }
+  | { status: 'running' }
+  | { status: 'failed'; failure: PairingFailure; target: PairingTarget | null };
 
 type UpdateState =
   | { status: 'idle' }
@@ -48,10 +65,9 @@ type RegisterState = Replica & {
 
 export type AppState = DeviceData &
   RegisterState & {
-    /** The connection that the register ended with a 401, until the next pairing. */
-    revokedConnection: Connection | null;
-    /** True while a paired device shows Connect, to pair again without losing its local changes. */
-    isPairingAgain: boolean;
+    pairingAttempt: PairingAttempt;
+    /** Unless null, stored data is not loaded, and the app accepts no edit. */
+    loadError: LoadError | null;
     localChanges: LocalChanges;
     history: OrderHistory;
     sessionNotices: NoticeEntry<SessionNotice>[];
@@ -78,20 +94,11 @@ export const EMPTY_REGISTER_STATE: RegisterState = {
   clockOffsetMs: 0,
 };
 
-export const EMPTY_LOCAL_CHANGES: LocalChanges = {
-  drafts: {},
-  paymentDrafts: {},
-  operations: [],
-  paymentResults: [],
-  notices: [],
-};
-
 export const INITIAL_STATE: AppState = {
   ...EMPTY_REGISTER_STATE,
-  connection: null,
-  preferences: { keepScreenOn: false, dismissedVersion: null },
-  revokedConnection: null,
-  isPairingAgain: false,
+  ...DEVICE_DOCUMENT.emptyData,
+  pairingAttempt: { status: 'idle' },
+  loadError: null,
   localChanges: EMPTY_LOCAL_CHANGES,
   history: {},
   sessionNotices: [],

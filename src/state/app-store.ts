@@ -4,6 +4,7 @@ import { createConnectionActions } from './actions/connection-actions';
 import { createDeviceRepository } from './storage/device-repository';
 import { createDraftActions } from './actions/draft-actions';
 import { createNoticeActions } from './actions/notice-actions';
+import { createPairingActions } from './actions/pairing-actions';
 import { createPaymentActions } from './actions/payment-actions';
 import { createReceiptActions } from './actions/receipt-actions';
 import { createSessionManager } from './session/session-manager';
@@ -25,11 +26,11 @@ export function createAppStore(services: StoreServices) {
   const deviceRepository = createDeviceRepository(context);
   const sessionManager = createSessionManager(context, deviceRepository);
 
-  const credentials = deviceRepository.loadCredentials();
-  if (credentials) sessionManager.startSession(credentials);
+  sessionManager.restoreSession();
 
   const actions = {
     ...createConnectionActions(context, sessionManager, deviceRepository),
+    ...createPairingActions(context, sessionManager, deviceRepository),
     ...createDraftActions(context),
     ...createReceiptActions(context, sessionManager.getSession),
     ...createPaymentActions(context, sessionManager.getSession),

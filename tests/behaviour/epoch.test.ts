@@ -44,7 +44,10 @@ test('reports an order whose response is from before the reset, and does not off
   expect(phone.getTable('t-1').status).toBe('free');
   expect(phone.listNotices()).toMatchObject([
     { type: 'register_reset' },
-    { type: 'outcome_unknowable', operation: { payload: { additions: [{ productId: 'lager' }] } } },
+    {
+      type: 'outcome_indeterminate',
+      operation: { payload: { additions: [{ productId: 'lager' }] } },
+    },
   ]);
 });
 
@@ -58,7 +61,7 @@ test('reports a payment from before the reset as unknowable, never as not booked
   operator.resetState();
   await waitUntilSynced(phone);
 
-  expect(phone.listNoticeTypes()).toEqual(['register_reset', 'outcome_unknowable']);
+  expect(phone.listNoticeTypes()).toEqual(['register_reset', 'outcome_indeterminate']);
 });
 
 test('keeps the notice of an unknowable outcome across restarts until it is dismissed', async () => {
@@ -67,7 +70,7 @@ test('keeps the notice of an unknowable outcome across restarts until it is dism
   operator.resetState();
   await clock.advanceTime(100);
   phone.restartApp();
-  expect(phone.listNoticeTypes()).toEqual(['outcome_unknowable']);
+  expect(phone.listNoticeTypes()).toEqual(['outcome_indeterminate']);
 
   phone.actions.dismissNotice(phone.getState().localChanges.notices[0].id);
   phone.restartApp();

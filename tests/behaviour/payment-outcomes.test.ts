@@ -162,5 +162,5 @@ test('deletes the stored record of a payment when its result is dismissed', asyn
   await waitForResult(phone.actions.finishPayment(receiptId));
   phone.actions.dismissPaymentResult(receiptId);
 
-  expect(phone.services.storage.getItem('work.register-1')).not.toContain('2340');
+  expect(phone.services.storage.getItem('local-changes.register-1')).not.toContain('2340');
 });

@@ -98,3 +98,31 @@ testContract('releases the locks of a revoked device', async (session) => {
 
   expect(await session.findActiveReceipt(receipt.id)).toMatchObject({ state: 'open', lock: null });
 });
+
+async function pairAgain({ anonymousClient, operator, pairingRequest }) {
+  const code = await operator.createPairingCode();
+  const request = { ...pairingRequest, code, deviceLabel: 'iPhone', idempotencyKey: randomUUID() };
+  return getValue(await anonymousClient.pairDevice(request));
+}
+
+testContract('keeps the id and label of a known installationId', async (session) => {
+  expect(await pairAgain(session)).toMatchObject({
+    deviceId: session.pairing.deviceId,
+    deviceLabel: 'Anna',
+  });
+});
+
+testContract('keeps the id of a revoked device that pairs again', async (session) => {
+  await session.operator.revokeDevice(session.pairing.deviceId);
+
+  expect((await pairAgain(session)).deviceId).toBe(session.pairing.deviceId);
+});
+
+testContract(
+  'invalidates the previous credentials of a device that pairs again',
+  async (session) => {
+    await pairAgain(session);
+
+    expect(await session.client.getCatalog()).toMatchObject({ ok: false });
+  },
+);

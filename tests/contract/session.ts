@@ -23,7 +23,12 @@ async function createSession({ createClient, operator, origin }: ContractTarget)
 
   async function pairDevice(deviceLabel: string, language: Language = 'en') {
     const code = await operator.createPairingCode();
-    const pairingRequest = { code, deviceLabel, idempotencyKey: randomUUID() };
+    const pairingRequest = {
+      code,
+      installationId: randomUUID(),
+      deviceLabel,
+      idempotencyKey: randomUUID(),
+    };
     const pairing = getValue(await anonymousClient.pairDevice(pairingRequest));
     deviceIds.push(pairing.deviceId);
     const client = createClient({ deviceToken: pairing.deviceToken, language });

@@ -40,7 +40,12 @@ test('sends no token with a status request', async () => {
 });
 
 test('sends no token with a pairing request', async () => {
-  const pairingRequest = { code: '481930', deviceLabel: 'Anna', idempotencyKey: 'key-1' };
+  const pairingRequest = {
+    code: '481930',
+    installationId: 'installation-1',
+    deviceLabel: 'Anna',
+    idempotencyKey: 'key-1',
+  };
 
   const request = await captureRequest((client) => client.pairDevice(pairingRequest));
 

@@ -52,6 +52,7 @@ async function submitParts(register, epoch, receipt, parts) {
     .createClient({ deviceToken: null, language: 'en' })
     .pairDevice({
       code: register.operator.createPairingCode(),
+      installationId: randomUUID(),
       deviceLabel: 'Test client',
       idempotencyKey: randomUUID(),
     });

@@ -51,7 +51,7 @@ test('names the unsent items that Disconnect would delete', async () => {
   await pressControl('Disconnect');
 
   expect(await screen.findByText('This will be lost')).toBeOnTheScreen();
-  expect(screen.getByText('Table 2: 1 item not sent')).toBeOnTheScreen();
+  expect(screen.getByText('Table 2: 1× Lager 0.5 L not sent')).toBeOnTheScreen();
 });
 
 test('returns to Rooms when pairing again is cancelled', async () => {

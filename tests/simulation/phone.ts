@@ -29,7 +29,7 @@ export function createPhone(simulation, deviceLabel) {
       if (clock.getTimeMs() < storageFullUntilMs) throw new Error(`No space left to write ${key}`);
       if (killPoint !== 'before_write') {
         memoryStorage.setItem(key, value);
-        if (key.startsWith('work.')) unitOracle.recordSave();
+        if (key.startsWith('local-changes.')) unitOracle.recordSave();
       }
       if (killPoint) killApp();
     },
@@ -91,7 +91,10 @@ export function createPhone(simulation, deviceLabel) {
   startApp();
   return {
     isActive: () => app.isActive(),
-    getDeviceId: () => app.getState().connection?.id,
+    getDeviceId() {
+      const { status, connection } = app.getState().pairing;
+      return status === 'paired' ? connection.id : undefined;
+    },
     startOutage: randomNetwork.startOutage,
     killApp,
     killAtNextWrite: () => (killPoint = random.drawItem(['before_write', 'after_write'])),

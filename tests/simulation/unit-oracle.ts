@@ -81,7 +81,7 @@ export function createUnitOracle(reportViolation) {
     checkState(state) {
       for (const { id, notice } of state.localChanges.notices) {
         if (notice.type === 'line_refused') recordRefusalNotice(id, notice);
-        if (notice.type === 'outcome_unknowable') recordIndeterminateNotice(id, notice);
+        if (notice.type === 'outcome_indeterminate') recordIndeterminateNotice(id, notice);
         if (['write_aborted', 'write_refused'].includes(notice.type) && bookedKeys.has(id)) {
           reportViolation(1, `${notice.type} is shown for the booked ${notice.kind} write ${id}`);
         }

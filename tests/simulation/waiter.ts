@@ -60,7 +60,7 @@ export async function runWaiter({ simulation, app, unitOracle, paymentOracle }) 
   async function waitForNextTap() {
     do {
       await waitForDelay(app.clock, simulation.isStopped ? 5000 : random.drawInteger(0, 200));
-      if (app.getState().connection) processNotices();
+      if (app.getState().pairing.status === 'paired') processNotices();
       else await pairDevice();
     } while (simulation.isStopped || !app.isActive() || !app.getState().catalog);
   }

@@ -16,7 +16,12 @@ export async function createRegisterFixture(registerOverrides = {}) {
   });
   const anonymousClient = createClient({ deviceToken: null, language: 'en' });
   const sendCode = (code: string, idempotencyKey = createId()) =>
-    anonymousClient.pairDevice({ code, deviceLabel: 'Anna', idempotencyKey });
+    anonymousClient.pairDevice({
+      code,
+      installationId: idempotencyKey,
+      deviceLabel: 'Anna',
+      idempotencyKey,
+    });
   async function pairClient() {
     const { deviceToken } = getValue(await sendCode(operator.createPairingCode()));
     return createClient({ deviceToken, language: 'en' });

@@ -29,7 +29,12 @@ function createClient(deviceToken: string | null) {
 }
 
 function pairDevice(code = simulator.register.operator.createPairingCode(), deviceLabel = 'Anna') {
-  return createClient(null).pairDevice({ code, deviceLabel, idempotencyKey: code });
+  return createClient(null).pairDevice({
+    code,
+    installationId: code,
+    deviceLabel,
+    idempotencyKey: code,
+  });
 }
 
 const getPanels = () => api.get('operator/panels').text();

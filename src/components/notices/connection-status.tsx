@@ -6,8 +6,8 @@ import { useAppState } from '@/components/providers/app-context';
 
 const TONES = { live: 'success', reconnecting: 'warning', offline: 'error', demo: 'info' } as const;
 
-function selectDisplayedStatus({ connection, syncStatus }: AppState) {
-  if (connection?.demo) return 'demo';
+function selectDisplayedStatus({ pairing, syncStatus }: AppState) {
+  if (pairing.connection?.demo) return 'demo';
   return syncStatus === 'connecting' ? 'reconnecting' : syncStatus;
 }
 

@@ -84,7 +84,7 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
     .with({ type: 'register_reset' }, () =>
       createWarning(t('notices.registerReset'), t('notices.registerResetMessage')),
     )
-    .with({ type: 'outcome_unknowable' }, ({ operation }) =>
+    .with({ type: 'outcome_indeterminate' }, ({ operation }) =>
       createWarning(
         t(`notices.indeterminate.${operation.kind}`, { table }),
         `${t('notices.indeterminateMessage')} ${describeOperation(operation)}`,
@@ -109,8 +109,11 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
     .with({ type: 'storage_write_failed' }, () =>
       createError(t('notices.storageWriteFailed'), t('notices.storageWriteFailedMessage')),
     )
-    .with({ type: 'storage_read_failed' }, () =>
-      createError(t('notices.storageReadFailed'), t('notices.storageReadFailedMessage')),
+    .with({ type: 'change_invalid' }, () =>
+      createError(t('notices.changeInvalid'), t('notices.changeInvalidMessage')),
+    )
+    .with({ type: 'records_quarantined' }, () =>
+      createError(t('notices.quarantined'), t('notices.quarantinedMessage')),
     )
     .exhaustive();
 }

@@ -2,7 +2,7 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import type { Product } from './catalog';
-import type { DraftLine } from '@/domain/order/draft';
+import type { Line } from '@/domain/order/line';
 import { counterSchema, idSchema } from '@/domain/primitives';
 
 const FREQUENT_PRODUCT_COUNT = 12;
@@ -16,7 +16,7 @@ export const orderHistorySchema = z.record(
 
 export type OrderHistory = z.infer<typeof orderHistorySchema>;
 
-export function recordOrderedLines(history: OrderHistory, lines: DraftLine[]): OrderHistory {
+export function recordOrderedLines(history: OrderHistory, lines: Line[]): OrderHistory {
   const updated = { ...history };
   for (const { productId, qty, note } of lines) {
     const { unitCount, recentNotes } = updated[productId] ?? { unitCount: 0, recentNotes: [] };

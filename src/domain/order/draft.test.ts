@@ -143,8 +143,8 @@ describe('mergeDrafts', () => {
   });
 
   test('is held if only the later draft is held', () => {
-    expect(mergeDrafts(createDraft(), createDraft({ holdReason: 'outage' })).holdReason).toBe(
-      'outage',
-    );
+    expect(
+      mergeDrafts(createDraft(), createDraft({ autoSendBlocker: 'outage' })).autoSendBlocker,
+    ).toBe('outage');
   });
 });

@@ -1,28 +1,31 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { normalizeNote } from './line-input';
-import { counterSchema, idSchema, MAX_QTY } from '@/domain/primitives';
+import { counterSchema, idSchema, MAX_QTY, qtySchema } from '@/domain/primitives';
+import { copyLine, isSameItem, lineSchema, type Item, type Line } from './line';
 import { countUnits, NEW_RECEIPT_VERSION, type Receipt, type ReceiptLine } from './receipt';
-import { additionSchema, reductionSchema } from '@/domain/write';
 
-// A draft stays readable after its product leaves the catalog or its line leaves the receipt.
-const displayFields = { name: z.string(), unitCents: z.int() };
-const draftLineSchema = additionSchema.extend(displayFields);
+/** `name` and `unitCents` keep a reduction readable after its line leaves the receipt. */
+const reductionSchema = z.object({
+  lineId: idSchema,
+  removedQty: qtySchema,
+  name: z.string(),
+  unitCents: z.int(),
+});
 
-/** The unsent changes to one receipt. */
+/** The unsent changes to one receipt. This is a stored format. */
 export const draftSchema = z.object({
   receiptId: idSchema,
   tableId: idSchema,
-  /** The receipt version that the waiter saw at the first edit, and the lines it had. */
+  /** The receipt's version and line ids at the first edit. */
   baseVersion: counterSchema,
   baseLineIds: z.array(idSchema),
-  additions: z.array(draftLineSchema),
-  reductions: z.array(reductionSchema.extend(displayFields)),
-  /** A held draft is sent only by an explicit Send: it may have been entered elsewhere meanwhile. */
-  holdReason: z.enum(['outage', 'refusal', 'conflict']).nullable(),
+  additions: z.array(lineSchema),
+  reductions: z.array(reductionSchema),
+  /** Unless null, only an explicit Send sends the draft: the register may have its lines already. */
+  autoSendBlocker: z.enum(['outage', 'refusal', 'conflict']).nullable(),
 });
 
-export type DraftLine = z.infer<typeof draftLineSchema>;
 export type Draft = z.infer<typeof draftSchema>;
 
 export type LineEdit = { qty: number; note: string; noteScope: 'one' | 'all' };
@@ -35,7 +38,7 @@ export function createNewReceiptDraft(receiptId: string, tableId: string): Draft
     baseLineIds: [],
     additions: [],
     reductions: [],
-    holdReason: null,
+    autoSendBlocker: null,
   };
 }
 
@@ -61,17 +64,13 @@ export function exceedsMaxQty(draft: Draft): boolean {
   return draft.additions.some((line) => line.qty > MAX_QTY);
 }
 
-type Item = Pick<DraftLine, 'productId' | 'note'>;
-
-/** Returns the line into which further units of `item` merge: one with equal product and note. */
-export function findEqualLine(lines: readonly DraftLine[], item: Item): DraftLine | undefined {
-  return lines.findLast(
-    ({ productId, note }) => productId === item.productId && note === item.note,
-  );
+/** Returns the line into which further units of `item` merge. */
+export function findEqualLine(lines: readonly Line[], item: Item): Line | undefined {
+  return lines.findLast((line) => isSameItem(line, item));
 }
 
 /** Merges `line` into its equal line. If `lines` has none, inserts it at `index`. */
-function insertLine(lines: DraftLine[], line: DraftLine, index: number): DraftLine[] {
+function insertLine(lines: Line[], line: Line, index: number): Line[] {
   if (line.qty === 0) return lines;
   const equalLine = findEqualLine(lines, line);
   if (!equalLine) return [...lines.slice(0, index), line, ...lines.slice(index)];
@@ -80,13 +79,13 @@ function insertLine(lines: DraftLine[], line: DraftLine, index: number): DraftLi
   );
 }
 
-export function addLines(draft: Draft, lines: DraftLine[]): Draft {
+export function addLines(draft: Draft, lines: Line[]): Draft {
   let { additions } = draft;
   for (const line of lines) additions = insertLine(additions, line, additions.length);
   return { ...draft, additions };
 }
 
-export function listProductLines(draft: Draft | undefined, productId: string): DraftLine[] {
+export function listProductLines(draft: Draft | undefined, productId: string): Line[] {
   return draft?.additions.filter((line) => line.productId === productId) ?? [];
 }
 
@@ -102,13 +101,13 @@ export function removeProductUnit(draft: Draft, productId: string): Draft {
 }
 
 /** With noteScope `one`, one unit moves to a line with `newLineId`; the rest keep their note. */
-export function applyLineEdit(line: DraftLine, edit: LineEdit, newLineId: string): DraftLine[] {
+export function applyLineEdit(line: Line, edit: LineEdit, newLineId: string): Line[] {
   const note = normalizeNote(edit.note);
   const separatesUnit = edit.noteScope === 'one' && edit.qty > 1 && note !== line.note;
   if (!separatesUnit) return [{ ...line, qty: edit.qty, note }];
   return [
     { ...line, qty: edit.qty - 1 },
-    { ...line, id: newLineId, qty: 1, note },
+    { ...copyLine(line, newLineId, 1), note },
   ];
 }
 
@@ -144,12 +143,9 @@ export function setSentLineQty(
   qty: number,
   newLineId: string,
 ): Draft {
-  const { productId, name, unitCents, note } = line;
+  const { name, unitCents } = line;
   const unreduced = removeChange(draft, line.id);
-  if (qty >= line.qty) {
-    const addition = { id: newLineId, productId, name, unitCents, note, qty: qty - line.qty };
-    return addLines(unreduced, [addition]);
-  }
+  if (qty >= line.qty) return addLines(unreduced, [copyLine(line, newLineId, qty - line.qty)]);
   const reduction = { lineId: line.id, removedQty: line.qty - qty, name, unitCents };
   return { ...unreduced, reductions: [...unreduced.reductions, reduction] };
 }
@@ -163,7 +159,7 @@ export function mergeDrafts(earlier: Draft, later: Draft | undefined): Draft {
   const laterLineIds = later.reductions.map(({ lineId }) => lineId);
   const concatenated = {
     ...earlier,
-    holdReason: earlier.holdReason ?? later.holdReason,
+    autoSendBlocker: earlier.autoSendBlocker ?? later.autoSendBlocker,
     additions: [...earlier.additions, ...later.additions],
     reductions: [
       ...earlier.reductions.filter(({ lineId }) => !laterLineIds.includes(lineId)),

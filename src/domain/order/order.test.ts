@@ -93,13 +93,13 @@ describe('after a conflict', () => {
   };
 
   test('marks the lines of the other device as new', () => {
-    const order = createOrder({ receipt, draft: { ...ADDING_DRAFT, holdReason: 'conflict' } });
+    const order = createOrder({ receipt, draft: { ...ADDING_DRAFT, autoSendBlocker: 'conflict' } });
     expect(order?.sentLines).toMatchObject([{ isNew: false }, { isNew: true }]);
   });
 
   test('reports no conflict once the last unsent line is removed', () => {
     expect(
-      createOrder({ receipt, draft: createDraft({ ...BASE, holdReason: 'conflict' }) }),
+      createOrder({ receipt, draft: createDraft({ ...BASE, autoSendBlocker: 'conflict' }) }),
     ).toMatchObject({
       hasConflict: false,
       isAutoSendDisabled: false,

@@ -1,5 +1,5 @@
-import type { Product } from '@/domain/catalog/catalog';
 import { countDraftUnits, findEqualLine, hasChanges, type Draft } from './draft';
+import { getCurrentUnitCents, type Line, type ProductIndex } from './line';
 import type { PendingOp } from '@/domain/pending-op';
 import {
   calculateTotalCents,
@@ -10,7 +10,7 @@ import {
 } from './receipt';
 
 /** An addition, or a reduction with a negative qty and the id of the sent line. */
-export type ChangeLine = Pick<ReceiptLine, 'id' | 'name' | 'qty' | 'unitCents' | 'note'>;
+export type ChangeLine = Omit<Line, 'productId'>;
 
 export type SentLine = ReceiptLine & {
   /** The units that the draft removes. */
@@ -43,14 +43,15 @@ export type Order = {
   totalCents: number;
 };
 
-type ProductIndex = ReadonlyMap<string, Product>;
-
 /** Additions take the catalog's current price, as they will on the register. */
-export function listChangeLines(draft: Draft, productsById?: ProductIndex): ChangeLine[] {
+export function listChangeLines(
+  draft: Draft,
+  productsById: ProductIndex = new Map(),
+): ChangeLine[] {
   return [
     ...draft.additions.map((line) => ({
       ...line,
-      unitCents: productsById?.get(line.productId)?.priceCents ?? line.unitCents,
+      unitCents: getCurrentUnitCents(line, productsById),
     })),
     ...draft.reductions.map(({ lineId, name, removedQty, unitCents }) => ({
       id: lineId,
@@ -62,12 +63,12 @@ export function listChangeLines(draft: Draft, productsById?: ProductIndex): Chan
   ];
 }
 
-function getAutoSendBlocker(draft: Draft | undefined): Draft['holdReason'] {
-  return draft && hasChanges(draft) ? draft.holdReason : null;
+function getAutoSendBlocker(draft: Draft | undefined): Draft['autoSendBlocker'] {
+  return draft && hasChanges(draft) ? draft.autoSendBlocker : null;
 }
 
 function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): SentLine[] {
-  // The event of a write can precede its response. Its lines stay pending until it is settled.
+  // The event of a write can precede its response. Its lines stay pending until the result is applied.
   const pendingLineIds = new Set(pendingDraft?.additions.map((line) => line.id));
   const baseLineIds = getAutoSendBlocker(draft) === 'conflict' ? new Set(draft?.baseLineIds) : null;
   return (receipt?.lines ?? [])

@@ -12,6 +12,8 @@ export const connectionSchema = z.object({
   host: z.string(),
   port: z.int(),
   deviceLabel: z.string(),
+  /** False from a rename until the register has confirmed `deviceLabel`. */
+  isLabelConfirmed: z.boolean(),
   pairedAt: timestampSchema,
   demo: z.boolean(),
 });

@@ -13,17 +13,17 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
-import type { usePairing } from './use-pairing';
+import type { PairingControls } from './use-pairing';
 
-type ConnectPanelProps = { pairing: ReturnType<typeof usePairing>; onOpenManual(): void };
+type ConnectPanelProps = { pairing: PairingControls; onOpenManual(): void };
 
 export function ConnectPanel({ pairing, onOpenManual }: ConnectPanelProps) {
-  const { isPairing, failure, startPairing, retryPairing } = pairing;
+  const { isPairing, failure, startPairing, retryPairing, cancelPairing } = pairing;
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const { setPairingAgain } = useActions();
-  const isPairingAgain = useAppState((state) => state.isPairingAgain);
+  const { cancelPairingAgain } = useActions();
+  const isPairingAgain = useAppState((state) => state.pairing.status === 'pairing_again');
   const needsAnotherCode =
     failure === 'foreign_qr' || failure === 'host_not_allowed' || isCodeFailure(failure);
 
@@ -55,7 +55,9 @@ export function ConnectPanel({ pairing, onOpenManual }: ConnectPanelProps) {
           onPress={() => void retryPairing()}
         />
       )}
-      {!isPairing && (
+      {isPairing ? (
+        <Button tone="neutral" label={t('common.cancel')} onPress={cancelPairing} />
+      ) : (
         <Row>
           <Button
             tone="neutral"
@@ -69,7 +71,7 @@ export function ConnectPanel({ pairing, onOpenManual }: ConnectPanelProps) {
               tone="neutral"
               label={t('common.cancel')}
               style={layout.grow}
-              onPress={() => setPairingAgain(false)}
+              onPress={cancelPairingAgain}
             />
           ) : (
             <Button

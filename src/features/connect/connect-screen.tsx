@@ -7,9 +7,9 @@ import { useActions, useAppState, useServices } from '@/components/providers/app
 import { Scanner } from '@/components/scanner/scanner';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { usePermission } from '@/components/scanner/use-permission';
-import { parsePairingQr } from '@/domain/pairing/pairing-input';
 import { layout } from '@/ui/row';
 import { ConnectPanel } from './connect-panel';
+import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
 
 const MANUAL_ROUTE = '/connect/manual';
@@ -20,17 +20,22 @@ export function ConnectScreen() {
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { setPairingAgain } = useActions();
-  const isPairingAgain = useAppState((state) => state.isPairingAgain);
+  const { cancelPairingAgain } = useActions();
+  const isPairingAgain = useAppState((state) => state.pairing.status === 'pairing_again');
   const permission = usePermission(useServices().cameraPermission);
   const pairing = usePairing();
   const isCameraDenied = permission.status === 'denied';
 
-  useHardwareBack(isPairingAgain, () => setPairingAgain(false));
+  useHardwareBack(isPairingAgain, cancelPairingAgain);
 
   useEffect(() => {
     if (isCameraDenied) router.navigate(MANUAL_ROUTE);
   }, [isCameraDenied, router]);
+
+  function handleScan(text: string) {
+    // The camera keeps running behind SwitchRegisterSheet.
+    if (pairing.failure !== 'wrong_register') void pairing.startPairingByQr(text);
+  }
 
   return (
     <Scanner
@@ -38,10 +43,11 @@ export function ConnectScreen() {
       barcodeTypes={['qr']}
       frameSize={height * FRAME_TO_WINDOW_HEIGHT_RATIO}
       style={[layout.fill, { paddingTop: top }]}
-      onScan={(text) => void pairing.startPairing(parsePairingQr(text))}
+      onScan={handleScan}
     >
       {isFocused && <StatusBar style="light" />}
       <ConnectPanel pairing={pairing} onOpenManual={() => router.navigate(MANUAL_ROUTE)} />
+      <SwitchRegisterSheet pairing={pairing} />
     </Scanner>
   );
 }

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { match } from 'ts-pattern';
 import { useAppState, useServices } from '@/components/providers/app-context';
+import type { PairingFailure } from '@/state/app-state';
 import { Banner } from '@/ui/banner';
-import type { ConnectFailure } from './use-pairing';
 
-const ICONS: Partial<Record<ConnectFailure, LucideIcon>> = {
+const ICONS: Partial<Record<PairingFailure, LucideIcon>> = {
   foreign_qr: QrCode,
   unreachable: WifiOff,
   local_network_denied: WifiOff,
@@ -20,31 +20,31 @@ const ICONS: Partial<Record<ConnectFailure, LucideIcon>> = {
 };
 
 /** Merges the failures that have the same remedy. */
-function getDisplayedFailure(failure: ConnectFailure) {
+function getDisplayedFailure(failure: Exclude<PairingFailure, 'wrong_register'>) {
   return match(failure)
     .with('timeout', () => 'unreachable' as const)
-    .with('response_too_large', 'unauthorized', 'wrong_register', () => 'invalid_response' as const)
+    .with('response_too_large', 'unauthorized', () => 'invalid_response' as const)
     .otherwise((other) => other);
 }
 
-export function isCodeFailure(failure: ConnectFailure | null): boolean {
+export function isCodeFailure(failure: PairingFailure | null): boolean {
   return failure === 'pairing_code_invalid' || failure === 'pairing_code_expired';
 }
 
-/** Explains `failure` or, if there is none, a revocation. */
-export function FailureBanner({ failure }: { failure: ConnectFailure | null }) {
+/** Explains `failure` or, if there is none, why the previous pairing has ended. */
+export function FailureBanner({ failure }: { failure: PairingFailure | null }) {
   const { t } = useTranslation();
   const { openSystemSettings } = useServices();
-  const isRevoked = useAppState((state) => state.revokedConnection !== null);
+  const status = useAppState((state) => state.pairing.status);
 
-  if (!failure) {
+  if (!failure || failure === 'wrong_register') {
     return (
-      isRevoked && (
+      (status === 'revoked' || status === 'credentials_missing') && (
         <Banner
           tone="warning"
           icon={Unplug}
-          title={t('connect.revoked.title')}
-          message={t('connect.revoked.message')}
+          title={t(`connect.${status}.title`)}
+          message={t(`connect.${status}.message`)}
         />
       )
     );

@@ -21,6 +21,7 @@ import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
+import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
 
 export function ManualConnectScreen() {
@@ -28,8 +29,9 @@ export function ManualConnectScreen() {
   const { goBack } = useAppNavigation();
   const { cameraPermission, isHostAllowed } = useServices();
   const isCameraDenied = usePermission(cameraPermission).status === 'denied';
-  const previous = useAppState((state) => state.connection ?? state.revokedConnection);
-  const { isPairing, failure, startPairing } = usePairing();
+  const previous = useAppState((state) => state.pairing.connection);
+  const pairing = usePairing();
+  const { isPairing, failure, startPairing } = pairing;
   const codeInput = useRef<ComponentRef<typeof TextInput>>(null);
 
   const form = useFormik<ManualInput>({
@@ -98,6 +100,7 @@ export function ManualConnectScreen() {
           onPress={() => form.handleSubmit()}
         />
       </ScreenFooter>
+      <SwitchRegisterSheet pairing={pairing} />
     </Screen>
   );
 }

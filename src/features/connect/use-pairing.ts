@@ -1,40 +1,52 @@
-import { useEffect, useRef, useState } from 'react';
-import { useActions, useServices } from '@/components/providers/app-context';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import type { PairingTarget } from '@/domain/pairing/pairing-input';
-import type { PairingFailure } from '@/state/session/pairing';
 
-export type ConnectFailure = PairingFailure | 'foreign_qr';
+export type PairingControls = ReturnType<typeof usePairing>;
 
-/** Runs one pairing attempt at a time. On success the route guard replaces Connect with Rooms. */
+/** Connects a screen to `state.pairingAttempt`. On success the route guard shows Rooms. */
 export function usePairing() {
-  const { pairDevice } = useActions();
-  const { playHaptic, localNetworkPermission, subscribeToForeground } = useServices();
-  const [isPairing, setIsPairing] = useState(false);
-  const [failure, setFailure] = useState<ConnectFailure | null>(null);
-  const [lastTarget, setLastTarget] = useState<PairingTarget | null>(null);
-  // The camera can report a second code before `isPairing` has rendered.
-  const isRunning = useRef(false);
+  const { pairDevice, pairDeviceByQr, cancelPairing } = useActions();
+  const { playHaptic, localNetworkPermission } = useServices();
+  const attempt = useAppState((state) => state.pairingAttempt);
+  const isFocused = useIsFocused();
+  const failedAttempt = isFocused && attempt.status === 'failed' ? attempt : null;
 
-  async function startPairing(target: PairingTarget | null) {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setIsPairing(true);
-    setLastTarget(target);
-    setFailure(null);
-    const result = target ? await pairDevice(target) : 'foreign_qr';
-    playHaptic(result ? 'error' : 'success');
-    setFailure(result);
-    setIsPairing(false);
-    isRunning.current = false;
+  async function reportOutcome(pendingOutcome: ReturnType<typeof pairDevice>) {
+    const outcome = await pendingOutcome;
+    if (outcome !== 'ignored') playHaptic(outcome === null ? 'success' : 'error');
   }
 
-  // On return from the system settings, a granted permission ends its failure.
-  useEffect(() => {
-    if (failure !== 'local_network_denied') return;
-    return subscribeToForeground(async () => {
-      if ((await localNetworkPermission.getStatus()) === 'granted') setFailure(null);
-    });
-  }, [failure, localNetworkPermission, subscribeToForeground]);
+  async function retryPairing(options?: { isSwitchConfirmed: boolean }) {
+    if (failedAttempt?.target) await reportOutcome(pairDevice(failedAttempt.target, options));
+  }
 
-  return { isPairing, failure, startPairing, retryPairing: () => startPairing(lastTarget) };
+  /** The app becomes active after the local network prompt, and after the system settings. */
+  const handleActivation = useEffectEvent(async () => {
+    const failure = failedAttempt?.failure;
+    if (failure === 'unreachable' || failure === 'timeout') return retryPairing();
+    if (failure !== 'local_network_denied') return;
+    if ((await localNetworkPermission.getStatus()) === 'granted') await retryPairing();
+  });
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') void handleActivation();
+    });
+    return () => subscription.remove();
+  }, []);
+
+  // An attempt belongs to the screen that started it.
+  useEffect(() => (isFocused ? cancelPairing : undefined), [cancelPairing, isFocused]);
+
+  return {
+    isPairing: attempt.status === 'running',
+    failure: failedAttempt?.failure ?? null,
+    startPairing: (target: PairingTarget) => reportOutcome(pairDevice(target)),
+    startPairingByQr: (text: string) => reportOutcome(pairDeviceByQr(text)),
+    retryPairing,
+    cancelPairing,
+  };
 }

@@ -10,7 +10,7 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import { calculateChargeCents, calculateTipCents } from '@/domain/payment/payment';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
-import type { PaymentResult } from '@/state/storage/stored-data';
+import type { PaymentResult } from '@/state/storage/documents/local-changes';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';

@@ -1,50 +1,38 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
-import { formatTableTitle } from '@/components/tables/table-title';
-import { countDraftUnits, hasChanges } from '@/domain/order/draft';
-import { calculateChargeCents } from '@/domain/payment/payment';
-import { listCountedParts } from '@/domain/payment/payment-draft';
-import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { useUnsentDataDescriptions } from '@/components/notices/use-unsent-data-descriptions';
+import { useActions, useAppState } from '@/components/providers/app-context';
+import type { AppState } from '@/state/app-state';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
+import { hasUnsentData } from '@/state/selectors/unsent-data';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
-/** Describes each piece of local changes that Disconnect deletes. */
+function selectMessageKey(state: AppState) {
+  if (state.pairing.connection?.demo) return 'demoMessage';
+  return selectCanWrite(state) ? 'message' : 'offlineMessage';
+}
+
 function useDeletionWarnings(): string[] {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { drafts, operations, paymentDrafts, notices } = useAppState((state) => state.localChanges);
-  const { tablesById } = useAppState(selectCatalogIndex);
-  const getTitle = ({ tableId }: { tableId: string }) =>
-    formatTableTitle(t, tablesById.get(tableId));
-
+  const { loadOtherRegistersChanges } = useActions();
+  const descriptions = useUnsentDataDescriptions();
+  const hasLoadError = useAppState((state) => state.loadError !== null);
+  const [hasOtherData] = useState(() => loadOtherRegistersChanges().some(hasUnsentData));
   return [
-    ...Object.values(drafts)
-      .filter(hasChanges)
-      .map((draft) =>
-        t('rooms.unsentBar', { table: getTitle(draft), count: countDraftUnits(draft) }),
-      ),
-    ...operations.map((operation) =>
-      t('settings.disconnect.unknown', { table: getTitle(operation) }),
-    ),
-    ...Object.values(paymentDrafts).flatMap((draft) => {
-      const enteredCents = sumBy(listCountedParts(draft), calculateChargeCents);
-      if (enteredCents === 0) return [];
-      return t('settings.disconnect.parts', {
-        table: getTitle(draft),
-        amount: formatMoney(enteredCents),
-      });
-    }),
-    ...(notices.length > 0 ? [t('settings.disconnect.notices', { count: notices.length })] : []),
+    ...descriptions,
+    ...(hasLoadError ? [t('settings.unsentData.notLoaded')] : []),
+    ...(hasOtherData ? [t('settings.unsentData.otherRegister')] : []),
   ];
 }
 
-export function DisconnectSheet({ isDemo, onClose }: { isDemo: boolean; onClose(): void }) {
+export function DisconnectSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { disconnectDevice } = useActions();
+  const messageKey = useAppState(selectMessageKey);
   const warnings = useDeletionWarnings();
   return (
     <Sheet
@@ -61,9 +49,7 @@ export function DisconnectSheet({ isDemo, onClose }: { isDemo: boolean; onClose(
         </>
       }
     >
-      <Text color="textSecondary">
-        {t(isDemo ? 'settings.disconnect.demoMessage' : 'settings.disconnect.message')}
-      </Text>
+      <Text color="textSecondary">{t(`settings.disconnect.${messageKey}`)}</Text>
       {warnings.length > 0 && (
         <Banner
           tone="warning"

@@ -21,9 +21,9 @@ export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onC
       if (length <= MAX_DEVICE_LABEL_LENGTH) return {};
       return { label: t('settings.rename.tooLong', { max: MAX_DEVICE_LABEL_LENGTH }) };
     },
-    async onSubmit({ label }, { setFieldError }) {
-      if (await renameDevice(label.trim())) onClose();
-      else setFieldError('label', t('settings.rename.failed'));
+    onSubmit({ label }) {
+      renameDevice(label.trim());
+      onClose();
     },
   });
 
@@ -33,13 +33,7 @@ export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onC
       subtitle={t('settings.rename.subtitle')}
       onShow={() => input.current?.focus()}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('settings.rename.save')}
-          isBusy={form.isSubmitting}
-          onPress={() => form.handleSubmit()}
-        />
-      }
+      footer={<Button label={t('settings.rename.save')} onPress={() => form.handleSubmit()} />}
     >
       <TextField
         ref={input}

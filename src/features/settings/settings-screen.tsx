@@ -50,8 +50,8 @@ export function SettingsScreen() {
   const colors = useColors();
   const { goBack } = useAppNavigation();
   const { appVersion, updater } = useServices();
-  const { setKeepScreenOn, setPairingAgain } = useActions();
-  const connection = useAppState((state) => state.connection);
+  const { setKeepScreenOn, startPairingAgain } = useActions();
+  const connection = useAppState((state) => state.pairing.connection);
   const keepScreenOn = useAppState((state) => state.preferences.keepScreenOn);
   const [sheet, setSheet] = useState<'rename' | 'disconnect' | null>(null);
   // The route guard is already replacing this screen.
@@ -72,7 +72,7 @@ export function SettingsScreen() {
             value={connection.demo ? t('settings.demoAddress') : formatAddress(connection)}
           />
           {!connection.demo && (
-            <ValueRow label={t('settings.pairAgain')} onPress={() => setPairingAgain(true)} />
+            <ValueRow label={t('settings.pairAgain')} onPress={startPairingAgain} />
           )}
         </Section>
         <Section title={t('settings.device')}>
@@ -107,9 +107,7 @@ export function SettingsScreen() {
       {sheet === 'rename' && (
         <RenameSheet deviceLabel={connection.deviceLabel} onClose={() => setSheet(null)} />
       )}
-      {sheet === 'disconnect' && (
-        <DisconnectSheet isDemo={connection.demo} onClose={() => setSheet(null)} />
-      )}
+      {sheet === 'disconnect' && <DisconnectSheet onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -16,6 +16,17 @@ export const connect: Translations['connect'] = {
     title: 'Dieses Gerät wurde an der Kasse entfernt',
     message: 'Bitte neu koppeln. Nicht gesendete Artikel bleiben erhalten.',
   },
+  credentials_missing: {
+    title: 'Dieses Gerät muss neu gekoppelt werden',
+    message: 'Sein Zugang zur Kasse fehlt. Nicht gesendete Artikel bleiben erhalten.',
+  },
+  switchRegister: {
+    title: 'Zu einer anderen Kasse wechseln?',
+    message:
+      'Auf diesem Gerät liegen noch Daten für {{name}}. Sie sind wieder da, sobald es mit dieser Kasse gekoppelt ist. Trennen löscht sie.',
+    listTitle: 'Noch nicht an der Kasse',
+    confirm: 'Trotzdem wechseln',
+  },
   fieldErrors: {
     host_missing: 'Die Adresse eingeben, die die Kasse zeigt.',
     host_malformed: 'Vier Zahlen ohne führende Null eingeben, etwa 192.168.1.20.',
@@ -59,6 +70,10 @@ export const connect: Translations['connect'] = {
     protocol_unsupported: {
       title: 'Die App ist zu alt für die Kasse',
       message: 'Die App aktualisieren und erneut versuchen.',
+    },
+    storage_failed: {
+      title: 'Dieses Gerät kann nicht speichern',
+      message: 'Bitte Speicher freigeben und erneut versuchen.',
     },
     server_error: {
       title: 'Die Kasse meldet einen Fehler',

@@ -37,7 +37,9 @@ export const notices: Translations['notices'] = {
   storageWriteFailed: 'Dieses Gerät kann nicht speichern',
   storageWriteFailedMessage:
     'Speicher freigeben und die App offen lassen: Gesendet wird erst, wenn gespeichert werden kann.',
-  storageReadFailed: 'Gespeicherte Daten sind nicht lesbar',
-  storageReadFailedMessage:
+  changeInvalid: 'Diese Eingabe wurde nicht angenommen',
+  changeInvalidMessage: 'Es hat sich nichts geändert. Bitte noch einmal eingeben.',
+  quarantined: 'Gespeicherte Daten waren teilweise beschädigt',
+  quarantinedMessage:
     'Nicht gesendete Artikel oder eine Zahlung können fehlen. Bitte an der Kasse prüfen.',
 };

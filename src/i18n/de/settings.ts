@@ -19,19 +19,39 @@ export const settings: Translations['settings'] = {
     save: 'Speichern',
     missing: 'Bitte einen Namen eingeben.',
     tooLong: 'Höchstens {{max}} Zeichen.',
-    failed: 'Die Kasse antwortet nicht. Später erneut versuchen.',
   },
   disconnect: {
     action: 'Trennen',
     title: 'Dieses Gerät trennen?',
     message: 'Danach ist ein neuer Kopplungscode der Kasse nötig.',
+    offlineMessage:
+      'Ohne Verbindung erfährt die Kasse nichts davon. Bitte dieses Gerät auch an der Kasse entfernen.',
     demoMessage: 'Die Demo und ihre Bons werden gelöscht.',
     confirm: 'Jetzt trennen',
     deletionTitle: 'Das geht verloren',
-    unknown: '{{table}}: das Ergebnis einer Buchung, die vielleicht angekommen ist',
-    parts: '{{table}}: {{amount}} als Zahlung eingegeben',
+  },
+  unsentData: {
+    items: '{{items}} nicht gesendet',
+    unknown: 'Eine Buchung, die vielleicht angekommen ist',
+    parts: '{{amount}} als Zahlung eingegeben',
+    notPrinted: 'Beleg {{number}} nicht gedruckt',
     notices_one: '{{count}} ungelesene Warnung',
     notices_other: '{{count}} ungelesene Warnungen',
+    notLoaded: 'Gespeicherte Daten, die sich nicht öffnen ließen',
+    otherRegister: 'Nicht gesendete Artikel oder Zahlungen für eine andere Kasse',
+  },
+  storage: {
+    startOver: 'Löschen und neu beginnen',
+    read_failed: {
+      title: 'Gespeicherte Daten sind noch nicht lesbar',
+      message:
+        'Nichts wird gelöscht, und die App versucht es weiter. Bleibt es dabei, bitte das Gerät neu starten.',
+    },
+    newer_format: {
+      title: 'Diese Daten brauchen eine neuere Version',
+      message:
+        'Eine neuere Version der App hat sie gespeichert. Bitte diese Version laden oder die App aktualisieren. Nichts wird gelöscht.',
+    },
   },
   update: {
     available: 'Neue Version verfügbar – jetzt laden',

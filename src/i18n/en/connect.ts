@@ -14,6 +14,17 @@ export const connect = {
     title: 'This device was removed at the register',
     message: 'Pair it again to continue. Unsent items are kept.',
   },
+  credentials_missing: {
+    title: 'This device must be paired again',
+    message: 'Its access to the register is missing. Unsent items are kept.',
+  },
+  switchRegister: {
+    title: 'Switch to another register?',
+    message:
+      'This device still holds data for {{name}}. It returns when you pair with that register again. Disconnect deletes it.',
+    listTitle: 'Not at the register yet',
+    confirm: 'Switch anyway',
+  },
   fieldErrors: {
     host_missing: 'Enter the address that the register shows.',
     host_malformed: 'Enter four numbers without leading zeros, like 192.168.1.20.',
@@ -54,6 +65,10 @@ export const connect = {
     protocol_unsupported: {
       title: 'This app is too old for the register',
       message: 'Update the app, then try again.',
+    },
+    storage_failed: {
+      title: 'This device cannot save',
+      message: 'Free up some storage, then try again.',
     },
     server_error: {
       title: 'The register reports a fault',

@@ -34,6 +34,8 @@ export const notices = {
   storageWriteFailed: 'This device cannot save',
   storageWriteFailedMessage:
     'Free up some storage, and keep the app open: nothing is sent until it can be saved.',
-  storageReadFailed: 'Saved data could not be read',
-  storageReadFailedMessage: 'Unsent items or a payment may be missing. Check at the register.',
+  changeInvalid: 'This entry was not accepted',
+  changeInvalidMessage: 'Nothing has changed. Enter it again.',
+  quarantined: 'Some saved data was damaged',
+  quarantinedMessage: 'Unsent items or a payment may be missing. Check at the register.',
 };

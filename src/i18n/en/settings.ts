@@ -17,19 +17,38 @@ export const settings = {
     save: 'Save',
     missing: 'Enter a label.',
     tooLong: 'Use at most {{max}} characters.',
-    failed: 'The register did not answer. Try again when it is back.',
   },
   disconnect: {
     action: 'Disconnect',
     title: 'Disconnect this device?',
     message: 'To use it again, you need a new pairing code from the register.',
+    offlineMessage:
+      'There is no connection, so the register is not told. Remove this device at the register too.',
     demoMessage: 'The demo and its receipts are deleted.',
     confirm: 'Disconnect now',
     deletionTitle: 'This will be lost',
-    unknown: '{{table}}: the result of a change that may have arrived',
-    parts: '{{table}}: {{amount}} entered as payment',
+  },
+  unsentData: {
+    items: '{{items}} not sent',
+    unknown: 'A change that may have arrived',
+    parts: '{{amount}} entered as payment',
+    notPrinted: 'Receipt {{number}} not printed',
     notices_one: '{{count}} unread warning',
     notices_other: '{{count}} unread warnings',
+    notLoaded: 'Saved data that could not be opened',
+    otherRegister: 'Unsent items or payments for another register',
+  },
+  storage: {
+    startOver: 'Delete it and start over',
+    read_failed: {
+      title: 'Saved data cannot be read yet',
+      message: 'Nothing is deleted, and the app keeps trying. If this stays, restart the device.',
+    },
+    newer_format: {
+      title: 'This data needs a newer version',
+      message:
+        'A newer version of the app saved it. Load that version, or update the app. Nothing is deleted.',
+    },
   },
   update: {
     available: 'New version available – load now',

@@ -49,10 +49,11 @@ export const ENDPOINTS = {
     path: '/pairings',
     isPublic: true,
     headers: z.object(keyHeader),
-    body: z.object({ code: z.string(), deviceLabel: deviceLabelSchema }),
+    body: z.object({ code: z.string(), installationId: idSchema, deviceLabel: deviceLabelSchema }),
     // The token is printable ASCII, because requests return it in a header.
     response: identitySchema.extend({
       deviceId: idSchema,
+      deviceLabel: deviceLabelSchema,
       deviceToken: z.string().regex(/^[!-~]{1,2048}$/),
     }),
   },

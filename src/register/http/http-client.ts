@@ -42,11 +42,12 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
   return {
     getStatus: (signal) =>
       callEndpoint({ ...ENDPOINTS.getStatus, response: anyStatusSchema }, { signal }),
-    pairDevice: ({ idempotencyKey, ...body }) =>
+    pairDevice: ({ idempotencyKey, ...body }, signal) =>
       callEndpoint(ENDPOINTS.pairDevice, {
         headers: { 'idempotency-key': idempotencyKey },
         body,
         retryLimit: RETRY_LIMITS.untilTimeout,
+        signal,
       }),
     renameDevice: (deviceLabel) => callEndpoint(ENDPOINTS.renameDevice, { body: { deviceLabel } }),
     unpairDevice: () => callEndpoint(ENDPOINTS.unpairDevice),

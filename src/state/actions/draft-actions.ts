@@ -15,9 +15,9 @@ import {
   removeProductUnit,
   setSentLineQty,
   type Draft,
-  type DraftLine,
   type LineEdit,
 } from '@/domain/order/draft';
+import { copyLine, createLine } from '@/domain/order/line';
 import { findOperation } from '@/domain/pending-op';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { listLastRound } from '@/domain/order/round';
@@ -40,7 +40,7 @@ export function createDraftActions(context: StoreContext) {
 
   function disableAutoSendIfOffline(draft: Draft): Draft {
     const isOffline = selectIsOffline(store.getState());
-    return isOffline ? { ...draft, holdReason: draft.holdReason ?? 'outage' } : draft;
+    return isOffline ? { ...draft, autoSendBlocker: draft.autoSendBlocker ?? 'outage' } : draft;
   }
 
   /** The first edit bases the draft on the version that the waiter sees. */
@@ -67,10 +67,6 @@ export function createDraftActions(context: StoreContext) {
     return true;
   }
 
-  function createLine({ id: productId, name, priceCents }: Product): DraftLine {
-    return { id: createId(), productId, name, unitCents: priceCents, qty: 1, note: '' };
-  }
-
   /** Copies sent lines into the draft, and names those that are sold out. */
   function reorderLines(receiptId: string, lines: ReceiptLine[]): boolean {
     const [available, unavailable] = partition(
@@ -83,14 +79,7 @@ export function createDraftActions(context: StoreContext) {
         names: uniq(unavailable.map(({ name }) => name)),
       });
     }
-    const copies = available.map(({ productId, name, unitCents, qty, note }) => ({
-      id: createId(),
-      productId,
-      name,
-      unitCents,
-      qty,
-      note,
-    }));
+    const copies = available.map((line) => copyLine(line, createId()));
     return copies.length > 0 && editDraft(receiptId, (draft) => addLines(draft, copies));
   }
 
@@ -110,14 +99,14 @@ export function createDraftActions(context: StoreContext) {
     },
 
     addProductUnit: (receiptId: string, product: Product) =>
-      editDraft(receiptId, (draft) => addLines(draft, [createLine(product)])),
+      editDraft(receiptId, (draft) => addLines(draft, [createLine(createId(), product)])),
 
     removeProductUnit: (receiptId: string, productId: string) =>
       editDraft(receiptId, (draft) => removeProductUnit(draft, productId)),
 
     addEditedLine: (receiptId: string, product: Product, edit: LineEdit) =>
       editDraft(receiptId, (draft) =>
-        addLines(draft, applyLineEdit(createLine(product), edit, createId())),
+        addLines(draft, applyLineEdit(createLine(createId(), product), edit, createId())),
       ),
 
     /** Returns false if the line has left the draft, so that a note never looks saved. */
@@ -143,7 +132,7 @@ export function createDraftActions(context: StoreContext) {
     discardDraft(receiptId: string) {
       const draft = store.getState().localChanges.drafts[receiptId];
       if (!draft || !hasChanges(draft)) return;
-      saveDraft({ ...draft, additions: [], reductions: [], holdReason: null });
+      saveDraft({ ...draft, additions: [], reductions: [], autoSendBlocker: null });
       showNotice({ type: 'draft_discarded', draft });
     },
 
@@ -166,7 +155,7 @@ export function createDraftActions(context: StoreContext) {
         ...createNewReceiptDraft(createId(), draft.tableId),
         additions: draft.additions,
         // The closed receipt may already include these lines, so leaving must not send them.
-        holdReason: 'refusal',
+        autoSendBlocker: 'refusal',
       };
       localChangesRepository.updateChanges((localChanges) => {
         delete localChanges.drafts[receiptId];

@@ -22,7 +22,7 @@ export function createReceiptActions(
   function disableDraftAutoSend(receiptId: string) {
     localChangesRepository.updateChanges((localChanges) => {
       const draft = localChanges.drafts[receiptId];
-      if (draft) draft.holdReason ??= 'outage';
+      if (draft) draft.autoSendBlocker ??= 'outage';
     });
   }
 
@@ -53,7 +53,7 @@ export function createReceiptActions(
     }
     const draft = getUnsentDraft(receiptId);
     if (!draft) return 'confirmed';
-    return draft.holdReason ? 'not_sent' : submitDraft(draft);
+    return draft.autoSendBlocker ? 'not_sent' : submitDraft(draft);
   }
 
   function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {
@@ -71,7 +71,7 @@ export function createReceiptActions(
       if (!draft) return pendingOutcome ?? 'confirmed';
       if (pendingOutcome) return flushDraft(receiptId);
       const receipt = store.getState().receipts[receiptId];
-      const acceptsConflict = receipt && draft.holdReason === 'conflict';
+      const acceptsConflict = receipt && draft.autoSendBlocker === 'conflict';
       return submitDraft(acceptsConflict ? rebaseDraft(draft, receipt) : draft);
     },
 

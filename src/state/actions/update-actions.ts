@@ -29,7 +29,8 @@ export function createUpdateActions(
 
   return {
     async loadUpdate(): Promise<void> {
-      const { connection, uiRelease } = store.getState();
+      const { pairing, uiRelease } = store.getState();
+      const { connection } = pairing;
       if (!connection || !uiRelease || isLoading(store.getState())) return;
       store.setState({ update: { status: 'downloading', progress: 0 } });
       const failure = await services.updater.loadRelease({

@@ -65,8 +65,8 @@ export function selectTableOrders(state: AppState, tableId: string): Order[] {
   ]);
 }
 
-function selectDeviceView({ connection, localChanges }: AppState): DeviceView {
-  return { deviceId: connection?.id, paymentDrafts: localChanges.paymentDrafts };
+function selectDeviceView({ pairing, localChanges }: AppState): DeviceView {
+  return { deviceId: pairing.connection?.id, paymentDrafts: localChanges.paymentDrafts };
 }
 
 export function selectOrderStatus(state: AppState, order: Order): OrderStatus {

@@ -20,7 +20,7 @@ export function selectOperation(state: AppState, receiptId: string): PendingOp |
 
 export function selectLockStatus(state: AppState, receiptId: string): LockStatus {
   const receipt = state.receipts[receiptId];
-  return receipt ? getLockStatus(receipt, state.connection?.id) : 'none';
+  return receipt ? getLockStatus(receipt, state.pairing.connection?.id) : 'none';
 }
 
 /** True if Split, Pay or a transfer can start on the receipt. */

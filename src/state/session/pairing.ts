@@ -1,20 +1,24 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { match } from 'ts-pattern';
 import { DEMO_HOST } from '@/domain/pairing/address';
+import type { Connection } from '@/domain/pairing/connection';
 import type { PairingTarget } from '@/domain/pairing/pairing-input';
 import type { RegisterError } from '@/register/errors';
-import type { SyncError } from '@/state/app-state';
-import type { Credentials } from '@/state/storage/device-repository';
+import { REQUEST_TIMEOUT_MS, type RegisterClient } from '@/register/register-client';
+import type { PairingFailure } from '@/state/app-state';
+import type { Credentials, DeviceRepository } from '@/state/storage/device-repository';
 import type { StoreServices } from '@/state/store-services';
 import { getSyncError } from '@/state/sync/sync-error';
 import { verifyRegister } from './verify-register';
 
-export type PairingFailure =
-  | SyncError
-  | 'host_not_allowed'
-  | 'local_network_denied'
-  | 'pairing_code_invalid'
-  | 'pairing_code_expired';
+const STATUS_RETRY_DELAY_MS = 500;
+
+type PairingOptions = {
+  previousConnection: Connection | null;
+  /** If true, a register other than that of `previousConnection` fails with `wrong_register`. */
+  requiresSameRegister: boolean;
+  signal: AbortSignal;
+};
 
 type PairingResult =
   { ok: true; credentials: Credentials } | { ok: false; failure: PairingFailure };
@@ -32,7 +36,11 @@ function getPairingFailure(error: RegisterError): PairingFailure {
 }
 
 /** Returns a function that exchanges a pairing code for credentials. */
-export function createPairingRequester(services: StoreServices) {
+export function createPairingRequester(
+  services: StoreServices,
+  deviceRepository: DeviceRepository,
+) {
+  const { clock } = services;
   // A code is single-use. After a lost response, only the same key obtains the token.
   const getIdempotencyKey = memoize<(request: string) => string>(() => services.createId());
 
@@ -42,9 +50,24 @@ export function createPairingRequester(services: StoreServices) {
     return status === 'denied' ? 'local_network_denied' : null;
   }
 
+  /** On iOS, each request fails until the user has answered the local network prompt. */
+  async function verifyUntilTimeout(
+    client: RegisterClient,
+    registerId: string | null,
+    signal: AbortSignal,
+  ): Promise<PairingFailure | null> {
+    const endTimeMs = clock.getTimeMs() + REQUEST_TIMEOUT_MS;
+    let error = await verifyRegister(client, registerId, signal);
+    while (error === 'unreachable' && !signal.aborted && clock.getTimeMs() < endTimeMs) {
+      await new Promise<void>((resolve) => clock.startTimer(STATUS_RETRY_DELAY_MS, resolve));
+      error = await verifyRegister(client, registerId, signal);
+    }
+    return error;
+  }
+
   return async function requestPairing(
     { host, port, code }: PairingTarget,
-    deviceLabel: string,
+    { previousConnection, requiresSameRegister, signal }: PairingOptions,
   ): Promise<PairingResult> {
     const demo = host === DEMO_HOST;
     const accessFailure = demo ? null : await findAccessFailure(host);
@@ -53,18 +76,34 @@ export function createPairingRequester(services: StoreServices) {
       ? services.createDemoClient()
       : services.createHttpClient({ host, port }, null);
 
-    // On iOS the first request can fail behind the permission prompt. It must not spend the code.
-    const statusError = await verifyRegister(client, null);
+    // The status call comes first, so that a failure does not spend the single-use code.
+    const requiredRegisterId = (requiresSameRegister && previousConnection?.registerId) || null;
+    const statusError = await verifyUntilTimeout(client, requiredRegisterId, signal);
     if (statusError) return { ok: false, failure: statusError };
 
+    const installationId = demo ? DEMO_HOST : deviceRepository.getInstallationId();
+    if (installationId === null) return { ok: false, failure: 'storage_failed' };
+    const deviceLabel = previousConnection?.deviceLabel ?? services.defaultDeviceLabel;
     const idempotencyKey = getIdempotencyKey(JSON.stringify([host, port, code, deviceLabel]));
-    const pairing = await client.pairDevice({ code, deviceLabel, idempotencyKey });
+    const request = { code, installationId, deviceLabel, idempotencyKey };
+    const pairing = await client.pairDevice(request, signal);
     if (!pairing.ok) return { ok: false, failure: getPairingFailure(pairing.error) };
     getIdempotencyKey.cache.clear();
 
-    const { deviceId: id, deviceToken, registerId, registerName } = pairing.value;
-    const pairedAt = new Date(services.clock.getTimeMs()).toISOString();
-    const connection = { id, registerId, registerName, host, port, deviceLabel, pairedAt, demo };
+    const { deviceId, deviceToken, registerId, registerName } = pairing.value;
+    // The register keeps the label of a known installationId. Only an unconfirmed rename overrides it.
+    const isLabelConfirmed = previousConnection?.isLabelConfirmed ?? true;
+    const connection = {
+      id: deviceId,
+      registerId,
+      registerName,
+      host,
+      port,
+      deviceLabel: isLabelConfirmed ? pairing.value.deviceLabel : deviceLabel,
+      isLabelConfirmed,
+      pairedAt: new Date(clock.getTimeMs()).toISOString(),
+      demo,
+    };
     return { ok: true, credentials: { connection, deviceToken: demo ? null : deviceToken } };
   };
 }

@@ -1,40 +1,90 @@
+import type { CancelTimer } from '@/platform/clock';
 import type { Credentials, DeviceRepository } from '@/state/storage/device-repository';
-import { openSession, type Session } from './session';
+import { deleteSnapshotCache } from '@/state/storage/snapshot-cache';
+import type { LoadError } from '@/state/storage/storage-result';
 import type { StoreContext } from '@/state/store-context';
+import { detectConflicts } from '@/state/writes/conflict-detection';
+import { openSession, type Session } from './session';
+
+const READ_RETRY_DELAY_MS = 1000;
 
 export type SessionManager = ReturnType<typeof createSessionManager>;
 
 /** Owns the current session, and syncs it only while the app is in the foreground. */
 export function createSessionManager(context: StoreContext, deviceRepository: DeviceRepository) {
-  const { store } = context;
+  const { store, services, localChangesRepository } = context;
   let session: Session | null = null;
   let isForeground = false;
-
-  function endSession() {
-    session?.closeSession();
-    session = null;
-    deviceRepository.saveCredentials(null);
-  }
-
-  /** Keeps the local changes, which continues after pairing with the same register again. */
-  function handleRevocation() {
-    store.setState({ revokedConnection: store.getState().connection, isPairingAgain: false });
-    endSession();
-  }
+  let cancelReadRetry: CancelTimer | undefined;
 
   function resetBackoff() {
     if (isForeground) session?.restartSync();
   }
 
+  function closeSession() {
+    session?.closeSession();
+    session = null;
+    deleteSnapshotCache(context);
+  }
+
+  /** Keeps `localChanges`, which continue after pairing with the same register again. */
+  function handleRevocation() {
+    deviceRepository.updatePairing({ type: 'revoked' });
+    deviceRepository.deleteToken();
+    closeSession();
+  }
+
+  function startSession(credentials: Credentials) {
+    session = openSession(context, deviceRepository, credentials, handleRevocation);
+    resetBackoff();
+  }
+
+  /** Sets `state.loadError`, and calls `loadData` again for as long as a read fails. */
+  function loadWithRetry(loadData: () => LoadError | null) {
+    cancelReadRetry?.();
+    // The immediate second attempt hides a single failed read from the waiter.
+    const loadError = loadData() && loadData();
+    store.setState({ loadError });
+    if (loadError?.type !== 'read_failed') return;
+    cancelReadRetry = services.clock.startTimer(READ_RETRY_DELAY_MS, () => loadWithRetry(loadData));
+  }
+
+  function loadLocalChanges(): LoadError | null {
+    const { connection } = store.getState().pairing;
+    const loadError = connection && localChangesRepository.loadChanges(connection);
+    detectConflicts(context);
+    return loadError;
+  }
+
+  /** The session starts before `localChanges` load, so that a newer UI version can be offered. */
+  function loadStoredData(): LoadError | null {
+    if (!session) {
+      const credentials = deviceRepository.loadCredentials();
+      if (!credentials.ok) return credentials.error;
+      if (credentials.value) startSession(credentials.value);
+    }
+    return loadLocalChanges();
+  }
+
   return {
     getSession: () => session,
-    endSession,
     resetBackoff,
+    restoreSession: () => loadWithRetry(loadStoredData),
 
-    startSession(credentials: Credentials) {
-      session?.closeSession();
-      session = openSession(context, credentials, handleRevocation);
-      resetBackoff();
+    replaceSession(credentials: Credentials) {
+      closeSession();
+      deviceRepository.saveCredentials(credentials);
+      loadWithRetry(loadLocalChanges);
+      startSession(credentials);
+    },
+
+    /** Deletes everything that is stored, except the preferences. */
+    deleteSession() {
+      cancelReadRetry?.();
+      deviceRepository.deletePairing();
+      closeSession();
+      localChangesRepository.deleteChanges();
+      store.setState({ loadError: null });
     },
 
     setForeground(value: boolean) {

@@ -1,8 +1,9 @@
 import { EMPTY_REGISTER_STATE } from '@/state/app-state';
-import type { Credentials } from '@/state/storage/device-repository';
+import type { Credentials, DeviceRepository } from '@/state/storage/device-repository';
 import { openSnapshotCache } from '@/state/storage/snapshot-cache';
 import type { StoreContext } from '@/state/store-context';
 import { createSyncLoop } from '@/state/sync/sync-loop';
+import { createLabelSync } from './label-sync';
 import { verifyRegister } from './verify-register';
 import { disableAutoSend } from '@/state/storage/local-changes-repository';
 import { createWriter } from '@/state/writes/writer';
@@ -15,6 +16,7 @@ export type GetSession = () => Session | null;
 /** Creates everything that lives as long as one pairing. Syncing starts with `restartSync`. */
 export function openSession(
   context: StoreContext,
+  deviceRepository: DeviceRepository,
   { connection, deviceToken }: Credentials,
   onUnauthorized: () => void,
 ) {
@@ -24,15 +26,16 @@ export function openSession(
     ? services.createDemoClient()
     : services.createHttpClient({ host, port }, deviceToken);
 
-  localChangesRepository.loadChanges(connection);
   const cache = demo ? null : openSnapshotCache(context, registerId);
   const writer = createWriter(context, client, () => void confirmRevocation());
+  const labelSync = createLabelSync(context, deviceRepository, client);
   const syncLoop = createSyncLoop(context, {
     client,
     registerId,
     onResponse() {
       localChangesRepository.flushChanges();
       writer.resolvePendingOperations();
+      void labelSync.sendLabel();
     },
     onOffline: handleOutage,
     onUnauthorized,
@@ -59,11 +62,19 @@ export function openSession(
 
   function closeSession() {
     isClosed = true;
-    cache?.deleteCache();
+    cache?.closeCache();
+    labelSync.stopSync();
     syncLoop.stopSync();
     handleOutage();
     store.setState(EMPTY_REGISTER_STATE);
   }
 
-  return { client, writer, restartSync: syncLoop.restartSync, suspendSession, closeSession };
+  return {
+    client,
+    writer,
+    sendLabel: labelSync.sendLabel,
+    restartSync: syncLoop.restartSync,
+    suspendSession,
+    closeSession,
+  };
 }

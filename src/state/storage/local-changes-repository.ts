@@ -1,32 +1,36 @@
 import { produce } from 'immer';
+import { recordOrderedLines } from '@/domain/catalog/order-history';
+import { hasChanges } from '@/domain/order/draft';
+import type { Line } from '@/domain/order/line';
 import type { Connection } from '@/domain/pairing/connection';
-import { hasChanges, type DraftLine } from '@/domain/order/draft';
-import { orderHistorySchema, recordOrderedLines } from '@/domain/catalog/order-history';
-import { EMPTY_LOCAL_CHANGES } from '@/state/app-state';
 import type { BaseContext } from '@/state/base-context';
-import { localChangesSchema, type LocalChanges } from './stored-data';
-import { createStoredDocument } from './stored-document';
+import { EMPTY_LOCAL_CHANGES, type LocalChanges } from './documents/local-changes';
+import { deleteRegisterDocuments, openRegisterDocuments } from './register-documents';
+import type { LoadError, SaveError } from './storage-result';
 
 type ChangesRecipe = (localChanges: LocalChanges) => void;
 
 export type LocalChangesRepository = {
-  /** Loads the local changes of `connection.registerId`, unless it is loaded already. */
-  loadChanges(connection: Connection): void;
-  /** Applies `recipe`. If the storage fails, the change stays in memory and the waiter is told. */
+  /** Loads the documents of `connection.registerId`, unless they are loaded already. */
+  loadChanges(connection: Connection): LoadError | null;
+  /** Applies `recipe` if its result is valid. If the write fails, the result stays in memory. */
   updateChanges(recipe: ChangesRecipe): void;
   /** Applies `recipe` only if its result is persisted. */
   commitChanges(recipe: ChangesRecipe): boolean;
-  /** Saves the changes that a storage failure left in memory. Returns false if any remain. */
+  /** Saves the changes that a failed write left in memory. Returns false if any remain. */
   flushChanges(): boolean;
-  recordOrder(lines: DraftLine[]): void;
+  recordOrder(lines: Line[]): void;
+  /** Deletes the documents of every register, and the quarantine. */
   deleteChanges(): void;
 };
 
+const NOT_LOADED: SaveError = { type: 'not_loaded' };
+
 export function disableAutoSend(localChanges: LocalChanges): void {
-  for (const draft of Object.values(localChanges.drafts)) draft.holdReason ??= 'outage';
+  for (const draft of Object.values(localChanges.drafts)) draft.autoSendBlocker ??= 'outage';
 }
 
-/** A restart ends every request, and counts as an outage for every draft. */
+/** On load, set each operation.status to 'unknown' and disable auto-send for each draft. */
 function recoverChanges(localChanges: LocalChanges): void {
   for (const operation of localChanges.operations) operation.status = 'unknown';
   for (const draft of Object.values(localChanges.drafts)) {
@@ -36,71 +40,61 @@ function recoverChanges(localChanges: LocalChanges): void {
 }
 
 /** Keeps `state.localChanges` and `state.history` equal to their stored documents. */
-export function createLocalChangesRepository({
-  store,
-  services,
-  showNotice,
-}: BaseContext): LocalChangesRepository {
-  // Null in demo mode, which persists no work.
-  let documents: ReturnType<typeof openDocuments> | null = null;
+export function createLocalChangesRepository(context: BaseContext): LocalChangesRepository {
+  const { store, showNotice } = context;
+  /** Null until loadChanges has succeeded. */
+  let documents: ReturnType<typeof openRegisterDocuments> | null = null;
   let isPersisted = true;
 
-  function openDocuments(registerId: string) {
-    const options = {
-      storage: services.storage,
-      createId: services.createId,
-      onReadError: () => showNotice({ type: 'storage_read_failed' }),
-    };
-    const changesKey = `work.${registerId}`;
-    const historyKey = `history.${registerId}`;
-    return {
-      registerId,
-      localChanges: createStoredDocument({
-        ...options,
-        key: changesKey,
-        schema: localChangesSchema,
-      }),
-      history: createStoredDocument({ ...options, key: historyKey, schema: orderHistorySchema }),
-    };
+  function saveChanges(localChanges: LocalChanges): SaveError | null {
+    const error = documents ? documents.localChanges.saveData(localChanges) : NOT_LOADED;
+    if (error === null) isPersisted = true;
+    if (error?.type === 'write_failed') showNotice({ type: 'storage_write_failed' });
+    if (error?.type === 'invalid_data') showNotice({ type: 'change_invalid' });
+    return error;
   }
 
-  function saveChanges(localChanges: LocalChanges | null) {
-    const isSaved = documents?.localChanges.saveData(localChanges) ?? true;
-    if (isSaved) isPersisted = true;
-    else showNotice({ type: 'storage_write_failed' });
-    return isSaved;
+  function unloadChanges() {
+    documents = null;
+    isPersisted = true;
+    store.setState({ localChanges: EMPTY_LOCAL_CHANGES, history: {} });
   }
 
   return {
-    loadChanges({ registerId, demo }) {
-      if (documents?.registerId === registerId) return;
-      documents = demo ? null : openDocuments(registerId);
-      isPersisted = true;
+    loadChanges(connection) {
+      if (documents?.registerId === connection.registerId) return null;
+      unloadChanges();
+      const openedDocuments = openRegisterDocuments(context, connection);
+      const localChanges = openedDocuments.localChanges.loadData();
+      if (!localChanges.ok) return localChanges.error;
+      const history = openedDocuments.history.loadData();
+      if (!history.ok) return history.error;
+      documents = openedDocuments;
       store.setState({
-        localChanges: produce(
-          documents?.localChanges.loadData() ?? EMPTY_LOCAL_CHANGES,
-          recoverChanges,
-        ),
-        history: documents?.history.loadData() ?? {},
+        localChanges: produce(localChanges.value, recoverChanges),
+        history: history.value,
       });
+      return null;
     },
 
     updateChanges(recipe) {
       const localChanges = produce(store.getState().localChanges, recipe);
       if (localChanges === store.getState().localChanges) return;
-      isPersisted = saveChanges(localChanges);
+      const error = saveChanges(localChanges);
+      if (error && error.type !== 'write_failed') return;
+      isPersisted = error === null;
       store.setState({ localChanges });
     },
 
     commitChanges(recipe) {
       const localChanges = produce(store.getState().localChanges, recipe);
-      const isSaved = saveChanges(localChanges);
+      const isSaved = saveChanges(localChanges) === null;
       if (isSaved) store.setState({ localChanges });
       return isSaved;
     },
 
     flushChanges() {
-      isPersisted ||= documents?.localChanges.saveData(store.getState().localChanges) ?? true;
+      isPersisted ||= !documents?.localChanges.saveData(store.getState().localChanges);
       return isPersisted;
     },
 
@@ -111,10 +105,8 @@ export function createLocalChangesRepository({
     },
 
     deleteChanges() {
-      saveChanges(null);
-      documents?.history.saveData(null);
-      documents = null;
-      store.setState({ localChanges: EMPTY_LOCAL_CHANGES, history: {} });
+      if (deleteRegisterDocuments(context)) showNotice({ type: 'storage_write_failed' });
+      unloadChanges();
     },
   };
 }

@@ -1,8 +1,11 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
 import type { CancelTimer } from '@/platform/clock';
 import type { BaseContext } from '@/state/base-context';
-import { cachedCatalogSchema, cachedSnapshotSchema } from './stored-data';
-import { createStoredDocument } from './stored-document';
+import { decodeDocument, encodeDocument, type DocumentFormat } from './document-format';
+import { CATALOG_CACHE, SNAPSHOT_CACHE } from './documents/cache';
+import { attemptRead, attemptWrite } from './storage-result';
+
+type CacheDefinition<Data> = DocumentFormat<Data> & { key: string };
 
 const SAVE_DELAY_MS = 5000;
 
@@ -11,26 +14,27 @@ const SAVE_DELAY_MS = 5000;
  * raise no notice: the register holds the same data.
  */
 export function openSnapshotCache({ store, services }: BaseContext, registerId: string) {
-  const { clock, cacheStorage: storage, createId } = services;
-  const documents = {
-    catalog: createStoredDocument({
-      storage,
-      createId,
-      key: 'catalog',
-      schema: cachedCatalogSchema,
-    }),
-    snapshot: createStoredDocument({
-      storage,
-      createId,
-      key: 'snapshot',
-      schema: cachedSnapshotSchema,
-    }),
-  };
+  const { clock, cacheStorage } = services;
   let cancelSave: CancelTimer | null = null;
 
+  /** Returns null unless the whole document is valid: an omitted receipt would free its table. */
+  function loadData<Data>(definition: CacheDefinition<Data>): Data | null {
+    const result = attemptRead(() => {
+      const text = cacheStorage.getItem(definition.key);
+      const decoded = text === null ? null : decodeDocument(definition, text);
+      return decoded?.status === 'migrated' ? definition.schema.parse(decoded.data) : null;
+    });
+    return result.ok ? result.value : null;
+  }
+
+  /** Does not validate `data`, which the client has validated with the same schemas. */
+  function saveData<Data>(definition: CacheDefinition<Data>, data: Data) {
+    attemptWrite(() => cacheStorage.setItem(definition.key, encodeDocument(definition, data)));
+  }
+
   function restoreState() {
-    const cachedCatalog = documents.catalog.loadData();
-    const snapshot = documents.snapshot.loadData();
+    const cachedCatalog = loadData(CATALOG_CACHE);
+    const snapshot = loadData(SNAPSHOT_CACHE);
     // A catalog without its receipts would show every table as free.
     if (cachedCatalog?.registerId !== registerId || snapshot?.registerId !== registerId) return;
     store.setState({
@@ -48,7 +52,7 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
     const { epoch, receipts, syncStatus, lastResponseTimeMs, clockOffsetMs } = store.getState();
     const timeMs = syncStatus === 'live' ? clock.getTimeMs() : lastResponseTimeMs;
     if (epoch === null || timeMs === null) return;
-    documents.snapshot.saveData({
+    saveData(SNAPSHOT_CACHE, {
       registerId,
       epoch,
       receipts: Object.values(receipts),
@@ -60,7 +64,7 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
   restoreState();
   const unsubscribe = store.subscribe(({ catalog, receipts, syncStatus }, previous) => {
     if (catalog && catalog !== previous.catalog) {
-      documents.catalog.saveData({ registerId, catalog });
+      saveData(CATALOG_CACHE, { registerId, catalog });
       saveSnapshot();
     } else if (previous.syncStatus === 'live' && syncStatus !== 'live') {
       // This includes the move to the background, where timers stop.
@@ -71,11 +75,15 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
   });
 
   return {
-    deleteCache() {
+    closeCache() {
       unsubscribe();
       cancelSave?.();
-      documents.catalog.saveData(null);
-      documents.snapshot.saveData(null);
     },
   };
+}
+
+export function deleteSnapshotCache({ services }: BaseContext): void {
+  for (const { key } of [CATALOG_CACHE, SNAPSHOT_CACHE]) {
+    attemptWrite(() => services.cacheStorage.removeItem(key));
+  }
 }

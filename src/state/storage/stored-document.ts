@@ -1,55 +1,89 @@
-import { z } from 'zod';
-import type { KeyValueStorage } from '@/platform/storage';
-import { FORMAT_VERSION } from './stored-data';
+import type { BaseContext } from '@/state/base-context';
+import { decodeDocument, encodeDocument, type DocumentFormat } from './document-format';
+import { separateInvalidRecords } from './invalid-records';
+import { quarantineText } from './quarantine';
+import { attemptRead, attemptWrite, type LoadResult, type SaveError } from './storage-result';
 
-export type StoredDocument<Data> = {
-  /** Returns null if nothing is stored or the stored value is unreadable. */
-  loadData(): Data | null;
-  /** Deletes the value if `data` is null. Returns false if the storage failed. */
-  saveData(data: Data | null): boolean;
+export type DocumentDefinition<Data> = DocumentFormat<Data> & {
+  key: string;
+  /** The key of format version 1, if it differs from `key`. */
+  previousKey?: string;
+  emptyData: Data;
+  /** The number of keys from the root to one record: 2 for `drafts[receiptId]`. */
+  recordDepth: number;
 };
 
-/** One versioned JSON value. A value that fails to load moves to a quarantine key. */
-export function createStoredDocument<Data>(options: {
-  storage: KeyValueStorage;
-  key: string;
-  schema: z.ZodType<Data>;
-  createId(): string;
-  onReadError?(): void;
-}): StoredDocument<Data> {
-  const { storage, key, schema, createId, onReadError } = options;
-  const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), data: schema });
-  let needsQuarantine = false;
+export type StoredDocument<Data> = {
+  /** Returns the migrated data without its invalid records, which move to the quarantine. */
+  loadData(): LoadResult<Data>;
+  /** Returns null if `data` is valid and saved. Saves nothing until `loadData` has succeeded. */
+  saveData(data: Data): SaveError | null;
+};
 
-  function quarantineValue() {
-    const text = storage.getItem(key);
-    if (text !== null) storage.setItem(`${key}.quarantine.${createId()}`, text);
-    needsQuarantine = false;
+/** `invalidText` is the part of the stored text that `data` lacks. */
+type ParsedDocument<Data> = { data: Data; invalidText: string | null };
+
+function parseDocument<Data>(
+  definition: DocumentDefinition<Data>,
+  text: string | null,
+): ParsedDocument<Data> | 'newer_format' {
+  const { schema, recordDepth, emptyData } = definition;
+  if (text === null) return { data: emptyData, invalidText: null };
+  try {
+    const decoded = decodeDocument(definition, text);
+    if (decoded.status === 'newer_format') return 'newer_format';
+    const { data, invalidRecords } = separateInvalidRecords(schema, decoded.data, recordDepth);
+    return { data, invalidText: invalidRecords.length > 0 ? JSON.stringify(invalidRecords) : null };
+  } catch (cause) {
+    return { data: emptyData, invalidText: JSON.stringify({ cause: String(cause), text }) };
+  }
+}
+
+/** One versioned JSON value in `services.storage`. */
+export function createStoredDocument<Data>(
+  { services, showNotice }: BaseContext,
+  definition: DocumentDefinition<Data>,
+): StoredDocument<Data> {
+  const { storage } = services;
+  const { key, previousKey, schema } = definition;
+  let isLoaded = false;
+  let pendingQuarantineText: string | null = null;
+  let obsoleteKey: string | null = null;
+
+  function readText() {
+    const previousText = previousKey ? storage.getItem(previousKey) : null;
+    obsoleteKey = previousKey && previousText !== null ? previousKey : null;
+    return storage.getItem(key) ?? previousText;
   }
 
-  function saveData(data: Data | null) {
-    try {
-      // A failed quarantine throws, so an unreadable value is never overwritten.
-      if (needsQuarantine) quarantineValue();
-      if (data === null) storage.removeItem(key);
-      else storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, data }));
-      return true;
-    } catch {
-      return false;
-    }
+  /** Each step throws on failure, so stored text is replaced only after it has been copied. */
+  function writeData(data: Data) {
+    if (pendingQuarantineText !== null) quarantineText(services, key, pendingQuarantineText);
+    pendingQuarantineText = null;
+    storage.setItem(key, encodeDocument(definition, data));
+    if (obsoleteKey !== null) storage.removeItem(obsoleteKey);
+    obsoleteKey = null;
   }
 
-  function loadData() {
-    try {
-      const text = storage.getItem(key);
-      return text === null ? null : envelopeSchema.parse(JSON.parse(text)).data;
-    } catch (error) {
-      needsQuarantine = true;
-      // After a storage error the value may be intact, so it stays until the next save.
-      if (error instanceof SyntaxError || error instanceof z.ZodError) saveData(null);
-      onReadError?.();
-      return null;
+  function saveData(data: Data): SaveError | null {
+    if (!isLoaded) return { type: 'not_loaded' };
+    const parsed = schema.safeParse(data);
+    if (!parsed.success) return { type: 'invalid_data', cause: parsed.error };
+    return attemptWrite(() => writeData(parsed.data));
+  }
+
+  function loadData(): LoadResult<Data> {
+    const text = attemptRead(readText);
+    if (!text.ok) return text;
+    const parsed = parseDocument(definition, text.value);
+    if (parsed === 'newer_format') return { ok: false, error: { type: 'newer_format' } };
+    isLoaded = true;
+    pendingQuarantineText = parsed.invalidText;
+    if (pendingQuarantineText !== null) {
+      saveData(parsed.data);
+      showNotice({ type: 'records_quarantined' });
     }
+    return { ok: true, value: parsed.data };
   }
 
   return { loadData, saveData };

@@ -4,15 +4,15 @@ import { findOperation } from '@/domain/pending-op';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { EMPTY_REPLICA } from '@/state/app-state';
 import type { StoreContext } from '@/state/store-context';
-import type { LocalChanges } from '@/state/storage/stored-data';
+import type { LocalChanges } from '@/state/storage/documents/local-changes';
 
 function detectDraftConflict(context: StoreContext, draft: Draft, receipt: Receipt | undefined) {
   if (!hasChanges(draft) || draft.baseVersion === (receipt?.version ?? NEW_RECEIPT_VERSION)) return;
   const { receiptId } = draft;
   const { tableId } = receipt ?? draft;
-  if (draft.holdReason === 'conflict' && draft.tableId === tableId) return;
+  if (draft.autoSendBlocker === 'conflict' && draft.tableId === tableId) return;
   context.localChangesRepository.updateChanges((localChanges) => {
-    localChanges.drafts[receiptId] = { ...draft, tableId, holdReason: 'conflict' };
+    localChanges.drafts[receiptId] = { ...draft, tableId, autoSendBlocker: 'conflict' };
   });
   context.showNotice({ type: 'conflict', receiptId, tableId });
 }
@@ -20,7 +20,7 @@ function detectDraftConflict(context: StoreContext, draft: Draft, receipt: Recei
 function hasIndeterminatePayment({ notices }: LocalChanges, receiptId: string): boolean {
   return notices.some(
     ({ notice }) =>
-      notice.type === 'outcome_unknowable' &&
+      notice.type === 'outcome_indeterminate' &&
       notice.operation.kind === 'pay' &&
       notice.receiptId === receiptId,
   );

@@ -14,7 +14,7 @@ import type { ConflictError, RefusalError } from '@/register/errors';
 import { detectConflicts } from './conflict-detection';
 import { applyReceipts } from '@/state/sync/register-data';
 import type { StoreContext } from '@/state/store-context';
-import type { LocalChanges } from '@/state/storage/stored-data';
+import type { LocalChanges } from '@/state/storage/documents/local-changes';
 
 // Each function removes the operation and records its consequences in one storage write.
 
@@ -29,7 +29,7 @@ function addNotice(localChanges: LocalChanges, operation: PendingOp, notice: Per
 function restoreDraft(localChanges: LocalChanges, draft: Draft) {
   const laterDraft = localChanges.drafts[draft.receiptId];
   localChanges.drafts[draft.receiptId] = mergeDrafts(
-    { ...draft, holdReason: 'refusal' },
+    { ...draft, autoSendBlocker: 'refusal' },
     laterDraft,
   );
 }
@@ -129,7 +129,12 @@ export function applyRefusal(
     const notice = match(error.code)
       .returnType<PersistentNotice>()
       // The write may have been booked before the reset, so its lines must not be offered again.
-      .with('epoch_changed', () => ({ type: 'outcome_unknowable', receiptId, tableId, operation }))
+      .with('epoch_changed', () => ({
+        type: 'outcome_indeterminate',
+        receiptId,
+        tableId,
+        operation,
+      }))
       .with('operation_aborted', () => {
         if (operation.kind === 'lines') restoreDraft(localChanges, operation.payload);
         return { type: 'write_aborted', receiptId, tableId, kind };

@@ -6,7 +6,7 @@ import type { RegisterClient } from '@/register/register-client';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { applyConfirmation, applyConflict, applyRefusal } from './write-results';
 import type { StoreContext } from '@/state/store-context';
-import type { LocalChanges } from '@/state/storage/stored-data';
+import type { LocalChanges } from '@/state/storage/documents/local-changes';
 
 /** `not_sent`: the device is offline, the receipt has a pending write, or the storage failed. */
 export type WriteOutcome = 'confirmed' | 'conflict' | 'refused' | 'unknown' | 'not_sent';

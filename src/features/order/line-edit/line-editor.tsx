@@ -1,7 +1,7 @@
 import { match } from 'ts-pattern';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import type { Product } from '@/domain/catalog/catalog';
-import type { DraftLine } from '@/domain/order/draft';
+import { createLine, getCurrentUnitCents, type Line } from '@/domain/order/line';
 import type { SentLine } from '@/domain/order/order';
 import { MAX_QTY } from '@/domain/primitives';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
@@ -10,7 +10,7 @@ import { LineEditSheet } from './line-edit-sheet';
 
 export type EditTarget =
   | { kind: 'new'; product: Product }
-  | { kind: 'unsent'; line: DraftLine }
+  | { kind: 'unsent'; line: Line }
   | { kind: 'sent'; line: SentLine };
 
 type LineEditorProps = { receiptId: string; target: EditTarget; onClose(): void };
@@ -22,28 +22,20 @@ export function LineEditor({ receiptId, target, onClose }: LineEditorProps) {
   const sentLines = useAppState((state) => selectOrder(state, receiptId)?.sentLines);
 
   /** The qty of a sold-out product cannot be raised. */
-  function getMaxQty({ productId, qty }: DraftLine) {
+  function getMaxQty({ productId, qty }: Line) {
     return productsById.get(productId)?.active ? MAX_QTY : qty;
   }
 
   return match(target)
     .with({ kind: 'new' }, ({ kind, product }) => (
       <LineEditSheet
-        line={{
-          kind,
-          productId: product.id,
-          name: product.name,
-          unitCents: product.priceCents,
-          qty: 1,
-          note: '',
-          maxQty: MAX_QTY,
-        }}
+        line={{ ...createLine(product.id, product), kind, maxQty: MAX_QTY }}
         onSave={(edit) => addEditedLine(receiptId, product, edit)}
         onClose={onClose}
       />
     ))
     .with({ kind: 'unsent' }, ({ kind, line }) => {
-      const unitCents = productsById.get(line.productId)?.priceCents ?? line.unitCents;
+      const unitCents = getCurrentUnitCents(line, productsById);
       return (
         <LineEditSheet
           line={{ ...line, kind, unitCents, maxQty: getMaxQty(line) }}

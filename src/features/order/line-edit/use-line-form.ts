@@ -1,15 +1,11 @@
 import { useFormik, type FormikErrors } from 'formik';
 import { useTranslation } from 'react-i18next';
 import type { LineEdit } from '@/domain/order/draft';
+import type { Line } from '@/domain/order/line';
 import { normalizeNote, parseQty } from '@/domain/order/line-input';
 import { MAX_NOTE_LENGTH, MAX_QTY } from '@/domain/primitives';
 
-export type EditedLine = {
-  productId: string;
-  name: string;
-  unitCents: number;
-  qty: number;
-  note: string;
+export type EditedLine = Line & {
   /** Below MAX_QTY if the product is sold out. */
   maxQty: number;
 } & ({ kind: 'new' | 'unsent' } | { kind: 'sent'; sentQty: number });

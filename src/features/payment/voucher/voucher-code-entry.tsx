@@ -30,7 +30,7 @@ export function VoucherCodeEntry({ status, onCode }: VoucherCodeEntryProps) {
   const { t } = useTranslation();
   const { cameraPermission, demoVouchers } = useServices();
   const permission = usePermission(cameraPermission);
-  const isDemo = useAppState((state) => state.connection?.demo ?? false);
+  const isDemo = useAppState((state) => state.pairing.connection?.demo ?? false);
   const canWrite = useAppState(selectCanWrite);
 
   function handleSubmit({ code }: { code: string }) {

@@ -1,0 +1,1 @@
+export { StorageErrorScreen as default } from '@/features/settings/storage-error-screen';

@@ -1,0 +1,47 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { useTranslation } from 'react-i18next';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { formatTableTitle } from '@/components/tables/table-title';
+import { hasChanges } from '@/domain/order/draft';
+import { listChangeLines } from '@/domain/order/order';
+import { calculateChargeCents } from '@/domain/payment/payment';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+
+/** Returns one text for each record in `localChanges` that the register does not have. */
+export function useUnsentDataDescriptions(): string[] {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { drafts, operations, paymentDrafts, paymentResults, notices } = useAppState(
+    (state) => state.localChanges,
+  );
+  const { tablesById } = useAppState(selectCatalogIndex);
+
+  /** After a revocation the catalog is deleted, and `text` stands alone. */
+  function addTableTitle({ tableId }: { tableId: string }, text: string) {
+    const table = tablesById.get(tableId);
+    return table ? `${formatTableTitle(t, table)}: ${text}` : text;
+  }
+
+  return [
+    ...Object.values(drafts)
+      .filter(hasChanges)
+      .map((draft) => {
+        const items = listChangeLines(draft).map(({ qty, name }) => `${qty}× ${name}`);
+        return addTableTitle(draft, t('settings.unsentData.items', { items: items.join(', ') }));
+      }),
+    ...operations.map((operation) => addTableTitle(operation, t('settings.unsentData.unknown'))),
+    ...Object.values(paymentDrafts)
+      .filter(({ parts }) => parts.length > 0)
+      .map((draft) => {
+        const amount = formatMoney(sumBy(draft.parts, calculateChargeCents));
+        return addTableTitle(draft, t('settings.unsentData.parts', { amount }));
+      }),
+    ...paymentResults
+      .filter(({ printStatus }) => printStatus === 'failed')
+      .map((result) => {
+        const number = result.payment.registerReceiptNo;
+        return addTableTitle(result, t('settings.unsentData.notPrinted', { number }));
+      }),
+    ...(notices.length > 0 ? [t('settings.unsentData.notices', { count: notices.length })] : []),
+  ];
+}

@@ -1,0 +1,38 @@
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppState } from '@/components/providers/app-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
+import { DisconnectSheet } from './disconnect-sheet';
+import { UpdateBanner } from './update-banner';
+
+/** Replaces the tables while `loadError` is set: they would omit unsent items and payments. */
+export function StorageErrorScreen() {
+  const { t } = useTranslation();
+  const errorType = useAppState((state) => state.loadError?.type ?? 'read_failed');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <Screen>
+      <ScreenContent>
+        <EmptyState
+          tone="warning"
+          icon={errorType === 'read_failed' ? HardDrive : CircleArrowDown}
+          title={t(`settings.storage.${errorType}.title`)}
+          message={t(`settings.storage.${errorType}.message`)}
+        />
+        <UpdateBanner />
+      </ScreenContent>
+      <ScreenFooter>
+        <Button
+          tone="neutral"
+          label={t('settings.storage.startOver')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ScreenFooter>
+      {isSheetOpen && <DisconnectSheet onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}

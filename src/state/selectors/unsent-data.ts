@@ -1,0 +1,12 @@
+import { hasChanges } from '@/domain/order/draft';
+import type { LocalChanges } from '@/state/storage/documents/local-changes';
+
+/** True if `localChanges` holds an order, a payment or a notice that the register does not have. */
+export function hasUnsentData(localChanges: LocalChanges): boolean {
+  const { drafts, paymentDrafts, operations, notices } = localChanges;
+  return (
+    Object.values(drafts).some(hasChanges) ||
+    Object.values(paymentDrafts).some(({ parts }) => parts.length > 0) ||
+    operations.length + notices.length > 0
+  );
+}

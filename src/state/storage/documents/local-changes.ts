@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { persistentNoticeSchema } from '@/domain/notice';
+import { draftSchema } from '@/domain/order/draft';
+import { paymentDraftSchema } from '@/domain/payment/payment-draft';
+import { storedPartSchema } from '@/domain/payment/stored-part';
+import { pendingOpSchema } from '@/domain/pending-op';
+import { idSchema } from '@/domain/primitives';
+import { migrateLocalChangesToVersion2 } from '@/state/storage/migrations/local-changes-2';
+import type { DocumentDefinition } from '@/state/storage/stored-document';
+
+const paymentResultSchema = z.object({
+  tableId: idSchema,
+  payment: z.object({
+    receiptId: idSchema,
+    parts: z.array(storedPartSchema),
+    changeCents: z.int().nonnegative(),
+    status: z.literal('confirmed'),
+    registerReceiptNo: z.string(),
+  }),
+  printStatus: z.enum(['printed', 'failed']),
+});
+
+const localChangesSchema = z.object({
+  drafts: z.record(idSchema, draftSchema).default({}),
+  paymentDrafts: z.record(idSchema, paymentDraftSchema).default({}),
+  operations: z.array(pendingOpSchema).default([]),
+  paymentResults: z.array(paymentResultSchema).default([]),
+  notices: z.array(z.object({ id: idSchema, notice: persistentNoticeSchema })).default([]),
+});
+
+export type PaymentResult = z.infer<typeof paymentResultSchema>;
+
+/** Everything that only this device knows about one register. It is saved in one write. */
+export type LocalChanges = z.infer<typeof localChangesSchema>;
+
+export const EMPTY_LOCAL_CHANGES = localChangesSchema.parse({});
+
+export function defineLocalChangesDocument(registerId: string): DocumentDefinition<LocalChanges> {
+  return {
+    key: `local-changes.${registerId}`,
+    previousKey: `work.${registerId}`,
+    schema: localChangesSchema,
+    migrations: [migrateLocalChangesToVersion2],
+    emptyData: EMPTY_LOCAL_CHANGES,
+    recordDepth: 2,
+  };
+}
