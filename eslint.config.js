@@ -95,6 +95,16 @@ module.exports = defineConfig([
   },
   restrictImports(['src/*.tsx'], [NO_DEV]),
   ...Object.entries(ALLOWED_LAYERS).flatMap(restrictLayer),
+  {
+    // import/no-cycle ignores type imports, and StoreContext includes the types of this directory.
+    files: ['src/state/storage/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: 'src/state/storage', from: 'src/state/store-context.ts' }] },
+      ],
+    },
+  },
   restrictImports(
     ['index.tsx'],
     [{ regex: 'dev/(?!fake-register/)', message: 'Only dev/fake-register ships in a release.' }],

@@ -4,6 +4,7 @@ import type { PairingTarget } from '@/domain/pairing/pairing-input';
 import type { NoticeEntry, SessionNotice } from '@/domain/notice';
 import type { OrderHistory } from '@/domain/catalog/order-history';
 import type { Receipt } from '@/domain/order/receipt';
+import type { PendingOp } from '@/domain/pending-op';
 import type { UiRelease } from '@/domain/ui-release';
 import type { UpdateFailure } from '@/platform/updater';
 import type { TransportErrorType } from '@/register/errors';
@@ -51,7 +52,18 @@ export type Replica = {
   closedReceipts: Record<string, Receipt>;
 };
 
+/** The latest write of this device to a receipt, unless the register has rejected it. */
+type OwnWrite = {
+  operation: PendingOp;
+  /** The receipt at submission. Undefined for a new receipt, and after a restart. */
+  baseReceipt: Receipt | undefined;
+  /** The receipt's version in the response, or null until the register has confirmed the write. */
+  confirmedVersion: number | null;
+};
+
 type RegisterState = Replica & {
+  /** By receipt id. */
+  ownWrites: Record<string, OwnWrite>;
   catalog: Catalog | null;
   catalogError: SyncError | null;
   uiRelease: UiRelease | null;
@@ -85,6 +97,7 @@ export const EMPTY_REPLICA: Replica = {
 
 export const EMPTY_REGISTER_STATE: RegisterState = {
   ...EMPTY_REPLICA,
+  ownWrites: {},
   catalog: null,
   catalogError: null,
   uiRelease: null,

@@ -1,18 +1,9 @@
 import { useNavigation, useRouter } from 'expo-router';
 import type { Order } from '@/domain/order/order';
-import type { PaymentMethod } from '@/domain/payment/payment';
+import type { ReceiptParams } from './route-params';
 import { useActions } from '@/components/providers/app-context';
 
 type ReceiptScreen = 'add' | 'split' | 'pay' | 'voucher' | 'guest' | 'transfer';
-
-/** The route parameters of a receipt's screens. */
-export type ReceiptParams = {
-  receiptId: string;
-  /** Where Add items was opened, which decides where Send and Back lead. */
-  origin?: 'shortcut' | 'table' | 'receipt';
-  /** The part that Pay prefills. */
-  method?: PaymentMethod;
-};
 
 export function getReceiptHref(params: ReceiptParams, screen?: ReceiptScreen) {
   return { pathname: screen ? `/receipt/[receiptId]/${screen}` : '/receipt/[receiptId]', params };

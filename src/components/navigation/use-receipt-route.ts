@@ -1,12 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { useAppState } from '@/components/providers/app-context';
-import type { ReceiptParams } from './use-app-navigation';
+import { useReceiptParams, type ReceiptParams } from './route-params';
 
 /** The parameters of a receipt's screen. `tableId` keeps its last value once the receipt is gone. */
 export function useReceiptRoute(): ReceiptParams & { tableId: string } {
-  const params = useLocalSearchParams<ReceiptParams>();
+  const params = useReceiptParams();
   const currentTableId = useAppState((state) => selectOrder(state, params.receiptId)?.tableId);
   const [tableId, setTableId] = useState(currentTableId ?? '');
   if (currentTableId !== undefined && currentTableId !== tableId) setTableId(currentTableId);

@@ -1,8 +1,9 @@
 import { useGlobalSearchParams, usePathname } from 'expo-router';
+import { parseRouteId } from './route-params';
 
 /** Returns the id of the receipt to which the focused screen belongs. */
 export function useVisibleReceiptId(): string | undefined {
-  const { receiptId } = useGlobalSearchParams<{ receiptId?: string }>();
+  const { receiptId } = useGlobalSearchParams();
   // After a deep link, Rooms inherits the parameters of the linked screen.
-  return usePathname().startsWith('/receipt/') ? receiptId : undefined;
+  return usePathname().startsWith('/receipt/') ? parseRouteId(receiptId) : undefined;
 }

@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { LockBanner } from '@/components/notices/lock-banner';
@@ -14,17 +14,14 @@ const MAX_NAMED_LINE_COUNT = 3;
 /** Without `areLinesVisible`, the banners also say what the receipt's lines would. */
 type OrderBannersProps = { order: Order; areLinesVisible: boolean };
 
-function ConflictBanner({ order, areLinesVisible }: OrderBannersProps) {
+function DraftConflictBanner({ order, areLinesVisible }: OrderBannersProps) {
   const { t } = useTranslation();
   const newLines = order.sentLines.filter((line) => line.isNew);
   const namesLines =
     !areLinesVisible && newLines.length > 0 && newLines.length <= MAX_NAMED_LINE_COUNT;
   const lines = newLines.map(({ qty, name }) => `${qty}× ${name}`).join(', ');
   return (
-    <ScreenBanner
-      tone="warning"
-      icon={RefreshCw}
-      title={t('common.conflictTitle')}
+    <ConflictBanner
       message={namesLines ? t('order.conflict.newLines', { lines }) : t('order.conflict.message')}
     />
   );
@@ -54,7 +51,7 @@ export function OrderBanners(props: OrderBannersProps) {
       {/* With the keyboard, it would leave a small phone no space for search results. */}
       {!isKeyboardVisible && <ConnectionBanner />}
       <LockBanner receiptId={receiptId} />
-      {hasConflict && <ConflictBanner {...props} />}
+      {hasConflict && <DraftConflictBanner {...props} />}
       {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}
     </>
   );

@@ -5,6 +5,7 @@ import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import { selectOrder } from '@/state/selectors/order-selectors';
+import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { Screen } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
 import { LineEditor, type EditTarget } from './line-edit/line-editor';
@@ -12,7 +13,6 @@ import { MenuFooter } from './menu/menu-footer';
 import { MenuPane } from './menu/menu-pane';
 import { ReceiptPane } from './receipt/receipt-pane';
 import { TabletLayout } from './tablet-layout';
-import { useIsClosedRemotely } from './use-is-closed-remotely';
 import { useOrderNavigation } from './use-order-navigation';
 
 /** Shows `phonePane` on a phone and both panes on a tablet. An inactive receipt has no menu. */
@@ -20,7 +20,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const { t } = useTranslation();
   const { receiptId, tableId, origin } = useReceiptRoute();
   const order = useAppState((state) => selectOrder(state, receiptId));
-  const isClosedRemotely = useIsClosedRemotely(order);
+  const isClosedRemotely = useAppState((state) => selectIsClosedRemotely(state, receiptId));
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const activePane = useIsTablet() ? 'both' : phonePane;

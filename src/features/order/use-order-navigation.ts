@@ -1,11 +1,8 @@
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
-import {
-  getReceiptHref,
-  useAppNavigation,
-  type ReceiptParams,
-} from '@/components/navigation/use-app-navigation';
+import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
+import type { ReceiptParams } from '@/components/navigation/route-params';
 import type { AppState } from '@/state/app-state';
 import { selectOrder } from '@/state/selectors/order-selectors';
 

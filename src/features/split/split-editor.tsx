@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ConflictBanner } from '@/components/notices/conflict-banner';
 import {
   useActions,
   useAppState,
@@ -11,7 +11,6 @@ import {
   useServices,
 } from '@/components/providers/app-context';
 import { LockBanner } from '@/components/notices/lock-banner';
-import { ScreenBanner } from '@/components/notices/screen-banner';
 import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
 import { getMovedQty, moveUnits, summarizeSplit, type SplitSelection } from '@/domain/order/split';
@@ -23,39 +22,38 @@ import { Text } from '@/ui/text';
 import { SplitRow } from './split-row';
 import { SplitTotals } from './split-totals';
 
-type Submission = { receipt: Receipt; opensPay: boolean };
+type SplitEditorProps = { receipt: Receipt; isSubmitted: boolean };
 
-export function SplitEditor({ currentReceipt }: { currentReceipt: Receipt }) {
+export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { playHaptic } = useServices();
   const { splitReceipt } = useActions();
   const router = useRouter();
   const { isFocused, returnToTable, openReceipt } = useAppNavigation();
-  const canCheckOut = useAppState((state) => selectCanCheckOut(state, currentReceipt.id));
+  const canCheckOut = useAppState((state) => selectCanCheckOut(state, receipt.id));
   const [selection, setSelection] = useState<SplitSelection>({});
-  const [initialVersion] = useState(currentReceipt.version);
-  const [submission, setSubmission] = useState<Submission | null>(null);
+  const [initialVersion] = useState(receipt.version);
+  const [nextScreen, setNextScreen] = useState<'table' | 'pay'>('table');
 
-  // The event of this split can precede its response, and must not change the rows.
-  const receipt = submission?.receipt ?? currentReceipt;
   const { movedLines, movedCents, keptCents, isValid } = summarizeSplit(receipt.lines, selection);
-  const canSubmit = canCheckOut && !submission;
+  const isOpeningPay = isSubmitted && nextScreen === 'pay';
+  const canSubmit = canCheckOut && !isSubmitted;
 
   function handleMove(line: ReceiptLine, unitCount: number) {
-    if (submission) return;
+    if (isSubmitted) return;
     playHaptic('light');
     setSelection((current) => moveUnits(current, line, unitCount));
   }
 
-  async function submitSplit(opensPay: boolean) {
-    setSubmission({ receipt, opensPay });
+  async function submitSplit(screen: 'table' | 'pay') {
+    setNextScreen(screen);
     const { outcome, newReceiptId } = await splitReceipt(receipt, movedLines);
-    if (outcome !== 'confirmed' && outcome !== 'unknown') return setSubmission(null);
-    if (!isFocused()) return;
+    if (!isFocused() || (outcome !== 'confirmed' && outcome !== 'unknown')) return;
     // Table shows an unknown outcome, and its result when the register answers.
     returnToTable(receipt.tableId);
-    if (outcome === 'confirmed' && opensPay) openReceipt({ receiptId: newReceiptId }, 'pay');
+    if (outcome === 'confirmed' && screen === 'pay')
+      openReceipt({ receiptId: newReceiptId }, 'pay');
   }
 
   return (
@@ -63,12 +61,7 @@ export function SplitEditor({ currentReceipt }: { currentReceipt: Receipt }) {
       <View style={layout.readableColumn}>
         <LockBanner receiptId={receipt.id} />
         {receipt.version !== initialVersion && (
-          <ScreenBanner
-            tone="warning"
-            icon={RefreshCw}
-            title={t('common.conflictTitle')}
-            message={t('split.conflictMessage')}
-          />
+          <ConflictBanner message={t('split.conflictMessage')} />
         )}
         <SplitTotals keptCents={keptCents} movedCents={movedCents} />
         <FlashList
@@ -90,17 +83,17 @@ export function SplitEditor({ currentReceipt }: { currentReceipt: Receipt }) {
             tone="neutral"
             label={t('split.confirm')}
             isDisabled={!isValid || !canSubmit}
-            isBusy={submission?.opensPay === false}
-            onPress={() => void submitSplit(false)}
+            isBusy={isSubmitted && !isOpeningPay}
+            onPress={() => void submitSplit('table')}
           />
           {isValid ? (
             <Button
               key="confirm-and-pay"
-              label={t(submission?.opensPay ? 'split.busy' : 'split.confirmAndPay')}
+              label={t(isOpeningPay ? 'split.busy' : 'split.confirmAndPay')}
               isDisabled={!canSubmit}
-              isBusy={submission?.opensPay}
+              isBusy={isOpeningPay}
               style={layout.fill}
-              onPress={() => void submitSplit(true)}
+              onPress={() => void submitSplit('pay')}
             />
           ) : (
             <Button

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '@/components/providers/app-context';
+import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { TableHeader } from '@/components/tables/table-header';
@@ -10,12 +10,16 @@ import { SplitEditor } from './split-editor';
 export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
-  const receipt = useAppState((state) => state.receipts[receiptId]);
+  const { status, receipt } = useCheckoutReceipt(receiptId, 'split');
   return (
     <Screen>
       <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
       <ConnectionBanner />
-      {receipt ? <SplitEditor currentReceipt={receipt} /> : <ClosedReceipt receiptId={receiptId} />}
+      {receipt ? (
+        <SplitEditor receipt={receipt} isSubmitted={status === 'submitted'} />
+      ) : (
+        <ClosedReceipt receiptId={receiptId} />
+      )}
     </Screen>
   );
 }

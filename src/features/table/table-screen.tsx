@@ -1,5 +1,4 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { NotFoundScreen } from '@/components/navigation/fallback-screens';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
+import { useTableIdParam } from '@/components/navigation/route-params';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { calculateOpenCents } from '@/domain/order/table-summary';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
@@ -18,7 +18,7 @@ import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { ReceiptCard } from './receipt-card';
 
 export function TableScreen() {
-  const { tableId } = useLocalSearchParams<{ tableId: string }>();
+  const tableId = useTableIdParam();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { startReceipt } = useActions();

@@ -7,7 +7,7 @@ import { LockBanner } from '@/components/notices/lock-banner';
 import { RoomBrowser } from '@/components/tables/room-browser';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import type { Receipt } from '@/domain/order/receipt';
+import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
 import { selectTable } from '@/state/selectors/catalog-selectors';
 import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
@@ -16,10 +16,7 @@ export function TransferScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const currentReceipt = useAppState((state) => state.receipts[receiptId]);
-  // The event of this device's own merge closes the receipt before the response arrives.
-  const [submittedReceipt, setSubmittedReceipt] = useState<Receipt | null>(null);
-  const receipt = submittedReceipt ?? currentReceipt;
+  const { receipt } = useCheckoutReceipt(receiptId, 'transfer');
   const sourceRoomId = useAppState((state) => selectTable(state, tableId)?.roomId);
   const [roomId, setRoomId] = useState(sourceRoomId);
   const [targetTableId, setTargetTableId] = useState<string | null>(null);
@@ -50,7 +47,6 @@ export function TransferScreen() {
         <TransferSheet
           receipt={receipt}
           targetTableId={targetTableId}
-          onChangeSubmission={setSubmittedReceipt}
           onClose={() => setTargetTableId(null)}
         />
       )}

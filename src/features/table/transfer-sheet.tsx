@@ -1,9 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Merge from 'lucide-react-native/icons/merge';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { ConflictBanner } from '@/components/notices/conflict-banner';
 import {
   useActions,
   useAppState,
@@ -17,7 +17,6 @@ import type { Receipt } from '@/domain/order/receipt';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectCanCheckOut, selectOperation } from '@/state/selectors/status-selectors';
 import type { WriteOutcome } from '@/state/writes/writer';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -25,17 +24,11 @@ import { Text } from '@/ui/text';
 type TransferSheetProps = {
   receipt: Receipt;
   targetTableId: string;
-  onChangeSubmission(receipt: Receipt | null): void;
   onClose(): void;
 };
 
 /** Offers to move `receipt` to the target table, or to merge it into a receipt there. */
-export function TransferSheet({
-  receipt,
-  targetTableId,
-  onChangeSubmission,
-  onClose,
-}: TransferSheetProps) {
+export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheetProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { playHaptic } = useServices();
@@ -64,7 +57,6 @@ export function TransferSheet({
   );
 
   async function handleOutcome(pendingOutcome: Promise<WriteOutcome>) {
-    onChangeSubmission(receipt);
     const outcome = await pendingOutcome;
     if (!isFocused()) return;
     setHasConflict(outcome === 'conflict');
@@ -75,8 +67,6 @@ export function TransferSheet({
     } else if (outcome === 'unknown') {
       // Table shows an unknown outcome, and its result when the register answers.
       returnToTable(receipt.tableId);
-    } else {
-      onChangeSubmission(null);
     }
   }
 
@@ -104,14 +94,7 @@ export function TransferSheet({
         )
       }
     >
-      {hasConflict && (
-        <Banner
-          tone="warning"
-          icon={RefreshCw}
-          title={t('common.conflictTitle')}
-          message={t('table.transfer.conflictMessage')}
-        />
-      )}
+      {hasConflict && <ConflictBanner style={null} message={t('table.transfer.conflictMessage')} />}
       {isSameTable && mergeOptions.length === 0 && (
         <Text color="textSecondary">{t('table.transfer.alreadyHere')}</Text>
       )}

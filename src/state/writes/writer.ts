@@ -4,6 +4,7 @@ import type { WriteResponse } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterClient } from '@/register/register-client';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
+import { recordConfirmation, recordRejection, recordSubmission } from './own-writes';
 import { applyConfirmation, applyConflict, applyRefusal } from './write-results';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
@@ -33,7 +34,7 @@ function addOperation(localChanges: LocalChanges, operation: PendingOp) {
   );
 }
 
-/** The single write path: persist the operation, send it, then settle or resolve it. */
+/** The single write path: persist the operation, send it, then apply or resolve its result. */
 export function createWriter(
   context: StoreContext,
   client: RegisterClient,
@@ -52,16 +53,19 @@ export function createWriter(
 
   function applyResult(operation: PendingOp, result: RegisterResult<WriteResponse>): WriteOutcome {
     if (result.ok) {
+      recordConfirmation(store, operation, result.value);
       applyConfirmation(context, operation, result.value);
       return 'confirmed';
     }
     return match(result.error)
       .returnType<WriteOutcome>()
       .with({ type: 'conflict' }, (error) => {
+        recordRejection(store, operation);
         applyConflict(context, operation, error);
         return 'conflict';
       })
       .with({ type: 'refused' }, (error) => {
+        recordRejection(store, operation);
         applyRefusal(context, operation, error);
         return 'refused';
       })
@@ -99,7 +103,9 @@ export function createWriter(
       const isPersisted = localChangesRepository.commitChanges((localChanges) =>
         addOperation(localChanges, operation),
       );
-      return isPersisted ? startRequest(operation, 'sendWrite') : 'not_sent';
+      if (!isPersisted) return 'not_sent';
+      recordSubmission(store, operation);
+      return startRequest(operation, 'sendWrite');
     },
 
     /** Returns the outcome of the pending write to `receiptId`, or null if there is none. */

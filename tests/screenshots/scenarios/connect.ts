@@ -1,3 +1,5 @@
+import { createUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
+
 const CAMERA_GRANTED = { 'preview.cameraPermission': 'granted' };
 
 async function submitForm({ page, t, clickControl, simulator, operator }, overrides = {}) {
@@ -100,6 +102,16 @@ export const CONNECT_SCENARIOS = [
       await waitForText(t('rooms.tile.free'));
       operator.revokeDevice(operator.listDevices().at(-1).deviceId);
       await waitForText(t('connect.revoked.title'));
+    },
+  },
+  {
+    state: 'switch-register',
+    isPaired: true,
+    prepareRegister: seedOpenReceipts,
+    async enterState(driver) {
+      await createUnsentDraft(driver);
+      driver.operator.revokeDevice(driver.operator.listDevices().at(-1).deviceId);
+      await driver.clickControl(driver.t('connect.tryDemo'));
     },
   },
 ].map((scenario) => ({ screen: 'connect', isPaired: false, ...scenario }));

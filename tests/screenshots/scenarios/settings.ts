@@ -55,4 +55,10 @@ export const SETTINGS_SCENARIOS = [
       await driver.clickControl(driver.t('settings.disconnect.action'));
     },
   },
+  {
+    state: 'newer-format',
+    isPaired: false,
+    storage: { device: '{"formatVersion":999,"data":{}}' },
+    enterState: ({ t, waitForText }) => waitForText(t('settings.storage.newer_format.title')),
+  },
 ].map((scenario) => ({ screen: 'settings', ...scenario }));

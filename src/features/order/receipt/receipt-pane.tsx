@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { getClosureCause, hasLines, type Order } from '@/domain/order/order';
@@ -48,14 +48,7 @@ function InactiveContent({ order, isClosedRemotely, onEdit }: ContentProps) {
   return (
     <>
       <ConnectionBanner />
-      {isClosedRemotely && (
-        <ScreenBanner
-          tone="warning"
-          icon={RefreshCw}
-          title={t('common.conflictTitle')}
-          message={hasList ? text : undefined}
-        />
-      )}
+      {isClosedRemotely && <ConflictBanner message={hasList ? text : undefined} />}
       {!isClosedRemotely && hasList && (
         <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
       )}
