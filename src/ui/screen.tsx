@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScrollView } from './form-scroll-view';
 import { layout } from './row';
 import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
+import { useKeyboardScrollProps } from './use-keyboard-scroll-props';
 
 /** Fills the window, clear of the keyboard and of the top and side insets. */
 export function Screen({ children }: PropsWithChildren) {
@@ -34,8 +34,10 @@ export function Screen({ children }: PropsWithChildren) {
 /** Scrolling content with a readable width. */
 export function ScreenContent({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
+  const keyboardScrollProps = useKeyboardScrollProps();
   return (
-    <FormScrollView
+    <KeyboardAwareScrollView
+      {...keyboardScrollProps}
       contentContainerStyle={[
         styles.column,
         styles.content,
@@ -43,7 +45,7 @@ export function ScreenContent({ children }: PropsWithChildren) {
       ]}
     >
       {children}
-    </FormScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -3,16 +3,16 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FormScrollView } from './form-scroll-view';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
+import { useKeyboardScrollProps } from './use-keyboard-scroll-props';
 import { useSheetMotion } from './use-sheet-motion';
 
 type SheetProps = PropsWithChildren<{
@@ -63,6 +63,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) 
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);
+  const keyboardScrollProps = useKeyboardScrollProps();
   return (
     <Animated.View
       style={[
@@ -94,13 +95,13 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) 
           </Row>
         </View>
       </GestureDetector>
-      <FormScrollView
+      <KeyboardAwareScrollView
+        {...keyboardScrollProps}
         alwaysBounceVertical={false}
-
         contentContainerStyle={styles.content}
       >
         {children}
-      </FormScrollView>
+      </KeyboardAwareScrollView>
       <View style={styles.footer}>{footer}</View>
     </Animated.View>
   );
