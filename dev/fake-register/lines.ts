@@ -111,11 +111,11 @@ export function mergeReceipts(state: RegisterState, source: Receipt, target: Rec
       linesById.set(id, { ...line, id });
     }
   }
-  return [
-    cancelReceipt(state, { ...source, lines: [] }),
-    updateReceipt(state, target, {
-      lines: [...linesById.values()],
-      unbookedPayments: mergeUnbookedPayments(source, target),
-    }),
-  ];
+  // Publish the target first, so that no device reads the source's event as a cancellation.
+  const mergedTarget = updateReceipt(state, target, {
+    lines: [...linesById.values()],
+    unbookedPayments: mergeUnbookedPayments(source, target),
+    mergedReceiptIds: [...target.mergedReceiptIds, ...source.mergedReceiptIds, source.id],
+  });
+  return [cancelReceipt(state, { ...source, lines: [] }), mergedTarget];
 }

@@ -66,6 +66,7 @@ export function createEmptyReceipt(
     updatedAt: createdAt,
     lock: null,
     unbookedPayments: [],
+    mergedReceiptIds: [],
   };
 }
 
@@ -85,7 +86,9 @@ export function saveReceipt(state: RegisterState, receipt: Receipt): Receipt {
 export function updateReceipt(
   state: RegisterState,
   receipt: Receipt,
-  changes: Partial<Pick<Receipt, 'lines' | 'tableId' | 'state' | 'lock' | 'unbookedPayments'>>,
+  changes: Partial<
+    Pick<Receipt, 'lines' | 'tableId' | 'state' | 'lock' | 'unbookedPayments' | 'mergedReceiptIds'>
+  >,
 ): Receipt {
   return saveReceipt(state, {
     ...receipt,

@@ -40,6 +40,37 @@ testContract('merges into another receipt and cancels the source', async (sessio
   ]);
 });
 
+testContract('lists the source in mergedReceiptIds of the target', async (session) => {
+  const source = await session.createReceipt();
+  const target = await session.createReceipt();
+
+  await mergeReceipts(session, source, target);
+
+  expect(await session.findActiveReceipt(target.id)).toMatchObject({
+    mergedReceiptIds: [source.id],
+  });
+});
+
+testContract('carries mergedReceiptIds through a chain of merges', async (session) => {
+  const first = await session.createReceipt();
+  const second = await session.createReceipt();
+  const third = await session.createReceipt();
+  const [, mergedSecond] = getValue(await mergeReceipts(session, first, second)).receipts;
+
+  const { receipts } = getValue(await mergeReceipts(session, mergedSecond!, third));
+
+  expect(receipts[1]!.mergedReceiptIds).toEqual([first.id, second.id]);
+});
+
+testContract('orders the change of the target before that of the source', async (session) => {
+  const source = await session.createReceipt();
+  const target = await session.createReceipt();
+
+  const { receipts } = getValue(await mergeReceipts(session, source, target));
+
+  expect(receipts[1]!.sequenceNumber).toBeLessThan(receipts[0]!.sequenceNumber);
+});
+
 testContract('adds the unbooked sums of the source to those of the target', async (session) => {
   const source = await session.createReceipt();
   const target = await session.createReceipt();

@@ -20,6 +20,7 @@ export const CLOSED_RECEIPT = {
   updatedAt: TIMESTAMP,
   lock: null,
   unbookedPayments: [],
+  mergedReceiptIds: [],
 };
 
 export const PAY_REQUEST = {

@@ -29,6 +29,8 @@ export const receiptSchema = z.object({
     .object({ deviceId: idSchema, deviceLabel: z.string(), expiresAt: timestampSchema })
     .nullable(),
   unbookedPayments: z.array(unbookedPaymentSchema).default([]),
+  /** The ids of all receipts that were merged into this one, directly or through other merges. */
+  mergedReceiptIds: z.array(idSchema).default([]),
 });
 
 export type ReceiptLine = z.infer<typeof receiptLineSchema>;
