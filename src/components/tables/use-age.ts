@@ -1,13 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
+import { weakMapMemoize } from 'reselect';
 import { useAppState, useServices } from '@/components/providers/app-context';
+import { createTicker } from './ticker';
 
-const REFRESH_INTERVAL_MS = 10_000;
-
-function subscribeToInterval(onTick: () => void) {
-  const intervalId = setInterval(onTick, REFRESH_INTERVAL_MS);
-  return () => clearInterval(intervalId);
-}
+const getTicker = weakMapMemoize(createTicker);
 
 function getAgeUnit(minuteCount: number) {
   if (minuteCount < 1) return { unit: 'now', value: 0 } as const;
@@ -20,7 +17,7 @@ export function useAge(timestamp: string | null | undefined) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const clockOffsetMs = useAppState((state) => state.clockOffsetMs);
-  const minuteCount = useSyncExternalStore(subscribeToInterval, () =>
+  const minuteCount = useSyncExternalStore(getTicker(clock), () =>
     timestamp
       ? Math.floor((clock.getTimeMs() + clockOffsetMs - Date.parse(timestamp)) / 60_000)
       : null,
