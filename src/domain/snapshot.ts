@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { counterSchema, timestampSchema } from './primitives';
+import { counterSchema, idSchema, timestampSchema } from './primitives';
 import { receiptSchema } from './order/receipt';
 import { uiReleaseSchema } from './ui-release';
 
@@ -16,13 +16,14 @@ export const snapshotSchema = z.object({
 });
 
 /** The readable fields of a receipt that violates the protocol. An unreadable id is null. */
-export type MalformedReceipt = {
-  id: string | null;
-  tableId: string | null;
+export const malformedReceiptSchema = z.object({
+  id: idSchema.nullable(),
+  tableId: idSchema.nullable(),
   /** 0 if it is unreadable. */
-  sequenceNumber: number;
+  sequenceNumber: counterSchema,
   /** False only if the receipt's state is `closed` or `cancelled`. */
-  isActive: boolean;
-};
+  isActive: z.boolean(),
+});
 
+export type MalformedReceipt = z.infer<typeof malformedReceiptSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema> & { malformedReceipts?: MalformedReceipt[] };

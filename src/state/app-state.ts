@@ -5,6 +5,7 @@ import type { NoticeEntry, SessionNotice } from '@/domain/notice';
 import type { OrderHistory } from '@/domain/catalog/order-history';
 import type { Receipt } from '@/domain/order/receipt';
 import type { PendingOp } from '@/domain/pending-op';
+import type { MalformedReceipt } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 import type { UpdateFailure } from '@/platform/updater';
 import type { TransportErrorType } from '@/register/errors';
@@ -48,6 +49,8 @@ export type Replica = {
   snapshotSequenceNumber: number;
   /** Open and paying receipts by id. */
   receipts: Record<string, Receipt>;
+  /** Receipts whose latest version is unreadable. `receipts` holds no earlier version of them. */
+  malformedReceipts: MalformedReceipt[];
   /** Recently closed or cancelled receipts by id, which a late response must not revive. */
   closedReceipts: Record<string, Receipt>;
 };
@@ -69,6 +72,8 @@ type RegisterState = Replica & {
   uiRelease: UiRelease | null;
   syncStatus: SyncStatus;
   syncError: SyncError | null;
+  /** True after 20 s without a valid response. */
+  isOutageProlonged: boolean;
   /** The device time of the last valid response. Updated only when the status leaves `live`. */
   lastResponseTimeMs: number | null;
   /** The register's time minus the device's time. */
@@ -92,6 +97,7 @@ export const EMPTY_REPLICA: Replica = {
   epoch: null,
   snapshotSequenceNumber: -1,
   receipts: {},
+  malformedReceipts: [],
   closedReceipts: {},
 };
 
@@ -103,6 +109,7 @@ export const EMPTY_REGISTER_STATE: RegisterState = {
   uiRelease: null,
   syncStatus: 'connecting',
   syncError: null,
+  isOutageProlonged: false,
   lastResponseTimeMs: null,
   clockOffsetMs: 0,
 };

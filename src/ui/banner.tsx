@@ -1,50 +1,96 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useColors } from './theme';
-import { radii, sizes, spacing, tones, type Tone } from './tokens';
+import { radii, sizes, spacing, tones, type ColorName, type Tone } from './tokens';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
+
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+type BannerAction = { label: string; onPress(): void };
 
 export type BannerContent = {
   tone: Tone;
   icon: LucideIcon;
   title: string;
   message?: string;
-  action?: { label: string; onPress(): void };
+  action?: BannerAction;
 };
 
-type BannerProps = BannerContent & { style?: StyleProp<ViewStyle>; onDismiss?(): void };
+type BannerProps = BannerContent & {
+  secondaryAction?: BannerAction;
+  /** Smaller text, and `action` beside it unless there is a `secondaryAction`. */
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onDismiss?(): void;
+};
 
-export function Banner({ tone, icon, title, message, action, style, onDismiss }: BannerProps) {
+function ActionLink({ label, onPress, color }: BannerAction & { color: ColorName }) {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Text variant="labelStrong" color={color} style={styles.actionLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact = false,
+  style,
+  onDismiss,
+}: BannerProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const { background, foreground } = tones[tone];
+  const isActionInline = isCompact && !secondaryAction && fontScale <= MAX_INLINE_FONT_SCALE;
   useAnnouncement(title);
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon icon={icon} color={foreground} />
+    <View
+      role="alert"
+      style={[
+        styles.banner,
+        isActionInline && styles.inline,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      <Icon icon={icon} size={isCompact ? 20 : undefined} color={foreground} />
       <View style={styles.content}>
-        <Text variant="strong" color={foreground}>
+        <Text variant={isCompact ? 'labelStrong' : 'strong'} color={foreground}>
           {title}
         </Text>
         {message !== undefined && (
-          <Text variant="label" color={foreground}>
+          <Text variant={isCompact ? 'caption' : 'label'} color={foreground}>
             {message}
           </Text>
         )}
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="labelStrong" color={foreground} style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Touchable>
+        {action && !isActionInline && (
+          <View style={secondaryAction && styles.actionPair}>
+            <ActionLink {...action} color={foreground} />
+            {secondaryAction && <ActionLink {...secondaryAction} color={foreground} />}
+          </View>
         )}
       </View>
+      {action && isActionInline && <ActionLink {...action} color={foreground} />}
       {onDismiss && (
         <IconButton
           icon={X}
@@ -66,6 +112,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
+  },
+  inline: { alignItems: 'center', paddingHorizontal: spacing.md, paddingVertical: 10 },
+  actionPair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xl,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
   },
   content: { flex: 1, gap: 2 },
   // Negative margins give these controls a full touch target without enlarging the banner.

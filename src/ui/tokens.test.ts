@@ -24,6 +24,7 @@ const TEXT_PAIRS = [
       ]),
   ),
   ['onOccupied', 'occupied'],
+  ['onOccupied', 'occupiedOffline'],
   ['onOccupiedSecondary', 'occupied'],
   ['onInverseSecondary', 'inverse'],
 ];

@@ -143,7 +143,7 @@ test('calls resolve until the register answers, although the event shows the rec
   });
 
   phone.requestPlans = {};
-  await clock.advanceTime(1100);
+  await clock.advanceTime(16_000);
   expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
 });
 

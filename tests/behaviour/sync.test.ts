@@ -41,7 +41,7 @@ test('shows a change within 3 s when the stream is half-open', async () => {
   expect(phone.getTable('t-1').openTotalCents).toBe(450);
 });
 
-test('polls and reopens the stream after 2 s of silence', async () => {
+test('polls after 2 s of silence, then reopens the stream', async () => {
   const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 1 });
   phone.eventPlan = { fault: 'stream_stalled' };
@@ -49,11 +49,11 @@ test('polls and reopens the stream after 2 s of silence', async () => {
   await clock.advanceTime(1999);
   expect(phone.requests).toEqual([]);
 
-  await clock.advanceTime(21);
+  await clock.advanceTime(41);
   expect(phone.requests.map(({ method }) => method)).toEqual([
     'getStatus',
-    'streamEvents',
     'getSnapshot',
+    'streamEvents',
   ]);
 });
 
@@ -61,7 +61,7 @@ test('polls at once when the first stream stays silent for 2 s', async () => {
   const { phone, clock } = await createPairedFixture();
   phone.requestPlans.streamEvents = { fault: 'response_dropped' };
   phone.restartApp();
-  await clock.advanceTime(2040);
+  await clock.advanceTime(2060);
 
   expect(phone.getState().syncStatus).toBe('live');
 });
@@ -75,6 +75,59 @@ test.each(['response_dropped', 'server_error'])(
     expect(phone.listRequests('getSnapshot')).toHaveLength(10);
   },
 );
+
+test('backs off from a stream that ends after each snapshot', async () => {
+  const { phone, clock } = await createPairedFixture();
+  phone.jsonReplacer = (_, value) => (value?.type === 'heartbeat' ? { type: 'heartbeat' } : value);
+  phone.requests.length = 0;
+  phone.actions.resetBackoff();
+  await clock.advanceTime(60_000);
+
+  // Each stream lasts 1 s, and the next follows the first poll after its backoff.
+  const intervalsMs = listIntervalsMs(phone.listRequests('streamEvents'));
+  expect(intervalsMs.map((intervalMs) => Math.round(intervalMs / 1000))).toEqual([
+    3, 4, 6, 10, 16, 16,
+  ]);
+});
+
+test('stays live on the stream while each poll fails', async () => {
+  const { phone, clock, startOutage, endOutage } = await createPairedFixture();
+  phone.requestPlans.getSnapshot = { fault: 'server_error' };
+  await startOutage(phone);
+  await endOutage(phone);
+  await clock.advanceTime(30_000);
+
+  expect(phone.getState().syncStatus).toBe('live');
+});
+
+test('backs off from resolve calls that fail', async () => {
+  const { phone, clock } = await createPairedFixture();
+  phone.requestPlans = {
+    sendWrite: { fault: 'server_error' },
+    resolveWrite: { fault: 'server_error' },
+  };
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(60_000);
+
+  expect(listIntervalsMs(phone.listRequests('resolveWrite'))).toEqual([
+    2000, 3000, 5000, 9000, 16_000, 16_000,
+  ]);
+});
+
+test('resolves at once on Check now', async () => {
+  const { phone, clock } = await createPairedFixture();
+  phone.requestPlans = {
+    sendWrite: { fault: 'server_error' },
+    resolveWrite: { fault: 'server_error' },
+  };
+  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+  await clock.advanceTime(60_000);
+  phone.requestPlans = {};
+  phone.actions.resetBackoff();
+  await clock.advanceTime(100);
+
+  expect(phone.getState().localChanges.operations).toEqual([]);
+});
 
 test('stays live on polls that return 304', async () => {
   const { phone, clock } = await createPollingFixture('response_dropped');
@@ -105,6 +158,37 @@ test('goes offline 5 s after the last valid response', async () => {
 
   await clock.advanceTime(1);
   expect(phone.getState().syncStatus).toBe('offline');
+});
+
+test('marks an outage as prolonged 20 s after the last valid response', async () => {
+  const { phone, clock, createReceipt } = await createPairedFixture();
+  await createReceipt({ lager: 1 });
+  phone.isLinkUp = false;
+  await clock.advanceTime(19_999);
+  expect(phone.getState().isOutageProlonged).toBe(false);
+
+  await clock.advanceTime(1);
+  expect(phone.getState().isOutageProlonged).toBe(true);
+});
+
+test('marks an outage as prolonged after 20 s despite Try now', async () => {
+  const { phone, clock } = await createPairedFixture();
+  phone.isLinkUp = false;
+  await clock.advanceTime(18_000);
+  phone.actions.resetBackoff();
+  await clock.advanceTime(2000);
+
+  expect(phone.getState().isOutageProlonged).toBe(true);
+});
+
+test('does not mark a brief outage after a prolonged one', async () => {
+  const { phone, clock, startOutage, endOutage } = await createPairedFixture();
+  phone.isLinkUp = false;
+  await clock.advanceTime(30_000);
+  await endOutage(phone);
+  await startOutage(phone);
+
+  expect(phone.getState().isOutageProlonged).toBe(false);
 });
 
 test('keeps the receipts while offline', async () => {
@@ -210,7 +294,7 @@ test('loads the catalog again after a failure', async () => {
   expect(phone.getState().catalogError).toBe('invalid_response');
 
   phone.requestPlans = {};
-  await clock.advanceTime(1100);
+  await clock.advanceTime(2000);
   expect(phone.getState()).toMatchObject({ catalogError: null, catalog: { catalogVersion: 2 } });
 });
 

@@ -2,6 +2,7 @@ import { APP_SCENARIOS } from './scenarios/app';
 import { CONNECT_SCENARIOS } from './scenarios/connect';
 import { ORDER_SCENARIOS } from './scenarios/order';
 import { PAYMENT_SCENARIOS } from './scenarios/payment';
+import { REGISTER_FAULT_SCENARIOS } from './scenarios/register-faults';
 import { ROOMS_SCENARIOS } from './scenarios/rooms';
 import { SETTINGS_SCENARIOS } from './scenarios/settings';
 import { SPLIT_SCENARIOS } from './scenarios/split';
@@ -20,5 +21,6 @@ export const SCENARIOS = [
   ...SPLIT_SCENARIOS,
   ...PAYMENT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...REGISTER_FAULT_SCENARIOS,
   ...APP_SCENARIOS,
 ];

@@ -1,51 +1,98 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { match } from 'ts-pattern';
-import type { SyncError } from '@/state/app-state';
-import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import type { SyncError } from '@/state/app-state';
+import { selectUnsentUnitCount } from '@/state/selectors/order-selectors';
+import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { ScreenBanner } from './screen-banner';
 
-/** Says why the data is stale. Renders nothing while it is current. */
-export function ConnectionBanner() {
+/** Merges the errors that have the same remedy. */
+function getCause(error: SyncError | null) {
+  return match(error)
+    .with(null, 'timeout', 'unauthorized', () => 'unreachable' as const)
+    .otherwise((other) => other);
+}
+
+function useBannerActions() {
+  const { t } = useTranslation();
+  const { resetBackoff, startPairingAgain } = useActions();
+  return {
+    tryNow: { label: t('connection.tryNow'), onPress: resetBackoff },
+    pairAgain: { label: t('connection.pairAgain'), onPress: startPairingAgain },
+  };
+}
+
+/** "As of 19:41 · 3 items not sent" */
+function useOfflineSummary(): string {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { resetBackoff } = useActions();
-  const isOffline = useAppState(selectIsOffline);
-  const syncError = useAppState((state) => state.syncError);
-  const catalogError = useAppState((state) => state.catalogError);
   const lastResponseTimeMs = useAppState((state) => state.lastResponseTimeMs);
-  const action = { label: t('connection.tryNow'), onPress: resetBackoff };
+  const count = useAppState(selectUnsentUnitCount);
+  const parts = [
+    lastResponseTimeMs && t('connection.lastUpdate', { time: formatTime(lastResponseTimeMs) }),
+    count > 0 && t('connection.unsent', { count }),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
 
-  function describeError(error: SyncError | null) {
-    return match(error)
-      .with(null, 'unreachable', 'timeout', 'unauthorized', () => undefined)
-      .otherwise((cause) => t(`connection.errors.${cause}`));
-  }
+function OfflineBanner() {
+  const { t } = useTranslation();
+  const { tryNow, pairAgain } = useBannerActions();
+  const summary = useOfflineSummary();
+  const cause = useAppState((state) => getCause(state.syncError));
+  const isProlonged = useAppState((state) => state.isOutageProlonged);
 
-  if (isOffline) {
-    const sentences = [
-      describeError(syncError),
-      lastResponseTimeMs && t('connection.lastUpdate', { time: formatTime(lastResponseTimeMs) }),
-      t('connection.draftsKept'),
-    ];
-    const message = sentences.filter(Boolean).join(' ');
-    const title = t('connection.offlineTitle');
-    return (
-      <ScreenBanner tone="inverse" icon={WifiOff} title={title} message={message} action={action} />
-    );
-  }
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  // Until `isProlonged`, an unreachable register is most likely out of Wi-Fi range.
+  const step =
+    cause === 'unreachable'
+      ? isProlonged && t(`connection.unreachableHelp.${platform}`)
+      : t(`connection.steps.${cause}`);
+  const offersPairing =
+    cause === 'unreachable'
+      ? isProlonged
+      : cause === 'wrong_register' || cause === 'invalid_response';
 
   return (
-    catalogError && (
-      <ScreenBanner
-        tone="error"
-        icon={TriangleAlert}
-        title={t('connection.catalogErrorTitle')}
-        message={describeError(catalogError)}
-        action={action}
-      />
-    )
+    <ScreenBanner
+      isCompact
+      tone="inverse"
+      icon={cause === 'unreachable' ? WifiOff : Unplug}
+      title={t(`connection.causes.${cause}`)}
+      message={[summary, step].filter(Boolean).join('\n') || undefined}
+      action={tryNow}
+      secondaryAction={offersPairing ? pairAgain : undefined}
+    />
   );
+}
+
+function CatalogErrorBanner({ error }: { error: SyncError }) {
+  const { t } = useTranslation();
+  const { tryNow } = useBannerActions();
+  const hasCatalog = useAppState((state) => state.catalog !== null);
+  const cause = match(getCause(error))
+    .with('unreachable', 'invalid_response', 'response_too_large', (known) => known)
+    .otherwise(() => 'server_error' as const);
+  return (
+    <ScreenBanner
+      isCompact
+      tone="error"
+      icon={TriangleAlert}
+      title={t(hasCatalog ? 'connection.catalog.outdatedTitle' : 'connection.catalog.missingTitle')}
+      message={t(`connection.catalog.causes.${cause}`)}
+      action={tryNow}
+    />
+  );
+}
+
+/** Says why the data is stale, and what to do. Renders nothing while it is current. */
+export function ConnectionBanner() {
+  const isOffline = useAppState(selectIsOffline);
+  const catalogError = useAppState((state) => state.catalogError);
+  if (isOffline) return <OfflineBanner />;
+  return catalogError && <CatalogErrorBanner error={catalogError} />;
 }

@@ -2,9 +2,10 @@ import Armchair from 'lucide-react-native/icons/armchair';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import type { Room } from '@/domain/catalog/catalog';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { selectOccupiedTableCount } from '@/state/selectors/order-selectors';
+import { selectOccupiedTableCount, selectOtherTables } from '@/state/selectors/table-selectors';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/row';
@@ -13,11 +14,22 @@ import { spacing } from '@/ui/tokens';
 import { useAppState } from '@/components/providers/app-context';
 import { TableGrid, type GridOptions } from './table-grid';
 
-type RoomTabProps = { room: Room; isSelected: boolean; onSelect(roomId: string): void };
+/** Violates idSchema, so no room of a register has this id. */
+const OTHER_ROOM_ID = '(other)';
+
+type RoomTabProps = {
+  room: Pick<Room, 'id' | 'name'>;
+  isSelected: boolean;
+  onSelect(roomId: string): void;
+};
 
 function RoomTab({ room, isSelected, onSelect }: RoomTabProps) {
   const { t } = useTranslation();
-  const count = useAppState((state) => selectOccupiedTableCount(state, room.id));
+  const count = useAppState((state) =>
+    room.id === OTHER_ROOM_ID
+      ? selectOtherTables(state).length
+      : selectOccupiedTableCount(state, room.id),
+  );
   return (
     <Chip
       role="tab"
@@ -34,12 +46,24 @@ type RoomBrowserProps = GridOptions & {
   /** The first room is shown if no room has this id. */
   roomId: string | undefined;
   onSelectRoom(roomId: string): void;
+  /** If true, the used tables that no room shows get the tab "Other". */
+  showsOtherTables?: boolean;
 };
 
 /** One tab per room, above the tables of the selected room. */
-export function RoomBrowser({ roomId, onSelectRoom, ...gridOptions }: RoomBrowserProps) {
+export function RoomBrowser({
+  roomId,
+  onSelectRoom,
+  showsOtherTables = false,
+  ...gridOptions
+}: RoomBrowserProps) {
   const { t } = useTranslation();
-  const { rooms, tablesByRoomId } = useAppState(selectCatalogIndex);
+  const catalog = useAppState(selectCatalogIndex);
+  const otherTables = useAppState(
+    useShallow((state) => (showsOtherTables ? selectOtherTables(state) : [])),
+  );
+  const otherRoom = { id: OTHER_ROOM_ID, name: t('connection.otherRoom') };
+  const rooms = otherTables.length > 0 ? [...catalog.rooms, otherRoom] : catalog.rooms;
   const selectedRoom = rooms.find(({ id }) => id === roomId) ?? rooms[0];
 
   if (!selectedRoom) {
@@ -54,7 +78,7 @@ export function RoomBrowser({ roomId, onSelectRoom, ...gridOptions }: RoomBrowse
     );
   }
 
-  const tables = tablesByRoomId[selectedRoom.id];
+  const tables = selectedRoom === otherRoom ? otherTables : catalog.tablesByRoomId[selectedRoom.id];
   return (
     <>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.tabBar}>

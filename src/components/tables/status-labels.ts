@@ -4,6 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { match } from 'ts-pattern';
 import type { TableSummary } from '@/domain/order/table-summary';
@@ -26,6 +27,10 @@ export function getStatusLabels(
   const label = lockedByDevice ?? '';
   return match(status)
     .with('free', 'occupied', () => null)
+    .with('malformed', () => {
+      const text = t('connection.malformedReceipt.title');
+      return { icon: TriangleAlert, shortText: text, accessibilityLabel: text, text };
+    })
     .with('unsent', () => ({
       icon: CircleAlert,
       shortText: t('rooms.tile.unsent', { count }),

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Table } from '@/domain/catalog/catalog';
@@ -38,7 +39,8 @@ export function TableGrid({
   onLongPress,
 }: TableGridProps) {
   const { bottom } = useSafeAreaInsets();
-  const { roomsById } = useAppState(selectCatalogIndex);
+  const { t } = useTranslation();
+  const { roomsByTableId } = useAppState(selectCatalogIndex);
   const columnCount = useGridColumnCount();
   const listRef = useScrollReset<Table>(filterKey);
   return (
@@ -56,7 +58,11 @@ export function TableGrid({
       renderItem={({ item: table }) => (
         <TableTile
           table={table}
-          roomName={showsRoomNames ? roomsById.get(table.roomId)?.name : undefined}
+          roomName={
+            showsRoomNames
+              ? (roomsByTableId.get(table.id)?.name ?? t('connection.otherRoom'))
+              : undefined
+          }
           onPress={onPress}
           onLongPress={onLongPress}
         />

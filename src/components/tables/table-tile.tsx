@@ -21,10 +21,11 @@ type TileColors = { background: ColorName; foreground: ColorName; secondary?: Co
 
 function getTileColors(status: TableSummary['status'], isOffline: boolean): TileColors {
   if (status === 'free') return { ...tones.surface, secondary: 'textSecondary' };
-  // This device's own local changes is current even offline, so it keeps its color.
+  // These statuses need the waiter's action even offline, so they keep their color.
   if (status === 'unsent') return tones.unsent;
   if (status === 'unknown' || status === 'unfinished') return tones.warning;
-  if (isOffline) return tones.muted;
+  if (status === 'malformed') return tones.error;
+  if (isOffline) return { background: 'occupiedOffline', foreground: 'onOccupied' };
   if (status !== 'occupied') return tones.warning;
   return { background: 'occupied', foreground: 'onOccupied', secondary: 'onOccupiedSecondary' };
 }
@@ -49,17 +50,21 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
   const age = useAge(summary.updatedAt);
 
   const { status, openReceiptCount } = summary;
+  const name = table.name || '?';
   const tileColors = getTileColors(status, isOffline);
   const { background, foreground } = tileColors;
   const secondary = tileColors.secondary ?? foreground;
   const isFree = status === 'free';
   const statusLabels = getStatusLabels(t, summary);
-  const total = isFree ? null : formatMoney(summary.openTotalCents);
+  // The total of a table with a malformed receipt is unknown.
+  const total = isFree || status === 'malformed' ? null : formatMoney(summary.openTotalCents);
   const caption = isFree
     ? t('rooms.tile.free')
     : t('rooms.tile.lines', { count: summary.lineCount });
   const receiptCount =
-    openReceiptCount > 1 && t('rooms.tile.receipts', { count: openReceiptCount });
+    status !== 'malformed' &&
+    openReceiptCount > 1 &&
+    t('rooms.tile.receipts', { count: openReceiptCount });
   const subtitle = [roomName, receiptCount].filter(Boolean).join(', ');
   // The visible words keep their order, so that voice control finds the tile by them.
   const labelParts = [
@@ -96,8 +101,8 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
           ]}
         />
         <Row style={styles.nameRow}>
-          <Text variant={getNameVariant(table.name)} color={foreground} style={layout.fill}>
-            {table.name}
+          <Text variant={getNameVariant(name)} color={foreground} style={layout.fill}>
+            {name}
           </Text>
           {statusLabels && (
             <View style={styles.marker}>

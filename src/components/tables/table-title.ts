@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Table } from '@/domain/catalog/catalog';
-import { selectCatalogIndex, selectTable } from '@/state/selectors/catalog-selectors';
+import { selectRoom, selectTable } from '@/state/selectors/catalog-selectors';
 import { useAppState } from '@/components/providers/app-context';
 
 /** A number or short code gets the word "Table". A name with a word of its own stays as it is. */
 export function formatTableTitle(t: TFunction, table: Table | undefined): string {
-  if (!table) return t('common.unknownTable');
+  if (!table?.name) return t('common.unknownTable');
   return /\p{L}{3}/u.test(table.name) ? table.name : t('common.tableTitle', { name: table.name });
 }
 
@@ -16,9 +16,7 @@ export function useTableTitle(tableId: string): string {
   return formatTableTitle(t, table);
 }
 
-export function useRoomName(tableId: string): string | undefined {
-  return useAppState((state) => {
-    const table = selectTable(state, tableId);
-    return table && selectCatalogIndex(state).roomsById.get(table.roomId)?.name;
-  });
+export function useRoomName(tableId: string): string {
+  const { t } = useTranslation();
+  return useAppState((state) => selectRoom(state, tableId)?.name) ?? t('connection.otherRoom');
 }

@@ -33,6 +33,10 @@ export type Room = z.infer<typeof roomSchema>;
 export type Table = z.infer<typeof tableSchema>;
 export type Product = z.infer<typeof productSchema>;
 export type RecordCounts = Record<'rooms' | 'tables' | 'categories' | 'products', number>;
-/** `malformedCounts` is present if the client left out records that violate the protocol. */
-export type Catalog = z.infer<typeof catalogSchema> & { malformedCounts?: RecordCounts };
+export type Catalog = z.infer<typeof catalogSchema> & {
+  /** Present if the client left out records that violate the protocol. */
+  malformedCounts?: RecordCounts;
+  /** Tables of an earlier catalog that still had a receipt or a draft when this one loaded. */
+  deletedTables?: Table[];
+};
 export type Capability = 'tips' | 'transfer';

@@ -27,8 +27,11 @@ export type SentLine = ReceiptLine & {
 export type Order = {
   receiptId: string;
   tableId: string;
-  /** `new` is not on the register yet. `missing` has left it, and this device saw no event. */
-  status: 'new' | 'missing' | Receipt['state'];
+  /**
+   * `new` is not on the register yet. `missing` has left it, and this device saw no event.
+   * `malformed` is open there, but this device cannot read it.
+   */
+  status: 'new' | 'missing' | 'malformed' | Receipt['state'];
   isActive: boolean;
   receipt: Receipt | undefined;
   operation: PendingOp | undefined;

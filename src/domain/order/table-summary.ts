@@ -22,7 +22,8 @@ export type DeviceView = {
 };
 
 export type TableSummary = {
-  status: OrderStatus | 'free';
+  /** `malformed`: a receipt of the table is unreadable, so the total and counts are incomplete. */
+  status: OrderStatus | 'free' | 'malformed';
   openTotalCents: number;
   openReceiptCount: number;
   lineCount: number;

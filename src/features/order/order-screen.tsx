@@ -39,6 +39,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const receipt = (
     <ReceiptPane
       key={receiptId}
+      receiptId={receiptId}
       order={order}
       isClosedRemotely={isClosedRemotely}
       navigation={navigation}

@@ -8,6 +8,7 @@ import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import type { Table } from '@/domain/catalog/catalog';
 import { selectAlertOrders, selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { sizes, spacing } from '@/ui/tokens';
@@ -48,7 +49,8 @@ export function RoomsScreen() {
 
   function handleLongPress(table: Table) {
     const [order, secondOrder] = selectTableOrders(getState(), table.id);
-    if (secondOrder || order?.isActive === false) return handlePress(table);
+    const isMalformed = selectHasMalformedReceipt(getState(), table.id);
+    if (secondOrder || order?.isActive === false || isMalformed) return handlePress(table);
     resetTransientState();
     const receiptId = order?.receiptId ?? actions.startReceipt(table.id);
     openReceipt({ receiptId, origin: 'shortcut' }, 'add');
@@ -68,7 +70,7 @@ export function RoomsScreen() {
         {!hasCatalog && <RoomsPlaceholder />}
         {hasCatalog && isSearching && <TableSearchResults query={query} {...gridOptions} />}
         {hasCatalog && !isSearching && (
-          <RoomBrowser roomId={roomId} onSelectRoom={setRoomId} {...gridOptions} />
+          <RoomBrowser showsOtherTables roomId={roomId} onSelectRoom={setRoomId} {...gridOptions} />
         )}
         {result && !isSearching && (
           <View

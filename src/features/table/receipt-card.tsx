@@ -43,6 +43,9 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const origin = receipt
     ? `${t(`table.createdBy.${receipt.createdBy}`)} · ${age?.long}`
     : t('table.localOnly');
+  const inactiveCause = t(
+    order.status === 'malformed' ? 'connection.malformedReceipt.title' : 'table.closedRemotely',
+  );
   const continueAction = {
     label: t('table.continuePayment'),
     onPress: () => void openAfterSending({ receiptId }, 'pay'),
@@ -56,7 +59,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
             <View style={layout.fill}>
               <Text variant="strong">{title}</Text>
               <Text variant="caption" color="textSecondary">
-                {order.isActive ? origin : t('table.closedRemotely')}
+                {order.isActive ? origin : inactiveCause}
               </Text>
             </View>
             <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>

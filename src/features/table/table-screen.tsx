@@ -1,21 +1,41 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
-import { NotFoundScreen } from '@/components/navigation/fallback-screens';
+import { FallbackContent } from '@/components/navigation/fallback-screens';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useTableIdParam } from '@/components/navigation/route-params';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { calculateOpenCents } from '@/domain/order/table-summary';
+import { selectRoom } from '@/state/selectors/catalog-selectors';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { ReceiptCard } from './receipt-card';
+
+function UnlistedTableScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <FallbackContent>
+        <EmptyState
+          icon={MapPinOff}
+          title={t('connection.unlistedTable.title')}
+          message={t('connection.unlistedTable.message')}
+        />
+      </FallbackContent>
+    </Screen>
+  );
+}
 
 export function TableScreen() {
   const tableId = useTableIdParam();
@@ -25,16 +45,18 @@ export function TableScreen() {
   const { openReceipt } = useAppNavigation();
   const room = useRoomName(tableId);
   const orders = useAppState(useShallow((state) => selectTableOrders(state, tableId)));
-  const isFree = orders.length === 0;
+  const isListed = useAppState((state) => selectRoom(state, tableId) !== undefined);
+  const hasMalformedReceipt = useAppState((state) => selectHasMalformedReceipt(state, tableId));
+  const isFree = orders.length === 0 && !hasMalformedReceipt;
   const amount = formatMoney(sumBy(orders, calculateOpenCents));
 
-  if (isFree && room === undefined) return <NotFoundScreen />;
+  if (isFree && !isListed) return <UnlistedTableScreen />;
 
   return (
     <Screen>
       <TableHeader
         tableId={tableId}
-        subtitle={isFree ? room : t('table.openTotal', { room, amount })}
+        subtitle={isFree || hasMalformedReceipt ? room : t('table.openTotal', { room, amount })}
       />
       <ConnectionBanner />
       <ScreenContent>
@@ -45,18 +67,30 @@ export function TableScreen() {
             message={t('table.free.message')}
           />
         )}
+        {hasMalformedReceipt && (
+          <Banner
+            tone="error"
+            icon={TriangleAlert}
+            title={t('connection.malformedReceipt.title')}
+            message={t('connection.malformedReceipt.tableMessage')}
+          />
+        )}
         {orders.map((order, index) => (
           <ReceiptCard key={order.receiptId} order={order} receiptNumber={index + 1} />
         ))}
       </ScreenContent>
-      <ScreenFooter>
-        <Button
-          tone={isFree ? 'primary' : 'neutral'}
-          icon={Plus}
-          label={t('table.newReceipt')}
-          onPress={() => openReceipt({ receiptId: startReceipt(tableId), origin: 'table' }, 'add')}
-        />
-      </ScreenFooter>
+      {isListed && (
+        <ScreenFooter>
+          <Button
+            tone={isFree ? 'primary' : 'neutral'}
+            icon={Plus}
+            label={t('table.newReceipt')}
+            onPress={() =>
+              openReceipt({ receiptId: startReceipt(tableId), origin: 'table' }, 'add')
+            }
+          />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

@@ -3,18 +3,56 @@ import type { Translations } from '@/i18n/en/translations';
 export const connection: Translations['connection'] = {
   status: { live: 'Live', reconnecting: 'Verbindet', offline: 'Offline', demo: 'Demo' },
   statusLabel: 'Verbindung: {{status}}',
-  offlineTitle: 'Keine Verbindung zur Kasse',
-  catalogErrorTitle: 'Die Karte wurde nicht geladen',
-  lastUpdate: 'Stand {{time}}.',
-  draftsKept: 'Eingaben bleiben erhalten.',
-  tryNow: 'Jetzt versuchen',
-  errors: {
-    invalid_response: 'Die Antwort der Kasse ist für diese App nicht lesbar.',
-    response_too_large: 'Die Kasse sendet mehr Daten, als diese App annimmt.',
-    server_error: 'Die Kasse meldet einen Fehler. Bitte dort nachsehen.',
-    plugin_disabled: 'Das Mobil-Plugin ist aus. Bitte an der Kasse einschalten.',
-    too_many_attempts: 'Die Kasse bittet um eine Minute Geduld.',
-    wrong_register: 'Diese Adresse hat jetzt eine andere Kasse. In den Einstellungen neu koppeln.',
-    protocol_unsupported: 'Die Kasse braucht eine neuere Version dieser App.',
+  lastUpdate: 'Stand {{time}}',
+  unsent_one: '{{count}} Artikel nicht gesendet',
+  unsent_other: '{{count}} Artikel nicht gesendet',
+  tryNow: 'Verbinden',
+  pairAgain: 'Neu koppeln',
+  causes: {
+    unreachable: 'Keine Verbindung zur Kasse',
+    invalid_response: 'Die Antwort ist nicht lesbar',
+    response_too_large: 'Die Kasse sendet zu viele Daten',
+    server_error: 'Die Kasse meldet einen Fehler',
+    plugin_disabled: 'Das Mobil-Plugin ist aus',
+    too_many_attempts: 'Die Kasse ist ausgelastet',
+    wrong_register: 'Hier antwortet eine andere Kasse',
+    protocol_unsupported: 'Diese App ist zu alt für die Kasse',
+  },
+  steps: {
+    invalid_response:
+      'Ist dieses Gerät im WLAN der Kasse? Wenn ja, die Kasse neu starten oder neu koppeln.',
+    response_too_large: 'Alte Belege an der Kasse abschließen.',
+    server_error: 'Bitte dort nachsehen.',
+    plugin_disabled: 'Bitte an der Kasse einschalten.',
+    too_many_attempts: 'Bitte eine Minute warten.',
+    wrong_register: 'Ist dieses Gerät im richtigen WLAN? Wenn ja, neu koppeln.',
+    protocol_unsupported: 'Bitte die App aktualisieren.',
+  },
+  unreachableHelp: {
+    ios: 'WLAN prüfen und in den Systemeinstellungen „Lokales Netzwerk“ für diese App erlauben. Hat die Kasse eine neue Adresse, neu koppeln.',
+    android:
+      'WLAN prüfen und mobile Daten ausschalten. Hat die Kasse eine neue Adresse, neu koppeln.',
+  },
+  catalog: {
+    missingTitle: 'Die Karte wurde nicht geladen',
+    outdatedTitle: 'Die Karte ist nicht aktuell',
+    causes: {
+      unreachable: 'Das Laden wurde abgebrochen. Bitte näher zum WLAN gehen.',
+      invalid_response: 'Diese App kann sie nicht lesen. Bitte an der Kasse prüfen.',
+      response_too_large: 'Sie ist zu groß für diese App. Bitte an der Kasse kürzen.',
+      server_error: 'Die Kasse meldet einen Fehler. Bitte dort nachsehen.',
+    },
+  },
+  malformedReceipt: {
+    title: 'An der Kasse prüfen',
+    message:
+      'Diese App kann den Beleg nicht lesen. Er ist noch offen: Bitte an der Kasse ändern oder kassieren.',
+    tableMessage:
+      'Diese App kann einen Beleg dieses Tischs nicht lesen. Bitte an der Kasse ändern oder kassieren.',
+  },
+  otherRoom: 'Sonstige',
+  unlistedTable: {
+    title: 'Diesen Tisch gibt es nicht mehr',
+    message: 'Die Kasse führt ihn nicht mehr, und es ist nichts offen.',
   },
 };

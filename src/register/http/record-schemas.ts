@@ -26,7 +26,7 @@ const consistentReceiptSchema = receiptSchema.refine(
 );
 
 /** Accepts any value. */
-const malformedReceiptSchema = z
+const readableFieldsSchema = z
   .object({
     id: idSchema.nullable().catch(null),
     tableId: idSchema.nullable().catch(null),
@@ -45,7 +45,7 @@ function partitionReceipts(records: unknown[]): Pick<Snapshot, 'receipts' | 'mal
   for (const record of records) {
     const parsed = consistentReceiptSchema.safeParse(record);
     if (parsed.success) receipts.push(parsed.data);
-    else malformedReceipts.push(malformedReceiptSchema.parse(record));
+    else malformedReceipts.push(readableFieldsSchema.parse(record));
   }
   return malformedReceipts.length > 0 ? { receipts, malformedReceipts } : { receipts };
 }
@@ -72,7 +72,7 @@ export const malformedConflictSchema = conflictBodySchema.extend({
 const malformedReceiptEventSchema = z
   .object({
     type: z.literal('receipt.updated'),
-    receipt: malformedReceiptSchema.refine(({ id, sequenceNumber }) => id && sequenceNumber > 0),
+    receipt: readableFieldsSchema.refine(({ id, sequenceNumber }) => id && sequenceNumber > 0),
   })
   .transform(({ receipt }) => ({ type: 'receipt.malformed', receipt }) as const);
 

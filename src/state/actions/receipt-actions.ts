@@ -1,6 +1,7 @@
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
+import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
 import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
@@ -53,7 +54,8 @@ export function createReceiptActions(
     }
     const draft = getUnsentDraft(receiptId);
     if (!draft) return 'confirmed';
-    return draft.autoSendBlocker ? 'not_sent' : submitDraft(draft);
+    const isMalformed = selectIsReceiptMalformed(store.getState(), receiptId);
+    return draft.autoSendBlocker || isMalformed ? 'not_sent' : submitDraft(draft);
   }
 
   function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {

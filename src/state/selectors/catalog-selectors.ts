@@ -1,7 +1,15 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { sum } from 'es-toolkit/math/sum';
 import { weakMapMemoize } from 'reselect';
-import type { Capability, Catalog, Product, Table } from '@/domain/catalog/catalog';
+import type {
+  Capability,
+  Catalog,
+  Product,
+  RecordCounts,
+  Room,
+  Table,
+} from '@/domain/catalog/catalog';
 import type { AppState } from '@/state/app-state';
 
 function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
@@ -13,17 +21,21 @@ const buildCatalogIndex = weakMapMemoize((catalog: Catalog | null) => {
   const categories = sortBy(catalog?.categories ?? [], ['sort']);
   const tablesByRoomId = groupBy(catalog?.tables ?? [], (table) => table.roomId);
   const productsByCategoryId = groupBy(catalog?.products ?? [], (product) => product.categoryId);
+  const roomsById = indexById(rooms);
+  const tables = rooms.flatMap((room) => tablesByRoomId[room.id] ?? []);
   return {
     rooms,
     categories,
     /** All tables, room by room. */
-    tables: rooms.flatMap((room) => tablesByRoomId[room.id] ?? []),
+    tables,
     /** All products in menu order. */
     products: categories.flatMap((category) => productsByCategoryId[category.id] ?? []),
     tablesByRoomId,
     productsByCategoryId,
-    roomsById: indexById(rooms),
-    tablesById: indexById(catalog?.tables ?? []),
+    roomsById,
+    roomsByTableId: new Map(tables.map(({ id, roomId }) => [id, roomsById.get(roomId)])),
+    /** Includes the tables that no room shows. */
+    tablesById: indexById([...(catalog?.deletedTables ?? []), ...(catalog?.tables ?? [])]),
     productsById: indexById(catalog?.products ?? []),
   };
 });
@@ -37,10 +49,34 @@ export function selectTable(state: AppState, tableId: string): Table | undefined
   return selectCatalogIndex(state).tablesById.get(tableId);
 }
 
+/** Returns the room that shows the table, or undefined if the table or its room is gone. */
+export function selectRoom(state: AppState, tableId: string): Room | undefined {
+  return selectCatalogIndex(state).roomsByTableId.get(tableId);
+}
+
 export function selectProduct(state: AppState, productId: string): Product | undefined {
   return selectCatalogIndex(state).productsById.get(productId);
 }
 
 export function selectHasCapability(state: AppState, capability: Capability): boolean {
   return state.catalog?.capabilities.includes(capability) ?? false;
+}
+
+const countOmittedRecords = weakMapMemoize((catalog: Catalog): RecordCounts | null => {
+  const { tables, products } = buildCatalogIndex(catalog);
+  const malformed = catalog.malformedCounts ?? { rooms: 0, tables: 0, categories: 0, products: 0 };
+  const counts = {
+    ...malformed,
+    tables: malformed.tables + catalog.tables.length - tables.length,
+    products: malformed.products + catalog.products.length - products.length,
+  };
+  return sum(Object.values(counts)) > 0 ? counts : null;
+});
+
+/**
+ * Counts the catalog records that the app leaves out: the malformed ones, and the tables and
+ * products whose room or category is missing. Returns null if there is none.
+ */
+export function selectOmittedRecordCounts({ catalog }: AppState): RecordCounts | null {
+  return catalog && countOmittedRecords(catalog);
 }

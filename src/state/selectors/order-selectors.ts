@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { weakMapMemoize } from 'reselect';
 import { hasChanges } from '@/domain/order/draft';
 import { buildOrder, type Order } from '@/domain/order/order';
@@ -14,9 +15,16 @@ import {
 import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex } from './catalog-selectors';
 import { selectOperation } from './status-selectors';
+import { selectHasMalformedReceipt, selectIsReceiptMalformed } from './table-selectors';
 
 // Every argument is an object or undefined, so the caches hold no key strongly.
 const buildMemoizedOrder = weakMapMemoize(buildOrder);
+
+const markMalformed = weakMapMemoize((order: Order): Order => ({
+  ...order,
+  status: 'malformed',
+  isActive: false,
+}));
 
 const groupReceiptsByTableId = weakMapMemoize((receipts: AppState['receipts']) =>
   groupBy(Object.values(receipts), (receipt) => receipt.tableId),
@@ -24,12 +32,13 @@ const groupReceiptsByTableId = weakMapMemoize((receipts: AppState['receipts']) =
 
 /** The result keeps its identity until the receipt, its local changes or the catalog change. */
 export function selectOrder(state: AppState, receiptId: string): Order | null {
-  return buildMemoizedOrder(
+  const order = buildMemoizedOrder(
     selectCatalogIndex(state).productsById,
     state.receipts[receiptId] ?? state.closedReceipts[receiptId],
     state.localChanges.drafts[receiptId],
     selectOperation(state, receiptId),
   );
+  return order && selectIsReceiptMalformed(state, receiptId) ? markMalformed(order) : order;
 }
 
 function selectOrders(state: AppState, receiptIds: string[]): Order[] {
@@ -51,6 +60,10 @@ export function selectAlertOrders(state: AppState): Order[] {
   return selectLocallyChangedOrders(state).filter(
     (order) => order.unsentUnitCount > 0 || order.operation?.status === 'unknown',
   );
+}
+
+export function selectUnsentUnitCount(state: AppState): number {
+  return sumBy(selectLocallyChangedOrders(state), (order) => order.unsentUnitCount);
 }
 
 /** A table's receipts, oldest first, then its local-only orders. Compare the result shallowly. */
@@ -75,11 +88,6 @@ export function selectOrderStatus(state: AppState, order: Order): OrderStatus {
 
 /** Compare the result shallowly. */
 export function selectTableSummary(state: AppState, tableId: string): TableSummary {
-  return summarizeTable(selectTableOrders(state, tableId), selectDeviceView(state));
-}
-
-export function selectOccupiedTableCount(state: AppState, roomId: string): number {
-  const receiptsByTableId = groupReceiptsByTableId(state.receipts);
-  const tables = selectCatalogIndex(state).tablesByRoomId[roomId] ?? [];
-  return tables.filter((table) => receiptsByTableId[table.id]).length;
+  const summary = summarizeTable(selectTableOrders(state, tableId), selectDeviceView(state));
+  return selectHasMalformedReceipt(state, tableId) ? { ...summary, status: 'malformed' } : summary;
 }

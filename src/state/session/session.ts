@@ -53,6 +53,11 @@ export function openSession(
     if (!statusError && !isClosed) onUnauthorized();
   }
 
+  function restartSync() {
+    writer.clearFailures();
+    syncLoop.restartSync();
+  }
+
   function suspendSession() {
     syncLoop.stopSync();
     // A suspended retry would resume at any later time, possibly on another network.
@@ -73,7 +78,7 @@ export function openSession(
     client,
     writer,
     sendLabel: labelSync.sendLabel,
-    restartSync: syncLoop.restartSync,
+    restartSync,
     suspendSession,
     closeSession,
   };

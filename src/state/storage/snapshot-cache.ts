@@ -41,6 +41,7 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
       catalog: cachedCatalog.catalog,
       epoch: snapshot.epoch,
       receipts: keyBy(snapshot.receipts, (receipt) => receipt.id),
+      malformedReceipts: snapshot.malformedReceipts,
       lastResponseTimeMs: snapshot.lastResponseTimeMs,
       clockOffsetMs: snapshot.clockOffsetMs,
     });
@@ -49,13 +50,15 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
   function saveSnapshot() {
     cancelSave?.();
     cancelSave = null;
-    const { epoch, receipts, syncStatus, lastResponseTimeMs, clockOffsetMs } = store.getState();
+    const { epoch, receipts, malformedReceipts, syncStatus, lastResponseTimeMs, clockOffsetMs } =
+      store.getState();
     const timeMs = syncStatus === 'live' ? clock.getTimeMs() : lastResponseTimeMs;
     if (epoch === null || timeMs === null) return;
     saveData(SNAPSHOT_CACHE, {
       registerId,
       epoch,
       receipts: Object.values(receipts),
+      malformedReceipts,
       lastResponseTimeMs: timeMs,
       clockOffsetMs,
     });

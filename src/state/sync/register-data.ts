@@ -1,9 +1,11 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { match } from 'ts-pattern';
+import type { RegisterEvent } from '@/register/events';
 import type { Receipt } from '@/domain/order/receipt';
-import type { Snapshot } from '@/domain/snapshot';
+import type { MalformedReceipt, Snapshot } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 import { detectConflicts } from '@/state/writes/conflict-detection';
-import { mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
+import { mergeMalformedReceipt, mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
 import type { StoreContext } from '@/state/store-context';
 import { disableAutoSend } from '@/state/storage/local-changes-repository';
 
@@ -13,19 +15,27 @@ const CLOSED_RECEIPT_RETENTION_MS = 60_000;
 /** Smaller differences are network jitter, and must not cause a render. */
 const CLOCK_OFFSET_TOLERANCE_MS = 10_000;
 
-export function applyReceipts(context: StoreContext, receipts: readonly Receipt[]): void {
+export function applyReceipts(
+  context: StoreContext,
+  receipts: readonly Receipt[],
+  malformedReceipts: readonly MalformedReceipt[] = [],
+): void {
   for (const receipt of receipts) {
     const changes = mergeReceipt(context.store.getState(), receipt);
+    if (changes) context.store.setState(changes);
+  }
+  for (const receipt of malformedReceipts) {
+    const changes = mergeMalformedReceipt(context.store.getState(), receipt);
     if (changes) context.store.setState(changes);
   }
   detectConflicts(context);
 }
 
-export function applyUiRelease({ store }: StoreContext, uiRelease: UiRelease | null): void {
+function applyUiRelease({ store }: StoreContext, uiRelease: UiRelease | null): void {
   if (!isEqual(uiRelease, store.getState().uiRelease)) store.setState({ uiRelease });
 }
 
-export function applyServerTime({ store, services }: StoreContext, serverTime: string): void {
+function applyServerTime({ store, services }: StoreContext, serverTime: string): void {
   const state = store.getState();
   const serverTimeMs = Date.parse(serverTime);
   const clockOffsetMs = serverTimeMs - services.clock.getTimeMs();
@@ -44,7 +54,7 @@ export function applyServerTime({ store, services }: StoreContext, serverTime: s
   if (closedReceipts) store.setState({ closedReceipts });
 }
 
-export function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
+function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
   const { store, localChangesRepository, showNotice } = context;
   const previous = store.getState();
   const replica = mergeSnapshot(previous, snapshot);
@@ -57,4 +67,16 @@ export function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
   detectConflicts(context);
   applyUiRelease(context, snapshot.uiRelease);
   applyServerTime(context, snapshot.serverTime);
+}
+
+export function applyRegisterEvent(context: StoreContext, event: RegisterEvent): void {
+  match(event)
+    .with({ type: 'heartbeat' }, ({ serverTime }) => applyServerTime(context, serverTime))
+    .with({ type: 'receipt.updated' }, ({ receipt }) => applyReceipts(context, [receipt]))
+    .with({ type: 'receipt.malformed' }, ({ receipt }) => applyReceipts(context, [], [receipt]))
+    .with({ type: 'snapshot' }, ({ snapshot }) => applySnapshot(context, snapshot))
+    .with({ type: 'ui.updated' }, ({ uiRelease }) => applyUiRelease(context, uiRelease))
+    // The catalog loader handles this event.
+    .with({ type: 'catalog.updated' }, () => {})
+    .exhaustive();
 }

@@ -1,22 +1,76 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
+import { omit } from 'es-toolkit/object/omit';
 import { isReceiptActive, type Receipt } from '@/domain/order/receipt';
-import type { Snapshot } from '@/domain/snapshot';
+import type { MalformedReceipt, Snapshot } from '@/domain/snapshot';
 import { EMPTY_REPLICA, type Replica } from '@/state/app-state';
 
 // Responses, polls and events race. For one receipt, the higher sequenceNumber wins.
 
-function getKnownSequenceNumber(replica: Replica, receiptId: string): number {
-  const known = replica.receipts[receiptId] ?? replica.closedReceipts[receiptId];
+function findKnownReceipt(replica: Replica, receiptId: string | null) {
+  if (receiptId === null) return undefined;
+  return (
+    replica.malformedReceipts.find(({ id }) => id === receiptId) ??
+    replica.receipts[receiptId] ??
+    replica.closedReceipts[receiptId]
+  );
+}
+
+function getKnownSequenceNumber(replica: Replica, receiptId: string | null): number {
+  const known = findKnownReceipt(replica, receiptId);
   return Math.max(known?.sequenceNumber ?? -1, replica.snapshotSequenceNumber);
+}
+
+/** Keeps the identity of `malformedReceipts` if it lacks `receiptId`. */
+function removeMalformedReceipt({ malformedReceipts }: Replica, receiptId: string) {
+  const remaining = malformedReceipts.filter(({ id }) => id !== receiptId);
+  return remaining.length < malformedReceipts.length ? remaining : malformedReceipts;
+}
+
+/** A receipt whose tableId is unreadable stays on its last known table. */
+function fillTableId(replica: Replica, receipt: MalformedReceipt): MalformedReceipt {
+  const tableId = receipt.tableId ?? findKnownReceipt(replica, receipt.id)?.tableId ?? null;
+  return { ...receipt, tableId };
 }
 
 /** Returns the fields of `replica` that `receipt` changes, or null if it is outdated. */
 export function mergeReceipt(replica: Replica, receipt: Receipt): Partial<Replica> | null {
   if (receipt.sequenceNumber <= getKnownSequenceNumber(replica, receipt.id)) return null;
+  const malformedReceipts = removeMalformedReceipt(replica, receipt.id);
   const receipts = { ...replica.receipts, [receipt.id]: receipt };
-  if (isReceiptActive(receipt)) return { receipts };
+  if (isReceiptActive(receipt)) return { receipts, malformedReceipts };
   delete receipts[receipt.id];
-  return { receipts, closedReceipts: { ...replica.closedReceipts, [receipt.id]: receipt } };
+  const closedReceipts = { ...replica.closedReceipts, [receipt.id]: receipt };
+  return { receipts, malformedReceipts, closedReceipts };
+}
+
+/** Like mergeReceipt. It removes the last valid version, whose lines and total are outdated. */
+export function mergeMalformedReceipt(
+  replica: Replica,
+  receipt: MalformedReceipt,
+): Partial<Replica> | null {
+  const { id, sequenceNumber } = receipt;
+  if (id === null || sequenceNumber <= getKnownSequenceNumber(replica, id)) return null;
+  return {
+    receipts: omit(replica.receipts, [id]),
+    malformedReceipts: [...removeMalformedReceipt(replica, id), fillTableId(replica, receipt)],
+  };
+}
+
+/** A record without an id may be any known receipt of its table that `snapshot` lacks. */
+function listUnidentifiedReceipts(replica: Replica, snapshot: Snapshot): MalformedReceipt[] {
+  const { receipts, malformedReceipts = [] } = snapshot;
+  const recordsWithoutId = malformedReceipts.filter(({ id }) => id === null);
+  if (recordsWithoutId.length === 0) return [];
+  const listedIds = new Set([...receipts, ...malformedReceipts].map(({ id }) => id));
+  return [
+    ...Object.values(replica.receipts),
+    ...replica.malformedReceipts.filter(({ isActive }) => isActive),
+  ]
+    .filter(({ id }) => !listedIds.has(id))
+    .filter((known) =>
+      recordsWithoutId.some(({ tableId }) => !tableId || tableId === known.tableId),
+    )
+    .map(({ id, tableId, sequenceNumber }) => ({ id, tableId, sequenceNumber, isActive: true }));
 }
 
 /** Returns `current` updated by `snapshot`, or null if the snapshot is outdated. */
@@ -24,7 +78,7 @@ export function mergeSnapshot(current: Replica, snapshot: Snapshot): Replica | n
   const replica = current.epoch === snapshot.epoch ? current : EMPTY_REPLICA;
   if (snapshot.sequenceNumber < replica.snapshotSequenceNumber) return null;
 
-  const isNewerLocally = ({ id }: Receipt) =>
+  const isNewerLocally = ({ id }: Pick<MalformedReceipt, 'id'>) =>
     getKnownSequenceNumber(replica, id) > snapshot.sequenceNumber;
   // An unchanged receipt keeps its identity, so its subscribers do not render again.
   const reuseReceipt = (receipt: Receipt) => {
@@ -35,11 +89,18 @@ export function mergeSnapshot(current: Replica, snapshot: Snapshot): Replica | n
     ...snapshot.receipts.filter((receipt) => !isNewerLocally(receipt)).map(reuseReceipt),
     ...Object.values(replica.receipts).filter(isNewerLocally),
   ];
+  const malformedReceipts = [
+    ...[...(snapshot.malformedReceipts ?? []), ...listUnidentifiedReceipts(replica, snapshot)]
+      .filter((receipt) => !isNewerLocally(receipt))
+      .map((receipt) => fillTableId(replica, receipt)),
+    ...replica.malformedReceipts.filter(isNewerLocally),
+  ];
 
   return {
     epoch: snapshot.epoch,
     snapshotSequenceNumber: snapshot.sequenceNumber,
     receipts: keyBy(receipts, (receipt) => receipt.id),
+    malformedReceipts,
     closedReceipts: replica.closedReceipts,
   };
 }

@@ -3,17 +3,35 @@ import type { CancelTimer } from '@/platform/clock';
 import type { RegisterEvent } from '@/register/events';
 import type { RegisterClient } from '@/register/register-client';
 import type { SyncError } from '@/state/app-state';
+import { verifyRegister } from '@/state/session/verify-register';
+import type { StoreContext } from '@/state/store-context';
+import { createBackoff } from './backoff';
 import { createCatalogLoader } from './catalog-loader';
 import { createConnectionMonitor } from './connection-monitor';
-import { applyReceipts, applyServerTime, applySnapshot, applyUiRelease } from './register-data';
-import type { StoreContext } from '@/state/store-context';
+import { applyRegisterEvent } from './register-data';
+import { consumeEventStream } from './stream-consumer';
 import { getSyncError } from './sync-error';
-import { verifyRegister } from '@/state/session/verify-register';
 
-const STREAM_IDLE_TIMEOUT_MS = 2000;
 const POLL_INTERVAL_MS = 2000;
-const INITIAL_BACKOFF_MS = 1000;
-const MAX_BACKOFF_MS = 15_000;
+
+/**
+ * Each state makes one request or waits, so a poll never competes with the stream.
+ *
+ * verifying   -> its `next` state; backing_off after an error
+ * streaming   -> waiting, once the stream has ended
+ * waiting     -> verifying and polling, POLL_INTERVAL_MS after the previous poll
+ * polling     -> streaming if streamBackoff allows it, else waiting; backing_off after an error
+ * backing_off -> verifying, then streaming if streamBackoff allows it, else polling
+ * any state   -> stopped, by stopSync or by a 401 to a poll
+ */
+type RunningState =
+  | { name: 'verifying'; next: 'streaming' | 'polling' }
+  | { name: 'streaming' }
+  | { name: 'waiting' }
+  | { name: 'polling' }
+  | { name: 'backing_off'; error: SyncError };
+
+type SyncState = RunningState | { name: 'stopped' };
 
 type SyncLoopOptions = {
   client: RegisterClient;
@@ -26,140 +44,119 @@ type SyncLoopOptions = {
 
 /** Keeps the store equal to the register: an event stream, with polls while the stream is down. */
 export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) {
-  const { store, services } = context;
   const { client, registerId } = options;
+  const { clock } = context.services;
   const monitor = createConnectionMonitor(context, options.onOffline);
-  const catalogLoader = createCatalogLoader(store, client);
-  let loopController: AbortController | undefined;
-  let streamController: AbortController | undefined;
-  let pollController: AbortController | undefined;
+  const catalogLoader = createCatalogLoader(context, client);
+  const connectionBackoff = createBackoff(clock);
+  const streamBackoff = createBackoff(clock);
+  let controller: AbortController | undefined;
   let cancelDelay: CancelTimer | undefined;
+  /** Resolves when the next poll may start. */
+  let pollDelay = Promise.resolve();
   let etag: string | null = null;
 
   /** Cancels the previous delay. A cancelled delay never resolves. */
-  function waitForDelay(delayMs: number) {
+  function startDelay(delayMs: number) {
     cancelDelay?.();
     return new Promise<void>((resolve) => {
-      cancelDelay = services.clock.startTimer(delayMs, resolve);
+      cancelDelay = clock.startTimer(delayMs, resolve);
     });
   }
 
-  function applyRegisterEvent(event: RegisterEvent) {
-    match(event)
-      .with({ type: 'heartbeat' }, ({ serverTime }) => applyServerTime(context, serverTime))
-      .with({ type: 'receipt.updated' }, ({ receipt }) => applyReceipts(context, [receipt]))
-      .with({ type: 'receipt.malformed' }, () => streamController?.abort())
-      .with({ type: 'snapshot' }, ({ snapshot }) => {
-        applySnapshot(context, snapshot);
-        catalogLoader.setRemoteVersion(snapshot.catalogVersion);
-      })
-      .with({ type: 'catalog.updated' }, ({ catalogVersion }) =>
-        catalogLoader.setRemoteVersion(catalogVersion),
-      )
-      .with({ type: 'ui.updated' }, ({ uiRelease }) => applyUiRelease(context, uiRelease))
-      .exhaustive();
+  function applyEvent(event: RegisterEvent) {
+    applyRegisterEvent(context, event);
+    catalogLoader.trackRemoteVersion(event);
   }
 
   function handleResponse(signal: AbortSignal) {
+    connectionBackoff.clearFailures();
     monitor.reportResponse();
     void catalogLoader.loadIfOutdated(signal);
     options.onResponse();
   }
 
-  /** No sequenceNumber orders catalogVersion and uiRelease, so a stream supersedes the polls. */
-  function discardPolls() {
-    pollController?.abort();
-    etag = null;
+  async function verifyAddress(next: SyncState, signal: AbortSignal): Promise<SyncState> {
+    const error = await verifyRegister(client, registerId, signal);
+    if (signal.aborted) return { name: 'stopped' };
+    if (!error) return next;
+    // An unidentified machine has answered, and a write would send it the token.
+    if (error !== 'unreachable' && error !== 'timeout') monitor.enterOffline();
+    return { name: 'backing_off', error };
   }
 
-  /** Resolves when the stream ends: with null if it delivered an event. */
-  async function consumeEventStream(signal: AbortSignal): Promise<SyncError | null> {
-    const controller = new AbortController();
-    streamController = controller;
-    const startIdleTimer = () =>
-      services.clock.startTimer(STREAM_IDLE_TIMEOUT_MS, () => controller.abort());
-    let cancelIdleTimer = startIdleTimer();
-    let streamEpoch = store.getState().epoch;
-    let hasDelivered = false;
-
-    const error = await client.streamEvents((event) => {
-      // A poll has found another epoch, so this stream may describe the lost state.
-      if (store.getState().epoch !== streamEpoch) controller.abort();
-      if (controller.signal.aborted) return;
-      if (!hasDelivered) discardPolls();
-      cancelIdleTimer();
-      cancelIdleTimer = startIdleTimer();
-      applyRegisterEvent(event);
-      streamEpoch = store.getState().epoch;
-      hasDelivered = true;
-      handleResponse(signal);
-    }, controller.signal);
-
-    cancelIdleTimer();
-    if (!hasDelivered) return getSyncError(error);
-    if (!signal.aborted) monitor.reportInterruption();
-    return null;
+  /** The cause of the stream's end is not reported: if it lasts, the next poll has it too. */
+  async function consumeStream(signal: AbortSignal): Promise<SyncState> {
+    const eventCount = await consumeEventStream(client, {
+      clock,
+      signal,
+      onProgress: monitor.reportProgress,
+      onEvent(event) {
+        etag = null;
+        applyEvent(event);
+        handleResponse(signal);
+      },
+    });
+    if (signal.aborted) return { name: 'stopped' };
+    if (eventCount > 0) monitor.reportInterruption();
+    // The first event is the snapshot. A stream that ends there would only repeat its download.
+    if (eventCount > 1) streamBackoff.clearFailures();
+    else streamBackoff.recordFailure();
+    return { name: 'waiting' };
   }
 
-  async function pollSnapshot(signal: AbortSignal): Promise<SyncError | null> {
-    const controller = new AbortController();
-    pollController = controller;
-    const result = await client.getSnapshot(etag, controller.signal);
-    if (controller.signal.aborted) return null;
-    if (!result.ok) return getSyncError(result.error);
+  async function waitForPollInterval(): Promise<SyncState> {
+    await pollDelay;
+    return { name: 'verifying', next: 'polling' };
+  }
+
+  async function pollSnapshot(signal: AbortSignal): Promise<SyncState> {
+    pollDelay = startDelay(POLL_INTERVAL_MS);
+    const result = await client.getSnapshot(etag, signal, monitor.reportProgress);
+    if (signal.aborted) return { name: 'stopped' };
+    if (!result.ok && result.error.type === 'unauthorized') {
+      options.onUnauthorized();
+      return { name: 'stopped' };
+    }
+    if (!result.ok) return { name: 'backing_off', error: getSyncError(result.error) };
     if (result.value) {
       etag = result.value.etag;
-      applyRegisterEvent({ type: 'snapshot', snapshot: result.value.snapshot });
+      applyEvent({ type: 'snapshot', snapshot: result.value.snapshot });
     }
     handleResponse(signal);
-    return null;
+    return streamBackoff.canRetry() ? { name: 'streaming' } : { name: 'waiting' };
   }
 
-  /** Resolves with null if the stream or the poll delivered data. */
-  async function attemptConnection(signal: AbortSignal, isFirstAttempt: boolean) {
-    const statusError = await verifyRegister(client, registerId, signal);
-    if (signal.aborted) return null;
-    if (statusError) {
-      // An unidentified machine has answered, and a write would send it the token.
-      if (statusError !== 'unreachable' && statusError !== 'timeout') monitor.enterOffline();
-      return statusError;
-    }
-    if (isFirstAttempt) {
-      // A stream starts with a snapshot, so a poll is needed only if the stream fails.
-      const streamError = await consumeEventStream(signal);
-      return streamError && !signal.aborted ? pollSnapshot(signal) : null;
-    }
-    const [streamError, pollError] = await Promise.all([
-      consumeEventStream(signal),
-      pollSnapshot(signal),
-    ]);
-    return streamError && pollError;
+  async function waitForBackoff(error: SyncError): Promise<SyncState> {
+    monitor.reportError(error);
+    pollDelay = startDelay(connectionBackoff.recordFailure());
+    await pollDelay;
+    return { name: 'verifying', next: streamBackoff.canRetry() ? 'streaming' : 'polling' };
+  }
+
+  /** Resolves with the next state. */
+  function runState(state: RunningState, signal: AbortSignal): Promise<SyncState> {
+    return match(state)
+      .with({ name: 'verifying' }, ({ next }) => verifyAddress({ name: next }, signal))
+      .with({ name: 'streaming' }, () => consumeStream(signal))
+      .with({ name: 'waiting' }, waitForPollInterval)
+      .with({ name: 'polling' }, () => pollSnapshot(signal))
+      .with({ name: 'backing_off' }, ({ error }) => waitForBackoff(error))
+      .exhaustive();
   }
 
   async function runLoop(signal: AbortSignal) {
-    let backoffMs = INITIAL_BACKOFF_MS;
-    for (let attemptIndex = 0; !signal.aborted; attemptIndex += 1) {
-      const pollInterval = waitForDelay(POLL_INTERVAL_MS);
-      const error = await attemptConnection(signal, attemptIndex === 0);
-      if (signal.aborted) return;
-      if (error === 'unauthorized') return options.onUnauthorized();
-      if (error) {
-        monitor.reportInterruption();
-        monitor.reportError(error);
-        await waitForDelay(backoffMs);
-        backoffMs = Math.min(backoffMs * 2, MAX_BACKOFF_MS);
-      } else {
-        backoffMs = INITIAL_BACKOFF_MS;
-        await pollInterval;
-      }
-    }
+    let state: SyncState = { name: 'verifying', next: 'streaming' };
+    while (state.name !== 'stopped' && !signal.aborted) state = await runState(state, signal);
   }
 
   function stopSync() {
-    loopController?.abort();
-    streamController?.abort();
-    pollController?.abort();
+    controller?.abort();
     cancelDelay?.();
+    pollDelay = Promise.resolve();
+    connectionBackoff.clearFailures();
+    streamBackoff.clearFailures();
+    catalogLoader.clearFailures();
     monitor.stopMonitoring();
   }
 
@@ -169,9 +166,9 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     /** Connects at once. Writes wait until the new connection has delivered a snapshot. */
     restartSync() {
       stopSync();
-      loopController = new AbortController();
+      controller = new AbortController();
       monitor.startMonitoring();
-      void runLoop(loopController.signal);
+      void runLoop(controller.signal);
     },
   };
 }

@@ -3,6 +3,7 @@ import { listCountedParts, type PaymentDraft } from '@/domain/payment/payment-dr
 import { findOperation } from '@/domain/pending-op';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { EMPTY_REPLICA } from '@/state/app-state';
+import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
 
@@ -46,17 +47,20 @@ function orphanPaymentDraft(
 
 /** Detects drafts and payment drafts whose receipt another device has changed or closed. */
 export function detectConflicts(context: StoreContext): void {
-  const { localChanges, receipts, snapshotSequenceNumber } = context.store.getState();
+  const state = context.store.getState();
+  const { localChanges, receipts, snapshotSequenceNumber } = state;
   // Until the first snapshot, `receipts` is empty or cached, and can be older than `localChanges`.
   if (snapshotSequenceNumber === EMPTY_REPLICA.snapshotSequenceNumber) return;
-  // While an operation is pending, a change to its receipt may be its own effect.
-  const isSettled = ({ receiptId }: { receiptId: string }) =>
-    !findOperation(localChanges.operations, receiptId);
+  // While an operation is pending, a change to its receipt may be its own effect. A malformed
+  // receipt is absent from `receipts`, but still open.
+  const isComparable = ({ receiptId }: { receiptId: string }) =>
+    !findOperation(localChanges.operations, receiptId) &&
+    !selectIsReceiptMalformed(state, receiptId);
 
-  for (const draft of Object.values(localChanges.drafts).filter(isSettled)) {
+  for (const draft of Object.values(localChanges.drafts).filter(isComparable)) {
     detectDraftConflict(context, draft, receipts[draft.receiptId]);
   }
-  for (const draft of Object.values(localChanges.paymentDrafts).filter(isSettled)) {
+  for (const draft of Object.values(localChanges.paymentDrafts).filter(isComparable)) {
     if (!receipts[draft.receiptId]) orphanPaymentDraft(context, draft);
   }
 }

@@ -73,7 +73,7 @@ export function applyConfirmation(
       addNotice(localChanges, operation, { type: 'order_not_printed', receiptId, tableId });
     }
   });
-  applyReceipts(context, response.receipts);
+  applyReceipts(context, response.receipts, response.malformedReceipts);
 
   if (operation.kind !== 'lines') return;
   localChangesRepository.recordOrder(operation.payload.additions);

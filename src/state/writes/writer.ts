@@ -5,6 +5,7 @@ import type { RegisterResult } from '@/register/errors';
 import type { RegisterClient } from '@/register/register-client';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { recordConfirmation, recordRejection, recordSubmission } from './own-writes';
+import { createBackoff } from '@/state/sync/backoff';
 import { applyConfirmation, applyConflict, applyRefusal } from './write-results';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
@@ -42,8 +43,11 @@ export function createWriter(
 ) {
   const { store, services, localChangesRepository } = context;
   const requestsByOperationId = new Map<string, ActiveRequest>();
+  const resolveBackoff = createBackoff(services.clock);
 
   function markUnknown(operation: PendingOp): WriteOutcome {
+    // The first resolve call of a write does not wait for the failures of an earlier one.
+    if (operation.status === 'sending') resolveBackoff.clearFailures();
     localChangesRepository.updateChanges((localChanges) => {
       const stored = localChanges.operations.find(({ id }) => id === operation.id);
       if (stored) stored.status = 'unknown';
@@ -88,7 +92,16 @@ export function createWriter(
     return outcome;
   }
 
+  async function resolveOperation(operation: PendingOp) {
+    const outcome = await startRequest(operation, 'resolveWrite');
+    // While the device cannot write, the sync loop's own backoff applies.
+    if (outcome === 'unknown' && selectCanWrite(store.getState())) resolveBackoff.recordFailure();
+    else resolveBackoff.clearFailures();
+  }
+
   return {
+    clearFailures: resolveBackoff.clearFailures,
+
     async submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
       const state = store.getState();
       if (!selectCanWrite(state) || state.epoch === null) return 'not_sent';
@@ -118,12 +131,14 @@ export function createWriter(
 
     /** Asks for the result of each operation that has no request in flight. Sends none again. */
     resolvePendingOperations() {
+      if (!resolveBackoff.canRetry()) return;
       for (const operation of store.getState().localChanges.operations) {
-        if (!requestsByOperationId.has(operation.id)) void startRequest(operation, 'resolveWrite');
+        if (!requestsByOperationId.has(operation.id)) void resolveOperation(operation);
       }
     },
 
     abortRequests() {
+      resolveBackoff.clearFailures();
       for (const { controller } of requestsByOperationId.values()) controller.abort();
     },
   };

@@ -72,7 +72,7 @@ export const ADD_ITEMS_SCENARIOS = [
       await openAddItems(driver);
       await driver.simulator.close();
       await addProducts(driver, ['lager', 'lager']);
-      await driver.waitForText(driver.t('connection.offlineTitle'));
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
     },
   },
 ].map((scenario) => ({ screen: 'add-items', ...scenario }));

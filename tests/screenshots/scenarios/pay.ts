@@ -130,7 +130,7 @@ export const PAY_SCENARIOS = [
     async enterState({ t, openPay, disconnectRegister, waitForText }) {
       await openPay('cash');
       await disconnectRegister();
-      await waitForText(t('connection.offlineTitle'));
+      await waitForText(t('connection.causes.unreachable'));
     },
   },
   {

@@ -103,7 +103,7 @@ export const RECEIPT_SCENARIOS = [
     async enterState(driver) {
       await enterDraft(driver);
       await driver.simulator.close();
-      await driver.waitForText(driver.t('connection.offlineTitle'));
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
     },
   },
   {

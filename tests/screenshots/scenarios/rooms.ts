@@ -59,7 +59,7 @@ export const ROOMS_SCENARIOS = [
     async enterState(driver) {
       await waitForTables(driver);
       await driver.simulator.close();
-      await driver.waitForText(driver.t('connection.offlineTitle'));
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
     },
   },
   {

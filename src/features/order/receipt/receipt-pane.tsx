@@ -1,10 +1,13 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
+import { useAppState } from '@/components/providers/app-context';
 import { getClosureCause, hasLines, type Order } from '@/domain/order/order';
+import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
@@ -63,18 +66,46 @@ function InactiveContent({ order, isClosedRemotely, onEdit }: ContentProps) {
   );
 }
 
+function MalformedContent({ order, onEdit }: ContentProps) {
+  const { t } = useTranslation();
+  const notice = {
+    tone: 'error',
+    icon: TriangleAlert,
+    title: t('connection.malformedReceipt.title'),
+    message: t('connection.malformedReceipt.message'),
+  } as const;
+  return (
+    <>
+      <ConnectionBanner />
+      {order && hasLines(order) ? (
+        <>
+          <ScreenBanner {...notice} />
+          <ReceiptList order={order} onEdit={onEdit} />
+        </>
+      ) : (
+        <ScreenContent>
+          <EmptyState {...notice} />
+        </ScreenContent>
+      )}
+    </>
+  );
+}
+
 export function ReceiptPane({
+  receiptId,
   navigation,
   ...contentProps
-}: ContentProps & { navigation: OrderNavigation }) {
+}: ContentProps & { receiptId: string; navigation: OrderNavigation }) {
   const { order, onEdit } = contentProps;
+  const isMalformed = useAppState((state) => selectIsReceiptMalformed(state, receiptId));
+  const Content = isMalformed ? MalformedContent : InactiveContent;
   return (
     <>
       <View style={layout.readableColumn}>
         {order?.isActive ? (
           <ActiveContent order={order} onEdit={onEdit} />
         ) : (
-          <InactiveContent {...contentProps} />
+          <Content {...contentProps} />
         )}
       </View>
       {order?.isActive ? (

@@ -1,0 +1,40 @@
+import type { Clock } from '@/platform/clock';
+import type { RegisterEvent } from '@/register/events';
+import type { RegisterClient } from '@/register/register-client';
+import { createProgressTimeout, IDLE_TIMEOUT_MS } from './progress-timeout';
+
+type StreamOptions = {
+  clock: Clock;
+  signal: AbortSignal;
+  onEvent(event: RegisterEvent): void;
+  onProgress(): void;
+};
+
+/** Resolves with the number of events when the stream ends or times out, or `signal` aborts. */
+export async function consumeEventStream(
+  client: RegisterClient,
+  { clock, signal, onEvent, onProgress }: StreamOptions,
+): Promise<number> {
+  const controller = new AbortController();
+  const closeStream = () => controller.abort();
+  const idleTimeout = createProgressTimeout(clock, IDLE_TIMEOUT_MS, closeStream);
+  let eventCount = 0;
+
+  function handleEvent(event: RegisterEvent) {
+    eventCount += 1;
+    idleTimeout.restartTimeout();
+    onEvent(event);
+  }
+
+  function handleProgress() {
+    idleTimeout.reportProgress();
+    onProgress();
+  }
+
+  signal.addEventListener('abort', closeStream);
+  idleTimeout.restartTimeout();
+  await client.streamEvents(handleEvent, controller.signal, handleProgress);
+  idleTimeout.cancelTimeout();
+  signal.removeEventListener('abort', closeStream);
+  return eventCount;
+}
