@@ -14,7 +14,7 @@ test('refuses a note for a line that has been sent meanwhile', async () => {
   const [{ id: lineId }] = phone.getOrder(receiptId).unsentLines;
   await waitForResult(phone.actions.sendDraft(receiptId));
 
-  const edit = { qty: 1, note: 'Nut allergy', noteScope: 'all' };
+  const edit = { qty: 1, note: 'Nut allergy', scope: 'all' };
   expect(phone.actions.editUnsentLine(receiptId, lineId, edit)).toBe(false);
 });
 
@@ -46,7 +46,7 @@ test('refuses an edit of a line whose Send is in flight', async () => {
   const receiptId = phone.startDraft('t-1', 'burger');
   const [{ id: lineId }] = phone.getOrder(receiptId).unsentLines;
   void phone.actions.sendDraft(receiptId);
-  const edit = { qty: 2, note: '', noteScope: 'all' };
+  const edit = { qty: 2, note: '', scope: 'all' };
 
   expect(phone.actions.editUnsentLine(receiptId, lineId, edit)).toBe(false);
 });

@@ -148,7 +148,7 @@ test('prints only the second of two equal products, with its note', async () => 
   await waitForResult(phone.actions.sendDraft(receiptId));
   phone.addUnits(receiptId, 'schnitzel');
   const [{ id }] = phone.getOrder(receiptId).unsentLines;
-  phone.actions.editUnsentLine(receiptId, id, { qty: 1, note: 'no onion', noteScope: 'all' });
+  phone.actions.editUnsentLine(receiptId, id, { qty: 1, note: 'no onion', scope: 'all' });
   await waitForResult(phone.actions.sendDraft(receiptId));
 
   expect(formatLines(operator.getReceipt(receiptId).lines)).toEqual([

@@ -19,7 +19,9 @@ function addUnit(waiter, { receiptId }) {
 }
 
 function removeUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
-  const line = random.drawItem(unsentLines.filter(({ qty, note }) => qty > 0 && note === ''));
+  const line = random.drawItem(
+    unsentLines.filter(({ qty, note, sourceLineId }) => qty > 0 && note === '' && !sourceLineId),
+  );
   if (!line) return;
   unitOracle.recordRemoval([{ ...line, qty: 1 }]);
   callAction('removeProductUnit', receiptId, line.productId);
@@ -28,7 +30,7 @@ function removeUnit({ random, unitOracle, callAction }, { receiptId, unsentLines
 function addLineWithNote(waiter, { receiptId }) {
   const { random } = waiter;
   const product = drawProduct(waiter);
-  const edit = { qty: random.drawInteger(1, 4), note: random.drawItem(NOTES), noteScope: 'all' };
+  const edit = { qty: random.drawInteger(1, 4), note: random.drawItem(NOTES), scope: 'all' };
   waiter.unitOracle.recordEntry([{ name: product.name, ...edit }]);
   waiter.callAction('addEditedLine', receiptId, product, edit);
 }
@@ -39,7 +41,7 @@ function addNoteToOneUnit({ random, unitOracle, callAction }, { receiptId, unsen
   const note = random.drawItem(NOTES);
   unitOracle.recordRemoval([{ ...line, qty: 1 }]);
   unitOracle.recordEntry([{ ...line, qty: 1, note }]);
-  callAction('editUnsentLine', receiptId, line.id, { qty: line.qty, note, noteScope: 'one' });
+  callAction('editUnsentLine', receiptId, line.id, { qty: line.qty, note, scope: 'one' });
 }
 
 function removeUnsentLine({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
@@ -53,7 +55,10 @@ function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLine
   const line = random.drawItem(sentLines.filter(({ hasPendingReduction }) => !hasPendingReduction));
   if (!line) return;
   const qty = random.drawInteger(0, line.qty + 1);
-  unitOracle.recordRemoval([{ ...line, qty: -line.removedQty }]);
+  unitOracle.recordRemoval([
+    { ...line, qty: -line.removedQty },
+    { ...line, qty: line.addedQty },
+  ]);
   unitOracle.recordEntry([{ ...line, qty: qty - line.qty }]);
   callAction('setSentLineQty', receiptId, line, qty);
 }

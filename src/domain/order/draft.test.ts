@@ -55,31 +55,31 @@ describe('editUnsentLine', () => {
   const editFirstLine = (draft, edit) => editUnsentLine(draft, 'a-1', edit, 'new').additions;
 
   test('gives a note to one of three units', () => {
-    expect(editFirstLine(threeUnits, { qty: 3, note: 'no foam', noteScope: 'one' })).toMatchObject([
+    expect(editFirstLine(threeUnits, { qty: 3, note: 'no foam', scope: 'one' })).toMatchObject([
       { id: 'a-1', qty: 2, note: '' },
       { id: 'new', qty: 1, note: 'no foam' },
     ]);
   });
 
   test('gives a note to all units', () => {
-    expect(editFirstLine(threeUnits, { qty: 3, note: 'no foam', noteScope: 'all' })).toMatchObject([
+    expect(editFirstLine(threeUnits, { qty: 3, note: 'no foam', scope: 'all' })).toMatchObject([
       { qty: 3, note: 'no foam' },
     ]);
   });
 
   test('separates no unit for a note of only whitespace', () => {
-    expect(editFirstLine(threeUnits, { qty: 4, note: ' \n', noteScope: 'one' })).toMatchObject([
+    expect(editFirstLine(threeUnits, { qty: 4, note: ' \n', scope: 'one' })).toMatchObject([
       { id: 'a-1', qty: 4, note: '' },
     ]);
   });
 
   test('removes the line at qty 0', () => {
-    expect(editFirstLine(threeUnits, { qty: 0, note: 'no foam', noteScope: 'one' })).toEqual([]);
+    expect(editFirstLine(threeUnits, { qty: 0, note: 'no foam', scope: 'one' })).toEqual([]);
   });
 
   test('keeps the index of the line', () => {
     const draft = createDraftWithLines({}, { productId: 'cola' });
-    expect(editFirstLine(draft, { qty: 2, note: 'warm', noteScope: 'all' })).toMatchObject([
+    expect(editFirstLine(draft, { qty: 2, note: 'warm', scope: 'all' })).toMatchObject([
       { productId: 'lager' },
       { productId: 'cola' },
     ]);
@@ -87,7 +87,7 @@ describe('editUnsentLine', () => {
 
   test('merges the line into one that has its new note', () => {
     const draft = createDraftWithLines({}, { note: 'no foam' });
-    expect(editFirstLine(draft, { qty: 1, note: ' no  foam ', noteScope: 'all' })).toMatchObject([
+    expect(editFirstLine(draft, { qty: 1, note: ' no  foam ', scope: 'all' })).toMatchObject([
       { qty: 2, note: 'no foam' },
     ]);
   });
@@ -101,6 +101,20 @@ describe('setSentLineQty', () => {
       additions: [{ id: 'new', qty: 2, note: 'no foam' }],
       reductions: [],
     });
+  });
+
+  test.each([
+    [4, [{ qty: 1 }]],
+    [3, []],
+    [2, []],
+  ])('replaces an earlier raise from 3 to 4 with the qty %d', (qty, expectedAdditions) => {
+    const raised = setSentLineQty(createDraft(), sentLine, 4, 'first');
+    expect(setSentLineQty(raised, sentLine, qty, 'new').additions).toMatchObject(expectedAdditions);
+  });
+
+  test('keeps equal units that were added from the menu', () => {
+    const draft = createDraftWithLines({ note: 'no foam' });
+    expect(setSentLineQty(draft, sentLine, 3, 'new').additions).toMatchObject([{ qty: 1 }]);
   });
 
   test('records a reduction for a lower qty', () => {

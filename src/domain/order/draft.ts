@@ -13,6 +13,11 @@ const reductionSchema = z.object({
   unitCents: z.int(),
 });
 
+const draftLineSchema = lineSchema.extend({
+  /** The sent line whose qty these units raise. */
+  sourceLineId: idSchema.optional(),
+});
+
 /** The unsent changes to one receipt. This is a stored format. */
 export const draftSchema = z.object({
   receiptId: idSchema,
@@ -20,7 +25,7 @@ export const draftSchema = z.object({
   /** The receipt's version and line ids at the first edit. */
   baseVersion: counterSchema,
   baseLineIds: z.array(idSchema),
-  additions: z.array(lineSchema),
+  additions: z.array(draftLineSchema),
   reductions: z.array(reductionSchema),
   /** Unless null, only an explicit Send sends the draft: the register may have its lines already. */
   autoSendBlocker: z.enum(['outage', 'refusal', 'conflict']).nullable(),
@@ -28,7 +33,11 @@ export const draftSchema = z.object({
 
 export type Draft = z.infer<typeof draftSchema>;
 
-export type LineEdit = { qty: number; note: string; noteScope: 'one' | 'all' };
+export type DraftLine = z.infer<typeof draftLineSchema>;
+
+/** `scope` is the number of units that get the changed fields other than `qty`. */
+export type LineEdit = Partial<Omit<Line, 'id' | 'productId' | 'name'>> &
+  Pick<Line, 'qty' | 'note'> & { scope: 'one' | 'all' };
 
 export function createNewReceiptDraft(receiptId: string, tableId: string): Draft {
   return {
@@ -65,12 +74,26 @@ export function exceedsMaxQty(draft: Draft): boolean {
 }
 
 /** Returns the line into which further units of `item` merge. */
-export function findEqualLine(lines: readonly Line[], item: Item): Line | undefined {
-  return lines.findLast((line) => isSameItem(line, item));
+export function findEqualLine(
+  lines: readonly DraftLine[],
+  item: Item & Pick<DraftLine, 'sourceLineId'>,
+): DraftLine | undefined {
+  return lines.findLast(
+    (line) => isSameItem(line, item) && line.sourceLineId === item.sourceLineId,
+  );
+}
+
+/** Returns the unsent line that raises the qty of `sentLine`. */
+export function findRaisingLine(draft: Draft | undefined, sentLine: Line): DraftLine | undefined {
+  return findEqualLine(draft?.additions ?? [], { ...sentLine, sourceLineId: sentLine.id });
+}
+
+export function createRaisingLine(sentLine: Line, id: string, qty: number): DraftLine {
+  return { ...copyLine(sentLine, id, qty), sourceLineId: sentLine.id };
 }
 
 /** Merges `line` into its equal line. If `lines` has none, inserts it at `index`. */
-function insertLine(lines: Line[], line: Line, index: number): Line[] {
+function insertLine(lines: DraftLine[], line: DraftLine, index: number): DraftLine[] {
   if (line.qty === 0) return lines;
   const equalLine = findEqualLine(lines, line);
   if (!equalLine) return [...lines.slice(0, index), line, ...lines.slice(index)];
@@ -79,7 +102,7 @@ function insertLine(lines: Line[], line: Line, index: number): Line[] {
   );
 }
 
-export function addLines(draft: Draft, lines: Line[]): Draft {
+export function addLines(draft: Draft, lines: DraftLine[]): Draft {
   let { additions } = draft;
   for (const line of lines) additions = insertLine(additions, line, additions.length);
   return { ...draft, additions };
@@ -100,15 +123,14 @@ export function removeProductUnit(draft: Draft, productId: string): Draft {
   return { ...draft, additions };
 }
 
-/** With noteScope `one`, one unit moves to a line with `newLineId`; the rest keep their note. */
+/** With scope `one`, one unit moves to a line with `newLineId`; the rest stay as they are. */
 export function applyLineEdit(line: Line, edit: LineEdit, newLineId: string): Line[] {
-  const note = normalizeNote(edit.note);
-  const separatesUnit = edit.noteScope === 'one' && edit.qty > 1 && note !== line.note;
-  if (!separatesUnit) return [{ ...line, qty: edit.qty, note }];
-  return [
-    { ...line, qty: edit.qty - 1 },
-    { ...copyLine(line, newLineId, 1), note },
-  ];
+  const { scope, ...changes } = edit;
+  const edited = { ...line, ...changes, note: normalizeNote(edit.note) };
+  const separatesUnit = scope === 'one' && edit.qty > 1 && !isSameItem(line, edited);
+  return separatesUnit
+    ? [{ ...line, qty: edit.qty - 1 }, copyLine(edited, newLineId, 1)]
+    : [edited];
 }
 
 export function editUnsentLine(
@@ -136,7 +158,10 @@ export function removeChange(draft: Draft, lineId: string): Draft {
   };
 }
 
-/** A qty below the sent one becomes a reduction; one above it becomes an unsent line. */
+/**
+ * Replaces the draft's changes to `line`. A qty below the sent one becomes a reduction; one above
+ * it becomes an unsent line.
+ */
 export function setSentLineQty(
   draft: Draft,
   line: ReceiptLine,
@@ -144,8 +169,14 @@ export function setSentLineQty(
   newLineId: string,
 ): Draft {
   const { name, unitCents } = line;
-  const unreduced = removeChange(draft, line.id);
-  if (qty >= line.qty) return addLines(unreduced, [copyLine(line, newLineId, qty - line.qty)]);
+  const raisingLine = findRaisingLine(draft, line);
+  const unreduced = removeChange(
+    raisingLine ? removeChange(draft, raisingLine.id) : draft,
+    line.id,
+  );
+  if (qty >= line.qty) {
+    return addLines(unreduced, [createRaisingLine(line, newLineId, qty - line.qty)]);
+  }
   const reduction = { lineId: line.id, removedQty: line.qty - qty, name, unitCents };
   return { ...unreduced, reductions: [...unreduced.reductions, reduction] };
 }

@@ -51,14 +51,19 @@ test('subtracts a reduction at the price of the sent line', () => {
   });
 });
 
-test('counts only unsent units with an equal note toward addedQty', () => {
-  const receipt = {
-    ...RECEIPT,
-    lines: [createSentLine(), createSentLine({ id: 's-2', note: 'warm' })],
-  };
-  expect(createOrder({ receipt, draft: ADDING_DRAFT })?.sentLines).toMatchObject([
-    { addedQty: 2 },
+test('counts raised units toward only one of two equal sent lines', () => {
+  const receipt = { ...RECEIPT, lines: [createSentLine(), createSentLine({ id: 's-2' })] };
+  const draft = createDraft({ ...BASE, additions: [createDraftLine({ sourceLineId: 's-1' })] });
+  expect(createOrder({ receipt, draft })?.sentLines).toMatchObject([
+    { addedQty: 1 },
     { addedQty: 0 },
+  ]);
+});
+
+test('lists a reduction with the note of its sent line', () => {
+  const receipt = { ...RECEIPT, lines: [createSentLine({ qty: 3, note: 'warm' })] };
+  expect(createOrder({ receipt, draft: REDUCING_DRAFT })?.unsentLines).toMatchObject([
+    { qty: -1, note: 'warm' },
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { countDraftUnits, findEqualLine, hasChanges, type Draft } from './draft';
+import { countDraftUnits, findRaisingLine, hasChanges, type Draft } from './draft';
 import { getCurrentUnitCents, type Line, type ProductIndex } from './line';
 import type { PendingOp } from '@/domain/pending-op';
 import {
@@ -10,12 +10,12 @@ import {
 } from './receipt';
 
 /** An addition, or a reduction with a negative qty and the id of the sent line. */
-export type ChangeLine = Omit<Line, 'productId'>;
+export type ChangeLine = Omit<Line, 'productId'> & { productId?: string };
 
 export type SentLine = ReceiptLine & {
   /** The units that the draft removes. */
   removedQty: number;
-  /** The unsent units with the same product and note. */
+  /** The unsent units that raise the qty of this line. */
   addedQty: number;
   /** A pending operation reduces this line, so it cannot be edited. */
   hasPendingReduction: boolean;
@@ -46,10 +46,14 @@ export type Order = {
   totalCents: number;
 };
 
-/** Additions take the catalog's current price, as they will on the register. */
+/**
+ * Additions take the catalog's current price, as they will on the register. A reduction takes the
+ * other fields, such as the note, from its line in `sentLines`.
+ */
 export function listChangeLines(
   draft: Draft,
   productsById: ProductIndex = new Map(),
+  sentLines: readonly Line[] = [],
 ): ChangeLine[] {
   return [
     ...draft.additions.map((line) => ({
@@ -57,11 +61,12 @@ export function listChangeLines(
       unitCents: getCurrentUnitCents(line, productsById),
     })),
     ...draft.reductions.map(({ lineId, name, removedQty, unitCents }) => ({
+      note: '',
+      ...sentLines.find(({ id }) => id === lineId),
       id: lineId,
       name,
       qty: -removedQty,
       unitCents,
-      note: '',
     })),
   ];
 }
@@ -79,7 +84,7 @@ function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): 
     .map((line) => ({
       ...line,
       removedQty: draft?.reductions.find(({ lineId }) => lineId === line.id)?.removedQty ?? 0,
-      addedQty: findEqualLine(draft?.additions ?? [], line)?.qty ?? 0,
+      addedQty: findRaisingLine(draft, line)?.qty ?? 0,
       hasPendingReduction:
         pendingDraft?.reductions.some(({ lineId }) => lineId === line.id) ?? false,
       isNew: baseLineIds !== null && !baseLineIds.has(line.id),
@@ -99,8 +104,8 @@ export function buildOrder(
 
   const pendingDraft = operation?.kind === 'lines' ? operation.payload : undefined;
   const sentLines = listSentLines(receipt, draft, pendingDraft);
-  const pendingLines = pendingDraft ? listChangeLines(pendingDraft, productsById) : [];
-  const unsentLines = draft ? listChangeLines(draft, productsById) : [];
+  const pendingLines = pendingDraft ? listChangeLines(pendingDraft, productsById, sentLines) : [];
+  const unsentLines = draft ? listChangeLines(draft, productsById, sentLines) : [];
   // A receipt that is newer than the operation may already include its reductions.
   const countedPendingLines = pendingLines.filter(
     (line) => line.qty > 0 || receipt?.version === operation?.baseVersion,

@@ -6,6 +6,7 @@ import {
   addLines,
   applyLineEdit,
   createNewReceiptDraft,
+  createRaisingLine,
   editUnsentLine,
   exceedsMaxQty,
   hasChanges,
@@ -15,6 +16,7 @@ import {
   removeProductUnit,
   setSentLineQty,
   type Draft,
+  type DraftLine,
   type LineEdit,
 } from '@/domain/order/draft';
 import { copyLine, createLine } from '@/domain/order/line';
@@ -67,8 +69,8 @@ export function createDraftActions(context: StoreContext) {
     return true;
   }
 
-  /** Copies sent lines into the draft, and names those that are sold out. */
-  function reorderLines(receiptId: string, lines: ReceiptLine[]): boolean {
+  /** Adds the copies of sent lines to the draft, and names those that are sold out. */
+  function reorderLines(receiptId: string, lines: DraftLine[]): boolean {
     const [available, unavailable] = partition(
       lines,
       (line) => selectProduct(store.getState(), line.productId)?.active === true,
@@ -79,8 +81,7 @@ export function createDraftActions(context: StoreContext) {
         names: uniq(unavailable.map(({ name }) => name)),
       });
     }
-    const copies = available.map((line) => copyLine(line, createId()));
-    return copies.length > 0 && editDraft(receiptId, (draft) => addLines(draft, copies));
+    return available.length > 0 && editDraft(receiptId, (draft) => addLines(draft, available));
   }
 
   return {
@@ -124,10 +125,15 @@ export function createDraftActions(context: StoreContext) {
       editDraft(receiptId, (draft) => removeChange(draft, lineId)),
 
     reorderOneUnit: (receiptId: string, line: ReceiptLine) =>
-      reorderLines(receiptId, [{ ...line, qty: 1 }]),
+      reorderLines(receiptId, [createRaisingLine(line, createId(), 1)]),
 
     repeatLastRound: (receiptId: string) =>
-      reorderLines(receiptId, listLastRound(store.getState().receipts[receiptId]?.lines ?? [])),
+      reorderLines(
+        receiptId,
+        listLastRound(store.getState().receipts[receiptId]?.lines ?? []).map((line) =>
+          copyLine(line, createId()),
+        ),
+      ),
 
     discardDraft(receiptId: string) {
       const draft = store.getState().localChanges.drafts[receiptId];

@@ -83,7 +83,7 @@ export function LineEditSheet({ line, onSave, onClose }: LineEditSheetProps) {
   const form = useLineForm(line, (edit) => (edit.qty === 0 ? confirmRemoval() : saveEdit(edit)));
 
   if (confirmation) {
-    const removeLine = () => saveEdit({ qty: 0, note: line.note, noteScope: 'all' });
+    const removeLine = () => saveEdit({ qty: 0, note: line.note, scope: 'all' });
     return (
       <Sheet
         title={t(`order.edit.confirmations.${confirmation}.title`)}

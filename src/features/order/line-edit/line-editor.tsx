@@ -47,7 +47,7 @@ export function LineEditor({ receiptId, target, onClose }: LineEditorProps) {
     .with({ kind: 'sent' }, ({ kind, line }) => {
       // The edit is relative to the displayed qty, which another device may have changed since.
       const isCurrent = sentLines?.find(({ id }) => id === line.id)?.qty === line.qty;
-      const qty = Math.max(line.qty - line.removedQty, 0);
+      const qty = Math.max(line.qty - line.removedQty, 0) + line.addedQty;
       return (
         <LineEditSheet
           line={{ ...line, kind, qty, sentQty: line.qty, maxQty: getMaxQty(line) }}

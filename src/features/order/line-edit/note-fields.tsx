@@ -59,15 +59,15 @@ export function NoteScopeField({ form }: { form: LineForm }) {
       </Text>
       {count > 1 ? (
         <Row role="radiogroup" aria-label={t('order.edit.scope')}>
-          {(['one', 'all'] as const).map((noteScope) => (
+          {(['one', 'all'] as const).map((scope) => (
             <Chip
-              key={noteScope}
+              key={scope}
               role="radio"
-              label={t(noteScope === 'one' ? 'order.edit.scopeOne' : 'order.edit.scopeAll', {
+              label={t(scope === 'one' ? 'order.edit.scopeOne' : 'order.edit.scopeAll', {
                 count,
               })}
-              isSelected={noteScope === form.values.noteScope}
-              onPress={() => form.changeValues({ noteScope })}
+              isSelected={scope === form.values.scope}
+              onPress={() => form.changeValues({ scope })}
             />
           ))}
         </Row>

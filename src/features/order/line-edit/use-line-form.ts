@@ -38,7 +38,7 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
       qtyText: String(line.qty),
       note: line.note,
       // The first note on units that were entered together is usually one guest's.
-      noteScope: line.kind === 'unsent' && line.note === '' ? 'one' : 'all',
+      scope: line.kind === 'unsent' && line.note === '' ? 'one' : 'all',
     },
     validate: validateValues,
     onSubmit: ({ qtyText, ...noteValues }) => onSubmit({ qty: Number(qtyText), ...noteValues }),
