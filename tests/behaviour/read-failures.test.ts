@@ -18,8 +18,9 @@ async function createPendingPaymentFixture() {
 function failReads(storage, key, failureCount = Infinity) {
   let remainingCount = failureCount;
   const spy = jest.spyOn(storage, 'getItem').mockImplementation((requestedKey) => {
-    if (requestedKey !== key || remainingCount === 0)
+    if (requestedKey !== key || remainingCount === 0) {
       return storage.values.get(requestedKey) ?? null;
+    }
     remainingCount -= 1;
     throw new Error(`Cannot read ${key}`);
   });

@@ -52,8 +52,9 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
     if (!isFocused() || (outcome !== 'confirmed' && outcome !== 'unknown')) return;
     // Table shows an unknown outcome, and its result when the register answers.
     returnToTable(receipt.tableId);
-    if (outcome === 'confirmed' && screen === 'pay')
+    if (outcome === 'confirmed' && screen === 'pay') {
       openReceipt({ receiptId: newReceiptId }, 'pay');
+    }
   }
 
   return (
