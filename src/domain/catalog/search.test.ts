@@ -46,3 +46,83 @@ test('finds a name in a non-Latin script', () => {
 test('returns every item in its order for an empty query', () => {
   expect(searchNames(['Tea', 'Cola'], ' ')).toEqual(['Tea', 'Cola']);
 });
+
+const TYPO_MENU = [
+  'Wiener Melange',
+  'Wiener Schnitzel',
+  'Cappuccino',
+  'Espresso',
+  'Burger',
+  'Coca-Cola',
+];
+
+test.each([
+  ['schnitzl', 'Wiener Schnitzel'],
+  ['wiener schnitzle', 'Wiener Schnitzel'],
+  ['capuccino', 'Cappuccino'],
+  ['capucino', 'Cappuccino'],
+  ['capuc', 'Cappuccino'],
+  ['expresso', 'Espresso'],
+  ['burgers', 'Burger'],
+  ['bugrer', 'Burger'],
+  ['cocacola', 'Coca-Cola'],
+])('finds the mistyped "%s" as %s', (query, expectedName) => {
+  expect(searchNames(TYPO_MENU, query)).toEqual([expectedName]);
+});
+
+test.each([
+  ['three letters', 'tee', 'Tea'],
+  ['seven letters', 'expreso', 'Espresso'],
+])('limits the typos in a word of %s', (_length, query, name) => {
+  expect(searchNames([name], query)).toEqual([]);
+});
+
+test('ranks exact, whole word, word start, substring and typo in this order', () => {
+  expect(searchNames(['Bear', 'Rootbeer', 'Beerenauslese', 'Wheat beer', 'Beer'], 'beer')).toEqual([
+    'Beer',
+    'Wheat beer',
+    'Beerenauslese',
+    'Rootbeer',
+    'Bear',
+  ]);
+});
+
+test('ranks an exact name of two words first', () => {
+  expect(searchNames(['Wheat beer dark', 'Wheat beer'], 'wheat beer')[0]).toBe('Wheat beer');
+});
+
+test('ranks a whole number above the numbers that start with it', () => {
+  expect(searchNames(['120 Duck', '121 Beef', '12 Tonno'], '12')[0]).toBe('12 Tonno');
+});
+
+test('allows no typo in digits', () => {
+  expect(searchNames(['Barolo 2019', 'Barolo 2018'], '2018')).toEqual(['Barolo 2018']);
+});
+
+test.each([
+  ['ارز', 'أرز بالدجاج'],
+  ['حمص', 'حمّص'],
+  ['コーラ', 'ｺｰﾗ'],
+  ['びーる', 'ビール'],
+  ['🌶️', 'Diavola🌶'],
+])('finds only one name for "%s"', (query, expectedName) => {
+  const names = ['أرز بالدجاج', 'حمّص', 'ｺｰﾗ', 'ビール', 'ヒール', 'Diavola🌶', 'Beer 🍺'];
+  expect(searchNames(names, query)).toEqual([expectedName]);
+});
+
+test.each(['🍕', '?!'])('finds nothing for "%s", which no name contains', (query) => {
+  expect(searchNames(['Pizza', 'Beer 🍺'], query)).toEqual([]);
+});
+
+test('finds a table by a mistyped word and its number', () => {
+  const names = ['2', 'Stehtisch Terrasse 12', 'Stehtisch Terrasse 2'];
+  expect(searchNames(names, 'terasse 2')[0]).toBe('Stehtisch Terrasse 2');
+});
+
+test('ranks the primary name above a secondary name', () => {
+  const items = [
+    ['Cola', 'Soft'],
+    ['Soup', 'Starters'],
+  ];
+  expect(createSearch(items, (names) => names)('so')[0]).toEqual(['Soup', 'Starters']);
+});

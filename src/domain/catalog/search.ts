@@ -1,53 +1,108 @@
-import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { deburr } from 'es-toolkit/string/deburr';
+import { distance } from 'fastest-levenshtein';
+import { listSpellings } from './spellings';
 
-const EXACT_RANK = 0;
-const WORD_START_RANK = 1;
-const SUBSTRING_RANK = 2;
-const NO_MATCH_RANK = Infinity;
+/** The ranks are even, so that a match in a secondary name can rank between two of them. */
+const RANKS = { exact: 0, word: 2, wordStart: 4, substring: 6, typo: 8, none: Infinity };
+const SECONDARY_NAME_PENALTY = 1;
 
-/** Returns `text` without case, accents and punctuation: once with ä as a, and once as ae. */
-function listSpellings(text: string): string[] {
-  const decomposed = text.toLowerCase().normalize('NFD');
-  const transliterated = decomposed.replace(/([aou])\u0308/g, '$1e');
-  return uniq([decomposed, transliterated]).map((spelling) =>
-    spelling
-      // deburr loops over characters, so it receives only the non-ASCII ones.
-      .replace(/[^ -~]+/g, deburr)
-      .replace(/['’]/g, '')
-      .replace(/[^\p{L}\p{N}]+/gu, ' ')
-      .trim(),
+const MIN_TYPO_LENGTH = 4;
+const MIN_PREFIX_TYPO_LENGTH = 5;
+const MIN_TWO_TYPO_LENGTH = 8;
+
+/** One spelling of a name. `tails` has the text from each word on, without its spaces. */
+type Name = { text: string; paddedText: string; words: string[]; tails: string[] };
+
+function parseName(text: string): Name {
+  const words = text.split(' ');
+  const tails = words.map((_word, index) => words.slice(index).join(''));
+  return { text, paddedText: ` ${text} `, words, tails };
+}
+
+/** Levenshtein distance counts two swapped letters as two edits, but they are one typo. */
+function listTranspositions(term: string): string[] {
+  return range(1, term.length).map(
+    (index) => term.slice(0, index - 1) + term[index] + term[index - 1] + term.slice(index + 1),
   );
 }
 
-function rankSpelling(name: string, term: string): number {
-  if (!name.includes(term)) return NO_MATCH_RANK;
-  if (name === term) return EXACT_RANK;
-  return ` ${name}`.includes(` ${term}`) ? WORD_START_RANK : SUBSTRING_RANK;
+/** Returns whether `term` is a mistyped word or, while it is being typed, the start of one. */
+function createTypoMatcher(term: string): (word: string) => boolean {
+  const { length } = term;
+  if (length < MIN_TYPO_LENGTH) return () => false;
+  const maxDistance = length < MIN_TWO_TYPO_LENGTH ? 1 : 2;
+  const transpositions = listTranspositions(term);
+  const prefixLengths = length < MIN_PREFIX_TYPO_LENGTH ? [] : [length, length + 1];
+  const isSimilar = (text: string, limit: number) =>
+    Math.abs(text.length - length) <= limit &&
+    (distance(text, term) <= limit || transpositions.includes(text));
+  return memoize(
+    (word: string) =>
+      isSimilar(word, maxDistance) || prefixLengths.some((end) => isSimilar(word.slice(0, end), 1)),
+  );
 }
 
-function rankTerm(nameSpellings: string[], termSpellings: string[]): number {
-  let bestRank = NO_MATCH_RANK;
-  for (const name of nameSpellings) {
-    for (const term of termSpellings) bestRank = Math.min(bestRank, rankSpelling(name, term));
+/** A `term` with digits or emoji matches only literally. */
+function createRanker(term: string): (name: Name) => number {
+  const isWord = /^[\p{L}\p{M}]+$/u.test(term);
+  const isTypo = createTypoMatcher(term);
+  return ({ text, paddedText, words, tails }) => {
+    if (text.includes(term)) {
+      if (text === term) return RANKS.exact;
+      if (paddedText.includes(` ${term} `)) return RANKS.word;
+      return paddedText.includes(` ${term}`) ? RANKS.wordStart : RANKS.substring;
+    }
+    if (!isWord) return RANKS.none;
+    if (tails.some((tail) => tail.startsWith(term))) return RANKS.substring;
+    return words.some(isTypo) ? RANKS.typo : RANKS.none;
+  };
+}
+
+type Ranker = ReturnType<typeof createRanker>;
+
+function getBestRank(names: Name[], rankers: Ranker[]): number {
+  let bestRank = RANKS.none;
+  for (const name of names) {
+    for (const rankName of rankers) bestRank = Math.min(bestRank, rankName(name));
   }
   return bestRank;
 }
 
 /**
- * Returns a search over `items`. Each word of a query must occur in one of an item's names, in any
- * order. Matches at word starts come first; equal ranks keep the order of `items`.
+ * Returns a search over `items`. Each word of a query must match one of an item's names, in any
+ * order. The first of its names is the primary one. Equal ranks keep the order of `items`.
  */
 export function createSearch<Item>(items: readonly Item[], listNames: (item: Item) => string[]) {
-  const entries = items.map((item) => ({ item, names: listNames(item).flatMap(listSpellings) }));
+  const parseSpellings = memoize((name: string) => listSpellings(name).map(parseName));
+  const entries = items.map((item) => {
+    const [primary = [], ...secondary] = listNames(item).map((name) => parseSpellings(name));
+    return { item, primary, secondary: secondary.flat() };
+  });
 
   return function searchItems(query: string): Item[] {
-    const terms = query.trim().split(/\s+/).map(listSpellings);
+    if (query.trim() === '') return [...items];
+    const querySpellings = listSpellings(query);
+    const terms = query
+      .split(/\s+/)
+      .map(listSpellings)
+      .filter(([spelling]) => spelling !== '')
+      .map((spellings) => spellings.map(createRanker));
+    if (terms.length === 0) return [];
+
     const matchesByRank: Item[][] = [];
-    for (const { item, names } of entries) {
-      const rank = sumBy(terms, (term) => rankTerm(names, term));
-      if (rank !== NO_MATCH_RANK) (matchesByRank[rank] ??= []).push(item);
+    for (const { item, primary, secondary } of entries) {
+      const isExact = primary.some(({ text }) => querySpellings.includes(text));
+      const rank = isExact
+        ? RANKS.exact
+        : sumBy(terms, (rankers) =>
+            Math.min(
+              getBestRank(primary, rankers),
+              getBestRank(secondary, rankers) + SECONDARY_NAME_PENALTY,
+            ),
+          );
+      if (rank !== RANKS.none) (matchesByRank[rank] ??= []).push(item);
     }
     return matchesByRank.flat();
   };
