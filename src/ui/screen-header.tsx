@@ -29,6 +29,18 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
   );
 }
 
+/** The header of a tab, which has no Back button. */
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  return (
+    <Row style={[styles.header, styles.tabHeader]}>
+      <Text role="heading" variant="title" style={layout.fill}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   header: {
     gap: spacing.xs,
@@ -38,4 +50,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
+  tabHeader: { paddingLeft: spacing.lg + spacing.xs },
 });

@@ -116,6 +116,7 @@ export const sizes = {
   touchTarget: 48,
   button: 56,
   header: 60,
+  rail: 96,
   readableWidth: 560,
   tabletWidth: 768,
 } as const;

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeUpdater } from '@dev/fakes/fake-updater';
 import { renderApp } from '@tests/support/render-app';
-import { pressControl } from '@tests/support/user';
+import { openTab, pressControl } from '@tests/support/user';
 
 test('check 11: an offered UI version shows the banner and loads only after the tap', async () => {
   const onReload = jest.fn();
@@ -10,7 +10,7 @@ test('check 11: an offered UI version shows the banner and loads only after the 
   const { operator } = await renderApp({ services: { updater } });
 
   operator.offerUiRelease({ version: '1.4.0' });
-  await pressControl('Settings, New version available');
+  await openTab('Settings, New version available');
   await screen.findByText('New version available – load now');
   expect(loadRelease).not.toHaveBeenCalled();
 

@@ -59,7 +59,7 @@ test('keeps scanning after a QR code that is not from a register', async () => {
   await screen.findByText('This is not a register code');
   await scanTarget();
 
-  expect(await screen.findByText('Tables')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Tables' })).toBeOnTheScreen();
 });
 
 test('sends one pairing request when the camera reports a code 30 times', async () => {
@@ -81,7 +81,7 @@ test('pairs on retry once the plugin is on', async () => {
   operator.setSwitches({ isPluginEnabled: true });
   await pressControl('Try again');
 
-  expect(await screen.findByText('Tables')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Tables' })).toBeOnTheScreen();
 });
 
 test('names an unreachable register', async () => {
@@ -121,7 +121,7 @@ test('refuses a typed public host without creating a client', async () => {
 test('opens Rooms after a restart without pairing again', async () => {
   const { scanTarget, restartApp } = await renderScanner();
   await scanTarget();
-  await screen.findByText('Tables');
+  await screen.findByRole('heading', { name: 'Tables' });
 
   await restartApp();
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { renderApp } from '@tests/support/render-app';
-import { longPressControl, pressControl, typeText } from '@tests/support/user';
+import { openTab, longPressControl, pressControl, typeText } from '@tests/support/user';
 
 /** Opens Connect on a revoked phone that has two unsent Lagers. */
 async function renderRevokedWithDraft() {
@@ -35,7 +35,7 @@ test('names the data of the previous register before Disconnect deletes it', asy
   await pressControl('Try the demo');
   await pressControl('Switch anyway');
 
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl('Disconnect');
 
   expect(
@@ -48,7 +48,7 @@ test('says to remove the device at the register on Disconnect while offline', as
   network.setLinkEnabled(false);
   await screen.findByText('No connection to the register');
 
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl('Disconnect');
 
   expect(await screen.findByText(/Remove this device at the register too/)).toBeOnTheScreen();

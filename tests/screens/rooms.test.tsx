@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { systemClock } from '@/platform/clock';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { renderApp } from '@tests/support/render-app';
-import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
+import { longPressControl, openTab, openTable, pressControl, typeText } from '@tests/support/user';
 
 function orderLager(operator) {
   operator.createReceipt('t-2', [{ productId: 'lager', qty: 1 }]);
@@ -21,7 +21,7 @@ async function payAndOpenAnotherTable() {
   await payByCard();
   await openTable('1');
   await pressControl('Back');
-  await screen.findByText('Tables');
+  await screen.findByRole('heading', { name: 'Tables' });
 }
 
 test('sums the receipts of a table on its tile', async () => {
@@ -100,7 +100,7 @@ test('leads back from a screen that fails to render', async () => {
   jest.mocked(console.error).mockImplementation(noop);
   // Settings cannot render an object as text.
   await renderApp({ services: { appVersion: {} } });
-  await pressControl('Settings');
+  await openTab('Settings');
   await screen.findByText('Something went wrong');
 
   await pressControl('Back to tables');

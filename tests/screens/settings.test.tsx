@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeUpdater } from '@dev/fakes/fake-updater';
 import { renderApp } from '@tests/support/render-app';
-import { longPressControl, pressControl, typeText } from '@tests/support/user';
+import { openTab, longPressControl, pressControl, typeText } from '@tests/support/user';
 
 const UPDATE_BANNER = 'New version available – load now';
 
 async function renderSettings(options) {
   const app = await renderApp(options);
-  await pressControl('Settings');
+  await openTab('Settings');
   return app;
 }
 
@@ -47,7 +47,7 @@ test('names the unsent items that Disconnect would delete', async () => {
   await pressControl(/^Lager 0.5 L/);
   await restartApp();
 
-  await pressControl('Settings');
+  await openTab('Settings');
   await pressControl('Disconnect');
 
   expect(await screen.findByText('This will be lost')).toBeOnTheScreen();

@@ -24,7 +24,7 @@ test('orders two of one item on a free table in 4 presses', async () => {
     await pressControl(/^Lager 0.5 L/);
     await pressControl(/^Lager 0.5 L/);
     await pressControl('Send 2 items');
-    await screen.findByText('Tables');
+    await screen.findByRole('heading', { name: 'Tables' });
   });
 
   expect(operator.listReceipts()).toMatchObject([{ totalCents: 900 }]);
@@ -38,7 +38,7 @@ test('repeats a round of four drinks in 3 presses', async () => {
     await openTable('2');
     await pressControl('Repeat');
     await pressControl('Send 4 items');
-    await screen.findByText('Tables');
+    await screen.findByRole('heading', { name: 'Tables' });
   });
 
   expect(operator.listReceipts()).toMatchObject([{ totalCents: 3600 }]);

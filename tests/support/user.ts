@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TAB_ROLE } from '@/ui/chip';
 
 let pressCount = 0;
 
@@ -21,6 +22,10 @@ export async function longPressControl(name) {
 
 export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export function openTab(name) {
+  return pressControl(name, TAB_ROLE);
 }
 
 export function openTable(tableName) {

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { SessionEffects } from '@/components/providers/session-effects';
 
-export const unstable_settings = { anchor: 'index' };
+export const unstable_settings = { anchor: '(tabs)' };
 
 export default function PairedLayout() {
   return (

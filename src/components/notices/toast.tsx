@@ -123,8 +123,8 @@ const styles = StyleSheet.create({
   },
   pill: {
     alignSelf: 'flex-end',
-    // Ends left of the two icon buttons in the header of Rooms.
-    marginRight: 2 * sizes.touchTarget,
+    // Ends left of the search button in the header of Rooms.
+    marginRight: sizes.touchTarget + spacing.xs,
     minHeight: 44,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Table } from '@/domain/catalog/catalog';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { useIsTablet } from '@/ui/theme';
-import { spacing } from '@/ui/tokens';
+import { sizes, spacing } from '@/ui/tokens';
 import { useAppState } from '@/components/providers/app-context';
 import { TableTile, type TileHandlers } from './table-tile';
 import { useScrollReset } from '@/components/use-scroll-reset';
@@ -14,8 +14,10 @@ const MIN_CELL_WIDTH = { phone: 110, tablet: 156 };
 
 export function useGridColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
-  const cellWidth = MIN_CELL_WIDTH[useIsTablet() ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
-  return Math.max(Math.floor((width - 2 * spacing.md) / cellWidth), 1);
+  const isTablet = useIsTablet();
+  const cellWidth = MIN_CELL_WIDTH[isTablet ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
+  const gridWidth = width - (isTablet ? sizes.rail : 0) - 2 * spacing.md;
+  return Math.max(Math.floor(gridWidth / cellWidth), 1);
 }
 
 export type GridOptions = TileHandlers & {

@@ -11,6 +11,7 @@ import { selectAlertOrders, selectTableOrders } from '@/state/selectors/order-se
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { useIsTablet } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { AlertBars } from './alert-bars';
 import { PaymentResultCard } from './payment-result-card';
@@ -23,6 +24,7 @@ export function RoomsScreen() {
   const { getState, actions } = useAppStore();
   const { openTable, openReceipt } = useAppNavigation();
   const { bottom } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const hasCatalog = useAppState((state) => state.catalog !== null);
   const hasAlertBars = useAppState((state) => selectAlertOrders(state).length > 0);
   const result = useAppState((state) => state.localChanges.paymentResults.at(-1));
@@ -74,7 +76,10 @@ export function RoomsScreen() {
         )}
         {result && !isSearching && (
           <View
-            style={[styles.overlay, { paddingBottom: (hasAlertBars ? 0 : bottom) + spacing.md }]}
+            style={[
+              styles.overlay,
+              { paddingBottom: (isTablet && !hasAlertBars ? bottom : 0) + spacing.md },
+            ]}
             onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
           >
             <PaymentResultCard

@@ -6,14 +6,13 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { ConnectionStatus } from '@/components/notices/connection-status';
-import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { formatAddress } from '@/domain/pairing/address';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { LabeledRow } from '@/ui/row';
 import { Screen, ScreenContent } from '@/ui/screen';
-import { ScreenHeader } from '@/ui/screen-header';
+import { TabHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { lightColors, spacing } from '@/ui/tokens';
@@ -48,7 +47,6 @@ function ValueRow({ label, value, onPress }: { label: string; value?: string; on
 export function SettingsScreen() {
   const { t } = useTranslation();
   const colors = useColors();
-  const { goBack } = useAppNavigation();
   const { appVersion, updater } = useServices();
   const { setKeepScreenOn, startPairingAgain } = useActions();
   const connection = useAppState((state) => state.pairing.connection);
@@ -59,9 +57,9 @@ export function SettingsScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('settings.title')} onBack={goBack}>
+      <TabHeader title={t('settings.title')}>
         <ConnectionStatus />
-      </ScreenHeader>
+      </TabHeader>
       <ConnectionBanner />
       <ScreenContent>
         <UpdateBanner />

@@ -3,7 +3,6 @@ import type { Translations } from '@/i18n/en/translations';
 export const rooms: Translations['rooms'] = {
   title: 'Tische',
   search: 'Tisch suchen',
-  settings: 'Einstellungen',
   loading: 'Tische werden geladen',
   roomTab: '{{name}}, {{count}} besetzt',
   noRooms: {

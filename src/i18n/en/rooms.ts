@@ -1,7 +1,6 @@
 export const rooms = {
   title: 'Tables',
   search: 'Search tables',
-  settings: 'Settings',
   loading: 'Loading the tables',
   roomTab: '{{name}}, {{count}} occupied',
   noRooms: {

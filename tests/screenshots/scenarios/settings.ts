@@ -1,7 +1,7 @@
 import { createUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
 async function openSettings({ t, clickControlStartingWith }) {
-  await clickControlStartingWith(t('rooms.settings'));
+  await clickControlStartingWith(t('settings.title'), 'tab');
 }
 
 async function loadUpdate(driver) {

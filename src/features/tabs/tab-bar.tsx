@@ -1,0 +1,65 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOfferedVersion } from '@/components/notices/use-offered-version';
+import { useColors } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/tokens';
+import { TabButton, type TabBadge } from './tab-button';
+import { TABS, type Tab } from './tabs';
+
+function useTabBadges(): Partial<Record<Tab['name'], TabBadge>> {
+  const { t } = useTranslation();
+  const hasUpdate = useOfferedVersion() !== null;
+  return {
+    settings: hasUpdate ? { label: t('settings.update.notice') } : undefined,
+  };
+}
+
+type TabBarProps = BottomTabBarProps & { isRail: boolean };
+
+export function TabBar({ isRail, state, insets, navigateToTab }: TabBarProps) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const badges = useTabBadges();
+  const railStyle = [
+    styles.rail,
+    {
+      width: sizes.rail + insets.left,
+      marginTop: insets.top,
+      paddingLeft: insets.left,
+      backgroundColor: colors.background,
+    },
+  ];
+  const barStyle = [
+    styles.bar,
+    { paddingBottom: Math.max(insets.bottom, spacing.xs), backgroundColor: colors.surface },
+  ];
+
+  return (
+    <View role="tablist" style={[isRail ? railStyle : barStyle, { borderColor: colors.border }]}>
+      {state.routes.map((route, index) => {
+        const tab = TABS.find(({ name }) => name === route.name);
+        return (
+          tab && (
+            <TabButton
+              key={tab.name}
+              icon={tab.icon}
+              title={t(tab.titleKey)}
+              badge={badges[tab.name]}
+              isSelected={index === state.index}
+              style={isRail ? styles.railButton : styles.barButton}
+              onPress={() => navigateToTab(route.key)}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  barButton: { flex: 1, paddingTop: 6 },
+  rail: { paddingTop: spacing.xs, borderRightWidth: 1 },
+  railButton: { paddingVertical: 10 },
+});
