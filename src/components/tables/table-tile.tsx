@@ -69,7 +69,7 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
   // The visible words keep their order, so that voice control finds the tile by them.
   const labelParts = [
     formatTableTitle(t, table),
-    subtitle,
+    table.roomName ? receiptCount : subtitle,
     total,
     statusLabels?.accessibilityLabel ?? caption,
     age?.accessible,

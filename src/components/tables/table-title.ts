@@ -4,10 +4,12 @@ import type { Table } from '@/domain/catalog/catalog';
 import { selectRoom, selectTable } from '@/state/selectors/catalog-selectors';
 import { useAppState } from '@/components/providers/app-context';
 
-/** A number or short code gets the word "Table". A name with a word of its own stays as it is. */
+/** Prefixes "Table" to a `table.name` without a word of three letters, and appends `table.roomName`. */
 export function formatTableTitle(t: TFunction, table: Table | undefined): string {
   if (!table?.name) return t('common.unknownTable');
-  return /\p{L}{3}/u.test(table.name) ? table.name : t('common.tableTitle', { name: table.name });
+  const { name, roomName } = table;
+  const title = /\p{L}{3}/u.test(name) ? name : t('common.tableTitle', { name });
+  return roomName ? `${title} (${roomName})` : title;
 }
 
 export function useTableTitle(tableId: string): string {

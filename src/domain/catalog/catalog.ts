@@ -30,7 +30,10 @@ export const catalogSchema = z.object({
 });
 
 export type Room = z.infer<typeof roomSchema>;
-export type Table = z.infer<typeof tableSchema>;
+export type Table = z.infer<typeof tableSchema> & {
+  /** Set by the app if `name` alone does not identify the table. */
+  roomName?: string;
+};
 export type Product = z.infer<typeof productSchema>;
 export type RecordCounts = Record<'rooms' | 'tables' | 'categories' | 'products', number>;
 export type Catalog = z.infer<typeof catalogSchema> & {

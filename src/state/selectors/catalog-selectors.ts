@@ -10,6 +10,7 @@ import type {
   Room,
   Table,
 } from '@/domain/catalog/catalog';
+import { qualifyTables } from '@/domain/catalog/table-names';
 import type { AppState } from '@/state/app-state';
 
 function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
@@ -19,9 +20,11 @@ function indexById<Item extends { id: string }>(items: readonly Item[]): Map<str
 const buildCatalogIndex = weakMapMemoize((catalog: Catalog | null) => {
   const rooms = sortBy(catalog?.rooms ?? [], ['sort']);
   const categories = sortBy(catalog?.categories ?? [], ['sort']);
-  const tablesByRoomId = groupBy(catalog?.tables ?? [], (table) => table.roomId);
   const productsByCategoryId = groupBy(catalog?.products ?? [], (product) => product.categoryId);
   const roomsById = indexById(rooms);
+  const deletedTables = catalog?.deletedTables ?? [];
+  const knownTables = qualifyTables([...deletedTables, ...(catalog?.tables ?? [])], roomsById);
+  const tablesByRoomId = groupBy(knownTables.slice(deletedTables.length), (table) => table.roomId);
   const tables = rooms.flatMap((room) => tablesByRoomId[room.id] ?? []);
   return {
     rooms,
@@ -35,7 +38,7 @@ const buildCatalogIndex = weakMapMemoize((catalog: Catalog | null) => {
     roomsById,
     roomsByTableId: new Map(tables.map(({ id, roomId }) => [id, roomsById.get(roomId)])),
     /** Includes the tables that no room shows. */
-    tablesById: indexById([...(catalog?.deletedTables ?? []), ...(catalog?.tables ?? [])]),
+    tablesById: indexById(knownTables),
     productsById: indexById(catalog?.products ?? []),
   };
 });
