@@ -33,6 +33,7 @@ const ios: ExpoConfig['ios'] = {
     dark: './assets/icon-dark.png',
     tinted: './assets/icon-tinted.png',
   },
+  // The envelope's AES-GCM is CryptoKit's, and encryption that iOS provides is exempt.
   config: { usesNonExemptEncryption: false },
   infoPlist: {
     ...PERMISSION_TEXTS.en,

@@ -5,6 +5,7 @@ import { fetch } from 'expo/fetch';
 import type { Services } from '@/components/providers/services';
 import { isPrivateHost } from '@/domain/pairing/address';
 import { createExpoServices } from '@/platform/expo-services';
+import { expoCipher } from '@/platform/expo/cipher';
 import { createHttpClient } from '@/register/http/http-client';
 import { Root } from '@/root';
 import { createDemoClient, DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
@@ -15,8 +16,8 @@ const { language } = deviceServices.locale;
 
 const services: Services = {
   ...deviceServices,
-  createHttpClient: (address, deviceToken) =>
-    createHttpClient({ address, deviceToken, language, fetch }),
+  createHttpClient: (address, credentials) =>
+    createHttpClient({ address, credentials, language, cipher: expoCipher, createId, fetch }),
   createDemoClient: () => createDemoClient({ clock, createId, language }),
   demoVouchers: DEMO_VOUCHERS,
   isHostAllowed: isPrivateHost,

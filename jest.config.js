@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   'sonner-native',
   'immer',
   'ky',
+  'jose',
   'eventsource-parser',
   '(@)?hono',
   '(react-)?i18next',

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { Services } from '@/components/providers/services';
 import { systemClock } from '@/platform/clock';
+import { expoCipher } from '@/platform/expo/cipher';
 import { createHttpClient } from '@/register/http/http-client';
 import { createDemoClient, DEMO_VOUCHERS } from './fake-register/demo-client';
 import { isDevelopmentHost } from './fakes/development-hosts';
@@ -60,8 +61,9 @@ export function createPreviewServices(): Services {
         location.assign('/');
       },
     }),
-    createHttpClient: (address, deviceToken) =>
-      createHttpClient({ address, deviceToken, language, fetch }),
+    // In a browser, expo-crypto calls WebCrypto.
+    createHttpClient: (address, credentials) =>
+      createHttpClient({ address, credentials, language, cipher: expoCipher, createId, fetch }),
     createDemoClient: () => createDemoClient({ clock: systemClock, createId, language }),
     demoVouchers: DEMO_VOUCHERS,
     isHostAllowed: isDevelopmentHost,

@@ -19,6 +19,7 @@ const IDENTITY = {
   registerId: 'demo-register',
   deviceId: 'demo-device',
   deviceToken: 'demo-token',
+  deviceKey: 'demo-key',
 };
 
 type DemoOptions = Pick<RegisterOptions, 'clock' | 'createId'> & { language: Language };

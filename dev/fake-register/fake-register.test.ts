@@ -6,7 +6,6 @@ test('is deterministic given its clock and createId', async () => {
   const fixtures = [await createRegisterFixture(), await createRegisterFixture()];
 
   const [first, second] = fixtures.map(({ operator }) => [
-    operator.createPairingCode(),
     operator.issueVoucher({ kind: 'multi', balanceCents: 1000 }),
     operator.listReceipts(),
   ]);

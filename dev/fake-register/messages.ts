@@ -20,10 +20,6 @@ export const MESSAGES = {
     en: 'This register does not support that.',
     de: 'Diese Kasse unterstützt das nicht.',
   },
-  tooManyAttempts: {
-    en: 'Too many wrong codes. Wait a minute.',
-    de: 'Zu viele falsche Codes. Bitte eine Minute warten.',
-  },
   pairingCodeInvalid: {
     en: 'This code is wrong or has already been used.',
     de: 'Dieser Code ist falsch oder wurde schon verwendet.',

@@ -7,11 +7,11 @@ import type { WriteResponse } from '@/domain/write';
 import type { Clock } from '@/platform/clock';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
-import type { Pairing } from '@/register/register-client';
+import type { DeviceCredentials, Pairing } from '@/register/register-client';
 
 export type RegisterOptions = {
   clock: Clock;
-  /** The only source of randomness: ids, tokens, epochs and codes derive from it. */
+  /** Ids, tokens, epochs and voucher codes derive from it. */
   createId: () => string;
   catalog: Catalog;
   registerId?: string;
@@ -59,9 +59,10 @@ export type RegisterState = Required<RegisterOptions> &
     devicesByToken: Map<string, Device>;
     /** Includes revoked devices, which get their id back when they pair again. */
     devicesByInstallationId: Map<string, Device>;
-    pairingCodeExpiriesMs: Map<string, number>;
+    issuedCredentials: DeviceCredentials[];
+    recordedRequestIds: Set<string>;
+    pairingCodes: Map<string, { createdAtMs: number; isUsed: boolean }>;
     pairingResultsByKey: Map<string, StoredResult<Pairing>>;
-    failedAttemptTimesMs: number[];
     vouchersByKey: Map<string, Voucher>;
     payments: Payment[];
     printJobs: PrintJob[];
@@ -96,9 +97,10 @@ export function createRegisterState(options: RegisterOptions): RegisterState {
     tablesById: new Map(options.catalog.tables.map((table) => [table.id, table])),
     devicesByToken: new Map(),
     devicesByInstallationId: new Map(),
-    pairingCodeExpiriesMs: new Map(),
+    issuedCredentials: [],
+    recordedRequestIds: new Set(),
+    pairingCodes: new Map(),
     pairingResultsByKey: new Map(),
-    failedAttemptTimesMs: [],
     vouchersByKey: new Map(),
     payments: [],
     printJobs: [],

@@ -1,20 +1,28 @@
-import { Hono, type Context, type MiddlewareHandler } from 'hono';
-import { cors } from 'hono/cors';
+import { Hono, type Context } from 'hono';
+import { languageDetector } from 'hono/language';
 import type { z } from 'zod';
 import { idSchema } from '@/domain/primitives';
 import type { WriteResponse } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
-import { ENDPOINTS, type Endpoint } from '@/register/http/endpoints';
+import { ENDPOINTS, EVENT_MEDIA_TYPE, type Endpoint } from '@/register/http/endpoints';
 import type { FakeRegister } from '@dev/fake-register/fake-register';
 import type { InProcessClient } from '@dev/fake-register/in-process-client';
 import { MESSAGES } from '@dev/fake-register/messages';
 import { createRefusal, parseRequest, unwrapResult } from '@dev/fake-register/rejection';
-import { encodeError, getLanguage, parseBody } from './wire-format';
+import type { Sender } from './decrypt-request';
+import { encodeError, getLanguage, handleException, limitBodySize, parseBody } from './wire-format';
 
 const MAX_REQUEST_BYTES = 256 * 1024;
-const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
-type RouteHandler = (context: Context, client: InProcessClient) => Promise<Response> | Response;
+/** The envelope route passes these bindings with each decrypted request. */
+type ApiEnvironment = {
+  Bindings: Sender & { encryptEvent(eventIndex: number, data: string): Promise<string> };
+};
+
+type RouteHandler = (
+  context: Context<ApiEnvironment>,
+  client: InProcessClient,
+) => Promise<Response> | Response;
 
 function getId(context: Context, parameterName: string): string {
   return parseRequest(idSchema, context.req.param(parameterName));
@@ -54,42 +62,54 @@ function encodeResolution(context: Context, result: RegisterResult<WriteResponse
 }
 
 /** Not Hono's streamSSE: its chain of streams per device delays each event when many are paired. */
-function streamEvents(context: Context, client: InProcessClient): Response {
+function streamEvents(context: Context<ApiEnvironment>, client: InProcessClient): Response {
   const controller = new AbortController();
   const body = new ReadableStream({
     async start(stream) {
-      await client.streamEvents(
-        (event) => stream.enqueue(Buffer.from(`data: ${JSON.stringify(event)}\n\n`)),
-        controller.signal,
-      );
+      let eventCount = 0;
+      let lastWrite = Promise.resolve();
+      await client.streamEvents((event) => {
+        const encryption = context.env.encryptEvent(eventCount, JSON.stringify(event));
+        eventCount += 1;
+        // Encryptions can finish out of order, so each write waits for the previous one.
+        lastWrite = Promise.all([encryption, lastWrite]).then(([jwe]) => {
+          if (!controller.signal.aborted) stream.enqueue(Buffer.from(`data: ${jwe}\n\n`));
+        });
+      }, controller.signal);
+      await lastWrite;
       if (!controller.signal.aborted) stream.close();
     },
     cancel: () => controller.abort(),
   });
-  return context.body(body, 200, { 'content-type': 'text/event-stream' });
+  return context.body(body, 200, { 'content-type': EVENT_MEDIA_TYPE });
 }
 
-/** Hono's bodyLimit throws for a request without Content-Length unless global Request is overridden. */
-const limitBodySize: MiddlewareHandler = async (context, next) => {
-  const { req: request } = context;
-  const byteCount = request.header('content-length') ?? (await request.arrayBuffer()).byteLength;
-  if (Number(byteCount) <= MAX_REQUEST_BYTES) return next();
-  const message = MESSAGES.invalidRequest[getLanguage(context)];
-  return context.json({ code: 'invalid_request', message }, 413);
-};
+/** Returns the bearer token if it was issued with the key that encrypted the request. */
+function findDeviceToken({ req: request, env: sender }: Context<ApiEnvironment>): string | null {
+  const deviceToken = request.header('authorization')?.match(/^Bearer (.+)$/i)?.[1];
+  return deviceToken && deviceToken === sender.deviceToken ? deviceToken : null;
+}
 
-/** Serves the register protocol by translating each request to a call of an in-process client. */
-export function createRegisterApi(register: FakeRegister): Hono {
-  const api = new Hono();
-  api.use(cors({ origin: '*', exposeHeaders: ['etag'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
-  api.use(limitBodySize);
+/** Serves the calls inside the envelope by translating each to a call of an in-process client. */
+export function createRegisterApi(register: FakeRegister): Hono<ApiEnvironment> {
+  const api = new Hono<ApiEnvironment>();
+  api.onError(handleException);
+  api.use(
+    languageDetector({
+      order: ['header'],
+      supportedLanguages: ['en', 'de'],
+      fallbackLanguage: 'en',
+      caches: false,
+    }),
+  );
+  api.use(limitBodySize(MAX_REQUEST_BYTES));
 
   function addRoute(endpoint: Endpoint, handleRequest: RouteHandler) {
     api.on(endpoint.method, endpoint.path, async (context) => {
-      const deviceToken = context.req.header('authorization')?.match(/^Bearer (.+)$/i)?.[1] ?? null;
+      const deviceToken = findDeviceToken(context);
       const client = register.createClient({ deviceToken, language: getLanguage(context) });
-      // A read raises 503 and 401 before the request is validated or a stream starts.
-      unwrapResult<unknown>(await (endpoint.isPublic ? client.getStatus() : client.getCatalog()));
+      // A read raises 401 before the request is validated or a stream starts.
+      if (!endpoint.authentication) unwrapResult(await client.getCatalog());
       return handleRequest(context, client);
     });
   }
@@ -97,7 +117,7 @@ export function createRegisterApi(register: FakeRegister): Hono {
   function addJsonRoute(
     endpoint: Endpoint,
     callClient: (
-      context: Context,
+      context: Context<ApiEnvironment>,
       client: InProcessClient,
     ) => Promise<RegisterResult<object | null>>,
   ) {
@@ -107,11 +127,11 @@ export function createRegisterApi(register: FakeRegister): Hono {
     });
   }
 
-  addJsonRoute(ENDPOINTS.getStatus, (_, client) => client.getStatus());
   addJsonRoute(ENDPOINTS.pairDevice, async (context, client) => {
     const headers = parseRequest(ENDPOINTS.pairDevice.headers, context.req.header());
     const body = await parseBody(context, ENDPOINTS.pairDevice.body);
-    return client.pairDevice({ ...body, idempotencyKey: headers['idempotency-key'] });
+    const { pairingCode: code = '' } = context.env;
+    return client.pairDevice({ ...body, code, idempotencyKey: headers['idempotency-key'] });
   });
   addJsonRoute(ENDPOINTS.renameDevice, async (context, client) => {
     const { deviceLabel } = await parseBody(context, ENDPOINTS.renameDevice.body);

@@ -10,6 +10,7 @@ import type { FakeRegister } from '@dev/fake-register/fake-register';
 import { createSampleRegister } from '@dev/fakes/sample-register';
 import { selectAdvertisedHost } from './advertised-host';
 import { createDeviceApp } from './device-app';
+import { joseCodec } from './jose-codec';
 import { createOperatorApi } from './operator-api';
 import { requireOperator } from './operator-guard';
 import { createOperatorPageRoutes } from './operator-page/routes';
@@ -28,7 +29,7 @@ type SimulatorOptions = {
 export type Simulator = { port: number; register: FakeRegister; close(): Promise<void> };
 
 function createApp(register: FakeRegister, address: Address, releaseDirectory?: string): Hono {
-  const app = createDeviceApp(register);
+  const app = createDeviceApp(register, joseCodec);
   if (releaseDirectory) app.route(UI_RELEASES_PATH, createUiReleaseRoutes(releaseDirectory));
 
   const { operator } = register;

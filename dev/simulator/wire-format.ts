@@ -1,4 +1,4 @@
-import type { Context } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { match } from 'ts-pattern';
 import type { z } from 'zod';
@@ -18,6 +18,17 @@ export async function parseBody<Value>(context: Context, schema: z.ZodType<Value
   return parseRequest(schema, await context.req.json().catch(() => undefined));
 }
 
+/** Hono's bodyLimit throws for a request without Content-Length unless global Request is overridden. */
+export function limitBodySize(maxByteCount: number): MiddlewareHandler {
+  return async (context, next) => {
+    const { req: request } = context;
+    const byteCount = request.header('content-length') ?? (await request.arrayBuffer()).byteLength;
+    if (Number(byteCount) <= maxByteCount) return next();
+    const message = MESSAGES.invalidRequest[getLanguage(context)];
+    return context.json({ code: 'invalid_request', message }, 413);
+  };
+}
+
 export function encodeError(error: RegisterError, language: Language): EncodedError {
   const { type, ...body } = error;
   const createBody = (message: LocalizedText) => ({ code: type, message: message[language] });
@@ -31,9 +42,9 @@ export function encodeError(error: RegisterError, language: Language): EncodedEr
       httpStatus: 401,
       body: createBody(MESSAGES.unauthorized),
     }))
-    .with({ type: 'too_many_attempts' }, () => ({
-      httpStatus: 429,
-      body: createBody(MESSAGES.tooManyAttempts),
+    .with({ type: 'unknown_device' }, () => ({
+      httpStatus: 401,
+      body: createBody(MESSAGES.unauthorized),
     }))
     .with({ type: 'plugin_disabled' }, () => ({
       httpStatus: 503,

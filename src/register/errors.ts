@@ -25,8 +25,9 @@ export type TransportErrorType =
   | 'response_too_large'
   | 'server_error'
   | 'unauthorized'
-  | 'plugin_disabled'
-  | 'too_many_attempts';
+  /** An unencrypted answer claims that the register lacks the key of the request. */
+  | 'unknown_device'
+  | 'plugin_disabled';
 
 /** `cause` is the exception or validation error behind `type`, if there is one. */
 type TransportError = { type: TransportErrorType; cause?: unknown };

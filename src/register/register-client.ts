@@ -8,7 +8,7 @@ import type { WriteRequest, WriteResponse } from '@/domain/write';
 import type { RegisterError, RegisterResult } from './errors';
 import type { RegisterEvent } from './events';
 
-export const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 2;
 
 /** The time limit of one call, including its retries and its response body. */
 export const REQUEST_TIMEOUT_MS = 8000;
@@ -16,6 +16,7 @@ export const REQUEST_TIMEOUT_MS = 8000;
 type RegisterStatus = { registerId: string; registerName: string; protocolVersion: number };
 
 export type PairingRequest = {
+  /** In canonical form. */
   code: string;
   /** Identifies the device across pairings. */
   installationId: string;
@@ -23,10 +24,11 @@ export type PairingRequest = {
   idempotencyKey: string;
 };
 
-export type Pairing = {
-  deviceId: string;
+/** `deviceKey` is 32 bytes as base64url. */
+export type DeviceCredentials = { deviceId: string; deviceToken: string; deviceKey: string };
+
+export type Pairing = DeviceCredentials & {
   deviceLabel: string;
-  deviceToken: string;
   registerId: string;
   registerName: string;
 };
@@ -40,12 +42,12 @@ type AsyncResult<Value> = Promise<RegisterResult<Value>>;
 /**
  * The app's only access to a register. No method rejects. Each except `streamEvents` settles within
  * REQUEST_TIMEOUT_MS. Aborting `signal` settles a call at once with the error `unreachable`.
- * `onProgress` is called whenever bytes of a successful response arrive.
+ * `onProgress` is called whenever bytes of a 200 response arrive, before they are authenticated.
  */
 export type RegisterClient = {
-  /** Sends no device token. */
+  /** The only unencrypted call, so anyone on the network can forge its result. */
   getStatus(signal?: AbortSignal): AsyncResult<RegisterStatus>;
-  /** Sends no device token. */
+  /** `request.code` yields the key of this call, and is never sent. */
   pairDevice(request: PairingRequest, signal?: AbortSignal): AsyncResult<Pairing>;
   renameDevice(deviceLabel: string): AsyncResult<null>;
   unpairDevice(): AsyncResult<null>;

@@ -19,11 +19,12 @@ import type { LoadError } from './storage/storage-result';
  */
 export type SyncStatus = 'connecting' | 'live' | 'reconnecting' | 'offline';
 
-export type SyncError = TransportErrorType | 'wrong_register' | 'protocol_unsupported';
+export type SyncError = TransportErrorType | 'protocol_unsupported' | 'register_outdated';
 
 /** `wrong_register`: the target is not the register of the unsent data, and needs a confirmation. */
 export type PairingFailure =
   | SyncError
+  | 'wrong_register'
   | 'foreign_qr'
   | 'host_not_allowed'
   | 'local_network_denied'

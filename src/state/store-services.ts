@@ -1,6 +1,6 @@
 import type { Address } from '@/domain/pairing/address';
 import type { DeviceServices } from '@/platform/device-services';
-import type { RegisterClient } from '@/register/register-client';
+import type { DeviceCredentials, RegisterClient } from '@/register/register-client';
 
 /** The dependencies of the store. None of them needs React. */
 export type StoreServices = Pick<
@@ -14,7 +14,7 @@ export type StoreServices = Pick<
   | 'localNetworkPermission'
   | 'updater'
 > & {
-  createHttpClient(address: Address, deviceToken: string | null): RegisterClient;
+  createHttpClient(address: Address, credentials: DeviceCredentials | null): RegisterClient;
   createDemoClient(): RegisterClient;
   isHostAllowed(host: string): boolean;
 };

@@ -1,15 +1,21 @@
 import { noop, range } from 'es-toolkit';
 import { DEMO_TARGET } from '@/domain/pairing/pairing-input';
 import { createFakePermission } from '@dev/fakes/fake-permission';
-import { createPairedFixture, createUnpairedFixture } from './store-fixture';
+import { createPairedFixture, createUnpairedFixture, REGISTER_HOST } from './store-fixture';
 
-test('stores the token in the secure storage only', async () => {
-  const { phone } = await createPairedFixture();
+test.each([
+  ['deviceToken', 'device-token'],
+  ['deviceKey', 'device-key'],
+])('stores the %s in the secure storage only', async (field, storageKey) => {
+  const { phone, registersByHost } = await createPairedFixture();
   const { storage, cacheStorage, secureStorage } = phone.services;
-  const [{ deviceToken }] = phone.listRequests('streamEvents');
+  const { keyStore } = registersByHost.get(REGISTER_HOST);
+  const [credentials] = keyStore.listCredentials(phone.getState().pairing.connection.id);
 
-  expect(secureStorage.getItem('device-token')).toBe(deviceToken);
-  expect([...storage.values, ...cacheStorage.values].join()).not.toContain(`"${deviceToken}"`);
+  expect(secureStorage.getItem(storageKey)).toBe(credentials[field]);
+  expect([...storage.values, ...cacheStorage.values].join()).not.toContain(
+    `"${credentials[field]}"`,
+  );
 });
 
 test('pairs once when the waiter retries after a lost response', async () => {
@@ -48,6 +54,10 @@ test.each([
   ['server_error', { ok: false, error: { type: 'server_error' } }],
   ['plugin_disabled', { ok: false, error: { type: 'plugin_disabled' } }],
   ['protocol_unsupported', { ok: true, value: { protocolVersion: 99 } }],
+  [
+    'register_outdated',
+    { ok: true, value: { registerId: 'r', registerName: '', protocolVersion: 1 } },
+  ],
 ])('does not redeem the code when the status call yields %s', async (failure, result) => {
   const { phone, operator, waitForResult, target } = createUnpairedFixture();
   phone.fixedResults.getStatus = result;

@@ -1,19 +1,15 @@
 import expectedChanges from './stored-format-1-expected.json';
 import formatVersion1 from './stored-format-1.json';
 import { createStoreFixture } from './store-fixture';
+import { restoreVersion1Phone } from './version-1-phone';
 
 // Phones hold this data, so the fixture never changes. A new format gets a migration and a new file.
 
-function restoreStoredPhone(fixture = formatVersion1) {
+/** The device key lets the session start. protocol-upgrade.test.ts covers the phone without one. */
+function restoreStoredPhone(documents = formatVersion1) {
   const phone = createStoreFixture().createPhone();
-  for (const [storageName, documents] of Object.entries(fixture)) {
-    for (const [key, document] of Object.entries(documents)) {
-      phone.services[storageName].setItem(key, JSON.stringify(document));
-    }
-  }
-  phone.services.secureStorage.setItem('device-token', 'token-1');
-  phone.restartApp();
-  return phone;
+  phone.services.secureStorage.setItem('device-key', 'A'.repeat(43));
+  return restoreVersion1Phone(phone, documents);
 }
 
 test('migrates the connection', () => {

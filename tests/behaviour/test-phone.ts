@@ -61,6 +61,8 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
     }),
     getBytesPerSecond: () => phone.bytesPerSecond,
     findRegister: (host) => registersByHost.get(host),
+    proxyRequest: (request, sendRequest) =>
+      phone.proxies[request.method]?.(sendRequest, request.body) ?? sendRequest(),
     async handleCall(client, method, parameters) {
       receivedCalls.push({ method, parameters });
       if (phone.fixedResults[method]) return phone.fixedResults[method];
@@ -84,6 +86,8 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
     eventPlan: {},
     /** Results that replace the register's, by method. Transport errors are `requestPlans`. */
     fixedResults: {},
+    /** Functions `(sendRequest, body) => response` that see the encrypted traffic, by method. */
+    proxies: {},
     /** A replacer for JSON.stringify that alters every result and event of the register. */
     jsonReplacer: undefined,
     /** Every transmission, retries included. One starts a few microtasks after its call. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getValue } from './results';
-import { createLock, testContract } from './session';
+import { createLock, testContract, testOverHttp } from './session';
 import { openStream } from './stream-reader';
 
 testContract('reports its identity and protocol version without a token', async (session) => {
@@ -9,7 +9,7 @@ testContract('reports its identity and protocol version without a token', async 
   expect(getValue(await session.anonymousClient.getStatus())).toEqual({
     registerId,
     registerName,
-    protocolVersion: 1,
+    protocolVersion: 2,
   });
 });
 
@@ -17,6 +17,14 @@ testContract('returns the same pairing for a retry with the same key', async (se
   const result = await session.anonymousClient.pairDevice(session.pairingRequest);
 
   expect(result).toEqual({ ok: true, value: session.pairing });
+});
+
+testContract('refuses an unknown pairing code', async (session) => {
+  const request = { ...session.pairingRequest, code: '0'.repeat(16), idempotencyKey: randomUUID() };
+
+  const result = await session.anonymousClient.pairDevice(request);
+
+  expect(result).toMatchObject({ error: { code: 'pairing_code_invalid' } });
 });
 
 testContract('refuses a used pairing code', async (session) => {
@@ -35,8 +43,8 @@ testContract('refuses a pairing key that is reused with another code', async (se
   expect(result).toMatchObject({ error: { code: 'idempotency_key_reused' } });
 });
 
-testContract('requires a token for every other call', async (session) => {
-  const client = session.anonymousClient;
+testContract('requires the token for every other call', async (session) => {
+  const client = session.createClient({ ...session.pairing, deviceToken: 'wrong' });
   const receipt = await session.createReceipt();
 
   const results = await Promise.all([
@@ -54,8 +62,10 @@ testContract('requires a token for every other call', async (session) => {
   expect(results).toEqual(Array(9).fill({ ok: false, error: { type: 'unauthorized' } }));
 });
 
-testContract('requires a token for the event stream', async (session) => {
-  const error = await session.anonymousClient.streamEvents(jest.fn(), AbortSignal.timeout(8000));
+testContract('requires the token for the event stream', async (session) => {
+  const client = session.createClient({ ...session.pairing, deviceToken: 'wrong' });
+
+  const error = await client.streamEvents(jest.fn(), AbortSignal.timeout(8000));
 
   expect(error).toEqual({ type: 'unauthorized' });
 });
@@ -123,6 +133,18 @@ testContract(
   async (session) => {
     await pairAgain(session);
 
-    expect(await session.client.getCatalog()).toMatchObject({ ok: false });
+    expect(await session.client.getCatalog()).toMatchObject({ error: { type: 'unauthorized' } });
   },
 );
+
+testContract('issues a new key to a device that pairs again', async (session) => {
+  expect((await pairAgain(session)).deviceKey).not.toBe(session.pairing.deviceKey);
+});
+
+testOverHttp('refuses the new token of a device inside its previous key', async (session) => {
+  const { deviceToken } = await pairAgain(session);
+
+  const result = await session.createClient({ ...session.pairing, deviceToken }).getCatalog();
+
+  expect(result).toMatchObject({ error: { type: 'unauthorized' } });
+});

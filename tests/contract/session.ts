@@ -4,7 +4,7 @@ import type { PaymentPart } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
 import type { LinesPayload, WriteRequest } from '@/domain/write';
 import { getValue } from './results';
-import { ALL_TARGETS, type ContractTarget } from './targets';
+import { ALL_TARGETS, HTTP_TARGETS, type ContractTarget } from './targets';
 
 type ReceiptReference = Pick<Receipt, 'id' | 'version'>;
 
@@ -18,7 +18,7 @@ export function createLock(receipt: Receipt) {
 
 /** Pairs a device, and prices one product (`drink`) at 450 cents and one (`food`) at 1200. */
 async function createSession({ createClient, operator, origin }: ContractTarget) {
-  const anonymousClient = createClient({ deviceToken: null, language: 'en' });
+  const anonymousClient = createClient(null);
   const deviceIds: string[] = [];
 
   async function pairDevice(deviceLabel: string, language: Language = 'en') {
@@ -31,7 +31,7 @@ async function createSession({ createClient, operator, origin }: ContractTarget)
     };
     const pairing = getValue(await anonymousClient.pairDevice(pairingRequest));
     deviceIds.push(pairing.deviceId);
-    const client = createClient({ deviceToken: pairing.deviceToken, language });
+    const client = createClient(pairing, language);
     return { client, pairing, pairingRequest };
   }
 
@@ -72,6 +72,7 @@ async function createSession({ createClient, operator, origin }: ContractTarget)
   return {
     ...device,
     anonymousClient,
+    createClient,
     operator,
     origin,
     drink,
@@ -120,4 +121,8 @@ export function testContract(
       await target.close?.();
     }
   });
+}
+
+export function testOverHttp(title: string, runTest: (session: ContractSession) => Promise<void>) {
+  testContract(title, runTest, HTTP_TARGETS);
 }

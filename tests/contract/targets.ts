@@ -1,11 +1,11 @@
 import ky from 'ky';
-import { createHttpClient } from '@/register/http/http-client';
-import type { RegisterClient } from '@/register/register-client';
-import type { ClientOptions } from '@dev/fake-register/in-process-client';
+import type { Language } from '@/domain/language';
+import type { DeviceCredentials, RegisterClient } from '@/register/register-client';
 import type { PrintJob } from '@dev/fake-register/register-state';
 import type { VoucherOptions } from '@dev/fake-register/vouchers';
 import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
+import { createNodeClient } from '@tests/support/node-client';
 
 /** The documented operator API. The contract suite has no other access to a register's state. */
 type ContractOperator = {
@@ -17,7 +17,7 @@ type ContractOperator = {
 };
 
 export type ContractTarget = {
-  createClient(options: ClientOptions): RegisterClient;
+  createClient(credentials: DeviceCredentials | null, language?: Language): RegisterClient;
   operator: ContractOperator;
   origin?: string;
   close?(): Promise<void>;
@@ -31,7 +31,8 @@ function createHttpTarget(url: string): ContractTarget {
     (await api.post(path, { json }).json<{ code: string }>()).code;
   return {
     origin,
-    createClient: (options) => createHttpClient({ ...options, address, fetch }),
+    createClient: (credentials, language = 'en') =>
+      createNodeClient(address, credentials, { language }),
     operator: {
       createPairingCode: () => requestCode('pairing-codes'),
       issueVoucher: (options) => requestCode('vouchers', options),
@@ -47,6 +48,15 @@ async function startSimulatorTarget(): Promise<ContractTarget> {
   return { ...createHttpTarget(`http://127.0.0.1:${port}`), close };
 }
 
+function createInProcessTarget(): ContractTarget {
+  const { createClient, operator } = createSampleRegister();
+  return {
+    operator,
+    createClient: (credentials, language = 'en') =>
+      createClient({ deviceToken: credentials?.deviceToken ?? null, language }),
+  };
+}
+
 export type TargetFactories = Record<string, () => ContractTarget | Promise<ContractTarget>>;
 
 const REGISTER_URL = process.env.REGISTER_URL;
@@ -57,4 +67,4 @@ export const HTTP_TARGETS: TargetFactories = REGISTER_URL
 
 export const ALL_TARGETS: TargetFactories = REGISTER_URL
   ? HTTP_TARGETS
-  : { 'in process': createSampleRegister, ...HTTP_TARGETS };
+  : { 'in process': createInProcessTarget, ...HTTP_TARGETS };

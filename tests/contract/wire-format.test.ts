@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createAddition, testContract, type ContractSession } from './session';
-import { HTTP_TARGETS } from './targets';
-
-function testOverHttp(title: string, runTest: (session: ContractSession) => Promise<void>) {
-  testContract(title, runTest, HTTP_TARGETS);
-}
+import { encryptRequest, getDeviceKey, postEnvelope, sendEnvelope } from './raw-envelope';
+import { createAddition, testOverHttp, type ContractSession } from './session';
 
 function createTokenHeader({ pairing }: ContractSession) {
   return { authorization: `Bearer ${pairing.deviceToken}` };
@@ -22,8 +18,10 @@ function createBody({ table, drink }: ContractSession, fields = {}): string {
 }
 
 async function postLines(session: ContractSession, receiptId: string, body: string, headers = {}) {
-  const response = await fetch(`${session.origin}/api/v1/receipts/${receiptId}/lines`, {
+  const key = getDeviceKey(session.pairing);
+  const jwe = await encryptRequest(key, {
     method: 'POST',
+    path: `/receipts/${receiptId}/lines`,
     body,
     headers: {
       ...createTokenHeader(session),
@@ -33,7 +31,9 @@ async function postLines(session: ContractSession, receiptId: string, body: stri
       ...headers,
     },
   });
-  return { status: response.status, body: await response.json() };
+  const response = await sendEnvelope(session.origin, key, jwe);
+  expect(response.isEncrypted).toBe(true);
+  return response;
 }
 
 testOverHttp('answers 400 to a body that is not JSON', async (session) => {
@@ -86,9 +86,9 @@ testOverHttp('writes a message in the language of the request', async (session) 
 });
 
 testOverHttp('sends the event stream without caching, sniffing or compression', async (session) => {
-  const { headers, body } = await fetch(`${session.origin}/api/v1/events`, {
-    headers: { ...createTokenHeader(session), 'accept-encoding': 'gzip' },
-  });
+  const call = { method: 'GET', path: '/events', headers: createTokenHeader(session) };
+  const jwe = await encryptRequest(getDeviceKey(session.pairing), call);
+  const { headers, body } = await postEnvelope(session.origin, jwe, { 'accept-encoding': 'gzip' });
   await body?.cancel();
 
   expect(headers.get('cache-control')).toBe('no-store');

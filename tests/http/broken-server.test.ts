@@ -1,8 +1,15 @@
 import { once } from 'node:events';
 import { createServer, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
 import type { RegisterClient } from '@/register/register-client';
-import { createClient, OVERSIZED_TEXT, PAY_REQUEST, PAY_RESPONSE } from './fixtures';
+import {
+  createClient,
+  encryptResponse,
+  OVERSIZED_JWE,
+  PAY_REQUEST,
+  PAY_RESPONSE,
+} from './fixtures';
 
 let server: Server;
 let client: RegisterClient;
@@ -33,15 +40,16 @@ test('rejects a redirect without following it', async () => {
   const result = await client.sendWrite(PAY_REQUEST);
 
   expect(result).toMatchObject({ error: { type: 'invalid_response' } });
-  expect(paths).toEqual(['/api/v1/receipts/r-1/payment']);
+  expect(paths).toEqual(['/api/v2/envelope']);
 });
 
 test('retries a write whose connection closes in the middle of the body', async () => {
   const call = client.sendWrite(PAY_REQUEST);
 
   const firstResponse = await acceptRequest();
-  firstResponse.write('{"receipts":[', () => firstResponse.destroy());
-  (await acceptRequest()).end(JSON.stringify(PAY_RESPONSE));
+  firstResponse.write('eyJhbGci', () => firstResponse.destroy());
+  const secondResponse = await acceptRequest();
+  secondResponse.end(await encryptResponse(await text(secondResponse.req), 200, PAY_RESPONSE));
 
   expect(await call).toEqual({ ok: true, value: PAY_RESPONSE });
 });
@@ -50,7 +58,7 @@ test('closes the connection of an oversized body that never ends', async () => {
   const call = client.getCatalog();
 
   const response = await acceptRequest();
-  response.write(OVERSIZED_TEXT);
+  response.write(OVERSIZED_JWE);
   await once(response, 'close');
 
   expect(await call).toMatchObject({ error: { type: 'response_too_large' } });

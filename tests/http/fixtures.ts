@@ -1,11 +1,16 @@
 import type { WriteRequest } from '@/domain/write';
 import type { RegisterEvent } from '@/register/events';
-import { createHttpClient } from '@/register/http/http-client';
+import { formatMessage, HEAD_SCHEMAS, parseMessage } from '@/register/http/envelope';
+import { createJweCodec } from '@/register/http/jwe';
 import type { TransportOptions } from '@/register/http/transport';
 import type { RegisterClient } from '@/register/register-client';
+import { nodeCipher } from '@tests/support/node-cipher';
+import { createNodeClient } from '@tests/support/node-client';
 
 export const TIMESTAMP = '2027-01-10T19:00:00.000Z';
 export const OVERSIZED_TEXT = 'x'.repeat(8 * 1024 * 1024 + 1);
+/** Exceeds the limit that applies before decryption. */
+export const OVERSIZED_JWE = 'x'.repeat(12 * 1024 * 1024 + 1);
 
 export const CLOSED_RECEIPT = {
   id: 'r-1',
@@ -44,23 +49,58 @@ export const PAY_RESPONSE = {
   printStatus: 'printed',
 };
 
+export const DEVICE_KEY = { keyId: 'device-1', secret: Buffer.alloc(32, 1).toString('base64url') };
+
+const codec = createJweCodec(nodeCipher);
+
 export function createClient(fetch: TransportOptions['fetch'], port = 8470): RegisterClient {
-  const address = { host: '127.0.0.1', port };
-  return createHttpClient({ address, deviceToken: 'token-1', language: 'de', fetch });
+  const credentials = {
+    deviceId: 'device-1',
+    deviceToken: 'token-1',
+    deviceKey: DEVICE_KEY.secret,
+  };
+  return createNodeClient({ host: '127.0.0.1', port }, credentials, { language: 'de', fetch });
 }
 
-/** Returns a client whose fetch answers every request with `status` and `body`. */
+export async function decryptRequest(jwe: string, key = DEVICE_KEY) {
+  return parseMessage(HEAD_SCHEMAS.request, await codec.decryptJwe(key, jwe));
+}
+
+/** Returns the register's message for `requestJwe`. A `body` that is not a string is sent as JSON. */
+export async function encryptReply(requestJwe: string, headFields: object, body: unknown) {
+  const { requestId } = (await decryptRequest(requestJwe)).head;
+  const text = typeof body === 'string' ? body : JSON.stringify(body);
+  return codec.encryptJwe(DEVICE_KEY, formatMessage({ requestId, ...headFields }, text));
+}
+
+export function encryptResponse(requestJwe: string, status: number, body: object | string) {
+  return encryptReply(requestJwe, { type: 'response', status, headers: {} }, body);
+}
+
+/** Returns a fetch that answers every request with `status` and `body` inside the envelope. */
+export function createStubbedFetch(status: number, body: object | string | null) {
+  return jest.fn(
+    async (_, request) => new Response(await encryptResponse(request.body, status, body ?? '')),
+  );
+}
+
 export function createStubbedClient(status: number, body: object | string | null): RegisterClient {
-  const text = body === null || typeof body === 'string' ? body : JSON.stringify(body);
-  return createClient(async () => new Response(text, { status }));
+  return createClient(createStubbedFetch(status, body));
 }
 
-export const encodeEvents = (...events: object[]) =>
-  Buffer.from(events.map((event) => `data: ${JSON.stringify(event)}\n\n`).join(''));
-
-export function createStreamingClient(chunks: Uint8Array[]) {
-  const headers = { 'content-type': 'text/event-stream; charset=utf-8' };
-  return createClient(async () => new Response(ReadableStream.from(chunks), { headers }));
+/** Returns a client whose stream carries `events` and arrives in the chunks of `splitText(text)`. */
+export function createStreamingClient(events: unknown[], splitText = (text: string) => [text]) {
+  return createClient(async (_, request) => {
+    const jwes = await Promise.all(
+      events.map((event, eventIndex) =>
+        encryptReply(request.body, { type: 'event', eventIndex }, event),
+      ),
+    );
+    const chunks = splitText(jwes.map((jwe) => `data: ${jwe}\n\n`).join(''));
+    return new Response(ReadableStream.from(chunks.map((chunk) => Buffer.from(chunk))), {
+      headers: { 'content-type': 'text/event-stream; charset=utf-8' },
+    });
+  });
 }
 
 export async function collectEvents(client: RegisterClient) {

@@ -5,7 +5,6 @@ import {
   collectEvents,
   createStreamingClient,
   createStubbedClient,
-  encodeEvents,
   PAY_REQUEST,
   PAY_RESPONSE,
   TIMESTAMP,
@@ -65,7 +64,7 @@ describe('a snapshot', () => {
 });
 
 describe('a stream', () => {
-  const readEvent = (event) => collectEvents(createStreamingClient([encodeEvents(event)]));
+  const readEvent = (event) => collectEvents(createStreamingClient([event]));
 
   test('delivers a snapshot with a malformed receipt', async () => {
     const snapshot = { ...SNAPSHOT, receipts: [MALFORMED_RECEIPT] };

@@ -44,7 +44,6 @@ describe('sendWrite', () => {
 
   test.each([
     [401, 'unauthorized'],
-    [429, 'too_many_attempts'],
     [503, 'plugin_disabled'],
   ])('maps a well-formed %i to %s', async (status, type) => {
     expect(await sendPayment(status, createErrorBody(type))).toEqual({
@@ -82,6 +81,25 @@ describe('sendWrite', () => {
   });
 });
 
+test.each([
+  [200, PAY_RESPONSE, 'invalid_response'],
+  [400, createErrorBody('invalid_request'), 'invalid_response'],
+  [401, createErrorBody('unauthorized'), 'invalid_response'],
+  [401, createErrorBody('unknown_device'), 'unknown_device'],
+  [409, createErrorBody('receipt_closed', { receipt: CLOSED_RECEIPT }), 'invalid_response'],
+  [413, createErrorBody('invalid_request'), 'invalid_response'],
+  [422, createErrorBody('payment_invalid'), 'invalid_response'],
+  [422, createErrorBody('pairing_code_invalid'), 'unknown_device'],
+  [500, {}, 'server_error'],
+  [503, createErrorBody('plugin_disabled'), 'plugin_disabled'],
+])('reports an unencrypted %i as a transport error (%#)', async (status, body, type) => {
+  const client = createClient(async () => Response.json(body, { status }));
+
+  const { error } = await client.sendWrite(PAY_REQUEST);
+
+  expect(error).toEqual({ type, cause: expect.any(Error) });
+});
+
 describe('resolveWrite', () => {
   const createResolution = (httpStatus: number, body: object) => ({
     status: 'completed',
@@ -105,9 +123,9 @@ describe('resolveWrite', () => {
 });
 
 test('returns the protocolVersion of a newer register with another status shape', async () => {
-  const result = await createStubbedClient(200, { protocolVersion: 2, register: {} }).getStatus();
+  const client = createClient(async () => Response.json({ protocolVersion: 3, register: {} }));
 
-  expect(result).toMatchObject({ value: { protocolVersion: 2 } });
+  expect(await client.getStatus()).toMatchObject({ value: { protocolVersion: 3 } });
 });
 
 test('rejects status 304 for a snapshot request without an ETag', async () => {
@@ -136,7 +154,11 @@ test.each([
 ])('reports the body of a snapshot with status %i as progress %i times', async (status, count) => {
   const onProgress = jest.fn();
 
-  await createStubbedClient(status, '{}').getSnapshot(null, undefined, onProgress);
+  await createClient(async () => new Response('{}', { status })).getSnapshot(
+    null,
+    undefined,
+    onProgress,
+  );
 
   expect(onProgress).toHaveBeenCalledTimes(count);
 });

@@ -1,5 +1,12 @@
 import { getEventListeners } from 'node:events';
-import { createClient, PAY_REQUEST, PAY_RESPONSE } from './fixtures';
+import { nodeCipher } from '@tests/support/node-cipher';
+import {
+  createClient,
+  createStubbedFetch,
+  decryptRequest,
+  PAY_REQUEST,
+  PAY_RESPONSE,
+} from './fixtures';
 
 jest.useFakeTimers();
 
@@ -19,16 +26,24 @@ async function measureCall(call: Promise<object>) {
   return measurement;
 }
 
-test('retries a write with the same idempotency key', async () => {
-  const fetch = jest
-    .fn()
-    .mockRejectedValueOnce(NETWORK_ERROR)
-    .mockResolvedValue(Response.json(PAY_RESPONSE));
-
+async function listRetriedHeads() {
+  const fetch = createStubbedFetch(200, PAY_RESPONSE).mockRejectedValueOnce(NETWORK_ERROR);
   await measureCall(createClient(fetch).sendWrite(PAY_REQUEST));
+  return Promise.all(
+    fetch.mock.calls.map(async ([, { body }]) => (await decryptRequest(body)).head),
+  );
+}
 
-  const keys = fetch.mock.calls.map(([request]) => request.headers.get('idempotency-key'));
-  expect(keys).toEqual(['op-1', 'op-1']);
+test('retries a write with the same idempotency key', async () => {
+  const heads = await listRetriedHeads();
+
+  expect(heads.map(({ headers }) => headers['idempotency-key'])).toEqual(['op-1', 'op-1']);
+});
+
+test('retries a write with a new requestId', async () => {
+  const [first, second] = await listRetriedHeads();
+
+  expect(second.requestId).not.toBe(first.requestId);
 });
 
 test('ends the retries of a write within 8 s', async () => {
@@ -81,7 +96,7 @@ test('aborts a request that times out', async () => {
 
   await measureCall(createClient(fetch).getCatalog());
 
-  expect(fetch.mock.calls[0][0].signal.aborted).toBe(true);
+  expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
 });
 
 test('keeps an event stream open beyond the timeout', async () => {
@@ -111,6 +126,20 @@ test('sends nothing if the signal is already aborted', async () => {
   await createClient(fetch).sendWrite(PAY_REQUEST, AbortSignal.abort());
 
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test('passes an aborted signal to fetch if the call is aborted during the encryption', async () => {
+  const controller = new AbortController();
+  const fetch = jest.fn(refuseConnection);
+  const { encryptText } = nodeCipher;
+  jest.spyOn(nodeCipher, 'encryptText').mockImplementationOnce((...parameters) => {
+    controller.abort();
+    return encryptText(...parameters);
+  });
+
+  await measureCall(createClient(fetch).sendWrite(PAY_REQUEST, controller.signal));
+
+  expect(fetch.mock.calls.map(([, { signal }]) => signal.aborted)).toEqual([true]);
 });
 
 test('leaves no listener on the signal of the caller', async () => {

@@ -50,6 +50,10 @@ describe('Info.plist', () => {
     });
   });
 
+  test('declares no non-exempt encryption', () => {
+    expect(infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
+  });
+
   test('allows plain HTTP only on the local network', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { renderApp } from '@tests/support/render-app';
 import { pressControl, typeText } from '@tests/support/user';
@@ -69,7 +69,7 @@ test('sends one pairing request when the camera reports a code 30 times', async 
   await screen.findByText('This code is wrong or used');
   for (let scanIndex = 1; scanIndex < 30; scanIndex += 1) await scanTarget({ code: '0' });
 
-  expect(network.requests).toEqual(['GET /api/v1/status', 'POST /api/v1/pairings']);
+  expect(network.requests).toEqual(['GET /api/v1/status', 'POST /api/v2/envelope']);
 });
 
 test('pairs on retry once the plugin is on', async () => {
@@ -111,11 +111,44 @@ test('refuses a typed public host without creating a client', async () => {
 
   await pressControl('Manual');
   await typeText('Host', '8.8.8.8');
-  await typeText('Pairing code', '481930');
+  await typeText('Pairing code', '7KQ4M2XD9HTBW3RC');
   await pressControl('Connect');
 
   expect(await screen.findByText(/^This is not a local address/)).toBeOnTheScreen();
   expect(createHttpClient).not.toHaveBeenCalled();
+});
+
+test('groups the pairing code while it is typed', async () => {
+  await renderScanner();
+
+  await pressControl('Manual');
+  await typeText('Pairing code', '7kq4m2xd9');
+
+  expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('7KQ4-M2XD-9');
+});
+
+test('pairs with a pasted code in lower case with spaces', async () => {
+  const { simulator, operator } = await renderScanner();
+  const pastedText = ` ${operator.createPairingCode().toLowerCase().replace(/..../g, '$& ')}\n`;
+
+  await pressControl('Manual');
+  await typeText('Host', `127.0.0.1:${simulator.port}`);
+  await userEvent.paste(screen.getByLabelText('Pairing code'), pastedText);
+  await pressControl('Connect');
+
+  expect(await screen.findByLabelText('Connection: Live')).toBeOnTheScreen();
+});
+
+test('refuses an incomplete code without a request', async () => {
+  const { network } = await renderScanner();
+
+  await pressControl('Manual');
+  await typeText('Host', '127.0.0.1');
+  await typeText('Pairing code', '7KQ4-M2XD');
+  await pressControl('Connect');
+
+  expect(await screen.findByText(/^The code has 16 characters/)).toBeOnTheScreen();
+  expect(network.requests).toEqual([]);
 });
 
 test('opens Rooms after a restart without pairing again', async () => {

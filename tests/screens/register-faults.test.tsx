@@ -141,6 +141,16 @@ describe('the connection banner', () => {
     expect(await screen.findByRole('button', { name: 'Manual' })).toBeOnTheScreen();
   });
 
+  test('offers Pair again when the register does not know the device', async () => {
+    const { simulator, network } = await renderApp();
+
+    simulator.register.keyStore.listCredentials = () => [];
+    network.setLinkEnabled(true);
+
+    expect(await screen.findByText('The register does not know this device')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pair again' })).toBeEnabled();
+  });
+
   test('names a disabled plugin, not the connection, as the cause', async () => {
     const { operator } = await renderApp();
 

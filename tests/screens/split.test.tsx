@@ -44,9 +44,7 @@ test('writes nothing on Back', async () => {
   await pressControl('Back');
 
   await screen.findByText('Pay with');
-  expect(network.requests.filter((request) => request.startsWith('POST /api/v1/receipts'))).toEqual(
-    [],
-  );
+  expect(network.requests.filter((request) => request.startsWith('POST /receipts'))).toEqual([]);
 });
 
 test('keeps the selection and shows a banner when the receipt changes elsewhere', async () => {

@@ -26,7 +26,7 @@ export function createPayDriver(driver) {
       clickControl(new RegExp(`^${formatShortMoney(cents).replace(/\s/g, '\\s')}\\s`)),
     clickFinish: () => clickControlStartingWith(t('payment.finish')),
     async disconnectRegister() {
-      await page.route('**/api/v1/**', (route) => route.abort());
+      await page.route('**/api/**', (route) => route.abort());
       // Ends the open event stream, which the route does not affect.
       operator.setSwitches({ isPluginEnabled: false });
     },

@@ -5,6 +5,7 @@ import { systemClock } from '@/platform/clock';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
+import { describeRequest } from '@tests/support/describe-request';
 import { clickControl, openPreview, PHONE_DISPLAY, scanCode } from '@tests/support/preview';
 import { connectStore } from '@tests/support/store-services';
 
@@ -27,7 +28,15 @@ export const VARIANTS = {
 
 const ANIMATION_SETTLE_MS = 600;
 
-function createPageDriver(page, locale) {
+/** Calls `handleRoute` for each request whose decrypted "METHOD path" matches the regular expression `pattern`. */
+function routeRequests(page, register, pattern, handleRoute) {
+  return page.route('**/api/**', async (route, request) => {
+    const description = await describeRequest(register, request.url(), request.postData());
+    return pattern.test(description) ? handleRoute(route) : route.fallback();
+  });
+}
+
+function createPageDriver(page, register, locale) {
   const { t } = createI18n(locale.slice(0, 2));
   const getTileName = (name) => new RegExp(`^${t('common.tableTitle', { name })},`);
   return {
@@ -44,7 +53,8 @@ function createPageDriver(page, locale) {
       await scanCode(page, text);
     },
     /** Requests that match `pattern` get no response. */
-    deferRequests: (pattern) => page.route(pattern, noop),
+    deferRequests: (pattern) => routeRequests(page, register, pattern, noop),
+    abortRequests: (pattern) => routeRequests(page, register, pattern, (route) => route.abort()),
   };
 }
 
@@ -65,6 +75,14 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
     otherDevice,
     operator: register.operator,
     advanceMinutes: (minuteCount) => (clockOffsetMs += minuteCount * 60_000),
+    /** The simulator answers each call of `method` with `result`. */
+    setFixedResult(method, result) {
+      const { createClient } = register;
+      register.createClient = (options) => ({
+        ...createClient(options),
+        [method]: async () => result,
+      });
+    },
     getProductName: (productId) => catalog.products.find(({ id }) => id === productId).name,
   };
   await scenario.prepareRegister?.(registerDriver);
@@ -78,7 +96,7 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
   try {
     await scenario.enterState({
       ...registerDriver,
-      ...createPageDriver(page, contextOptions.locale),
+      ...createPageDriver(page, register, contextOptions.locale),
     });
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     await inspectPage(page);

@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
+import { ReadableStream } from 'node:stream/web';
 import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 
@@ -10,6 +11,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The simulator passes a stream to Node's Response, which cannot cancel the preset's polyfill.
+globalThis.ReadableStream = ReadableStream;
 
 configure({ asyncUtilTimeout: 15_000 });
 

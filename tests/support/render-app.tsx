@@ -5,13 +5,13 @@ import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { AppProviders } from '@/components/providers/app-providers';
 import { systemClock } from '@/platform/clock';
-import { createHttpClient } from '@/register/http/http-client';
 import { DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createFakeCamera } from '@dev/fakes/fake-camera';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
+import { createNodeClient } from './node-client';
 import { connectStore, createStoreServices, pairStore } from './store-services';
 import { createTestNetwork } from './test-network';
 
@@ -41,7 +41,7 @@ export async function renderApp({
   cleanups.push(simulator.close);
   prepareRegister(register.operator);
 
-  const network = createTestNetwork(globalThis.nodeFetch);
+  const network = createTestNetwork(globalThis.nodeFetch, register);
   const camera = createFakeCamera();
   const foregroundListeners = new Set();
   const services = createStoreServices(register, {
@@ -57,10 +57,8 @@ export async function renderApp({
       foregroundListeners.add(onChange);
       return () => foregroundListeners.delete(onChange);
     },
-    createHttpClient: (address, deviceToken) =>
-      createHttpClient({
-        address,
-        deviceToken,
+    createHttpClient: (address, credentials) =>
+      createNodeClient(address, credentials, {
         language: services.locale.language,
         fetch: network.fetch,
       }),

@@ -20,8 +20,8 @@ export function createStoreServices(register, overrides = {}) {
     defaultDeviceLabel: 'Garden phone',
     localNetworkPermission: createFakePermission('granted'),
     updater: createFakeUpdater({ currentVersion: '1.0.0', onReload: noop }),
-    createHttpClient: (_address, deviceToken) =>
-      register.createClient({ deviceToken, language: 'en' }),
+    createHttpClient: (_address, credentials) =>
+      register.createClient({ deviceToken: credentials?.deviceToken ?? null, language: 'en' }),
     createDemoClient: () => createDemoClient({ clock, createId, language: 'en' }),
     isHostAllowed: isDevelopmentHost,
     ...overrides,

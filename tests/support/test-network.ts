@@ -1,5 +1,7 @@
-/** Wraps `fetch`, to record the requests of one device and to interrupt them. */
-export function createTestNetwork(fetch) {
+import { describeRequest } from './describe-request';
+
+/** Wraps `fetch`, to record the requests of one device to `register` and to interrupt them. */
+export function createTestNetwork(fetch, register) {
   let linkController = new AbortController();
   let interceptRequest = (_request, sendRequest) => sendRequest();
   const requests = [];
@@ -10,17 +12,17 @@ export function createTestNetwork(fetch) {
   }
 
   return {
-    /** Each request as "METHOD path". */
+    /** Each request as "METHOD path", after decryption. */
     requests,
     setLinkEnabled,
 
-    fetch(request, options) {
-      const description = `${request.method} ${new URL(request.url).pathname}`;
+    async fetch(url, options) {
+      const description = await describeRequest(register, url, options.body);
       requests.push(description);
       return interceptRequest(description, () =>
-        fetch(request, {
+        fetch(url, {
           ...options,
-          signal: AbortSignal.any([request.signal, linkController.signal]),
+          signal: AbortSignal.any([options.signal, linkController.signal]),
         }),
       );
     },

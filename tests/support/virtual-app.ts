@@ -1,4 +1,5 @@
 import { createAppStore } from '@/state/app-store';
+import { createNodeClient } from './node-client';
 import { createVirtualClient } from './virtual-client';
 import { createVirtualFetch } from './virtual-fetch';
 
@@ -49,8 +50,8 @@ export function launchApp(services, network) {
     storage: guardStorage(services.storage),
     cacheStorage: guardStorage(services.cacheStorage),
     secureStorage: guardStorage(services.secureStorage),
-    createHttpClient: (address, deviceToken) =>
-      createVirtualClient(appClock, { address, deviceToken, language: 'en', fetch }),
+    createHttpClient: (address, credentials) =>
+      createVirtualClient(appClock, createNodeClient(address, credentials, { fetch })),
   });
   store.actions.setForeground(true);
 

@@ -1,6 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { mapValues } from 'es-toolkit';
-import { createHttpClient } from '@/register/http/http-client';
 
 const callStorage = new AsyncLocalStorage();
 
@@ -22,10 +21,10 @@ export function getCurrentCall() {
   return { method, parameters };
 }
 
-/** The production HTTP client, with its timeouts and retry delays on `clock`. */
-export function createVirtualClient(clock, transportOptions) {
+/** Moves the timeouts and retry delays of `httpClient` to `clock`. */
+export function createVirtualClient(clock, httpClient) {
   return mapValues(
-    createHttpClient(transportOptions),
+    httpClient,
     (callMethod, method) =>
       (...parameters) =>
         callStorage.run({ clock, method, parameters }, callMethod, ...parameters),

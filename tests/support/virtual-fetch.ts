@@ -26,13 +26,15 @@ const FAULT_EFFECTS = {
  * A `fetch` that calls the simulator's request handler in process. Requests travel on `clock`.
  * Responses arrive on `appClock`, so a killed or suspended app receives none.
  *
- * - `network.planRequest({ method, parameters, deviceToken })` returns `{ fault, requestDelayMs,
+ * - `network.planRequest({ method, parameters })` returns `{ fault, requestDelayMs,
  *   responseDelayMs }` for one transmission, and `duplicateDelayMs` if a copy arrives later.
  *   `method` and `parameters` are those of the `RegisterClient` call.
  * - `network.planEvent()` returns `{ fault, delayMs }`. Its faults are `stream_stalled`, which is
  *   permanent, and `stream_reset`.
  * - `network.getBytesPerSecond()` returns the bandwidth that all response bodies share.
  * - `network.findRegister(host)` returns the fake register at `host`, or undefined.
+ * - `network.proxyRequest({ method, body }, sendRequest)`, if defined, is a proxy in front of the
+ *   register. `sendRequest(body)` returns the register's response.
  * - `network.handleCall(client, method, parameters)` calls that register's in-process client.
  */
 export function createVirtualFetch({ clock, appClock, network }) {
@@ -53,7 +55,7 @@ export function createVirtualFetch({ clock, appClock, network }) {
   }
 
   /** Returns a copy of `response` whose body arrives over the link. Each chunk of a stream is an event. */
-  function forwardResponse(response, request, responseDelayMs) {
+  function forwardResponse(response, signal, responseDelayMs) {
     if (!response.body) return response;
     const isEventStream = response.headers.get('content-type') === 'text/event-stream';
     const reader = response.body.getReader();
@@ -72,36 +74,34 @@ export function createVirtualFetch({ clock, appClock, network }) {
         const plan = isEventStream ? network.planEvent() : { delayMs: responseDelayMs };
         if (plan.fault === 'stream_stalled') return reader.cancel();
         scheduleDelivery(plan.delayMs, () =>
-          plan.fault === 'stream_reset'
-            ? failConnection()
-            : transferBytes(bytes, stream, request.signal),
+          plan.fault === 'stream_reset' ? failConnection() : transferBytes(bytes, stream, signal),
         );
       }
-      if (!request.signal.aborted) scheduleDelivery(responseDelayMs, () => stream.close());
+      if (!signal.aborted) scheduleDelivery(responseDelayMs, () => stream.close());
     }
 
     const body = new ReadableStream({
       start(stream) {
         void forwardChunks(stream);
-        request.signal.addEventListener('abort', () => {
+        signal.addEventListener('abort', () => {
           void reader.cancel();
-          stream.error(request.signal.reason);
+          stream.error(signal.reason);
         });
       },
     });
     return new Response(body, response);
   }
 
-  async function transmitRequest(request) {
-    const { url, headers, signal } = request;
+  async function transmitRequest(url, { signal, ...options }) {
     const call = getCurrentCall();
-    const deviceToken = headers.get('authorization')?.replace('Bearer ', '') ?? null;
-    const plan = network.planRequest({ ...call, deviceToken });
-    const options = { method: request.method, headers, body: (await request.text()) || null };
+    const plan = network.planRequest(call);
     const findRegister = () => network.findRegister(new URL(url).hostname);
     const interceptor = { method: call.method, handleCall: network.handleCall };
+    const sendRequest = (body = options.body) =>
+      serveRequest(findRegister(), new Request(url, { ...options, body }), interceptor);
+    const { proxyRequest = () => sendRequest() } = network;
     const deliverRequest = () =>
-      findRegister() && serveRequest(findRegister(), new Request(url, options), interceptor);
+      findRegister() && proxyRequest({ method: call.method, body: options.body }, sendRequest);
 
     if (plan.duplicateDelayMs) clock.startTimer(plan.duplicateDelayMs, deliverRequest);
     await waitForDelay(clock, plan.requestDelayMs);
@@ -113,16 +113,17 @@ export function createVirtualFetch({ clock, appClock, network }) {
       void response?.body?.cancel();
       return arrival.then(replaceResponse);
     }
-    const forwardedResponse = forwardResponse(response, request, plan.responseDelayMs);
+    const forwardedResponse = forwardResponse(response, signal, plan.responseDelayMs);
     await arrival;
     return forwardedResponse;
   }
 
   // An abort rejects at once, but does not stop a request that is already on its way.
-  return (request) =>
+  return (url, options) =>
     new Promise((resolve, reject) => {
-      request.signal.throwIfAborted();
-      request.signal.addEventListener('abort', () => reject(request.signal.reason));
-      transmitRequest(request).then(resolve, reject);
+      const { signal } = options;
+      signal.throwIfAborted();
+      signal.addEventListener('abort', () => reject(signal.reason));
+      transmitRequest(url, options).then(resolve, reject);
     });
 }

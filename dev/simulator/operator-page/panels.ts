@@ -1,5 +1,6 @@
 import { html } from 'hono/html';
 import { formatAddress } from '@/domain/pairing/address';
+import { formatPairingCode } from '@/domain/pairing/pairing-code';
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
@@ -15,10 +16,14 @@ function formatCents(cents: number, { currency }: Catalog): string {
 }
 
 function renderPairing(offer: PairingOffer): Html {
+  const code = formatPairingCode(offer.code);
   return html`${renderQrCode('Pairing QR code', offer.qrText)}
-    <p class="pairing-code">${offer.code.slice(0, 3)} ${offer.code.slice(3)}</p>
+    <p class="pairing-code">${code}</p>
     <p class="muted">${formatAddress(offer)}</p>
-    ${renderButton('New code', { method: 'POST', path: '/pairing-codes' })}`;
+    <div class="actions">
+      <button type="button" data-copy="${code}">Copy</button>
+      ${renderButton('New code', { method: 'POST', path: '/pairing-codes' })}
+    </div>`;
 }
 
 function renderDevice({ deviceId, deviceLabel }: Device): Html {

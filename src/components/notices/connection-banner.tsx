@@ -55,7 +55,7 @@ function OfflineBanner() {
   const offersPairing =
     cause === 'unreachable'
       ? isProlonged
-      : cause === 'wrong_register' || cause === 'invalid_response';
+      : cause === 'unknown_device' || cause === 'invalid_response';
 
   return (
     <ScreenBanner

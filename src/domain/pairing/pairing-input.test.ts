@@ -2,7 +2,7 @@ import { isPrivateHost } from './address';
 import { parseManualInput, parsePairingQr, validateManualInput } from './pairing-input';
 
 function createInput(overrides) {
-  return { host: '192.168.1.20', port: '8470', code: '481930', ...overrides };
+  return { host: '192.168.1.20', port: '8470', code: '7KQ4M2XD9HTBW3RC', ...overrides };
 }
 
 function validateInput(overrides) {
@@ -17,13 +17,12 @@ test.each([
   { host: 'Http://192.168.1.20' },
   { port: ' 8470 ' },
   { port: '' },
-  { code: '481 930' },
-  { code: '481-930' },
+  { code: '7kq4-m2xd-9htb-w3rc' },
 ])('reads %j as its clean form', (overrides) => {
   expect(parseManualInput(createInput(overrides))).toEqual({
     host: '192.168.1.20',
     port: 8470,
-    code: '481930',
+    code: '7KQ4M2XD9HTBW3RC',
   });
 });
 
@@ -56,10 +55,10 @@ test('refuses a blank code', () => {
 });
 
 test('reads the QR code of a register', () => {
-  expect(parsePairingQr('{"host":"192.168.1.20","port":8470,"code":"481930"}')).toEqual({
+  expect(parsePairingQr('{"host":"192.168.1.20","port":8470,"code":"7KQ4M2XD9HTBW3RC"}')).toEqual({
     host: '192.168.1.20',
     port: 8470,
-    code: '481930',
+    code: '7KQ4M2XD9HTBW3RC',
   });
 });
 

@@ -2,14 +2,14 @@ import { attempt } from 'es-toolkit/util/attempt';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { DEFAULT_PORT, DEMO_HOST, type Address } from './address';
-import { normalizeCode } from '@/domain/code';
+import { findPairingCodeError, parsePairingCode, type PairingCodeError } from './pairing-code';
 
 const portSchema = z.int().min(1).max(65_535);
 
 const pairingQrSchema = z.object({
   host: z.string(),
   port: portSchema,
-  code: z.string().min(1).transform(normalizeCode),
+  code: z.string().min(1).transform(parsePairingCode),
 });
 
 export type ManualInput = { host: string; port: string; code: string };
@@ -17,7 +17,7 @@ export type ManualInput = { host: string; port: string; code: string };
 export type ManualInputErrors = {
   host?: 'host_missing' | 'host_malformed' | 'host_not_allowed' | 'port_invalid';
   port?: 'port_invalid';
-  code?: 'code_missing';
+  code?: PairingCodeError;
 };
 
 /** `host` and `code` are in canonical form. The host DEMO_HOST selects demo mode. */
@@ -53,8 +53,7 @@ function parsePort(text: string): number {
 export function parseManualInput(input: ManualInput): PairingTarget {
   const { host, embeddedPort } = splitHostInput(input.host);
   if (host === DEMO_HOST) return DEMO_TARGET;
-  // A pairing code consists of digits, so a hyphen only groups them.
-  const code = normalizeCode(input.code).replace(/-/g, '');
+  const code = parsePairingCode(input.code);
   return { host, port: parsePort(embeddedPort ?? input.port), code };
 }
 
@@ -71,6 +70,7 @@ export function validateManualInput(
   if (host === '') errors.host = 'host_missing';
   else if (!ipaddr.IPv4.isValidFourPartDecimal(host)) errors.host = 'host_malformed';
   else if (!isHostAllowed(host)) errors.host = 'host_not_allowed';
-  if (code === '') errors.code = 'code_missing';
+  const codeError = findPairingCodeError(code);
+  if (codeError) errors.code = codeError;
   return errors;
 }

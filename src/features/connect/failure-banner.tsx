@@ -23,7 +23,7 @@ const ICONS: Partial<Record<PairingFailure, LucideIcon>> = {
 function getDisplayedFailure(failure: Exclude<PairingFailure, 'wrong_register'>) {
   return match(failure)
     .with('timeout', () => 'unreachable' as const)
-    .with('response_too_large', 'unauthorized', () => 'invalid_response' as const)
+    .with('response_too_large', 'unauthorized', 'unknown_device', () => 'invalid_response' as const)
     .otherwise((other) => other);
 }
 

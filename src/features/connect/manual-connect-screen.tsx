@@ -2,12 +2,13 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, Platform, StyleSheet, type TextInput } from 'react-native';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { usePermission } from '@/components/scanner/use-permission';
 import { DEFAULT_PORT } from '@/domain/pairing/address';
+import { formatPairingCode } from '@/domain/pairing/pairing-code';
 import {
   parseManualInput,
   validateManualInput,
@@ -23,6 +24,11 @@ import { spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
 import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
+
+const CODE_PLACEHOLDER = 'XXXX-XXXX-XXXX-XXXX';
+
+/** Latin letters and digits without word suggestions, which on Android repeat a reformatted text. */
+const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export function ManualConnectScreen() {
   const { t } = useTranslation();
@@ -84,7 +90,14 @@ export function ManualConnectScreen() {
         <TextField
           {...getFieldProps('code')}
           ref={codeInput}
-          inputMode="numeric"
+          placeholder={CODE_PLACEHOLDER}
+          keyboardType={CODE_KEYBOARD_TYPE}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          enterKeyHint="go"
+          onChangeText={(text) => void form.setFieldValue('code', formatPairingCode(text))}
           isInvalid={isCodeFailure(failure)}
           onSubmitEditing={() => form.handleSubmit()}
         />

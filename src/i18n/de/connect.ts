@@ -33,6 +33,8 @@ export const connect: Translations['connect'] = {
     host_not_allowed: 'Keine lokale Adresse. Sie muss mit 10, 172.16–31 oder 192.168 beginnen.',
     port_invalid: 'Der Port ist eine Zahl von 1 bis 65535.',
     code_missing: 'Den Code eingeben, den die Kasse zeigt.',
+    code_length_invalid: 'Der Code hat 16 Zeichen, in vier Vierergruppen.',
+    code_character_invalid: 'Der Code hat nur Ziffern und die Buchstaben A bis Z, ohne U.',
   },
   failures: {
     foreign_qr: {
@@ -55,10 +57,6 @@ export const connect: Translations['connect'] = {
       title: 'Der Code ist abgelaufen',
       message: 'An der Kasse einen neuen Code anzeigen und diesen verwenden.',
     },
-    too_many_attempts: {
-      title: 'Zu viele falsche Codes',
-      message: 'Eine Minute warten und erneut versuchen.',
-    },
     host_not_allowed: {
       title: 'Das ist keine lokale Adresse',
       message: 'Die App verbindet sich nur mit einer Kasse im eigenen Netz.',
@@ -74,6 +72,10 @@ export const connect: Translations['connect'] = {
     storage_failed: {
       title: 'Dieses Gerät kann nicht speichern',
       message: 'Bitte Speicher freigeben und erneut versuchen.',
+    },
+    register_outdated: {
+      title: 'Das Plugin der Kasse ist zu alt',
+      message: 'Es kann nicht verschlüsseln. Den Hersteller um das Update bitten.',
     },
     server_error: {
       title: 'Die Kasse meldet einen Fehler',

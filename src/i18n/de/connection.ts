@@ -14,9 +14,9 @@ export const connection: Translations['connection'] = {
     response_too_large: 'Die Kasse sendet zu viele Daten',
     server_error: 'Die Kasse meldet einen Fehler',
     plugin_disabled: 'Das Mobil-Plugin ist aus',
-    too_many_attempts: 'Die Kasse ist ausgelastet',
-    wrong_register: 'Hier antwortet eine andere Kasse',
+    unknown_device: 'Die Kasse kennt dieses Gerät nicht',
     protocol_unsupported: 'Diese App ist zu alt für die Kasse',
+    register_outdated: 'Das Plugin der Kasse ist zu alt',
   },
   steps: {
     invalid_response:
@@ -24,9 +24,9 @@ export const connection: Translations['connection'] = {
     response_too_large: 'Alte Belege an der Kasse abschließen.',
     server_error: 'Bitte dort nachsehen.',
     plugin_disabled: 'Bitte an der Kasse einschalten.',
-    too_many_attempts: 'Bitte eine Minute warten.',
-    wrong_register: 'Ist dieses Gerät im richtigen WLAN? Wenn ja, neu koppeln.',
+    unknown_device: 'Ist dieses Gerät im richtigen WLAN? Wenn ja, neu koppeln.',
     protocol_unsupported: 'Bitte die App aktualisieren.',
+    register_outdated: 'Bitte den Hersteller nach dem Update fragen.',
   },
   unreachableHelp: {
     ios: 'WLAN prüfen und in den Systemeinstellungen „Lokales Netzwerk“ für diese App erlauben. Hat die Kasse eine neue Adresse, neu koppeln.',

@@ -31,6 +31,8 @@ export const connect = {
     host_not_allowed: 'This is not a local address. It must start with 10, 172.16–31 or 192.168.',
     port_invalid: 'The port is a number from 1 to 65535.',
     code_missing: 'Enter the code that the register shows.',
+    code_length_invalid: 'The code has 16 characters, in four groups of four.',
+    code_character_invalid: 'The code has only digits and the letters A to Z, without U.',
   },
   failures: {
     foreign_qr: {
@@ -53,7 +55,6 @@ export const connect = {
       title: 'This code has expired',
       message: 'Show a new code on the register and use that one.',
     },
-    too_many_attempts: { title: 'Too many wrong codes', message: 'Wait a minute, then try again.' },
     host_not_allowed: {
       title: 'This is not a local address',
       message: 'The app connects only to a register on your own network.',
@@ -69,6 +70,10 @@ export const connect = {
     storage_failed: {
       title: 'This device cannot save',
       message: 'Free up some storage, then try again.',
+    },
+    register_outdated: {
+      title: 'The register’s plugin is too old',
+      message: 'It cannot encrypt. Ask its vendor for the update, then try again.',
     },
     server_error: {
       title: 'The register reports a fault',

@@ -12,9 +12,9 @@ export const connection = {
     response_too_large: 'The register sends too much data',
     server_error: 'The register reports a fault',
     plugin_disabled: 'The mobile plugin is off',
-    too_many_attempts: 'The register is busy',
-    wrong_register: 'Another register has this address',
+    unknown_device: 'The register does not know this device',
     protocol_unsupported: 'This app is too old for the register',
+    register_outdated: 'The register’s plugin is too old',
   },
   steps: {
     invalid_response:
@@ -22,9 +22,9 @@ export const connection = {
     response_too_large: 'Close old receipts at the register.',
     server_error: 'Check its screen.',
     plugin_disabled: 'Switch it on at the register.',
-    too_many_attempts: 'Wait a minute.',
-    wrong_register: 'Check that this device is on the right Wi-Fi, or pair again.',
+    unknown_device: 'Check that this device is on the right Wi-Fi, or pair again.',
     protocol_unsupported: 'Update the app.',
+    register_outdated: 'Ask its vendor for the update.',
   },
   unreachableHelp: {
     ios: 'Check the Wi-Fi, and allow Local Network for this app in the system settings. If the register’s address has changed, pair again.',

@@ -3,6 +3,7 @@ import { match, P } from 'ts-pattern';
 import type { z } from 'zod';
 import type { RegisterError, RegisterResult } from '@/register/errors';
 import { malformedConflictSchema } from './record-schemas';
+import type { ProtocolError } from './response-body';
 import { conflictBodySchema, errorBodySchema } from './wire-schemas';
 
 export const INVALID_RESPONSE = { ok: false, error: { type: 'invalid_response' } } as const;
@@ -11,7 +12,7 @@ function classifyStatus(status: number) {
   return status >= 500 ? 'server_error' : 'invalid_response';
 }
 
-/** A status without its error body may come from a proxy or another server, so it decides nothing. */
+/** A status without its error body decides nothing. */
 function decodeError(status: number, body: unknown): RegisterError {
   const error = errorBodySchema.safeParse(body).data;
   const conflict = conflictBodySchema.safeParse(body).data;
@@ -32,11 +33,19 @@ function decodeError(status: number, body: unknown): RegisterError {
       ...fields,
     }))
     .with({ status: 401, error: { code: 'unauthorized' } }, () => ({ type: 'unauthorized' }))
-    .with({ status: 429, error: { code: 'too_many_attempts' } }, () => ({
-      type: 'too_many_attempts',
-    }))
     .with({ status: 503, error: { code: 'plugin_disabled' } }, () => ({ type: 'plugin_disabled' }))
     .otherwise(() => ({ type: classifyStatus(status) }));
+}
+
+/** Anyone can forge an unencrypted answer, so it only selects one of the app's own messages. */
+export function classifyUnencryptedAnswer(status: number, text: string): ProtocolError['type'] {
+  const [, code] = attempt(() => errorBodySchema.parse(JSON.parse(text)).code);
+  return match({ status, code })
+    .returnType<ProtocolError['type']>()
+    .with({ status: 401, code: 'unknown_device' }, () => 'unknown_device')
+    .with({ status: 422, code: 'pairing_code_invalid' }, () => 'unknown_device')
+    .with({ status: 503, code: 'plugin_disabled' }, () => 'plugin_disabled')
+    .otherwise(() => classifyStatus(status));
 }
 
 export function decodeBody<Value>(

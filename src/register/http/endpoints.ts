@@ -15,14 +15,17 @@ import {
 } from '@/domain/write';
 import { deviceLabelSchema, eventSchema } from './wire-schemas';
 
-export const API_PREFIX = '/api/v1';
+/** The only call outside the envelope. Its path is the same in every protocol version. */
+export const STATUS_PATH = '/api/v1/status';
+
+export const EVENT_MEDIA_TYPE = 'text/event-stream';
 
 export type Endpoint = {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Each `:name` segment is an id. */
   path: string;
-  /** True if the request carries no device token. */
-  isPublic?: boolean;
+  /** By default, the device key encrypts a request and the device token authorizes it. */
+  authentication?: 'none' | 'pairing_code';
   headers?: z.ZodObject;
   body?: z.ZodType;
   /** z.null() stands for status 204. */
@@ -40,21 +43,22 @@ const receiptsSchema = z.object({ receipts: z.array(receiptSchema).min(1) });
 export const ENDPOINTS = {
   getStatus: {
     method: 'GET',
-    path: '/status',
-    isPublic: true,
+    path: STATUS_PATH,
+    authentication: 'none',
     response: identitySchema.extend({ protocolVersion: z.int() }),
   },
   pairDevice: {
     method: 'POST',
     path: '/pairings',
-    isPublic: true,
+    authentication: 'pairing_code',
     headers: z.object(keyHeader),
-    body: z.object({ code: z.string(), installationId: idSchema, deviceLabel: deviceLabelSchema }),
+    body: z.object({ installationId: idSchema, deviceLabel: deviceLabelSchema }),
     // The token is printable ASCII, because requests return it in a header.
     response: identitySchema.extend({
       deviceId: idSchema,
       deviceLabel: deviceLabelSchema,
       deviceToken: z.string().regex(/^[!-~]{1,2048}$/),
+      deviceKey: z.string().regex(/^[\w-]{43}$/),
     }),
   },
   renameDevice: {

@@ -4,13 +4,13 @@ import { z } from 'zod';
 import type { RegisterError } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
 import { decodeResponse } from './decode-response';
-import { ENDPOINTS } from './endpoints';
+import { ENDPOINTS, EVENT_MEDIA_TYPE } from './endpoints';
+import type { Exchange } from './envelope';
 import { tolerantEventSchema } from './record-schemas';
-import { MAX_RESPONSE_SIZE, ProtocolError, readChunks } from './response-body';
-import { RETRY_LIMITS, type SendRequest } from './transport';
+import { MAX_RESPONSE_BYTES, ProtocolError, readChunks } from './response-body';
+import { isEventStream, RETRY_LIMITS, type SendRequest } from './transport';
 import { eventSchema } from './wire-schemas';
 
-const MEDIA_TYPE = 'text/event-stream';
 const KNOWN_EVENT_TYPES = new Set<string>(eventSchema.options.map(({ shape }) => shape.type.value));
 
 const unknownEventSchema = z.object({
@@ -28,30 +28,29 @@ function parseEvent(data: string): RegisterEvent | null {
 
 function readEvents(
   response: Response,
+  exchange: Exchange,
   onEvent: (event: RegisterEvent) => void,
   signal: AbortSignal,
   onProgress?: () => void,
 ): Promise<void> {
-  if (!response.headers.get('content-type')?.startsWith(MEDIA_TYPE)) {
-    throw new ProtocolError('invalid_response');
-  }
+  const pendingJwes: string[] = [];
   const parser = createParser({
-    maxBufferSize: MAX_RESPONSE_SIZE,
-    onEvent({ data }) {
-      // One chunk can hold several events, and the handler of the first may abort.
-      signal.throwIfAborted();
-      // maxBufferSize does not apply to an event that arrives complete in one chunk.
-      if (data.length > MAX_RESPONSE_SIZE) throw new ProtocolError('response_too_large');
-      const event = parseEvent(data);
-      if (event) onEvent(event);
-    },
+    maxBufferSize: MAX_RESPONSE_BYTES,
+    onEvent: ({ data }) => void pendingJwes.push(data),
     onError({ type }) {
       if (type === 'max-buffer-size-exceeded') throw new ProtocolError('response_too_large');
     },
   });
-  return readChunks(response, (text) => {
+  return readChunks(response, async (text) => {
     onProgress?.();
     parser.feed(text);
+    // Concurrent decryptions could finish out of order.
+    for (const jwe of pendingJwes.splice(0)) {
+      const event = parseEvent(await exchange.decryptEvent(jwe));
+      // `signal` can abort during the decryption, or in the handler of the previous event.
+      signal.throwIfAborted();
+      if (event) onEvent(event);
+    }
   });
 }
 
@@ -61,12 +60,13 @@ export async function streamEvents(
   signal: AbortSignal,
   onProgress?: () => void,
 ): Promise<RegisterError> {
+  const headers = { accept: EVENT_MEDIA_TYPE };
   const result = await sendRequest<null>(
     ENDPOINTS.streamEvents,
-    { headers: { accept: MEDIA_TYPE }, retryLimit: RETRY_LIMITS.none, isStream: true, signal },
-    async (response) => {
-      if (response.status !== 200) return decodeResponse(z.never(), response);
-      await readEvents(response, onEvent, signal, onProgress);
+    { headers, retryLimit: RETRY_LIMITS.none, isStream: true, signal },
+    async (response, exchange) => {
+      if (!exchange || !isEventStream(response)) return decodeResponse(z.never(), response);
+      await readEvents(response, exchange, onEvent, signal, onProgress);
       return { ok: true, value: null };
     },
   );

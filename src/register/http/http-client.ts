@@ -21,6 +21,12 @@ const anyStatusSchema = ENDPOINTS.getStatus.response.or(
     .transform((status) => ({ ...status, registerId: '', registerName: '' })),
 );
 
+/** A register that knows no key for a pairing request cannot encrypt its refusal. */
+const UNKNOWN_CODE = {
+  ok: false,
+  error: { type: 'refused', code: 'pairing_code_invalid', message: '' },
+} as const;
+
 function extractReceipts(
   result: RegisterResult<{ receipts: Receipt[] }>,
 ): RegisterResult<Receipt[]> {
@@ -42,13 +48,16 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
   return {
     getStatus: (signal) =>
       callEndpoint({ ...ENDPOINTS.getStatus, response: anyStatusSchema }, { signal }),
-    pairDevice: ({ idempotencyKey, ...body }, signal) =>
-      callEndpoint(ENDPOINTS.pairDevice, {
+    async pairDevice({ code, idempotencyKey, ...body }, signal) {
+      const result = await callEndpoint(ENDPOINTS.pairDevice, {
+        pairingCode: code,
         headers: { 'idempotency-key': idempotencyKey },
         body,
         retryLimit: RETRY_LIMITS.untilTimeout,
         signal,
-      }),
+      });
+      return !result.ok && result.error.type === 'unknown_device' ? UNKNOWN_CODE : result;
+    },
     renameDevice: (deviceLabel) => callEndpoint(ENDPOINTS.renameDevice, { body: { deviceLabel } }),
     unpairDevice: () => callEndpoint(ENDPOINTS.unpairDevice),
     getCatalog: () => callEndpoint({ ...ENDPOINTS.getCatalog, response: tolerantCatalogSchema }),

@@ -1,4 +1,3 @@
-import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { SessionManager } from '@/state/session/session-manager';
 import type { DeviceRepository } from '@/state/storage/device-repository';
 import { loadOtherRegistersChanges } from '@/state/storage/register-documents';
@@ -27,8 +26,7 @@ export function createConnectionActions(
 
     /** Deletes the pairing and the data of every register. Works offline. */
     disconnectDevice() {
-      // Offline, the address is unverified and must not receive the token.
-      if (selectCanWrite(store.getState())) void sessionManager.getSession()?.client.unpairDevice();
+      void sessionManager.getSession()?.client.unpairDevice();
       store.setState({ sessionNotices: [] });
       sessionManager.deleteSession();
     },

@@ -41,7 +41,7 @@ export function createPairingRequester(
   deviceRepository: DeviceRepository,
 ) {
   const { clock } = services;
-  // A code is single-use. After a lost response, only the same key obtains the token.
+  // A code is single-use. After a lost response, only the same idempotency key obtains the secrets.
   const getIdempotencyKey = memoize<(request: string) => string>(() => services.createId());
 
   async function findAccessFailure(host: string): Promise<PairingFailure | null> {
@@ -90,7 +90,7 @@ export function createPairingRequester(
     if (!pairing.ok) return { ok: false, failure: getPairingFailure(pairing.error) };
     getIdempotencyKey.cache.clear();
 
-    const { deviceId, deviceToken, registerId, registerName } = pairing.value;
+    const { deviceId, deviceToken, deviceKey, registerId, registerName } = pairing.value;
     // The register keeps the label of a known installationId. Only an unconfirmed rename overrides it.
     const isLabelConfirmed = previousConnection?.isLabelConfirmed ?? true;
     const connection = {
@@ -104,6 +104,7 @@ export function createPairingRequester(
       pairedAt: new Date(clock.getTimeMs()).toISOString(),
       demo,
     };
-    return { ok: true, credentials: { connection, deviceToken: demo ? null : deviceToken } };
+    const secrets = demo ? null : { deviceToken, deviceKey };
+    return { ok: true, credentials: { connection, secrets } };
   };
 }

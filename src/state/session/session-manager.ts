@@ -30,7 +30,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
   /** Keeps `localChanges`, which continue after pairing with the same register again. */
   function handleRevocation() {
     deviceRepository.updatePairing({ type: 'revoked' });
-    deviceRepository.deleteToken();
+    deviceRepository.deleteSecrets();
     closeSession();
   }
 

@@ -4,7 +4,6 @@ import { openSnapshotCache } from '@/state/storage/snapshot-cache';
 import type { StoreContext } from '@/state/store-context';
 import { createSyncLoop } from '@/state/sync/sync-loop';
 import { createLabelSync } from './label-sync';
-import { verifyRegister } from './verify-register';
 import { disableAutoSend } from '@/state/storage/local-changes-repository';
 import { createWriter } from '@/state/writes/writer';
 
@@ -17,21 +16,20 @@ export type GetSession = () => Session | null;
 export function openSession(
   context: StoreContext,
   deviceRepository: DeviceRepository,
-  { connection, deviceToken }: Credentials,
+  { connection, secrets }: Credentials,
   onUnauthorized: () => void,
 ) {
   const { store, services, localChangesRepository } = context;
   const { host, port, registerId, demo } = connection;
   const client = demo
     ? services.createDemoClient()
-    : services.createHttpClient({ host, port }, deviceToken);
+    : services.createHttpClient({ host, port }, secrets && { deviceId: connection.id, ...secrets });
 
   const cache = demo ? null : openSnapshotCache(context, registerId);
-  const writer = createWriter(context, client, () => void confirmRevocation());
+  const writer = createWriter(context, client, onUnauthorized);
   const labelSync = createLabelSync(context, deviceRepository, client);
   const syncLoop = createSyncLoop(context, {
     client,
-    registerId,
     onResponse() {
       localChangesRepository.flushChanges();
       writer.resolvePendingOperations();
@@ -40,17 +38,10 @@ export function openSession(
     onOffline: handleOutage,
     onUnauthorized,
   });
-  let isClosed = false;
 
   function handleOutage() {
     writer.abortRequests();
     localChangesRepository.updateChanges(disableAutoSend);
-  }
-
-  /** The 401 to a write may come from another machine that has just taken the address. */
-  async function confirmRevocation() {
-    const statusError = await verifyRegister(client, registerId);
-    if (!statusError && !isClosed) onUnauthorized();
   }
 
   function restartSync() {
@@ -66,7 +57,6 @@ export function openSession(
   }
 
   function closeSession() {
-    isClosed = true;
     cache?.closeCache();
     labelSync.stopSync();
     syncLoop.stopSync();

@@ -1,22 +1,20 @@
-import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
-import type { SyncError } from '@/state/app-state';
-import { getSyncError } from '@/state/sync/sync-error';
+import type { RegisterClient } from '@/register/register-client';
+import type { PairingFailure } from '@/state/app-state';
+import { findVersionError, getSyncError } from '@/state/sync/sync-error';
 
 /**
- * Resolves with null if the address of `client` belongs to a supported register. A `registerId` of
- * null accepts any register. Sends no token, because the address may belong to another machine.
+ * Resolves with null if the address of `client` reports a supported register. A `registerId` of null
+ * accepts any register. The status is unauthenticated, so this detects mistakes, not attacks.
  */
 export async function verifyRegister(
   client: RegisterClient,
   registerId: string | null,
-  signal?: AbortSignal,
-): Promise<SyncError | null> {
+  signal: AbortSignal,
+): Promise<PairingFailure | null> {
   const result = await client.getStatus(signal);
-  if (!result.ok) {
-    // A 401 to a call without a token does not mean that the token is revoked.
-    return result.error.type === 'unauthorized' ? 'invalid_response' : getSyncError(result.error);
-  }
+  if (!result.ok) return getSyncError(result.error);
   // Check protocolVersion first: the status of a newer protocol may have no registerId.
-  if (result.value.protocolVersion !== PROTOCOL_VERSION) return 'protocol_unsupported';
+  const versionError = findVersionError(result.value.protocolVersion);
+  if (versionError) return versionError;
   return registerId === null || result.value.registerId === registerId ? null : 'wrong_register';
 }

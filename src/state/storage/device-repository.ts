@@ -5,17 +5,20 @@ import { DEVICE_DOCUMENT, type DeviceData } from './documents/device';
 import { attemptRead, attemptWrite, type LoadResult, type SaveError } from './storage-result';
 import { createStoredDocument } from './stored-document';
 
-const TOKEN_KEY = 'device-token';
+const DEVICE_TOKEN_ITEM = 'device-token';
+const DEVICE_KEY_ITEM = 'device-key';
 
 /** In the secure store, which no backup copies to a second phone. */
-const INSTALLATION_ID_KEY = 'installation-id';
+const INSTALLATION_ID_ITEM = 'installation-id';
 
-/** `deviceToken` is null in demo mode. */
-export type Credentials = { connection: Connection; deviceToken: string | null };
+type Secrets = { deviceToken: string; deviceKey: string };
+
+/** `secrets` is null in demo mode. */
+export type Credentials = { connection: Connection; secrets: Secrets | null };
 
 export type DeviceRepository = ReturnType<typeof createDeviceRepository>;
 
-/** Persists the pairing, its token and the preferences. */
+/** Persists the pairing, its secrets and the preferences. */
 export function createDeviceRepository(context: BaseContext) {
   const { store, services, showNotice } = context;
   const { storage, secureStorage, createId } = services;
@@ -37,41 +40,56 @@ export function createDeviceRepository(context: BaseContext) {
     return saveDeviceData({ pairing: reducePairing(store.getState().pairing, action) });
   }
 
-  function deleteToken(): boolean {
-    return reportSave(attemptWrite(() => secureStorage.removeItem(TOKEN_KEY)));
+  /** A pairing under protocol version 1 has a token without a key, which counts as no secrets. */
+  function readSecrets(): Secrets | null {
+    const deviceToken = secureStorage.getItem(DEVICE_TOKEN_ITEM);
+    const deviceKey = secureStorage.getItem(DEVICE_KEY_ITEM);
+    return deviceToken === null || deviceKey === null ? null : { deviceToken, deviceKey };
+  }
+
+  function writeSecrets({ deviceToken, deviceKey }: Secrets) {
+    secureStorage.setItem(DEVICE_TOKEN_ITEM, deviceToken);
+    secureStorage.setItem(DEVICE_KEY_ITEM, deviceKey);
+  }
+
+  function deleteSecrets() {
+    for (const key of [DEVICE_KEY_ITEM, DEVICE_TOKEN_ITEM]) {
+      reportSave(attemptWrite(() => secureStorage.removeItem(key)));
+    }
   }
 
   return {
     updatePairing,
-    deleteToken,
+    deleteSecrets,
 
     /** The value is null unless the device is paired. The iOS Keychain outlives a reinstall. */
     loadCredentials(): LoadResult<Credentials | null> {
       const data = deviceDocument.loadData();
       if (!data.ok) return data;
-      const token = attemptRead(() => secureStorage.getItem(TOKEN_KEY));
-      if (!token.ok) return token;
-      const deviceToken = token.value;
-      const hasCredentials = deviceToken !== null;
+      const secrets = attemptRead(readSecrets);
+      if (!secrets.ok) return secrets;
+      const hasCredentials = secrets.value !== null;
       const pairing = reducePairing(data.value.pairing, { type: 'launched', hasCredentials });
       store.setState({ pairing, preferences: data.value.preferences });
       const { status, connection } = pairing;
-      return { ok: true, value: status === 'paired' ? { connection, deviceToken } : null };
+      return {
+        ok: true,
+        value: status === 'paired' ? { connection, secrets: secrets.value } : null,
+      };
     },
 
-    saveCredentials({ connection, deviceToken }: Credentials) {
-      // This order never stores a token beside the address of another register.
-      deleteToken();
+    saveCredentials({ connection, secrets }: Credentials) {
+      // This order never stores `secrets` beside the address of another register.
+      deleteSecrets();
       const isSaved = updatePairing({ type: 'paired', connection });
-      if (!isSaved || deviceToken === null) return;
-      reportSave(attemptWrite(() => secureStorage.setItem(TOKEN_KEY, deviceToken)));
+      if (isSaved && secrets) reportSave(attemptWrite(() => writeSecrets(secrets)));
     },
 
     /** Creates the id at the first call. Returns null if the secure store fails. */
     getInstallationId(): string | null {
       const result = attemptRead(() => {
-        const installationId = secureStorage.getItem(INSTALLATION_ID_KEY) ?? createId();
-        secureStorage.setItem(INSTALLATION_ID_KEY, installationId);
+        const installationId = secureStorage.getItem(INSTALLATION_ID_ITEM) ?? createId();
+        secureStorage.setItem(INSTALLATION_ID_ITEM, installationId);
         return installationId;
       });
       return result.ok ? result.value : null;
@@ -83,8 +101,8 @@ export function createDeviceRepository(context: BaseContext) {
 
     /** Keeps only the preferences. It also replaces a document that cannot be loaded. */
     deletePairing() {
-      deleteToken();
-      reportSave(attemptWrite(() => secureStorage.removeItem(INSTALLATION_ID_KEY)));
+      deleteSecrets();
+      reportSave(attemptWrite(() => secureStorage.removeItem(INSTALLATION_ID_ITEM)));
       reportSave(attemptWrite(() => storage.removeItem(DEVICE_DOCUMENT.key)));
       deviceDocument.loadData();
       updatePairing({ type: 'disconnected' });

@@ -44,7 +44,6 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
   }
 
   return {
-    enterOffline,
     reportProgress: offlineTimeout.reportProgress,
 
     startMonitoring() {

@@ -3,29 +3,26 @@ import type { CancelTimer } from '@/platform/clock';
 import type { RegisterEvent } from '@/register/events';
 import type { RegisterClient } from '@/register/register-client';
 import type { SyncError } from '@/state/app-state';
-import { verifyRegister } from '@/state/session/verify-register';
 import type { StoreContext } from '@/state/store-context';
 import { createBackoff } from './backoff';
 import { createCatalogLoader } from './catalog-loader';
 import { createConnectionMonitor } from './connection-monitor';
 import { applyRegisterEvent } from './register-data';
 import { consumeEventStream } from './stream-consumer';
-import { getSyncError } from './sync-error';
+import { diagnoseError } from './sync-error';
 
 const POLL_INTERVAL_MS = 2000;
 
 /**
  * Each state makes one request or waits, so a poll never competes with the stream.
  *
- * verifying   -> its `next` state; backing_off after an error
  * streaming   -> waiting, once the stream has ended
- * waiting     -> verifying and polling, POLL_INTERVAL_MS after the previous poll
+ * waiting     -> polling, POLL_INTERVAL_MS after the previous poll
  * polling     -> streaming if streamBackoff allows it, else waiting; backing_off after an error
- * backing_off -> verifying, then streaming if streamBackoff allows it, else polling
+ * backing_off -> streaming
  * any state   -> stopped, by stopSync or by a 401 to a poll
  */
 type RunningState =
-  | { name: 'verifying'; next: 'streaming' | 'polling' }
   | { name: 'streaming' }
   | { name: 'waiting' }
   | { name: 'polling' }
@@ -35,7 +32,6 @@ type SyncState = RunningState | { name: 'stopped' };
 
 type SyncLoopOptions = {
   client: RegisterClient;
-  registerId: string;
   /** Called after each valid event or poll. */
   onResponse(): void;
   onOffline(): void;
@@ -44,7 +40,7 @@ type SyncLoopOptions = {
 
 /** Keeps the store equal to the register: an event stream, with polls while the stream is down. */
 export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) {
-  const { client, registerId } = options;
+  const { client } = options;
   const { clock } = context.services;
   const monitor = createConnectionMonitor(context, options.onOffline);
   const catalogLoader = createCatalogLoader(context, client);
@@ -76,15 +72,6 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     options.onResponse();
   }
 
-  async function verifyAddress(next: SyncState, signal: AbortSignal): Promise<SyncState> {
-    const error = await verifyRegister(client, registerId, signal);
-    if (signal.aborted) return { name: 'stopped' };
-    if (!error) return next;
-    // An unidentified machine has answered, and a write would send it the token.
-    if (error !== 'unreachable' && error !== 'timeout') monitor.enterOffline();
-    return { name: 'backing_off', error };
-  }
-
   /** The cause of the stream's end is not reported: if it lasts, the next poll has it too. */
   async function consumeStream(signal: AbortSignal): Promise<SyncState> {
     const eventCount = await consumeEventStream(client, {
@@ -107,7 +94,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
 
   async function waitForPollInterval(): Promise<SyncState> {
     await pollDelay;
-    return { name: 'verifying', next: 'polling' };
+    return { name: 'polling' };
   }
 
   async function pollSnapshot(signal: AbortSignal): Promise<SyncState> {
@@ -118,7 +105,9 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
       options.onUnauthorized();
       return { name: 'stopped' };
     }
-    if (!result.ok) return { name: 'backing_off', error: getSyncError(result.error) };
+    if (!result.ok) {
+      return { name: 'backing_off', error: await diagnoseError(client, result.error, signal) };
+    }
     if (result.value) {
       etag = result.value.etag;
       applyEvent({ type: 'snapshot', snapshot: result.value.snapshot });
@@ -131,13 +120,14 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     monitor.reportError(error);
     pollDelay = startDelay(connectionBackoff.recordFailure());
     await pollDelay;
-    return { name: 'verifying', next: streamBackoff.canRetry() ? 'streaming' : 'polling' };
+    // The poll has failed too, so the failures of the stream were those of the connection.
+    streamBackoff.clearFailures();
+    return { name: 'streaming' };
   }
 
   /** Resolves with the next state. */
   function runState(state: RunningState, signal: AbortSignal): Promise<SyncState> {
     return match(state)
-      .with({ name: 'verifying' }, ({ next }) => verifyAddress({ name: next }, signal))
       .with({ name: 'streaming' }, () => consumeStream(signal))
       .with({ name: 'waiting' }, waitForPollInterval)
       .with({ name: 'polling' }, () => pollSnapshot(signal))
@@ -146,7 +136,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   }
 
   async function runLoop(signal: AbortSignal) {
-    let state: SyncState = { name: 'verifying', next: 'streaming' };
+    let state: SyncState = { name: 'streaming' };
     while (state.name !== 'stopped' && !signal.aborted) state = await runState(state, signal);
   }
 

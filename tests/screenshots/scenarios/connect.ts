@@ -45,6 +45,19 @@ export const CONNECT_SCENARIOS = [
     enterState: (driver) => submitForm(driver, { host: '8.8.8.8', port: '0', code: '' }),
   },
   {
+    state: 'code-incomplete',
+    enterState: (driver) => submitForm(driver, { code: '7kq4m2xd9h' }),
+  },
+  {
+    state: 'register-outdated',
+    async enterState(driver) {
+      const value = { registerId: 'register-1', registerName: 'Linde', protocolVersion: 1 };
+      driver.setFixedResult('getStatus', { ok: true, value });
+      await submitForm(driver);
+      await waitForFailure(driver, 'register_outdated');
+    },
+  },
+  {
     state: 'pairing',
     async enterState(driver) {
       await driver.deferRequests(/pairings/);
@@ -55,9 +68,13 @@ export const CONNECT_SCENARIOS = [
     state: 'unreachable',
     storage: CAMERA_GRANTED,
     async enterState(driver) {
-      await driver.page.route(/status/, (route) => route.abort());
+      await driver.abortRequests(/status/);
       await driver.scanText(
-        JSON.stringify({ host: '127.0.0.1', port: driver.simulator.port, code: '481930' }),
+        JSON.stringify({
+          host: '127.0.0.1',
+          port: driver.simulator.port,
+          code: '7KQ4M2XD9HTBW3RC',
+        }),
       );
       await waitForFailure(driver, 'unreachable');
     },
@@ -73,7 +90,7 @@ export const CONNECT_SCENARIOS = [
   {
     state: 'code-wrong',
     async enterState(driver) {
-      await submitForm(driver, { code: '481 93' });
+      await submitForm(driver, { code: '7kq4m2xd9htbw3rc' });
       await waitForFailure(driver, 'pairing_code_invalid');
     },
   },

@@ -100,16 +100,20 @@ export const PAY_SCENARIOS = [
   {
     state: 'waiting',
     async enterState({ openPay, deferRequests, clickFinish }) {
-      await deferRequests('**/payment');
+      await deferRequests(/\/payment$/);
       await openPay('debit');
       await clickFinish();
     },
   },
   {
     state: 'refused',
-    async enterState({ t, page, openPay, clickFinish, waitForText }) {
-      const json = { code: 'register_unavailable', message: 'The end-of-day closing is running.' };
-      await page.route('**/payment', (route) => route.fulfill({ status: 422, json }));
+    async enterState({ t, setFixedResult, openPay, clickFinish, waitForText }) {
+      const error = {
+        type: 'refused',
+        code: 'register_unavailable',
+        message: 'The end-of-day closing is running.',
+      };
+      setFixedResult('sendWrite', { ok: false, error });
       await openPay('debit');
       await clickFinish();
       await waitForText(t('notices.failed.pay', { table: '' }));
@@ -119,7 +123,7 @@ export const PAY_SCENARIOS = [
     state: 'unknown',
     async enterState(driver) {
       await enterMixedParts(driver);
-      await driver.deferRequests('**/payment');
+      await driver.deferRequests(/\/payment$/);
       await driver.clickFinish();
       await driver.disconnectRegister();
       await driver.waitForText(driver.t('payment.unknown.title'));
@@ -152,7 +156,7 @@ export const PAY_SCENARIOS = [
   {
     state: 'locked',
     async enterState({ t, otherDevice, receiptId, deferRequests, openPay, waitForText }) {
-      await deferRequests('**/locks/*');
+      await deferRequests(/locks/);
       await openPay('debit');
       otherDevice.actions.openPayment(receiptId);
       await waitForText(t('common.lock.foreignMessage'));

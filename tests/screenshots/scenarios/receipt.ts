@@ -33,7 +33,7 @@ export const RECEIPT_SCENARIOS = [
     state: 'outcome-unknown',
     async enterState(driver) {
       await enterDraft(driver);
-      await driver.page.route(/\/(lines|resolve)$/, (route) => route.abort());
+      await driver.abortRequests(/\/(lines|resolve)$/);
       await sendItems(driver, 3);
       await driver.waitForText(driver.t('order.sections.unknown'));
     },

@@ -95,6 +95,17 @@ export const REGISTER_FAULT_SCENARIOS = [
   },
   {
     screen: 'rooms',
+    state: 'unknown-device',
+    async enterState({ t, simulator, operator, waitForText }) {
+      await waitForText(t('rooms.tile.free'));
+      simulator.register.keyStore.listCredentials = () => [];
+      // A reset ends the event stream.
+      operator.resetState();
+      await waitForText(t('connection.causes.unknown_device'));
+    },
+  },
+  {
+    screen: 'rooms',
     state: 'catalog-outdated',
     async enterState({ t, operator, waitForText }) {
       await waitForText(t('rooms.tile.free'));

@@ -110,7 +110,7 @@ export const ROOMS_SCENARIOS = [
   {
     state: 'payment-unknown',
     async enterState(driver) {
-      await driver.deferRequests(/api.*(payment|resolve)/);
+      await driver.deferRequests(/\/(payment|resolve)$/);
       await finishCashPayment(driver);
       await driver.page.goto('/');
       await driver.waitForText(driver.t('rooms.tile.unknown'));

@@ -28,7 +28,7 @@ export const SPLIT_SCENARIOS = [
   {
     state: 'confirming',
     async enterState(driver) {
-      await driver.deferRequests(/api.*split/);
+      await driver.deferRequests(/split$/);
       await moveUnits(driver, ['mixed-salad']);
       await driver.clickControl(driver.t('split.confirmAndPay'));
     },

@@ -20,7 +20,7 @@ export const VOUCHER_SCENARIOS = [
   {
     state: 'checking',
     async enterState(driver) {
-      await driver.deferRequests('**/voucher-check');
+      await driver.deferRequests(/voucher-check$/);
       await checkVoucher(driver, { balanceCents: 1000 });
     },
   },

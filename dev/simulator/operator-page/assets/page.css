@@ -138,8 +138,11 @@ form button:not(.danger) {
   width: 96px;
 }
 .pairing-code {
-  font-size: 30px;
+  font-family: ui-monospace, monospace;
+  font-size: 22px;
   font-weight: 700;
+  white-space: nowrap;
+  user-select: all;
 }
 #pairing {
   justify-items: center;

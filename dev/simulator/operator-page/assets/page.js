@@ -28,6 +28,11 @@ async function sendAction(method, url, body) {
   await refreshPanels();
 }
 
+async function copyText(button, text) {
+  const [result] = await Promise.allSettled([navigator.clipboard.writeText(text)]);
+  button.textContent = result.status === 'fulfilled' ? 'Copied' : 'Copy failed';
+}
+
 function readFields(form) {
   const entries = [...form.querySelectorAll('[name]')].map(({ name, value, dataset }) => [
     name,
@@ -37,7 +42,8 @@ function readFields(form) {
 }
 
 document.addEventListener('click', (event) => {
-  const { method, path, body } = event.target.dataset;
+  const { method, path, body, copy } = event.target.dataset;
+  if (copy) copyText(event.target, copy);
   if (path) sendAction(method, path, body);
 });
 
