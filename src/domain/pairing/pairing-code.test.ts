@@ -1,4 +1,9 @@
-import { findPairingCodeError, formatPairingCode, parsePairingCode } from './pairing-code';
+import {
+  findPairingCodeError,
+  formatCodeEdit,
+  formatPairingCode,
+  parsePairingCode,
+} from './pairing-code';
 
 test.each([
   '7KQ4-M2XD-9HTB-W301',
@@ -31,4 +36,12 @@ test.each([
   [' 7kq4 m2xd 9htb w3rc\n', '7KQ4-M2XD-9HTB-W3RC'],
 ])('formats %j as %j', (text, expectedText) => {
   expect(formatPairingCode(text)).toBe(expectedText);
+});
+
+test.each([
+  ['7KQ4', '7KQ4m', '7KQ4-M'],
+  ['7KQ4-M', '7KQ4-', '7KQ4'],
+  ['7KQ4-M2XD', '7K4-M2XD', '7K4-M2XD'],
+])('turns the edit from %j to %j into %j', (previousText, text, expectedText) => {
+  expect(formatCodeEdit(previousText, text)).toBe(expectedText);
 });

@@ -32,3 +32,9 @@ export function formatPairingCode(text: string): string {
   const groups = chunk([...removeSeparators(text)], GROUP_LENGTH);
   return groups.map((group) => group.join('')).join('-');
 }
+
+/** Groups `text` unless it changes the middle of `previousText`, where that would move the caret. */
+export function formatCodeEdit(previousText: string, text: string): string {
+  const isEditAtEnd = text.startsWith(previousText) || previousText.startsWith(text);
+  return isEditAtEnd ? formatPairingCode(text) : text;
+}

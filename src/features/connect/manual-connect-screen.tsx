@@ -8,7 +8,7 @@ import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { usePermission } from '@/components/scanner/use-permission';
 import { DEFAULT_PORT } from '@/domain/pairing/address';
-import { formatPairingCode } from '@/domain/pairing/pairing-code';
+import { formatCodeEdit } from '@/domain/pairing/pairing-code';
 import {
   parseManualInput,
   validateManualInput,
@@ -97,7 +97,9 @@ export function ManualConnectScreen() {
           autoCorrect={false}
           spellCheck={false}
           enterKeyHint="go"
-          onChangeText={(text) => void form.setFieldValue('code', formatPairingCode(text))}
+          onChangeText={(text) =>
+            void form.setFieldValue('code', formatCodeEdit(form.values.code, text))
+          }
           isInvalid={isCodeFailure(failure)}
           onSubmitEditing={() => form.handleSubmit()}
         />

@@ -31,7 +31,7 @@ export const connect = {
     host_not_allowed: 'This is not a local address. It must start with 10, 172.16–31 or 192.168.',
     port_invalid: 'The port is a number from 1 to 65535.',
     code_missing: 'Enter the code that the register shows.',
-    code_length_invalid: 'The code has 16 characters, in four groups of four.',
+    code_length_invalid: 'The code has 16 characters.',
     code_character_invalid: 'The code has only digits and the letters A to Z, without U.',
   },
   failures: {
