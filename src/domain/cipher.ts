@@ -1,5 +1,5 @@
 /** The output of AES-GCM: a 12-byte `iv`, the `ciphertext` and a 16-byte `tag`. */
-export type EncryptedParts = { iv: string; ciphertext: string; tag: string };
+type EncryptedParts = { iv: string; ciphertext: string; tag: string };
 
 /** AES-256-GCM and SHA-256. Keys, digests and EncryptedParts are padded base64; texts are UTF-8. */
 export type Cipher = {

@@ -49,7 +49,7 @@ export const PAY_RESPONSE = {
   printStatus: 'printed',
 };
 
-export const DEVICE_KEY = { keyId: 'device-1', secret: Buffer.alloc(32, 1).toString('base64url') };
+const DEVICE_KEY = { keyId: 'device-1', secret: Buffer.alloc(32, 1).toString('base64url') };
 
 const codec = createJweCodec(nodeCipher);
 
@@ -67,7 +67,7 @@ export async function decryptRequest(jwe: string, key = DEVICE_KEY) {
 }
 
 /** Returns the register's message for `requestJwe`. A `body` that is not a string is sent as JSON. */
-export async function encryptReply(requestJwe: string, headFields: object, body: unknown) {
+async function encryptReply(requestJwe: string, headFields: object, body: unknown) {
   const { requestId } = (await decryptRequest(requestJwe)).head;
   const text = typeof body === 'string' ? body : JSON.stringify(body);
   return codec.encryptJwe(DEVICE_KEY, formatMessage({ requestId, ...headFields }, text));
