@@ -17,7 +17,6 @@ type ChipProps = {
   role?: 'button' | 'tab' | 'radio';
   isSelected?: boolean;
   icon?: LucideIcon;
-  dotColor?: string;
   count?: number;
   onPress(): void;
 };
@@ -28,7 +27,6 @@ export function Chip({
   role = 'button',
   isSelected = false,
   icon,
-  dotColor,
   count,
   onPress,
 }: ChipProps) {
@@ -46,7 +44,6 @@ export function Chip({
       style={[styles.chip, { backgroundColor: colors[background], borderColor }]}
     >
       {icon && <Icon icon={icon} size={16} color={foreground} />}
-      {dotColor !== undefined && <Dot color={dotColor} />}
       <Text variant="labelStrong" color={foreground} style={styles.label}>
         {label}
       </Text>

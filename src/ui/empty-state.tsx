@@ -10,7 +10,7 @@ type EmptyStateProps = PropsWithChildren<{
   icon: LucideIcon;
   tone?: Tone;
   title: string;
-  message: string;
+  message?: string;
 }>;
 
 export function EmptyState({ icon, tone = 'muted', title, message, children }: EmptyStateProps) {
@@ -24,9 +24,11 @@ export function EmptyState({ icon, tone = 'muted', title, message, children }: E
       <Text role="heading" variant="title" style={styles.text}>
         {title}
       </Text>
-      <Text color="textSecondary" style={styles.text}>
-        {message}
-      </Text>
+      {message !== undefined && (
+        <Text color="textSecondary" style={styles.text}>
+          {message}
+        </Text>
+      )}
       {children}
     </View>
   );

@@ -1,45 +1,91 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from './icon-button';
-import { Row } from './row';
-import { radii } from './tokens';
+import { Amount, Text } from './text';
+import { useColors } from './theme';
+import { radii, sizes, tones, type ColorName, type Tone } from './tokens';
+import { Touchable } from './touchable';
+
+type StepButtonProps = {
+  sign: string;
+  label: string;
+  color: ColorName;
+  isDisabled: boolean;
+  onPress(): void;
+};
+
+function StepButton({ sign, label, color, isDisabled, onPress }: StepButtonProps) {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      style={[styles.button, isDisabled && styles.disabled]}
+      onPress={onPress}
+    >
+      <Text color={color} maxFontSizeMultiplier={1.2} style={styles.sign}>
+        {sign}
+      </Text>
+    </Touchable>
+  );
+}
 
 type StepperProps = PropsWithChildren<{
   value: number;
   min: number;
   max: number;
+  tone?: Tone;
+  /** Name the buttons where a screen has several steppers. */
+  labels?: { decrease: string; increase: string };
   onChange(value: number): void;
 }>;
 
-/** A decrement and an increment button around `children`, which display or edit the value. */
-export function Stepper({ value, min, max, onChange, children }: StepperProps) {
+/** A decrement and an increment button around `value`, or around `children` that edit it. */
+export function Stepper({
+  value,
+  min,
+  max,
+  tone = 'neutral',
+  labels,
+  onChange,
+  children,
+}: StepperProps) {
   const { t } = useTranslation();
-  const buttonProps = { background: 'surfaceMuted', style: styles.button } as const;
+  const colors = useColors();
+  const { background, foreground } = tones[tone];
   return (
-    <Row>
-      <IconButton
-        {...buttonProps}
-        icon={Minus}
-        label={t('common.decrease')}
+    <View style={[styles.stepper, { backgroundColor: colors[background] }]}>
+      <StepButton
+        sign="−"
+        label={labels?.decrease ?? t('common.decrease')}
+        color={foreground}
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <View style={styles.value}>{children}</View>
-      <IconButton
-        {...buttonProps}
-        icon={Plus}
-        label={t('common.increase')}
+      {children ?? (
+        <Amount variant="strong" color={foreground} style={styles.value}>
+          {value}
+        </Amount>
+      )}
+      <StepButton
+        sign="+"
+        label={labels?.increase ?? t('common.increase')}
+        color={foreground}
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 96, minHeight: 64, borderRadius: radii.field },
-  value: { flex: 1, alignItems: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.field },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  disabled: { opacity: 0.3 },
+  sign: { fontSize: 24, lineHeight: 28, marginTop: -3 },
+  value: { minWidth: 24, textAlign: 'center' },
 });

@@ -19,7 +19,15 @@ type InputProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus' | '
 
 type InputBoxProps = InputProps & { hasError?: boolean; icon?: LucideIcon; accessory?: ReactNode };
 
-function InputBox({ label, hasError, icon, accessory, style, ...inputProps }: InputBoxProps) {
+/** A field without a visible label. `placeholder` must then name it. */
+export function InputBox({
+  label,
+  hasError,
+  icon,
+  accessory,
+  style,
+  ...inputProps
+}: InputBoxProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const accentColor = hasError ? colors.error : colors.primary;

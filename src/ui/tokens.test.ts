@@ -1,4 +1,5 @@
-import { darkColors, lightColors, tones } from './tokens';
+import { range } from 'es-toolkit';
+import { darkColors, getCategoryTone, lightColors, tones } from './tokens';
 
 /** Relative luminance as WCAG 2 defines it. */
 function calculateLuminance(hexColor) {
@@ -15,8 +16,10 @@ function calculateContrast(...hexColors) {
 }
 
 const TEXT_PAIRS = [
-  ...Object.values(tones).map(({ foreground, background }) => [foreground, background]),
-  ...['text', 'textSecondary', 'primary', 'info', 'error', 'onWarningContainer'].flatMap(
+  ...[...Object.values(tones), ...range(8).map(getCategoryTone)].map(
+    ({ foreground, background }) => [foreground, background],
+  ),
+  ...['text', 'textSecondary', 'primary', 'info', 'error', 'note', 'onWarningContainer'].flatMap(
     (foreground) =>
       ['background', 'surface', 'surfaceMuted', 'infoContainer'].map((background) => [
         foreground,

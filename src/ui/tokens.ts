@@ -23,6 +23,24 @@ export const lightColors = {
   inverse: '#1D201E',
   onInverse: '#F2F3F0',
   onInverseSecondary: '#B9BEB8',
+  note: '#8A3D00',
+  categoryAmber: '#FBE7B6',
+  onCategoryAmber: '#543C00',
+  categoryRose: '#F8D8E3',
+  onCategoryRose: '#711B3C',
+  categorySky: '#D0E9F5',
+  onCategorySky: '#0C465C',
+  categoryLeaf: '#DBEDC8',
+  onCategoryLeaf: '#2B4E13',
+  categoryClay: '#FBDCCA',
+  onCategoryClay: '#722A0D',
+  categoryViolet: '#E3DBF7',
+  onCategoryViolet: '#402B80',
+  categoryCoffee: '#E8DACB',
+  onCategoryCoffee: '#4E351F',
+  categorySlate: '#DDE3E8',
+  onCategorySlate: '#2B3D4A',
+  tileInset: 'rgba(255, 255, 255, 0.6)',
   scrim: 'rgba(0, 0, 0, 0.45)',
   transparent: 'transparent',
 };
@@ -55,6 +73,24 @@ export const darkColors: Colors = {
   inverse: '#F2F3F0',
   onInverse: '#161815',
   onInverseSecondary: '#5A5E58',
+  note: '#FFC48C',
+  categoryAmber: '#3A2E10',
+  onCategoryAmber: '#F5D68A',
+  categoryRose: '#3D1C2A',
+  onCategoryRose: '#F5B3CB',
+  categorySky: '#15303C',
+  onCategorySky: '#A5DAEF',
+  categoryLeaf: '#22321A',
+  onCategoryLeaf: '#BFE09F',
+  categoryClay: '#40241A',
+  onCategoryClay: '#F7BC9F',
+  categoryViolet: '#2A2342',
+  onCategoryViolet: '#CDBFF5',
+  categoryCoffee: '#33291F',
+  onCategoryCoffee: '#DFC5AC',
+  categorySlate: '#252D33',
+  onCategorySlate: '#C0CDD8',
+  tileInset: 'rgba(15, 17, 16, 0.45)',
   scrim: 'rgba(0, 0, 0, 0.65)',
   transparent: 'transparent',
 };
@@ -75,8 +111,22 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
-/** Indexed by the sort index of a category, modulo its length. */
-export const categoryColors = ['#D99A1C', '#B2436C', '#D1603A', '#8D6A4F', '#2F93B8', '#5F9C3D'];
+const CATEGORY_HUES = [
+  'Amber',
+  'Rose',
+  'Sky',
+  'Leaf',
+  'Clay',
+  'Violet',
+  'Coffee',
+  'Slate',
+] as const;
+
+/** `categoryIndex` is the sort index. The colours repeat after eight categories. */
+export function getCategoryTone(categoryIndex: number) {
+  const hue = CATEGORY_HUES[categoryIndex % CATEGORY_HUES.length] ?? 'Slate';
+  return { background: `category${hue}`, foreground: `onCategory${hue}` } as const;
+}
 
 export const textStyles = {
   hero: { fontFamily: 'Inter_700Bold', fontSize: 64, lineHeight: 68, letterSpacing: -1.2 },
@@ -100,6 +150,12 @@ export const textStyles = {
     letterSpacing: 0,
   },
   caption: { fontFamily: 'Inter_500Medium', fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  smallStrong: {
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: -0.2,
+  },
   small: { fontFamily: 'Inter_500Medium', fontSize: 12, lineHeight: 16, letterSpacing: -0.2 },
 } as const;
 
@@ -110,7 +166,7 @@ export const maxFontScales = { text: 2, heading: 1.4 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const radii = { quantity: 8, field: 12, card: 16, sheet: 28, pill: 999 } as const;
+export const radii = { quantity: 8, field: 12, tile: 14, card: 16, sheet: 28, pill: 999 } as const;
 
 export const sizes = {
   touchTarget: 48,

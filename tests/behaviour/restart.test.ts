@@ -133,7 +133,7 @@ test('restores a draft that repeats a register line with a note of 101 character
     { productId: 'cola', qty: 1, note: 'n'.repeat(101) },
   ]);
   await clock.advanceTime(100);
-  phone.actions.repeatLastRound(id);
+  phone.actions.addLines(id, phone.getOrder(id).sentLines);
   phone.restartApp();
 
   expect(phone.listNoticeTypes()).toEqual([]);

@@ -184,7 +184,7 @@ test('sends a repeated register line whose note has 101 characters', async () =>
     { productId: 'cola', qty: 1, note: 'n'.repeat(101) },
   ]);
   await clock.advanceTime(100);
-  phone.actions.repeatLastRound(id);
+  phone.actions.addLines(id, phone.getOrder(id).sentLines);
 
   void phone.actions.sendDraft(id);
   await clock.advanceTime(100);

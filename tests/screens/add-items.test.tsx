@@ -30,6 +30,66 @@ test('minus removes one unit', async () => {
   expect(screen.getByRole('button', { name: 'Send 1 item' })).toBeEnabled();
 });
 
+test('the strip keeps its item at 0 units, and plus adds it again', async () => {
+  await renderAddItems();
+  await pressControl(/^Pils/);
+  await addLager();
+
+  await pressControl('Remove one Lager 0.5 L');
+  expect(screen.getByRole('button', { name: 'Remove one Lager 0.5 L' })).toBeDisabled();
+  await pressControl('One more Lager 0.5 L');
+
+  expect(screen.getByRole('button', { name: 'Send 2 items' })).toBeEnabled();
+});
+
+test('the strip follows its line through an edit', async () => {
+  await renderAddItems();
+  await addLager();
+  await pressControl('Edit Lager 0.5 L');
+  await typeText('Special request', 'No foam');
+  await pressControl('Save · €4.50');
+
+  await pressControl('One more Lager 0.5 L');
+  await pressControl(/^Show receipt/);
+
+  expect(await screen.findByRole('button', { name: /No foam/ })).toHaveTextContent(/^2×/);
+});
+
+describe('a name that two categories have', () => {
+  async function searchFunghi(query) {
+    const categories = ['Pizza', 'Pasta'].map((name, sort) => ({ id: name, name, sort }));
+    const products = categories.map(({ id }) => ({
+      id: `funghi-${id}`,
+      categoryId: id,
+      name: 'Funghi',
+      priceCents: 950,
+      taxRatePct: 7,
+      active: true,
+    }));
+    await renderAddItems({ catalog: { ...createSampleCatalog('en'), categories, products } });
+    await typeText('Search the menu', query);
+  }
+
+  test('carries its category in search', async () => {
+    await searchFunghi('funghi');
+
+    await waitFor(() =>
+      expect(listProductLabels()).toEqual(['Funghi (Pizza), €9.50', 'Funghi (Pasta), €9.50']),
+    );
+  });
+
+  test('carries its category on the receipt', async () => {
+    await searchFunghi('pasta funghi');
+
+    await pressControl(/^Funghi/);
+    await pressControl(/^Show receipt/);
+
+    expect(await screen.findByRole('button', { name: /^1×/ })).toHaveTextContent(
+      '1×Funghi (Pasta)€9.50',
+    );
+  });
+});
+
 test('search spans all categories', async () => {
   await renderAddItems();
 

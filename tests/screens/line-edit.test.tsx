@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   addLager,
   listRegisterLines,
@@ -142,4 +142,106 @@ test('refuses the edit of a sent line whose qty another device has changed', asy
   await pressControl('Save · €8.00');
 
   expect(await screen.findByText('Not saved')).toBeOnTheScreen();
+});
+
+async function raiseSentLager() {
+  await pressControl(/^2×/);
+  await pressControl('Increase');
+}
+
+test('a sent 2 that was raised to 3 opens at 3, and 3 are ordered', async () => {
+  const { operator } = await renderReceipt([{ productId: 'lager', qty: 2 }]);
+  await raiseSentLager();
+  await pressControl('Save · €13.50');
+
+  await pressControl(/^2×/);
+  expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('3');
+  await pressControl('Save · €13.50');
+  await pressControl('Send 1 item');
+
+  await waitFor(() => expect(listRegisterLines(operator)).toMatchObject([{ qty: 2 }, { qty: 1 }]));
+});
+
+test('prices only the raised unit at the new price', async () => {
+  const { operator } = await renderReceipt([{ productId: 'lager', qty: 2 }]);
+  operator.updateProduct('lager', { priceCents: 600 });
+
+  await raiseSentLager();
+
+  expect(await screen.findByRole('button', { name: 'Save · €15.00' })).toBeEnabled();
+});
+
+test('a product that sells out while the sheet is open cannot be added', async () => {
+  const { operator } = await renderAddItems();
+  await openLagerEdit();
+
+  operator.updateProduct('lager', { active: false });
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Add · €4.50' })).toBeDisabled());
+  expect(screen.getByRole('alert')).toHaveTextContent('Sold out');
+});
+
+test.each([
+  ['held', 0],
+  ['tapped', 1],
+])('a note goes to all 3 units of a %s product by default', async (_gesture, tapCount) => {
+  const { operator } = await renderAddItems();
+  if (tapCount > 0) await addLager();
+  await openLagerEdit();
+  await typeText('Quantity', '3');
+  await typeText('Special request', 'No foam');
+
+  expect(screen.getByRole('radio', { name: 'All 3' })).toBeChecked();
+  await pressControl(/· €13.50$/);
+  await pressControl('Send 3 items');
+
+  await waitFor(() =>
+    expect(listRegisterLines(operator)).toMatchObject([{ qty: 3, note: 'No foam' }]),
+  );
+});
+
+test('one more of two equal sent lines marks only the pressed one', async () => {
+  await renderReceipt([
+    { productId: 'cola', qty: 2 },
+    { productId: 'cola', qty: 1 },
+  ]);
+
+  await fireEvent.press(screen.getAllByLabelText('One more Cola')[0], { nativeEvent: {} });
+
+  expect(
+    screen.getAllByLabelText(/^One more/).map(({ props }) => props.accessibilityLabel),
+  ).toEqual(['One more Cola, +1 not sent', 'One more Cola']);
+});
+
+test('a line that is to be removed shows its note', async () => {
+  await renderReceipt([
+    { productId: 'schnitzel', qty: 1 },
+    { productId: 'schnitzel', qty: 1, note: 'No lemon' },
+  ]);
+
+  await pressControl(/No lemon/);
+  await pressControl('Remove');
+  await pressControl('Remove line');
+
+  expect((await screen.findByText('To be removed')).parent).toHaveTextContent(/No lemon/);
+});
+
+test('an edit is kept for a new receipt if its receipt is paid meanwhile', async () => {
+  const { operator, receiptId } = await renderReceipt([{ productId: 'cola', qty: 1 }]);
+  await pressControl('Add items');
+  await longPressControl(/^Pils/);
+  await pressControl('Increase');
+  await typeText('Special request', 'No foam');
+  operator.payReceipt(receiptId);
+  await screen.findByText('What you add is kept for a new receipt.');
+
+  await pressControl(/^Add ·/);
+  await pressControl('Move 2 items to a new receipt');
+  await pressControl('Send 2 items');
+
+  await waitFor(() =>
+    expect(listRegisterLines(operator)).toMatchObject([
+      { productId: 'pils', qty: 2, note: 'No foam' },
+    ]),
+  );
 });

@@ -47,12 +47,12 @@ test('renders one tile for a receipt event', async () => {
   expect(renderCounts.TableTile).toBe(1);
 });
 
-test('renders one row for a product tap', async () => {
+test('renders one tile for a product tap', async () => {
   await renderAddItems({ services: { clock } });
 
   const renderCounts = await countRenders(addLager);
 
-  expect(renderCounts.ProductRow).toBe(1);
+  expect(renderCounts.ProductTile).toBe(1);
 });
 
 test('renders one row for a split move', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '@tests/support/render-app';
-import { countPresses, longPressControl, openTable, pressControl } from '@tests/support/user';
+import { countPresses, openTable, pressControl } from '@tests/support/user';
 
 /** Table 2 has one round of four drinks for €18.00. */
 function renderRound() {
@@ -20,7 +20,7 @@ test('orders two of one item on a free table in 4 presses', async () => {
   const { operator } = await renderApp();
 
   const pressCount = await countPresses(async () => {
-    await longPressControl('Table 2, Free');
+    await openTable('2');
     await pressControl(/^Lager 0.5 L/);
     await pressControl(/^Lager 0.5 L/);
     await pressControl('Send 2 items');
@@ -37,7 +37,7 @@ test('repeats a round of four drinks in 3 presses', async () => {
   const pressCount = await countPresses(async () => {
     await openTable('2');
     await pressControl('Repeat');
-    await pressControl('Send 4 items');
+    await pressControl('Send 4 items · €18.00');
     await screen.findByRole('heading', { name: 'Tables' });
   });
 

@@ -1,5 +1,6 @@
-import { listLastRound } from '@/domain/order/round';
+import { createLine } from '@/domain/order/line';
 import { selectProduct } from '@/state/selectors/catalog-selectors';
+import { selectRound } from '@/state/selectors/menu-selectors';
 import { selectAlertOrders } from '@/state/selectors/order-selectors';
 import { expandWeights } from './random';
 import { PRODUCT_IDS } from './register-actions';
@@ -19,20 +20,26 @@ function addUnit(waiter, { receiptId }) {
 }
 
 function removeUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
-  const line = random.drawItem(
-    unsentLines.filter(({ qty, note, sourceLineId }) => qty > 0 && note === '' && !sourceLineId),
-  );
+  const line = random.drawItem(unsentLines.filter(({ qty }) => qty > 0));
   if (!line) return;
   unitOracle.recordRemoval([{ ...line, qty: 1 }]);
-  callAction('removeProductUnit', receiptId, line.productId);
+  callAction('editUnsentLine', receiptId, line.id, {
+    qty: line.qty - 1,
+    note: line.note,
+    scope: 'all',
+  });
 }
 
 function addLineWithNote(waiter, { receiptId }) {
   const { random } = waiter;
   const product = drawProduct(waiter);
-  const edit = { qty: random.drawInteger(1, 4), note: random.drawItem(NOTES), scope: 'all' };
-  waiter.unitOracle.recordEntry([{ name: product.name, ...edit }]);
-  waiter.callAction('addEditedLine', receiptId, product, edit);
+  const line = {
+    ...createLine('new', product),
+    qty: random.drawInteger(1, 4),
+    note: random.drawItem(NOTES),
+  };
+  waiter.unitOracle.recordEntry([line]);
+  waiter.callAction('addLines', receiptId, [line]);
 }
 
 function addNoteToOneUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
@@ -63,12 +70,13 @@ function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLine
   callAction('setSentLineQty', receiptId, line, qty);
 }
 
-function repeatRound({ app, unitOracle, callAction }, { receiptId, receipt }) {
-  const lines = listLastRound(receipt?.lines ?? []).filter(
-    ({ productId }) => selectProduct(app.getState(), productId).active,
+function repeatRound({ app, unitOracle, callAction }, order) {
+  const lines = selectRound(app.getState(), order).items.filter(
+    ({ productId, qty }) => qty > 0 && selectProduct(app.getState(), productId).active,
   );
-  if (lines.length > 0) unitOracle.recordEntry(lines);
-  callAction('repeatLastRound', receiptId);
+  if (lines.length === 0) return;
+  unitOracle.recordEntry(lines);
+  callAction('addLines', order.receiptId, lines, order);
 }
 
 async function discardDraft(waiter, { receiptId, unsentLines }) {

@@ -9,13 +9,14 @@ import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { sizes, spacing, type Tone } from '@/ui/tokens';
 import { useFormatters } from '@/components/providers/app-context';
+import { useLineText } from './use-line-text';
 
 export function LineNote({ note }: { note: string }) {
   if (note === '') return null;
   return (
     <Row style={styles.note}>
-      <Icon icon={MessageSquareText} size={14} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={layout.fill}>
+      <Icon icon={MessageSquareText} size={14} color="note" />
+      <Text variant="labelStrong" color="note" style={layout.fill}>
         {note}
       </Text>
     </Row>
@@ -32,13 +33,14 @@ type LineSummaryProps = PropsWithChildren<{
 /** Quantity, name, note and total of one line. `children` appear below the name. */
 export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
   const { formatMoney } = useFormatters();
+  const { formatTitle } = useLineText();
   const color = tone === 'muted' ? 'textSecondary' : 'text';
   return (
     <Row style={[styles.row, style]}>
       <QuantityBadge qty={line.qty} tone={tone} />
       <View style={layout.fill}>
         <Text variant="item" color={color} android_hyphenationFrequency="normal">
-          {line.name}
+          {formatTitle(line)}
         </Text>
         <LineNote note={line.note} />
         {children}

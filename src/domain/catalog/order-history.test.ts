@@ -1,5 +1,5 @@
 import { createDraftLine } from '@/domain/order/order.fixtures';
-import { listFrequentProducts, recordOrderedLines } from './order-history';
+import { listFrequentProducts, listStartProducts, recordOrderedLines } from './order-history';
 
 function createHistory(lines) {
   return recordOrderedLines({}, lines.map(createDraftLine));
@@ -9,6 +9,7 @@ function listFrequentIds(productIds, history) {
   return listFrequentProducts(
     productIds.map((id) => ({ id })),
     history,
+    12,
   ).map(({ id }) => id);
 }
 
@@ -34,4 +35,13 @@ test('omits the least ordered of 13 products', () => {
     productIds.map((productId) => ({ productId, qty: productId === 'c' ? 1 : 2 })),
   );
   expect(listFrequentIds(productIds, history).join('')).toBe('abdefghijklm');
+});
+
+test('fills the start products up with the first products of the menu', () => {
+  const products = ['lager', 'cola', 'soup', 'tea'].map((id) => ({ id, priceCents: 100 }));
+  expect(listStartProducts(products, createHistory([{ productId: 'tea' }]), 3)).toMatchObject([
+    { id: 'lager' },
+    { id: 'cola' },
+    { id: 'tea' },
+  ]);
 });

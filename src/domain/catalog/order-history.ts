@@ -5,7 +5,6 @@ import type { Product } from './catalog';
 import type { Line } from '@/domain/order/line';
 import { counterSchema, idSchema } from '@/domain/primitives';
 
-const FREQUENT_PRODUCT_COUNT = 12;
 const RECENT_NOTE_COUNT = 4;
 
 /** What this device has ordered, by product id. */
@@ -28,13 +27,39 @@ export function recordOrderedLines(history: OrderHistory, lines: Line[]): OrderH
   return updated;
 }
 
-/** Returns the most ordered products in the order of `products`, so rows keep their sequence. */
-export function listFrequentProducts(
-  products: readonly Product[],
+/** Returns the `count` most ordered products in their given order, so tiles keep their sequence. */
+function listMostOrdered<Item extends Product>(
+  products: readonly Item[],
   history: OrderHistory,
-): Product[] {
-  const orderedProducts = products.filter((product) => history[product.id]);
-  const ranking = orderBy(orderedProducts, [(product) => history[product.id]?.unitCount], ['desc']);
-  const frequentProducts = new Set(ranking.slice(0, FREQUENT_PRODUCT_COUNT));
-  return orderedProducts.filter((product) => frequentProducts.has(product));
+  count: number,
+): Item[] {
+  const ranking = orderBy(products, [(product) => history[product.id]?.unitCount ?? 0], ['desc']);
+  const mostOrdered = new Set(ranking.slice(0, count));
+  return products.filter((product) => mostOrdered.has(product));
+}
+
+/** Omits the products that this device has never ordered. */
+export function listFrequentProducts<Item extends Product>(
+  products: readonly Item[],
+  history: OrderHistory,
+  count: number,
+): Item[] {
+  return listMostOrdered(
+    products.filter((product) => history[product.id]),
+    history,
+    count,
+  );
+}
+
+/** For a free table. Fills up with the first products of the menu, and omits negative prices. */
+export function listStartProducts<Item extends Product>(
+  products: readonly Item[],
+  history: OrderHistory,
+  count: number,
+): Item[] {
+  return listMostOrdered(
+    products.filter((product) => product.priceCents >= 0),
+    history,
+    count,
+  );
 }

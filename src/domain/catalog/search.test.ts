@@ -61,7 +61,7 @@ test.each([
   ['wiener schnitzle', 'Wiener Schnitzel'],
   ['capuccino', 'Cappuccino'],
   ['capucino', 'Cappuccino'],
-  ['capuc', 'Cappuccino'],
+  ['capucc', 'Cappuccino'],
   ['expresso', 'Espresso'],
   ['burgers', 'Burger'],
   ['bugrer', 'Burger'],

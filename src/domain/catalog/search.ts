@@ -9,7 +9,7 @@ const RANKS = { exact: 0, word: 2, wordStart: 4, substring: 6, typo: 8, none: In
 const SECONDARY_NAME_PENALTY = 1;
 
 const MIN_TYPO_LENGTH = 4;
-const MIN_PREFIX_TYPO_LENGTH = 5;
+const MIN_PREFIX_TYPO_LENGTH = 6;
 const MIN_TWO_TYPO_LENGTH = 8;
 
 /** One spelling of a name. `tails` has the text from each word on, without its spaces. */

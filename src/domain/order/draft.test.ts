@@ -1,5 +1,5 @@
 import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
-import { addLines, editUnsentLine, mergeDrafts, removeProductUnit, setSentLineQty } from './draft';
+import { addLines, editUnsentLine, mergeDrafts, setSentLineQty } from './draft';
 
 /** The lines get the ids a-1, a-2 and so on. */
 function createDraftWithLines(...lines) {
@@ -32,21 +32,6 @@ describe('addLines', () => {
       createDraftLine({ productId: 'cola' }),
     ]);
     expect(draft.additions).toMatchObject([{ qty: 999 }, { qty: 5 }, { qty: 1 }]);
-  });
-});
-
-describe('removeProductUnit', () => {
-  test('removes a unit without a note first', () => {
-    const draft = removeProductUnit(createDraftWithLines({}, { note: 'no foam' }), 'lager');
-    expect(draft.additions).toMatchObject([{ qty: 1, note: 'no foam' }]);
-  });
-
-  test('removes a unit of the last line if every line has a note', () => {
-    const draft = removeProductUnit(
-      createDraftWithLines({ note: 'warm' }, { note: 'no foam' }),
-      'lager',
-    );
-    expect(draft.additions).toMatchObject([{ qty: 1, note: 'warm' }]);
   });
 });
 

@@ -112,17 +112,6 @@ export function listProductLines(draft: Draft | undefined, productId: string): L
   return draft?.additions.filter((line) => line.productId === productId) ?? [];
 }
 
-/** Removes a unit without a note if there is one, and otherwise a unit of the last line. */
-export function removeProductUnit(draft: Draft, productId: string): Draft {
-  const target =
-    findEqualLine(draft.additions, { productId, note: '' }) ??
-    listProductLines(draft, productId).at(-1);
-  const additions = draft.additions
-    .map((line) => (line === target ? { ...line, qty: line.qty - 1 } : line))
-    .filter((line) => line.qty > 0);
-  return { ...draft, additions };
-}
-
 /** With scope `one`, one unit moves to a line with `newLineId`; the rest stay as they are. */
 export function applyLineEdit(line: Line, edit: LineEdit, newLineId: string): Line[] {
   const { scope, ...changes } = edit;

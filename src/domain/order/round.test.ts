@@ -1,15 +1,42 @@
 import { createSentLine } from './order.fixtures';
-import { listLastRound } from './round';
+import { buildRound } from './round';
 
-test('returns the lines with the latest orderedAt, at any index and UTC offset', () => {
+const EARLY = '2027-01-10T19:00:00.000Z';
+const LATE = '2027-01-10T19:20:00.000Z';
+
+function listQtys(lines, isPreselectable = ({ productId }) => productId !== 'burger') {
+  const { items } = buildRound(lines.map(createSentLine), isPreselectable);
+  return items.map(({ productId, qty }) => `${qty} ${productId}`);
+}
+
+test('preselects the latest round, and lists the other items after it', () => {
   const lines = [
-    createSentLine({ id: 's-1', orderedAt: '2027-01-10T19:30:00Z' }),
-    createSentLine({ id: 's-2', orderedAt: '2027-01-10T20:30:00+01:00' }),
-    createSentLine({ id: 's-3', orderedAt: '2027-01-10T20:00:00+01:00' }),
+    { productId: 'cola', orderedAt: EARLY },
+    { productId: 'lager', qty: 3, orderedAt: LATE },
   ];
-  expect(listLastRound(lines)).toMatchObject([{ id: 's-1' }, { id: 's-2' }]);
+  expect(listQtys(lines)).toEqual(['3 lager', '0 cola']);
 });
 
-test('returns no line for an empty receipt', () => {
-  expect(listLastRound([])).toEqual([]);
+test('skips a later round that has no preselectable line', () => {
+  const lines = [
+    { productId: 'lager', qty: 3, orderedAt: EARLY },
+    { productId: 'burger', orderedAt: LATE },
+  ];
+  expect(listQtys(lines)).toEqual(['3 lager', '0 burger']);
+});
+
+test('preselects no negative line', () => {
+  expect(listQtys([{ productId: 'deposit', unitCents: -200 }, {}])).toEqual([
+    '1 lager',
+    '0 deposit',
+  ]);
+});
+
+test('lists equal lines once, with the units of the round', () => {
+  const lines = [{ qty: 5, orderedAt: EARLY }, { orderedAt: LATE }, { qty: 2, orderedAt: LATE }];
+  expect(listQtys(lines)).toEqual(['3 lager']);
+});
+
+test('lists lines with different notes separately', () => {
+  expect(listQtys([{}, { note: 'warm' }])).toEqual(['1 lager', '1 lager']);
 });

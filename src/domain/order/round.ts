@@ -1,7 +1,31 @@
+import { MAX_QTY } from '@/domain/primitives';
+import { copyLine, isSameItem, type Line } from './line';
 import type { ReceiptLine } from './receipt';
 
-/** Returns the lines of the most recent Send. */
-export function listLastRound(lines: readonly ReceiptLine[]): ReceiptLine[] {
-  const latestTimeMs = Math.max(...lines.map((line) => Date.parse(line.orderedAt)));
-  return lines.filter((line) => Date.parse(line.orderedAt) === latestTimeMs);
+export type Round = {
+  /** One line per distinct item. `qty` is its units in the round, and 0 if it has none. */
+  items: Line[];
+  /** The time of the round's Send. Undefined if the receipt has no line to preselect. */
+  orderedAtMs: number | undefined;
+};
+
+/**
+ * Returns a receipt's items, with those of its latest round first. The round consists of the lines
+ * of one Send that satisfy `isPreselectable` and have no negative price.
+ */
+export function buildRound(
+  lines: readonly ReceiptLine[],
+  isPreselectable: (line: Line) => boolean,
+): Round {
+  const candidates = lines.filter((line) => line.unitCents >= 0 && isPreselectable(line));
+  const orderedAtMs = Math.max(...candidates.map((line) => Date.parse(line.orderedAt)));
+  const roundLines = candidates.filter((line) => Date.parse(line.orderedAt) === orderedAtMs);
+
+  const items: Line[] = [];
+  for (const line of [...roundLines, ...lines.map((other) => ({ ...other, qty: 0 }))]) {
+    const item = items.find((other) => isSameItem(other, line));
+    if (item) item.qty = Math.min(item.qty + line.qty, MAX_QTY);
+    else items.push(copyLine(line, line.id));
+  }
+  return { items, orderedAtMs: roundLines.length > 0 ? orderedAtMs : undefined };
 }

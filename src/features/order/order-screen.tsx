@@ -4,6 +4,7 @@ import { useAppState } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import type { Line } from '@/domain/order/line';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { Screen } from '@/ui/screen';
@@ -23,6 +24,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const isClosedRemotely = useAppState((state) => selectIsClosedRemotely(state, receiptId));
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const [lastLine, setLastLine] = useState<Line | null>(null);
   const activePane = useIsTablet() ? 'both' : phonePane;
   const pane = order?.isActive ? activePane : 'receipt';
   const navigation = useOrderNavigation({
@@ -35,7 +37,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const header = (
     <TableHeader tableId={tableId} subtitle={pane === 'menu' ? t('order.addItems') : roomName} />
   );
-  const menu = <MenuPane receiptId={receiptId} onEdit={setEditTarget} />;
+  const menu = <MenuPane receiptId={receiptId} onAdded={setLastLine} onEdit={setEditTarget} />;
   const receipt = (
     <ReceiptPane
       key={receiptId}
@@ -52,9 +54,21 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
       {pane === 'both' ? <TabletLayout header={header} menu={menu} receipt={receipt} /> : header}
       {pane === 'receipt' && receipt}
       {pane === 'menu' && menu}
-      {pane === 'menu' && order && <MenuFooter order={order} navigation={navigation} />}
+      {pane === 'menu' && order && (
+        <MenuFooter
+          order={order}
+          lastLine={lastLine}
+          navigation={navigation}
+          onEdit={setEditTarget}
+        />
+      )}
       {editTarget && (
-        <LineEditor receiptId={receiptId} target={editTarget} onClose={() => setEditTarget(null)} />
+        <LineEditor
+          receiptId={receiptId}
+          target={editTarget}
+          onSaved={setLastLine}
+          onClose={() => setEditTarget(null)}
+        />
       )}
     </Screen>
   );

@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Split from 'lucide-react-native/icons/split';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useActions, useAppState } from '@/components/providers/app-context';
+import { useAppState } from '@/components/providers/app-context';
 import { MethodButtons } from '@/components/payment/method-buttons';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Order } from '@/domain/order/order';
@@ -11,18 +12,14 @@ import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
+import { RepeatSheet } from './repeat-sheet';
 
 export function ReceiptShortcuts({ order }: { order: Order }) {
   const { receiptId } = order;
   const { t } = useTranslation();
-  const { repeatLastRound } = useActions();
+  const [isRepeating, setIsRepeating] = useState(false);
   const { openReceipt, openAfterSending } = useAppNavigation();
   const canCheckOut = useAppState((state) => selectCanCheckOut(state, receiptId));
-
-  function handleRepeat() {
-    repeatLastRound(receiptId);
-    openReceipt({ receiptId, origin: 'shortcut' });
-  }
 
   return (
     <>
@@ -40,10 +37,9 @@ export function ReceiptShortcuts({ order }: { order: Order }) {
           tone="neutral"
           icon={Repeat2}
           label={t('table.repeat')}
-          // The last round is undefined while changes are unsent. This also stops a double tap.
+          // The last round is undefined while changes are unsent.
           isDisabled={order.unsentUnitCount > 0 || order.operation !== undefined}
-
-          onPress={handleRepeat}
+          onPress={() => setIsRepeating(true)}
         />
         <Button
           isCompact
@@ -63,6 +59,7 @@ export function ReceiptShortcuts({ order }: { order: Order }) {
         isDisabled={!canCheckOut}
         onSelect={(method) => void openAfterSending({ receiptId, method }, 'pay')}
       />
+      {isRepeating && <RepeatSheet order={order} onClose={() => setIsRepeating(false)} />}
     </>
   );
 }

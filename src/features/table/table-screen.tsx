@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Utensils from 'lucide-react-native/icons/utensils';
+import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
@@ -37,7 +37,16 @@ function UnlistedTableScreen() {
   );
 }
 
-export function TableScreen() {
+type TableScreenProps = {
+  /** Takes the first order in place. The route supplies it, because it belongs to another feature. */
+  FreeTable: ComponentType<{
+    tableId: string;
+    receiptId: string | null;
+    onReceiptIdChange(receiptId: string | null): void;
+  }>;
+};
+
+export function TableScreen({ FreeTable }: TableScreenProps) {
   const tableId = useTableIdParam();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -48,25 +57,35 @@ export function TableScreen() {
   const isListed = useAppState((state) => selectRoom(state, tableId) !== undefined);
   const hasMalformedReceipt = useAppState((state) => selectHasMalformedReceipt(state, tableId));
   const isFree = orders.length === 0 && !hasMalformedReceipt;
+  const [startedReceiptId, setStartedReceiptId] = useState<string | null>(null);
+  const isStarting = orders.some(
+    ({ receiptId, status }) => receiptId === startedReceiptId && status === 'new',
+  );
   const amount = formatMoney(sumBy(orders, calculateOpenCents));
 
   if (isFree && !isListed) return <UnlistedTableScreen />;
+
+  if (isFree || isStarting) {
+    return (
+      <Screen>
+        <TableHeader tableId={tableId} subtitle={room} />
+        <FreeTable
+          tableId={tableId}
+          receiptId={startedReceiptId}
+          onReceiptIdChange={setStartedReceiptId}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>
       <TableHeader
         tableId={tableId}
-        subtitle={isFree || hasMalformedReceipt ? room : t('table.openTotal', { room, amount })}
+        subtitle={hasMalformedReceipt ? room : t('table.openTotal', { room, amount })}
       />
       <ConnectionBanner />
       <ScreenContent>
-        {isFree && (
-          <EmptyState
-            icon={Utensils}
-            title={t('table.free.title')}
-            message={t('table.free.message')}
-          />
-        )}
         {hasMalformedReceipt && (
           <Banner
             tone="error"
@@ -82,7 +101,7 @@ export function TableScreen() {
       {isListed && (
         <ScreenFooter>
           <Button
-            tone={isFree ? 'primary' : 'neutral'}
+            tone="neutral"
             icon={Plus}
             label={t('table.newReceipt')}
             onPress={() =>

@@ -2,7 +2,7 @@ import type { Translations } from '@/i18n/en/translations';
 
 export const table: Translations['table'] = {
   openTotal: '{{room}} · {{amount}} offen',
-  free: { title: 'Der Tisch ist frei', message: 'Für die erste Bestellung einen Bon anlegen.' },
+  free: { title: 'Der Tisch ist frei' },
   newReceipt: 'Neuer Bon',
   receiptTitle: 'Bon {{number}}',
   createdBy: { register: 'Kasse', device: 'Handy' },

@@ -1,6 +1,6 @@
 export const table = {
   openTotal: '{{room}} · {{amount}} open',
-  free: { title: 'This table is free', message: 'Start a receipt to take the first order.' },
+  free: { title: 'This table is free' },
   newReceipt: 'New receipt',
   receiptTitle: 'Receipt {{number}}',
   createdBy: { register: 'Register', device: 'Phone' },

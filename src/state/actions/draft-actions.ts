@@ -1,10 +1,8 @@
 import { partition } from 'es-toolkit/array/partition';
-import { uniq } from 'es-toolkit/array/uniq';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Product } from '@/domain/catalog/catalog';
 import {
   addLines,
-  applyLineEdit,
   createNewReceiptDraft,
   createRaisingLine,
   editUnsentLine,
@@ -13,17 +11,15 @@ import {
   mergeDrafts,
   rebaseDraft,
   removeChange,
-  removeProductUnit,
   setSentLineQty,
   type Draft,
-  type DraftLine,
   type LineEdit,
 } from '@/domain/order/draft';
-import { copyLine, createLine } from '@/domain/order/line';
+import { copyLine, createLine, type Line } from '@/domain/order/line';
+import type { Order } from '@/domain/order/order';
 import { findOperation } from '@/domain/pending-op';
 import type { ReceiptLine } from '@/domain/order/receipt';
-import { listLastRound } from '@/domain/order/round';
-import { selectProduct } from '@/state/selectors/catalog-selectors';
+import { selectAvailableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { detectConflicts } from '@/state/writes/conflict-detection';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
@@ -45,20 +41,27 @@ export function createDraftActions(context: StoreContext) {
     return isOffline ? { ...draft, autoSendBlocker: draft.autoSendBlocker ?? 'outage' } : draft;
   }
 
-  /** The first edit bases the draft on the version that the waiter sees. */
-  function getEditableDraft(receiptId: string): Draft | null {
+  /** The first edit bases the draft on `baseOrder`, or else on the order as it is now. */
+  function getEditableDraft(receiptId: string, baseOrder?: Order): Draft | null {
     const state = store.getState();
     const draft = state.localChanges.drafts[receiptId];
     if (draft && hasChanges(draft)) return draft;
-    const order = selectOrder(state, receiptId);
+    const order = baseOrder ?? selectOrder(state, receiptId);
     if (!order?.isActive) return null;
     const emptyDraft = createNewReceiptDraft(receiptId, order.tableId);
     return order.receipt ? rebaseDraft(emptyDraft, order.receipt) : emptyDraft;
   }
 
-  /** Returns false if the edit was not applied. */
-  function editDraft(receiptId: string, applyEdit: (draft: Draft) => Draft): boolean {
-    const draft = getEditableDraft(receiptId);
+  /**
+   * Returns false if the edit was not applied. `baseOrder` is an earlier state of the order on
+   * which the waiter decided; a change since then is a conflict.
+   */
+  function editDraft(
+    receiptId: string,
+    applyEdit: (draft: Draft) => Draft,
+    baseOrder?: Order,
+  ): boolean {
+    const draft = getEditableDraft(receiptId, baseOrder);
     if (!draft) return false;
     const edited = applyEdit(draft);
     if (exceedsMaxQty(edited)) {
@@ -66,22 +69,8 @@ export function createDraftActions(context: StoreContext) {
       return false;
     }
     saveDraft(disableAutoSendIfOffline(edited));
+    if (baseOrder) detectConflicts(context);
     return true;
-  }
-
-  /** Adds the copies of sent lines to the draft, and names those that are sold out. */
-  function reorderLines(receiptId: string, lines: DraftLine[]): boolean {
-    const [available, unavailable] = partition(
-      lines,
-      (line) => selectProduct(store.getState(), line.productId)?.active === true,
-    );
-    if (unavailable.length > 0) {
-      showNotice({
-        type: 'products_unavailable',
-        names: uniq(unavailable.map(({ name }) => name)),
-      });
-    }
-    return available.length > 0 && editDraft(receiptId, (draft) => addLines(draft, available));
   }
 
   return {
@@ -102,12 +91,16 @@ export function createDraftActions(context: StoreContext) {
     addProductUnit: (receiptId: string, product: Product) =>
       editDraft(receiptId, (draft) => addLines(draft, [createLine(createId(), product)])),
 
-    removeProductUnit: (receiptId: string, productId: string) =>
-      editDraft(receiptId, (draft) => removeProductUnit(draft, productId)),
-
-    addEditedLine: (receiptId: string, product: Product, edit: LineEdit) =>
-      editDraft(receiptId, (draft) =>
-        addLines(draft, applyLineEdit(createLine(createId(), product), edit, createId())),
+    /** Adds a copy of each of `lines`, with a new id. */
+    addLines: (receiptId: string, lines: Line[], baseOrder?: Order) =>
+      editDraft(
+        receiptId,
+        (draft) =>
+          addLines(
+            draft,
+            lines.map((line) => copyLine(line, createId())),
+          ),
+        baseOrder,
       ),
 
     /** Returns false if the line has left the draft, so that a note never looks saved. */
@@ -117,23 +110,22 @@ export function createDraftActions(context: StoreContext) {
       return editDraft(receiptId, (draft) => editUnsentLine(draft, lineId, edit, createId()));
     },
 
-    setSentLineQty: (receiptId: string, line: ReceiptLine, qty: number) =>
-      editDraft(receiptId, (draft) => setSentLineQty(draft, line, qty, createId())),
+    setSentLineQty: (receiptId: string, line: ReceiptLine, qty: number, baseOrder?: Order) =>
+      editDraft(receiptId, (draft) => setSentLineQty(draft, line, qty, createId()), baseOrder),
 
     /** Removes an unsent line, or cancels the reduction of a sent line. */
     removeChange: (receiptId: string, lineId: string) =>
       editDraft(receiptId, (draft) => removeChange(draft, lineId)),
 
-    reorderOneUnit: (receiptId: string, line: ReceiptLine) =>
-      reorderLines(receiptId, [createRaisingLine(line, createId(), 1)]),
-
-    repeatLastRound: (receiptId: string) =>
-      reorderLines(
-        receiptId,
-        listLastRound(store.getState().receipts[receiptId]?.lines ?? []).map((line) =>
-          copyLine(line, createId()),
-        ),
-      ),
+    reorderOneUnit(receiptId: string, line: ReceiptLine): boolean {
+      if (selectAvailableQty(store.getState(), line.productId) === 0) {
+        showNotice({ type: 'products_unavailable', names: [line.name] });
+        return false;
+      }
+      return editDraft(receiptId, (draft) =>
+        addLines(draft, [createRaisingLine(line, createId(), 1)]),
+      );
+    },
 
     discardDraft(receiptId: string) {
       const draft = store.getState().localChanges.drafts[receiptId];

@@ -1,1 +1,6 @@
-export { TableScreen as default } from '@/features/table/table-screen';
+import { FreeTable } from '@/features/order/start/free-table';
+import { TableScreen } from '@/features/table/table-screen';
+
+export default function TableRoute() {
+  return <TableScreen FreeTable={FreeTable} />;
+}

@@ -1,71 +1,43 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Trash from 'lucide-react-native/icons/trash';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useFormatters, useServices } from '@/components/providers/app-context';
 import { LineNote } from '@/components/lines/line-summary';
+import { useLineText } from '@/components/lines/use-line-text';
 import type { LineEdit } from '@/domain/order/draft';
 import { MAX_QTY } from '@/domain/primitives';
-import { calculateTotalCents } from '@/domain/order/receipt';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { ButtonRow, Row } from '@/ui/row';
+import { ButtonRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { NoteField, NoteScopeField, SentNote } from './note-fields';
+import { LineActions } from './line-actions';
+import { NoteField, SentNote } from './note-fields';
 import { QuantityField } from './quantity-field';
-import { useLineForm, type EditedLine, type LineForm } from './use-line-form';
+import { useLineForm, type EditedLine } from './use-line-form';
 
-type LineActionsProps = { line: EditedLine; form: LineForm; onRemove(): void };
-
-function LineActions({ line: { kind, unitCents }, form, onRemove }: LineActionsProps) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { qty } = form;
-  const verb = t(kind === 'new' ? 'order.edit.add' : 'order.edit.save');
-  return (
-    <>
-      {kind !== 'sent' && <NoteScopeField form={form} />}
-      <Row>
-        {kind !== 'new' && (
-          <Button
-            tone="error"
-            icon={Trash}
-            label={t('order.edit.remove')}
-            style={styles.remove}
-            onPress={onRemove}
-          />
-        )}
-        <Button
-          label={qty ? `${verb} · ${formatMoney(calculateTotalCents([{ qty, unitCents }]))}` : verb}
-          isDisabled={!form.isValid}
-          style={styles.save}
-          onPress={form.submitForm}
-        />
-      </Row>
-    </>
-  );
-}
+export type SaveFailure = 'changed' | 'closed' | 'sent' | 'qtyLimit';
 
 type LineEditSheetProps = {
   line: EditedLine;
-  /** Returns false if the edit was not applied. */
-  onSave(edit: LineEdit): boolean;
+  isReceiptClosed: boolean;
+  /** Returns null if the edit was applied. */
+  onSave(edit: LineEdit): SaveFailure | null;
   onClose(): void;
 };
 
 /** A confirmation replaces the content of the same Sheet, because iOS presents one at a time. */
-export function LineEditSheet({ line, onSave, onClose }: LineEditSheetProps) {
+export function LineEditSheet({ line, isReceiptClosed, onSave, onClose }: LineEditSheetProps) {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
-  const amount = useFormatters().formatMoney(line.unitCents);
+  const { formatMoney } = useFormatters();
+  const title = useLineText().formatTitle(line);
   const [confirmation, setConfirmation] = useState<'remove' | 'removeSent' | 'discardNote' | null>(
     null,
   );
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
   useAnnouncement(confirmation && t(`order.edit.confirmations.${confirmation}.title`));
 
   function confirmRemoval() {
@@ -73,10 +45,10 @@ export function LineEditSheet({ line, onSave, onClose }: LineEditSheetProps) {
   }
 
   function saveEdit(edit: LineEdit) {
-    const isSaved = onSave(edit);
-    playHaptic(isSaved ? 'light' : 'error');
-    if (isSaved) return onClose();
-    setHasSaveFailed(true);
+    const failure = onSave(edit);
+    playHaptic(failure ? 'error' : 'light');
+    if (!failure) return onClose();
+    setSaveFailure(failure);
     setConfirmation(null);
   }
 
@@ -87,7 +59,7 @@ export function LineEditSheet({ line, onSave, onClose }: LineEditSheetProps) {
     return (
       <Sheet
         title={t(`order.edit.confirmations.${confirmation}.title`)}
-        subtitle={line.name}
+        subtitle={title}
         onClose={() => setConfirmation(null)}
         footer={
           <ButtonRow>
@@ -112,21 +84,33 @@ export function LineEditSheet({ line, onSave, onClose }: LineEditSheetProps) {
 
   return (
     <Sheet
-      title={line.name}
+      title={title}
       subtitle={
         line.kind === 'sent'
-          ? t('order.edit.sentUnitPrice', { amount, count: line.sentQty })
-          : t('order.edit.unitPrice', { amount })
+          ? t('order.edit.sentUnitPrice', {
+              amount: formatMoney(line.sentLine.unitCents),
+              count: line.sentLine.qty,
+            })
+          : t('order.edit.unitPrice', { amount: formatMoney(line.unitCents) })
       }
       onClose={form.hasUnsavedNote ? () => setConfirmation('discardNote') : onClose}
       footer={<LineActions line={line} form={form} onRemove={confirmRemoval} />}
     >
-      {hasSaveFailed && (
+      {isReceiptClosed && !saveFailure && (
+        <Banner
+          isCompact
+          tone="warning"
+          icon={ReceiptText}
+          title={t('order.inactive.title')}
+          message={t('order.edit.receiptClosed')}
+        />
+      )}
+      {saveFailure && (
         <Banner
           tone="error"
           icon={CircleAlert}
           title={t('order.edit.notSaved')}
-          message={t('order.edit.notSavedMessage', { max: MAX_QTY })}
+          message={t(`order.edit.failures.${saveFailure}`, { max: MAX_QTY })}
         />
       )}
       <QuantityField line={line} form={form} onRemove={confirmRemoval} />
@@ -138,8 +122,3 @@ export function LineEditSheet({ line, onSave, onClose }: LineEditSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  remove: { paddingHorizontal: spacing.md },
-  save: { flex: 1, paddingHorizontal: spacing.sm },
-});

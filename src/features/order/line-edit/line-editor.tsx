@@ -1,60 +1,82 @@
-import { match } from 'ts-pattern';
+import { useState } from 'react';
 import { useActions, useAppState } from '@/components/providers/app-context';
-import type { Product } from '@/domain/catalog/catalog';
-import { createLine, getCurrentUnitCents, type Line } from '@/domain/order/line';
+import { applyLineEdit, type LineEdit } from '@/domain/order/draft';
+import { getCurrentUnitCents, type Line } from '@/domain/order/line';
 import type { SentLine } from '@/domain/order/order';
 import { MAX_QTY } from '@/domain/primitives';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectAvailableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
-import { LineEditSheet } from './line-edit-sheet';
+import { LineEditSheet, type SaveFailure } from './line-edit-sheet';
+import type { EditedLine } from './use-line-form';
 
-export type EditTarget =
-  | { kind: 'new'; product: Product }
-  | { kind: 'unsent'; line: Line }
-  | { kind: 'sent'; line: SentLine };
+export type EditTarget = { kind: 'new' | 'unsent'; line: Line } | { kind: 'sent'; line: SentLine };
 
-type LineEditorProps = { receiptId: string; target: EditTarget; onClose(): void };
+type LineEditorProps = {
+  receiptId: string;
+  target: EditTarget;
+  /** Receives the saved item, unless it is a sent line or was removed. */
+  onSaved?(line: Line): void;
+  onClose(): void;
+};
+
+function createEditedLine(target: EditTarget, unitCents: number, availableQty: number): EditedLine {
+  const getMaxQty = (orderedQty: number) => Math.min(orderedQty + availableQty, MAX_QTY);
+  if (target.kind !== 'sent') {
+    const { kind, line } = target;
+    return { ...line, kind, unitCents, maxQty: getMaxQty(kind === 'new' ? 0 : line.qty) };
+  }
+  const { kind, line } = target;
+  const qty = Math.max(line.qty - line.removedQty, 0) + line.addedQty;
+  return {
+    ...line,
+    kind,
+    unitCents,
+    qty,
+    sentLine: line,
+    maxQty: getMaxQty(line.qty + line.addedQty),
+  };
+}
 
 /** Connects the Line edit sheet to the draft action for `target`. */
-export function LineEditor({ receiptId, target, onClose }: LineEditorProps) {
-  const { addEditedLine, editUnsentLine, setSentLineQty } = useActions();
+export function LineEditor({ receiptId, target, onSaved, onClose }: LineEditorProps) {
+  const { addLines, editUnsentLine, setSentLineQty } = useActions();
   const { productsById } = useAppState(selectCatalogIndex);
-  const sentLines = useAppState((state) => selectOrder(state, receiptId)?.sentLines);
+  const availableQty = useAppState((state) => selectAvailableQty(state, target.line.productId));
+  const order = useAppState((state) => selectOrder(state, receiptId));
+  const [lastActiveOrder, setLastActiveOrder] = useState(order);
+  if (order?.isActive && order !== lastActiveOrder) setLastActiveOrder(order);
+  // A receipt that has closed meanwhile still takes added units: its draft can move to a new one.
+  const closedOrder = order?.isActive ? undefined : (lastActiveOrder ?? undefined);
 
-  /** The qty of a sold-out product cannot be raised. */
-  function getMaxQty({ productId, qty }: Line) {
-    return productsById.get(productId)?.active ? MAX_QTY : qty;
+  function saveSentLine(line: SentLine, qty: number): SaveFailure | null {
+    if (closedOrder && qty < line.qty) return 'closed';
+    // The edit is relative to the displayed qty, which another device may have changed since.
+    const currentLine = lastActiveOrder?.sentLines.find(({ id }) => id === line.id);
+    if (currentLine?.qty !== line.qty) return 'changed';
+    return setSentLineQty(receiptId, line, qty, closedOrder) ? null : 'qtyLimit';
   }
 
-  return match(target)
-    .with({ kind: 'new' }, ({ kind, product }) => (
-      <LineEditSheet
-        line={{ ...createLine(product.id, product), kind, maxQty: MAX_QTY }}
-        onSave={(edit) => addEditedLine(receiptId, product, edit)}
-        onClose={onClose}
-      />
-    ))
-    .with({ kind: 'unsent' }, ({ kind, line }) => {
-      const unitCents = getCurrentUnitCents(line, productsById);
-      return (
-        <LineEditSheet
-          line={{ ...line, kind, unitCents, maxQty: getMaxQty(line) }}
-          onSave={(edit) => editUnsentLine(receiptId, line.id, edit)}
-          onClose={onClose}
-        />
-      );
-    })
-    .with({ kind: 'sent' }, ({ kind, line }) => {
-      // The edit is relative to the displayed qty, which another device may have changed since.
-      const isCurrent = sentLines?.find(({ id }) => id === line.id)?.qty === line.qty;
-      const qty = Math.max(line.qty - line.removedQty, 0) + line.addedQty;
-      return (
-        <LineEditSheet
-          line={{ ...line, kind, qty, sentQty: line.qty, maxQty: getMaxQty(line) }}
-          onSave={(edit) => isCurrent && setSentLineQty(receiptId, line, edit.qty)}
-          onClose={onClose}
-        />
-      );
-    })
-    .exhaustive();
+  function saveEdit(edit: LineEdit): SaveFailure | null {
+    if (target.kind === 'sent') return saveSentLine(target.line, edit.qty);
+    const { kind, line } = target;
+    if (kind === 'unsent' && !order?.unsentLines.some(({ id }) => id === line.id)) return 'sent';
+    const lines = applyLineEdit(line, edit, line.id);
+    const isSaved =
+      kind === 'new'
+        ? addLines(receiptId, lines, closedOrder)
+        : editUnsentLine(receiptId, line.id, edit);
+    const editedLine = lines.at(-1);
+    if (isSaved && editedLine?.qty) onSaved?.(editedLine);
+    return isSaved ? null : 'qtyLimit';
+  }
+
+  return (
+    <LineEditSheet
+      line={createEditedLine(target, getCurrentUnitCents(target.line, productsById), availableQty)}
+      isReceiptClosed={closedOrder !== undefined}
+      onSave={saveEdit}
+      onClose={onClose}
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Lock from 'lucide-react-native/icons/lock';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
@@ -10,28 +11,43 @@ import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
-import { sizes, spacing } from '@/ui/tokens';
+import { InputBox } from '@/ui/text-field';
+import { spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
 import type { LineForm } from './use-line-form';
+
+const SINGLE_LINE_LENGTH = 28;
+const MIN_COUNTED_LENGTH = 80;
 
 export function NoteField({ productId, form }: { productId: string; form: LineForm }) {
   const { t } = useTranslation();
   const recentNotes = useAppState((state) => state.history[productId]?.recentNotes) ?? [];
   const { note } = form.values;
+  const { length } = normalizeNote(note);
+  const error = form.errors.note;
+  useAnnouncement(error ?? null);
   return (
-    <>
-      <TextField
+    <View style={styles.field}>
+      <InputBox
         multiline
-        numberOfLines={3}
-        textAlignVertical="top"
+        icon={MessageSquareText}
         label={t('order.edit.note')}
-        detail={`${normalizeNote(note).length}/${MAX_NOTE_LENGTH}`}
+        placeholder={t('order.edit.note')}
+        numberOfLines={note.length > SINGLE_LINE_LENGTH ? 3 : 1}
         value={note}
-        error={form.errors.note}
+        hasError={error !== undefined}
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         onChangeText={(text) => form.changeValues({ note: text })}
       />
+      {length >= MIN_COUNTED_LENGTH && (
+        <Row style={styles.messages}>
+          <Text role="alert" variant="caption" color="error" style={layout.fill}>
+            {error}
+          </Text>
+          <Text variant="caption" color="textSecondary">{`${length}/${MAX_NOTE_LENGTH}`}</Text>
+        </Row>
+      )}
       {recentNotes.length > 0 && (
         <Row style={styles.chips}>
           {recentNotes.map((recentNote) => (
@@ -44,37 +60,7 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
           ))}
         </Row>
       )}
-    </>
-  );
-}
-
-/** Has the same height at every qty, so the stepper above it never moves. */
-export function NoteScopeField({ form }: { form: LineForm }) {
-  const { t } = useTranslation();
-  const count = form.qty ?? 1;
-  return (
-    <Row style={styles.scope}>
-      <Text variant="label" color="textSecondary" style={layout.fill}>
-        {t('order.edit.scope')}
-      </Text>
-      {count > 1 ? (
-        <Row role="radiogroup" aria-label={t('order.edit.scope')}>
-          {(['one', 'all'] as const).map((scope) => (
-            <Chip
-              key={scope}
-              role="radio"
-              label={t(scope === 'one' ? 'order.edit.scopeOne' : 'order.edit.scopeAll', {
-                count,
-              })}
-              isSelected={scope === form.values.scope}
-              onPress={() => form.changeValues({ scope })}
-            />
-          ))}
-        </Row>
-      ) : (
-        <Text variant="labelStrong">{t('order.edit.scopeSingle')}</Text>
-      )}
-    </Row>
+    </View>
   );
 }
 
@@ -96,6 +82,7 @@ export function SentNote({ note }: { note: string }) {
 
 const styles = StyleSheet.create({
   chips: { flexWrap: 'wrap' },
-  scope: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  field: { gap: spacing.sm },
+  messages: { paddingHorizontal: spacing.xs },
   sentNote: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
 });

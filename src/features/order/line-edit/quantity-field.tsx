@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { MAX_QTY } from '@/domain/primitives';
+import { Chip } from '@/ui/chip';
+import { Row } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -8,8 +9,47 @@ import { sizes, spacing, textStyles } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { EditedLine, LineForm } from './use-line-form';
 
+/** Chooses the units that get the changes. */
+function ScopeField({ form, count }: { form: LineForm; count: number }) {
+  const { t } = useTranslation();
+  return (
+    <Row role="radiogroup" aria-label={t('order.edit.scope')} style={styles.scope}>
+      {(['all', 'one'] as const).map((scope) => (
+        <Chip
+          key={scope}
+          role="radio"
+          label={t(scope === 'one' ? 'order.edit.scopeOne' : 'order.edit.scopeAll', { count })}
+          isSelected={scope === form.values.scope}
+          onPress={() => form.changeValues({ scope })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function QuantityLabel({ addedQty, error }: { addedQty: number; error: string | undefined }) {
+  const { t } = useTranslation();
+  const hintKey = addedQty > 0 ? 'order.edit.qtyRaised' : 'order.edit.qtyReduced';
+  const hint = addedQty === 0 ? undefined : t(hintKey, { count: Math.abs(addedQty) });
+  return (
+    <View style={styles.label}>
+      <Text variant="item">{t('order.edit.qty')}</Text>
+      {(error ?? hint) !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error || addedQty < 0 ? 'error' : 'info'}
+        >
+          {error ?? hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 type QuantityFieldProps = { line: EditedLine; form: LineForm; onRemove(): void };
 
+/** One row whose height does not depend on the qty, so the stepper never moves. */
 export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
@@ -17,21 +57,21 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
   const qty = form.qty ?? line.qty;
   useAnnouncement(error ?? `${t('order.edit.qty')} ${qty}`);
 
-  function getHint() {
-    const addedQty = line.kind === 'sent' ? qty - line.sentQty : 0;
-    if (addedQty > 0) return t('order.edit.qtyRaised', { count: addedQty });
-    if (addedQty < 0) return t('order.edit.qtyReduced', { count: -addedQty });
-    if (line.maxQty < MAX_QTY) return t('order.edit.qtySoldOut', { max: line.maxQty });
-    return t('order.edit.qtyHint');
-  }
-
   function handleStep(nextQty: number) {
     if (nextQty === 0) onRemove();
     else form.changeValues({ qtyText: String(nextQty) });
   }
 
   return (
-    <View style={styles.field}>
+    <Row>
+      {line.kind !== 'sent' && qty > 1 && !error ? (
+        <ScopeField form={form} count={qty} />
+      ) : (
+        <QuantityLabel
+          addedQty={line.kind === 'sent' ? qty - line.sentLine.qty : 0}
+          error={error}
+        />
+      )}
       <Stepper value={qty} min={form.minQty} max={line.maxQty} onChange={handleStep}>
         <TextInput
           aria-label={t('order.edit.qty')}
@@ -44,31 +84,22 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
           onChangeText={(qtyText) => form.changeValues({ qtyText })}
         />
       </Stepper>
-      {/* Always present: the sheet grows upwards, so a new text line would move the stepper. */}
-      <Text
-        role={error ? 'alert' : undefined}
-        variant="caption"
-        color={error ? 'error' : 'textSecondary'}
-        style={styles.hint}
-      >
-        {error ?? getHint()}
-      </Text>
-    </View>
+    </Row>
   );
 }
 
-const { fontFamily, fontSize } = textStyles.display;
+const { fontFamily, fontSize } = textStyles.strong;
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
+  scope: { flex: 1, flexWrap: 'wrap', gap: 6 },
+  label: { flex: 1, paddingLeft: spacing.xs },
   input: {
     fontFamily,
     fontSize,
     fontVariant: ['tabular-nums'],
-    width: '100%',
-    minHeight: sizes.button,
+    width: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     padding: 0,
     textAlign: 'center',
   },
-  hint: { textAlign: 'center' },
 });

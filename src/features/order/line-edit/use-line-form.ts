@@ -5,12 +5,13 @@ import type { Line } from '@/domain/order/line';
 import { normalizeNote, parseQty } from '@/domain/order/line-input';
 import { MAX_NOTE_LENGTH, MAX_QTY } from '@/domain/primitives';
 
+/** `unitCents` is the price of a unit that is ordered now. */
 export type EditedLine = Line & {
   /** Below MAX_QTY if the product is sold out. */
   maxQty: number;
-} & ({ kind: 'new' | 'unsent' } | { kind: 'sent'; sentQty: number });
+} & ({ kind: 'new' | 'unsent' } | { kind: 'sent'; sentLine: Line });
 
-type LineFormValues = Omit<LineEdit, 'qty'> & { qtyText: string };
+type LineFormValues = Pick<LineEdit, 'note' | 'scope'> & { qtyText: string };
 
 export type LineForm = ReturnType<typeof useLineForm>;
 
@@ -25,7 +26,10 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
     if (qty === null || qty < minQty) {
       errors.qtyText = t('order.edit.qtyInvalid', { max: MAX_QTY });
     } else if (qty > line.maxQty) {
-      errors.qtyText = t('order.edit.qtySoldOut', { max: line.maxQty });
+      errors.qtyText =
+        line.maxQty === 0
+          ? t('order.menu.soldOut')
+          : t('order.edit.qtyLimit', { max: line.maxQty });
     }
     if (line.kind !== 'sent' && normalizeNote(note).length > MAX_NOTE_LENGTH) {
       errors.note = t('order.edit.noteTooLong', { max: MAX_NOTE_LENGTH });
@@ -33,21 +37,19 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
     return errors;
   }
 
-  const { values, errors, isValid, setValues, submitForm } = useFormik<LineFormValues>({
-    initialValues: {
-      qtyText: String(line.qty),
-      note: line.note,
-      // The first note on units that were entered together is usually one guest's.
-      scope: line.kind === 'unsent' && line.note === '' ? 'one' : 'all',
-    },
+  const { values, setValues, submitForm } = useFormik<LineFormValues>({
+    initialValues: { qtyText: String(line.qty), note: line.note, scope: 'all' },
     validate: validateValues,
-    onSubmit: ({ qtyText, ...noteValues }) => onSubmit({ qty: Number(qtyText), ...noteValues }),
+    validateOnChange: false,
+    onSubmit: ({ qtyText, ...fields }) => onSubmit({ qty: Number(qtyText), ...fields }),
   });
+  // Formik would validate only after a change of `values`, but the catalog changes too.
+  const errors = validateValues(values);
 
   return {
     values,
     errors,
-    isValid,
+    isValid: Object.keys(errors).length === 0,
     minQty,
     /** Null while the typed text is not a quantity. */
     qty: parseQty(values.qtyText),

@@ -1,78 +1,103 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit/array/chunk';
-import Star from 'lucide-react-native/icons/star';
-import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/ui/chip';
-import { spacing } from '@/ui/tokens';
-import { FREQUENT_CATEGORY_ID, useCategoryColor, type MenuCategory } from './use-menu';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { TAB_ROLE } from '@/ui/chip';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { getCategoryTone, radii, spacing, tones } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import type { MenuTab } from './use-menu';
+import { useMenuWidth } from './use-menu-width';
 
-const MAX_SINGLE_ROW_TAB_COUNT = 3;
+const MIN_TWO_ROW_HEIGHT = 700;
+const TAB_GAP = 6;
+const AVERAGE_CHARACTER_WIDTH = 8;
 
-type CategoryTabProps = {
-  category: MenuCategory;
-  isSelected: boolean;
-  onSelect(categoryId: string): void;
-};
+type CategoryTabProps = { tab: MenuTab; isSelected: boolean; onSelect(id: string): void };
 
-function CategoryTab({ category: { id, name }, isSelected, onSelect }: CategoryTabProps) {
-  const dotColor = useCategoryColor(id);
+function CategoryTab({ tab: { id, name, index }, isSelected, onSelect }: CategoryTabProps) {
+  const colors = useColors();
+  const idleTone = index === undefined ? tones.surface : getCategoryTone(index);
+  const { background, foreground } = isSelected ? tones.inverse : idleTone;
+  const borderColor = colors[background === 'surface' ? 'border' : background];
   return (
-    <Chip
-      role="tab"
-      label={name}
-      icon={id === FREQUENT_CATEGORY_ID ? Star : undefined}
-      dotColor={dotColor}
-      isSelected={isSelected}
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={name}
+      aria-selected={isSelected}
+      hitSlop={3}
+      style={[styles.tab, { backgroundColor: colors[background], borderColor }]}
       onPress={() => onSelect(id)}
-    />
+    >
+      <Text variant="labelStrong" color={foreground}>
+        {name}
+      </Text>
+    </Touchable>
   );
 }
 
+function useRowCount(tabs: MenuTab[]): number {
+  const { height, fontScale } = useWindowDimensions();
+  const estimatedWidth = sumBy(
+    tabs,
+    ({ name }) => name.length * AVERAGE_CHARACTER_WIDTH * fontScale + 2 * spacing.md + TAB_GAP,
+  );
+  return estimatedWidth <= useMenuWidth() || height / fontScale < MIN_TWO_ROW_HEIGHT ? 1 : 2;
+}
+
 type CategoryTabsProps = Pick<CategoryTabProps, 'onSelect'> & {
-  categories: MenuCategory[];
+  tabs: MenuTab[];
   selectedId: string;
+  /** Hidden tabs stay mounted, and so keep their scroll position. */
+  isHidden: boolean;
 };
 
-/** Two rows of tabs, filled column by column, so the first categories need no scrolling. */
-export function CategoryTabs({ categories, selectedId, onSelect }: CategoryTabsProps) {
-  const listRef = useRef<FlashListRef<MenuCategory[]>>(null);
-  const columns = chunk(categories, categories.length > MAX_SINGLE_ROW_TAB_COUNT ? 2 : 1);
-
-  function scrollToSelection() {
-    const index = columns.findIndex((column) => column.some(({ id }) => id === selectedId));
-    if (index > 0) void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }
-
+/** One or two rows that read left to right, and scroll sideways together. */
+export function CategoryTabs({ tabs, selectedId, isHidden, onSelect }: CategoryTabsProps) {
+  const rows = chunk(tabs, Math.ceil(tabs.length / useRowCount(tabs)));
   return (
-    <View role="tablist">
-      <FlashList
-        ref={listRef}
+    <View role="tablist" style={isHidden && styles.hidden}>
+      <ScrollView
         horizontal
-        data={columns}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        onLoad={scrollToSelection}
-        renderItem={({ item: column }) => (
-          <View style={styles.column}>
-            {column.map((category) => (
+        contentContainerStyle={styles.rows}
+      >
+        {rows.map((row, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {row.map((tab) => (
               <CategoryTab
-                key={category.id}
-                category={category}
-                isSelected={category.id === selectedId}
+                key={tab.id}
+                tab={tab}
+                isSelected={tab.id === selectedId}
                 onSelect={onSelect}
               />
             ))}
           </View>
-        )}
-      />
+        ))}
+      </ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.md },
-  column: { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.md },
+  hidden: { display: 'none' },
+  rows: {
+    flexDirection: 'column',
+    flexGrow: 1,
+    gap: TAB_GAP,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: TAB_GAP / 2,
+  },
+  row: { flexDirection: 'row', gap: TAB_GAP },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 76,
+    minHeight: 42,
+    paddingHorizontal: spacing.md - 1,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
 });

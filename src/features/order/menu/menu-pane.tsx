@@ -4,29 +4,37 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
+import type { Line } from '@/domain/order/line';
+import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
 import { EmptyState } from '@/ui/empty-state';
+import { layout, Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { SearchField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
 import { CategoryTabs } from './category-tabs';
-import type { EditTarget } from '@/features/order/line-edit/line-editor';
-import { ProductList } from './product-list';
+import { ProductGrid } from './product-grid';
 import { useMenu } from './use-menu';
 
-type MenuPaneProps = { receiptId: string; onEdit(target: EditTarget): void };
+type MenuPaneProps = {
+  receiptId: string;
+  onAdded(line: Line): void;
+  onEdit(target: EditTarget): void;
+};
 
-export function MenuPane({ receiptId, onEdit }: MenuPaneProps) {
+export function MenuPane({ receiptId, onAdded, onEdit }: MenuPaneProps) {
   const { t } = useTranslation();
-  const { categories, searchProducts } = useMenu();
-  const [categoryId, setCategoryId] = useState<string>();
+  const { tabs, searchProducts } = useMenu();
+  const [tabId, setTabId] = useState<string>();
   const [searchText, setSearchText] = useState('');
+  const tileHandlers = useTileHandlers({ getReceiptId: () => receiptId, onAdded, onEdit });
   const query = searchText.trim();
   const isSearching = query !== '';
-  const category = categories.find(({ id }) => id === categoryId) ?? categories[0];
+  const tab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
 
   useHardwareBack(isSearching, () => setSearchText(''));
 
-  if (!category) {
+  if (!tab) {
     return (
       <ScreenContent>
         <EmptyState
@@ -38,24 +46,24 @@ export function MenuPane({ receiptId, onEdit }: MenuPaneProps) {
     );
   }
 
-  const products = isSearching ? searchProducts(query) : category.products;
+  const products = isSearching ? searchProducts(query) : tab.products;
   return (
     <>
-      <SearchField
-        label={t('order.menu.search')}
-        value={searchText}
-        style={styles.search}
-        onChangeText={setSearchText}
-      />
-      {!isSearching && (
-        <CategoryTabs categories={categories} selectedId={category.id} onSelect={setCategoryId} />
-      )}
+      <Row style={styles.toolbar}>
+        <SearchField
+          label={t('order.menu.search')}
+          value={searchText}
+          style={layout.fill}
+          onChangeText={setSearchText}
+        />
+      </Row>
+      <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
       {products.length > 0 ? (
-        <ProductList
+        <ProductGrid
           products={products}
-          filterKey={`${category.id} ${query}`}
+          filterKey={`${tab.id} ${query}`}
           receiptId={receiptId}
-          onEdit={onEdit}
+          {...tileHandlers}
         />
       ) : (
         <ScreenContent>
@@ -71,5 +79,5 @@ export function MenuPane({ receiptId, onEdit }: MenuPaneProps) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  toolbar: { gap: 6, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 });

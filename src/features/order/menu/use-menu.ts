@@ -2,48 +2,37 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { weakMapMemoize } from 'reselect';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
-import type { Product } from '@/domain/catalog/catalog';
+import { createMenuSearch, type MenuCategory } from '@/domain/catalog/menu';
 import { listFrequentProducts } from '@/domain/catalog/order-history';
-import { createSearch } from '@/domain/catalog/search';
-import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { categoryColors } from '@/ui/tokens';
+import { selectMenu } from '@/state/selectors/menu-selectors';
 
 /** idSchema rejects this value, so no category of the register has it. */
-export const FREQUENT_CATEGORY_ID = '#frequent';
+const FREQUENT_CATEGORY_ID = '#frequent';
+const FREQUENT_PRODUCT_COUNT = 12;
 
-export type MenuCategory = { id: string; name: string; products: Product[] };
+/** Frequent has no `index`, and so no colour. */
+export type MenuTab = Omit<MenuCategory, 'index'> & { index?: number };
 
-const getProductSearch = weakMapMemoize((products: Product[]) =>
-  createSearch(products, (product) => [product.name]),
-);
+const getMenuSearch = weakMapMemoize(createMenuSearch);
 
 /** The categories that have products, with Frequent first, and the search over all products. */
 export function useMenu() {
   const { t } = useTranslation();
   const { getState } = useAppStore();
-  const { categories, products, productsByCategoryId } = useAppState(selectCatalogIndex);
-  // Read once, so that a Send does not change the rows of Frequent while the screen is open.
+  const menu = useAppState(selectMenu);
+  // Read once, so that a Send does not change the tiles of Frequent while the screen is open.
   const [history] = useState(() => getState().history);
 
   // Builds the search index before the first keystroke, once per catalog.
-  useEffect(() => void getProductSearch(products), [products]);
+  useEffect(() => void getMenuSearch(menu), [menu]);
 
-  const menuCategories: MenuCategory[] = [
-    {
-      id: FREQUENT_CATEGORY_ID,
-      name: t('order.menu.frequent'),
-      products: listFrequentProducts(products, history),
-    },
-    ...categories.map(({ id, name }) => ({ id, name, products: productsByCategoryId[id] ?? [] })),
-  ];
-  return {
-    categories: menuCategories.filter((category) => category.products.length > 0),
-    searchProducts: (query: string) => getProductSearch(products)(query),
+  const frequentTab: MenuTab = {
+    id: FREQUENT_CATEGORY_ID,
+    name: t('order.menu.frequent'),
+    products: listFrequentProducts(menu.products, history, FREQUENT_PRODUCT_COUNT),
   };
-}
-
-export function useCategoryColor(categoryId: string): string | undefined {
-  const { categories } = useAppState(selectCatalogIndex);
-  const index = categories.findIndex(({ id }) => id === categoryId);
-  return index === -1 ? undefined : categoryColors[index % categoryColors.length];
+  return {
+    tabs: [frequentTab, ...menu.categories].filter((tab) => tab.products.length > 0),
+    searchProducts: (query: string) => getMenuSearch(menu)(query),
+  };
 }

@@ -1,0 +1,66 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Line } from '@/domain/order/line';
+import { layout, Row } from '@/ui/row';
+import { Stepper } from '@/ui/stepper';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
+import { useLineText } from './use-line-text';
+
+type ItemStepperRowProps = PropsWithChildren<{
+  line: Line;
+  /** Follows the note below the name. */
+  detail: string;
+  qty: number;
+  maxQty: number;
+  /** Truncates the texts, so that the row keeps its height for any line. */
+  isCompact?: boolean;
+  onChange(qty: number): void;
+}>;
+
+/** An item and a stepper for its unsent units. `children` appear before the stepper. */
+export function ItemStepperRow({
+  line,
+  detail,
+  qty,
+  maxQty,
+  isCompact,
+  onChange,
+  children,
+}: ItemStepperRowProps) {
+  const { t } = useTranslation();
+  const name = useLineText().formatTitle(line);
+  const lineCount = isCompact ? 1 : undefined;
+  return (
+    <Row style={styles.row}>
+      <View style={layout.fill}>
+        <Text variant="item" color={qty > 0 ? 'text' : 'textSecondary'} numberOfLines={lineCount}>
+          {name}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
+          {line.note !== '' && (
+            <Text variant="captionStrong" color="note">{`${line.note} · `}</Text>
+          )}
+          {detail}
+        </Text>
+      </View>
+      {children}
+      <Stepper
+        value={qty}
+        min={0}
+        max={maxQty}
+        tone={qty > 0 ? 'info' : 'neutral'}
+        labels={{
+          decrease: t('order.menu.removeOne', { name }),
+          increase: t('order.line.oneMore', { name }),
+        }}
+        onChange={onChange}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
+});

@@ -1,0 +1,48 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '@/components/providers/app-context';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/row';
+import { spacing } from '@/ui/tokens';
+import type { EditedLine, LineForm } from './use-line-form';
+
+/** Sent units keep the price at which they were booked. */
+function calculateEditedCents(line: EditedLine, qty: number): number {
+  if (line.kind !== 'sent') return qty * line.unitCents;
+  const sentQty = Math.min(qty, line.sentLine.qty);
+  return sentQty * line.sentLine.unitCents + (qty - sentQty) * line.unitCents;
+}
+
+type LineActionsProps = { line: EditedLine; form: LineForm; onRemove(): void };
+
+export function LineActions({ line, form, onRemove }: LineActionsProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { qty } = form;
+  const verb = t(line.kind === 'new' ? 'order.edit.add' : 'order.edit.save');
+  return (
+    <Row>
+      {line.kind !== 'new' && (
+        <Button
+          tone="error"
+          icon={Trash}
+          label={t('order.edit.remove')}
+          style={styles.remove}
+          onPress={onRemove}
+        />
+      )}
+      <Button
+        label={qty ? `${verb} · ${formatMoney(calculateEditedCents(line, qty))}` : verb}
+        isDisabled={!form.isValid}
+        style={styles.save}
+        onPress={form.submitForm}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  remove: { paddingHorizontal: spacing.md },
+  save: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { ItemStepperRow } from '@/components/lines/item-stepper-row';
+import { useLineText } from '@/components/lines/use-line-text';
+import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import { findEqualLine, type DraftLine } from '@/domain/order/draft';
+import { getCurrentUnitCents } from '@/domain/order/line';
+import { MAX_QTY } from '@/domain/primitives';
+import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectAvailableQty } from '@/state/selectors/menu-selectors';
+import { IconButton } from '@/ui/icon-button';
+
+type LineStripProps = { receiptId: string; item: DraftLine; onEdit(target: EditTarget): void };
+
+/**
+ * Edits the draft's units of `item`. It stays at 0 units, so that a tap too many on minus removes
+ * no other line, and plus takes it back.
+ */
+export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { addLines, editUnsentLine } = useActions();
+  const name = useLineText().formatTitle(item);
+  const { productsById } = useAppState(selectCatalogIndex);
+  const availableQty = useAppState((state) => selectAvailableQty(state, item.productId));
+  const line = useAppState((state) =>
+    findEqualLine(state.localChanges.drafts[receiptId]?.additions ?? [], item),
+  );
+  const qty = line?.qty ?? 0;
+
+  function changeQty(nextQty: number) {
+    if (line) editUnsentLine(receiptId, line.id, { qty: nextQty, note: line.note, scope: 'all' });
+    else addLines(receiptId, [{ ...item, qty: nextQty }]);
+  }
+
+  function openEditor() {
+    onEdit(line ? { kind: 'unsent', line } : { kind: 'new', line: { ...item, qty: 1 } });
+  }
+
+  return (
+    <ItemStepperRow
+      isCompact
+      line={item}
+      detail={t('order.edit.unitPrice', {
+        amount: formatMoney(getCurrentUnitCents(item, productsById)),
+      })}
+      qty={qty}
+      maxQty={Math.min(qty + availableQty, MAX_QTY)}
+      onChange={changeQty}
+    >
+      <IconButton
+        icon={Pencil}
+        label={t('order.menu.editLine', { name })}
+        color="textSecondary"
+        onPress={openEditor}
+      />
+    </ItemStepperRow>
+  );
+}

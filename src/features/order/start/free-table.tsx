@@ -1,0 +1,125 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import Plus from 'lucide-react-native/icons/plus';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { useAppState, useAppStore } from '@/components/providers/app-context';
+import { listStartProducts } from '@/domain/catalog/order-history';
+import { hasLines } from '@/domain/order/order';
+import { LineEditor, type EditTarget } from '@/features/order/line-edit/line-editor';
+import { OrderBanners } from '@/features/order/order-banners';
+import { ProductTile } from '@/features/order/tiles/product-tile';
+import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
+import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
+import { selectMenu } from '@/state/selectors/menu-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { layout } from '@/ui/row';
+import { ScreenContent, ScreenFooter } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
+import { StartedFooter, StartedLines } from './started-order';
+
+const MIN_THREE_ROW_HEIGHT = 700;
+
+type FreeTableProps = {
+  tableId: string;
+  /** The new receipt that the tiles add to. Null until the first press. */
+  receiptId: string | null;
+  onReceiptIdChange(receiptId: string | null): void;
+};
+
+/** The content of Table without a receipt. Its tiles add in place, and never move. */
+export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTableProps) {
+  const { t } = useTranslation();
+  const { getState, actions } = useAppStore();
+  const { openReceipt } = useAppNavigation();
+  const { width, height } = useWindowDimensions();
+  const columnCount = useColumnCount(Math.min(width, sizes.readableWidth) - 2 * spacing.lg);
+  const [history] = useState(() => getState().history);
+  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const { products } = useAppState(selectMenu);
+  const order = useAppState((state) => (receiptId ? selectOrder(state, receiptId) : null));
+  const isStarted = order !== null && hasLines(order);
+  const tileCount = columnCount * (height < MIN_THREE_ROW_HEIGHT ? 2 : 3);
+  const rows = chunk(listStartProducts(products, history, tileCount), columnCount);
+
+  function startReceipt(): string {
+    const isCurrent = receiptId !== null && selectOrder(getState(), receiptId) !== null;
+    const startedId = isCurrent ? receiptId : actions.startReceipt(tableId);
+    onReceiptIdChange(startedId);
+    return startedId;
+  }
+
+  const tileHandlers = useTileHandlers({ getReceiptId: startReceipt, onEdit: setEditTarget });
+
+  /** Add items takes the draft over, and Table then lists it as a receipt. */
+  function openAddItems(origin: 'table' | 'shortcut') {
+    openReceipt({ receiptId: startReceipt(), origin }, 'add');
+    onReceiptIdChange(null);
+  }
+
+  return (
+    <>
+      <ScreenContent>
+        {isStarted ? (
+          <StartedLines order={order} onEdit={setEditTarget} />
+        ) : (
+          <EmptyState icon={Utensils} title={t('table.free.title')} />
+        )}
+      </ScreenContent>
+      {/* Above the tiles, which keep their distance from the footer. */}
+      {isStarted ? <OrderBanners order={order} areLinesVisible={false} /> : <ConnectionBanner />}
+      <View style={styles.tiles}>
+        {rows.length > 0 && (
+          <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>
+            {t('order.start.heading')}
+          </Text>
+        )}
+        {rows.map((row, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {row.map((product) => (
+              <View key={product.id} style={layout.fill}>
+                <ProductTile
+                  product={product}
+                  receiptId={receiptId ?? undefined}
+                  {...tileHandlers}
+                />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+      <ScreenFooter>
+        {isStarted ? (
+          <StartedFooter
+            order={order}
+            isEditingLine={editTarget !== null}
+            onMoreItems={() => openAddItems('shortcut')}
+          />
+        ) : (
+          <Button icon={Plus} label={t('table.newReceipt')} onPress={() => openAddItems('table')} />
+        )}
+      </ScreenFooter>
+      {editTarget && receiptId && (
+        <LineEditor receiptId={receiptId} target={editTarget} onClose={() => setEditTarget(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.lg - TILE_MARGIN,
+    paddingBottom: spacing.md,
+  },
+  heading: { padding: spacing.xs, paddingLeft: spacing.xs + TILE_MARGIN },
+  row: { flexDirection: 'row' },
+});

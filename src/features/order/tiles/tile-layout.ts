@@ -1,0 +1,17 @@
+import { useWindowDimensions } from 'react-native';
+import { useIsTablet } from '@/ui/theme';
+
+export const TILE_MARGIN = 3;
+
+const MIN_WIDTHS = { phone: 150, tablet: 165 };
+
+/** Returns how many tiles fit into `gridWidth` at the system's font size. */
+export function useColumnCount(gridWidth: number): number {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_WIDTHS[useIsTablet() ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
+  return Math.max(Math.floor(gridWidth / minWidth), 1);
+}
+
+export function useMinTileHeight(): number {
+  return useIsTablet() ? 104 : 74;
+}

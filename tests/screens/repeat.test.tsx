@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+import { listRegisterLines } from '@tests/support/order-driver';
+import { renderApp } from '@tests/support/render-app';
+import { openTable, pressControl } from '@tests/support/user';
+
+async function renderRepeat() {
+  const app = await renderApp();
+  const { id: receiptId } = app.operator.createReceipt('t-2', [
+    { productId: 'cola', qty: 2, note: 'No ice' },
+    { productId: 'lager', qty: 1 },
+  ]);
+  await openTable('2');
+  await pressControl('Repeat');
+  return { ...app, receiptId };
+}
+
+test('closing the sheet changes nothing', async () => {
+  const { operator } = await renderRepeat();
+
+  await pressControl('Close');
+  await pressControl('Back');
+
+  expect(await screen.findByLabelText(/^Table 2, €12.50/)).not.toHaveTextContent(/not sent/);
+  expect(listRegisterLines(operator)).toHaveLength(2);
+});
+
+test('sends the chosen quantities with their notes', async () => {
+  const { operator } = await renderRepeat();
+
+  await pressControl('One more Cola');
+  await pressControl('Remove one Lager 0.5 L');
+  await pressControl('Send 3 items · €12.00');
+
+  await screen.findByLabelText(/^Table 2, €24.50/);
+  expect(listRegisterLines(operator).slice(2)).toMatchObject([{ qty: 3, note: 'No ice' }]);
+});
+
+test('marks a sold-out item and leaves it out', async () => {
+  const { operator } = await renderRepeat();
+
+  operator.updateProduct('lager', { active: false });
+
+  expect((await screen.findByText('Sold out')).parent).toHaveTextContent('Lager 0.5 LSold out');
+  expect(screen.getByRole('button', { name: 'Send 2 items · €8.00' })).toBeEnabled();
+});
+
+test('a round that another device sends meanwhile is a conflict', async () => {
+  const { operator, receiptId } = await renderRepeat();
+  operator.addItems(receiptId, [{ productId: 'cola', qty: 2 }]);
+  await screen.findAllByText(/€20.50/, { includeHiddenElements: true });
+
+  await pressControl('Send 3 items · €12.50');
+
+  expect(await screen.findByRole('button', { name: 'Send my 3 items' })).toBeEnabled();
+  expect(listRegisterLines(operator)).toHaveLength(3);
+});
+
+test('keeps the round unsent while offline', async () => {
+  const { network } = await renderRepeat();
+  network.setLinkEnabled(false);
+
+  await pressControl('Add 3 items, send later');
+
+  expect(await screen.findByRole('button', { name: 'Send 3 items' })).toBeDisabled();
+});
