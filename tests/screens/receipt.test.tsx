@@ -94,9 +94,7 @@ test('removing the last line cancels the receipt without a conflict banner', asy
 
   await pressControl('Send 1 change');
 
-  expect(
-    await screen.findByText('This receipt has been cancelled or merged into another one.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('This receipt has been cancelled.')).toBeOnTheScreen();
   expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
 });
 

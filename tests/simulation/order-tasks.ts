@@ -1,6 +1,7 @@
 import { createLine } from '@/domain/order/line';
 import { selectProduct } from '@/state/selectors/catalog-selectors';
 import { selectRound } from '@/state/selectors/menu-selectors';
+import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
 import { selectAlertOrders } from '@/state/selectors/order-selectors';
 import { expandWeights } from './random';
 import { PRODUCT_IDS } from './register-actions';
@@ -136,8 +137,22 @@ export async function editOpenReceipt(waiter) {
 export async function resumeDraft(waiter) {
   const order = waiter.random.drawItem(selectAlertOrders(waiter.app.getState()));
   if (!order || order.unsentLines.length === 0) return;
+  const target = selectCompetingReceipt(waiter.app.getState(), order.receiptId);
+  if (target && waiter.callAction('mergeNewReceipt', order.receiptId, target.id)) {
+    return editReceipt(waiter, target.id);
+  }
   if (order.isActive) return editReceipt(waiter, order.receiptId);
 
   waiter.unitOracle.recordRemoval(order.unsentLines.filter(({ qty }) => qty < 0));
   await editReceipt(waiter, waiter.callAction('moveDraftToNewReceipt', order.receiptId));
+}
+
+/** Merges a receipt whose draft has just been edited, and is still unsent. */
+export async function mergeUnderDraft(waiter) {
+  const source = waiter.drawReceipt();
+  const target = waiter.drawReceipt();
+  if (!source || source.id === target.id) return;
+  await waiter.random.drawItem(EDITS)(waiter, waiter.getOrder(source.id));
+  await waiter.waitForNextTap();
+  await waiter.pressButton(() => waiter.callAction('mergeReceipts', source, target));
 }

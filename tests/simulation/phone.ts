@@ -74,6 +74,7 @@ export function createPhone(simulation, deviceLabel) {
   function startApp() {
     app = launchApp(services, network);
     watchReplica(app, reportViolation);
+    app.subscribe(unitOracle.recordTransition);
     app.subscribe(({ syncStatus }) => {
       if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
     });

@@ -1,3 +1,4 @@
+import { groupBy, sumBy } from 'es-toolkit';
 import { listChangeLines } from '@/domain/order/order';
 import { selectAlertOrders } from '@/state/selectors/order-selectors';
 
@@ -12,6 +13,25 @@ function diffLines(before, after) {
   return [...addedLines, ...changedLines.filter(({ qty }) => qty !== 0)];
 }
 
+/** Returns, with a negative qty, the units of reductions that have left their open receipt already. */
+function listObsoleteReductions({ localChanges, receipts }) {
+  const reductions = Object.values(localChanges.drafts).flatMap(({ receiptId, reductions }) => {
+    if (reductions.length === 0) return [];
+    const receipt = Object.values(receipts).find(({ id, mergedReceiptIds }) =>
+      [id, ...mergedReceiptIds].includes(receiptId),
+    );
+    return receipt ? reductions.map((reduction) => ({ ...reduction, receipt })) : [];
+  });
+  const groups = groupBy(reductions, ({ receipt, lineId }) => `${receipt.id} ${lineId}`);
+  return Object.values(groups).flatMap((group) => {
+    const [{ receipt, lineId, name }] = group;
+    const removedQty = sumBy(group, (reduction) => reduction.removedQty);
+    const seenQty = removedQty + sumBy(group, (reduction) => reduction.keptQty);
+    const missingQty = seenQty - (receipt.lines.find(({ id }) => id === lineId)?.qty ?? 0);
+    return missingQty > 0 ? [{ name, qty: -Math.min(missingQty, removedQty) }] : [];
+  });
+}
+
 function addCounts(countsByItem, lines, factor) {
   for (const { name, note, qty } of lines) {
     const item = qty < 0 ? `reduction of ${name}` : `${name} (${note})`;
@@ -24,9 +44,11 @@ function addCounts(countsByItem, lines, factor) {
 /**
  * Invariant 1, for one phone. The units that the waiter entered, less those that the waiter removed,
  * the register booked or a notice reported, must equal the units that the phone shows as unsent.
+ * The phone may drop an obsolete reduction, and must never book one.
  */
 export function createUnitOracle(reportViolation) {
   const expectedCounts = new Map();
+  const obsoleteCounts = new Map();
   const bookedKeys = new Set();
   const indeterminateKeys = new Set();
   const refusedLinesByKey = new Map();
@@ -69,7 +91,22 @@ export function createUnitOracle(reportViolation) {
 
     recordBooking(write, before, after) {
       bookedKeys.add(write.id);
-      if (write.kind === 'lines') addCounts(expectedCounts, diffLines(before, after), -1);
+      if (write.kind !== 'lines') return;
+      addCounts(expectedCounts, diffLines(before, after), -1);
+      for (const { lineId, keptQty, name } of write.payload.reductions) {
+        const qty = after.lines.find(({ id }) => id === lineId)?.qty ?? 0;
+        if (qty < keptQty) reportViolation(1, `${name} is reduced to ${qty}, expected ${keptQty}`);
+      }
+    },
+
+    recordTransition(state, previousState) {
+      if (state.localChanges.drafts === previousState.localChanges.drafts) return;
+      const droppedCounts = new Map();
+      addCounts(droppedCounts, listObsoleteReductions(previousState), 1);
+      addCounts(droppedCounts, listObsoleteReductions(state), -1);
+      for (const [item, count] of droppedCounts) {
+        if (count > 0) obsoleteCounts.set(item, (obsoleteCounts.get(item) ?? 0) + count);
+      }
     },
 
     recordRefusal(write, { lineId }) {
@@ -101,6 +138,7 @@ export function createUnitOracle(reportViolation) {
         addCounts(differences, order.unsentLines, -1);
       }
       for (const [item, count] of differences) {
+        if (count > 0 && count <= obsoleteCounts.get(item)) continue;
         reportViolation(1, `${Math.abs(count)} x ${item} ${count > 0 ? 'lost' : 'duplicated'}`);
       }
     },

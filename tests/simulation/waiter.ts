@@ -1,7 +1,7 @@
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { waitForDelay } from '@tests/support/virtual-clock';
 import { mergeReceipts, payReceipt, splitReceipt, transferReceipt } from './checkout-tasks';
-import { editOpenReceipt, orderOnNewReceipt, resumeDraft } from './order-tasks';
+import { editOpenReceipt, mergeUnderDraft, orderOnNewReceipt, resumeDraft } from './order-tasks';
 import { expandWeights } from './random';
 
 function retryConnection({ app, random, callAction }) {
@@ -16,6 +16,7 @@ const TASKS = expandWeights([
   [2, splitReceipt],
   [1, transferReceipt],
   [1, mergeReceipts],
+  [1, mergeUnderDraft],
   [7, payReceipt],
   [1, retryConnection],
 ]);

@@ -1,21 +1,19 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { getClosureCause } from '@/domain/order/order';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { useAppState } from '@/components/providers/app-context';
 import { FallbackContent } from '@/components/navigation/fallback-screens';
+import { useClosureMessage } from './change-message';
 
 /** Replaces the content of a screen whose receipt is no longer open, or is malformed. */
 export function ClosedReceipt({ receiptId }: { receiptId: string }) {
   const { t } = useTranslation();
-  const cause = useAppState((state) => getClosureCause(state.closedReceipts[receiptId]?.state));
+  const closureMessage = useClosureMessage(receiptId);
   const isMalformed = useAppState((state) => selectIsReceiptMalformed(state, receiptId));
-  const message = t(
-    isMalformed ? 'connection.malformedReceipt.message' : `common.receiptClosed.${cause}`,
-  );
+  const message = isMalformed ? t('connection.malformedReceipt.message') : closureMessage;
   useAnnouncement(message);
   return (
     <FallbackContent>

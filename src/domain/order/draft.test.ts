@@ -105,7 +105,7 @@ describe('setSentLineQty', () => {
   test('records a reduction for a lower qty', () => {
     expect(setSentLineQty(createDraft(), sentLine, 1, 'new')).toMatchObject({
       additions: [],
-      reductions: [{ lineId: 's-1', removedQty: 2 }],
+      reductions: [{ lineId: 's-1', removedQty: 2, keptQty: 1 }],
     });
   });
 
@@ -141,7 +141,7 @@ describe('mergeDrafts', () => {
     ).toBe(3);
   });
 
-  test('is held if only the later draft is held', () => {
+  test('takes the autoSendBlocker of the later draft if the earlier one has none', () => {
     expect(
       mergeDrafts(createDraft(), createDraft({ autoSendBlocker: 'outage' })).autoSendBlocker,
     ).toBe('outage');

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { normalizeNote } from './line-input';
-import { counterSchema, idSchema, MAX_QTY, qtySchema } from '@/domain/primitives';
+import { counterSchema, idSchema, MAX_QTY, qtySchema, timestampSchema } from '@/domain/primitives';
 import { copyLine, isSameItem, lineSchema, type Item, type Line } from './line';
 import { countUnits, NEW_RECEIPT_VERSION, type Receipt, type ReceiptLine } from './receipt';
 
@@ -9,6 +9,8 @@ import { countUnits, NEW_RECEIPT_VERSION, type Receipt, type ReceiptLine } from 
 const reductionSchema = z.object({
   lineId: idSchema,
   removedQty: qtySchema,
+  /** The qty that the waiter set. The reduction never takes its line below it. */
+  keptQty: counterSchema,
   name: z.string(),
   unitCents: z.int(),
 });
@@ -18,20 +20,34 @@ const draftLineSchema = lineSchema.extend({
   sourceLineId: idSchema.optional(),
 });
 
+/** A receipt as the waiter saw it. Format version 1 stored no `updatedAt`, and only the line ids. */
+const baseReceiptSchema = z.object({
+  id: idSchema,
+  tableId: idSchema,
+  updatedAt: timestampSchema.optional(),
+  lines: z.array(z.union([lineSchema, lineSchema.pick({ id: true })])),
+});
+
 /** The unsent changes to one receipt. This is a stored format. */
 export const draftSchema = z.object({
   receiptId: idSchema,
   tableId: idSchema,
-  /** The receipt's version and line ids at the first edit. */
+  /** The receiptId before a merge. The screens of that receipt follow the draft. */
+  previousReceiptId: idSchema.optional(),
   baseVersion: counterSchema,
-  baseLineIds: z.array(idSchema),
+  /** The receipt at the first edit, or null if it is not on the register yet. */
+  baseReceipt: baseReceiptSchema.nullable(),
+  /** True if the draft starts the first receipt of `tableId`, so that another one is a conflict. */
+  wasTableFree: z.boolean(),
   additions: z.array(draftLineSchema),
   reductions: z.array(reductionSchema),
   /** Unless null, only an explicit Send sends the draft: the register may have its lines already. */
-  autoSendBlocker: z.enum(['outage', 'refusal', 'conflict']).nullable(),
+  autoSendBlocker: z.enum(['outage', 'refusal', 'conflict', 'transfer']).nullable(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
+
+export type BaseReceipt = z.infer<typeof baseReceiptSchema>;
 
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
@@ -44,23 +60,27 @@ export function createNewReceiptDraft(receiptId: string, tableId: string): Draft
     receiptId,
     tableId,
     baseVersion: NEW_RECEIPT_VERSION,
-    baseLineIds: [],
+    baseReceipt: null,
+    wasTableFree: false,
     additions: [],
     reductions: [],
     autoSendBlocker: null,
   };
 }
 
+/** Records `receipt` as the state that the waiter has seen. */
 export function rebaseDraft(draft: Draft, receipt: Receipt): Draft {
+  const { id, tableId, updatedAt, lines } = receipt;
   return {
     ...draft,
-    tableId: receipt.tableId,
+    tableId,
     baseVersion: receipt.version,
-    baseLineIds: receipt.lines.map((line) => line.id),
+    baseReceipt: { id, tableId, updatedAt, lines: lines.map((line) => copyLine(line, line.id)) },
+    wasTableFree: false,
   };
 }
 
-/** Counts added and removed units. */
+/** Counts the units of `draft.additions` and `draft.reductions`. */
 export function countDraftUnits(draft: Draft): number {
   return countUnits(draft.additions) + sumBy(draft.reductions, ({ removedQty }) => removedQty);
 }
@@ -166,7 +186,7 @@ export function setSentLineQty(
   if (qty >= line.qty) {
     return addLines(unreduced, [createRaisingLine(line, newLineId, qty - line.qty)]);
   }
-  const reduction = { lineId: line.id, removedQty: line.qty - qty, name, unitCents };
+  const reduction = { lineId: line.id, removedQty: line.qty - qty, keptQty: qty, name, unitCents };
   return { ...unreduced, reductions: [...unreduced.reductions, reduction] };
 }
 

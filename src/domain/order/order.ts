@@ -19,7 +19,7 @@ export type SentLine = ReceiptLine & {
   addedQty: number;
   /** A pending operation reduces this line, so it cannot be edited. */
   hasPendingReduction: boolean;
-  /** Another device added this line after the first edit of the draft. */
+  /** The draft has a conflict, and its baseReceipt lacks this line. */
   isNew: boolean;
 };
 
@@ -35,6 +35,7 @@ export type Order = {
   isActive: boolean;
   receipt: Receipt | undefined;
   operation: PendingOp | undefined;
+  /** Also true if the remote change has left the draft nothing to send. */
   hasConflict: boolean;
   /** Only an explicit Send sends the unsent lines. */
   isAutoSendDisabled: boolean;
@@ -71,14 +72,13 @@ export function listChangeLines(
   ];
 }
 
-function getAutoSendBlocker(draft: Draft | undefined): Draft['autoSendBlocker'] {
-  return draft && hasChanges(draft) ? draft.autoSendBlocker : null;
-}
-
 function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): SentLine[] {
   // The event of a write can precede its response. Its lines stay pending until the result is applied.
   const pendingLineIds = new Set(pendingDraft?.additions.map((line) => line.id));
-  const baseLineIds = getAutoSendBlocker(draft) === 'conflict' ? new Set(draft?.baseLineIds) : null;
+  const baseLineIds =
+    draft?.autoSendBlocker === 'conflict'
+      ? new Set(draft.baseReceipt?.lines.map(({ id }) => id))
+      : null;
   return (receipt?.lines ?? [])
     .filter((line) => !pendingLineIds.has(line.id))
     .map((line) => ({
@@ -119,8 +119,8 @@ export function buildOrder(
     isActive: receipt ? isReceiptActive(receipt) : isNew,
     receipt,
     operation,
-    hasConflict: getAutoSendBlocker(draft) === 'conflict',
-    isAutoSendDisabled: getAutoSendBlocker(draft) !== null,
+    hasConflict: draft?.autoSendBlocker === 'conflict',
+    isAutoSendDisabled: draft !== undefined && hasChanges(draft) && draft.autoSendBlocker !== null,
     sentLines,
     pendingLines,
     unsentLines,
@@ -131,9 +131,4 @@ export function buildOrder(
 
 export function hasLines({ sentLines, pendingLines, unsentLines }: Order): boolean {
   return sentLines.length + pendingLines.length + unsentLines.length > 0;
-}
-
-/** Returns why a receipt is no longer open. */
-export function getClosureCause(status: Order['status'] | undefined) {
-  return status === 'closed' || status === 'cancelled' ? status : 'missing';
 }

@@ -1,30 +1,32 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useChangeMessage } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import type { Order } from '@/domain/order/order';
+import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
-
-const MAX_NAMED_LINE_COUNT = 3;
 
 /** Without `areLinesVisible`, the banners also say what the receipt's lines would. */
 type OrderBannersProps = { order: Order; areLinesVisible: boolean };
 
-function DraftConflictBanner({ order, areLinesVisible }: OrderBannersProps) {
+function DraftConflictBanner({ receiptId }: { receiptId: string }) {
   const { t } = useTranslation();
-  const newLines = order.sentLines.filter((line) => line.isNew);
-  const namesLines =
-    !areLinesVisible && newLines.length > 0 && newLines.length <= MAX_NAMED_LINE_COUNT;
-  const lines = newLines.map(({ qty, name }) => `${qty}× ${name}`).join(', ');
-  return (
-    <ConflictBanner
-      message={namesLines ? t('order.conflict.newLines', { lines }) : t('order.conflict.message')}
-    />
-  );
+  const { mergeNewReceipt } = useActions();
+  const message = useChangeMessage(receiptId) || t('order.conflict.message');
+  const competingId = useAppState((state) => selectCompetingReceipt(state, receiptId)?.id);
+  const action =
+    competingId === undefined
+      ? undefined
+      : {
+          label: t('order.conflict.addToReceipt'),
+          onPress: () => mergeNewReceipt(receiptId, competingId),
+        };
+  return <ConflictBanner message={message} action={action} />;
 }
 
 function UnknownOutcomeBanner({ order, areLinesVisible }: OrderBannersProps) {
@@ -51,7 +53,7 @@ export function OrderBanners(props: OrderBannersProps) {
       {/* With the keyboard, it would leave a small phone no space for search results. */}
       {!isKeyboardVisible && <ConnectionBanner />}
       <LockBanner receiptId={receiptId} />
-      {hasConflict && <DraftConflictBanner {...props} />}
+      {hasConflict && <DraftConflictBanner receiptId={receiptId} />}
       {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}
     </>
   );

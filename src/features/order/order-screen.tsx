@@ -14,6 +14,7 @@ import { MenuFooter } from './menu/menu-footer';
 import { MenuPane } from './menu/menu-pane';
 import { ReceiptPane } from './receipt/receipt-pane';
 import { TabletLayout } from './tablet-layout';
+import { useDraftRedirect } from './use-draft-redirect';
 import { useOrderNavigation } from './use-order-navigation';
 
 /** Shows `phonePane` on a phone and both panes on a tablet. An inactive receipt has no menu. */
@@ -33,6 +34,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
     isReceiptVisible: pane !== 'menu',
     isEditingLine: editTarget !== null,
   });
+  useDraftRedirect(receiptId);
 
   const header = (
     <TableHeader tableId={tableId} subtitle={pane === 'menu' ? t('order.addItems') : roomName} />

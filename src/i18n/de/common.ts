@@ -18,7 +18,7 @@ export const common: Translations['common'] = {
   conflictTitle: 'Auf anderem Gerät geändert',
   receiptClosed: {
     closed: 'Dieser Bon ist schon bezahlt.',
-    cancelled: 'Dieser Bon wurde storniert oder mit einem anderen zusammengelegt.',
+    cancelled: 'Dieser Bon wurde storniert.',
     missing: 'Dieser Bon ist nicht mehr offen.',
   },
   lock: {

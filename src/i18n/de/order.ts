@@ -37,8 +37,16 @@ export const order: Translations['order'] = {
     editHint: 'Bearbeitet die Position',
   },
   conflict: {
-    message: 'Vor dem Senden prüfen, was neu ist.',
-    newLines: 'Neu: {{lines}}',
+    message: 'Bitte erst den Bon prüfen.',
+    added: 'Neu: {{lines}}',
+    lowered: 'Schon zurückgenommen: {{lines}}',
+    removed: 'Schon entfernt: {{lines}}',
+    split: 'Auf eigenen Bon gesplittet: {{lines}}',
+    started: 'Der Tisch hat schon eine Bestellung: {{lines}}',
+    moved: 'Auf {{table}} umgebucht',
+    merged: 'Mit einem Bon auf {{table}} zusammengelegt',
+    moreLines: '{{lines}} und {{count}} mehr',
+    addToReceipt: 'Meine Artikel dazulegen',
   },
   unknown: {
     message: 'Senden, Splitten und Kassieren warten auf das Ergebnis.',

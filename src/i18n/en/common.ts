@@ -16,7 +16,7 @@ export const common = {
   conflictTitle: 'Changed on another device',
   receiptClosed: {
     closed: 'This receipt has already been paid.',
-    cancelled: 'This receipt has been cancelled or merged into another one.',
+    cancelled: 'This receipt has been cancelled.',
     missing: 'This receipt is no longer open.',
   },
   lock: {

@@ -1,5 +1,4 @@
 import { partition } from 'es-toolkit/array/partition';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Product } from '@/domain/catalog/catalog';
 import {
   addLines,
@@ -18,9 +17,9 @@ import {
 import { copyLine, createLine, type Line } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { findOperation } from '@/domain/pending-op';
-import type { ReceiptLine } from '@/domain/order/receipt';
+import { NEW_RECEIPT_VERSION, type ReceiptLine } from '@/domain/order/receipt';
 import { selectAvailableQty } from '@/state/selectors/menu-selectors';
-import { selectOrder } from '@/state/selectors/order-selectors';
+import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { detectConflicts } from '@/state/writes/conflict-detection';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import type { StoreContext } from '@/state/store-context';
@@ -49,7 +48,8 @@ export function createDraftActions(context: StoreContext) {
     const order = baseOrder ?? selectOrder(state, receiptId);
     if (!order?.isActive) return null;
     const emptyDraft = createNewReceiptDraft(receiptId, order.tableId);
-    return order.receipt ? rebaseDraft(emptyDraft, order.receipt) : emptyDraft;
+    if (order.receipt) return rebaseDraft(emptyDraft, order.receipt);
+    return { ...emptyDraft, wasTableFree: draft?.wasTableFree ?? false };
   }
 
   /**
@@ -68,23 +68,29 @@ export function createDraftActions(context: StoreContext) {
       showNotice({ type: 'qty_limit' });
       return false;
     }
-    saveDraft(disableAutoSendIfOffline(edited));
-    if (baseOrder) detectConflicts(context);
+    saveDraft(
+      hasChanges(edited) ? disableAutoSendIfOffline(edited) : { ...edited, autoSendBlocker: null },
+    );
+    detectConflicts(context);
     return true;
   }
 
   return {
     /** Returns the id of a new receipt, which the register learns of at the first Send. */
     startReceipt(tableId: string): string {
-      const { drafts, operations } = store.getState().localChanges;
+      const state = store.getState();
+      const { drafts, operations } = state.localChanges;
       // A double tap starts one receipt.
       const unusedDraft = Object.values(drafts).find(
         (draft) =>
-          isEqual(draft, createNewReceiptDraft(draft.receiptId, tableId)) &&
+          draft.tableId === tableId &&
+          draft.baseVersion === NEW_RECEIPT_VERSION &&
+          !hasChanges(draft) &&
           !findOperation(operations, draft.receiptId),
       );
       const receiptId = unusedDraft?.receiptId ?? createId();
-      saveDraft(createNewReceiptDraft(receiptId, tableId));
+      const wasTableFree = selectTableOrders(state, tableId).length === 0;
+      saveDraft({ ...createNewReceiptDraft(receiptId, tableId), wasTableFree });
       return receiptId;
     },
 

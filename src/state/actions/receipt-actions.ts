@@ -1,16 +1,17 @@
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
+import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
+import { moveDraftToReceipt } from '@/state/writes/draft-conflicts';
 import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
 
 /** The writes that change a receipt's content: lines, split and transfer. */
-export function createReceiptActions(
-  { store, services, localChangesRepository }: StoreContext,
-  getSession: GetSession,
-) {
+export function createReceiptActions(context: StoreContext, getSession: GetSession) {
+  const { store, services, localChangesRepository } = context;
+
   async function submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
     return getSession()?.writer.submitWrite(intent) ?? 'not_sent';
   }
@@ -20,10 +21,10 @@ export function createReceiptActions(
     return draft && hasChanges(draft) ? draft : undefined;
   }
 
-  function disableDraftAutoSend(receiptId: string) {
+  function disableDraftAutoSend(receiptId: string, blocker: Draft['autoSendBlocker'] = 'outage') {
     localChangesRepository.updateChanges((localChanges) => {
       const draft = localChanges.drafts[receiptId];
-      if (draft) draft.autoSendBlocker ??= 'outage';
+      if (draft) draft.autoSendBlocker ??= blocker;
     });
   }
 
@@ -41,8 +42,8 @@ export function createReceiptActions(
   }
 
   /**
-   * Waits for the write in flight, then sends the draft unless it is held. Resolves with
-   * `confirmed` if the register has every change to the receipt.
+   * Waits for the pending write to `receiptId`, then sends its draft unless autoSendBlocker is set.
+   * Resolves with `confirmed` if the register has every change to the receipt.
    */
   async function flushDraft(receiptId: string): Promise<WriteOutcome> {
     const pendingOutcome = getSession()?.writer.getPendingOutcome(receiptId);
@@ -59,13 +60,21 @@ export function createReceiptActions(
   }
 
   function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {
+    // Leaving the Move screen calls autoSendDraft.
+    disableDraftAutoSend(id, 'transfer');
     return submitWrite({ kind: 'transfer', receiptId: id, tableId, baseVersion: version, payload });
+  }
+
+  /** Returns the draft of `receiptId` if that receipt exists only on this device. */
+  function getNewReceiptDraft(receiptId: string): Draft | undefined {
+    const order = selectOrder(store.getState(), receiptId);
+    return order?.status === 'new' && !order.operation ? getUnsentDraft(receiptId) : undefined;
   }
 
   return {
     flushDraft,
 
-    /** The waiter's explicit Send. It sends a held draft too, and accepts a displayed conflict. */
+    /** The explicit Send. It ignores autoSendBlocker, and rebases a draft with a conflict. */
     async sendDraft(receiptId: string): Promise<WriteOutcome> {
       const draft = getUnsentDraft(receiptId);
       const pendingOutcome = getSession()?.writer.getPendingOutcome(receiptId);
@@ -77,7 +86,7 @@ export function createReceiptActions(
       return submitDraft(acceptsConflict ? rebaseDraft(draft, receipt) : draft);
     },
 
-    /** Call when the waiter leaves the screens of a receipt. */
+    /** Call when the screens of `receiptId` lose the focus. Deletes a draft without changes. */
     async autoSendDraft(receiptId: string): Promise<void> {
       if (getUnsentDraft(receiptId)) {
         await flushDraft(receiptId);
@@ -88,7 +97,7 @@ export function createReceiptActions(
       });
     },
 
-    /** `receipt` is the version that the waiter saw. */
+    /** `version` is the one that the waiter saw. */
     async splitReceipt({ id, tableId, version }: Receipt, lines: SplitPayload['lines']) {
       const newReceiptId = services.createId();
       const outcome = await submitWrite({
@@ -107,6 +116,26 @@ export function createReceiptActions(
       if (getSession()?.writer.getPendingOutcome(target.id)) return 'not_sent';
       const mergeTarget = { receiptId: target.id, baseVersion: target.version };
       return submitTransfer(source, { tableId: target.tableId, mergeTarget });
+    },
+
+    /** Like transferReceipt, without a request, for a receipt with status `new`. */
+    transferNewReceipt(receiptId: string, tableId: string): boolean {
+      const draft = getNewReceiptDraft(receiptId);
+      if (!draft) return false;
+      const wasTableFree = selectTableOrders(store.getState(), tableId).length === 0;
+      localChangesRepository.updateChanges(({ drafts }) => {
+        drafts[receiptId] = { ...draft, tableId, wasTableFree, autoSendBlocker: 'transfer' };
+      });
+      return true;
+    },
+
+    /** Like mergeReceipts, without a request, for a receipt with status `new`. */
+    mergeNewReceipt(receiptId: string, targetId: string): boolean {
+      const draft = getNewReceiptDraft(receiptId);
+      const target = store.getState().receipts[targetId];
+      if (!draft || !target) return false;
+      moveDraftToReceipt(context, draft, target, true);
+      return true;
     },
   };
 }

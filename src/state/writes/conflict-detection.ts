@@ -1,22 +1,10 @@
-import { hasChanges, type Draft } from '@/domain/order/draft';
 import { listCountedParts, type PaymentDraft } from '@/domain/payment/payment-draft';
 import { findOperation } from '@/domain/pending-op';
-import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { EMPTY_REPLICA } from '@/state/app-state';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
-
-function detectDraftConflict(context: StoreContext, draft: Draft, receipt: Receipt | undefined) {
-  if (!hasChanges(draft) || draft.baseVersion === (receipt?.version ?? NEW_RECEIPT_VERSION)) return;
-  const { receiptId } = draft;
-  const { tableId } = receipt ?? draft;
-  if (draft.autoSendBlocker === 'conflict' && draft.tableId === tableId) return;
-  context.localChangesRepository.updateChanges((localChanges) => {
-    localChanges.drafts[receiptId] = { ...draft, tableId, autoSendBlocker: 'conflict' };
-  });
-  context.showNotice({ type: 'conflict', receiptId, tableId });
-}
+import { detectDraftConflict } from './draft-conflicts';
 
 function hasIndeterminatePayment({ notices }: LocalChanges, receiptId: string): boolean {
   return notices.some(
@@ -58,7 +46,7 @@ export function detectConflicts(context: StoreContext): void {
     !selectIsReceiptMalformed(state, receiptId);
 
   for (const draft of Object.values(localChanges.drafts).filter(isComparable)) {
-    detectDraftConflict(context, draft, receipts[draft.receiptId]);
+    detectDraftConflict(context, draft.receiptId);
   }
   for (const draft of Object.values(localChanges.paymentDrafts).filter(isComparable)) {
     if (!receipts[draft.receiptId]) orphanPaymentDraft(context, draft);

@@ -2,11 +2,12 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useClosureMessage } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState } from '@/components/providers/app-context';
-import { getClosureCause, hasLines, type Order } from '@/domain/order/order';
+import { hasLines, type Order } from '@/domain/order/order';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/row';
@@ -18,6 +19,7 @@ import { ReceiptList } from './receipt-list';
 import type { OrderNavigation } from '@/features/order/use-order-navigation';
 
 type ContentProps = {
+  receiptId: string;
   /** Null if the receipt has left the register and this device has no changes to it. */
   order: Order | null;
   isClosedRemotely: boolean;
@@ -44,9 +46,9 @@ function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 
   );
 }
 
-function InactiveContent({ order, isClosedRemotely, onEdit }: ContentProps) {
+function InactiveContent({ receiptId, order, isClosedRemotely, onEdit }: ContentProps) {
   const { t } = useTranslation();
-  const text = t(`common.receiptClosed.${getClosureCause(order?.status)}`);
+  const text = useClosureMessage(receiptId);
   const hasList = order !== null && hasLines(order);
   return (
     <>
@@ -92,11 +94,10 @@ function MalformedContent({ order, onEdit }: ContentProps) {
 }
 
 export function ReceiptPane({
-  receiptId,
   navigation,
   ...contentProps
-}: ContentProps & { receiptId: string; navigation: OrderNavigation }) {
-  const { order, onEdit } = contentProps;
+}: ContentProps & { navigation: OrderNavigation }) {
+  const { receiptId, order, onEdit } = contentProps;
   const isMalformed = useAppState((state) => selectIsReceiptMalformed(state, receiptId));
   const Content = isMalformed ? MalformedContent : InactiveContent;
   return (

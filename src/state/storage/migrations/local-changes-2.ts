@@ -1,8 +1,5 @@
+import { migrateDraft } from './draft-2';
 import { mapRecord, mapRecords, type StoredRecord } from './map-records';
-
-function migrateDraft({ holdReason, ...fields }: StoredRecord): StoredRecord {
-  return { ...fields, autoSendBlocker: holdReason };
-}
 
 function migrateOperation(operation: StoredRecord): StoredRecord {
   if (operation.kind !== 'lines') return operation;

@@ -1,0 +1,56 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { match, P } from 'ts-pattern';
+import { useAppState } from '@/components/providers/app-context';
+import { formatTableTitle } from '@/components/tables/table-title';
+import type { BaseReceipt } from '@/domain/order/draft';
+import type { Line } from '@/domain/order/line';
+import type { ReceiptChange } from '@/domain/order/receipt-changes';
+import type { AppState } from '@/state/app-state';
+import { selectTable } from '@/state/selectors/catalog-selectors';
+import { selectClosure, selectRemoteChanges } from '@/state/selectors/conflict-selectors';
+
+const MAX_NAMED_LINE_COUNT = 3;
+
+function formatLines(t: TFunction, lines: Line[]): string {
+  const namedLines = lines
+    .slice(0, MAX_NAMED_LINE_COUNT)
+    .map(({ qty, name }) => `${qty}×\u00a0${name}`)
+    .join(', ');
+  const count = lines.length - MAX_NAMED_LINE_COUNT;
+  return count > 0 ? t('order.conflict.moreLines', { lines: namedLines, count }) : namedLines;
+}
+
+function formatChange(t: TFunction, state: AppState, change: ReceiptChange): string {
+  return match(change)
+    .with({ lines: P.array() }, ({ type, lines }) =>
+      t(`order.conflict.${type}`, { lines: formatLines(t, lines) }),
+    )
+    .with({ tableId: P.string }, ({ type, tableId }) =>
+      t(`order.conflict.${type}`, { table: formatTableTitle(t, selectTable(state, tableId)) }),
+    )
+    .otherwise(({ type }) => t(`common.receiptClosed.${type}`));
+}
+
+/** Returns one row of text for each of selectRemoteChanges, or '' if there is none. */
+export function formatRemoteChanges(
+  t: TFunction,
+  state: AppState,
+  receiptId: string,
+  base?: BaseReceipt,
+): string {
+  return selectRemoteChanges(state, receiptId, base)
+    .map((change) => formatChange(t, state, change))
+    .join('\n');
+}
+
+export function useChangeMessage(receiptId: string, base?: BaseReceipt): string {
+  const { t } = useTranslation();
+  return useAppState((state) => formatRemoteChanges(t, state, receiptId, base));
+}
+
+/** Says why `receiptId` is inactive. */
+export function useClosureMessage(receiptId: string): string {
+  const { t } = useTranslation();
+  return useAppState((state) => formatChange(t, state, selectClosure(state, receiptId)));
+}
