@@ -67,5 +67,5 @@ test.each(DEMO_VOUCHERS)('accepts the sample $kind voucher', async ({ code, kind
 test('serves a valid German catalog', async () => {
   const catalog = catalogSchema.parse(getValue(await createClient('de').getCatalog()));
 
-  expect(catalog.products[0]).toMatchObject({ id: 'lager', name: 'Helles 0,5 l' });
+  expect(catalog.products[0]).toMatchObject({ id: 'lager', name: 'Helles' });
 });

@@ -2,7 +2,7 @@ import type { Language } from '@/domain/language';
 import type { SampleVoucher } from '@/domain/payment/voucher';
 import type { RegisterClient } from '@/register/register-client';
 import { createInProcessClient } from './in-process-client';
-import { createSampleCatalog } from './sample-catalog';
+import { createSampleCatalog, SAMPLE_STOCK_COUNTS } from './sample-catalog';
 import { createRegisterState, type RegisterOptions } from './register-state';
 import { issueVoucher } from './vouchers';
 
@@ -32,6 +32,7 @@ export function createDemoClient({ clock, createId, language }: DemoOptions): Re
     clock,
     createId,
     catalog: createSampleCatalog(language),
+    stockCounts: SAMPLE_STOCK_COUNTS,
     registerId,
     registerName,
     receiptNumberPrefix: 'DEMO-',

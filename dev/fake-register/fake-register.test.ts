@@ -1,6 +1,6 @@
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { getValue } from '@tests/contract/results';
 import { createRegisterFixture } from '@tests/simulator/register-fixture';
-import { createSampleCatalog } from './sample-catalog';
 
 test('is deterministic given its clock and createId', async () => {
   const fixtures = [await createRegisterFixture(), await createRegisterFixture()];
@@ -83,7 +83,7 @@ test.each([
   ['transfer', { tableId: 't-1' }],
 ] as const)('refuses a %s write that needs a missing capability', async (kind, payload) => {
   const { sendWrite } = await createRegisterFixture({
-    catalog: { ...createSampleCatalog('en'), capabilities: [] },
+    catalog: { ...createBasicCatalog('en'), capabilities: [] },
   });
 
   const result = await sendWrite(kind, payload);

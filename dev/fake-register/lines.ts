@@ -1,24 +1,19 @@
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/order/receipt';
-import type { LinesPayload, PrintStatus, SplitPayload } from '@/domain/write';
-import { createSoldOutMessage, MESSAGES } from './messages';
-import { printOrder } from './printer';
+import type { LinesPayload, PrintStatus, SplitPayload, WriteResponse } from '@/domain/write';
+import { MESSAGES } from './messages';
+import { printOrder, printTableChange, type VoidedLine } from './printer';
 import { cancelReceipt, createEmptyReceipt, updateReceipt } from './receipts';
 import type { RegisterState } from './register-state';
 import { createRefusal } from './rejection';
+import { createLine } from './service/additions';
+import { hasCapability } from './service/capabilities';
+import { applyDiscounts } from './service/discounts';
+import { SERVICE_MESSAGES } from './service/messages';
+import { calculateStockCounts, saveStockCounts } from './service/stock';
 import { mergeUnbookedPayments } from './unbooked-payments';
-
-type Addition = LinesPayload['additions'][number];
-
-function createLine(state: RegisterState, addition: Addition, orderedAt: string): ReceiptLine {
-  const { id, productId, qty, note } = addition;
-  const product = state.productsById.get(productId);
-  if (!product?.active) {
-    const message = product ? createSoldOutMessage(product.name) : MESSAGES.productNotFound;
-    throw createRefusal('product_unavailable', message, { lineId: id });
-  }
-  const { name, priceCents } = product;
-  return { id, productId, name, qty, unitCents: priceCents, note, sent: true, orderedAt };
-}
 
 /** Separates `units` from `lines`. Refuses with refusalCode if a line lacks the units. */
 function removeUnits(lines: ReceiptLine[], units: SplitPayload['lines'], refusalCode: string) {
@@ -39,37 +34,80 @@ function removeUnits(lines: ReceiptLine[], units: SplitPayload['lines'], refusal
   };
 }
 
-export function changeLines(
-  state: RegisterState,
-  receipt: Receipt,
-  { additions, reductions }: Omit<LinesPayload, 'tableId'>,
-): { receipt: Receipt; printStatus: PrintStatus } {
-  const lineIds = [...receipt.lines, ...additions].map((line) => line.id);
-  const hasDuplicateId = new Set(lineIds).size < lineIds.length;
-  if (hasDuplicateId || additions.length + reductions.length === 0) {
+type LineChanges = Omit<LinesPayload, 'tableId'>;
+
+function assertValidChanges(receipt: Receipt, changes: LineChanges): void {
+  const { additions, reductions, discounts = [], name, isTakeaway } = changes;
+  const newLineIds = discounts.flatMap(({ newLineId }) => newLineId ?? []);
+  const lineIds = [...[...receipt.lines, ...additions].map((line) => line.id), ...newLineIds];
+  const changesLines = additions.length + reductions.length + discounts.length > 0;
+  const changesLabel = receipt.lines.length > 0 && (name !== undefined || isTakeaway !== undefined);
+  if (new Set(lineIds).size < lineIds.length || !(changesLines || changesLabel)) {
     throw createRefusal('invalid_request', MESSAGES.invalidRequest);
   }
-  if (reductions[0] && !state.switches.allowsReductions) {
-    const { lineId } = reductions[0];
-    throw createRefusal('reduction_refused', MESSAGES.reductionsDisabled, { lineId });
+}
+
+function voidUnits(state: RegisterState, receipt: Receipt, reductions: LineChanges['reductions']) {
+  const { voidReasons } = state.catalog;
+  const reasonsByLineId = new Map<string, string | undefined>();
+  for (const { lineId, reasonId } of reductions) {
+    if (!state.switches.allowsReductions)
+      throw createRefusal('reduction_refused', MESSAGES.reductionsDisabled, { lineId });
+    const reason = voidReasons.find(({ id }) => id === reasonId);
+    if (!reason && voidReasons.length > 0)
+      throw createRefusal('reduction_refused', SERVICE_MESSAGES.reasonMissing, { lineId });
+    reasonsByLineId.set(lineId, reason?.name);
   }
   const units = reductions.map(({ lineId, removedQty }) => ({ lineId, qty: removedQty }));
   const { keptLines, removedLines } = removeUnits(receipt.lines, units, 'reduction_refused');
+  const voidedLines: VoidedLine[] = removedLines.map((line) => ({
+    ...line,
+    reason: reasonsByLineId.get(line.id),
+  }));
+  return { keptLines, voidedLines };
+}
 
+function applyLabel(state: RegisterState, receipt: Receipt, changes: LineChanges): Receipt {
+  if (!hasCapability(state, 'names')) return receipt;
+  const { name = receipt.name, isTakeaway = receipt.isTakeaway } = changes;
+  return {
+    ...omit(receipt, ['name', 'isTakeaway']),
+    ...(name && { name }),
+    ...(isTakeaway && { isTakeaway }),
+  };
+}
+
+/** Applies the reductions, then the discounts, then the additions. */
+export function changeLines(
+  state: RegisterState,
+  source: Receipt,
+  changes: LineChanges,
+): { receipt: Receipt; printStatus: PrintStatus } {
+  const { additions, reductions, discounts = [] } = changes;
+  assertValidChanges(source, changes);
+  const receipt = applyLabel(state, source, changes);
+  const { keptLines, voidedLines } = voidUnits(state, receipt, reductions);
   // orderedAt identifies a round, so two orders within one millisecond must differ.
   const orderedAtMs = Math.max(state.clock.getTimeMs(), state.lastOrderedAtMs + 1);
   const orderedAt = new Date(orderedAtMs).toISOString();
   const addedLines = additions.map((addition) => createLine(state, addition, orderedAt));
-  state.lastOrderedAtMs = orderedAtMs;
+  const lines = [...applyDiscounts(state, keptLines, discounts), ...addedLines];
+  const stockCounts = calculateStockCounts(state, addedLines, voidedLines);
 
-  const lines = [...keptLines, ...addedLines];
-  return {
-    receipt:
-      lines.length > 0
-        ? updateReceipt(state, receipt, { lines })
-        : cancelReceipt(state, { ...receipt, lines }),
-    printStatus: printOrder(state, receipt, addedLines, removedLines),
-  };
+  state.lastOrderedAtMs = orderedAtMs;
+  const savedReceipt =
+    lines.length > 0
+      ? updateReceipt(state, receipt, isEqual(lines, receipt.lines) ? {} : { lines })
+      : cancelReceipt(state, { ...receipt, lines });
+  saveStockCounts(state, stockCounts);
+  const isInKitchen = (line: ReceiptLine) => line.kitchenStatus !== 'held';
+  const printStatus = printOrder(
+    state,
+    receipt,
+    addedLines.filter(isInKitchen),
+    voidedLines.filter(isInKitchen),
+  );
+  return { receipt: savedReceipt, printStatus };
 }
 
 /** Returns the source, then the new receipt. A line keeps its id on both. */
@@ -77,7 +115,7 @@ export function splitReceipt(
   state: RegisterState,
   source: Receipt,
   payload: SplitPayload,
-): Receipt[] {
+): WriteResponse {
   if (state.receiptsById.has(payload.newReceiptId)) {
     throw createRefusal('split_invalid', MESSAGES.invalidRequest);
   }
@@ -90,21 +128,30 @@ export function splitReceipt(
   }
   const target = createEmptyReceipt(state, {
     id: payload.newReceiptId,
-    tableId: source.tableId,
+    tableId: (hasCapability(state, 'seats') && payload.tableId) || source.tableId,
     createdBy: 'device',
   });
-  return [
-    updateReceipt(state, source, { lines: keptLines }),
-    updateReceipt(state, target, { lines: removedLines }),
-  ];
+  const inheritedFields = pick(source, ['assignedDevice', 'isTakeaway']);
+  return {
+    receipts: [
+      updateReceipt(state, source, { lines: keptLines }),
+      updateReceipt(state, { ...target, ...inheritedFields }, { lines: removedLines }),
+    ],
+    ...printTableChange(state, source, target, removedLines),
+  };
 }
 
-/** Returns the cancelled source, then the target. The parts of a split line become one line again. */
+function canRejoin(first: ReceiptLine, second: ReceiptLine): boolean {
+  const ignoredFields = ['qty', 'kitchenStatusUpdatedAt'] as const;
+  return isEqual(omit(first, ignoredFields), omit(second, ignoredFields));
+}
+
+/** Returns the cancelled source, then the target. Equal parts of a split line become one line again. */
 export function mergeReceipts(state: RegisterState, source: Receipt, target: Receipt): Receipt[] {
   const linesById = new Map(target.lines.map((line) => [line.id, line]));
   for (const line of source.lines) {
     const targetLine = linesById.get(line.id);
-    if (targetLine?.orderedAt === line.orderedAt) {
+    if (targetLine && canRejoin(targetLine, line)) {
       linesById.set(line.id, { ...line, qty: targetLine.qty + line.qty });
     } else {
       const id = targetLine ? state.createId() : line.id;

@@ -11,14 +11,22 @@ import { payReceipt } from './payments';
 import { cancelReceipt, createEmptyReceipt, getActiveReceipt } from './receipts';
 import { createEpochState, type RegisterState, type Switches } from './register-state';
 import { createRefusal } from './rejection';
+import { getDefaultChoices, type Addition } from './service/additions';
+import { setKitchenStatus } from './service/kitchen';
+import { setStockCount } from './service/stock';
 import { issueVoucher, type VoucherOptions } from './vouchers';
 
-type OrderItem = { productId: string; qty: number; note?: string };
+type OrderItem = Partial<Addition> & Pick<Addition, 'productId' | 'qty'>;
 type ProductChanges = Partial<Pick<Product, 'priceCents' | 'active'>>;
 type CatalogChanges = Partial<Omit<Catalog, 'catalogVersion'>>;
 
 function addItems(state: RegisterState, receipt: Receipt, items: readonly OrderItem[]): Receipt {
-  const additions = items.map((item) => ({ ...item, id: state.createId(), note: item.note ?? '' }));
+  const additions = items.map((item) => ({
+    id: state.createId(),
+    note: '',
+    ...getDefaultChoices(state, item.productId),
+    ...item,
+  }));
   return changeLines(state, receipt, { additions, reductions: [] }).receipt;
 }
 
@@ -64,9 +72,12 @@ export function createOperator(state: RegisterState) {
     addItems: (receiptId: string, items: readonly OrderItem[]) =>
       addItems(state, getActiveReceipt(state, receiptId), items),
     reduceLine(receiptId: string, lineId: string, removedQty: number): Receipt {
-      const changes = { additions: [], reductions: [{ lineId, removedQty }] };
+      const reasonId = state.catalog.voidReasons[0]?.id;
+      const changes = { additions: [], reductions: [{ lineId, removedQty, reasonId }] };
       return changeLines(state, getActiveReceipt(state, receiptId), changes).receipt;
     },
+    markLinesReady: (receiptId: string, lineIds: string[]) =>
+      setKitchenStatus(state, getActiveReceipt(state, receiptId), lineIds, 'ready').receipt,
     cancelReceipt: (receiptId: string) => cancelReceipt(state, getActiveReceipt(state, receiptId)),
     /** Pays the total in cash. */
     payReceipt(receiptId: string): Payment {
@@ -85,6 +96,9 @@ export function createOperator(state: RegisterState) {
     replaceCatalog: (changes: CatalogChanges) => replaceCatalog(state, changes),
     updateProduct: (productId: string, changes: ProductChanges) =>
       updateProduct(state, productId, changes),
+    getStockCounts: () => state.stockCounts,
+    setStockCount: (productId: string, count: number | null) =>
+      setStockCount(state, productId, count),
 
     getSwitches: () => state.switches,
     setSwitches(changes: Partial<Switches>): void {

@@ -1,4 +1,4 @@
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { createRegisterFixture } from '@tests/simulator/register-fixture';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 
@@ -15,7 +15,7 @@ test.each([
 });
 
 test('creates a code of 16 Crockford base32 characters', () => {
-  expect(createSampleRegister().operator.createPairingCode()).toMatch(/^[0-9A-HJKMNP-TV-Z]{16}$/);
+  expect(createBasicRegister().operator.createPairingCode()).toMatch(/^[0-9A-HJKMNP-TV-Z]{16}$/);
 });
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
   [3_600_000, 0],
 ])('lists a code that is %i ms old %i times for decryption', async (ageMs, expectedCount) => {
   const clock = createVirtualClock();
-  const { operator, keyStore } = createSampleRegister({ clock });
+  const { operator, keyStore } = createBasicRegister({ clock });
   operator.createPairingCode();
 
   await clock.advanceTime(ageMs);

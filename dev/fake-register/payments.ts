@@ -13,6 +13,7 @@ import { printReceipt } from './printer';
 import { endReceipt } from './receipts';
 import type { RegisterState } from './register-state';
 import { createRefusal } from './rejection';
+import { setKitchenStatus } from './service/kitchen';
 import { debitVouchers } from './vouchers';
 
 function isValidPart(part: PaymentPart): boolean {
@@ -38,6 +39,10 @@ export function payReceipt(
     throw createRefusal('payment_invalid', MESSAGES.unsupported);
   }
   debitVouchers(state, receipt, parts);
+  const heldLineIds = receipt.lines
+    .filter((line) => line.kitchenStatus === 'held')
+    .map(({ id }) => id);
+  const fired = setKitchenStatus(state, receipt, heldLineIds, 'fired');
 
   const serialNumber = String(state.payments.length + 1).padStart(4, '0');
   const payment: Payment = {
@@ -49,8 +54,9 @@ export function payReceipt(
   };
   state.payments.push(payment);
   return {
-    receipts: [endReceipt(state, receipt, 'closed')],
+    receipts: [endReceipt(state, fired.receipt, 'closed')],
     payment,
     printStatus: printReceipt(state, receipt, payment),
+    ...(heldLineIds.length > 0 && { kitchenPrintStatus: fired.printStatus }),
   };
 }

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit/object/omit';
 import type { Table } from '@/domain/catalog/catalog';
 import {
   calculateTotalCents,
@@ -91,7 +92,7 @@ export function updateReceipt(
   >,
 ): Receipt {
   return saveReceipt(state, {
-    ...receipt,
+    ...(changes.lines ? omit(receipt, ['billPrintedAt']) : receipt),
     ...changes,
     totalCents: calculateTotalCents(changes.lines ?? receipt.lines),
     version: receipt.version + 1,

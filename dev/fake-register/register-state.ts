@@ -1,9 +1,10 @@
 import type { Catalog, Product, Table } from '@/domain/catalog/catalog';
 import type { Payment } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
+import type { StockCounts } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 import type { VoucherKind } from '@/domain/payment/voucher';
-import type { WriteResponse } from '@/domain/write';
+import type { PrintPayload, WriteResponse } from '@/domain/write';
 import type { Clock } from '@/platform/clock';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
@@ -14,6 +15,7 @@ export type RegisterOptions = {
   /** Ids, tokens, epochs and voucher codes derive from it. */
   createId: () => string;
   catalog: Catalog;
+  stockCounts?: StockCounts;
   registerId?: string;
   registerName?: string;
   receiptNumberPrefix?: string;
@@ -26,7 +28,11 @@ export type Voucher = {
   balanceCents: number;
   taxRatePct?: number;
 };
-export type PrintJob = { kind: 'order' | 'receipt'; receiptId: string; text: string };
+export type PrintJob = {
+  kind: 'order' | 'receipt' | 'table_change' | PrintPayload['kind'];
+  receiptId: string;
+  text: string;
+};
 export type Switches = { isPluginEnabled: boolean; hasPaper: boolean; allowsReductions: boolean };
 
 export type EventStream = {
@@ -90,6 +96,7 @@ export function createRegisterState(options: RegisterOptions): RegisterState {
   return {
     ...options,
     ...createEpochState(options.createId()),
+    stockCounts: options.stockCounts ?? {},
     registerId: options.registerId ?? 'simulated-register',
     registerName: options.registerName ?? 'Gasthaus zur Linde',
     receiptNumberPrefix: options.receiptNumberPrefix ?? 'R-',

@@ -1,8 +1,30 @@
 import { range } from 'es-toolkit/math/range';
+import { omit } from 'es-toolkit/object/omit';
 import type { Catalog, Product, Table } from '@/domain/catalog/catalog';
 import type { Language } from '@/domain/language';
 import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
-import { SAMPLE_MENU } from './sample-menu';
+import { SAMPLE_DISHES } from './sample/dishes';
+import { SAMPLE_DRINKS } from './sample/drinks';
+import { DRINK_TAX_RATE_PCT, FOOD_TAX_RATE_PCT, type SampleCategory } from './sample/menu';
+import { SAMPLE_OPTION_GROUPS } from './sample/options';
+import { translateName } from './sample/translatable';
+
+export const SAMPLE_STOCK_COUNTS = { steak: 8, duck: 5 };
+
+const { beer, wine, soft, coffee, other } = SAMPLE_DRINKS;
+const CATEGORIES: SampleCategory[] = [beer, wine, soft, ...SAMPLE_DISHES, coffee, other];
+
+const COURSES = [
+  { id: 'starters', name: { en: 'Starters', de: 'Vorspeisen' } },
+  { id: 'mains', name: { en: 'Mains', de: 'Hauptgang' } },
+  { id: 'desserts', name: 'Desserts' },
+];
+
+const DISCOUNTS = [
+  { id: 'ten-percent', name: '10 %', ratePct: 10 },
+  { id: 'twenty-percent', name: '20 %', ratePct: 20 },
+  { id: 'on-the-house', name: { en: 'On the house', de: 'Aufs Haus' }, ratePct: 100 },
+];
 
 const ROOMS = [
   { id: 'dining-room', name: { en: 'Dining room', de: 'Gaststube' } },
@@ -27,11 +49,14 @@ function createTables(): Table[] {
 }
 
 function createProducts(language: Language): Product[] {
-  return SAMPLE_MENU.flatMap(({ id: categoryId, taxRatePct, items }) =>
-    items.map(([id, priceCents, englishName, germanName = englishName]) => {
-      const name = language === 'de' ? germanName : englishName;
-      return { id, categoryId, name, priceCents, taxRatePct, active: true };
-    }),
+  return CATEGORIES.flatMap(({ id: categoryId, kind, products }, categoryIndex) =>
+    products.map((product, productIndex) => ({
+      ...translateName(product, language),
+      categoryId,
+      productNumber: String((categoryIndex + 1) * 100 + productIndex + 1),
+      taxRatePct: kind === 'food' ? FOOD_TAX_RATE_PCT : DRINK_TAX_RATE_PCT,
+      active: true,
+    })),
   );
 }
 
@@ -43,7 +68,20 @@ export function createSampleCatalog(language: Language): Catalog {
     capabilities: ['tips', 'transfer'],
     rooms: ROOMS.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
     tables: createTables(),
-    categories: SAMPLE_MENU.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
+    categories: CATEGORIES.map((category, sort) => ({
+      ...translateName(omit(category, ['products']), language),
+      sort,
+    })),
+    optionGroups: SAMPLE_OPTION_GROUPS.map((group) => ({
+      ...translateName(group, language),
+      options: group.options.map((option) => ({
+        ...translateName(option, language),
+        active: true,
+      })),
+    })),
+    courses: COURSES.map((course, sort) => ({ ...translateName(course, language), sort })),
+    discounts: DISCOUNTS.map((discount) => translateName(discount, language)),
+    voidReasons: [],
     products: createProducts(language),
   };
 }

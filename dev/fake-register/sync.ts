@@ -13,6 +13,7 @@ function createSnapshot(state: RegisterState): Snapshot {
     catalogVersion: state.catalog.catalogVersion,
     uiRelease: state.uiRelease,
     receipts: [...state.activeReceiptsById.values()],
+    stockCounts: state.stockCounts,
   };
 }
 

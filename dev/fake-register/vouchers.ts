@@ -4,7 +4,7 @@ import type { Language } from '@/domain/language';
 import { calculateTotalCents, type Receipt } from '@/domain/order/receipt';
 import type { VoucherCheck } from '@/domain/payment/voucher';
 import { deriveDigits } from './digit-code';
-import { FOOD_TAX_RATE_PCT } from './sample-menu';
+import { FOOD_TAX_RATE_PCT } from './sample/menu';
 import { MESSAGES, type LocalizedText } from './messages';
 import type { RegisterState, Voucher } from './register-state';
 import { createRefusal } from './rejection';

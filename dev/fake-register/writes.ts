@@ -4,7 +4,9 @@ import { counterSchema, idSchema } from '@/domain/primitives';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { epochSchema } from '@/domain/snapshot';
 import {
+  kitchenStatusPayloadSchema,
   linesPayloadSchema,
+  printPayloadSchema,
   payPayloadSchema,
   splitPayloadSchema,
   transferPayloadSchema,
@@ -16,22 +18,34 @@ import { applyRequestOnce } from './idempotency';
 import { changeLines, mergeReceipts, splitReceipt } from './lines';
 import { MESSAGES } from './messages';
 import { payReceipt } from './payments';
-import { createEmptyReceipt, getWritableReceipt, updateReceipt } from './receipts';
+import { printTableChange } from './printer';
+import {
+  createEmptyReceipt,
+  getActiveReceipt,
+  saveReceipt,
+  getWritableReceipt,
+  updateReceipt,
+} from './receipts';
 import type { Device, RegisterState } from './register-state';
 import { captureResult, createRefusal, parseRequest, unwrapResult } from './rejection';
+import { assertCapability, hasCapability } from './service/capabilities';
+import { setKitchenStatus } from './service/kitchen';
+import { printDocument } from './service/print-requests';
 
-const envelopeSchema = z.object({
-  id: idSchema,
-  epoch: epochSchema,
-  receiptId: idSchema,
-  baseVersion: counterSchema,
-});
+const unversionedSchema = z.object({ id: idSchema, epoch: epochSchema, receiptId: idSchema });
+const versionedSchema = unversionedSchema.extend({ baseVersion: counterSchema });
 
 const writeRequestSchema = z.discriminatedUnion('kind', [
-  envelopeSchema.extend({ kind: z.literal('lines'), payload: linesPayloadSchema }),
-  envelopeSchema.extend({ kind: z.literal('split'), payload: splitPayloadSchema }),
-  envelopeSchema.extend({ kind: z.literal('transfer'), payload: transferPayloadSchema }),
-  envelopeSchema.extend({ kind: z.literal('pay'), payload: payPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('lines'), payload: linesPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('split'), payload: splitPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('transfer'), payload: transferPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('pay'), payload: payPayloadSchema }),
+  unversionedSchema.extend({
+    kind: z.literal('kitchen_status'),
+    payload: kitchenStatusPayloadSchema,
+  }),
+  unversionedSchema.extend({ kind: z.literal('assignment'), payload: z.object({}) }),
+  unversionedSchema.extend({ kind: z.literal('print'), payload: printPayloadSchema }),
 ]);
 
 function assertEpoch(state: RegisterState, epoch: string): void {
@@ -43,43 +57,74 @@ function transferReceipt(
   device: Device,
   source: Receipt,
   { tableId, mergeTarget }: TransferPayload,
-): Receipt[] {
-  if (!state.catalog.capabilities.includes('transfer')) {
-    throw createRefusal('not_found', MESSAGES.unsupported);
-  }
+): WriteResponse {
+  assertCapability(state, 'transfer');
   if (!mergeTarget) {
     const isListed = state.catalog.tables.some(({ id }) => id === tableId);
     if (!isListed) throw createRefusal('not_found', MESSAGES.tableNotFound);
-    return [updateReceipt(state, source, { tableId })];
+    const receipt = updateReceipt(state, source, { tableId });
+    return { receipts: [receipt], ...printTableChange(state, source, receipt, source.lines) };
   }
   const target = getWritableReceipt(state, device, mergeTarget);
   if (target.id === source.id || target.tableId !== tableId) {
     throw createRefusal('invalid_request', MESSAGES.invalidRequest);
   }
-  return mergeReceipts(state, source, target);
+  return {
+    receipts: mergeReceipts(state, source, target),
+    ...printTableChange(state, source, target, source.lines),
+  };
 }
 
-function getOrCreateReceipt(state: RegisterState, device: Device, request: WriteRequest): Receipt {
-  const id = request.receiptId;
-  const isNew = request.baseVersion === NEW_RECEIPT_VERSION && !state.receiptsById.has(id);
-  return isNew && request.kind === 'lines'
-    ? createEmptyReceipt(state, { id, tableId: request.payload.tableId, createdBy: 'device' })
+function writeLines(
+  state: RegisterState,
+  device: Device,
+  request: WriteRequest & { kind: 'lines' },
+): WriteResponse {
+  const { receiptId: id, baseVersion, payload } = request;
+  const isNew = baseVersion === NEW_RECEIPT_VERSION && !state.receiptsById.has(id);
+  const source = isNew
+    ? createEmptyReceipt(state, { id, tableId: payload.tableId, createdBy: 'device' })
     : getWritableReceipt(state, device, request);
+  const isAssigned = hasCapability(state, 'courses') && payload.additions.length > 0;
+  const assignment = isAssigned && { assignedDevice: source.assignedDevice ?? { ...device } };
+  const { receipt, printStatus } = changeLines(state, { ...source, ...assignment }, payload);
+  return { receipts: [receipt], printStatus };
 }
 
 function applyWrite(state: RegisterState, device: Device, request: WriteRequest): WriteResponse {
-  const receipt = getOrCreateReceipt(state, device, request);
   switch (request.kind) {
-    case 'lines': {
-      const result = changeLines(state, receipt, request.payload);
+    case 'lines':
+      return writeLines(state, device, request);
+    case 'split':
+      return splitReceipt(state, getWritableReceipt(state, device, request), request.payload);
+    case 'transfer':
+      return transferReceipt(
+        state,
+        device,
+        getWritableReceipt(state, device, request),
+        request.payload,
+      );
+    case 'pay':
+      return payReceipt(state, getWritableReceipt(state, device, request), request.payload.parts);
+    case 'kitchen_status': {
+      assertCapability(state, 'courses');
+      const { lineIds, status } = request.payload;
+      const result = setKitchenStatus(
+        state,
+        getActiveReceipt(state, request.receiptId),
+        lineIds,
+        status,
+      );
       return { receipts: [result.receipt], printStatus: result.printStatus };
     }
-    case 'split':
-      return { receipts: splitReceipt(state, receipt, request.payload) };
-    case 'transfer':
-      return { receipts: transferReceipt(state, device, receipt, request.payload) };
-    case 'pay':
-      return payReceipt(state, receipt, request.payload.parts);
+    case 'assignment': {
+      assertCapability(state, 'courses');
+      const receipt = getActiveReceipt(state, request.receiptId);
+      return { receipts: [saveReceipt(state, { ...receipt, assignedDevice: { ...device } })] };
+    }
+    case 'print':
+      assertCapability(state, 'prints');
+      return printDocument(state, request.receiptId, request.payload);
   }
 }
 

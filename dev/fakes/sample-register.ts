@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { systemClock } from '@/platform/clock';
 import { createFakeRegister, type FakeRegister } from '@dev/fake-register/fake-register';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createSampleCatalog, SAMPLE_STOCK_COUNTS } from '@dev/fake-register/sample-catalog';
 import type { RegisterOptions } from '@dev/fake-register/register-state';
 
 /** Defaults to the English sample catalog, the system clock and random ids. */
@@ -10,6 +10,7 @@ export function createSampleRegister(overrides: Partial<RegisterOptions> = {}): 
     clock: systemClock,
     createId: randomUUID,
     catalog: createSampleCatalog('en'),
+    stockCounts: SAMPLE_STOCK_COUNTS,
     ...overrides,
   });
 }

@@ -1,17 +1,20 @@
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { catalogSchema, productSchema } from '@/domain/catalog/catalog';
-import { idSchema, qtySchema } from '@/domain/primitives';
+import { counterSchema, idSchema, qtySchema } from '@/domain/primitives';
 import { uiReleaseSchema } from '@/domain/ui-release';
 import { voucherKindSchema } from '@/domain/payment/voucher';
 import type { Operator } from '@dev/fake-register/operator';
+import { parseRequest } from '@dev/fake-register/rejection';
 import type { PairingDisplay } from './pairing-display';
 import { parseBody } from './wire-format';
 
 const itemSchema = z.object({ productId: idSchema, qty: qtySchema });
 const newReceiptSchema = itemSchema.extend({ tableId: idSchema });
-const catalogChangesSchema = catalogSchema.omit({ catalogVersion: true }).partial();
 const productChangesSchema = productSchema.pick({ priceCents: true, active: true }).partial();
+
+const readyLinesSchema = z.object({ lineIds: z.array(idSchema) });
+const stockChangeSchema = z.object({ count: counterSchema.nullable() });
 
 const newVoucherSchema = z.object({
   kind: voucherKindSchema,
@@ -47,18 +50,31 @@ export function createOperatorApi(operator: Operator, pairingDisplay: PairingDis
   api.delete('/receipts/:id', (context) =>
     context.json(operator.cancelReceipt(context.req.param('id'))),
   );
+  api.post('/receipts/:id/ready', async (context) => {
+    const { lineIds } = await parseBody(context, readyLinesSchema);
+    return context.json(operator.markLinesReady(context.req.param('id'), lineIds));
+  });
   api.get('/print-jobs', (context) => context.json(operator.listPrintJobs()));
 
   api.post('/vouchers', async (context) => {
     const options = await parseBody(context, newVoucherSchema);
     return context.json({ code: operator.issueVoucher(options) });
   });
-  api.put('/catalog', async (context) =>
-    context.json(operator.replaceCatalog(await parseBody(context, catalogChangesSchema))),
-  );
+  api.put('/catalog', async (context) => {
+    // Merged before validation, so that an omitted field keeps its value instead of its default.
+    const changes = await parseBody(context, z.looseObject({}));
+    const catalog = parseRequest(catalogSchema, { ...operator.getCatalog(), ...changes });
+    return context.json(operator.replaceCatalog(catalog));
+  });
   api.patch('/products/:id', async (context) => {
     const changes = await parseBody(context, productChangesSchema);
     return context.json(operator.updateProduct(context.req.param('id'), changes));
+  });
+
+  api.put('/stock/:productId', async (context) => {
+    const { count } = await parseBody(context, stockChangeSchema);
+    operator.setStockCount(context.req.param('productId'), count);
+    return context.json(operator.getStockCounts());
   });
 
   api.patch('/switches', async (context) => {

@@ -1,10 +1,10 @@
 import { Hono, type Context } from 'hono';
 import { languageDetector } from 'hono/language';
-import type { z } from 'zod';
 import { idSchema } from '@/domain/primitives';
-import type { WriteResponse } from '@/domain/write';
+import type { WriteRequest, WriteResponse } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
 import { ENDPOINTS, EVENT_MEDIA_TYPE, type Endpoint } from '@/register/http/endpoints';
+import { ENDPOINTS_BY_KIND } from '@/register/http/writes';
 import type { FakeRegister } from '@dev/fake-register/fake-register';
 import type { InProcessClient } from '@dev/fake-register/in-process-client';
 import { MESSAGES } from '@dev/fake-register/messages';
@@ -19,6 +19,7 @@ type ApiEnvironment = {
   Bindings: Sender & { encryptEvent(eventIndex: number, data: string): Promise<string> };
 };
 
+type WriteEndpoint = (typeof ENDPOINTS_BY_KIND)[WriteRequest['kind']];
 type RouteHandler = (
   context: Context<ApiEnvironment>,
   client: InProcessClient,
@@ -32,20 +33,23 @@ function getLockReference(context: Context) {
   return { receiptId: getId(context, 'receiptId'), lockId: getId(context, 'lockId') };
 }
 
-async function parseWrite<Body extends { baseVersion: number }>(
-  context: Context,
-  endpoint: { headers: typeof ENDPOINTS.changeLines.headers; body: z.ZodType<Body> },
-) {
+async function parseWrite(context: Context, kind: string, endpoint: WriteEndpoint) {
   const headers = parseRequest(endpoint.headers, context.req.header());
-  const { baseVersion, ...payload } = await parseBody(context, endpoint.body);
-  const receiptId = getId(context, 'receiptId');
+  const { baseVersion, ...payload } = await parseBody<Record<string, unknown>>(
+    context,
+    endpoint.body,
+  );
+  const id = headers['idempotency-key'];
+  const epoch = headers['register-epoch'];
+  // The body schema of `endpoint` is the payload schema of `kind`.
   return {
-    id: headers['idempotency-key'],
-    epoch: headers['register-epoch'],
-    receiptId,
+    kind,
+    id,
+    epoch,
+    receiptId: getId(context, 'receiptId'),
     baseVersion,
     payload,
-  };
+  } as WriteRequest;
 }
 
 function encodeResolution(context: Context, result: RegisterResult<WriteResponse>) {
@@ -148,21 +152,11 @@ export function createRegisterApi(register: FakeRegister): Hono<ApiEnvironment> 
   });
   addRoute(ENDPOINTS.streamEvents, streamEvents);
 
-  addJsonRoute(ENDPOINTS.changeLines, async (context, client) =>
-    client.sendWrite({ kind: 'lines', ...(await parseWrite(context, ENDPOINTS.changeLines)) }),
-  );
-  addJsonRoute(ENDPOINTS.splitReceipt, async (context, client) =>
-    client.sendWrite({ kind: 'split', ...(await parseWrite(context, ENDPOINTS.splitReceipt)) }),
-  );
-  addJsonRoute(ENDPOINTS.transferReceipt, async (context, client) =>
-    client.sendWrite({
-      kind: 'transfer',
-      ...(await parseWrite(context, ENDPOINTS.transferReceipt)),
-    }),
-  );
-  addJsonRoute(ENDPOINTS.payReceipt, async (context, client) =>
-    client.sendWrite({ kind: 'pay', ...(await parseWrite(context, ENDPOINTS.payReceipt)) }),
-  );
+  for (const [kind, endpoint] of Object.entries(ENDPOINTS_BY_KIND)) {
+    addJsonRoute(endpoint, async (context, client) =>
+      client.sendWrite(await parseWrite(context, kind, endpoint)),
+    );
+  }
   addRoute(ENDPOINTS.resolveOperation, async (context, client) => {
     const headers = parseRequest(ENDPOINTS.resolveOperation.headers, context.req.header());
     const operation = { id: getId(context, 'operationId'), epoch: headers['register-epoch'] };

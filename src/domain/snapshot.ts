@@ -6,6 +6,11 @@ import { uiReleaseSchema } from './ui-release';
 /** Printable ASCII, because writes return the epoch in an HTTP header. */
 export const epochSchema = z.string().regex(/^[!-~]{1,128}$/);
 
+/** By product id. A product without an entry is unlimited. */
+export const stockCountsSchema = z.record(idSchema, counterSchema);
+
+export type StockCounts = z.infer<typeof stockCountsSchema>;
+
 export const snapshotSchema = z.object({
   epoch: epochSchema,
   sequenceNumber: counterSchema,
@@ -13,6 +18,7 @@ export const snapshotSchema = z.object({
   catalogVersion: counterSchema,
   uiRelease: uiReleaseSchema.nullable(),
   receipts: z.array(receiptSchema),
+  stockCounts: stockCountsSchema.optional(),
 });
 
 /** The readable fields of a receipt that violates the protocol. An unreadable id is null. */

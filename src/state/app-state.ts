@@ -5,7 +5,7 @@ import type { NoticeEntry, SessionNotice } from '@/domain/notice';
 import type { OrderHistory } from '@/domain/catalog/order-history';
 import type { Receipt } from '@/domain/order/receipt';
 import type { PendingOp } from '@/domain/pending-op';
-import type { MalformedReceipt } from '@/domain/snapshot';
+import type { MalformedReceipt, StockCounts } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 import type { UpdateFailure } from '@/platform/updater';
 import type { TransportErrorType } from '@/register/errors';
@@ -68,6 +68,9 @@ type OwnWrite = {
 type RegisterState = Replica & {
   /** By receipt id. */
   ownWrites: Record<string, OwnWrite>;
+  stockCounts: StockCounts;
+  /** The sequenceNumber of the snapshot or event that supplied `stockCounts`. */
+  stockSequenceNumber: number;
   catalog: Catalog | null;
   catalogError: SyncError | null;
   uiRelease: UiRelease | null;
@@ -105,6 +108,8 @@ export const EMPTY_REPLICA: Replica = {
 export const EMPTY_REGISTER_STATE: RegisterState = {
   ...EMPTY_REPLICA,
   ownWrites: {},
+  stockCounts: {},
+  stockSequenceNumber: -1,
   catalog: null,
   catalogError: null,
   uiRelease: null,

@@ -1,5 +1,5 @@
 import { createIdSequence } from '@dev/fakes/id-sequence';
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { getValue } from '@tests/contract/results';
 import { createStoreFixture, REGISTER_HOST } from './store-fixture';
 import { restoreVersion1Phone } from './version-1-phone';
@@ -8,7 +8,7 @@ import { restoreVersion1Phone } from './version-1-phone';
 async function createUpgradeFixture() {
   const fixture = createStoreFixture();
   const createId = jest.fn(createIdSequence()).mockReturnValueOnce('epoch-1');
-  const register = createSampleRegister({
+  const register = createBasicRegister({
     clock: fixture.clock,
     createId,
     registerId: 'register-1',

@@ -1,5 +1,5 @@
 import { createIdSequence } from '@dev/fakes/id-sequence';
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { createTestPhone } from './test-phone';
 
@@ -13,7 +13,7 @@ const MAX_WAIT_MS = 60_000;
 export function createStoreFixture() {
   const clock = createVirtualClock();
   const createId = createIdSequence();
-  const createRegister = (registerId) => createSampleRegister({ clock, createId, registerId });
+  const createRegister = (registerId) => createBasicRegister({ clock, createId, registerId });
   const register = createRegister('register-1');
   const { operator } = register;
   const registersByHost = new Map([[REGISTER_HOST, register]]);

@@ -3,8 +3,8 @@ import type { Language } from '@/domain/language';
 import type { DeviceCredentials, RegisterClient } from '@/register/register-client';
 import type { PrintJob } from '@dev/fake-register/register-state';
 import type { VoucherOptions } from '@dev/fake-register/vouchers';
-import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { createNodeClient } from '@tests/support/node-client';
 
 /** The documented operator API. The contract suite has no other access to a register's state. */
@@ -12,6 +12,9 @@ type ContractOperator = {
   createPairingCode(): string | Promise<string>;
   issueVoucher(options: VoucherOptions): string | Promise<string>;
   updateProduct(id: string, changes: { priceCents?: number; active?: boolean }): unknown;
+  replaceCatalog(changes: object): unknown;
+  setStockCount(productId: string, count: number | null): unknown;
+  markLinesReady(receiptId: string, lineIds: string[]): unknown;
   revokeDevice(deviceId: string): unknown;
   listPrintJobs(): PrintJob[] | Promise<PrintJob[]>;
 };
@@ -37,6 +40,10 @@ function createHttpTarget(url: string): ContractTarget {
       createPairingCode: () => requestCode('pairing-codes'),
       issueVoucher: (options) => requestCode('vouchers', options),
       updateProduct: (id, json) => api.patch(`products/${id}`, { json }).json(),
+      replaceCatalog: (json) => api.put('catalog', { json }).json(),
+      setStockCount: (id, count) => api.put(`stock/${id}`, { json: { count } }).json(),
+      markLinesReady: (id, lineIds) =>
+        api.post(`receipts/${id}/ready`, { json: { lineIds } }).json(),
       revokeDevice: (id) => api.delete(`devices/${id}`),
       listPrintJobs: () => api.get('print-jobs').json<PrintJob[]>(),
     },
@@ -44,12 +51,16 @@ function createHttpTarget(url: string): ContractTarget {
 }
 
 async function startSimulatorTarget(): Promise<ContractTarget> {
-  const { port, close } = await startSimulator({ host: '127.0.0.1', port: 0 });
+  const { port, close } = await startSimulator({
+    host: '127.0.0.1',
+    port: 0,
+    register: createBasicRegister(),
+  });
   return { ...createHttpTarget(`http://127.0.0.1:${port}`), close };
 }
 
 function createInProcessTarget(): ContractTarget {
-  const { createClient, operator } = createSampleRegister();
+  const { createClient, operator } = createBasicRegister();
   return {
     operator,
     createClient: (credentials, language = 'en') =>

@@ -1,4 +1,4 @@
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { getValue } from '@tests/contract/results';
 import {
   CLOSED_RECEIPT,
@@ -129,7 +129,7 @@ describe('a write', () => {
 });
 
 describe('a catalog', () => {
-  const catalog = createSampleCatalog('en');
+  const catalog = createBasicCatalog('en');
   const readCatalog = (fields) => createStubbedClient(200, { ...catalog, ...fields }).getCatalog();
 
   test.each([

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import { listCountedParts } from '@/domain/payment/payment-draft';
 import { selectFinishBlocker } from '@/state/selectors/status-selectors';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicCatalog, createBasicRegister } from '@tests/support/basic-register';
 import { connectStore } from '@tests/support/store-services';
 
 const SEED = 2340;
@@ -73,8 +72,8 @@ test('Finish is enabled exactly when the register accepts the parts', async () =
     fc.array(editArbitrary, { maxLength: 12, size: 'max' }),
     fc.subarray(['tips']),
     async (items, edits, capabilities) => {
-      const catalog = { ...createSampleCatalog('en'), capabilities };
-      const register = createSampleRegister({ catalog });
+      const catalog = { ...createBasicCatalog('en'), capabilities };
+      const register = createBasicRegister({ catalog });
       for (const voucher of VOUCHERS) register.operator.issueVoucher(voucher);
       const receipt = register.operator.createReceipt('t-1', items);
       const store = await connectStore(register);

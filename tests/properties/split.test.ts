@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { moveUnits, summarizeSplit } from '@/domain/order/split';
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { connectStore } from '@tests/support/store-services';
 
 const RUN_OPTIONS = { seed: 20270110, numRuns: 200 };
@@ -19,7 +19,7 @@ const movesArbitrary = fc.array(
 );
 
 async function splitOnRegister(items, moves) {
-  const register = createSampleRegister();
+  const register = createBasicRegister();
   const original = register.operator.createReceipt('t-1', items);
   const selection = moves.reduce(
     (current, { lineIndex, unitCount }) =>

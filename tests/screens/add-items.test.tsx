@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TAB_ROLE } from '@/ui/chip';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
 import { longPressControl, pressControl, typeText } from '@tests/support/user';
 
@@ -117,7 +117,7 @@ test('a sold-out product is disabled', async () => {
 });
 
 test('a catalog without products shows the empty state', async () => {
-  await renderAddItems({ catalog: { ...createSampleCatalog('en'), products: [] } });
+  await renderAddItems({ catalog: { ...createBasicCatalog('en'), products: [] } });
 
   expect(await screen.findByText('The menu is empty')).toBeOnTheScreen();
 });

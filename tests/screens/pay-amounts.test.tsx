@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { enterAmount, getFinishButton, renderPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
@@ -92,7 +92,7 @@ test('blocks Finish while the typed total is below the amount', async () => {
 
 test('offers no tip on a register without the tips capability', async () => {
   await renderPay('€23.40', 'Cash', {
-    catalog: { ...createSampleCatalog('en'), capabilities: [] },
+    catalog: { ...createBasicCatalog('en'), capabilities: [] },
   });
 
   await pressControl('€30 €6.60 back');

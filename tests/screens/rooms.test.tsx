@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import { systemClock } from '@/platform/clock';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTab, openTable, pressControl, typeText } from '@tests/support/user';
 
@@ -44,7 +44,7 @@ test('takes ages from the register’s clock', async () => {
 
 test('follows the device’s language and region, in the register’s currency', async () => {
   await renderApp({
-    catalog: { ...createSampleCatalog('de'), currency: 'CHF' },
+    catalog: { ...createBasicCatalog('de'), currency: 'CHF' },
     prepareRegister: orderLager,
     services: { locale: { language: 'de', formatTag: 'de-DE' } },
   });

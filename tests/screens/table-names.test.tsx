@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { renderApp } from '@tests/support/render-app';
 import { pressControl, typeText } from '@tests/support/user';
 
 const CATALOG = {
-  ...createSampleCatalog('en'),
+  ...createBasicCatalog('en'),
   rooms: [
     { id: 'inside', name: 'Inside', sort: 0 },
     { id: 'terrace', name: 'Terrace', sort: 1 },

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { systemClock } from '@/platform/clock';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl } from '@tests/support/user';
 
@@ -49,7 +49,7 @@ test('merges a receipt into the receipt of another table', async () => {
 });
 
 test('hides Move when the register lacks the transfer capability', async () => {
-  await renderOccupiedTable({ catalog: { ...createSampleCatalog('en'), capabilities: [] } });
+  await renderOccupiedTable({ catalog: { ...createBasicCatalog('en'), capabilities: [] } });
 
   expect(screen.queryByRole('button', { name: 'Move' })).toBeNull();
 });

@@ -2,9 +2,8 @@ import { escapeRegExp, noop } from 'es-toolkit';
 import { createFormatters } from '@/i18n/formatters';
 import { createI18n } from '@/i18n/i18n';
 import { systemClock } from '@/platform/clock';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
-import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
+import { createBasicCatalog, createBasicRegister } from '@tests/support/basic-register';
 import { describeRequest } from '@tests/support/describe-request';
 import { clickControl, openPreview, PHONE_DISPLAY, scanCode } from '@tests/support/preview';
 import { connectStore } from '@tests/support/store-services';
@@ -66,8 +65,8 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
   const { isPaired = true, editCatalog = (catalog) => catalog, storage } = scenario;
   let clockOffsetMs = 0;
   const clock = { ...systemClock, getTimeMs: () => Date.now() + clockOffsetMs };
-  const catalog = editCatalog(createSampleCatalog(contextOptions.locale.slice(0, 2)));
-  const register = createSampleRegister({ clock, catalog });
+  const catalog = editCatalog(createBasicCatalog(contextOptions.locale.slice(0, 2)));
+  const register = createBasicRegister({ clock, catalog });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   const otherDevice = await connectStore(register);
   const registerDriver = {

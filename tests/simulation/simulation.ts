@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { createIdSequence } from '@dev/fakes/id-sequence';
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { injectFault, MAX_FAULT_DURATION_MS } from './faults';
 import { createPhone } from './phone';
@@ -27,7 +27,7 @@ function createSimulation(seed) {
   const random = createRandom(seed);
   const networkFaultRate = random.drawItem(NETWORK_FAULT_RATES);
   const createId = createIdSequence();
-  const register = createSampleRegister({ clock, createId });
+  const register = createBasicRegister({ clock, createId });
   const counts = { operations: {}, bookedWrites: {}, faults: {}, notices: {} };
   const violations = [];
 

@@ -1,7 +1,7 @@
 import type { WriteRequest } from '@/domain/write';
 import type { RegisterEvent } from '@/register/events';
 import { createIdSequence } from '@dev/fakes/id-sequence';
-import { createSampleRegister } from '@dev/fakes/sample-register';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { getValue } from '@tests/contract/results';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 
@@ -9,7 +9,7 @@ import { createVirtualClock } from '@tests/support/virtual-clock';
 export async function createRegisterFixture(registerOverrides = {}) {
   const clock = createVirtualClock();
   const createId = createIdSequence();
-  const { createClient, operator } = createSampleRegister({
+  const { createClient, operator } = createBasicRegister({
     clock,
     createId,
     ...registerOverrides,

@@ -6,11 +6,10 @@ import { Dimensions } from 'react-native';
 import { AppProviders } from '@/components/providers/app-providers';
 import { systemClock } from '@/platform/clock';
 import { DEMO_VOUCHERS } from '@dev/fake-register/demo-client';
-import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createFakeCamera } from '@dev/fakes/fake-camera';
 import { createFakePermission } from '@dev/fakes/fake-permission';
-import { createSampleRegister } from '@dev/fakes/sample-register';
 import { startSimulator } from '@dev/simulator/simulator';
+import { createBasicCatalog, createBasicRegister } from './basic-register';
 import { createNodeClient } from './node-client';
 import { connectStore, createStoreServices, pairStore } from './store-services';
 import { createTestNetwork } from './test-network';
@@ -29,14 +28,14 @@ afterEach(async () => {
  */
 export async function renderApp({
   isPaired = true,
-  catalog = createSampleCatalog('en'),
+  catalog = createBasicCatalog('en'),
   prepareRegister = noop,
   registerClock = systemClock,
   window = PHONE_WINDOW,
   services: serviceOverrides = {},
 } = {}) {
   Dimensions.set({ window: { scale: 2, fontScale: 1, ...window } });
-  const register = createSampleRegister({ catalog, clock: registerClock });
+  const register = createBasicRegister({ catalog, clock: registerClock });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   cleanups.push(simulator.close);
   prepareRegister(register.operator);

@@ -17,7 +17,14 @@ test('treats lines that differ only in id, qty, name and price as the same item'
   expect(isSameItem(line, createDraftLine())).toBe(true);
 });
 
-test.each([{ productId: 'pils' }, { note: 'cold' }])('treats %j as another item', (overrides) => {
+test.each([
+  { productId: 'pils' },
+  { note: 'cold' },
+  { seatNumber: 2 },
+  { courseId: 'mains' },
+  { options: [{ id: 'large' }] },
+  { hasOpenPrice: true, unitCents: 500 },
+])('treats %j as another item', (overrides) => {
   expect(isSameItem(createDraftLine(overrides), createDraftLine())).toBe(false);
 });
 
@@ -28,4 +35,16 @@ test('prices a line from the catalog', () => {
 
 test('keeps the price of a line whose product has left the catalog', () => {
   expect(getCurrentUnitCents(createDraftLine(), new Map())).toBe(450);
+});
+
+test('copies a discounted line at its original price', () => {
+  const discount = { id: 'house', name: 'On the house', originalUnitCents: 450 };
+  expect(copyLine(createSentLine({ unitCents: 0, discount }), 'a-1')).toEqual(createDraftLine());
+});
+
+test('ignores the order of options when it compares lines', () => {
+  const options = [{ id: 'rare' }, { id: 'fries' }];
+  expect(
+    isSameItem(createDraftLine({ options }), createDraftLine({ options: options.toReversed() })),
+  ).toBe(true);
 });

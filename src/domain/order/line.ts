@@ -2,23 +2,35 @@ import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import type { Product } from '@/domain/catalog/catalog';
-import { idSchema, qtySchema } from '@/domain/primitives';
+import { idSchema, qtySchema, seatNumberSchema } from '@/domain/primitives';
+import type { ReceiptLine } from './receipt';
 
-/** The fields that identify what is ordered. Lines merge only if all of them are equal. */
-const itemSchema = z.object({ productId: idSchema, note: z.string() });
+/** With the option ids and an open price, these fields identify what is ordered. */
+const itemSchema = z.object({
+  productId: idSchema,
+  note: z.string(),
+  courseId: idSchema.optional(),
+  seatNumber: seatNumberSchema.optional(),
+});
 
 /** `name` and `unitCents` keep a line readable after its product leaves the catalog. */
 export const lineSchema = itemSchema.extend({
   id: idSchema,
   qty: qtySchema,
   name: z.string(),
+  /** Includes the surcharges of `options`. */
   unitCents: z.int(),
+  options: z
+    .array(z.object({ id: idSchema, name: z.string(), surchargeCents: z.int() }))
+    .optional(),
+  /** If true, the waiter entered `unitCents`. */
+  hasOpenPrice: z.boolean().optional(),
 });
-
-export type Item = z.infer<typeof itemSchema>;
 
 /** A draft holds these. A receipt's lines have the register's own fields in addition. */
 export type Line = z.infer<typeof lineSchema>;
+
+export type Item = z.infer<typeof itemSchema> & Partial<Line>;
 
 export type ProductIndex = ReadonlyMap<string, Product>;
 
@@ -30,13 +42,28 @@ export function createLine(id: string, { id: productId, name, priceCents }: Prod
   return { id, productId, name, unitCents: priceCents, qty: 1, note: '' };
 }
 
-/** Copies each field of lineSchema and no other, so the copy of a sent line is unsent. */
-export function copyLine(line: Line, id: string, qty = line.qty): Line {
-  return { ...pick(line, LINE_FIELDS), id, qty };
+/** Copies each field of lineSchema and no other, so a copy has no kitchen status and no discount. */
+export function copyLine(
+  line: Line & Pick<ReceiptLine, 'discount'>,
+  id: string,
+  qty = line.qty,
+): Line {
+  const unitCents = line.discount?.originalUnitCents ?? line.unitCents;
+  return { ...pick(line, LINE_FIELDS), id, qty, unitCents };
 }
 
+function listOptionIds({ options = [] }: Item): string[] {
+  return options.map(({ id }) => id).sort();
+}
+
+/** Lines merge only if this is true. */
 export function isSameItem(first: Item, second: Item): boolean {
-  return ITEM_FIELDS.every((field) => isEqual(first[field], second[field]));
+  const hasOpenPrice = first.hasOpenPrice || second.hasOpenPrice;
+  return (
+    ITEM_FIELDS.every((field) => first[field] === second[field]) &&
+    (!hasOpenPrice || first.unitCents === second.unitCents) &&
+    isEqual(listOptionIds(first), listOptionIds(second))
+  );
 }
 
 /** Returns the price that the register charges for a new unit of `line`. */

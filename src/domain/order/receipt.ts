@@ -1,7 +1,16 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { unbookedPaymentSchema } from '@/domain/payment/unbooked-payment';
-import { counterSchema, idSchema, qtySchema, timestampSchema } from '@/domain/primitives';
+import {
+  counterSchema,
+  idSchema,
+  qtySchema,
+  seatNumberSchema,
+  timestampSchema,
+} from '@/domain/primitives';
+
+/** In the order in which a line's status advances. */
+export const KITCHEN_STATUSES = ['held', 'fired', 'ready', 'served'] as const;
 
 const receiptLineSchema = z.object({
   id: idSchema,
@@ -12,6 +21,16 @@ const receiptLineSchema = z.object({
   note: z.string(),
   sent: z.boolean(),
   orderedAt: timestampSchema,
+  /** `unitCents` includes the surcharges. */
+  options: z
+    .array(z.object({ id: idSchema, name: z.string(), surchargeCents: z.int() }))
+    .optional(),
+  seatNumber: seatNumberSchema.optional(),
+  courseId: idSchema.optional(),
+  /** Present on a line with a `courseId`. */
+  kitchenStatus: z.enum(KITCHEN_STATUSES).optional(),
+  kitchenStatusUpdatedAt: timestampSchema.optional(),
+  discount: z.object({ id: idSchema, name: z.string(), originalUnitCents: z.int() }).optional(),
 });
 
 export const receiptSchema = z.object({
@@ -29,10 +48,16 @@ export const receiptSchema = z.object({
     .object({ deviceId: idSchema, deviceLabel: z.string(), expiresAt: timestampSchema })
     .nullable(),
   unbookedPayments: z.array(unbookedPaymentSchema).default([]),
+  assignedDevice: z.object({ deviceId: idSchema, deviceLabel: z.string() }).optional(),
+  name: z.string().optional(),
+  isTakeaway: z.boolean().optional(),
+  /** The time of the latest interim bill. A change of the lines removes it. */
+  billPrintedAt: timestampSchema.optional(),
   /** The ids of all receipts that were merged into this one, directly or through other merges. */
   mergedReceiptIds: z.array(idSchema).default([]),
 });
 
+export type KitchenStatus = (typeof KITCHEN_STATUSES)[number];
 export type ReceiptLine = z.infer<typeof receiptLineSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -7,7 +7,9 @@ import { epochSchema, snapshotSchema } from '@/domain/snapshot';
 import { unbookedReportSchema } from '@/domain/payment/unbooked-payment';
 import { voucherCheckSchema } from '@/domain/payment/voucher';
 import {
+  kitchenStatusPayloadSchema,
   linesPayloadSchema,
+  printPayloadSchema,
   payPayloadSchema,
   printStatusSchema,
   splitPayloadSchema,
@@ -88,21 +90,46 @@ export const ENDPOINTS = {
     path: '/receipts/:receiptId/split',
     headers: writeHeadersSchema,
     body: splitPayloadSchema.extend(baseVersionField),
-    response: receiptsSchema,
+    response: receiptsSchema.extend({ printStatus: printStatusSchema.optional() }),
   },
   transferReceipt: {
     method: 'POST',
     path: '/receipts/:receiptId/transfer',
     headers: writeHeadersSchema,
     body: transferPayloadSchema.extend(baseVersionField),
-    response: receiptsSchema,
+    response: receiptsSchema.extend({ printStatus: printStatusSchema.optional() }),
   },
   payReceipt: {
     method: 'POST',
     path: '/receipts/:receiptId/payment',
     headers: writeHeadersSchema,
     body: payPayloadSchema.extend(baseVersionField),
-    response: receiptsSchema.extend({ payment: paymentSchema, printStatus: printStatusSchema }),
+    response: receiptsSchema.extend({
+      payment: paymentSchema,
+      printStatus: printStatusSchema,
+      kitchenPrintStatus: printStatusSchema.optional(),
+    }),
+  },
+  setKitchenStatus: {
+    method: 'POST',
+    path: '/receipts/:receiptId/kitchen-status',
+    headers: writeHeadersSchema,
+    body: kitchenStatusPayloadSchema,
+    response: receiptsSchema.extend({ printStatus: printStatusSchema }),
+  },
+  assignReceipt: {
+    method: 'POST',
+    path: '/receipts/:receiptId/assignment',
+    headers: writeHeadersSchema,
+    body: z.object({}),
+    response: receiptsSchema,
+  },
+  printDocument: {
+    method: 'POST',
+    path: '/receipts/:receiptId/print',
+    headers: writeHeadersSchema,
+    body: printPayloadSchema,
+    response: receiptsSchema.extend({ printStatus: printStatusSchema }),
   },
   resolveOperation: {
     method: 'POST',

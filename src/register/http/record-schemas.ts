@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { z } from 'zod';
 import { catalogSchema, type Catalog } from '@/domain/catalog/catalog';
 import {
@@ -8,17 +9,35 @@ import {
   type Receipt,
 } from '@/domain/order/receipt';
 import { counterSchema, idSchema } from '@/domain/primitives';
-import { snapshotSchema, type MalformedReceipt, type Snapshot } from '@/domain/snapshot';
+import {
+  snapshotSchema,
+  type MalformedReceipt,
+  type Snapshot,
+  type StockCounts,
+} from '@/domain/snapshot';
 import { uiReleaseSchema } from '@/domain/ui-release';
 import type { WriteResponse } from '@/domain/write';
 import type { RegisterEvent } from '@/register/events';
-import { catalogEventSchema, conflictBodySchema, heartbeatSchema } from './wire-schemas';
+import {
+  catalogEventSchema,
+  conflictBodySchema,
+  heartbeatSchema,
+  stockEventSchema,
+} from './wire-schemas';
 
 // ENDPOINTS states what a register must send. The client parses with the schemas below, which
 // validate each record alone, so that a malformed record invalidates only itself.
 
 const recordsSchema = z.array(z.unknown());
 const tolerantUiReleaseSchema = uiReleaseSchema.nullable().catch(null);
+
+/** A product with a malformed count is shown as unlimited, and the register still limits it. */
+const tolerantStockCountsSchema = z
+  .record(z.string(), z.unknown())
+  .catch({})
+  .transform(
+    (counts) => pickBy(counts, (count) => counterSchema.safeParse(count).success) as StockCounts,
+  );
 
 const consistentReceiptSchema = receiptSchema.refine(
   (receipt) =>
@@ -51,7 +70,11 @@ function partitionReceipts(records: unknown[]): Pick<Snapshot, 'receipts' | 'mal
 }
 
 export const tolerantSnapshotSchema = snapshotSchema
-  .extend({ uiRelease: tolerantUiReleaseSchema, receipts: recordsSchema })
+  .extend({
+    uiRelease: tolerantUiReleaseSchema,
+    receipts: recordsSchema,
+    stockCounts: tolerantStockCountsSchema.optional(),
+  })
   .transform((snapshot): Snapshot => ({ ...snapshot, ...partitionReceipts(snapshot.receipts) }));
 
 export function createTolerantWriteSchema(responseSchema: z.ZodObject<{ receipts: z.ZodType }>) {
@@ -83,6 +106,7 @@ export const tolerantEventSchema: z.ZodType<RegisterEvent> = z.union([
   z.object({ type: z.literal('snapshot'), snapshot: tolerantSnapshotSchema }),
   z.object({ type: z.literal('ui.updated'), uiRelease: tolerantUiReleaseSchema }),
   catalogEventSchema,
+  stockEventSchema.extend({ stockCounts: tolerantStockCountsSchema }),
 ]);
 
 /** Returns the valid `records`. Of several with one id, only the first is valid. */
@@ -101,16 +125,29 @@ export const tolerantCatalogSchema = catalogSchema
     tables: recordsSchema,
     categories: recordsSchema,
     products: recordsSchema,
+    optionGroups: recordsSchema.default([]),
+    courses: recordsSchema.default([]),
+    discounts: recordsSchema.default([]),
+    voidReasons: recordsSchema.default([]),
   })
   .transform((input): Catalog => {
     const { shape } = catalogSchema;
+    const optionGroups = filterValidRecords(shape.optionGroups.unwrap(), input.optionGroups);
+    const groupIds = new Set(optionGroups.map(({ id }) => id));
     const catalog = {
       ...input,
       capabilities: input.capabilities.filter((capability) => typeof capability === 'string'),
       rooms: filterValidRecords(shape.rooms, input.rooms),
       tables: filterValidRecords(shape.tables, input.tables),
       categories: filterValidRecords(shape.categories, input.categories),
-      products: filterValidRecords(shape.products, input.products),
+      // Without one of its option groups, a product cannot be ordered correctly.
+      products: filterValidRecords(shape.products, input.products).filter(
+        ({ optionGroupIds = [] }) => optionGroupIds.every((id) => groupIds.has(id)),
+      ),
+      optionGroups,
+      courses: filterValidRecords(shape.courses.unwrap(), input.courses),
+      discounts: filterValidRecords(shape.discounts.unwrap(), input.discounts),
+      voidReasons: filterValidRecords(shape.voidReasons.unwrap(), input.voidReasons),
     };
     const malformedCounts = {
       rooms: input.rooms.length - catalog.rooms.length,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/pairing/connection';
 import { counterSchema, idSchema, timestampSchema } from '@/domain/primitives';
 import { receiptSchema } from '@/domain/order/receipt';
-import { snapshotSchema } from '@/domain/snapshot';
+import { snapshotSchema, stockCountsSchema } from '@/domain/snapshot';
 import { uiReleaseSchema } from '@/domain/ui-release';
 
 export const deviceLabelSchema = z.string().min(1).max(MAX_DEVICE_LABEL_LENGTH);
@@ -30,10 +30,17 @@ export const heartbeatSchema = z.object({
   serverTime: timestampSchema,
 });
 
+export const stockEventSchema = z.object({
+  type: z.literal('stock.updated'),
+  stockCounts: stockCountsSchema,
+  sequenceNumber: counterSchema,
+});
+
 export const eventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('snapshot'), snapshot: snapshotSchema }),
   z.object({ type: z.literal('receipt.updated'), receipt: receiptSchema }),
   catalogEventSchema,
+  stockEventSchema,
   z.object({ type: z.literal('ui.updated'), uiRelease: uiReleaseSchema.nullable() }),
   heartbeatSchema,
 ]);

@@ -8,11 +8,14 @@ import { RETRY_LIMITS, type SendRequest } from './transport';
 
 type WriteResult = RegisterResult<WriteResponse>;
 
-const ENDPOINTS_BY_KIND = {
+export const ENDPOINTS_BY_KIND = {
   lines: ENDPOINTS.changeLines,
   split: ENDPOINTS.splitReceipt,
   transfer: ENDPOINTS.transferReceipt,
   pay: ENDPOINTS.payReceipt,
+  kitchen_status: ENDPOINTS.setKitchenStatus,
+  assignment: ENDPOINTS.assignReceipt,
+  print: ENDPOINTS.printDocument,
 };
 
 const RESPONSE_SCHEMAS_BY_KIND = mapValues(ENDPOINTS_BY_KIND, ({ response }) =>

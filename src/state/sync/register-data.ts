@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { match } from 'ts-pattern';
 import type { RegisterEvent } from '@/register/events';
 import type { Receipt } from '@/domain/order/receipt';
-import type { MalformedReceipt, Snapshot } from '@/domain/snapshot';
+import type { MalformedReceipt, Snapshot, StockCounts } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 import { detectConflicts } from '@/state/writes/conflict-detection';
 import { mergeMalformedReceipt, mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
@@ -35,6 +35,18 @@ function applyUiRelease({ store }: StoreContext, uiRelease: UiRelease | null): v
   if (!isEqual(uiRelease, store.getState().uiRelease)) store.setState({ uiRelease });
 }
 
+function applyStockCounts(
+  { store }: StoreContext,
+  stockCounts: StockCounts,
+  sequenceNumber: number,
+): void {
+  const state = store.getState();
+  if (sequenceNumber <= state.stockSequenceNumber) return;
+  if (isEqual(stockCounts, state.stockCounts))
+    store.setState({ stockSequenceNumber: sequenceNumber });
+  else store.setState({ stockCounts, stockSequenceNumber: sequenceNumber });
+}
+
 function applyServerTime({ store, services }: StoreContext, serverTime: string): void {
   const state = store.getState();
   const serverTimeMs = Date.parse(serverTime);
@@ -60,6 +72,8 @@ function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
   const replica = mergeSnapshot(previous, snapshot);
   if (!replica) return;
   store.setState(replica);
+  if (previous.epoch !== snapshot.epoch) store.setState({ stockSequenceNumber: -1 });
+  applyStockCounts(context, snapshot.stockCounts ?? {}, snapshot.sequenceNumber);
   if (previous.epoch !== null && previous.epoch !== snapshot.epoch) {
     localChangesRepository.updateChanges(disableAutoSend);
     showNotice({ type: 'register_reset' });
@@ -75,6 +89,9 @@ export function applyRegisterEvent(context: StoreContext, event: RegisterEvent):
     .with({ type: 'receipt.updated' }, ({ receipt }) => applyReceipts(context, [receipt]))
     .with({ type: 'receipt.malformed' }, ({ receipt }) => applyReceipts(context, [], [receipt]))
     .with({ type: 'snapshot' }, ({ snapshot }) => applySnapshot(context, snapshot))
+    .with({ type: 'stock.updated' }, ({ stockCounts, sequenceNumber }) =>
+      applyStockCounts(context, stockCounts, sequenceNumber),
+    )
     .with({ type: 'ui.updated' }, ({ uiRelease }) => applyUiRelease(context, uiRelease))
     // The catalog loader handles this event.
     .with({ type: 'catalog.updated' }, () => {})

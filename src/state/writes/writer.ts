@@ -1,6 +1,7 @@
 import { match } from 'ts-pattern';
 import { findOperation, type PendingOp } from '@/domain/pending-op';
 import type { WriteResponse } from '@/domain/write';
+import { createWriteRequest } from '@/domain/write-request';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterClient } from '@/register/register-client';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
@@ -83,11 +84,13 @@ export function createWriter(
   function startRequest(operation: PendingOp, method: 'sendWrite' | 'resolveWrite') {
     const { epoch } = store.getState();
     const controller = new AbortController();
-    const outcome = client[method](operation, controller.signal).then((result) => {
-      requestsByOperationId.delete(operation.id);
-      const isOutdated = controller.signal.aborted || store.getState().epoch !== epoch;
-      return isOutdated ? markUnknown(operation) : applyResult(operation, result);
-    });
+    const outcome = client[method](createWriteRequest(operation), controller.signal).then(
+      (result) => {
+        requestsByOperationId.delete(operation.id);
+        const isOutdated = controller.signal.aborted || store.getState().epoch !== epoch;
+        return isOutdated ? markUnknown(operation) : applyResult(operation, result);
+      },
+    );
     requestsByOperationId.set(operation.id, { outcome, controller });
     return outcome;
   }

@@ -1,12 +1,8 @@
-import type { LocalizedText } from './messages';
-
-export const FOOD_TAX_RATE_PCT = 7;
+const FOOD_TAX_RATE_PCT = 7;
 const DRINK_TAX_RATE_PCT = 19;
 
-type MenuItem = [id: string, priceCents: number, englishName: string, germanName?: string];
-type MenuSection = { id: string; name: LocalizedText; taxRatePct: number; items: MenuItem[] };
-
-export const SAMPLE_MENU: MenuSection[] = [
+/** Each item is `[id, priceCents, englishName, germanName?]`. */
+export const BASIC_MENU = [
   {
     id: 'beer',
     name: { en: 'Beer', de: 'Bier' },

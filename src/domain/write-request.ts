@@ -1,0 +1,20 @@
+import type { Draft } from './order/draft';
+import type { PendingOp } from './pending-op';
+import type { LinesPayload, WriteRequest } from './write';
+
+function createLinesPayload({ additions, ...fields }: Draft): LinesPayload {
+  return {
+    ...fields,
+    additions: additions.map(({ options, hasOpenPrice, unitCents, ...lineFields }) => ({
+      ...lineFields,
+      optionIds: options?.map(({ id }) => id),
+      unitCents: hasOpenPrice ? unitCents : undefined,
+    })),
+  };
+}
+
+/** Converts the stored `operation` to the protocol's terms. The client omits the app's own fields. */
+export function createWriteRequest(operation: PendingOp): WriteRequest {
+  if (operation.kind !== 'lines') return operation;
+  return { ...operation, payload: createLinesPayload(operation.payload) };
+}

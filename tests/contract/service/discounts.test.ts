@@ -1,0 +1,69 @@
+import { getValue } from '../results';
+import { createItem, testService } from './service-session';
+
+async function applyDiscount(session, receipt, change) {
+  const discounts = [{ lineId: 'soup-line', qty: 2, ...change }];
+  return getValue(await session.changeLines(receipt, { discounts })).receipts[0];
+}
+
+testService(['discounts'], 'rounds a discounted price half up', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+
+  expect((await applyDiscount(session, receipt, { discountId: 'ten' })).lines).toMatchObject([
+    {
+      id: 'soup-line',
+      unitCents: 536,
+      discount: { id: 'ten', name: '10 %', originalUnitCents: 595 },
+    },
+  ]);
+});
+
+testService(['discounts'], 'moves fewer discounted units to newLineId', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const { lines } = await applyDiscount(session, receipt, {
+    qty: 1,
+    discountId: 'house',
+    newLineId: 'free-line',
+  });
+
+  expect(lines).toMatchObject([
+    { id: 'soup-line', qty: 1, unitCents: 595 },
+    { id: 'free-line', qty: 1, unitCents: 0 },
+  ]);
+});
+
+testService(['discounts'], 'replaces an earlier discount', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const discounted = await applyDiscount(session, receipt, { discountId: 'house' });
+
+  expect((await applyDiscount(session, discounted, { discountId: 'ten' })).totalCents).toBe(1072);
+});
+
+testService(['discounts'], 'removes a discount if discountId is omitted', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const discounted = await applyDiscount(session, receipt, { discountId: 'house' });
+
+  expect((await applyDiscount(session, discounted, {})).lines).toEqual(receipt.lines);
+});
+
+testService(['discounts'], 'prints nothing for a discount', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  await applyDiscount(session, receipt, { discountId: 'ten' });
+
+  expect(await session.listTexts(receipt)).toHaveLength(1);
+});
+
+testService(['discounts'], 'does not discount a negative line', async (session) => {
+  const receipt = await session.orderItems(createItem('deposit', { id: 'soup-line', qty: 2 }));
+
+  expect((await applyDiscount(session, receipt, { discountId: 'house' })).totalCents).toBe(-400);
+});
+
+testService(['discounts'], 'refuses an unknown discount', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const discounts = [{ lineId: 'soup-line', qty: 2, discountId: 'unknown' }];
+
+  expect(await session.changeLines(receipt, { discounts })).toMatchObject({
+    error: { code: 'discount_refused', lineId: 'soup-line' },
+  });
+});

@@ -1,0 +1,56 @@
+import { getValue } from '../results';
+import { createItem, testService } from './service-session';
+
+testService(['prints'], 'marks a printed bill without changing the version', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+
+  expect(
+    await session.applyWrite('print', { id: receipt.id }, { kind: 'interim_bill' }),
+  ).toMatchObject([{ version: 1, billPrintedAt: expect.any(String) }]);
+});
+
+testService(['prints'], 'clears billPrintedAt when the lines change', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  await session.applyWrite('print', { id: receipt.id }, { kind: 'interim_bill' });
+
+  const result = await session.changeLines(receipt, { additions: [createItem('soup')] });
+
+  expect(getValue(result).receipts[0].billPrintedAt).toBeUndefined();
+});
+
+testService(['prints'], 'prints once for a retry with the same key', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const write = session.createWrite(
+    'print',
+    { id: receipt.id },
+    { kind: 'kitchen_message', text: 'Hurry' },
+  );
+  await session.client.sendWrite(write);
+  await session.client.sendWrite(write);
+
+  expect(await session.listTexts(receipt, 'kitchen_message')).toEqual([
+    expect.stringContaining('Hurry'),
+  ]);
+});
+
+testService(['prints'], 'refuses a copy of an unpaid receipt', async (session) => {
+  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+
+  expect(
+    await session.sendWrite('print', { id: receipt.id }, { kind: 'receipt_copy' }),
+  ).toMatchObject({ error: { code: 'print_invalid' } });
+});
+
+for (const kind of ['receipt_copy', 'business_receipt']) {
+  testService(['prints'], `prints a ${kind} with the receipt number`, async (session) => {
+    const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+    const { payment } = getValue(
+      await session.payReceipt(receipt, [{ method: 'cash', amountCents: 1190 }]),
+    );
+    await session.applyWrite('print', { id: receipt.id }, { kind });
+
+    expect(await session.listTexts(receipt, kind)).toEqual([
+      expect.stringContaining(payment.registerReceiptNo),
+    ]);
+  });
+}

@@ -1,0 +1,36 @@
+import { createItem, testService } from './service-session';
+
+testService(['courses'], 'deducts an order from the stock', async (session) => {
+  await session.operator.setStockCount('soup', 3);
+  await session.orderItems(createItem('soup', { qty: 2 }));
+
+  expect((await session.getSnapshot()).stockCounts.soup).toBe(1);
+});
+
+testService(['courses'], 'refuses the line that exceeds the stock', async (session) => {
+  await session.operator.setStockCount('soup', 3);
+  const items = [createItem('soup', { qty: 2 }), createItem('soup', { qty: 2 })];
+
+  expect(await session.sendItems(...items)).toMatchObject({
+    error: { code: 'product_unavailable', lineId: items[1].id },
+  });
+});
+
+for (const [isHeld, expectedCount] of [
+  [true, 2],
+  [false, 1],
+]) {
+  testService(
+    ['courses'],
+    `has a stock of ${expectedCount} after a void with isHeld ${isHeld}`,
+    async (session) => {
+      await session.operator.setStockCount('soup', 3);
+      const item = createItem('soup', { qty: 2, courseId: 'mains', isHeld });
+      const receipt = await session.orderItems(item);
+
+      await session.changeLines(receipt, { reductions: [{ lineId: item.id, removedQty: 1 }] });
+
+      expect((await session.getSnapshot()).stockCounts.soup).toBe(expectedCount);
+    },
+  );
+}
