@@ -66,7 +66,7 @@ describe('a name that two categories have', () => {
       taxRatePct: 7,
       active: true,
     }));
-    await renderAddItems({ catalog: { ...createSampleCatalog('en'), categories, products } });
+    await renderAddItems({ catalog: { ...createBasicCatalog('en'), categories, products } });
     await typeText('Search the menu', query);
   }
 
