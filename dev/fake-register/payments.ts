@@ -1,7 +1,7 @@
 import {
   calculateChangeCents,
   calculateChargeCents,
-  calculateTipCents,
+  sumTipCents,
   findPaymentError,
   type Payment,
   type PaymentPart,
@@ -35,7 +35,7 @@ export function payReceipt(
   if (paymentError || !parts.every(isValidPart)) {
     throw createRefusal('payment_invalid', MESSAGES.paymentInvalid);
   }
-  if (calculateTipCents(parts) > 0 && !state.catalog.capabilities.includes('tips')) {
+  if (sumTipCents(parts) > 0 && !state.catalog.capabilities.includes('tips')) {
     throw createRefusal('payment_invalid', MESSAGES.unsupported);
   }
   debitVouchers(state, receipt, parts);

@@ -1,7 +1,7 @@
 import { capitalize } from 'es-toolkit/string/capitalize';
 import {
   calculateChargeCents,
-  calculateTipCents,
+  sumTipCents,
   type Payment,
   type PaymentPart,
 } from '@/domain/payment/payment';
@@ -128,7 +128,7 @@ export function printReceipt(
   payment: Payment,
   kind: keyof typeof RECEIPT_TITLES = 'receipt',
 ): PrintStatus {
-  const tipCents = calculateTipCents(payment.parts);
+  const tipCents = sumTipCents(payment.parts);
   return printRows(state, kind, receipt, `${RECEIPT_TITLES[kind]} ${payment.registerReceiptNo}`, [
     ...formatBillRows(state, receipt),
     ...(tipCents > 0 ? [formatAmountRow('Tip', tipCents)] : []),

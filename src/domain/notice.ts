@@ -18,6 +18,10 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
   }),
   receiptNoticeSchema.extend({ type: z.literal('order_not_printed') }),
   receiptNoticeSchema.extend({
+    type: z.literal('receipt_not_printed'),
+    registerReceiptNo: z.string(),
+  }),
+  receiptNoticeSchema.extend({
     type: z.literal('write_refused'),
     kind: writeKindSchema,
     message: z.string(),
@@ -27,6 +31,7 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     type: z.literal('outcome_indeterminate'),
     operation: pendingOpSchema,
   }),
+  /** The receipt was closed elsewhere, so the guest gets back the cash and card parts. */
   receiptNoticeSchema.extend({
     type: z.literal('payment_orphaned'),
     parts: z.array(storedPartSchema),

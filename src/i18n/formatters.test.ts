@@ -22,3 +22,10 @@ test.each([
 ])('uses for %s the decimal separator %s', (formatTag, expected) => {
   expect(createFormatters(formatTag, 'EUR').decimalSeparator).toBe(expected);
 });
+
+test.each([
+  [430_000, '¥4,300'],
+  [430_050, '¥4,300.50'],
+])('with a smallest coin of 100 cents formats %d as %s', (cents, expected) => {
+  expect(createFormatters('en-US', 'JPY', 100).formatMoney(cents)).toBe(expected);
+});

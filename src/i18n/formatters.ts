@@ -1,7 +1,10 @@
 export type Formatters = ReturnType<typeof createFormatters>;
 
-/** `formatTag` is the device's BCP 47 tag; `currency` is the register's ISO 4217 code. */
-export function createFormatters(formatTag: string, currency: string) {
+/**
+ * `formatTag` is the device's BCP 47 tag. `currency` is the register's ISO 4217 code, and
+ * cashIncrementCents its smallest coin.
+ */
+export function createFormatters(formatTag: string, currency: string, cashIncrementCents = 1) {
   function createMoneyFormatter(fractionDigitCount: number) {
     const numberFormat = new Intl.NumberFormat(formatTag, {
       style: 'currency',
@@ -13,16 +16,20 @@ export function createFormatters(formatTag: string, currency: string) {
     return (cents: number) => numberFormat.format(cents / 100 || 0).replace('-', '−');
   }
 
-  const formatMoney = createMoneyFormatter(2);
+  const formatDecimalMoney = createMoneyFormatter(2);
   const formatWholeMoney = createMoneyFormatter(0);
+  const formatShortMoney = (cents: number) =>
+    cents % 100 === 0 ? formatWholeMoney(cents) : formatDecimalMoney(cents);
   const timeFormat = new Intl.DateTimeFormat(formatTag, { hour: 'numeric', minute: '2-digit' });
 
   return {
-    formatMoney,
+    /** A currency without a coin below one unit shows no decimals that are zero: ¥4,300. */
+    formatMoney: cashIncrementCents >= 100 ? formatShortMoney : formatDecimalMoney,
+    /** Always has two decimals. */
+    formatDecimalMoney,
     /** Omits the cents of a whole amount: €20, but €20.50. */
-    formatShortMoney: (cents: number) =>
-      cents % 100 === 0 ? formatWholeMoney(cents) : formatMoney(cents),
+    formatShortMoney,
     formatTime: (timeMs: number) => timeFormat.format(timeMs),
-    decimalSeparator: formatMoney(150).includes('1,50') ? ',' : '.',
+    decimalSeparator: formatDecimalMoney(150).includes('1,50') ? ',' : '.',
   };
 }

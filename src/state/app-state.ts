@@ -4,6 +4,7 @@ import type { PairingTarget } from '@/domain/pairing/pairing-input';
 import type { NoticeEntry, SessionNotice } from '@/domain/notice';
 import type { OrderHistory } from '@/domain/catalog/order-history';
 import type { Receipt } from '@/domain/order/receipt';
+import type { UnbookedWarning } from '@/domain/payment/unbooked-warning';
 import type { PendingOp } from '@/domain/pending-op';
 import type { MalformedReceipt, StockCounts } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
@@ -90,6 +91,8 @@ export type AppState = DeviceData &
     /** Unless null, stored data is not loaded, and the app accepts no edit. */
     loadError: LoadError | null;
     localChanges: LocalChanges;
+    /** By receipt id, the warning that the waiter has accepted for this visit to Pay, Split or Move. */
+    acceptedWarnings: Record<string, UnbookedWarning>;
     history: OrderHistory;
     sessionNotices: NoticeEntry<SessionNotice>[];
     update: UpdateState;
@@ -126,6 +129,7 @@ export const INITIAL_STATE: AppState = {
   pairingAttempt: { status: 'idle' },
   loadError: null,
   localChanges: EMPTY_LOCAL_CHANGES,
+  acceptedWarnings: {},
   history: {},
   sessionNotices: [],
   update: { status: 'idle' },

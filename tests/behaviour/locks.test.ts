@@ -42,7 +42,7 @@ test('lets the lock expire after 120 s on Pay', async () => {
   await clock.advanceTime(121_000);
 
   expect(otherPhone.getTable('t-1')).toMatchObject({
-    status: 'lock_expired',
+    status: 'unbooked',
     lockedByDevice: 'Garden phone',
   });
   expect(phone.getTable('t-1').status).toBe('unfinished');
@@ -64,6 +64,43 @@ test('renews the lock when a voucher is applied', async () => {
   await clock.advanceTime(100_000);
 
   expect(otherPhone.getTable('t-1').status).toBe('locked');
+});
+
+test('holds the lock through a tip key every 9 s for 130 s, with one request in 18 s', async () => {
+  const { phone, clock, otherPhone, receiptId } = await createLockFixture();
+  phone.actions.addPaymentPart(receiptId, 'credit');
+  const partId = phone.listParts(receiptId)[0].id;
+  for (let keyIndex = 0; keyIndex < 15; keyIndex += 1) {
+    await clock.advanceTime(9000);
+    phone.actions.editPayment(receiptId, { type: 'set_tip', partId, tipCents: keyIndex });
+  }
+
+  expect(otherPhone.getTable('t-1').status).toBe('locked');
+  expect(phone.listRequests('lockReceipt')).toHaveLength(8);
+});
+
+test('takes the lock after an outage during which the waiter entered Pay', async () => {
+  const { phone, clock, operator, createReceipt, startOutage, endOutage } =
+    await createPairedFixture();
+  const receiptId = await createReceipt({ lager: 1 });
+  await startOutage(phone);
+  phone.actions.openPayment(receiptId);
+  await endOutage(phone);
+  await clock.advanceTime(100);
+
+  expect(operator.getReceipt(receiptId).state).toBe('paying');
+});
+
+test('retries a lost lock request', async () => {
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
+  const receiptId = await createReceipt({ lager: 1 });
+  phone.requestPlans.lockReceipt = { fault: 'request_dropped' };
+  phone.actions.openPayment(receiptId);
+  await clock.advanceTime(1000);
+  phone.requestPlans = {};
+  await clock.advanceTime(10_000);
+
+  expect(operator.getReceipt(receiptId).state).toBe('paying');
 });
 
 test('does not expire a lock on a device whose clock is 1 h ahead', async () => {
@@ -106,8 +143,10 @@ test('keeps the lock of a second visit when the release of the first arrives lat
 
 test('leaves no lock when a renewal arrives after the release', async () => {
   const { phone, clock, otherPhone, receiptId } = await createLockFixture();
+  await clock.advanceTime(10_000);
   phone.requestPlans.lockReceipt = { requestDelayMs: 500 };
-  phone.actions.addPaymentPart(receiptId, 'cash');
+  phone.actions.renewPaymentLock(receiptId);
+  await clock.advanceTime(1);
   phone.actions.closePayment(receiptId);
   await clock.advanceTime(1000);
 
@@ -133,5 +172,5 @@ test('finishes a payment without waiting for the lock call', async () => {
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(20);
 
-  expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
+  expect(phone.getState().localChanges.paymentResult).not.toBeNull();
 });

@@ -5,7 +5,6 @@ const REGISTER_CALLS = {
     actions.splitReceipt(receipt, [{ lineId: receipt.lines[0].id, qty: 1 }]),
   transferReceipt: (actions, receipt) => actions.transferReceipt(receipt, 't-2'),
   mergeReceipts: (actions, receipt, otherReceipt) => actions.mergeReceipts(receipt, otherReceipt),
-  openPayment: (actions, receipt) => actions.openPayment(receipt.id),
   checkVoucher: (actions, receipt) => actions.checkVoucher(receipt.id, 'GS-1'),
   finishPayment: (actions, receipt) => actions.finishPayment(receipt.id),
 };
@@ -14,7 +13,6 @@ describe.each([
   ['splitReceipt', 'sendWrite'],
   ['transferReceipt', 'sendWrite'],
   ['mergeReceipts', 'sendWrite'],
-  ['openPayment', 'lockReceipt'],
   ['checkVoucher', 'checkVoucher'],
   ['finishPayment', 'sendWrite'],
 ])('%s', (actionName, clientMethod) => {

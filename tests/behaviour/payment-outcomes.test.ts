@@ -10,7 +10,7 @@ async function createPaymentFixture() {
   phone.actions.openPayment(receiptId);
   phone.actions.addPaymentPart(receiptId, 'cash');
   const [{ id }] = phone.listParts(receiptId);
-  phone.actions.updatePaymentPart(receiptId, id, { tenderedCents: 3000 });
+  phone.actions.editPayment(receiptId, { type: 'set_tendered', partId: id, tenderedCents: 3000 });
   return { ...fixture, receiptId };
 }
 
@@ -33,9 +33,9 @@ test('shows the original number and change after a lost response and a kill', as
   phone.restartApp();
   await waitUntilSynced(phone);
 
-  expect(phone.getState().localChanges.paymentResults).toMatchObject([
-    { payment: { registerReceiptNo: 'R-0001', changeCents: 660 } },
-  ]);
+  expect(phone.getState().localChanges.paymentResult).toMatchObject({
+    payment: { registerReceiptNo: 'R-0001', changeCents: 660 },
+  });
   expect(operator.listPayments()).toHaveLength(1);
   expect(phone.listNoticeTypes()).toEqual([]);
 });
@@ -125,8 +125,10 @@ test('freezes the parts while the outcome is unknown', async () => {
   const { phone, waitForResult, receiptId } = await createPaymentFixture();
   phone.isLinkUp = false;
   await waitForResult(phone.actions.finishPayment(receiptId));
-  phone.actions.removePaymentPart(receiptId, phone.listParts(receiptId)[0].id);
-  phone.actions.discardPayment(receiptId);
+  phone.actions.editPayment(receiptId, {
+    type: 'remove_part',
+    partId: phone.listParts(receiptId)[0].id,
+  });
 
   expect(phone.listParts(receiptId)).toMatchObject(ENTERED_PARTS);
 });
@@ -144,7 +146,7 @@ test('calls resolve until the register answers, although the event shows the rec
 
   phone.requestPlans = {};
   await clock.advanceTime(16_000);
-  expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
+  expect(phone.getState().localChanges.paymentResult).not.toBeNull();
 });
 
 test('reports a payment that failed to print as paid', async () => {
@@ -152,15 +154,29 @@ test('reports a payment that failed to print as paid', async () => {
   operator.setSwitches({ hasPaper: false });
   await waitForResult(phone.actions.finishPayment(receiptId));
 
-  expect(phone.getState().localChanges.paymentResults).toMatchObject([
-    { payment: { registerReceiptNo: 'R-0001' }, printStatus: 'failed' },
-  ]);
+  expect(phone.getState().localChanges.paymentResult).toMatchObject({
+    payment: { registerReceiptNo: 'R-0001' },
+    printStatus: 'failed',
+  });
+});
+
+test('keeps a notice of a receipt that did not print when a newer result replaces it', async () => {
+  const { phone, operator, createReceipt, waitForResult, receiptId } = await createPaymentFixture();
+  operator.setSwitches({ hasPaper: false });
+  await waitForResult(phone.actions.finishPayment(receiptId));
+  operator.setSwitches({ hasPaper: true });
+  await waitForResult(phone.actions.finishPayment(await createReceipt({ 'tap-water': 1 })));
+
+  expect(phone.getState().localChanges).toMatchObject({
+    paymentResult: { payment: { registerReceiptNo: 'R-0002' } },
+    notices: [{ notice: { type: 'receipt_not_printed', registerReceiptNo: 'R-0001' } }],
+  });
 });
 
 test('deletes the stored record of a payment when its result is dismissed', async () => {
   const { phone, waitForResult, receiptId } = await createPaymentFixture();
   await waitForResult(phone.actions.finishPayment(receiptId));
-  phone.actions.dismissPaymentResult(receiptId);
+  phone.actions.dismissPaymentResult();
 
   expect(phone.services.storage.getItem('local-changes.register-1')).not.toContain('2340');
 });

@@ -1,4 +1,4 @@
-import { selectFinishBlocker } from '@/state/selectors/status-selectors';
+import { selectCanFinish, selectPayState } from '@/state/selectors/payment-selectors';
 import { createPairedFixture } from './store-fixture';
 
 const CARD_PARTS = [{ method: 'credit', amountCents: 2000 }];
@@ -17,7 +17,7 @@ test('keeps the parts and disables Finish when the total rises', async () => {
   await clock.advanceTime(100);
 
   expect(phone.listParts(receiptId)).toMatchObject(CARD_PARTS);
-  expect(selectFinishBlocker(phone.getState(), receiptId)).toBe('underpaid');
+  expect(selectCanFinish(phone.getState(), receiptId)).toBe(false);
 });
 
 test('keeps the parts and disables Finish when the total falls', async () => {
@@ -26,7 +26,7 @@ test('keeps the parts and disables Finish when the total falls', async () => {
   await clock.advanceTime(100);
 
   expect(phone.listParts(receiptId)).toMatchObject(CARD_PARTS);
-  expect(selectFinishBlocker(phone.getState(), receiptId)).toBe('overpaid');
+  expect(selectCanFinish(phone.getState(), receiptId)).toBe(false);
 });
 
 test('keeps the parts when Finish results in a conflict', async () => {
@@ -57,20 +57,22 @@ test('keeps a notice with the card amount, across a restart, when the receipt cl
 });
 
 test('books one of two simultaneous payments, and reports the parts of the other', async () => {
-  const { phone, operator, pairPhone, waitForResult, receiptId } = await createCardPartFixture();
+  const { phone, operator, pairPhone, createReceipt, waitForResult } = await createPairedFixture();
   const otherPhone = await pairPhone();
+  const receiptId = await createReceipt({ strudel: 4 });
+  phone.actions.addPaymentPart(receiptId, 'credit');
   otherPhone.actions.addPaymentPart(receiptId, 'cash');
   void otherPhone.actions.finishPayment(receiptId);
   await waitForResult(phone.actions.finishPayment(receiptId));
 
   expect(operator.listPayments()).toMatchObject([{ parts: [{ method: 'cash' }] }]);
   expect(phone.getState().localChanges).toMatchObject({
-    paymentResults: [],
+    paymentResult: null,
     notices: [{ notice: { type: 'payment_orphaned', parts: CARD_PARTS } }],
   });
 });
 
-test('keeps a prefilled cash part on leaving Pay after its Finish was aborted', async () => {
+test('keeps a cash part as collected after its Finish was aborted', async () => {
   const { phone, createReceipt, waitUntilSynced } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.addPaymentPart(receiptId, 'cash');
@@ -79,7 +81,9 @@ test('keeps a prefilled cash part on leaving Pay after its Finish was aborted', 
   await waitUntilSynced(phone);
   phone.actions.closePayment(receiptId);
 
-  expect(phone.listParts(receiptId)).toMatchObject([{ method: 'cash', amountCents: 450 }]);
+  expect(phone.listParts(receiptId)).toMatchObject([
+    { method: 'cash', amountCents: 450, status: 'collected' },
+  ]);
 });
 
 test('does not treat a receipt as closed before the first snapshot after a restart', async () => {
@@ -107,7 +111,7 @@ test('does not send a payment for a negative total', async () => {
   const { phone, createReceipt, waitForResult } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1, 'deposit-return': 3 });
 
-  expect(selectFinishBlocker(phone.getState(), receiptId)).toBe('negative_total');
+  expect(selectPayState(phone.getState(), receiptId).status).toBe('negative_total');
   expect(await waitForResult(phone.actions.finishPayment(receiptId))).toBe('not_sent');
 });
 

@@ -27,10 +27,8 @@ function failReads(storage, key, failureCount = Infinity) {
   return () => spy.mockImplementation((requestedKey) => storage.values.get(requestedKey) ?? null);
 }
 
-function listReceiptNumbers(phone) {
-  return phone
-    .getState()
-    .localChanges.paymentResults.map(({ payment }) => payment.registerReceiptNo);
+function getReceiptNumber(phone) {
+  return phone.getState().localChanges.paymentResult?.payment.registerReceiptNo;
 }
 
 test('resolves a pending payment after one failed read, a product tap and a restart', async () => {
@@ -41,7 +39,7 @@ test('resolves a pending payment after one failed read, a product tap and a rest
   phone.restartApp();
   await waitUntilSynced(phone);
 
-  expect(listReceiptNumbers(phone)).toEqual(['R-0001']);
+  expect(getReceiptNumber(phone)).toBe('R-0001');
 });
 
 test.each([
@@ -56,7 +54,7 @@ test.each([
   endFailures();
   await clock.advanceTime(3000);
 
-  expect(listReceiptNumbers(phone)).toEqual(['R-0001']);
+  expect(getReceiptNumber(phone)).toBe('R-0001');
 });
 
 test('reports a lasting read failure with its cause', async () => {

@@ -1,13 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { getFinishButton, renderPay } from '@tests/support/pay-driver';
-import { pressControl } from '@tests/support/user';
+import { openTable, pressControl } from '@tests/support/user';
 
 beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());
 
 test('replaces Finish with a disabled button until the register answers', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
-  network.deferRequests(/payment$/);
+  network.deferRequests(/\/payment$/);
 
   await pressControl('Finish · €23.40');
 
@@ -38,7 +39,7 @@ test('never reports its own payment as made on another device', async () => {
 
 test('returns to Rooms when an unknown outcome resolves to paid', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
-  network.disableLinkAfter(/payment$/);
+  network.disableLinkAfter(/\/payment$/);
   await pressControl('Finish · €23.40');
   await screen.findByText('Checking the payment');
   expect(screen.getByLabelText('Debit €23.40')).toBeOnTheScreen();
@@ -79,11 +80,30 @@ test('keeps a card part and shows the excess when the total falls', async () => 
   expect(getFinishButton()).toBeDisabled();
 });
 
-test('names the amount to check on the terminal when the receipt is paid elsewhere', async () => {
+test('names the refund when the receipt is paid elsewhere', async () => {
   const { operator, receipt } = await renderPay('€23.40', 'Debit');
 
   operator.payReceipt(receipt.id);
 
   expect(await screen.findByText('This receipt has already been paid.')).toBeOnTheScreen();
-  expect(await screen.findByText(/^Check €23.40 on the card terminal/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Refund €23.40 if the guest has paid/)).toBeOnTheScreen();
+});
+
+test('shows no old result after a newer one has been dismissed', async () => {
+  const { operator } = await renderPay('€23.40', 'Cash');
+  operator.createReceipt('t-3', [{ productId: 'lager', qty: 1 }]);
+  await pressControl('€50 €26.60 back');
+  await pressControl('Finish · €23.40');
+  await screen.findByText('Table 2 is paid');
+  // Like the bar of an unsent order, a link leaves Rooms without dismissing the result.
+  await act(() => router.navigate('/table/t-3'));
+  await pressControl('Debit');
+  await pressControl('Finish · €4.50');
+  await screen.findByText('Table 3 is paid');
+
+  await openTable('4');
+  await pressControl('Back');
+
+  await screen.findByRole('button', { name: 'Table 2, Free' });
+  expect(screen.queryByText(/is paid$/)).not.toBeOnTheScreen();
 });

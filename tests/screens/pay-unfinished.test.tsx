@@ -1,47 +1,71 @@
 import { screen } from '@testing-library/react-native';
-import { renderPay } from '@tests/support/pay-driver';
-import { openTable, pressControl } from '@tests/support/user';
+import { renderPay, renderTable } from '@tests/support/pay-driver';
+import { pressControl } from '@tests/support/user';
+
+const WARNING = 'Bar phone may have collected €23.40';
 
 async function exitWithChargedCard() {
-  const app = await renderPay('€23.40', 'Debit');
+  await renderPay('€23.40', 'Debit');
   await pressControl('Back');
-  await pressControl('Charged, finish later');
+  await pressControl('Yes, finish later');
   await screen.findByText('Pay with');
+}
+
+/** Shows Table after another device has left Pay with a debit part. */
+async function renderWarning() {
+  const app = await renderTable('€23.40');
+  const { actions } = await app.connectOtherDevice();
+  actions.addPaymentPart(app.receipt.id, 'debit');
+  await screen.findByText(WARNING);
   return app;
 }
 
-test('continues an unfinished payment from Table', async () => {
-  await exitWithChargedCard();
+describe('on the device that collected', () => {
+  test('a method tap on Table does not replace the charged card', async () => {
+    await exitWithChargedCard();
 
-  await pressControl('Continue the payment');
+    await pressControl('Cash');
 
-  expect(await screen.findByLabelText('Remove Debit €23.40')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Already collected €23.40')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Remove Cash/)).not.toBeOnTheScreen();
+  });
+
+  test.each(['Split', 'Move'])('%s leads to the unfinished payment', async (action) => {
+    await exitWithChargedCard();
+
+    await pressControl(action);
+    await screen.findByText('Finish the payment first');
+    await pressControl('Continue the payment');
+
+    expect(await screen.findByLabelText('Remove Debit €23.40')).toBeOnTheScreen();
+  });
 });
 
-test('does not replace a charged card part with another method', async () => {
-  await exitWithChargedCard();
-  await pressControl('Continue the payment');
-  await screen.findByText('Amount due');
+describe('on another device', () => {
+  test.each(['Debit', 'Split', 'Move'])('%s asks first', async (action) => {
+    await renderWarning();
 
-  await pressControl('Cash');
+    await pressControl(action);
 
-  expect(screen.getByLabelText('Remove Debit €23.40')).toBeOnTheScreen();
-});
+    expect(await screen.findByRole('heading', { name: WARNING })).toBeOnTheScreen();
+  });
 
-test('says why the method tapped on Table was not added', async () => {
-  await exitWithChargedCard();
+  test('letting the first device finish adds no part and takes no lock', async () => {
+    const { network } = await renderWarning();
 
-  await pressControl('Cash');
+    await pressControl('Debit');
+    await pressControl('Let Bar phone finish');
 
-  expect(await screen.findByText(/^Nothing is left to pay/)).toBeOnTheScreen();
-});
+    await screen.findByText('Pay with');
+    expect(network.requests).not.toContainEqual(expect.stringMatching(/^PUT/));
+  });
 
-test('does not merge a receipt that has a charged card part', async () => {
-  const { operator } = await exitWithChargedCard();
-  operator.createReceipt('t-3', [{ productId: 'tea', qty: 1 }]);
+  test('going on applies the tapped method', async () => {
+    await renderWarning();
 
-  await pressControl('Move');
-  await openTable('3');
+    await pressControl('Debit');
+    await pressControl('Go on, Bar phone refunds it');
 
-  expect(await screen.findByRole('button', { name: /^Merge into/ })).toBeDisabled();
+    expect(await screen.findByLabelText('Card terminal €23.40')).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import { Session } from 'node:inspector/promises';
 import path from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addLager, renderAddItems } from '@tests/support/order-driver';
+import { enterAmount, renderPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { createTimerlessClock } from '@tests/support/timerless-clock';
 import { openTable, pressControl } from '@tests/support/user';
@@ -67,6 +68,16 @@ test('renders one row for a split move', async () => {
   const renderCounts = await countRenders(() => pressControl(/^Espresso/));
 
   expect(renderCounts.SplitRow).toBe(1);
+});
+
+test('renders no key of the keypad for a key press', async () => {
+  await renderPay('€23.40', 'Cash', { services: { clock } });
+  await enterAmount('Given €23.40', '5');
+
+  const renderCounts = await countRenders(() => pressControl('0'));
+
+  expect(renderCounts).toHaveProperty('FigureCard');
+  expect(renderCounts).not.toHaveProperty('Key');
 });
 
 test('renders no component for a heartbeat', async () => {

@@ -31,9 +31,9 @@ test('sends an order for a free table with one request', async () => {
   expect(network.requests).toEqual([expect.stringMatching(/^POST .*\/lines$/)]);
 });
 
-test('pays with one request beside the lock request, which is held', async () => {
+test('pays with one request beside the lock and the unbooked sum, which are deferred', async () => {
   const { network } = await renderTable('€23.40', { services });
-  const releaseRequests = network.deferRequests(/locks/);
+  const releaseRequests = network.deferRequests(/locks|unbooked/);
   network.requests.length = 0;
 
   await pressControl('Debit');
@@ -41,7 +41,7 @@ test('pays with one request beside the lock request, which is held', async () =>
   await screen.findByText('Table 2 is paid');
   releaseRequests();
 
-  expect(network.requests.filter((request) => !request.includes('/locks/'))).toEqual([
+  expect(network.requests.filter((request) => !/locks|unbooked/.test(request))).toEqual([
     expect.stringMatching(/^POST .*\/payment$/),
   ]);
 });

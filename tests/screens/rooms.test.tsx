@@ -78,13 +78,13 @@ test('clears the payment result when another table is opened', async () => {
   expect(screen.queryByText('Table 2 is paid')).toBeNull();
 });
 
-test('keeps the result of a receipt that was not printed when another table is opened', async () => {
+test('keeps a notice of a receipt that was not printed when another table is opened', async () => {
   const { operator } = await renderApp({ prepareRegister: orderLager });
   operator.setSwitches({ hasPaper: false });
 
   await payAndOpenAnotherTable();
 
-  expect(screen.getByText(/^Receipt R-0001 not printed/)).toBeOnTheScreen();
+  expect(await screen.findByText(/receipt R-0001 not printed$/)).toBeOnTheScreen();
 });
 
 test('leads back from an unknown route', async () => {

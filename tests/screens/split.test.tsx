@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { renderTable } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl, longPressControl } from '@tests/support/user';
 
@@ -69,4 +70,14 @@ test('leads from one guest’s payment to splitting the remaining receipt', asyn
   await pressControl('Split next');
 
   expect(await screen.findByRole('button', { name: 'Pay all · €13.50' })).toBeOnTheScreen();
+});
+
+test('refuses to move the beer away from its deposit return, and says why', async () => {
+  await renderTable('€7.00');
+  await pressControl('Split');
+
+  await longPressControl(/^Lager/);
+
+  expect(screen.getByText(/^Neither receipt may be negative/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });

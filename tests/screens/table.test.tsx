@@ -79,5 +79,5 @@ test('says to ask the device whose lock has expired', async () => {
 
   registerClock.getTimeMs = () => Date.now() + 121_000;
 
-  expect(await screen.findByText('Payment was started on Bar phone, ask first')).toBeOnTheScreen();
+  expect(await screen.findByText('Bar phone started a payment')).toBeOnTheScreen();
 });

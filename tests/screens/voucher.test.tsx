@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { addLager } from '@tests/support/order-driver';
-import { checkVoucher, enterAmount, renderPay } from '@tests/support/pay-driver';
+import { checkVoucher, enterAmount, renderPay, waitForPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
 
@@ -16,7 +16,7 @@ const renderVoucher = (total, options) => renderPay(total, 'Voucher', { vouchers
 async function applyVoucher(code, amount) {
   await checkVoucher(code);
   await pressControl(`Apply ${amount}`);
-  await screen.findByText('Amount due');
+  await waitForPay();
 }
 
 test('checks a code once although the camera reports it in every frame', async () => {
@@ -51,7 +51,7 @@ test('shows a leftover balance, and never as change', async () => {
 
   await applyVoucher('GS-50', '€15.00');
 
-  expect(screen.getByText('GS-50 · €35.00 stays on the voucher')).toBeOnTheScreen();
+  expect(screen.getByText('€35.00 stays on it')).toBeOnTheScreen();
   expect(screen.queryByText('Change')).not.toBeOnTheScreen();
 });
 
@@ -73,6 +73,60 @@ test('rejects a typed amount above the balance', async () => {
 
   expect(await screen.findByText('Too much: this voucher covers €10.00')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+});
+
+test('asks the register again when an applied voucher is raised', async () => {
+  await renderPay('€18.00', 'Cash', {
+    vouchers: [{ code: 'GS-44', kind: 'multi', balanceCents: 4450 }],
+  });
+  await enterAmount('Amount €18.00', '10');
+  await pressControl('Voucher');
+  await applyVoucher('GS-44', '€8.00');
+  await pressControl('Remove Cash €10.00');
+  await pressControl('Refund €10.00');
+
+  await enterAmount('Amount €8.00', '18');
+
+  expect(await screen.findByText('At most €18.00')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Finish · €18.00' })).toBeEnabled();
+});
+
+test('does not raise a single-purpose voucher above its items', async () => {
+  await renderVoucher('€30.00');
+  await applyVoucher('FOOD-20', '€12.00');
+
+  await enterAmount('Amount €12.00', '13');
+
+  expect(await screen.findByText('Too much: this voucher covers €12.00')).toBeOnTheScreen();
+});
+
+test('books a cash tip beside a voucher that covers the total', async () => {
+  const { operator } = await renderVoucher('€20.00');
+  await applyVoucher('GS-50', '€20.00');
+
+  await pressControl('Cash');
+  await pressControl('€2 €2 tip');
+  await pressControl('Finish · €22.00');
+
+  await screen.findByText('Table 2 is paid');
+  expect(operator.listPayments()[0].parts[1]).toEqual({
+    method: 'cash',
+    amountCents: 0,
+    tipCents: 200,
+  });
+});
+
+test('shows the guest what the vouchers leave to pay', async () => {
+  await renderVoucher('€27.90', {
+    vouchers: [...vouchers, { code: 'GS-5', kind: 'multi', balanceCents: 550 }],
+  });
+  await applyVoucher('GS-10', '€10.00');
+  await pressControl('Voucher');
+  await applyVoucher('GS-5', '€5.50');
+
+  await pressControl('Show guest');
+
+  expect(await screen.findByLabelText('To pay €12.40')).toBeOnTheScreen();
 });
 
 test('debits several vouchers with one payment', async () => {

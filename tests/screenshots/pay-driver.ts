@@ -22,6 +22,13 @@ export function createPayDriver(driver) {
       await clickControlStartingWith(t(`payment.fields.${field}`));
       await typeDigits(digits);
     },
+    async applyVoucher(balanceCents) {
+      const code = operator.issueVoucher({ kind: 'multi', balanceCents });
+      await selectMethod('voucher');
+      await page.getByLabel(t('payment.voucher.code')).fill(code);
+      await clickControl(t('payment.voucher.check'));
+      await clickControl(new RegExp(t('payment.voucher.applyAmount', { amount: '.+' })));
+    },
     clickKey: (cents) =>
       clickControl(new RegExp(`^${formatShortMoney(cents).replace(/\s/g, '\\s')}\\s`)),
     clickFinish: () => clickControlStartingWith(t('payment.finish')),

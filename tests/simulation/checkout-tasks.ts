@@ -1,4 +1,10 @@
-import { selectCanCheckOut, selectFinishBlocker } from '@/state/selectors/status-selectors';
+import { findPaymentError } from '@/domain/payment/payment';
+import {
+  selectHasPaymentParts,
+  selectPayState,
+  selectUnacceptedWarning,
+} from '@/state/selectors/payment-selectors';
+import { selectCanCheckOut, selectLockStatus } from '@/state/selectors/status-selectors';
 import { expandWeights } from './random';
 
 const DIRECT_METHODS = ['cash', 'debit', 'credit'];
@@ -16,9 +22,28 @@ async function startCheckout(waiter, receiptId = waiter.drawReceipt()?.id) {
   return outcome === 'confirmed' ? receipt : undefined;
 }
 
+/** Answers the question about another device's unbooked sum. Returns true to go on. */
+function answerWarning({ app, random, simulation, callAction }, receiptId) {
+  const warning = selectUnacceptedWarning(app.getState(), receiptId);
+  if (!warning) return true;
+  if (!random.drawBoolean(0.3)) return false;
+  simulation.guestOracle.recordAcceptedWarning(receiptId);
+  callAction('acceptWarning', receiptId, warning);
+  return true;
+}
+
+/** Resolves with a receipt that the gate of Split and Move lets through. */
+async function startSplitOrMove(waiter) {
+  const receipt = await startCheckout(waiter);
+  if (!receipt || selectHasPaymentParts(waiter.app.getState(), receipt.id)) return undefined;
+  const isAllowed = answerWarning(waiter, receipt.id);
+  waiter.app.actions.resetWarning(receipt.id);
+  return isAllowed ? receipt : undefined;
+}
+
 export async function splitReceipt(waiter) {
   const { random, callAction } = waiter;
-  const receipt = await startCheckout(waiter);
+  const receipt = await startSplitOrMove(waiter);
   if (!receipt) return;
   const lines = receipt.lines
     .map(({ id, qty }) => ({ lineId: id, qty: random.drawInteger(0, qty) }))
@@ -29,14 +54,14 @@ export async function splitReceipt(waiter) {
 }
 
 export async function transferReceipt(waiter) {
-  const receipt = await startCheckout(waiter);
+  const receipt = await startSplitOrMove(waiter);
   if (!receipt) return;
   const tableId = waiter.random.drawItem(waiter.simulation.tableIds);
   await waiter.pressButton(() => waiter.callAction('transferReceipt', receipt, tableId));
 }
 
 export async function mergeReceipts(waiter) {
-  const source = await startCheckout(waiter);
+  const source = await startSplitOrMove(waiter);
   const target = waiter.drawReceipt();
   if (!source || !target || source.id === target.id) return;
   await waiter.pressButton(() => waiter.callAction('mergeReceipts', source, target));
@@ -46,35 +71,84 @@ function listParts({ app }, receiptId) {
   return app.getState().localChanges.paymentDrafts[receiptId]?.parts ?? [];
 }
 
-async function editParts(waiter, actionName, receiptId, ...parameters) {
+function findUncollectedPart(waiter, receiptId) {
+  return listParts(waiter, receiptId).find(({ status }) => status === 'uncollected');
+}
+
+/** Returns null unless Pay shows its form and nothing blocks Finish except, perhaps, the parts. */
+function getEditablePayment({ app }, receiptId) {
+  const payState = selectPayState(app.getState(), receiptId);
+  return payState.status === 'editing' && !payState.blocker ? payState.payment : null;
+}
+
+function getPaymentError(waiter, receiptId) {
+  const payment = getEditablePayment(waiter, receiptId);
+  return payment && findPaymentError(payment.terms.totalCents, payment.draft.parts);
+}
+
+function editParts(waiter, actionName, receiptId, ...parameters) {
   waiter.paymentOracle.recordPartEdit(receiptId);
   waiter.callAction(actionName, receiptId, ...parameters);
-  await waiter.waitForNextTap();
 }
 
-function addPart(waiter, receiptId) {
-  return editParts(waiter, 'addPaymentPart', receiptId, waiter.random.drawItem(DIRECT_METHODS));
+/**
+ * Records that the guest pays the uncollected part. A guest deals with one waiter at a time: the
+ * one who holds the lock. A waiter whose phone says that it cannot save takes no money.
+ */
+function takeMoney(waiter, receiptId) {
+  const { app, simulation } = waiter;
+  const state = app.getState();
+  const part = findUncollectedPart(waiter, receiptId);
+  const payment = getEditablePayment(waiter, receiptId);
+  const registerReceipt = simulation.register.operator.getReceipt(receiptId);
+  const hasLock =
+    selectLockStatus(state, receiptId) === 'own' &&
+    registerReceipt?.state === 'paying' &&
+    registerReceipt.lock.deviceId === state.pairing.connection.id;
+  const isSaved = state.sessionNotices.every(
+    ({ notice }) => notice.type !== 'storage_write_failed',
+  );
+  if (!part || !payment || !hasLock || !isSaved || !app.isActive()) return;
+  simulation.incrementCount('operations', 'handover');
+  simulation.guestOracle.recordHandover(payment.receipt, part);
 }
 
+async function addPart(waiter, receiptId) {
+  editParts(waiter, 'addPaymentPart', receiptId, waiter.random.drawItem(DIRECT_METHODS));
+  takeMoney(waiter, receiptId);
+}
+
+/** A new guestCount would change the uncollected part, which the guest has paid. */
 async function addShare(waiter, receiptId) {
-  await editParts(waiter, 'setGuestCount', receiptId, waiter.random.drawInteger(2, 3));
+  if (!findUncollectedPart(waiter, receiptId)) {
+    const guestCount = waiter.random.drawInteger(2, 3);
+    editParts(waiter, 'editPayment', receiptId, { type: 'set_guest_count', guestCount });
+  }
   await addPart(waiter, receiptId);
 }
 
 async function addVoucher(waiter, receiptId) {
   const result = await waiter.callAction('checkVoucher', receiptId, waiter.simulation.voucherCode);
   await waiter.waitForNextTap();
-  if (!result.value?.valid) return;
+  if (!result.value?.valid || getPaymentError(waiter, receiptId) !== 'underpaid') return;
   const { code, applicableCents: amountCents, balanceCents } = result.value;
-  await editParts(waiter, 'applyVoucher', receiptId, { code, amountCents, balanceCents });
+  editParts(waiter, 'applyVoucher', receiptId, { code, amountCents, balanceCents });
 }
 
-async function addTip(waiter, receiptId) {
-  const part = listParts(waiter, receiptId).find(({ method }) => method !== 'voucher');
+function addTip(waiter, receiptId) {
+  const part = findUncollectedPart(waiter, receiptId);
   if (!part) return;
+  const partId = part.id;
   const tipCents = waiter.random.drawInteger(10, 500);
-  const tenderedCents = part.method === 'cash' ? part.amountCents + 1000 : undefined;
-  await editParts(waiter, 'updatePaymentPart', receiptId, part.id, { tipCents, tenderedCents });
+  const tenderedCents = part.amountCents + 1000;
+  editParts(waiter, 'editPayment', receiptId, { type: 'set_tip', partId, tipCents });
+  editParts(waiter, 'editPayment', receiptId, { type: 'set_tendered', partId, tenderedCents });
+}
+
+function refundFirstPart(waiter, receiptId) {
+  const [part] = listParts(waiter, receiptId);
+  waiter.simulation.guestOracle.recordRefund(part);
+  editParts(waiter, 'editPayment', receiptId, { type: 'remove_part', partId: part.id });
 }
 
 const PART_ENTRIES = expandWeights([
@@ -85,15 +159,19 @@ const PART_ENTRIES = expandWeights([
 
 /** Adds and removes parts until they cover the total, or Finish is disabled for another reason. */
 async function enterParts(waiter, receiptId) {
-  const blocker = selectFinishBlocker(waiter.app.getState(), receiptId);
-  if (blocker === 'underpaid') {
-    await waiter.random.drawItem(PART_ENTRIES)(waiter, receiptId);
-  } else if (blocker === 'overpaid') {
-    await editParts(waiter, 'removePaymentPart', receiptId, listParts(waiter, receiptId)[0].id);
-  } else {
-    return;
-  }
+  const error = getPaymentError(waiter, receiptId);
+  if (error === 'underpaid') await waiter.random.drawItem(PART_ENTRIES)(waiter, receiptId);
+  else if (error === 'overpaid') refundFirstPart(waiter, receiptId);
+  else return;
+  await waiter.waitForNextTap();
   await enterParts(waiter, receiptId);
+}
+
+/** Answers the question on leaving Pay: the guest has paid the uncollected part. */
+function closePay(waiter, receiptId) {
+  const part = findUncollectedPart(waiter, receiptId);
+  if (part) waiter.callAction('editPayment', receiptId, { type: 'collect_part', partId: part.id });
+  waiter.callAction('closePayment', receiptId);
 }
 
 async function waitForSlowTerminal({ app: { clock }, waitForNextTap }) {
@@ -108,16 +186,18 @@ export async function payReceipt(waiter, requestedReceiptId) {
   callAction('openPayment', receiptId);
   let outcome;
   do {
+    await waiter.waitForNextTap();
+    if (!answerWarning(waiter, receiptId)) break;
     await enterParts(waiter, receiptId);
-    if (random.drawBoolean(0.2)) await addTip(waiter, receiptId);
+    if (random.drawBoolean(0.2)) addTip(waiter, receiptId);
     if (simulation.drawFault('slow_card_terminal', 0.02)) await waitForSlowTerminal(waiter);
-    if (random.drawBoolean(0.05)) break;
+    if (random.drawBoolean(0.1)) break;
     outcome = await waiter.pressButton(() => {
       waiter.paymentOracle.recordFinishTap(receiptId);
       return callAction('finishPayment', receiptId);
     });
-    await waiter.waitForNextTap();
   } while (outcome !== 'confirmed' && random.drawBoolean(0.6));
-  callAction('closePayment', receiptId);
+  await waiter.waitForNextTap();
+  closePay(waiter, receiptId);
   void callAction('autoSendDraft', receiptId);
 }

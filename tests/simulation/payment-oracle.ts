@@ -44,7 +44,7 @@ export function createPaymentOracle(clock, reportViolation) {
     },
 
     checkState({ localChanges }) {
-      for (const { payment } of localChanges.paymentResults) checkResult(payment);
+      if (localChanges.paymentResult) checkResult(localChanges.paymentResult.payment);
       for (const { id, notice } of localChanges.notices) {
         if (notice.type !== 'payment_orphaned' && notice.operation?.kind !== 'pay') continue;
         unreportedKeys.delete(id);

@@ -3,6 +3,7 @@ import { createIdSequence } from '@dev/fakes/id-sequence';
 import { createBasicRegister } from '@tests/support/basic-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { injectFault, MAX_FAULT_DURATION_MS } from './faults';
+import { createGuestOracle } from './guest-oracle';
 import { createPhone } from './phone';
 import { createRandom } from './random';
 import { issueVoucher, performRegisterAction } from './register-actions';
@@ -49,6 +50,7 @@ function createSimulation(seed) {
     incrementCount,
     reportViolation,
     registerOracle: createRegisterOracle(register.operator, reportViolation),
+    guestOracle: createGuestOracle(reportViolation),
     tableIds: ['t-1', 't-2', 't-3', 't-4'],
     sentKeys: new Set(),
     voucherCode: null,

@@ -46,11 +46,12 @@ export async function runWaiter({ simulation, app, unitOracle, paymentOracle }) 
     const state = app.getState();
     unitOracle.checkState(state);
     paymentOracle.checkState(state);
-    const [result] = state.localChanges.paymentResults;
+    simulation.guestOracle.recordRefundNotices(state);
+    const result = state.localChanges.paymentResult;
     const [entry] = [...state.localChanges.notices, ...state.sessionNotices];
     if (random.drawBoolean(0.5)) return;
     if (result) {
-      app.actions.dismissPaymentResult(result.payment.receiptId);
+      app.actions.dismissPaymentResult();
     } else if (entry) {
       simulation.incrementCount('notices', entry.notice.type);
       app.actions.dismissNotice(entry.id);

@@ -6,14 +6,20 @@ import { openTable, pressControl, typeText } from './user';
 const ITEMS_BY_TOTAL = {
   '−€1.50': { lager: 1, 'deposit-return': 3 },
   '€0.00': { 'tap-water': 1 },
+  // €9.00 of beer and a deposit return of €2.00.
+  '€7.00': { lager: 2, 'deposit-return': 1 },
   '€10.00': { sausages: 1 },
   '€15.00': { kielbasa: 1 },
+  '€18.00': { lager: 4 },
   '€18.20': { kielbasa: 1, espresso: 1 },
   '€20.00': { strudel: 4 },
   '€23.40': { schnitzel: 1, lager: 1 },
   '€25.00': { strudel: 5 },
+  '€27.90': { schnitzel: 1, lager: 2 },
   // €12.00 of food and €18.00 of drinks.
   '€30.00': { burger: 1, lager: 4 },
+  '€39.90': { schnitzel: 1, burger: 1, lager: 2 },
+  '€60.00': { burger: 5 },
 };
 
 /** Renders the app on table 2, which has one receipt of `total`. `vouchers` are issued first. */
@@ -33,11 +39,15 @@ export async function renderTable(total, { vouchers = [], ...appOptions } = {}) 
   return { ...app, receipt: app.operator.listReceipts()[0] };
 }
 
+export function waitForPay() {
+  return screen.findByLabelText(/^Remaining/);
+}
+
 /** Opens Pay through the method button on Table. */
 export async function renderPay(total, method, options) {
   const app = await renderTable(total, options);
   await pressControl(method);
-  await screen.findByText(method === 'Voucher' ? 'Voucher code' : 'Amount due');
+  await (method === 'Voucher' ? screen.findByText('Voucher code') : waitForPay());
   return app;
 }
 

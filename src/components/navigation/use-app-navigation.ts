@@ -13,13 +13,24 @@ function getTableHref(tableId: string) {
   return { pathname: '/table/[tableId]', params: { tableId } };
 }
 
+/** The latest checkout that was pressed on each screen, which is the key. */
+const checkoutsByScreen = new WeakMap<object, object>();
+
 /** `navigate` reuses an equal top screen, so a double tap opens a screen once. */
 export function useAppNavigation() {
   const router = useRouter();
   const navigation = useNavigation();
   const { flushDraft } = useActions();
 
+  /** Returns a check for after an await: no later checkout was pressed, and the screen is focused. */
+  function beginCheckout(): () => boolean {
+    const checkout = {};
+    checkoutsByScreen.set(navigation, checkout);
+    return () => checkoutsByScreen.get(navigation) === checkout && navigation.isFocused();
+  }
+
   return {
+    beginCheckout,
     /** Check this after an await: the waiter may have left the screen meanwhile. */
     isFocused: () => navigation.isFocused(),
     goBack: () => router.back(),
@@ -36,8 +47,9 @@ export function useAppNavigation() {
     /** Sends the draft first. If changes remain unsent, it opens Receipt instead of `screen`. */
     async openAfterSending(params: ReceiptParams, screen: 'split' | 'pay' | 'transfer') {
       const { receiptId } = params;
+      const isCurrent = beginCheckout();
       const isSent = (await flushDraft(receiptId)) === 'confirmed';
-      if (!navigation.isFocused()) return;
+      if (!isCurrent()) return;
       router.navigate(isSent ? getReceiptHref(params, screen) : getReceiptHref({ receiptId }));
     },
   };

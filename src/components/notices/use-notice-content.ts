@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';
@@ -10,10 +9,11 @@ import { match } from 'ts-pattern';
 import { countDraftUnits } from '@/domain/order/draft';
 import type { NoticeEntry } from '@/domain/notice';
 import { listChangeLines } from '@/domain/order/order';
-import { calculateChargeCents, isCardPart, type PaymentPart } from '@/domain/payment/payment';
+import { sumChargeCents, type PaymentPart } from '@/domain/payment/payment';
 import type { PendingOp } from '@/domain/pending-op';
 import { MAX_QTY } from '@/domain/primitives';
 import type { BannerContent } from '@/ui/banner';
+import { formatPart } from '@/components/payment/payment-labels';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 
@@ -33,19 +33,14 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
   const table = useTableTitle('tableId' in notice ? notice.tableId : '');
 
   function describeParts(parts: PaymentPart[]) {
-    return parts
-      .map(
-        (part) =>
-          `${t(`common.methods.${part.method}`)} ${formatMoney(calculateChargeCents(part))}`,
-      )
-      .join(', ');
+    return parts.map((part) => formatPart(t, formatMoney, part)).join(', ');
   }
 
   function describeOrphanedParts(parts: PaymentPart[]) {
-    const cardCents = sumBy(parts.filter(isCardPart), calculateChargeCents);
+    const refundCents = sumChargeCents(parts.filter(({ method }) => method !== 'voucher'));
     const partList = t('notices.orphanedParts', { parts: describeParts(parts) });
-    if (cardCents === 0) return partList;
-    return `${t('notices.orphanedCard', { amount: formatMoney(cardCents) })} ${partList}`;
+    if (refundCents === 0) return partList;
+    return `${t('notices.orphanedRefund', { amount: formatMoney(refundCents) })} ${partList}`;
   }
 
   function describeOperation(operation: PendingOp) {
@@ -80,6 +75,13 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
     .with({ type: 'qty_limit' }, () => createWarning(t('notices.qtyLimit', { max: MAX_QTY })))
     .with({ type: 'order_not_printed' }, () =>
       createWarning(t('notices.notPrinted'), table, Printer),
+    )
+    .with({ type: 'receipt_not_printed' }, ({ registerReceiptNo: number }) =>
+      createWarning(
+        t('notices.receiptNotPrinted', { table, number }),
+        t('notices.receiptNotPrintedMessage'),
+        Printer,
+      ),
     )
     .with({ type: 'register_reset' }, () =>
       createWarning(t('notices.registerReset'), t('notices.registerResetMessage')),

@@ -1,19 +1,16 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import { hasChanges } from '@/domain/order/draft';
 import { listChangeLines } from '@/domain/order/order';
-import { calculateChargeCents } from '@/domain/payment/payment';
+import { sumChargeCents } from '@/domain/payment/payment';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 
 /** Returns one text for each record in `localChanges` that the register does not have. */
 export function useUnsentDataDescriptions(): string[] {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { drafts, operations, paymentDrafts, paymentResults, notices } = useAppState(
-    (state) => state.localChanges,
-  );
+  const { drafts, operations, paymentDrafts, notices } = useAppState((state) => state.localChanges);
   const { tablesById } = useAppState(selectCatalogIndex);
 
   /** After a revocation the catalog is deleted, and `text` stands alone. */
@@ -33,14 +30,8 @@ export function useUnsentDataDescriptions(): string[] {
     ...Object.values(paymentDrafts)
       .filter(({ parts }) => parts.length > 0)
       .map((draft) => {
-        const amount = formatMoney(sumBy(draft.parts, calculateChargeCents));
+        const amount = formatMoney(sumChargeCents(draft.parts));
         return addTableTitle(draft, t('settings.unsentData.parts', { amount }));
-      }),
-    ...paymentResults
-      .filter(({ printStatus }) => printStatus === 'failed')
-      .map((result) => {
-        const number = result.payment.registerReceiptNo;
-        return addTableTitle(result, t('settings.unsentData.notPrinted', { number }));
       }),
     ...(notices.length > 0 ? [t('settings.unsentData.notices', { count: notices.length })] : []),
   ];

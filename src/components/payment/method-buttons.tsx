@@ -10,36 +10,38 @@ import { Touchable } from '@/ui/touchable';
 import { METHOD_ICONS } from './method-icons';
 
 type MethodButtonsProps = {
-  tone: 'success' | 'surface';
+  /** The method of the part that is being entered. */
+  currentMethod?: PaymentMethod;
   isDisabled?: boolean;
   onSelect(method: PaymentMethod): void;
 };
 
-export function MethodButtons({ tone, isDisabled = false, onSelect }: MethodButtonsProps) {
+export function MethodButtons({ currentMethod, isDisabled = false, onSelect }: MethodButtonsProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { background, foreground } = tones[tone];
-  const isOutlined = tone === 'surface';
-  const colorStyle = {
-    backgroundColor: colors[background],
-    borderColor: colors[isOutlined ? 'border' : background],
-  };
   return (
     <ButtonRow>
-      {PAYMENT_METHODS.map((method) => (
-        <Touchable
-          key={method}
-          disabled={isDisabled}
-          isRepeatable={false}
-          style={[styles.button, colorStyle, isDisabled && styles.disabled]}
-          onPress={() => onSelect(method)}
-        >
-          <Icon icon={METHOD_ICONS[method]} size={20} color={isOutlined ? 'primary' : foreground} />
-          <Text variant="captionStrong" color={foreground}>
-            {t(`common.methods.${method}`)}
-          </Text>
-        </Touchable>
-      ))}
+      {PAYMENT_METHODS.map((method) => {
+        const { background, foreground } = tones[method === currentMethod ? 'primary' : 'success'];
+        return (
+          <Touchable
+            key={method}
+            disabled={isDisabled}
+            isRepeatable={false}
+            style={[
+              styles.button,
+              { backgroundColor: colors[background] },
+              isDisabled && styles.disabled,
+            ]}
+            onPress={() => onSelect(method)}
+          >
+            <Icon icon={METHOD_ICONS[method]} size={20} color={foreground} />
+            <Text variant="captionStrong" color={foreground}>
+              {t(`common.methods.${method}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
     </ButtonRow>
   );
 }
@@ -52,7 +54,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingVertical: spacing.xs,
     borderRadius: radii.field,
-    borderWidth: 1,
   },
   disabled: { opacity: 0.4 },
 });

@@ -19,8 +19,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   const [i18n] = useState(() => createI18n(services.locale.language));
   const [pressGuard] = useState(createPressGuard);
   const currency = useStore(store, (state) => state.catalog?.currency ?? DEFAULT_CURRENCY);
+  const cashIncrementCents = useStore(store, (state) => state.catalog?.cashIncrementCents);
   const keepScreenOn = useStore(store, (state) => state.preferences.keepScreenOn);
-  const formatters = createFormatters(services.locale.formatTag, currency);
+  const formatters = createFormatters(services.locale.formatTag, currency, cashIncrementCents);
 
   useEffect(() => {
     store.actions.setForeground(true);

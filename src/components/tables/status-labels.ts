@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { match } from 'ts-pattern';
@@ -49,11 +49,11 @@ export function getStatusLabels(
       accessibilityLabel: t('common.lock.foreignTitle', { label }),
       text: t('common.lock.foreignTitle', { label }),
     }))
-    .with('lock_expired', () => ({
-      icon: LockOpen,
+    .with('unbooked', () => ({
+      icon: HandCoins,
       shortText: t('rooms.tile.askDevice', { label }),
       accessibilityLabel: `${t('rooms.tile.askDevice', { label })}: ${t('rooms.tile.unfinished')}`,
-      text: t('common.lock.expiredTitle', { label }),
+      text: t('payment.warning.titleWithoutAmount', { label }),
     }))
     .with('unfinished', () => ({
       icon: Wallet,

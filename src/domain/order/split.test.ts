@@ -7,13 +7,28 @@ test('splits one line of four units after one unit has moved', () => {
     movedLines: [{ lineId: 'lagers', qty: 1 }],
     movedCents: 450,
     keptCents: 1350,
-    isValid: true,
+    error: null,
   });
 });
 
-test.each([0, 4])('is invalid with %i of four units moved', (movedQty) => {
-  expect(summarizeSplit([LAGERS], { lagers: movedQty }).isValid).toBe(false);
+test.each([
+  [0, 'nothing_moved'],
+  [4, 'all_moved'],
+])('with %i of four units moved has the error %s', (movedQty, expectedError) => {
+  expect(summarizeSplit([LAGERS], { lagers: movedQty }).error).toBe(expectedError);
 });
+
+test.each([{ lagers: 2 }, { deposit: 1 }])(
+  'refuses to part 900 cents of beer from a return of 200 by moving %j',
+  (selection) => {
+    const lines = [
+      { ...LAGERS, qty: 2 },
+      { id: 'deposit', qty: 1, unitCents: -200 },
+    ];
+
+    expect(summarizeSplit(lines, selection).error).toBe('negative_total');
+  },
+);
 
 test('moves a unit back', () => {
   expect(moveUnits({ lagers: 2 }, LAGERS, -1)).toEqual({ lagers: 1 });

@@ -5,12 +5,14 @@ import type { SplitPayload } from '@/domain/write';
 /** The units that move to the new receipt, by line id. */
 export type SplitSelection = Record<string, number>;
 
+type SplitError = 'nothing_moved' | 'all_moved' | 'negative_total';
+
 type SplitSummary = {
   movedLines: SplitPayload['lines'];
   movedCents: number;
   keptCents: number;
-  /** Both receipts have at least one unit. */
-  isValid: boolean;
+  /** Null if both receipts have at least one unit and a total of at least 0. */
+  error: SplitError | null;
 };
 
 /** Capped at `line.qty`, which another device may have reduced. */
@@ -35,10 +37,18 @@ export function summarizeSplit(
     .map((line) => ({ ...line, qty: getMovedQty(selection, line) }))
     .filter((line) => line.qty > 0);
   const movedCents = calculateTotalCents(movedLines);
+  const keptCents = calculateTotalCents(lines) - movedCents;
+
+  function findError(): SplitError | null {
+    if (movedLines.length === 0) return 'nothing_moved';
+    if (countUnits(movedLines) === countUnits(lines)) return 'all_moved';
+    return movedCents < 0 || keptCents < 0 ? 'negative_total' : null;
+  }
+
   return {
     movedLines: movedLines.map(({ id, qty }) => ({ lineId: id, qty })),
     movedCents,
-    keptCents: calculateTotalCents(lines) - movedCents,
-    isValid: movedLines.length > 0 && countUnits(movedLines) < countUnits(lines),
+    keptCents,
+    error: findError(),
   };
 }

@@ -1,7 +1,8 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Order } from './order';
-import { listCountedParts, type PaymentDraft } from '@/domain/payment/payment-draft';
+import { listNonEmptyParts, type PaymentDraft } from '@/domain/payment/payment-draft';
+import { findUnbookedWarning } from '@/domain/payment/unbooked-warning';
 import { calculateTotalCents, getLockStatus } from './receipt';
 
 /** Ordered by priority: a table shows the first status that one of its orders has. */
@@ -9,7 +10,7 @@ const ORDER_STATUSES = [
   'unknown',
   'unsent',
   'locked',
-  'lock_expired',
+  'unbooked',
   'unfinished',
   'occupied',
 ] as const;
@@ -28,17 +29,22 @@ export type TableSummary = {
   openReceiptCount: number;
   lineCount: number;
   unsentUnitCount: number;
+  /** The device that holds the lock or, with status `unbooked`, may have collected money. */
   lockedByDevice: string | null;
   updatedAt: string | null;
 };
+
+function findOrderWarning({ receipt, receiptId }: Order, { deviceId, paymentDrafts }: DeviceView) {
+  return receipt && findUnbookedWarning(receipt, deviceId, paymentDrafts[receiptId]);
+}
 
 export function getOrderStatus(order: Order, device: DeviceView): OrderStatus {
   if (order.operation?.status === 'unknown') return 'unknown';
   if (order.unsentUnitCount > 0) return 'unsent';
   const lockStatus = order.receipt ? getLockStatus(order.receipt, device.deviceId) : 'none';
   if (lockStatus === 'foreign') return 'locked';
-  if (lockStatus === 'foreign_expired') return 'lock_expired';
-  const hasParts = listCountedParts(device.paymentDrafts[order.receiptId]).length > 0;
+  if (findOrderWarning(order, device)) return 'unbooked';
+  const hasParts = listNonEmptyParts(device.paymentDrafts[order.receiptId]).length > 0;
   return hasParts || lockStatus === 'own_expired' ? 'unfinished' : 'occupied';
 }
 
@@ -46,6 +52,7 @@ export function summarizeTable(orders: readonly Order[], device: DeviceView): Ta
   const statuses = orders.map((order) => getOrderStatus(order, device));
   const status = ORDER_STATUSES.find((candidate) => statuses.includes(candidate));
   const highestPriorityOrder = status && orders[statuses.indexOf(status)];
+  const warning = highestPriorityOrder && findOrderWarning(highestPriorityOrder, device);
   const activeOrders = orders.filter((order) => order.isActive);
   const receipts = activeOrders.flatMap((order) => order.receipt ?? []);
   return {
@@ -54,7 +61,7 @@ export function summarizeTable(orders: readonly Order[], device: DeviceView): Ta
     openReceiptCount: activeOrders.length,
     lineCount: sumBy(activeOrders, (order) => order.sentLines.length + order.pendingLines.length),
     unsentUnitCount: sumBy(orders, (order) => order.unsentUnitCount),
-    lockedByDevice: highestPriorityOrder?.receipt?.lock?.deviceLabel ?? null,
+    lockedByDevice: (warning ?? highestPriorityOrder?.receipt?.lock)?.deviceLabel ?? null,
     updatedAt: maxBy(receipts, ({ updatedAt }) => Date.parse(updatedAt))?.updatedAt ?? null,
   };
 }

@@ -28,18 +28,22 @@ export type Payment = z.infer<typeof paymentSchema>;
 
 export type PaymentError = 'negative_total' | 'underpaid' | 'overpaid' | 'short_tender';
 
-export function isCardPart(part: PaymentPart): boolean {
-  return part.method === 'debit' || part.method === 'credit';
+export function sumAmountCents(parts: readonly PaymentPart[]): number {
+  return sumBy(parts, (part) => part.amountCents);
 }
 
 /** Negative if the parts exceed totalCents. Tips never count. */
 export function calculateRemainingCents(totalCents: number, parts: readonly PaymentPart[]): number {
-  return totalCents - sumBy(parts, (part) => part.amountCents);
+  return totalCents - sumAmountCents(parts);
 }
 
 /** What the guest pays for a part: its amount plus its tip. */
 export function calculateChargeCents(part: PaymentPart): number {
   return part.amountCents + (part.tipCents ?? 0);
+}
+
+export function sumChargeCents(parts: readonly PaymentPart[]): number {
+  return sumBy(parts, calculateChargeCents);
 }
 
 /** Negative if tenderedCents is short. A part without tenderedCents is exact. */
@@ -51,16 +55,12 @@ export function calculateChangeCents(parts: readonly PaymentPart[]): number {
   return sumBy(parts, (part) => Math.max(calculatePartChangeCents(part), 0));
 }
 
-export function countPartsWithChange(parts: readonly PaymentPart[]): number {
-  return parts.filter((part) => calculatePartChangeCents(part) > 0).length;
-}
-
 /** The cash that is missing from the parts with too little tendered. */
 export function calculateShortfallCents(parts: readonly PaymentPart[]): number {
   return sumBy(parts, (part) => Math.max(-calculatePartChangeCents(part), 0));
 }
 
-export function calculateTipCents(parts: readonly PaymentPart[]): number {
+export function sumTipCents(parts: readonly PaymentPart[]): number {
   return sumBy(parts, (part) => part.tipCents ?? 0);
 }
 

@@ -1,15 +1,25 @@
-import { canKeepChange, deriveTipCents, suggestChargeCents } from './tips';
+import { canKeepChange, deriveTipCents, suggestTipCents } from './tips';
 
 test.each([
   [1, []],
-  [900, [950, 1000]],
-  [1820, [1900, 2000]],
-  [2340, [2500, 2600]],
-  [5610, [6000, 6200]],
-  [12_850, [13_500, 14_000]],
-])('suggests for %i cents the totals %j', (amountCents, expectedCents) => {
-  expect(suggestChargeCents(amountCents)).toEqual(expectedCents);
+  [900, [50, 100]],
+  [1820, [80, 180]],
+  [2340, [160, 260]],
+  [5610, [390, 590]],
+  [12_850, [650, 1150]],
+])('suggests for %i cents the tips %j', (amountCents, expectedCents) => {
+  expect(suggestTipCents(amountCents, 1)).toEqual(expectedCents);
 });
+
+test.each([
+  [430_000, [20_000, 40_000]],
+  [900, [100]],
+])(
+  'suggests for %i cents only totals that are multiples of 100: tips of %j',
+  (amountCents, expectedCents) => {
+    expect(suggestTipCents(amountCents, 100)).toEqual(expectedCents);
+  },
+);
 
 test('derives the tip from the total that the guest names', () => {
   expect(deriveTipCents(1820, 2000)).toBe(180);

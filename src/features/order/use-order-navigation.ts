@@ -26,7 +26,8 @@ export function useOrderNavigation({
 }: Options) {
   const router = useRouter();
   const { getState, actions } = useAppStore();
-  const { isFocused, openReceipt, openAfterSending, returnToRooms } = useAppNavigation();
+  const { isFocused, beginCheckout, openReceipt, openAfterSending, returnToRooms } =
+    useAppNavigation();
   const hasDraft = useAppState((state) => selectHasDraft(state, receiptId));
   const [isExiting, setIsExiting] = useState(false);
 
@@ -65,8 +66,9 @@ export function useOrderNavigation({
   async function openCheckout(screen: 'split' | 'pay') {
     // A failure must stay on this screen, whereas openAfterSending would open another Receipt.
     // openAfterSending then sends only the products that were tapped during this request.
+    const isCurrent = beginCheckout();
     const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
-    if (isConfirmed && canNavigate()) await openAfterSending({ receiptId }, screen);
+    if (isConfirmed && isCurrent() && canNavigate()) await openAfterSending({ receiptId }, screen);
   }
 
   function moveDraftToNewReceipt() {

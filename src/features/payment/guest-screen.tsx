@@ -1,64 +1,155 @@
+import { FlashList } from '@shopify/flash-list';
+import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useAppState, useFormatters } from '@/components/providers/app-context';
-import { ClosedReceipt } from '@/components/notices/closed-receipt';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
-import { TableHeader } from '@/components/tables/table-header';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import { calculateTotalCents, type Receipt } from '@/domain/order/receipt';
+import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { useTableTitle } from '@/components/tables/table-title';
+import { calculateTotalCents } from '@/domain/order/receipt';
+import { calculateRemainingCents } from '@/domain/payment/payment';
+import { listCollectedParts } from '@/domain/payment/payment-draft';
+import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
+import { CardSegment } from '@/ui/card-segment';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/row';
-import { Screen, ScreenFooter } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
-import { LineList } from './line-list';
+import { useColors } from '@/ui/theme';
+import { radii, spacing, type ColorName } from '@/ui/tokens';
 
-function GuestBill({ receipt }: { receipt: Receipt }) {
-  const { t } = useTranslation();
+function BillRow({ label, cents, color }: { label: string; cents: number; color?: ColorName }) {
   const { formatMoney } = useFormatters();
   return (
-    <>
-      <ConnectionBanner />
-      <LineList
-        lines={receipt.lines}
-        renderLine={(line) => (
-          <Row accessible style={styles.line}>
-            <Amount variant="heading" color="textSecondary">{`${line.qty}×`}</Amount>
-            <Text variant="heading" style={layout.fill}>
-              {line.name}
-            </Text>
-            <Amount variant="heading">{formatMoney(calculateTotalCents([line]))}</Amount>
-          </Row>
-        )}
-      />
-      <ScreenFooter>
-        <Text variant="heading" color="textSecondary" style={styles.centered}>
-          {t('common.total')}
-        </Text>
-        <Amount variant="hero" style={styles.centered}>
-          {formatMoney(receipt.totalCents)}
-        </Amount>
-        <Text variant="label" color="textSecondary" style={styles.centered}>
-          {t('payment.guest.disclaimer')}
-        </Text>
-      </ScreenFooter>
-    </>
+    <Row accessible style={styles.row}>
+      <Text variant="heading" color={color} style={[layout.fill, styles.rowText]}>
+        {label}
+      </Text>
+      <Amount variant="heading" color={color} style={styles.rowText}>
+        {formatMoney(cents)}
+      </Amount>
+    </Row>
   );
 }
 
-/** The lines and total in large type. It has no action that a guest could tap by accident. */
-export function GuestScreen() {
-  const { receiptId, tableId } = useReceiptRoute();
+function BillHeading({ tableId }: { tableId: string }) {
+  const colors = useColors();
+  const registerName = useAppState((state) => state.pairing.connection?.registerName);
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.logo, { backgroundColor: colors.primary }]}>
+        <Icon icon={ConciergeBell} size={30} color="onPrimary" />
+      </View>
+      <Text role="heading" variant="title" style={styles.centered}>
+        {registerName}
+      </Text>
+      <Text variant="label" color="textSecondary">
+        {useTableTitle(tableId)}
+      </Text>
+    </View>
+  );
+}
+
+function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
   const { t } = useTranslation();
-  const receipt = useAppState((state) => state.receipts[receiptId]);
+  const { formatMoney } = useFormatters();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const collectedParts = listCollectedParts(draft).filter((part) => part.amountCents > 0);
+  const amount = formatMoney(calculateRemainingCents(receipt.totalCents, collectedParts));
+  return (
+    <View style={layout.readableColumn}>
+      <FlashList
+        data={receipt.lines}
+        keyExtractor={(line) => line.id}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<BillHeading tableId={receipt.tableId} />}
+        renderItem={({ item: line, index }) => (
+          <CardSegment
+            isFirst={index === 0}
+            isLast={false}
+            style={[styles.line, index === 0 && styles.firstLine]}
+          >
+            <BillRow label={`${line.qty}× ${line.name}`} cents={calculateTotalCents([line])} />
+          </CardSegment>
+        )}
+        ListFooterComponent={
+          <CardSegment isFirst={false} isLast style={styles.totals}>
+            <View style={[styles.divider, { backgroundColor: colors.border }]} />
+            <BillRow label={t('common.total')} cents={receipt.totalCents} />
+            {collectedParts.map(({ id, method, amountCents }) => (
+              <BillRow
+                key={id}
+                label={t(`common.methods.${method}`)}
+                cents={-amountCents}
+                color="textSecondary"
+              />
+            ))}
+          </CardSegment>
+        }
+      />
+      <View style={[styles.footer, { paddingBottom: bottom + spacing.xl }]}>
+        <View accessible role="group" aria-label={`${t('payment.guest.toPay')} ${amount}`}>
+          <Text variant="heading" color="textSecondary" style={styles.centered}>
+            {t('payment.guest.toPay')}
+          </Text>
+          <Amount
+            variant={fitAmountVariant(amount, width - spacing.xxl, 'hero')}
+            style={styles.centered}
+          >
+            {amount}
+          </Amount>
+        </View>
+        <Text variant="label" color="textSecondary" style={styles.centered}>
+          {t('payment.guest.disclaimer')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The lines and what is left to pay, in large type. A guest can tap nothing but Close. */
+export function GuestScreen() {
+  const { receiptId } = useReceiptRoute();
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const payment = useAppState((state) => selectOpenPayment(state, receiptId));
   return (
     <Screen>
-      <TableHeader tableId={tableId} subtitle={t('payment.guest.subtitle')} />
-      {receipt ? <GuestBill receipt={receipt} /> : <ClosedReceipt receiptId={receiptId} />}
+      <IconButton
+        icon={X}
+        label={t('common.close')}
+        background="surfaceMuted"
+        style={styles.close}
+        onPress={goBack}
+      />
+      {payment ? <GuestBill payment={payment} /> : <ClosedReceipt receiptId={receiptId} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start', gap: spacing.md, padding: spacing.lg },
+  close: { alignSelf: 'flex-end', marginTop: spacing.xs, marginRight: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
+  heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xl },
+  logo: { marginBottom: spacing.xs, padding: 13, borderRadius: radii.card },
+  line: { flexDirection: 'column', borderBottomWidth: 0 },
+  firstLine: { paddingTop: spacing.md },
+  totals: { flexDirection: 'column', paddingBottom: spacing.md },
+  divider: { height: 1, marginHorizontal: 20, marginVertical: spacing.sm },
+  row: {
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: 20,
+    paddingVertical: spacing.sm,
+  },
+  rowText: { fontFamily: 'Inter_500Medium' },
+  footer: { gap: spacing.xs, paddingTop: spacing.lg },
   centered: { textAlign: 'center' },
 });

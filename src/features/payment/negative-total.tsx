@@ -1,19 +1,18 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
 import { FallbackContent } from '@/components/navigation/fallback-screens';
-import { Banner } from '@/ui/banner';
-import { AmountDue } from './amount-due';
+import { useFormatters } from '@/components/providers/app-context';
+import { EmptyState } from '@/ui/empty-state';
 
 export function NegativeTotal({ totalCents }: { totalCents: number }) {
   const { t } = useTranslation();
+  const amount = useFormatters().formatMoney(-totalCents);
   return (
     <FallbackContent>
-      <AmountDue totalCents={totalCents} />
-      <Banner
-        tone="neutral"
+      <EmptyState
         icon={HandCoins}
         title={t('payment.negative.title')}
-        message={t('payment.negative.message')}
+        message={t('payment.negative.message', { amount })}
       />
     </FallbackContent>
   );

@@ -1,84 +1,54 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { match } from 'ts-pattern';
 import { useShallow } from 'zustand/react/shallow';
-import { useAppState, useServices } from '@/components/providers/app-context';
-import { ClosedReceipt } from '@/components/notices/closed-receipt';
-import { TableHeader } from '@/components/tables/table-header';
-import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import { createPaymentDraft } from '@/domain/payment/payment-draft';
-import { selectOperation } from '@/state/selectors/status-selectors';
-import { layout } from '@/ui/row';
+import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { WarningQuestion } from '@/components/payment/warning-question';
+import { useAppState } from '@/components/providers/app-context';
+import { TableHeader } from '@/components/tables/table-header';
+import { selectPayState } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
-import { useIsTablet } from '@/ui/theme';
-import { PaymentForm } from './payment-form';
-import { PaymentReceiptPane } from './payment-receipt-pane';
-import { UnknownOutcome } from './unknown-outcome';
+import { PaymentForm } from './form/payment-form';
 import { NegativeTotal } from './negative-total';
-import { useLatchedValue } from './use-latched-value';
+import { PaidOutcome } from './paid-outcome';
+import { NavigationGuard } from './sheets/navigation-guard';
+import { UnknownOutcome } from './unknown-outcome';
+import { useInitialMethod } from './use-initial-method';
 import { usePaymentLock } from './use-payment-lock';
 
 export function PayScreen() {
   const { receiptId, tableId, method } = useReceiptRoute();
   const { t } = useTranslation();
-  const { playHaptic } = useServices();
-  const { returnToRooms } = useAppNavigation();
-  const isTablet = useIsTablet();
-  const isPaid = useAppState((state) =>
-    state.localChanges.paymentResults.some(({ payment }) => payment.receiptId === receiptId),
-  );
-  const current = useAppState(
-    useShallow((state) => ({
-      receipt: state.receipts[receiptId],
-      draft: state.localChanges.paymentDrafts[receiptId],
-      operation: selectOperation(state, receiptId),
-    })),
-  );
-  const isSending = current.operation?.kind === 'pay' && current.operation.status === 'sending';
-  const isWaiting = isSending || isPaid;
-  // This device's payment closes the receipt and deletes the draft before Rooms is shown.
-  const { receipt, draft, operation } = useLatchedValue(current, isWaiting);
+  const payState = useAppState(useShallow((state) => selectPayState(state, receiptId)));
+  usePaymentLock(receiptId);
+  useInitialMethod(payState, method);
 
-  usePaymentLock(receiptId, method);
-
-  const handlePaid = useEffectEvent(() => {
-    playHaptic('success');
-    returnToRooms();
-  });
-  useEffect(() => {
-    if (isPaid) handlePaid();
-  }, [isPaid]);
-
-  function renderContent() {
-    if (operation?.kind === 'pay') return <UnknownOutcome parts={operation.payload.parts} />;
-    if (!receipt) return <ClosedReceipt receiptId={receiptId} />;
-    if (receipt.totalCents < 0 && !draft?.parts.length) {
-      return <NegativeTotal totalCents={receipt.totalCents} />;
-    }
+  if (payState.status === 'editing' || payState.status === 'sending') {
     return (
-      <PaymentForm
-        receipt={receipt}
-        draft={draft ?? createPaymentDraft(receipt)}
-        initialMethod={method}
-        isWaiting={isWaiting}
-      />
+      <Screen>
+        <PaymentForm payState={payState} />
+      </Screen>
     );
   }
-
   return (
     <Screen>
-      <View style={styles.panes}>
-        <View style={layout.fill}>
-          <TableHeader tableId={tableId} subtitle={t('payment.title')} />
-          {renderContent()}
-        </View>
-        {isTablet && receipt && <PaymentReceiptPane receipt={receipt} />}
-      </View>
+      <TableHeader tableId={tableId} subtitle={t('payment.title')} />
+      {match(payState)
+        .with({ status: 'paid' }, () => <PaidOutcome />)
+        .with({ status: 'unknown' }, ({ parts, changeCents }) => (
+          <UnknownOutcome parts={parts} changeCents={changeCents} />
+        ))
+        .with({ status: 'warning' }, ({ warning }) => (
+          <>
+            <WarningQuestion receiptId={receiptId} warning={warning} />
+            <NavigationGuard receiptId={receiptId} />
+          </>
+        ))
+        .with({ status: 'negative_total' }, ({ totalCents }) => (
+          <NegativeTotal totalCents={totalCents} />
+        ))
+        .with({ status: 'closed' }, () => <ClosedReceipt receiptId={receiptId} />)
+        .exhaustive()}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-});

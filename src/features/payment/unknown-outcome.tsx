@@ -3,11 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
-import {
-  calculateChangeCents,
-  calculateTipCents,
-  type PaymentPart,
-} from '@/domain/payment/payment';
+import { sumTipCents, type PaymentPart } from '@/domain/payment/payment';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,14 +13,15 @@ import { Amount } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { AmountRow } from './amount-row';
 
+type UnknownOutcomeProps = { parts: PaymentPart[]; changeCents: number };
+
 /** The frozen parts of a payment that the register may or may not have booked. */
-export function UnknownOutcome({ parts }: { parts: PaymentPart[] }) {
+export function UnknownOutcome({ parts, changeCents }: UnknownOutcomeProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { resetBackoff } = useActions();
   const { returnToRooms } = useAppNavigation();
-  const tipCents = calculateTipCents(parts);
-  const changeCents = calculateChangeCents(parts);
+  const tipCents = sumTipCents(parts);
   useAnnouncement(t('payment.unknown.message'));
 
   return (
@@ -43,7 +40,7 @@ export function UnknownOutcome({ parts }: { parts: PaymentPart[] }) {
             ))}
             {tipCents > 0 && <AmountRow label={t('payment.tip')} cents={tipCents} />}
             {changeCents > 0 && (
-              <LabeledRow label={t('payment.status.change')}>
+              <LabeledRow label={t('payment.figures.change')}>
                 <Amount variant="heading">{formatMoney(changeCents)}</Amount>
               </LabeledRow>
             )}

@@ -1,4 +1,3 @@
-import { sumBy } from 'es-toolkit/math/sumBy';
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';
 import X from 'lucide-react-native/icons/x';
@@ -6,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
+import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { formatPart } from '@/components/payment/payment-labels';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
-import { calculateChargeCents, calculateTipCents } from '@/domain/payment/payment';
+import { sumChargeCents } from '@/domain/payment/payment';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
 import type { PaymentResult } from '@/state/storage/documents/local-changes';
 import { IconButton } from '@/ui/icon-button';
@@ -19,6 +20,11 @@ import { darkColors, durationsMs, lightColors, radii, spacing } from '@/ui/token
 import { useAnnouncement } from '@/ui/use-announcement';
 import { RemainingReceipts } from './remaining-receipts';
 
+/** More parts would cover the tables. */
+const MAX_PART_COUNT = 4;
+/** The width beside the label at 360 dp. */
+const AMOUNT_WIDTH = 220;
+
 const ENTRY_ANIMATION = {
   animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xxl }] } },
   animationDuration: durationsMs.slow,
@@ -28,7 +34,7 @@ const ENTRY_ANIMATION = {
 type PaymentResultCardProps = { result: PaymentResult; onContinue(): void; onDismiss(): void };
 
 export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResultCardProps) {
-  const { tableId, payment, printStatus } = result;
+  const { tableId, payment, printStatus, lastChangeCents } = result;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
@@ -38,16 +44,15 @@ export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResu
 
   const isPrinted = printStatus === 'printed';
   const StatusIcon = isPrinted ? Check : Printer;
-  const tipCents = calculateTipCents(payment.parts);
-  const hasChange = payment.changeCents > 0;
+  const hasChange = lastChangeCents > 0;
+  const isTruncated = payment.parts.length > MAX_PART_COUNT;
+  const visibleParts = isTruncated ? payment.parts.slice(1 - MAX_PART_COUNT) : payment.parts;
   const title = t(
     remainingOrders.length > 0 ? 'rooms.result.receiptPaid' : 'rooms.result.tablePaid',
     { table },
   );
   const amountLabel = t(hasChange ? 'rooms.result.change' : 'rooms.result.paid');
-  const amount = formatMoney(
-    hasChange ? payment.changeCents : sumBy(payment.parts, calculateChargeCents),
-  );
+  const amount = formatMoney(hasChange ? lastChangeCents : sumChargeCents(payment.parts));
   useAnnouncement(`${title}. ${amountLabel} ${amount}`);
 
   return (
@@ -71,7 +76,20 @@ export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResu
           <Text variant="strong" color="onInverse">
             {title}
           </Text>
-          <Text variant="label" color={isPrinted ? 'onInverseSecondary' : 'onInverse'}>
+          {isTruncated && (
+            <Text variant="caption" color="onInverseSecondary">
+              {t('rooms.result.moreParts', { count: payment.parts.length - visibleParts.length })}
+            </Text>
+          )}
+          {visibleParts.map((part, index) => (
+            <Text key={index} variant="caption" color="onInverseSecondary">
+              {formatPart(t, formatMoney, part)}
+            </Text>
+          ))}
+          <Text
+            variant={isPrinted ? 'caption' : 'captionStrong'}
+            color={isPrinted ? 'onInverseSecondary' : 'onInverse'}
+          >
             {t(`rooms.result.${printStatus}`, { number: payment.registerReceiptNo })}
           </Text>
         </View>
@@ -85,17 +103,13 @@ export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResu
       </Row>
       <View style={[styles.divider, { backgroundColor: colors.onInverse }]} />
       <Row>
-        <View style={layout.fill}>
-          <Text variant="strong" color="onInverse">
-            {amountLabel}
-          </Text>
-          {tipCents > 0 && (
-            <Text variant="label" color="onInverseSecondary">
-              {t('rooms.result.tip', { amount: formatMoney(tipCents) })}
-            </Text>
-          )}
-        </View>
-        <Amount variant={hasChange ? 'display' : 'title'} color="onInverse">
+        <Text variant="strong" color="onInverse" style={layout.fill}>
+          {amountLabel}
+        </Text>
+        <Amount
+          variant={fitAmountVariant(amount, AMOUNT_WIDTH, hasChange ? 'display' : 'title')}
+          color="onInverse"
+        >
           {amount}
         </Amount>
       </Row>

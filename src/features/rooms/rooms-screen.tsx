@@ -27,7 +27,7 @@ export function RoomsScreen() {
   const isTablet = useIsTablet();
   const hasCatalog = useAppState((state) => state.catalog !== null);
   const hasAlertBars = useAppState((state) => selectAlertOrders(state).length > 0);
-  const result = useAppState((state) => state.localChanges.paymentResults.at(-1));
+  const result = useAppState((state) => state.localChanges.paymentResult);
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
   const [resultHeight, setResultHeight] = useState(0);
@@ -35,13 +35,9 @@ export function RoomsScreen() {
 
   useHardwareBack(isSearching, () => setQuery(null));
 
-  /** A result that was not printed stays until it is dismissed. */
   function resetTransientState() {
     setQuery(null);
-    const visibleResult = getState().localChanges.paymentResults.at(-1);
-    if (visibleResult?.printStatus === 'printed') {
-      actions.dismissPaymentResult(visibleResult.payment.receiptId);
-    }
+    actions.dismissPaymentResult();
   }
 
   function handlePress(table: Table) {
@@ -86,7 +82,7 @@ export function RoomsScreen() {
               key={result.payment.receiptId}
               result={result}
               onContinue={resetTransientState}
-              onDismiss={() => actions.dismissPaymentResult(result.payment.receiptId)}
+              onDismiss={actions.dismissPaymentResult}
             />
           </View>
         )}

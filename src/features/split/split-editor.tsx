@@ -36,7 +36,8 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
   const [initialVersion] = useState(receipt.version);
   const [nextScreen, setNextScreen] = useState<'table' | 'pay'>('table');
 
-  const { movedLines, movedCents, keptCents, isValid } = summarizeSplit(receipt.lines, selection);
+  const { movedLines, movedCents, keptCents, error } = summarizeSplit(receipt.lines, selection);
+  const isValid = error === null;
   const isOpeningPay = isSubmitted && nextScreen === 'pay';
   const canSubmit = canCheckOut && !isSubmitted;
 
@@ -74,10 +75,12 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
         />
       </View>
       <ScreenFooter>
-        <Text variant="caption" color="textSecondary" style={styles.hint}>
-          {isValid
-            ? t('split.moveAllHint')
-            : t(movedLines.length === 0 ? 'split.nothingMoved' : 'split.allMoved')}
+        <Text
+          variant="caption"
+          color={error === 'negative_total' ? 'error' : 'textSecondary'}
+          style={styles.hint}
+        >
+          {t(error ? `split.errors.${error}` : 'split.moveAllHint')}
         </Text>
         <Row>
           <Button

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { PaymentGate } from '@/components/payment/payment-gate';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import { Screen } from '@/ui/screen';
@@ -16,7 +17,9 @@ export function SplitScreen() {
       <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
       <ConnectionBanner />
       {receipt ? (
-        <SplitEditor receipt={receipt} isSubmitted={status === 'submitted'} />
+        <PaymentGate receiptId={receiptId}>
+          <SplitEditor receipt={receipt} isSubmitted={status === 'submitted'} />
+        </PaymentGate>
       ) : (
         <ClosedReceipt receiptId={receiptId} />
       )}

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { useWarningBanner } from '@/components/payment/use-warning-banner';
 import { getStatusLabels } from '@/components/tables/status-labels';
 import { useAge } from '@/components/tables/use-age';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -10,6 +11,7 @@ import type { Order } from '@/domain/order/order';
 import { calculateOpenCents } from '@/domain/order/table-summary';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectOrderStatus } from '@/state/selectors/order-selectors';
+import { selectUnbookedWarning } from '@/state/selectors/payment-selectors';
 import { selectCanCheckOut, selectIsOffline } from '@/state/selectors/status-selectors';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
@@ -29,6 +31,8 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const age = useAge(receipt?.createdAt);
   const isOffline = useAppState(selectIsOffline);
   const status = useAppState((state) => selectOrderStatus(state, order));
+  const warning = useAppState((state) => selectUnbookedWarning(state, receiptId));
+  const warningBanner = useWarningBanner(warning);
   const canTransfer = useAppState(
     (state) =>
       order.isActive &&
@@ -83,7 +87,8 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
           </Touchable>
         )}
       </View>
-      {statusLabels && (
+      {warningBanner && <Banner {...warningBanner} />}
+      {statusLabels && status !== 'unbooked' && (
         <Banner
           tone={status === 'unsent' ? 'info' : 'warning'}
           icon={statusLabels.icon}

@@ -55,7 +55,6 @@ export function ReceiptShortcuts({ order }: { order: Order }) {
         {t('table.payWith')}
       </Text>
       <MethodButtons
-        tone="success"
         isDisabled={!canCheckOut}
         onSelect={(method) => void openAfterSending({ receiptId, method }, 'pay')}
       />

@@ -4,6 +4,7 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { LockBanner } from '@/components/notices/lock-banner';
+import { PaymentGate } from '@/components/payment/payment-gate';
 import { RoomBrowser } from '@/components/tables/room-browser';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
@@ -37,19 +38,21 @@ export function TransferScreen() {
         subtitle={t('table.transfer.subtitle', { amount: formatMoney(receipt.totalCents) })}
       />
       <ConnectionBanner />
-      <LockBanner receiptId={receiptId} />
-      <RoomBrowser
-        roomId={roomId}
-        onSelectRoom={setRoomId}
-        onPress={({ id }) => setTargetTableId(id)}
-      />
-      {targetTableId !== null && (
-        <TransferSheet
-          receipt={receipt}
-          targetTableId={targetTableId}
-          onClose={() => setTargetTableId(null)}
+      <PaymentGate receiptId={receiptId}>
+        <LockBanner receiptId={receiptId} />
+        <RoomBrowser
+          roomId={roomId}
+          onSelectRoom={setRoomId}
+          onPress={({ id }) => setTargetTableId(id)}
         />
-      )}
+        {targetTableId !== null && (
+          <TransferSheet
+            receipt={receipt}
+            targetTableId={targetTableId}
+            onClose={() => setTargetTableId(null)}
+          />
+        )}
+      </PaymentGate>
     </Screen>
   );
 }

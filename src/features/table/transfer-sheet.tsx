@@ -12,7 +12,6 @@ import {
 } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
-import { listCountedParts } from '@/domain/payment/payment-draft';
 import type { Receipt } from '@/domain/order/receipt';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectCanCheckOut, selectOperation } from '@/state/selectors/status-selectors';
@@ -39,10 +38,6 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
   const targetOrders = useAppState(useShallow((state) => selectTableOrders(state, targetTableId)));
   const operation = useAppState((state) => selectOperation(state, receipt.id));
   const canSubmit = useAppState((state) => selectCanCheckOut(state, receipt.id)) && !operation;
-  // A merge cancels the receipt, and with it the payment that was begun for it.
-  const hasParts = useAppState(
-    (state) => listCountedParts(state.localChanges.paymentDrafts[receipt.id]).length > 0,
-  );
   const [hasConflict, setHasConflict] = useState(false);
 
   const isSameTable = targetTableId === receipt.tableId;
@@ -51,7 +46,7 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
       ? {
           target: order.receipt,
           number: index + 1,
-          isBusy: hasParts || order.status === 'paying' || order.operation !== undefined,
+          isBusy: order.status === 'paying' || order.operation !== undefined,
         }
       : [],
   );

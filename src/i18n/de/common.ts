@@ -14,7 +14,7 @@ export const common: Translations['common'] = {
   tryAgain: 'Erneut versuchen',
   tableTitle: 'Tisch {{name}}',
   unknownTable: 'Unbekannter Tisch',
-  methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kredit', voucher: 'Gutschein' },
+  methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kreditkarte', voucher: 'Gutschein' },
   conflictTitle: 'Auf anderem Gerät geändert',
   receiptClosed: {
     closed: 'Dieser Bon ist schon bezahlt.',
@@ -24,8 +24,6 @@ export const common: Translations['common'] = {
   lock: {
     foreignTitle: '{{label}} kassiert gerade',
     foreignMessage: 'Der Bon ist wieder frei, sobald dort kassiert oder abgebrochen wurde.',
-    expiredTitle: 'Zahlung auf {{label}} begonnen, erst nachfragen',
-    expiredMessage: 'Der Gast hat dort vielleicht schon bezahlt.',
   },
   notFound: { title: 'Hier ist nichts', message: 'Dieser Link führt zu keiner Seite der App.' },
   crash: {

@@ -13,6 +13,8 @@ export const notices: Translations['notices'] = {
   additionRefused: '{{table}}: {{qty}}× {{name}} nicht bestellt',
   reductionRefused: '{{table}}: {{qty}}× {{name}} nicht storniert',
   notPrinted: 'Gebucht, nicht gedruckt: Küche informieren',
+  receiptNotPrinted: '{{table}}: Bon {{number}} nicht gedruckt',
+  receiptNotPrintedMessage: 'Er ist gebucht. Drucker prüfen und an der Kasse nachdrucken.',
   failed: {
     lines: '{{table}}: Bestellung nicht gesendet',
     split: '{{table}}: nicht gesplittet',
@@ -30,7 +32,7 @@ export const notices: Translations['notices'] = {
   },
   indeterminateMessage: 'Die Kasse wurde zurückgesetzt, bevor sie geantwortet hat.',
   orphaned: '{{table}} ist nicht mehr offen',
-  orphanedCard: '{{amount}} am Kartenterminal prüfen: Der Gast hat vielleicht doppelt bezahlt.',
+  orphanedRefund: '{{amount}} erstatten, falls der Gast das hier bezahlt hat.',
   orphanedParts: 'Hier eingegeben und nicht gebucht: {{parts}}',
   registerReset: 'Die Kasse wurde zurückgesetzt',
   registerResetMessage: 'Die Bons können sich geändert haben. Bitte die Tische prüfen.',

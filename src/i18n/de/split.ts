@@ -12,7 +12,10 @@ export const split: Translations['split'] = {
   busy: 'Wird gesplittet …',
   payAll: 'Alles zahlen · {{amount}}',
   moveAllHint: 'Gedrückt halten verschiebt die ganze Position.',
-  nothingMoved: 'Antippen, was dieser Gast zahlt.',
-  allMoved: 'Zum Splitten muss ein Artikel links bleiben.',
+  errors: {
+    nothing_moved: 'Antippen, was dieser Gast zahlt.',
+    all_moved: 'Zum Splitten muss ein Artikel links bleiben.',
+    negative_total: 'Kein Bon darf negativ sein. Rückgaben bei ihren Artikeln lassen.',
+  },
   conflictMessage: 'Vor dem Splitten die Artikel prüfen.',
 };

@@ -22,8 +22,6 @@ export const common = {
   lock: {
     foreignTitle: '{{label}} is taking the payment',
     foreignMessage: 'You can change this receipt again when that is finished or cancelled.',
-    expiredTitle: 'Payment was started on {{label}}, ask first',
-    expiredMessage: 'The guest may already have paid there.',
   },
   notFound: { title: 'Nothing here', message: 'This link leads to no screen of the app.' },
   crash: {

@@ -11,6 +11,8 @@ export const notices = {
   additionRefused: '{{table}}: {{qty}}× {{name}} not ordered',
   reductionRefused: '{{table}}: {{qty}}× {{name}} not removed',
   notPrinted: 'Booked, not printed: tell the kitchen',
+  receiptNotPrinted: '{{table}}: receipt {{number}} not printed',
+  receiptNotPrintedMessage: 'It is booked. Check the printer and reprint at the register.',
   failed: {
     lines: '{{table}}: order not sent',
     split: '{{table}}: not split',
@@ -27,7 +29,7 @@ export const notices = {
   },
   indeterminateMessage: 'The register was reset before it answered.',
   orphaned: '{{table}} is no longer open',
-  orphanedCard: 'Check {{amount}} on the card terminal: the guest may have paid twice.',
+  orphanedRefund: 'Refund {{amount}} if the guest has paid it to you.',
   orphanedParts: 'Entered here and not booked: {{parts}}',
   registerReset: 'The register was reset',
   registerResetMessage: 'Its receipts may have changed. Check your tables.',

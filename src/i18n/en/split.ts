@@ -10,7 +10,10 @@ export const split = {
   busy: 'Splitting…',
   payAll: 'Pay all · {{amount}}',
   moveAllHint: 'Hold an item to move all of it.',
-  nothingMoved: 'Tap what this guest pays.',
-  allMoved: 'To split, leave at least one item on this receipt.',
+  errors: {
+    nothing_moved: 'Tap what this guest pays.',
+    all_moved: 'To split, leave at least one item on this receipt.',
+    negative_total: 'Neither receipt may be negative. Keep a return with its items.',
+  },
   conflictMessage: 'Check the items before you confirm.',
 };

@@ -12,13 +12,5 @@ export function createNoticeActions({ store, localChangesRepository }: StoreCont
         store.setState({ sessionNotices: sessionNotices.filter(({ id }) => id !== noticeId) });
       }
     },
-
-    dismissPaymentResult(receiptId: string) {
-      localChangesRepository.updateChanges((localChanges) => {
-        localChanges.paymentResults = localChanges.paymentResults.filter(
-          ({ payment }) => payment.receiptId !== receiptId,
-        );
-      });
-    },
   };
 }

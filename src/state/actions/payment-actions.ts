@@ -1,34 +1,35 @@
+import { omit } from 'es-toolkit/object/omit';
 import {
-  addMethodPart,
-  addVoucherPart,
+  calculateUnbookedCents,
   createPaymentDraft,
-  listCountedParts,
-  listRetainedParts,
-  markPartsTouched,
-  shareEvenly,
-  updatePart,
+  findUncollectedPart,
+  isPartEmpty,
+  listCollectedParts,
+  listNonEmptyParts,
   type DirectMethod,
   type DraftPart,
-  type PartChanges,
-  type PaymentDraft,
-  type VoucherApplication,
 } from '@/domain/payment/payment-draft';
-import { isCardPart } from '@/domain/payment/payment';
+import {
+  reducePayment,
+  type PaymentAction,
+  type VoucherApplication,
+} from '@/domain/payment/payment-reducer';
+import type { UnbookedWarning } from '@/domain/payment/unbooked-warning';
 import type { VoucherCheck } from '@/domain/payment/voucher';
 import { payPayloadSchema, type PayPayload } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
-import { selectHasCapability } from '@/state/selectors/catalog-selectors';
-import { createReceiptLocks } from '@/state/writes/receipt-locks';
 import {
-  selectCanWrite,
-  selectFinishBlocker,
-  selectOperation,
-} from '@/state/selectors/status-selectors';
+  selectCanFinish,
+  selectHasPaymentParts,
+  selectHasPendingPayment,
+  selectOpenPayment,
+} from '@/state/selectors/payment-selectors';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
+import { createReceiptLocks } from '@/state/writes/receipt-locks';
+import { createUnbookedReports } from '@/state/writes/unbooked-reports';
 import type { WriteOutcome } from '@/state/writes/writer';
-
-type PaymentEdit = (draft: PaymentDraft, totalCents: number) => PaymentDraft;
 
 /** Parsing strips the fields that only the draft uses. */
 function createPayload(parts: DraftPart[]): PayPayload {
@@ -37,118 +38,111 @@ function createPayload(parts: DraftPart[]): PayPayload {
 
 export function createPaymentActions(context: StoreContext, getSession: GetSession) {
   const { store, services, localChangesRepository } = context;
-  const locks = createReceiptLocks(context, getSession);
+  const reports = createUnbookedReports(context, getSession);
+  const locks = createReceiptLocks(context, getSession, reports);
+  const getDraft = (receiptId: string) => store.getState().localChanges.paymentDrafts[receiptId];
 
-  /** Parts are frozen from Finish until the outcome is known. */
-  function hasPendingPayment(receiptId: string) {
-    return selectOperation(store.getState(), receiptId)?.kind === 'pay';
-  }
-
-  function editPayment(receiptId: string, applyEdit: PaymentEdit) {
-    const state = store.getState();
-    const receipt = state.receipts[receiptId];
-    if (!receipt || hasPendingPayment(receiptId)) return;
-    const draft = state.localChanges.paymentDrafts[receiptId] ?? createPaymentDraft(receipt);
-    const { parts, guestCount } = applyEdit(draft, receipt.totalCents);
+  function editPayment(receiptId: string, action: PaymentAction) {
+    const payment = selectOpenPayment(store.getState(), receiptId);
+    if (!payment || selectHasPendingPayment(store.getState(), receiptId)) return;
+    const { receipt, draft, terms } = payment;
+    const nextDraft = reducePayment(draft, action, terms);
     localChangesRepository.updateChanges((localChanges) => {
-      localChanges.paymentDrafts[receiptId] = { ...createPaymentDraft(receipt), parts, guestCount };
+      const { tableId, version } = receipt;
+      localChanges.paymentDrafts[receiptId] = { ...nextDraft, tableId, baseVersion: version };
     });
+    locks.renewLock(receiptId);
+    if (calculateUnbookedCents(nextDraft) !== calculateUnbookedCents(draft)) {
+      reports.sendReport(receiptId);
+    }
   }
 
-  function discardPayment(receiptId: string) {
-    if (hasPendingPayment(receiptId)) return;
+  /** An acceptance lasts for one visit to Pay, Split or Move. */
+  function resetWarning(receiptId: string) {
+    const { acceptedWarnings } = store.getState();
+    if (acceptedWarnings[receiptId]) {
+      store.setState({ acceptedWarnings: omit(acceptedWarnings, [receiptId]) });
+    }
+  }
+
+  /** The empty draft remains, so that its sum of 0 is reported after a restart too. */
+  function clearDraft(receiptId: string) {
+    const receipt = store.getState().receipts[receiptId];
+    if (!receipt || !getDraft(receiptId)) return;
     localChangesRepository.updateChanges((localChanges) => {
-      delete localChanges.paymentDrafts[receiptId];
+      localChanges.paymentDrafts[receiptId] = createPaymentDraft(receipt);
     });
-  }
-
-  function getRetainedParts(receiptId: string) {
-    const { localChanges, receipts } = store.getState();
-    return listRetainedParts(
-      localChanges.paymentDrafts[receiptId],
-      receipts[receiptId]?.totalCents ?? 0,
-    );
   }
 
   return {
-    discardPayment,
+    editPayment,
+    resetWarning,
 
     /** Call on entering Pay. */
     openPayment: locks.acquireLock,
 
-    /** Requests the lock of the current visit to Pay again. */
+    /** Call on an input that does not edit the draft yet, such as a keypad key. */
     renewPaymentLock: locks.renewLock,
 
-    /** Call on leaving Pay. Parts that the guest may already have paid are kept. */
+    /** Call on leaving Pay. It keeps every part that has an amount or a tip. */
     closePayment(receiptId: string) {
-      // The lock keeps warning other devices while the outcome is unknown.
-      if (hasPendingPayment(receiptId)) return;
+      const lastPart = getDraft(receiptId)?.parts.at(-1);
+      if (!selectHasPaymentParts(store.getState(), receiptId)) clearDraft(receiptId);
+      else if (lastPart && isPartEmpty(lastPart)) {
+        editPayment(receiptId, { type: 'remove_part', partId: lastPart.id });
+      }
       locks.releaseLock(receiptId);
-      const state = store.getState();
-      const draft = state.localChanges.paymentDrafts[receiptId];
-      const parts = listCountedParts(draft);
-      // Untouched cash is a wrong tap, unless an outage prevented Finish.
-      const mayBePaid =
-        parts.some((part) => isCardPart(part) || !selectCanWrite(state)) ||
-        getRetainedParts(receiptId).length > 0;
-      if (!draft || !mayBePaid) return discardPayment(receiptId);
-      localChangesRepository.updateChanges((localChanges) => {
-        localChanges.paymentDrafts[receiptId] = markPartsTouched(draft);
-      });
+      resetWarning(receiptId);
+    },
+
+    /** The waiter goes on although `warning`, as displayed, names money that may be collected. */
+    acceptWarning(receiptId: string, warning: UnbookedWarning) {
+      const acceptedWarnings = { ...store.getState().acceptedWarnings, [receiptId]: warning };
+      store.setState({ acceptedWarnings });
     },
 
     addPaymentPart(receiptId: string, method: DirectMethod) {
-      const part = { id: services.createId(), method };
-      editPayment(receiptId, (draft, totalCents) => addMethodPart(draft, totalCents, part));
-      locks.renewLock(receiptId);
+      editPayment(receiptId, { type: 'choose_method', newPartId: services.createId(), method });
     },
 
     applyVoucher(receiptId: string, voucher: VoucherApplication) {
-      const part = { id: services.createId(), ...voucher };
-      editPayment(receiptId, (draft, totalCents) => addVoucherPart(draft, totalCents, part));
-      locks.renewLock(receiptId);
+      editPayment(receiptId, { type: 'apply_voucher', newPartId: services.createId(), voucher });
     },
 
-    updatePaymentPart(receiptId: string, partId: string, changes: PartChanges) {
-      const hasTips = selectHasCapability(store.getState(), 'tips');
-      const allowedChanges = hasTips ? changes : { ...changes, tipCents: undefined };
-      editPayment(receiptId, (draft, totalCents) =>
-        updatePart(draft, totalCents, partId, allowedChanges),
-      );
-    },
-
-    removePaymentPart(receiptId: string, partId: string) {
-      editPayment(receiptId, (draft) => ({
-        ...draft,
-        parts: draft.parts.filter(({ id }) => id !== partId),
-      }));
-    },
-
-    setGuestCount(receiptId: string, guestCount: number | null) {
-      editPayment(receiptId, (draft, totalCents) => shareEvenly(draft, totalCents, guestCount));
-    },
-
-    async checkVoucher(receiptId: string, code: string): Promise<RegisterResult<VoucherCheck>> {
+    /** Checks `code` beside the collected parts, except the part editedPartId that holds it. */
+    async checkVoucher(
+      receiptId: string,
+      code: string,
+      editedPartId?: string,
+    ): Promise<RegisterResult<VoucherCheck>> {
       const session = getSession();
       if (!session || !selectCanWrite(store.getState())) {
         return { ok: false, error: { type: 'unreachable' } };
       }
-      const { parts } = createPayload(getRetainedParts(receiptId));
-      return session.client.checkVoucher({ receiptId, code, parts });
+      locks.renewLock(receiptId);
+      const draft = getDraft(receiptId);
+      const parts = draft ? listCollectedParts(draft).filter(({ id }) => id !== editedPartId) : [];
+      return session.client.checkVoucher({ receiptId, code, ...createPayload(parts) });
     },
 
     async finishPayment(receiptId: string): Promise<WriteOutcome> {
-      const state = store.getState();
-      const receipt = state.receipts[receiptId];
+      const payment = selectOpenPayment(store.getState(), receiptId);
       const session = getSession();
-      if (!session || !receipt || selectFinishBlocker(state, receiptId)) return 'not_sent';
-      editPayment(receiptId, markPartsTouched);
+      if (!session || !payment || !selectCanFinish(store.getState(), receiptId)) return 'not_sent';
+      const part = findUncollectedPart(payment.draft);
+      if (part) editPayment(receiptId, { type: 'collect_part', partId: part.id });
       return session.writer.submitWrite({
         kind: 'pay',
         receiptId,
-        tableId: receipt.tableId,
-        baseVersion: receipt.version,
-        payload: createPayload(listCountedParts(state.localChanges.paymentDrafts[receiptId])),
+        tableId: payment.receipt.tableId,
+        baseVersion: payment.receipt.version,
+        payload: createPayload(listNonEmptyParts(payment.draft)),
+      });
+    },
+
+    dismissPaymentResult() {
+      localChangesRepository.updateChanges((localChanges) => {
+        localChanges.paymentResult = null;
       });
     },
   };

@@ -1,10 +1,6 @@
-import { findPaymentError, type PaymentError } from '@/domain/payment/payment';
-import { listCountedParts } from '@/domain/payment/payment-draft';
 import { findOperation, type PendingOp } from '@/domain/pending-op';
 import { getLockStatus, type LockStatus } from '@/domain/order/receipt';
 import type { AppState } from '@/state/app-state';
-
-export type FinishBlocker = PaymentError | 'closed' | 'pending' | 'offline' | 'locked';
 
 export function selectCanWrite({ syncStatus }: AppState): boolean {
   return syncStatus === 'live' || syncStatus === 'reconnecting';
@@ -29,18 +25,5 @@ export function selectCanCheckOut(state: AppState, receiptId: string): boolean {
     selectCanWrite(state) &&
     selectLockStatus(state, receiptId) !== 'foreign' &&
     selectOperation(state, receiptId)?.status !== 'unknown'
-  );
-}
-
-/** Returns why Finish is disabled, or null if it is enabled. */
-export function selectFinishBlocker(state: AppState, receiptId: string): FinishBlocker | null {
-  const receipt = state.receipts[receiptId];
-  if (selectOperation(state, receiptId)) return 'pending';
-  if (!receipt) return 'closed';
-  if (!selectCanWrite(state)) return 'offline';
-  if (selectLockStatus(state, receiptId) === 'foreign') return 'locked';
-  return findPaymentError(
-    receipt.totalCents,
-    listCountedParts(state.localChanges.paymentDrafts[receiptId]),
   );
 }

@@ -1,4 +1,4 @@
-import { listCountedParts, type PaymentDraft } from '@/domain/payment/payment-draft';
+import { listNonEmptyParts, type PaymentDraft } from '@/domain/payment/payment-draft';
 import { findOperation } from '@/domain/pending-op';
 import { EMPTY_REPLICA } from '@/state/app-state';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
@@ -21,7 +21,7 @@ function orphanPaymentDraft(
   draft: PaymentDraft,
 ) {
   const { receiptId, tableId } = draft;
-  const parts = listCountedParts(draft);
+  const parts = listNonEmptyParts(draft);
   localChangesRepository.updateChanges((localChanges) => {
     delete localChanges.paymentDrafts[receiptId];
     // The notice of an unknowable payment lists the same parts, which may have been booked.

@@ -1,67 +1,115 @@
-import type { Receipt } from '@/domain/order/receipt';
-import type { RegisterResult } from '@/register/errors';
-import type { LockReference, RegisterClient } from '@/register/register-client';
-import { applyReceipts } from '@/state/sync/register-data';
-import { selectCanWrite } from '@/state/selectors/status-selectors';
+import type { LockReference } from '@/register/register-client';
+import type { AppState } from '@/state/app-state';
+import {
+  selectHasPendingPayment,
+  selectUnacceptedWarning,
+} from '@/state/selectors/payment-selectors';
+import { selectLockStatus } from '@/state/selectors/status-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
+import { callUntilAnswered, subscribeToReconnect, waitForState } from './retried-call';
+import type { UnbookedReports } from './unbooked-reports';
 
-type LockCall = (client: RegisterClient) => Promise<RegisterResult<Receipt[]>>;
+const MIN_RENEWAL_INTERVAL_MS = 10_000;
+
+/** The lock of one visit to Pay. */
+type Visit = { lock: LockReference; requestTimeMs: number };
+
+function selectHasOwnLock(state: AppState, receiptId: string): boolean {
+  return ['own', 'own_expired'].includes(selectLockStatus(state, receiptId));
+}
+
+/** A new lock replaces an expired one, so it waits until the waiter has accepted that warning. */
+function selectCanLock(state: AppState, receiptId: string): boolean {
+  return (
+    selectLockStatus(state, receiptId) !== 'foreign' && !selectUnacceptedWarning(state, receiptId)
+  );
+}
 
 /** A lock only warns other devices. No write waits for one, and an unreleased one expires. */
-export function createReceiptLocks(context: StoreContext, getSession: GetSession) {
+export function createReceiptLocks(
+  context: StoreContext,
+  getSession: GetSession,
+  reports: UnbookedReports,
+) {
   const { store, services } = context;
-  const lockIdsByReceiptId = new Map<string, string>();
-  const pendingReleases = new Set<LockReference>();
+  const visitsByReceiptId = new Map<string, Visit>();
+  const getVersion = (receiptId: string) => store.getState().receipts[receiptId]?.version;
 
-  /** Resolves with true if the register accepted the call. */
-  async function sendLockCall(callRegister: LockCall): Promise<boolean> {
-    const state = store.getState();
-    const session = getSession();
-    if (!session || !selectCanWrite(state)) return false;
-    const result = await callRegister(session.client);
-    if (store.getState().epoch !== state.epoch) return false;
-    if (result.ok) applyReceipts(context, result.value);
-    else if (result.error.type === 'conflict') applyReceipts(context, [result.error.receipt]);
-    return result.ok;
-  }
-
-  async function sendRelease(lock: LockReference) {
-    const isActive = store.getState().receipts[lock.receiptId] !== undefined;
-    pendingReleases.add(lock);
-    if (!isActive || (await sendLockCall((client) => client.unlockReceipt(lock)))) {
-      pendingReleases.delete(lock);
-    }
-  }
-
-  async function renewLock(receiptId: string): Promise<void> {
-    const lockId = lockIdsByReceiptId.get(receiptId);
-    const version = store.getState().receipts[receiptId]?.version;
-    if (!lockId || !version) return;
-    await sendLockCall((client) => client.lockReceipt({ receiptId, lockId }, version));
+  async function sendLock(lock: LockReference, isNeeded: () => boolean): Promise<void> {
+    const version = getVersion(lock.receiptId);
+    if (version === undefined) return;
+    await callUntilAnswered(context, getSession, (client) =>
+      isNeeded() ? client.lockReceipt(lock, version) : null,
+    );
     // The register refuses a lock on an outdated version.
-    if (store.getState().receipts[receiptId]?.version !== version) await renewLock(receiptId);
+    if (getVersion(lock.receiptId) !== version) await sendLock(lock, isNeeded);
   }
 
-  // Without this, a release during an outage would block other devices until the lock expires.
-  store.subscribe(({ syncStatus }, previous) => {
-    if (syncStatus !== 'live' || previous.syncStatus === 'live') return;
-    for (const lock of pendingReleases) void sendRelease(lock);
+  function sendUnlock(lock: LockReference): Promise<void> {
+    return callUntilAnswered(context, getSession, (client) =>
+      getVersion(lock.receiptId) === undefined ? null : client.unlockReceipt(lock),
+    );
+  }
+
+  /** Until the outcome is known and the unbooked sum is reported, the lock is the only warning. */
+  async function waitUntilReleasable(receiptId: string): Promise<void> {
+    await waitForState(store, (state) => !selectHasPendingPayment(state, receiptId));
+    await reports.waitUntilReported(receiptId);
+  }
+
+  /** Each request replaces the visit's entry, which ends the retries of the previous one. */
+  function requestLock(lock: LockReference) {
+    const { receiptId } = lock;
+    const visit = { lock, requestTimeMs: services.clock.getTimeMs() };
+    visitsByReceiptId.set(receiptId, visit);
+    const isNeeded = () =>
+      visitsByReceiptId.get(receiptId) === visit && selectCanLock(store.getState(), receiptId);
+    void sendLock(lock, isNeeded);
+  }
+
+  /** A restart loses the lockId, so the lock is replaced by one that can be released. */
+  async function releaseStaleLock(receiptId: string) {
+    const isStale = () =>
+      !visitsByReceiptId.has(receiptId) && selectHasOwnLock(store.getState(), receiptId);
+    await waitUntilReleasable(receiptId);
+    if (!isStale()) return;
+    const lock = { receiptId, lockId: services.createId() };
+    await sendLock(lock, isStale);
+    await sendUnlock(lock);
+  }
+
+  subscribeToReconnect(store, () => {
+    const state = store.getState();
+    for (const receiptId of Object.keys(state.receipts)) {
+      if (selectHasOwnLock(state, receiptId)) void releaseStaleLock(receiptId);
+    }
+  });
+
+  // Another device has released its lock, or the waiter has accepted a warning.
+  store.subscribe((state, previousState) => {
+    for (const [receiptId, { lock }] of visitsByReceiptId) {
+      const isAvailable = (candidate: AppState) =>
+        selectCanLock(candidate, receiptId) && !selectHasOwnLock(candidate, receiptId);
+      if (isAvailable(state) && !isAvailable(previousState)) requestLock(lock);
+    }
   });
 
   return {
-    renewLock: (receiptId: string) => void renewLock(receiptId),
+    acquireLock: (receiptId: string) => requestLock({ receiptId, lockId: services.createId() }),
 
-    acquireLock(receiptId: string) {
-      lockIdsByReceiptId.set(receiptId, services.createId());
-      void renewLock(receiptId);
+    /** Sends at most one request in MIN_RENEWAL_INTERVAL_MS. */
+    renewLock(receiptId: string) {
+      const visit = visitsByReceiptId.get(receiptId);
+      if (!visit) return;
+      const elapsedMs = Math.abs(services.clock.getTimeMs() - visit.requestTimeMs);
+      if (elapsedMs >= MIN_RENEWAL_INTERVAL_MS) requestLock(visit.lock);
     },
 
     releaseLock(receiptId: string) {
-      const lockId = lockIdsByReceiptId.get(receiptId);
-      if (!lockId) return;
-      lockIdsByReceiptId.delete(receiptId);
-      void sendRelease({ receiptId, lockId });
+      const visit = visitsByReceiptId.get(receiptId);
+      visitsByReceiptId.delete(receiptId);
+      if (visit) void waitUntilReleasable(receiptId).then(() => sendUnlock(visit.lock));
     },
   };
 }

@@ -8,8 +8,11 @@ import {
 } from '@/domain/order/draft';
 import type { PersistentNotice } from '@/domain/notice';
 import { listChangeLines } from '@/domain/order/order';
+import { calculateLastChangeCents } from '@/domain/payment/figures';
+import type { Payment } from '@/domain/payment/payment';
+import { removePart } from '@/domain/payment/payment-reducer';
 import { getBaseVersion, type PendingOp } from '@/domain/pending-op';
-import type { WriteResponse } from '@/domain/write';
+import type { PrintStatus, WriteResponse } from '@/domain/write';
 import type { ConflictError, RefusalError } from '@/register/errors';
 import { detectConflicts } from './conflict-detection';
 import { applyReceipts } from '@/state/sync/register-data';
@@ -54,6 +57,27 @@ function advanceBaseVersions(
   }
 }
 
+function recordPayment(
+  localChanges: LocalChanges,
+  operation: PendingOp,
+  payment: Payment,
+  printStatus: PrintStatus,
+) {
+  const { receiptId, tableId } = operation;
+  const draft = localChanges.paymentDrafts[receiptId];
+  const lastChangeCents = draft ? calculateLastChangeCents(draft) : payment.changeCents;
+  delete localChanges.paymentDrafts[receiptId];
+  localChanges.paymentResult = { tableId, payment, printStatus, lastChangeCents };
+  if (printStatus === 'printed') return;
+  const { registerReceiptNo } = payment;
+  addNotice(localChanges, operation, {
+    type: 'receipt_not_printed',
+    receiptId,
+    tableId,
+    registerReceiptNo,
+  });
+}
+
 export function applyConfirmation(
   context: StoreContext,
   operation: PendingOp,
@@ -67,8 +91,7 @@ export function applyConfirmation(
     removeOperation(localChanges, operation);
     advanceBaseVersions(localChanges, operation, response);
     if (payment) {
-      delete localChanges.paymentDrafts[receiptId];
-      localChanges.paymentResults.push({ tableId, payment, printStatus });
+      recordPayment(localChanges, operation, payment, printStatus);
     } else if (printStatus === 'failed') {
       addNotice(localChanges, operation, { type: 'order_not_printed', receiptId, tableId });
     }
@@ -112,8 +135,10 @@ function rollBackOperation(
     }
   }
   const paymentDraft = localChanges.paymentDrafts[receiptId];
-  if (paymentDraft && voucherCode) {
-    paymentDraft.parts = paymentDraft.parts.filter((part) => part.voucherCode !== voucherCode);
+  const voucherPart =
+    voucherCode && paymentDraft?.parts.find((part) => part.voucherCode === voucherCode);
+  if (paymentDraft && voucherPart) {
+    localChanges.paymentDrafts[receiptId] = removePart(paymentDraft, voucherPart);
   }
   return { type: 'write_refused', receiptId, tableId, kind, message };
 }

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
-import { countImpliedCharacters } from '@/domain/payment/keypad';
-import { parseAmountCents } from '@/domain/payment/money';
+import { countImpliedCharacters } from '@/domain/payment/input/keypad';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
@@ -19,16 +18,19 @@ type AmountFieldProps = {
 };
 
 export function AmountField({ label, isLabelHidden, cents, input, onPress }: AmountFieldProps) {
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatDecimalMoney, decimalSeparator } = useFormatters();
   const colors = useColors();
   const text = input?.text ?? null;
-  const hasError = input?.error !== undefined;
+  const hasError = Boolean(input?.error);
   const accentColor = hasError ? colors.error : colors.primary;
 
-  const amount = formatMoney(text === null ? cents : (parseAmountCents(text) ?? 0));
+  const formatAmount = text?.includes('.') ? formatDecimalMoney : formatMoney;
+  const amount = formatAmount(text === null ? cents : (input?.cents ?? 0));
   // The fraction that has not been typed is lighter, which shows where the next digit goes.
   const numberEndIndex = amount.search(/\D*$/);
-  const typedEndIndex = numberEndIndex - (text === null ? 0 : countImpliedCharacters(text));
+  const hasFraction = amount[numberEndIndex - 3] === decimalSeparator;
+  const impliedCount = text !== null && hasFraction ? countImpliedCharacters(text) : 0;
+  const typedEndIndex = numberEndIndex - impliedCount;
 
   return (
     <Touchable

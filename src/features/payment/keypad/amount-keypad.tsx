@@ -1,34 +1,33 @@
 import Delete from 'lucide-react-native/icons/delete';
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
-import { useHardwareBack } from '@/components/navigation/use-hardware-back';
-import { KEYPAD_ROWS, type KeypadKey } from '@/domain/payment/keypad';
-import { Button } from '@/ui/button';
+import { KEYPAD_ROWS, type KeypadKey } from '@/domain/payment/input/keypad';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, sizes, spacing } from '@/ui/tokens';
+import { radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { useAnnouncement } from '@/ui/use-announcement';
-import { KEY_GAP, KeyRow } from './suggestion-key';
+import { KEY_GAP } from './suggestion-key';
 
-/** The height of a key relative to the window, where that exceeds the minimum touch target. */
-const KEY_HEIGHT_RATIO = 0.06;
+/** With the gap as its hit slop, a key of this height is a full touch target. */
+const MIN_KEY_HEIGHT = 42;
+/** The height of a key relative to the window, where that exceeds MIN_KEY_HEIGHT. */
+const KEY_HEIGHT_RATIO = 0.055;
 
-type KeyProps = { value: KeypadKey; onKey(key: KeypadKey): void };
+type AmountKeypadProps = { isDisabled?: boolean; onKey(key: KeypadKey): void };
 
-function Key({ value, onKey }: KeyProps) {
+function Key({ value, isDisabled, onKey }: AmountKeypadProps & { value: KeypadKey }) {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatters();
   const colors = useColors();
-  const minHeight = Math.max(useWindowDimensions().height * KEY_HEIGHT_RATIO, sizes.touchTarget);
   const isBackspace = value === 'backspace';
   return (
     <Touchable
       aria-label={isBackspace ? t('payment.keypad.backspace') : undefined}
-      style={[styles.key, { minHeight, backgroundColor: colors.background }]}
+      disabled={isDisabled}
+      hitSlop={KEY_GAP / 2}
+      style={[styles.key, { backgroundColor: colors.background }]}
       onPress={() => onKey(value)}
     >
       {isBackspace ? (
@@ -40,58 +39,25 @@ function Key({ value, onKey }: KeyProps) {
   );
 }
 
-/** Shows `hint`, or `error` in its position, so that no key moves. */
-export function KeypadMessage({ hint, error }: { hint: string; error: string | undefined }) {
-  useAnnouncement(error ?? null);
+/** The keys grow to fill the height of their container. */
+export function AmountKeypad({ isDisabled = false, onKey }: AmountKeypadProps) {
+  const minHeight = Math.max(useWindowDimensions().height * KEY_HEIGHT_RATIO, MIN_KEY_HEIGHT);
   return (
-    <Text
-      role={error ? 'alert' : undefined}
-      variant={error ? 'labelStrong' : 'label'}
-      color={error ? 'error' : 'textSecondary'}
-      style={styles.message}
-    >
-      {error ?? hint}
-    </Text>
-  );
-}
-
-type AmountKeypadProps = PropsWithChildren<{ onKey(key: KeypadKey): void; onClose(): void }>;
-
-/** `children` appear above the keys, beside Done. */
-export function AmountKeypad({ onKey, onClose, children }: AmountKeypadProps) {
-  const { t } = useTranslation();
-  useHardwareBack(true, onClose);
-  return (
-    <View style={styles.keypad}>
-      <KeyRow>
-        {children}
-        <Button
-          isCompact
-          tone="neutral"
-          label={t('payment.keypad.done')}
-          style={styles.done}
-          onPress={onClose}
-        />
-      </KeyRow>
+    <View style={[styles.keypad, isDisabled && styles.disabled]}>
       {KEYPAD_ROWS.map((row) => (
-        <KeyRow key={row[0]}>
+        <View key={row[0]} style={[styles.row, { minHeight }]}>
           {row.map((value) => (
-            <Key key={value} value={value} onKey={onKey} />
+            <Key key={value} value={value} isDisabled={isDisabled} onKey={onKey} />
           ))}
-        </KeyRow>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: KEY_GAP, paddingBottom: spacing.xs },
-  key: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-  },
-  message: { flex: 1, alignSelf: 'center', paddingLeft: spacing.xs },
-  done: { minWidth: 72 },
+  keypad: { flexGrow: 1, gap: KEY_GAP },
+  row: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
+  disabled: { opacity: 0.4 },
 });

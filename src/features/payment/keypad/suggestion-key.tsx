@@ -8,6 +8,9 @@ import { Touchable } from '@/ui/touchable';
 
 export const KEY_GAP = 6;
 
+/** A longer label takes a smaller text style, so that four keys fit at 360 dp. */
+const MAX_LARGE_LABEL_LENGTH = 9;
+
 export function KeyRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;
 }
@@ -17,8 +20,7 @@ type SuggestionKeyProps = {
   /** What the key results in, such as the change. */
   detail: string;
   isSelected?: boolean;
-  /** Leaves more width for the keys that show amounts. */
-  isNarrow?: boolean;
+  isDisabled?: boolean;
   onPress(): void;
 };
 
@@ -26,7 +28,7 @@ export function SuggestionKey({
   label,
   detail,
   isSelected = false,
-  isNarrow = false,
+  isDisabled = false,
   onPress,
 }: SuggestionKeyProps) {
   const { t } = useTranslation();
@@ -38,14 +40,18 @@ export function SuggestionKey({
     <Touchable
       // The role `button` has no selected state, so the label carries it.
       aria-label={isSelected ? t('payment.selected', { name }) : name}
+      disabled={isDisabled}
       style={[
         styles.key,
-        isNarrow && styles.narrow,
+        isDisabled && styles.disabled,
         { backgroundColor: colors[background], borderColor },
       ]}
       onPress={onPress}
     >
-      <Amount variant="labelStrong" color={foreground}>
+      <Amount
+        variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'captionStrong' : 'labelStrong'}
+        color={foreground}
+      >
         {label}
       </Amount>
       <Amount variant="small" color={isSelected ? 'onInverseSecondary' : 'textSecondary'}>
@@ -65,5 +71,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
   },
-  narrow: { flex: 0.86 },
+  disabled: { opacity: 0.4 },
 });

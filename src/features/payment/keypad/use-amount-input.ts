@@ -1,43 +1,59 @@
 import { noop } from 'es-toolkit/function/noop';
 import { useFormik } from 'formik';
-import { applyKeypadKey, type KeypadKey } from '@/domain/payment/keypad';
-import { parseAmountCents } from '@/domain/payment/money';
+import { useEffect } from 'react';
+import {
+  applyKeypadKey,
+  exceedsIntegerDigits,
+  type KeypadKey,
+} from '@/domain/payment/input/keypad';
+import { parseAmountCents } from '@/domain/payment/input/money';
+
+type AmountError = 'too_low' | 'too_high';
 
 export type AmountInput = {
   /** Null until the first key, which replaces the previous amount. */
   text: string | null;
-  error: string | undefined;
+  /** Null while `text` is null or empty. */
+  cents: number | null;
+  error: AmountError | null;
+  /** True if the last key was a digit beyond MAX_INTEGER_DIGIT_COUNT. */
+  isTooLong: boolean;
+  /** Keeps its identity, so that a key press does not render the keys. */
   pressKey(key: KeypadKey): void;
   resetText(): void;
 };
 
-type AmountInputOptions = {
-  /** Returns the message for an amount that is not allowed. */
-  validateCents(cents: number): string | undefined;
-  /** Called on every key. `cents` is null if the text is empty. */
-  onChange(cents: number | null): void;
-};
+type Values = Pick<AmountInput, 'text' | 'isTooLong'>;
+
+const INITIAL_VALUES: Values = { text: null, isTooLong: false };
 
 /** The form state of the amount that the keypad edits. */
-export function useAmountInput({ validateCents, onChange }: AmountInputOptions): AmountInput {
-  const { values, errors, setValues, resetForm } = useFormik<{ text: string | null }>({
-    initialValues: { text: null },
+export function useAmountInput(minCents: number, maxCents: number): AmountInput {
+  const { values, errors, setValues, resetForm, validateForm } = useFormik({
+    initialValues: INITIAL_VALUES,
     validate({ text }) {
       const cents = parseAmountCents(text ?? '');
-      const error = cents === null ? undefined : validateCents(cents);
-      return error === undefined ? {} : { text: error };
+      if (cents === null || (cents >= minCents && cents <= maxCents)) return {};
+      return { text: cents < minCents ? 'too_low' : 'too_high' };
     },
     onSubmit: noop,
   });
 
+  // The register can change the limit, through the total or the check of a voucher.
+  useEffect(() => void validateForm(), [validateForm, minCents, maxCents]);
+
+  function pressKey(key: KeypadKey) {
+    void setValues(({ text }) => ({
+      text: applyKeypadKey(text ?? '', key),
+      isTooLong: exceedsIntegerDigits(text ?? '', key),
+    }));
+  }
+
   return {
-    text: values.text,
-    error: errors.text,
-    pressKey(key) {
-      const text = applyKeypadKey(values.text ?? '', key);
-      void setValues({ text });
-      onChange(parseAmountCents(text));
-    },
+    ...values,
+    cents: parseAmountCents(values.text ?? ''),
+    error: errors.text === 'too_low' || errors.text === 'too_high' ? errors.text : null,
+    pressKey,
     resetText: () => resetForm(),
   };
 }

@@ -1,147 +1,127 @@
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
-import { suggestTenderedCents } from '@/domain/payment/banknotes';
-import { getFieldCents } from '@/domain/payment/part-field';
+import { EURO_CASH_UNITS, suggestTenderedCents } from '@/domain/payment/cash-units';
+import { createFieldAction, getFieldCents } from '@/domain/payment/input/part-field';
 import { calculateChargeCents } from '@/domain/payment/payment';
-import type { DraftPart } from '@/domain/payment/payment-draft';
-import { canKeepChange, suggestChargeCents } from '@/domain/payment/tips';
-import { selectHasCapability } from '@/state/selectors/catalog-selectors';
+import type { DraftPart, PaymentTerms } from '@/domain/payment/payment-draft';
+import { canKeepChange, suggestTipCents } from '@/domain/payment/tips';
+import { KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { AmountKeypad, KeypadMessage } from '@/features/payment/keypad/amount-keypad';
-import { KEY_GAP, KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
 import type { PartEditor } from './use-part-editor';
 
-/** Above the keypad, Done takes the last position of the row. */
-const KEYPAD_SUGGESTION_COUNT = 2;
+type KeyGroupProps = {
+  part: DraftPart;
+  field: 'charge' | 'tendered';
+  /** The lowest value of `field`: no tip, or no change. */
+  baseCents: number;
+  suggestions: number[];
+  /** Appears beside the heading. */
+  action?: ReactNode;
+  editor: PartEditor;
+};
 
-type SuggestionKeysProps = { part: DraftPart; field: 'charge' | 'tendered'; editor: PartEditor };
-
-/** The lowest value of `field`, then round amounts with the tip or change that they result in. */
-function SuggestionKeys({ part, field, editor }: SuggestionKeysProps) {
+/** The lowest value of `field`, round amounts with the tip or change that they give, and Other. */
+function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGroupProps) {
   const { t } = useTranslation();
   const { formatShortMoney } = useFormatters();
   const isTip = field === 'charge';
-  const baseCents = isTip ? part.amountCents : calculateChargeCents(part);
-  const suggestions = isTip ? suggestChargeCents(baseCents) : suggestTenderedCents(baseCents);
+  const title = t(isTip ? 'payment.keys.tipHeading' : 'payment.fields.tendered');
   const currentCents = getFieldCents(part, field);
+  const setCents = (cents: number | null) =>
+    editor.requestAction(createFieldAction(part, field, cents));
   return (
-    <>
-      <SuggestionKey
-        label={isTip ? formatShortMoney(baseCents) : t('payment.keys.exact')}
-        detail={t(isTip ? 'payment.keys.noTip' : 'payment.keys.noChange')}
-        isNarrow={!isTip}
-        isSelected={currentCents === baseCents}
-        onPress={() => editor.applySuggestion(field, null)}
-      />
-      {(editor.field ? suggestions.slice(0, KEYPAD_SUGGESTION_COUNT) : suggestions).map((cents) => (
-        <SuggestionKey
-          key={cents}
-          label={formatShortMoney(cents)}
-          detail={t(isTip ? 'payment.keys.tip' : 'payment.keys.change', {
-            amount: formatShortMoney(cents - baseCents),
-          })}
-          isSelected={currentCents === cents}
-          onPress={() => editor.applySuggestion(field, cents)}
-        />
-      ))}
-      {isTip && (
-        <SuggestionKey
-          isNarrow
-          label={t('payment.keys.other')}
-          detail={t('payment.keys.typeIt')}
-          isSelected={![baseCents, ...suggestions].includes(currentCents)}
-          onPress={() => editor.changeSelection({ partId: part.id, field })}
-        />
-      )}
-    </>
-  );
-}
-
-type KeyGroupProps = PropsWithChildren<{
-  title: string;
-  action?: { label: string; onPress(): void };
-}>;
-
-function KeyGroup({ title, action, children }: KeyGroupProps) {
-  return (
-    <View style={styles.group}>
+    <View role="group" aria-label={title} style={styles.group}>
       <Row style={styles.heading}>
         <Text variant="labelStrong" color="textSecondary" style={layout.fill}>
           {title}
         </Text>
-        {action && (
-          <Touchable style={styles.action} onPress={action.onPress}>
-            <Text variant="labelStrong" color="primary">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {action}
       </Row>
-      <KeyRow>{children}</KeyRow>
+      <KeyRow>
+        <SuggestionKey
+          label={isTip ? formatShortMoney(baseCents) : t('payment.keys.exact')}
+          detail={t(isTip ? 'payment.keys.noTip' : 'payment.keys.noChange')}
+          isSelected={currentCents === baseCents}
+          onPress={() => setCents(null)}
+        />
+        {suggestions.map((cents) => (
+          <SuggestionKey
+            key={cents}
+            label={formatShortMoney(cents)}
+            detail={t(isTip ? 'payment.keys.tip' : 'payment.keys.change', {
+              amount: formatShortMoney(cents - baseCents),
+            })}
+            isSelected={currentCents === cents}
+            onPress={() => setCents(cents)}
+          />
+        ))}
+        <SuggestionKey
+          label={t('payment.keys.other')}
+          detail={t('payment.keys.typeIt')}
+          isSelected={![baseCents, ...suggestions].includes(currentCents)}
+          onPress={() => editor.closeField({ partId: part.id, field })}
+        />
+      </KeyRow>
     </View>
   );
 }
 
-/** The keypad while a field of `part` is edited, and otherwise its tip and banknote keys. */
-export function PartKeys({ part, editor }: { part: DraftPart; editor: PartEditor }) {
-  const { field, input, limitCents } = editor;
+type PartKeysProps = { part: DraftPart; terms: PaymentTerms; editor: PartEditor };
+
+/** The tip and banknote keys of a cash or card part. */
+export function PartKeys({ part, terms, editor }: PartKeysProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const hasTips = useAppState((state) => selectHasCapability(state, 'tips'));
+  const banknotesCents = useAppState(
+    (state) => (state.catalog ?? EURO_CASH_UNITS).banknoteDenominationsCents,
+  );
+  const { amountCents, tenderedCents = null } = part;
+  const chargeCents = calculateChargeCents(part);
+  // A part that holds only a tip offers the tips of the whole receipt.
+  const tips = suggestTipCents(amountCents || terms.totalCents, terms.cashIncrementCents);
 
-  if (field) {
-    const hint =
-      field === 'charge'
-        ? t('payment.keypad.charge')
-        : t('payment.keypad.limit', { amount: formatMoney(limitCents) });
-    return (
-      <AmountKeypad onKey={input.pressKey} onClose={editor.closeKeypad}>
-        {field === 'tendered' ? (
-          <SuggestionKeys part={part} field={field} editor={editor} />
-        ) : (
-          <KeypadMessage hint={hint} error={input.error} />
-        )}
-      </AmountKeypad>
-    );
-  }
-
-  if (part.method === 'voucher' || part.amountCents === 0) return null;
-
-  const keepChangeAction = {
-    label: t('payment.keys.keepChange'),
-    onPress: () => editor.applySuggestion('charge', getFieldCents(part, 'tendered')),
-  };
-  const otherAmountAction = {
-    label: t('payment.keys.otherAmount'),
-    onPress: () => editor.changeSelection({ partId: part.id, field: 'tendered' }),
-  };
+  const keepChangeAction = canKeepChange(part) && (
+    <Touchable
+      style={styles.action}
+      onPress={() => editor.requestAction(createFieldAction(part, 'charge', tenderedCents))}
+    >
+      <Text variant="labelStrong" color="primary">
+        {t('payment.keys.keepChange')}
+      </Text>
+    </Touchable>
+  );
   return (
     <>
-      {hasTips && (
+      {terms.allowsTips && part.method !== 'voucher' && (
         <KeyGroup
-          title={t('payment.keys.tipHeading')}
-          action={canKeepChange(part) ? keepChangeAction : undefined}
-        >
-          <SuggestionKeys part={part} field="charge" editor={editor} />
-        </KeyGroup>
+          part={part}
+          field="charge"
+          baseCents={amountCents}
+          suggestions={tips.map((tipCents) => amountCents + tipCents)}
+          action={keepChangeAction}
+          editor={editor}
+        />
       )}
       {part.method === 'cash' && (
-        <KeyGroup title={t('payment.fields.tendered')} action={otherAmountAction}>
-          <SuggestionKeys part={part} field="tendered" editor={editor} />
-        </KeyGroup>
+        <KeyGroup
+          part={part}
+          field="tendered"
+          baseCents={chargeCents}
+          suggestions={suggestTenderedCents(chargeCents, banknotesCents)}
+          editor={editor}
+        />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: KEY_GAP, paddingBottom: spacing.xs },
-  heading: { minHeight: 24, paddingHorizontal: spacing.xs },
+  group: { gap: spacing.xs },
+  heading: { paddingHorizontal: spacing.xs },
   // Negative margins give the action a full touch target without moving the keys.
-  action: { justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: -spacing.md },
+  action: { justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: -14 },
 });

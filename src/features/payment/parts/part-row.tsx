@@ -1,134 +1,133 @@
+import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useFormatters } from '@/components/providers/app-context';
 import { METHOD_ICONS } from '@/components/payment/method-icons';
-import { getFieldCents, type PartField } from '@/domain/payment/part-field';
-import { calculatePartChangeCents, isCardPart } from '@/domain/payment/payment';
+import { useFormatters } from '@/components/providers/app-context';
+import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
+import { AmountField } from '@/features/payment/keypad/amount-field';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, sizes, spacing } from '@/ui/tokens';
+import { radii, sizes, spacing, tones } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { AmountField } from '@/features/payment/keypad/amount-field';
 import type { PartEditor } from './use-part-editor';
 
-const MIN_METHOD_WIDTH = 66;
+const MIN_TITLE_WIDTH = 64;
 const FIELD_GAP = 6;
 
 type PartRowProps = {
   part: DraftPart;
-  partNumber: number;
-  /** Marks the part that the keys apply to, among several. */
-  isMarked: boolean;
-  /** Set if the summary adds up the change of several parts. */
-  showsChange: boolean;
+  isShared: boolean;
   editor: PartEditor;
-  onRemove(): void;
+  onChangeMethod(): void;
 };
 
-export function PartRow({
-  part,
-  partNumber,
-  isMarked,
-  showsChange,
-  editor,
-  onRemove,
-}: PartRowProps) {
+export function PartRow({ part, isShared, editor, onChangeMethod }: PartRowProps) {
+  const { id: partId, guestIndex, tipCents, amountCents } = part;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const method = t(`common.methods.${part.method}`);
-  const name = t('payment.selectPart', { method, number: partNumber });
-  const editedField = editor.part?.id === part.id ? editor.field : undefined;
-  const isEditingCharge = editedField === 'charge';
-  const hasTip = part.tipCents !== undefined;
+  const isCollected = part.status === 'collected';
+  const isSelected = editor.part?.id === partId;
+  const editedField = isSelected ? editor.field : undefined;
 
-  const changeCents = showsChange ? calculatePartChangeCents(part) : 0;
-  const leftoverCents = (part.voucherBalanceCents ?? 0) - part.amountCents;
-  const details = [
-    part.voucherCode,
-    leftoverCents > 0 &&
-      t('payment.voucher.leftoverAmount', { amount: formatMoney(leftoverCents) }),
-    changeCents > 0 && `${t('payment.status.change')} ${formatMoney(changeCents)}`,
-  ].filter(Boolean);
+  const method = t(`common.methods.${part.method}`);
+  const title =
+    isShared && guestIndex !== null
+      ? t('payment.part.guestTitle', { number: guestIndex + 1, method })
+      : method;
+  const status = t(`payment.part.${part.status}`);
+  const leftoverCents = (part.voucherBalanceCents ?? 0) - amountCents;
+  const detail =
+    (tipCents && t('payment.addedTip', { amount: formatMoney(tipCents) })) ||
+    (leftoverCents > 0 && t('payment.part.leftover', { amount: formatMoney(leftoverCents) }));
+  const { background, foreground } = tones[isCollected ? 'primary' : 'neutral'];
 
   function renderField(field: PartField) {
-    const isTerminalAmount = field === 'charge' && isCardPart(part);
     return (
       <AmountField
-        label={t(`payment.fields.${isTerminalAmount ? 'terminal' : field}`)}
+        label={t(`payment.fields.${field}`)}
         cents={getFieldCents(part, field)}
         input={field === editedField ? editor.input : undefined}
-        onPress={() => editor.changeSelection({ partId: part.id, field })}
+        onPress={() => field !== editedField && editor.closeField({ partId, field })}
       />
     );
   }
 
-  return (
-    <View style={styles.part}>
-      {isMarked && <View style={[styles.marker, { backgroundColor: colors.primary }]} />}
-      <Row style={styles.row}>
-        <Touchable
-          aria-label={isMarked ? t('payment.selected', { name }) : name}
-          style={[styles.method, { flexBasis: MIN_METHOD_WIDTH * fontScale }]}
-          onPress={() => editor.changeSelection({ partId: part.id })}
-        >
-          <Icon
-            icon={METHOD_ICONS[part.method]}
-            size={18}
-            color={isMarked ? 'primary' : 'textSecondary'}
-          />
-          <Text variant="labelStrong">{method}</Text>
-        </Touchable>
-        <Row style={styles.fields}>
-          {part.method === 'cash' && renderField(isEditingCharge ? 'charge' : 'tendered')}
-          {isCardPart(part) && (isEditingCharge || hasTip) && renderField('charge')}
-          {renderField('amount')}
-          <IconButton
-            icon={X}
-            label={t('payment.removePart', { method, amount: formatMoney(part.amountCents) })}
-            color="textSecondary"
-            style={styles.remove}
-            onPress={onRemove}
-          />
-        </Row>
-      </Row>
-      {details.length > 0 && (
-        <Text variant="caption" color="textSecondary" style={styles.details}>
-          {details.join(' · ')}
-        </Text>
-      )}
+  const icon = (
+    <View style={[styles.icon, { backgroundColor: colors[background] }]}>
+      <Icon icon={isCollected ? Check : METHOD_ICONS[part.method]} size={18} color={foreground} />
     </View>
+  );
+  return (
+    <Row
+      style={[
+        styles.row,
+        isSelected && isCollected && { backgroundColor: colors.primaryContainer },
+      ]}
+    >
+      {isCollected ? (
+        <View style={styles.iconCell}>{icon}</View>
+      ) : (
+        <Touchable
+          aria-label={t('payment.part.changeMethod')}
+          style={styles.iconCell}
+          onPress={() => editor.closeField({}) && onChangeMethod()}
+        >
+          {icon}
+        </Touchable>
+      )}
+      <Touchable
+        aria-label={[title, status, detail].filter(Boolean).join(', ')}
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        // A tap on a collected part shows its keys, and a second tap hides them.
+        onPress={() => editor.closeField(isSelected ? {} : { partId })}
+      >
+        <Text variant={isShared ? 'labelStrong' : 'item'}>{title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {detail || status}
+        </Text>
+      </Touchable>
+      <Row style={styles.fields}>
+        {editedField === 'charge'
+          ? renderField('charge')
+          : part.method === 'cash' && renderField('tendered')}
+        {renderField('amount')}
+        <IconButton
+          icon={X}
+          label={t('payment.part.remove', { method, amount: formatMoney(amountCents) })}
+          color="textSecondary"
+          style={styles.remove}
+          onPress={() =>
+            editor.closeField({}) && editor.requestAction({ type: 'remove_part', partId })
+          }
+        />
+      </Row>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  part: { paddingVertical: 5, paddingLeft: spacing.md },
-  marker: {
-    position: 'absolute',
-    top: spacing.md,
-    bottom: spacing.md,
-    left: -spacing.xs,
-    width: spacing.sm,
-    borderRadius: radii.pill,
-  },
-  // If the fields need more width, the name moves below its icon, then the fields below the name.
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0 },
-  fields: { gap: FIELD_GAP },
-  method: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
+  // If the fields need more width, they move below the title.
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0, paddingVertical: 5 },
+  iconCell: {
     alignItems: 'center',
-    columnGap: FIELD_GAP,
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
   },
-  remove: { marginLeft: -FIELD_GAP },
-  details: { paddingRight: spacing.md, paddingBottom: spacing.xs },
+  icon: { padding: 7, borderRadius: radii.pill },
+  title: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingRight: spacing.xs,
+  },
+  fields: { gap: FIELD_GAP },
+  remove: { marginLeft: -FIELD_GAP - spacing.xs, marginRight: -spacing.xs },
 });

@@ -1,64 +1,106 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useActions, useFormatters } from '@/components/providers/app-context';
-import { createFieldChanges, type PartField } from '@/domain/payment/part-field';
-import { calculatePartLimitCents, type PaymentDraft } from '@/domain/payment/payment-draft';
+import { useAppStore } from '@/components/providers/app-context';
+import { findConfirmation, type Confirmation } from '@/domain/payment/input/confirmation';
+import type { KeypadKey } from '@/domain/payment/input/keypad';
+import {
+  createFieldAction,
+  getDefaultField,
+  isPartPrefilled,
+  previewAction,
+  type PartField,
+} from '@/domain/payment/input/part-field';
+import {
+  calculatePartLimitCents,
+  findUncollectedPart,
+  type DraftPart,
+} from '@/domain/payment/payment-draft';
+import type { PartAction } from '@/domain/payment/payment-reducer';
 import { useAmountInput } from '@/features/payment/keypad/use-amount-input';
+import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
+import { useVoucherLimit } from './use-voucher-limit';
 
 type Selection = { partId?: string; field?: PartField };
 
+/** An action that waits for the waiter's confirmation. */
+export type Question = { action: PartAction; confirmation: Confirmation; part: DraftPart };
+
 export type PartEditor = ReturnType<typeof usePartEditor>;
 
-/** Tracks the part that the keys apply to, by default the last, and the field on the keypad. */
-export function usePartEditor(draft: PaymentDraft, totalCents: number) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { updatePaymentPart } = useActions();
+/**
+ * Tracks the part that the keys apply to, by default the uncollected one, and the field on the
+ * keypad. Typed text changes only previewDraft until closeField stores it.
+ */
+export function usePartEditor({ draft, terms }: OpenPayment) {
+  const { receiptId } = draft;
+  const { getState, actions } = useAppStore();
   const [selection, setSelection] = useState<Selection>({});
+  const [question, setQuestion] = useState<Question | null>(null);
+
   const selectedPart = draft.parts.find(({ id }) => id === selection.partId);
-  const part = selectedPart ?? draft.parts.at(-1);
-  const field = selectedPart && selection.field;
-  const limitCents = part ? calculatePartLimitCents(draft, totalCents, part) : 0;
+  const part = selectedPart ?? findUncollectedPart(draft);
+  const openedField = selectedPart && selection.field;
+  // The permanent keypad of a tablet types into the default field without a tap on it.
+  const keypadField = openedField ?? (part && getDefaultField(part, terms));
 
-  function setFieldCents(changedField: PartField, cents: number | null) {
-    if (!part) return;
-    updatePaymentPart(draft.receiptId, part.id, createFieldChanges(part, changedField, cents));
+  const voucherLimitCents = useVoucherLimit(draft, selectedPart);
+  const restCents = part ? calculatePartLimitCents(draft, terms.totalCents, part) : 0;
+  const minCents = keypadField === 'charge' && part ? part.amountCents : 0;
+  const maxCents = keypadField === 'amount' ? Math.min(restCents, voucherLimitCents) : Infinity;
+  const input = useAmountInput(minCents, maxCents);
+  const { text, cents, error, pressKey, resetText } = input;
+
+  const removal: PartAction | undefined = part && { type: 'remove_part', partId: part.id };
+  const typedAction =
+    part && keypadField && text !== null && !error
+      ? createFieldAction(part, keypadField, cents)
+      : undefined;
+  // An amount above its limit counts as nothing.
+  const previewedAction = error === 'too_high' ? removal : typedAction;
+
+  /** Applies `action` and returns true, or asks for its confirmation and returns false. */
+  function requestAction(action: PartAction): boolean {
+    // closeField may have changed the draft earlier in the same event handler.
+    const currentDraft = selectOpenPayment(getState(), receiptId)?.draft ?? draft;
+    const namedPart = currentDraft.parts.find(({ id }) => id === action.partId);
+    const confirmation = findConfirmation(currentDraft, action, terms);
+    if (namedPart && confirmation) setQuestion({ action, confirmation, part: namedPart });
+    else actions.editPayment(receiptId, action);
+    return confirmation === null;
   }
 
-  function validateCents(cents: number) {
-    if (field === 'amount' && cents > limitCents) {
-      const cause = limitCents === part?.voucherLimitCents ? 'aboveVoucher' : 'aboveRemaining';
-      return t(`payment.keypad.${cause}`, { amount: formatMoney(limitCents) });
-    }
-    if (field === 'charge' && part && cents < part.amountCents) {
-      return t('payment.keypad.belowAmount', { amount: formatMoney(part.amountCents) });
-    }
-    return undefined;
+  /**
+   * Stores valid text and discards other text, then applies nextSelection. Returns false if the
+   * text needs a confirmation, in which case the caller must not continue.
+   */
+  function closeField(nextSelection?: Selection): boolean {
+    const isAbandoned = error === 'too_high' && part && isPartPrefilled(draft, terms, part);
+    const action = isAbandoned ? removal : typedAction;
+    const isClosed = !action || requestAction(action);
+    resetText();
+    setSelection(isClosed && nextSelection ? nextSelection : { partId: selection.partId });
+    return isClosed;
   }
 
-  const input = useAmountInput({
-    validateCents,
-    onChange: (cents) => field && setFieldCents(field, cents),
-  });
-
-  function changeSelection(nextSelection: Selection) {
-    input.resetText();
-    setSelection(nextSelection);
+  function handleKey(key: KeypadKey) {
+    pressKey(key);
+    actions.renewPaymentLock(receiptId);
   }
-
-  const closeKeypad = () => changeSelection({ partId: part?.id });
 
   return {
     part,
-    field,
-    limitCents,
+    field: text === null ? openedField : keypadField,
+    previewDraft: previewedAction ? previewAction(draft, previewedAction, terms) : draft,
     input,
-    hasError: field !== undefined && input.error !== undefined,
-    changeSelection,
-    closeKeypad,
-    applySuggestion(changedField: PartField, cents: number | null) {
-      setFieldCents(changedField, cents);
-      closeKeypad();
+    minCents,
+    maxCents,
+    isLimitedByVoucher: voucherLimitCents < restCents,
+    question,
+    handleKey,
+    closeField,
+    requestAction,
+    answerQuestion(isConfirmed: boolean) {
+      if (question && isConfirmed) actions.editPayment(receiptId, question.action);
+      setQuestion(null);
     },
   };
 }

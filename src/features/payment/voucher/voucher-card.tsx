@@ -68,7 +68,7 @@ export function VoucherCard({
           onPress={onEdit}
         />
       </LabeledRow>
-      <AmountRow label={t('payment.status.unpaid')} cents={availableCents - amountCents} />
+      <AmountRow label={t('payment.figures.unpaid')} cents={availableCents - amountCents} />
     </ListCard>
   );
 }

@@ -3,15 +3,17 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { useFormatters } from '@/components/providers/app-context';
-import type { VoucherApplication } from '@/domain/payment/payment-draft';
+import type { VoucherApplication } from '@/domain/payment/payment-reducer';
 import type { Receipt } from '@/domain/order/receipt';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
-import { AmountKeypad, KeypadMessage } from '@/features/payment/keypad/amount-keypad';
+import { AmountKeypad } from '@/features/payment/keypad/amount-keypad';
+import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
 import { useAmountInput } from '@/features/payment/keypad/use-amount-input';
 import { useVoucherCheck } from './use-voucher-check';
 import { VoucherCard } from './voucher-card';
@@ -29,23 +31,25 @@ export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormPro
   const { check, checkCode } = useVoucherCheck(receipt);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isEditing, setIsEditing] = useState(false);
-  const [typedCents, setTypedCents] = useState<number | null>(null);
 
   const voucher = check.status === 'accepted' ? check.voucher : null;
   const limitCents = Math.min(voucher?.applicableCents ?? 0, availableCents);
   const limit = { amount: formatMoney(limitCents) };
-  const requestedCents = typedCents ?? limitCents;
-  const amountCents = requestedCents > limitCents ? 0 : requestedCents;
   const limitCause = limitCents < availableCents ? 'aboveVoucher' : 'aboveRemaining';
-  const input = useAmountInput({
-    validateCents: (cents) =>
-      cents > limitCents ? t(`payment.keypad.${limitCause}`, limit) : undefined,
-    onChange: (cents) => setTypedCents(cents ?? 0),
-  });
+  const input = useAmountInput(0, limitCents);
+  const requestedCents = input.text === null ? limitCents : (input.cents ?? 0);
+  const amountCents = requestedCents > limitCents ? 0 : requestedCents;
+
+  function closeKeypad() {
+    if (input.error) input.resetText();
+    setIsEditing(false);
+  }
+
+  useHardwareBack(isEditing, closeKeypad);
 
   function handleCode(code: string | null) {
     setIsEditing(false);
-    setTypedCents(null);
+    input.resetText();
     checkCode(code);
   }
 
@@ -105,15 +109,24 @@ export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormPro
           </Text>
         )}
         {voucher && isEditing && (
-          <AmountKeypad onKey={input.pressKey} onClose={() => setIsEditing(false)}>
-            <KeypadMessage hint={t('payment.keypad.limit', limit)} error={input.error} />
-          </AmountKeypad>
+          <>
+            <KeypadBar
+              input={input}
+              hint={t('payment.keypad.limit', limit)}
+              errorMessage={t(`payment.keypad.${limitCause}`, limit)}
+              onDone={closeKeypad}
+            />
+            <AmountKeypad onKey={input.pressKey} />
+          </>
         )}
         <Button
           label={check.status === 'checking' ? t('payment.voucher.checking') : applyLabel}
           isDisabled={amountCents === 0}
           isBusy={check.status === 'checking'}
-          onPress={() => voucher && onApply({ ...voucher, amountCents })}
+          onPress={() =>
+            voucher &&
+            onApply({ code: voucher.code, balanceCents: voucher.balanceCents, amountCents })
+          }
         />
       </ScreenFooter>
     </>

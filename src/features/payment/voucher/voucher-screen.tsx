@@ -7,9 +7,10 @@ import { LockBanner } from '@/components/notices/lock-banner';
 import { TableHeader } from '@/components/tables/table-header';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import { calculateAvailableCents, type VoucherApplication } from '@/domain/payment/payment-draft';
+import { planVoucher, type VoucherApplication } from '@/domain/payment/payment-reducer';
+import { selectOpenPayment } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
-import { useLatchedValue } from '@/features/payment/use-latched-value';
+import { useLatchedValue } from './use-latched-value';
 import { VoucherForm } from './voucher-form';
 
 export function VoucherScreen() {
@@ -19,11 +20,9 @@ export function VoucherScreen() {
   const { applyVoucher } = useActions();
   const { goBack } = useAppNavigation();
   const [isApplied, setIsApplied] = useState(false);
-  const receipt = useAppState((state) => state.receipts[receiptId]);
-  const draft = useAppState((state) => state.localChanges.paymentDrafts[receiptId]);
   // The figures must not count the voucher a second time while the screen closes.
-  const availableCents = useLatchedValue(
-    calculateAvailableCents(draft, receipt?.totalCents ?? 0),
+  const payment = useLatchedValue(
+    useAppState((state) => selectOpenPayment(state, receiptId)),
     isApplied,
   );
 
@@ -34,7 +33,7 @@ export function VoucherScreen() {
     goBack();
   }
 
-  if (!receipt) {
+  if (!payment) {
     return (
       <Screen>
         <TableHeader tableId={tableId} subtitle={t('common.methods.voucher')} />
@@ -43,15 +42,18 @@ export function VoucherScreen() {
     );
   }
 
+  const { receipt, draft, terms } = payment;
+  const { guestIndex, limitCents } = planVoucher(draft, terms);
+  const subtitle = t(
+    draft.guestCount > 1 ? 'payment.voucher.guestSubtitle' : 'payment.voucher.subtitle',
+    { amount: formatMoney(limitCents), number: guestIndex + 1 },
+  );
   return (
     <Screen>
-      <TableHeader
-        tableId={tableId}
-        subtitle={t('payment.voucher.subtitle', { amount: formatMoney(availableCents) })}
-      />
+      <TableHeader tableId={tableId} subtitle={subtitle} />
       <ConnectionBanner />
       <LockBanner receiptId={receiptId} />
-      <VoucherForm receipt={receipt} availableCents={availableCents} onApply={handleApply} />
+      <VoucherForm receipt={receipt} availableCents={limitCents} onApply={handleApply} />
     </Screen>
   );
 }

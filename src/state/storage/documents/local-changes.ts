@@ -4,7 +4,7 @@ import { draftSchema } from '@/domain/order/draft';
 import { paymentDraftSchema } from '@/domain/payment/payment-draft';
 import { storedPartSchema } from '@/domain/payment/stored-part';
 import { pendingOpSchema } from '@/domain/pending-op';
-import { idSchema } from '@/domain/primitives';
+import { counterSchema, idSchema } from '@/domain/primitives';
 import { migrateLocalChangesToVersion2 } from '@/state/storage/migrations/local-changes-2';
 import type { DocumentDefinition } from '@/state/storage/stored-document';
 
@@ -18,13 +18,18 @@ const paymentResultSchema = z.object({
     registerReceiptNo: z.string(),
   }),
   printStatus: z.enum(['printed', 'failed']),
+  /** The change of the guest who paid last. payment.changeCents adds up that of all guests. */
+  lastChangeCents: z.int().nonnegative(),
 });
 
 const localChangesSchema = z.object({
   drafts: z.record(idSchema, draftSchema).default({}),
   paymentDrafts: z.record(idSchema, paymentDraftSchema).default({}),
   operations: z.array(pendingOpSchema).default([]),
-  paymentResults: z.array(paymentResultSchema).default([]),
+  /** An invalid result is dropped: the register has the payment. */
+  paymentResult: paymentResultSchema.nullable().catch(null),
+  /** The revision of the latest report of an unbooked sum. */
+  unbookedRevision: counterSchema.catch(0),
   notices: z.array(z.object({ id: idSchema, notice: persistentNoticeSchema })).default([]),
 });
 

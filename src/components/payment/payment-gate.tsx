@@ -1,0 +1,53 @@
+import { useRouter } from 'expo-router';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useEffect, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getReceiptHref } from '@/components/navigation/use-app-navigation';
+import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import { listNonEmptyParts } from '@/domain/payment/payment-draft';
+import { selectUnacceptedWarning } from '@/state/selectors/payment-selectors';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ScreenContent, ScreenFooter } from '@/ui/screen';
+import { formatPart } from './payment-labels';
+import { WarningQuestion } from './warning-question';
+
+/**
+ * Guards Split and Move, which would separate items from the money collected for them. This
+ * device's own parts block `children`. Another device's unbooked sum needs an answer first.
+ */
+export function PaymentGate({ receiptId, children }: PropsWithChildren<{ receiptId: string }>) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { resetWarning } = useActions();
+  const router = useRouter();
+  const warning = useAppState((state) => selectUnacceptedWarning(state, receiptId));
+  const parts = listNonEmptyParts(
+    useAppState((state) => state.localChanges.paymentDrafts[receiptId]),
+  );
+
+  useEffect(() => () => resetWarning(receiptId), [receiptId, resetWarning]);
+
+  if (parts.length === 0) {
+    return warning ? <WarningQuestion receiptId={receiptId} warning={warning} /> : children;
+  }
+  const partList = parts.map((part) => formatPart(t, formatMoney, part)).join(', ');
+  return (
+    <>
+      <ScreenContent>
+        <EmptyState
+          tone="warning"
+          icon={Wallet}
+          title={t('payment.unfinished.title')}
+          message={t('payment.unfinished.message', { parts: partList })}
+        />
+      </ScreenContent>
+      <ScreenFooter>
+        <Button
+          label={t('payment.unfinished.continue')}
+          onPress={() => router.replace(getReceiptHref({ receiptId }, 'pay'))}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

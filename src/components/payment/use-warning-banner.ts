@@ -1,0 +1,15 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/components/providers/app-context';
+import type { UnbookedWarning } from '@/domain/payment/unbooked-warning';
+import type { BannerContent } from '@/ui/banner';
+import { formatWarning } from './payment-labels';
+
+/** Returns the content of the banner for `warning`, or null without one. */
+export function useWarningBanner(warning: UnbookedWarning | null): BannerContent | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  if (!warning) return null;
+  const title = formatWarning(t, formatMoney, warning);
+  return { tone: 'warning', icon: HandCoins, title, message: t('payment.warning.message') };
+}

@@ -1,0 +1,30 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { LockBanner } from '@/components/notices/lock-banner';
+import { ScreenBanner } from '@/components/notices/screen-banner';
+import { useFormatters } from '@/components/providers/app-context';
+import type { OpenPayment } from '@/state/selectors/payment-selectors';
+
+export function PayBanners({ payment: { receipt, draft } }: { payment: OpenPayment }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [dismissedVersion, setDismissedVersion] = useState<number | null>(null);
+  const isChanged = draft.parts.length > 0 && receipt.version !== draft.baseVersion;
+  return (
+    <>
+      <ConnectionBanner />
+      <LockBanner receiptId={receipt.id} />
+      {isChanged && receipt.version !== dismissedVersion && (
+        <ScreenBanner
+          tone="warning"
+          icon={RefreshCw}
+          title={t('common.conflictTitle')}
+          message={t('payment.changedTotal', { amount: formatMoney(receipt.totalCents) })}
+          onDismiss={() => setDismissedVersion(receipt.version)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { MethodButtons } from '@/components/payment/method-buttons';
+import { useAppStore, useServices } from '@/components/providers/app-context';
+import {
+  calculateRemainingCents,
+  findPaymentError,
+  sumChargeCents,
+  type PaymentMethod,
+} from '@/domain/payment/payment';
+import { findUncollectedPart } from '@/domain/payment/payment-draft';
+import { planVoucher } from '@/domain/payment/payment-reducer';
+import type { PartEditor } from '@/features/payment/parts/use-part-editor';
+import { selectOpenPayment, type PayFormState } from '@/state/selectors/payment-selectors';
+import { FinishBar } from './finish-bar';
+
+type PaymentControlsProps = { payState: PayFormState; editor: PartEditor };
+
+/** The methods and Finish, which have the same position in every state. */
+export function PaymentControls({ payState, editor }: PaymentControlsProps) {
+  const { previewDraft: draft } = editor;
+  const { receiptId, parts } = draft;
+  const { totalCents } = payState.payment.terms;
+  const { getState, actions } = useAppStore();
+  const { playHaptic } = useServices();
+  const { openReceipt } = useAppNavigation();
+  const blocker = payState.status === 'editing' ? payState.blocker : null;
+  const hasError = editor.input.error !== null || findPaymentError(totalCents, parts) !== null;
+
+  function openVoucher() {
+    // closeField may have changed the draft earlier in the same event handler.
+    const payment = selectOpenPayment(getState(), receiptId);
+    const hasRest = payment && planVoucher(payment.draft, payment.terms).limitCents > 0;
+    if (hasRest) openReceipt({ receiptId }, 'voucher');
+    else playHaptic('error');
+  }
+
+  function handleMethod(method: PaymentMethod) {
+    if (!editor.closeField({})) return;
+    if (method === 'voucher') return openVoucher();
+    playHaptic('light');
+    actions.addPaymentPart(receiptId, method);
+  }
+
+  return (
+    <>
+      <MethodButtons
+        currentMethod={findUncollectedPart(draft)?.method}
+        isDisabled={payState.status === 'sending' || blocker === 'locked'}
+        onSelect={handleMethod}
+      />
+      <FinishBar
+        remainingCents={calculateRemainingCents(totalCents, parts)}
+        chargeCents={sumChargeCents(parts)}
+        isDisabled={hasError || blocker !== null}
+        isSending={payState.status === 'sending'}
+        onFinish={() => editor.closeField({}) && void actions.finishPayment(receiptId)}
+      />
+    </>
+  );
+}

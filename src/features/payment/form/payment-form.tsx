@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TableHeader } from '@/components/tables/table-header';
+import { useFormatters } from '@/components/providers/app-context';
+import { AmountKeypad } from '@/features/payment/keypad/amount-keypad';
+import { FieldBar } from '@/features/payment/parts/field-bar';
+import { PartKeys } from '@/features/payment/parts/part-keys';
+import { PartList } from '@/features/payment/parts/part-list';
+import { usePartEditor } from '@/features/payment/parts/use-part-editor';
+import { ConfirmationSheet } from '@/features/payment/sheets/confirmation-sheet';
+import { NavigationGuard } from '@/features/payment/sheets/navigation-guard';
+import type { OpenPayment, PayFormState } from '@/state/selectors/payment-selectors';
+import { layout } from '@/ui/row';
+import { ScreenFooter } from '@/ui/screen';
+import { useIsTablet } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+import { FigureCards } from './figure-cards';
+import { LineList } from './line-list';
+import { PayBanners } from './pay-banners';
+import { PaymentControls } from './payment-controls';
+import { PaymentHint } from './payment-hint';
+import { PaymentOptions } from './payment-options';
+import { ShareProgress } from './share-progress';
+import { TabletLayout } from './tablet-layout';
+
+/** Takes over the amount due once the figure shows something else. */
+function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {
+  const { t } = useTranslation();
+  const amount = useFormatters().formatMoney(receipt.totalCents);
+  const isFigureTotal = draft.parts.length === 0 && draft.guestCount === 1;
+  const subtitle = isFigureTotal ? t('payment.title') : t('payment.subtitle', { amount });
+  return <TableHeader tableId={receipt.tableId} subtitle={subtitle} />;
+}
+
+export function PaymentForm({ payState }: { payState: PayFormState }) {
+  const { payment } = payState;
+  const { receipt, terms } = payment;
+  const isTablet = useIsTablet();
+  const editor = usePartEditor(payment);
+  const { part, field, question } = editor;
+  const preview = { ...payment, draft: editor.previewDraft };
+  const hasPendingWrite = payState.status === 'editing' && payState.blocker === 'pending';
+
+  const overview = (
+    <>
+      <FigureCards payment={preview} />
+      {preview.draft.guestCount > 1 && <ShareProgress payment={preview} />}
+      <PartList editor={editor}>
+        {!field && payState.status === 'editing' && (
+          <PaymentHint payment={payment} hasPendingWrite={hasPendingWrite} />
+        )}
+        {!field && !isTablet && <PaymentOptions payment={payment} />}
+      </PartList>
+    </>
+  );
+  const keys = field ? (
+    <FieldBar field={field} editor={editor} />
+  ) : (
+    part && <PartKeys part={part} terms={terms} editor={editor} />
+  );
+  const keypad = <AmountKeypad isDisabled={!part} onKey={editor.handleKey} />;
+  const controls = <PaymentControls payState={payState} editor={editor} />;
+  const lines = <LineList lines={receipt.lines} />;
+  const banners = <PayBanners payment={payment} />;
+
+  const receiptPane = (
+    <>
+      <PayHeader payment={payment} />
+      <View style={styles.tabletOptions}>
+        <PaymentOptions payment={payment} isDisabled={field !== undefined} />
+      </View>
+      {lines}
+    </>
+  );
+
+  return (
+    <View style={[layout.fill, payState.status === 'sending' && styles.frozen]}>
+      {isTablet ? (
+        <TabletLayout receiptPane={receiptPane} keys={keys} controls={controls} keypad={keypad}>
+          <View style={layout.fill}>{overview}</View>
+          {banners}
+        </TabletLayout>
+      ) : (
+        <>
+          <PayHeader payment={payment} />
+          <View style={layout.readableColumn}>
+            <View style={layout.fill}>
+              {overview}
+              {!field && lines}
+            </View>
+            {/* A small phone has no room for a banner beside the keypad. */}
+            {!field && banners}
+          </View>
+          <ScreenFooter>
+            {keys}
+            {field && keypad}
+            {controls}
+          </ScreenFooter>
+        </>
+      )}
+      {question && <ConfirmationSheet question={question} onAnswer={editor.answerQuestion} />}
+      <NavigationGuard receiptId={receipt.id} closeField={field && (() => editor.closeField())} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frozen: { pointerEvents: 'none' },
+  tabletOptions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

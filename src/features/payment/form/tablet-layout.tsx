@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/ui/row';
+import { useColors } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+
+type TabletLayoutProps = PropsWithChildren<{
+  receiptPane: ReactNode;
+  keys: ReactNode;
+  controls: ReactNode;
+  keypad: ReactNode;
+}>;
+
+/** The receipt on the left. On the right, `children` above a panel with a permanent keypad. */
+export function TabletLayout({ receiptPane, keys, controls, keypad, children }: TabletLayoutProps) {
+  const { border: borderColor, surface: backgroundColor } = useColors();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  return (
+    <View style={styles.panes}>
+      <View style={[styles.receiptPane, { borderColor, paddingBottom }]}>{receiptPane}</View>
+      <View style={styles.paymentPane}>
+        <View style={layout.fill}>{children}</View>
+        <View style={[styles.panel, { backgroundColor, borderColor, paddingBottom }]}>
+          <View style={styles.controls}>
+            <View style={styles.keys}>{keys}</View>
+            {controls}
+          </View>
+          <View style={layout.fill}>{keypad}</View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  receiptPane: { width: '31%', borderRightWidth: 1 },
+  paymentPane: { flex: 1, paddingTop: spacing.md },
+  panel: { flexDirection: 'row', gap: spacing.xl, padding: spacing.lg, borderTopWidth: 1 },
+  controls: { flex: 1.8, gap: spacing.sm },
+  // As high as the keys of a cash part, so that the panel keeps its height.
+  keys: { gap: spacing.sm, minHeight: 176 },
+});

@@ -1,0 +1,70 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPart } from '@/components/payment/payment-labels';
+import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
+import { calculateChargeCents } from '@/domain/payment/payment';
+import { capPartAtTendered, listNonEmptyParts } from '@/domain/payment/payment-draft';
+import type { AppState } from '@/state/app-state';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+
+type BlockedNavigation = { repeat(): void };
+
+type NavigationGuardProps = {
+  receiptId: string;
+  /** Present while a field is open. It returns false if the navigation must be cancelled. */
+  closeField?(): boolean;
+};
+
+function selectUncollectedPart(state: AppState, receiptId: string) {
+  const parts = listNonEmptyParts(state.localChanges.paymentDrafts[receiptId]);
+  return parts.find((part) => part.status === 'uncollected');
+}
+
+/** Before Pay is left with an uncollected part, asks whether the guest has paid that part. */
+export function NavigationGuard({ receiptId, closeField }: NavigationGuardProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { getState, actions } = useAppStore();
+  const part = useAppState((state) => selectUncollectedPart(state, receiptId));
+  const [blockedNavigation, setBlockedNavigation] = useState<BlockedNavigation | null>(null);
+
+  usePreventRemove(part !== undefined || closeField !== undefined, (navigation) => {
+    if (closeField?.() === false) return;
+    if (selectUncollectedPart(getState(), receiptId)) setBlockedNavigation(navigation);
+    else navigation.repeat();
+  });
+
+  if (!blockedNavigation || !part) return null;
+
+  const closeSheet = () => setBlockedNavigation(null);
+  const handleAnswer = (type: 'collect_part' | 'remove_part') => {
+    actions.editPayment(receiptId, { type, partId: part.id });
+    closeSheet();
+    blockedNavigation.repeat();
+  };
+  const paidPart = capPartAtTendered(part);
+  return (
+    <Sheet
+      title={t('payment.exit.title', { amount: formatMoney(calculateChargeCents(paidPart)) })}
+      subtitle={t('payment.exit.message', { part: formatPart(t, formatMoney, paidPart) })}
+      footer={
+        <>
+          <Button
+            tone="error"
+            label={t('payment.exit.remove')}
+            onPress={() => handleAnswer('remove_part')}
+          />
+          <Button
+            tone="neutral"
+            label={t('payment.exit.collect')}
+            onPress={() => handleAnswer('collect_part')}
+          />
+          <Button label={t('payment.exit.stay')} onPress={closeSheet} />
+        </>
+      }
+      onClose={closeSheet}
+    />
+  );
+}

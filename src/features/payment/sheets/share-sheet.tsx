@@ -1,0 +1,74 @@
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useActions, useFormatters } from '@/components/providers/app-context';
+import { calculateRemainingCents } from '@/domain/payment/payment';
+import { reducePayment } from '@/domain/payment/payment-reducer';
+import {
+  assignCollectedParts,
+  calculateMinGuestCount,
+  findCurrentGuestIndex,
+  listShareCents,
+  MAX_GUEST_COUNT,
+} from '@/domain/payment/shares';
+import { KEY_GAP, KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
+import type { OpenPayment } from '@/state/selectors/payment-selectors';
+import { Sheet } from '@/ui/sheet';
+
+const GUEST_COUNT_ROWS = chunk(range(1, MAX_GUEST_COUNT + 1), 4);
+
+/** One key per number of guests, each with the next share that it results in. */
+export function ShareSheet({ payment, onClose }: { payment: OpenPayment; onClose(): void }) {
+  const { draft, terms } = payment;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { editPayment } = useActions();
+  const { parts: collectedParts, paidGuestIndexes } = assignCollectedParts(draft);
+  const amount = formatMoney(calculateRemainingCents(terms.totalCents, collectedParts));
+  const minGuestCount = calculateMinGuestCount(draft);
+
+  function formatNextShare(guestCount: number) {
+    const sharedDraft = reducePayment(draft, { type: 'set_guest_count', guestCount }, terms);
+    const guestIndex = findCurrentGuestIndex(sharedDraft, terms);
+    return formatMoney(listShareCents(sharedDraft, terms)[guestIndex] ?? 0);
+  }
+
+  function handleSelect(guestCount: number) {
+    editPayment(draft.receiptId, { type: 'set_guest_count', guestCount });
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('payment.shares.title')}
+      subtitle={
+        paidGuestIndexes.length > 0
+          ? t('payment.shares.questionAfterPayments', { amount, count: paidGuestIndexes.length })
+          : t('payment.shares.question', { amount })
+      }
+      onClose={onClose}
+    >
+      <View style={styles.grid}>
+        {GUEST_COUNT_ROWS.map((row) => (
+          <KeyRow key={row[0]}>
+            {row.map((count) => (
+              <SuggestionKey
+                key={count}
+                label={t('payment.shares.guests', { count })}
+                detail={count < minGuestCount ? '–' : formatNextShare(count)}
+                isSelected={count === draft.guestCount && count >= minGuestCount}
+                isDisabled={count < minGuestCount}
+                onPress={() => handleSelect(count)}
+              />
+            ))}
+          </KeyRow>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: KEY_GAP },
+});

@@ -1,0 +1,119 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { weakMapMemoize } from 'reselect';
+import type { Catalog } from '@/domain/catalog/catalog';
+import type { Receipt } from '@/domain/order/receipt';
+import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
+import { calculateLastChangeCents } from '@/domain/payment/figures';
+import { findPaymentError, type PaymentPart } from '@/domain/payment/payment';
+import {
+  createPaymentDraft,
+  listNonEmptyParts,
+  type PaymentDraft,
+  type PaymentTerms,
+} from '@/domain/payment/payment-draft';
+import { findUnbookedWarning, type UnbookedWarning } from '@/domain/payment/unbooked-warning';
+import type { AppState } from '@/state/app-state';
+import { selectCanWrite, selectLockStatus, selectOperation } from './status-selectors';
+
+/** Everything that the payment rules need to know about an open receipt. */
+export type OpenPayment = { receipt: Receipt; draft: PaymentDraft; terms: PaymentTerms };
+
+/** Why the payment cannot be sent now, whatever its parts are. */
+type SendBlocker = 'pending' | 'offline' | 'locked';
+
+export type PayFormState =
+  | { status: 'editing'; payment: OpenPayment; blocker: SendBlocker | null }
+  | { status: 'sending'; payment: OpenPayment };
+
+export type PayState =
+  | PayFormState
+  | { status: 'paid' }
+  /** Finish has had no answer. The register may or may not have booked `parts`. */
+  | { status: 'unknown'; parts: PaymentPart[]; changeCents: number }
+  | { status: 'warning'; warning: UnbookedWarning }
+  | { status: 'negative_total'; totalCents: number }
+  | { status: 'closed' };
+
+const buildOpenPayment = weakMapMemoize(
+  (receipt: Receipt, draft: PaymentDraft | undefined, catalog: Catalog | null): OpenPayment => ({
+    receipt,
+    draft: draft ?? createPaymentDraft(receipt),
+    terms: {
+      totalCents: receipt.totalCents,
+      cashIncrementCents: (catalog ?? EURO_CASH_UNITS).cashIncrementCents,
+      allowsTips: catalog?.capabilities.includes('tips') ?? false,
+    },
+  }),
+);
+
+const findMemoizedWarning = weakMapMemoize(findUnbookedWarning);
+
+/** The result keeps its identity until the receipt, its payment draft or the catalog changes. */
+export function selectOpenPayment(state: AppState, receiptId: string): OpenPayment | null {
+  const receipt = state.receipts[receiptId];
+  const draft = state.localChanges.paymentDrafts[receiptId];
+  return receipt ? buildOpenPayment(receipt, draft, state.catalog) : null;
+}
+
+export function selectHasPaymentParts(state: AppState, receiptId: string): boolean {
+  return listNonEmptyParts(state.localChanges.paymentDrafts[receiptId]).length > 0;
+}
+
+/** From Finish until its outcome is known, the parts cannot be edited. */
+export function selectHasPendingPayment(state: AppState, receiptId: string): boolean {
+  return selectOperation(state, receiptId)?.kind === 'pay';
+}
+
+export function selectUnbookedWarning(state: AppState, receiptId: string): UnbookedWarning | null {
+  const receipt = state.receipts[receiptId];
+  const draft = state.localChanges.paymentDrafts[receiptId];
+  return receipt ? findMemoizedWarning(receipt, state.pairing.connection?.id, draft) : null;
+}
+
+/** Returns the warning that the waiter must answer before Pay, Split or Move. */
+export function selectUnacceptedWarning(
+  state: AppState,
+  receiptId: string,
+): UnbookedWarning | null {
+  const warning = selectUnbookedWarning(state, receiptId);
+  return isEqual(warning, state.acceptedWarnings[receiptId]) ? null : warning;
+}
+
+function selectSendBlocker(state: AppState, receiptId: string): SendBlocker | null {
+  if (selectOperation(state, receiptId)) return 'pending';
+  if (!selectCanWrite(state)) return 'offline';
+  return selectLockStatus(state, receiptId) === 'foreign' ? 'locked' : null;
+}
+
+/** Compare the result shallowly. */
+export function selectPayState(state: AppState, receiptId: string): PayState {
+  const operation = selectOperation(state, receiptId);
+  if (operation?.kind === 'pay') {
+    const draft = state.localChanges.paymentDrafts[receiptId];
+    // The event that closes the receipt can precede the response.
+    const receipt = state.ownWrites[receiptId]?.baseReceipt;
+    if (receipt && operation.status === 'sending') {
+      return { status: 'sending', payment: buildOpenPayment(receipt, draft, state.catalog) };
+    }
+    const { parts } = operation.payload;
+    return { status: 'unknown', parts, changeCents: calculateLastChangeCents(draft) };
+  }
+  if (state.localChanges.paymentResult?.payment.receiptId === receiptId) return { status: 'paid' };
+  const payment = selectOpenPayment(state, receiptId);
+  if (!payment) return { status: 'closed' };
+
+  const warning = selectUnacceptedWarning(state, receiptId);
+  if (warning) return { status: 'warning', warning };
+  const { totalCents } = payment.terms;
+  if (totalCents < 0 && !selectHasPaymentParts(state, receiptId)) {
+    return { status: 'negative_total', totalCents };
+  }
+  return { status: 'editing', payment, blocker: selectSendBlocker(state, receiptId) };
+}
+
+export function selectCanFinish(state: AppState, receiptId: string): boolean {
+  const payState = selectPayState(state, receiptId);
+  if (payState.status !== 'editing' || payState.blocker) return false;
+  const { terms, draft } = payState.payment;
+  return findPaymentError(terms.totalCents, draft.parts) === null;
+}

@@ -1,0 +1,54 @@
+import type { Receipt } from '@/domain/order/receipt';
+import type { RegisterResult } from '@/register/errors';
+import type { RegisterClient } from '@/register/register-client';
+import type { AppState, StateStore } from '@/state/app-state';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
+import type { GetSession } from '@/state/session/session';
+import type { StoreContext } from '@/state/store-context';
+import { applyReceipts } from '@/state/sync/register-data';
+
+const RETRY_DELAY_MS = 2000;
+
+/** Returns null instead of a request once the call is obsolete. */
+type ReceiptCall = (client: RegisterClient) => Promise<RegisterResult<Receipt[]>> | null;
+
+export function waitForState(store: StateStore, isExpected: (state: AppState) => boolean) {
+  return new Promise<void>((resolve) => {
+    if (isExpected(store.getState())) return resolve();
+    const unsubscribe = store.subscribe((state) => {
+      if (!isExpected(state)) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/** Calls `onReconnect` each time that writes become possible, which includes the first sync. */
+export function subscribeToReconnect(store: StateStore, onReconnect: () => void): void {
+  store.subscribe((state, previousState) => {
+    if (selectCanWrite(state) && !selectCanWrite(previousState)) onReconnect();
+  });
+}
+
+/**
+ * Repeats an idempotent call, across outages, until the register answers or the call is obsolete.
+ * It is for locks and unbooked sums. A write that books something is never repeated this way.
+ */
+export async function callUntilAnswered(
+  context: StoreContext,
+  getSession: GetSession,
+  callRegister: ReceiptCall,
+): Promise<void> {
+  const { store, services } = context;
+  for (;;) {
+    while (!selectCanWrite(store.getState())) await waitForState(store, selectCanWrite);
+    const { epoch } = store.getState();
+    const session = getSession();
+    const result = session && (await callRegister(session.client));
+    if (!result || store.getState().epoch !== epoch) return;
+    if (result.ok) return applyReceipts(context, result.value);
+    if (result.error.type === 'conflict') return applyReceipts(context, [result.error.receipt]);
+    if (result.error.type === 'refused') return;
+    await new Promise<void>((resolve) => services.clock.startTimer(RETRY_DELAY_MS, resolve));
+  }
+}

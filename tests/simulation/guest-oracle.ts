@@ -1,0 +1,37 @@
+import { sumBy } from 'es-toolkit';
+
+/**
+ * Invariant 6: the money that guests hand over for a receipt never exceeds its total and tips,
+ * unless a device has confirmed a warning or shown a refund notice. The ledger records what the
+ * waiters do, and reads no device's payment draft.
+ */
+export function createGuestOracle(reportViolation) {
+  const handoversByPartId = new Map();
+  const excusedReceiptIds = new Set();
+
+  return {
+    /** The money for `receipt` includes what was handed over for the receipts merged into it. */
+    recordHandover(receipt, { id, amountCents }) {
+      handoversByPartId.set(id, { receiptId: receipt.id, amountCents });
+      const receiptIds = [receipt.id, ...receipt.mergedReceiptIds];
+      if (receiptIds.some((receiptId) => excusedReceiptIds.has(receiptId))) return;
+      const handedCents = sumBy([...handoversByPartId.values()], (handover) =>
+        receiptIds.includes(handover.receiptId) ? handover.amountCents : 0,
+      );
+      if (handedCents <= receipt.totalCents) return;
+      reportViolation(
+        6,
+        `guests handed over ${handedCents} cents for ${receipt.totalCents} on receipt ${receipt.id}`,
+      );
+    },
+
+    recordRefund: (part) => handoversByPartId.delete(part.id),
+    recordAcceptedWarning: (receiptId) => excusedReceiptIds.add(receiptId),
+
+    recordRefundNotices({ localChanges }) {
+      for (const { notice } of localChanges.notices) {
+        if (notice.type === 'payment_orphaned') excusedReceiptIds.add(notice.receiptId);
+      }
+    },
+  };
+}
