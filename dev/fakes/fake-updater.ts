@@ -18,16 +18,16 @@ export function createFakeUpdater(options: FakeUpdaterOptions): Updater {
   const { currentVersion, onReload, failure, stepDelayMs = 0 } = options;
   return {
     currentVersion,
-    async loadRelease({ release, onProgress, waitUntilIdle }) {
+    async loadRelease({ release, onProgress, confirmReload }) {
       if (!isRuntimeCompatible(release, RUNTIME_VERSION)) return 'runtime_mismatch';
       for (const fraction of PROGRESS_FRACTIONS) {
         await delay(stepDelayMs);
         onProgress(fraction);
       }
       if (failure) return failure;
-      await waitUntilIdle();
+      if (!(await confirmReload())) return 'cancelled';
       onReload(release.version);
-      return null;
+      return 'reloading';
     },
   };
 }

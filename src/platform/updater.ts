@@ -12,21 +12,21 @@ export type UpdateFailure =
   /** The release is installed, and starts once the user closes and reopens the app. */
   | 'reopen_required';
 
+/** `cancelled`: `confirmReload` resolved with false, and the download will not launch. */
+export type LoadResult = 'reloading' | 'cancelled' | UpdateFailure;
+
 export type LoadReleaseOptions = {
   address: Address;
   release: UiRelease;
-  /** Reports the downloaded share, from 0 to 1. */
+  /** `fraction` is the download progress, from 0 to 1. */
   onProgress(fraction: number): void;
-  /** Resolves once a reload interrupts no write. */
-  waitUntilIdle(): Promise<void>;
+  /** Called after the download. Resolves with true to reload now, or with false to cancel. */
+  confirmReload(): Promise<boolean>;
 };
 
 export type Updater = {
   /** The version of the running UI bundle. */
   currentVersion: string;
-  /**
-   * Downloads the release, awaits `waitUntilIdle`, then reloads the app. Resolves with `null` once
-   * the reload has started. Never rejects.
-   */
-  loadRelease(options: LoadReleaseOptions): Promise<UpdateFailure | null>;
+  /** Downloads `release`, awaits `confirmReload`, then reloads the app. Never rejects. */
+  loadRelease(options: LoadReleaseOptions): Promise<LoadResult>;
 };

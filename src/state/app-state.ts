@@ -40,9 +40,10 @@ type PairingAttempt =
 
 type UpdateState =
   | { status: 'idle' }
-  | { status: 'downloading'; progress: number }
-  | { status: 'waiting_for_writes' }
-  | { status: 'failed'; failure: UpdateFailure };
+  | { status: 'downloading'; version: string; progress: number }
+  | { status: 'waiting_for_writes'; version: string }
+  | { status: 'withdrawn'; version: string }
+  | { status: 'failed'; version: string; failure: UpdateFailure };
 
 /** This device's copy of the register's receipts. */
 export type Replica = {

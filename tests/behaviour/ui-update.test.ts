@@ -5,10 +5,10 @@ async function createReleaseFixture() {
   const reloadApp = jest.fn();
   const updater = {
     currentVersion: '1.0.0',
-    async loadRelease({ waitUntilIdle }) {
-      await waitUntilIdle();
+    async loadRelease({ confirmReload }) {
+      if (!(await confirmReload())) return 'cancelled';
       reloadApp();
-      return null;
+      return 'reloading';
     },
   };
   const fixture = await createPairedFixture({ updater });
@@ -55,10 +55,30 @@ test('does not reload while a draft exists in memory only', async () => {
   expect(reloadApp).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ['withdraws', null],
+  ['replaces', { version: '1.2.0' }],
+])(
+  'does not reload if the register %s the offer while a reload waits',
+  async (_verb, uiRelease) => {
+    const { phone, operator, clock, reloadApp } = await createReleaseFixture();
+    phone.services.storage.isFull = true;
+    phone.startDraft('t-1', 'lager');
+    void phone.actions.loadUpdate();
+
+    operator.offerUiRelease(uiRelease);
+    await clock.advanceTime(100);
+    phone.services.storage.isFull = false;
+    await clock.advanceTime(200);
+
+    expect(reloadApp).not.toHaveBeenCalled();
+  },
+);
+
 test('loads once when the offer is dismissed and tapped again during the load', async () => {
   const { phone, clock, reloadApp } = await createReleaseFixture();
   void phone.actions.loadUpdate();
-  phone.actions.dismissUpdate();
+  phone.actions.dismissUpdate('1.1.0');
   void phone.actions.loadUpdate();
   await clock.advanceTime(100);
 
@@ -67,7 +87,7 @@ test('loads once when the offer is dismissed and tapped again during the load', 
 
 test('remembers a dismissed version across a restart', async () => {
   const { phone } = await createReleaseFixture();
-  phone.actions.dismissUpdate();
+  phone.actions.dismissUpdate('1.1.0');
   phone.restartApp();
 
   expect(phone.getState().preferences.dismissedVersion).toBe('1.1.0');

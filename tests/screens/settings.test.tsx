@@ -1,9 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createFakeUpdater } from '@dev/fakes/fake-updater';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { renderApp } from '@tests/support/render-app';
 import { openTab, longPressControl, pressControl, typeText } from '@tests/support/user';
-
-const UPDATE_BANNER = 'New version available – load now';
 
 async function renderSettings(options) {
   const app = await renderApp(options);
@@ -63,40 +60,10 @@ test('returns to Rooms when pairing again is cancelled', async () => {
   expect(await screen.findByRole('button', { name: 'Table 1, Free' })).toBeOnTheScreen();
 });
 
-test('hides the banner of a dismissed version', async () => {
-  const { operator } = await renderSettings();
-  operator.offerUiRelease({ version: '1.4.0' });
+test('shows the privacy page', async () => {
+  await renderSettings();
 
-  await pressControl('Dismiss');
+  await pressControl('Privacy');
 
-  await waitFor(() => expect(screen.queryByText(UPDATE_BANNER)).toBeNull());
-});
-
-test('offers the version that follows a dismissed one', async () => {
-  const { operator } = await renderSettings();
-  operator.offerUiRelease({ version: '1.4.0' });
-  await pressControl('Dismiss');
-
-  operator.offerUiRelease({ version: '1.5.0' });
-
-  expect(await screen.findByText(UPDATE_BANNER)).toBeOnTheScreen();
-});
-
-test('says why a download failed', async () => {
-  const updater = createFakeUpdater({ currentVersion: '1.0.0', failure: 'download_failed' });
-  const { operator } = await renderSettings({ services: { updater } });
-  operator.offerUiRelease({ version: '1.4.0' });
-
-  await pressControl(UPDATE_BANNER);
-
-  expect(await screen.findByText(/You keep the current version/)).toBeOnTheScreen();
-});
-
-test('asks for an app update when the release has another runtime version', async () => {
-  const { operator } = await renderSettings();
-  operator.offerUiRelease({ version: '2.0.0', runtimeVersion: '2.0.0' });
-
-  await pressControl(UPDATE_BANNER);
-
-  expect(await screen.findByText(/Update the app itself/)).toBeOnTheScreen();
+  expect(await screen.findByText('Your data stays in the restaurant')).toBeOnTheScreen();
 });

@@ -34,6 +34,7 @@ export function useAppNavigation() {
     /** Check this after an await: the waiter may have left the screen meanwhile. */
     isFocused: () => navigation.isFocused(),
     goBack: () => router.back(),
+    openPrivacy: () => router.navigate('/privacy'),
     returnToRooms: () => router.dismissTo('/'),
     openTable: (tableId: string) => router.navigate(getTableHref(tableId)),
     returnToTable: (tableId: string) => router.dismissTo(getTableHref(tableId)),

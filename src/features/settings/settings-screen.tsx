@@ -6,6 +6,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { ConnectionStatus } from '@/components/notices/connection-status';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { formatAddress } from '@/domain/pairing/address';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
@@ -20,6 +21,7 @@ import { Touchable } from '@/ui/touchable';
 import { DisconnectSheet } from './disconnect-sheet';
 import { RenameSheet } from './rename-sheet';
 import { UpdateBanner } from './update-banner';
+import { useUpdateView } from './use-update-view';
 
 function Section({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
@@ -47,10 +49,12 @@ function ValueRow({ label, value, onPress }: { label: string; value?: string; on
 export function SettingsScreen() {
   const { t } = useTranslation();
   const colors = useColors();
+  const { openPrivacy } = useAppNavigation();
   const { appVersion, updater } = useServices();
-  const { setKeepScreenOn, startPairingAgain } = useActions();
+  const { loadUpdate, setKeepScreenOn, startPairingAgain } = useActions();
   const connection = useAppState((state) => state.pairing.connection);
   const keepScreenOn = useAppState((state) => state.preferences.keepScreenOn);
+  const { view: updateView, isDismissed } = useUpdateView();
   const [sheet, setSheet] = useState<'rename' | 'disconnect' | null>(null);
   // The route guard is already replacing this screen.
   if (!connection) return <Screen />;
@@ -62,7 +66,7 @@ export function SettingsScreen() {
       </TabHeader>
       <ConnectionBanner />
       <ScreenContent>
-        <UpdateBanner />
+        {updateView && !isDismissed && <UpdateBanner view={updateView} />}
         <Section title={t('settings.register')}>
           <ValueRow label={t('settings.name')} value={connection.registerName} />
           <ValueRow
@@ -89,11 +93,23 @@ export function SettingsScreen() {
               onValueChange={setKeepScreenOn}
             />
           </LabeledRow>
+          <ValueRow label={t('privacy.title')} onPress={openPrivacy} />
         </Section>
         <Section title={t('settings.version')}>
           <ValueRow label={t('settings.uiVersion')} value={updater.currentVersion} />
           <ValueRow label={t('settings.appVersion')} value={appVersion} />
+          {isDismissed && updateView?.status === 'offered' && (
+            <ValueRow
+              label={t('settings.update.load')}
+              value={updateView.version}
+              onPress={() => void loadUpdate()}
+            />
+          )}
         </Section>
+        {/* A load that the Version row started reports here, because the top may be off screen. */}
+        {isDismissed && updateView && updateView.status !== 'offered' && (
+          <UpdateBanner view={updateView} />
+        )}
         <Button
           tone="error"
           icon={Unplug}

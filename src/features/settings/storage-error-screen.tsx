@@ -8,11 +8,13 @@ import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { DisconnectSheet } from './disconnect-sheet';
 import { UpdateBanner } from './update-banner';
+import { useUpdateView } from './use-update-view';
 
 /** Replaces the tables while `loadError` is set: they would omit unsent items and payments. */
 export function StorageErrorScreen() {
   const { t } = useTranslation();
   const errorType = useAppState((state) => state.loadError?.type ?? 'read_failed');
+  const { view: updateView } = useUpdateView();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Screen>
@@ -23,7 +25,7 @@ export function StorageErrorScreen() {
           title={t(`settings.storage.${errorType}.title`)}
           message={t(`settings.storage.${errorType}.message`)}
         />
-        <UpdateBanner />
+        {updateView && <UpdateBanner view={updateView} isDismissible={false} />}
       </ScreenContent>
       <ScreenFooter>
         <Button

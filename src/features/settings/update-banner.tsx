@@ -4,8 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
-import { useActions, useAppState } from '@/components/providers/app-context';
-import { useOfferedVersion } from '@/components/notices/use-offered-version';
+import { useActions } from '@/components/providers/app-context';
 import { Banner } from '@/ui/banner';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -14,11 +13,12 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import type { UpdateView } from './use-update-view';
 
-function UpdateOffer() {
+function UpdateOffer({ onDismiss }: { onDismiss?(): void }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { loadUpdate, dismissUpdate } = useActions();
+  const { loadUpdate } = useActions();
   return (
     <Row style={[styles.offer, { backgroundColor: colors.primaryContainer }]}>
       <Touchable style={styles.loadButton} onPress={() => void loadUpdate()}>
@@ -27,12 +27,14 @@ function UpdateOffer() {
           {t('settings.update.available')}
         </Text>
       </Touchable>
-      <IconButton
-        icon={X}
-        label={t('common.dismiss')}
-        color="onPrimaryContainer"
-        onPress={dismissUpdate}
-      />
+      {onDismiss && (
+        <IconButton
+          icon={X}
+          label={t('common.dismiss')}
+          color="onPrimaryContainer"
+          onPress={onDismiss}
+        />
+      )}
     </Row>
   );
 }
@@ -60,15 +62,16 @@ function UpdateProgress({ label, fraction }: { label: string; fraction: number }
   );
 }
 
-export function UpdateBanner() {
+type UpdateBannerProps = { view: UpdateView; isDismissible?: boolean };
+
+export function UpdateBanner({ view, isDismissible = true }: UpdateBannerProps) {
   const { t } = useTranslation();
   const { loadUpdate, dismissUpdate } = useActions();
-  const update = useAppState((state) => state.update);
-  const version = useOfferedVersion();
-  if (version === null) return null;
+  const { version } = view;
+  const handleDismiss = isDismissible ? () => dismissUpdate(version) : undefined;
 
-  return match(update)
-    .with({ status: 'idle' }, () => <UpdateOffer />)
+  return match(view)
+    .with({ status: 'offered' }, () => <UpdateOffer onDismiss={handleDismiss} />)
     .with({ status: 'downloading' }, ({ progress }) => (
       <UpdateProgress label={t('settings.update.downloading', { version })} fraction={progress} />
     ))
@@ -86,7 +89,16 @@ export function UpdateBanner() {
             ? { label: t('common.tryAgain'), onPress: () => void loadUpdate() }
             : undefined
         }
-        onDismiss={dismissUpdate}
+        onDismiss={handleDismiss}
+      />
+    ))
+    .with({ status: 'withdrawn' }, () => (
+      <Banner
+        tone="neutral"
+        icon={CircleAlert}
+        title={t('settings.update.failedTitle')}
+        message={t('settings.update.withdrawn', { version })}
+        onDismiss={handleDismiss}
       />
     ))
     .exhaustive();

@@ -56,6 +56,8 @@ export const settings: Translations['settings'] = {
     available: 'Neue Version verfügbar – jetzt laden',
     shortNotice: 'Neue Version',
     notice: 'Neue Version verfügbar',
+    load: 'Neue Version laden',
+    withdrawn: 'Die Kasse bietet Version {{version}} nicht mehr an. Die aktuelle Version bleibt.',
     downloading: 'Version {{version}} wird geladen',
     waiting: 'Die Kasse bestätigt noch die letzte Buchung',
     failedTitle: 'Die neue Version wurde nicht geladen',

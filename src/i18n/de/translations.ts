@@ -5,6 +5,7 @@ import { connection } from './connection';
 import { notices } from './notices';
 import { order } from './order';
 import { payment } from './payment';
+import { privacy } from './privacy';
 import { rooms } from './rooms';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -18,6 +19,7 @@ export const german: Translations = {
   notices,
   order,
   payment,
+  privacy,
   rooms,
   scanner,
   settings,

@@ -53,6 +53,8 @@ export const settings = {
     available: 'New version available – load now',
     shortNotice: 'New version',
     notice: 'New version available',
+    load: 'Load new version',
+    withdrawn: 'The register no longer offers version {{version}}. You keep the current version.',
     downloading: 'Loading version {{version}}',
     waiting: 'Waiting for the register to confirm your last change',
     failedTitle: 'The new version was not loaded',

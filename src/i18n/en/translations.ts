@@ -4,6 +4,7 @@ import { connection } from './connection';
 import { notices } from './notices';
 import { order } from './order';
 import { payment } from './payment';
+import { privacy } from './privacy';
 import { rooms } from './rooms';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -17,6 +18,7 @@ export const english = {
   notices,
   order,
   payment,
+  privacy,
   rooms,
   scanner,
   settings,

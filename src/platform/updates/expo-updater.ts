@@ -4,7 +4,7 @@ import { formatAddress } from '@/domain/pairing/address';
 import { isRuntimeCompatible, isValidUiVersion, UI_RELEASES_PATH } from '@/domain/ui-release';
 import { appVersionsSchema } from '@/platform/app-versions';
 import type { KeyValueStorage } from '@/platform/storage';
-import type { LoadReleaseOptions, UpdateFailure, Updater } from '@/platform/updater';
+import type { LoadReleaseOptions, LoadResult, Updater } from '@/platform/updater';
 import { getOverrideUrl, setOverrideUrl } from './update-override';
 import { isRunningEmergencyBundle, type UpdatesModule } from './updates-module';
 
@@ -21,11 +21,9 @@ type ExpoUpdaterOptions = {
   currentVersion: string;
 };
 
-type LoadResult = Promise<UpdateFailure | null>;
-
 export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
   const { updates, storage, platform, currentVersion } = options;
-  let activeLoad: LoadResult | null = null;
+  let activeLoad: Promise<LoadResult> | null = null;
 
   /** Rejects unless expo-updates has verified the manifest's signature and each asset's hash. */
   async function downloadRelease(onProgress: LoadReleaseOptions['onProgress']) {
@@ -40,41 +38,40 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
     }
   }
 
-  async function reloadApp(): LoadResult {
+  async function reloadApp(): Promise<LoadResult> {
     try {
       await updates.reloadAsync();
-      return null;
+      return 'reloading';
     } catch {
-      // Android cannot reload after an emergency launch. Otherwise the download is not launchable.
+      // reloadAsync rejects after an emergency launch on Android, or if the download is not launchable.
       return isRunningEmergencyBundle(updates) ? 'reopen_required' : 'download_failed';
     }
   }
 
-  async function installRelease(request: LoadReleaseOptions): LoadResult {
-    const { address, release, onProgress, waitUntilIdle } = request;
+  async function installRelease(request: LoadReleaseOptions): Promise<LoadResult> {
+    const { address, release, onProgress, confirmReload } = request;
     const releaseUrl = `http://${formatAddress(address)}${UI_RELEASES_PATH}/${release.version}`;
     setOverrideUrl(updates, storage, `${releaseUrl}/${platform}.json`);
 
     const manifest = await downloadRelease(onProgress);
-    // The offer is unsigned, and expo-updates downloads any signed manifest.
+    // `release` is unsigned and fetchUpdateAsync accepts any signed manifest, so compare the versions.
     if (manifest.runtimeVersion !== updates.runtimeVersion) return 'runtime_mismatch';
     if (manifest.extra.expoClient.uiVersion !== release.version) return 'download_failed';
     onProgress(1);
 
-    await waitUntilIdle();
-    return reloadApp();
+    return (await confirmReload()) ? reloadApp() : 'cancelled';
   }
 
-  async function installReleaseWithRollback(request: LoadReleaseOptions): LoadResult {
+  async function installReleaseWithRollback(request: LoadReleaseOptions): Promise<LoadResult> {
     const [storageError, previousUrl] = attempt(() => getOverrideUrl(storage));
     if (storageError) return 'download_failed';
 
-    const failure = await installRelease(request).catch(() => 'download_failed' as const);
-    if (failure === 'download_failed' || failure === 'runtime_mismatch') {
-      // The running release launches again only under its own URL.
+    const result = await installRelease(request).catch(() => 'download_failed' as const);
+    if (result !== 'reloading' && result !== 'reopen_required') {
+      // expo-updates launches the running release only while the override equals previousUrl.
       attempt(() => setOverrideUrl(updates, storage, previousUrl));
     }
-    return failure;
+    return result;
   }
 
   return {

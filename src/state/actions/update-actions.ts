@@ -4,7 +4,7 @@ import type { StoreContext } from '@/state/store-context';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
 
-/** An unknown operation does not block a reload: it is stored, and resolved after the restart. */
+/** An operation with the status 'unknown' does not block a reload: it is resolved after the restart. */
 function isSending({ localChanges }: AppState): boolean {
   return localChanges.operations.some(({ status }) => status === 'sending');
 }
@@ -17,14 +17,23 @@ export function createUpdateActions(
   { store, services, localChangesRepository }: StoreContext,
   deviceRepository: DeviceRepository,
 ) {
-  /** A reload would interrupt a write in flight, and lose the local changes that is not persisted. */
-  async function waitUntilIdle(): Promise<void> {
-    while (isSending(store.getState()) || !localChangesRepository.flushChanges()) {
-      store.setState({ update: { status: 'waiting_for_writes' } });
+  function isOffered(version: string): boolean {
+    return store.getState().uiRelease?.version === version;
+  }
+
+  /**
+   * Resolves with true once no operation has the status 'sending' and `localChanges` is persisted,
+   * or with false once `uiRelease.version` differs from `version`.
+   */
+  async function confirmReload(version: string): Promise<boolean> {
+    while (isOffered(version)) {
+      if (!isSending(store.getState()) && localChangesRepository.flushChanges()) return true;
+      store.setState({ update: { status: 'waiting_for_writes', version } });
       await new Promise<void>((resolve) => {
         services.clock.startTimer(IDLE_CHECK_INTERVAL_MS, resolve);
       });
     }
+    return false;
   }
 
   return {
@@ -32,19 +41,26 @@ export function createUpdateActions(
       const { pairing, uiRelease } = store.getState();
       const { connection } = pairing;
       if (!connection || !uiRelease || isLoading(store.getState())) return;
-      store.setState({ update: { status: 'downloading', progress: 0 } });
-      const failure = await services.updater.loadRelease({
+      const { version } = uiRelease;
+      const setProgress = (progress: number) =>
+        store.setState({ update: { status: 'downloading', version, progress } });
+
+      setProgress(0);
+      const result = await services.updater.loadRelease({
         address: { host: connection.host, port: connection.port },
         release: uiRelease,
-        onProgress: (progress) => store.setState({ update: { status: 'downloading', progress } }),
-        waitUntilIdle,
+        onProgress: setProgress,
+        confirmReload: () => confirmReload(version),
       });
-      store.setState({ update: failure ? { status: 'failed', failure } : { status: 'idle' } });
+      if (result === 'reloading') store.setState({ update: { status: 'idle' } });
+      else if (result === 'cancelled' || !isOffered(version)) {
+        store.setState({ update: { status: 'withdrawn', version } });
+      } else store.setState({ update: { status: 'failed', version, failure: result } });
     },
 
-    dismissUpdate() {
-      const dismissedVersion = store.getState().uiRelease?.version ?? null;
-      deviceRepository.savePreferences({ dismissedVersion });
+    /** Hides the banner of `version`. `loadUpdate` can still load it. */
+    dismissUpdate(version: string) {
+      deviceRepository.savePreferences({ dismissedVersion: version });
       if (!isLoading(store.getState())) store.setState({ update: { status: 'idle' } });
     },
   };

@@ -40,6 +40,32 @@ export const SETTINGS_SCENARIOS = [
     },
   },
   {
+    state: 'update-dismissed',
+    prepareRegister: offerUpdate,
+    async enterState(driver) {
+      await openSettings(driver);
+      await driver.clickControl(driver.t('common.dismiss'));
+      await driver.page.getByText(driver.t('settings.update.load')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    state: 'update-withdrawn',
+    prepareRegister: offerUpdate,
+    async enterState(driver) {
+      await loadUpdate(driver);
+      driver.operator.offerUiRelease(null);
+      await driver.waitForText(driver.t('settings.update.failedTitle'));
+    },
+  },
+  {
+    state: 'privacy',
+    isMain: true,
+    async enterState(driver) {
+      await openSettings(driver);
+      await driver.clickControl(driver.t('privacy.title'));
+    },
+  },
+  {
     state: 'rename',
     async enterState(driver) {
       await openSettings(driver);

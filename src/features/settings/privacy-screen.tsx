@@ -1,0 +1,70 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Lock from 'lucide-react-native/icons/lock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { ListCard } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Screen, ScreenContent } from '@/ui/screen';
+import { ScreenHeader } from '@/ui/screen-header';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
+
+const TOPICS = [
+  { key: 'sent', icon: Lock },
+  { key: 'stored', icon: Smartphone },
+  { key: 'camera', icon: Camera },
+  { key: 'guests', icon: CreditCard },
+  { key: 'deletion', icon: Unplug },
+] as const;
+
+/** The users' version of docs/security.md. Change both together. */
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { goBack } = useAppNavigation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('privacy.title')} onBack={goBack} />
+      <ScreenContent>
+        <View style={[styles.summary, { backgroundColor: colors.primaryContainer }]}>
+          <Text role="heading" variant="heading" color="onPrimaryContainer">
+            {t('privacy.headline')}
+          </Text>
+          <Text variant="label" color="onPrimaryContainer">
+            {t('privacy.summary')}
+          </Text>
+        </View>
+        <ListCard>
+          {TOPICS.map(({ key, icon }) => (
+            <Row key={key} style={styles.topic}>
+              <View style={[styles.iconBox, { backgroundColor: colors.surfaceMuted }]}>
+                <Icon icon={icon} size={20} color="text" />
+              </View>
+              <View style={styles.topicText}>
+                <Text role="heading" variant="strong">
+                  {t(`privacy.topics.${key}.title`)}
+                </Text>
+                <Text variant="label" color="textSecondary">
+                  {t(`privacy.topics.${key}.text`)}
+                </Text>
+              </View>
+            </Row>
+          ))}
+        </ListCard>
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card },
+  topic: { alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+  iconBox: { padding: 10, borderRadius: radii.field },
+  topicText: { flex: 1, gap: 2 },
+});
