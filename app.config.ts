@@ -88,12 +88,13 @@ const plugins: ExpoConfig['plugins'] = [
       dark: { image: './assets/splash-dark.png', backgroundColor: '#0F1110' },
     },
   ],
+  './plugins/with-backup-exclusion.ts',
   './plugins/with-offline-barcode-scanner.ts',
   './plugins/with-optional-camera.ts',
   './plugins/with-tablet-rotation.ts',
 ];
 
-/** Updates arrive over plain HTTP, so a build that cannot verify them has them disabled. */
+/** Releases are served over plain HTTP, so `enabled` is false without UPDATES_CERTIFICATE_PATH. */
 function createUpdatesConfig(projectRoot: string): ExpoConfig['updates'] {
   const certificatePath = process.env.UPDATES_CERTIFICATE_PATH;
   if (!certificatePath) return { enabled: false, checkAutomatically: 'NEVER' };
@@ -104,6 +105,8 @@ function createUpdatesConfig(projectRoot: string): ExpoConfig['updates'] {
     url: 'http://127.0.0.1/ui-releases',
     // The override requires this flag. The launch guard replaces the fallback that it disables.
     disableAntiBrickingMeasures: true,
+    // A backup omits the launch guard's stored keys, so it must also omit the downloaded release.
+    excludeFromBackup: true,
     codeSigningCertificate: path.relative(projectRoot, path.resolve(projectRoot, certificatePath)),
     codeSigningMetadata: { keyid: 'main', alg: 'rsa-v1_5-sha256' },
   };

@@ -2,6 +2,7 @@
 import { launchDecision } from '@/platform/launch-decision';
 import { registerRootComponent } from 'expo';
 import { fetch } from 'expo/fetch';
+import { LaunchGate } from '@/components/providers/launch-gate';
 import type { Services } from '@/components/providers/services';
 import { isPrivateHost } from '@/domain/pairing/address';
 import { createExpoServices } from '@/platform/expo-services';
@@ -24,7 +25,11 @@ const services: Services = {
 };
 
 function App() {
-  return launchDecision === 'start' ? <Root services={services} /> : null;
+  return (
+    <LaunchGate decision={launchDecision} language={language}>
+      <Root services={services} />
+    </LaunchGate>
+  );
 }
 
 registerRootComponent(App);

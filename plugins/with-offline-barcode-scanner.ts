@@ -1,12 +1,19 @@
-import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  withPlugins,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const TELEMETRY_SERVICE =
   'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery';
 const MODULE_DOWNLOAD_METADATA = 'com.google.mlkit.vision.DEPENDENCIES';
+const DOCUMENT_SCANNER_PROPERTY = 'expo.camera.document-scanner-enabled';
 
 type ManifestElement = { $: { 'android:name': string } };
 
-/** Adds the marker that makes the manifest merger drop a library's element called `name`. */
+/** Adds an element with `tools:node="remove"`, so the manifest merger drops a library's `name`. */
 function addRemovalMarker<Element extends ManifestElement>(name: string, elements: Element[] = []) {
   return [
     ...elements.filter((element) => element.$['android:name'] !== name),
@@ -14,13 +21,26 @@ function addRemovalMarker<Element extends ManifestElement>(name: string, element
   ];
 }
 
-/** Stops expo-camera's ML Kit from sending usage data to Google and downloading modules from it. */
-const withOfflineBarcodeScanner: ConfigPlugin = (config) =>
+const withoutMlKitServices: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifestConfig) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
     application.service = addRemovalMarker(TELEMETRY_SERVICE, application.service);
     application['meta-data'] = addRemovalMarker(MODULE_DOWNLOAD_METADATA, application['meta-data']);
     return manifestConfig;
   });
+
+const withoutDocumentScanner: ConfigPlugin = (config) =>
+  withGradleProperties(config, (propertiesConfig) => {
+    propertiesConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      propertiesConfig.modResults,
+      DOCUMENT_SCANNER_PROPERTY,
+      'false',
+    );
+    return propertiesConfig;
+  });
+
+/** Removes ML Kit's telemetry, module download and document scanner from expo-camera on Android. */
+const withOfflineBarcodeScanner: ConfigPlugin = (config) =>
+  withPlugins(config, [withoutMlKitServices, withoutDocumentScanner]);
 
 export default withOfflineBarcodeScanner;

@@ -5,7 +5,7 @@ const OPTIONAL_FEATURES = ['android.hardware.camera', 'android.hardware.camera.a
   (name) => ({ $: { 'android:name': name, 'android:required': 'false' as const } }),
 );
 
-/** Keeps the app installable without a rear camera, which the CAMERA permission would require. */
+/** Sets `android:required="false"` on the features that the CAMERA permission implies. */
 const withOptionalCamera: ConfigPlugin = (config) =>
   withAndroidManifest(config, (manifestConfig) => {
     const { manifest } = manifestConfig.modResults;

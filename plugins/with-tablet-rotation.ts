@@ -4,7 +4,7 @@ const UNLOCK_ORIENTATION_SOURCE = `    if (resources.configuration.smallestScree
       requestedOrientation = android.content.pm.ActivityInfo.SCREEN_ORIENTATION_FULL_USER
     }`;
 
-/** Lifts the portrait lock on Android tablets. The manifest cannot vary it by screen size. */
+/** Allows every orientation from `smallestScreenWidthDp` 600, which the manifest cannot express. */
 const withTabletRotation: ConfigPlugin = (config) =>
   withMainActivity(config, (activityConfig) => {
     activityConfig.modResults.contents = CodeGenerator.mergeContents({

@@ -5,24 +5,17 @@ import { concurrently } from 'concurrently';
 import QRCode from 'qrcode';
 import { DEFAULT_PORT } from '@/domain/pairing/address';
 import { LOOPBACK_HOST, selectAdvertisedHost, WILDCARD_HOST } from '@dev/simulator/advertised-host';
+import { createPhoneServerCommand, OFFLINE_ENVIRONMENT } from './expo-command';
 
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
-
-// With these, the Expo CLI works without internet and does not probe the local network.
-const EXPO_ENVIRONMENT = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  BROWSER: 'none',
-};
 
 async function printInstructions(host: string): Promise<void> {
   const phoneUrl = `exp://${host}:${PHONE_PORT}`;
   const phoneInstructions =
     host === LOOPBACK_HOST
       ? `${phoneUrl} (loopback only: a phone on the Wi-Fi cannot reach it)`
-      : `scan this with Expo Go, or open ${phoneUrl}\n\n${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}`;
+      : `scan this with Expo Go, or open ${phoneUrl} (iPhone: run "npx expo login" first)\n\n${await QRCode.toString(phoneUrl, { type: 'terminal', small: true })}`;
   console.log(`
   Register  http://${LOOPBACK_HOST}:${DEFAULT_PORT}  pairing code, receipts and printer
   Preview   http://localhost:${PREVIEW_PORT}  tap Manual: host ${LOOPBACK_HOST} and that code
@@ -41,20 +34,16 @@ async function runDevelopmentServers(): Promise<void> {
   const { result } = concurrently(
     [
       { name: 'register', command: `tsx dev/simulator/main.ts --host ${boundHost}` },
-      {
-        name: 'phone',
-        command: `expo start --go --port ${PHONE_PORT} ${values.localhost ? '--localhost' : '--lan'}`,
-        env: { ...EXPO_ENVIRONMENT, REACT_NATIVE_PACKAGER_HOSTNAME: host },
-      },
+      { name: 'phone', ...createPhoneServerCommand(host, PHONE_PORT) },
       {
         name: 'preview',
         command: `expo start dev --web --localhost --port ${PREVIEW_PORT}`,
-        env: EXPO_ENVIRONMENT,
+        env: OFFLINE_ENVIRONMENT,
       },
     ],
     { killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
   );
-  // The failed server has already printed its error.
+  // `result` rejects if a command fails, and that command has already printed its error.
   await result.catch(() => (process.exitCode = 1));
 }
 

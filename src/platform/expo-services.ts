@@ -1,7 +1,6 @@
 import { noop } from 'es-toolkit/function/noop';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as Updates from 'expo-updates';
 import { Linking, Platform } from 'react-native';
@@ -9,17 +8,18 @@ import { appVersionsSchema } from './app-versions';
 import { systemClock } from './clock';
 import type { DeviceServices } from './device-services';
 import { cacheStorage } from './expo/cache-storage';
-import { cameraPermission, CameraPreview } from './expo/camera';
+import { CameraPreview, createCameraPermission } from './expo/camera';
 import { databaseStorage } from './expo/database-storage';
 import { getDefaultDeviceLabel } from './expo/device-label';
 import { subscribeToForeground } from './expo/foreground';
 import { playHaptic } from './expo/haptics';
+import { setKeepScreenOn } from './expo/keep-awake';
 import { createLocalNetworkPermission } from './expo/local-network-permission';
 import { selectLocale } from './expo/locale';
 import { secureStorage } from './expo/secure-storage';
 import { createExpoUpdater } from './updates/expo-updater';
 
-/** For device effects that nothing awaits and whose failure the user cannot act on. */
+/** Discards the rejection of `effect`, a native call whose failure the user cannot correct. */
 function ignoreRejection(effect: Promise<void>): void {
   effect.catch(noop);
 }
@@ -35,13 +35,12 @@ export function createExpoServices(): DeviceServices {
     locale: selectLocale(getLocales()),
     appVersion,
     defaultDeviceLabel: getDefaultDeviceLabel(),
-    cameraPermission,
+    cameraPermission: createCameraPermission(),
     CameraPreview,
     localNetworkPermission: createLocalNetworkPermission(),
     openSystemSettings: () => ignoreRejection(Linking.openSettings()),
     playHaptic: (kind) => ignoreRejection(playHaptic(kind)),
-    setKeepScreenOn: (isEnabled) =>
-      ignoreRejection(isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
+    setKeepScreenOn: (isEnabled) => ignoreRejection(setKeepScreenOn(isEnabled)),
     subscribeToForeground,
     updater: createExpoUpdater({
       updates: Updates,

@@ -11,7 +11,8 @@ function introspectConfig(certificatePath) {
   const config = JSON.parse(output.toString());
   const { ios, android } = config._internal.modResults;
   const { manifest } = android.manifest;
-  return { config, ...ios, manifest, application: manifest.application[0] };
+  const { gradleProperties } = android;
+  return { config, ...ios, gradleProperties, manifest, application: manifest.application[0] };
 }
 
 /** Maps the `android:name` of each manifest element to the value of `attributeName`. */
@@ -26,10 +27,23 @@ function listNames(elements, mergeRule) {
     .sort();
 }
 
-const { config, infoPlist, expoPlist, manifest, application } = introspectConfig('');
+const { config, infoPlist, expoPlist, gradleProperties, manifest, application } =
+  introspectConfig('');
 
 test('declares a valid UI version where the app reads it', () => {
   expect(isValidUiVersion(appVersionsSchema.parse(config).uiVersion)).toBe(true);
+});
+
+test("does not link Google's document scanner on Android", () => {
+  expect(gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'expo.camera.document-scanner-enabled',
+    value: 'false',
+  });
+});
+
+test('applies the plugin that excludes the database from iOS backups', () => {
+  expect(config.plugins).toContain('./plugins/with-backup-exclusion.ts');
 });
 
 describe('Info.plist', () => {
@@ -155,6 +169,10 @@ describe('with a certificate', () => {
       EXUpdatesCodeSigningCertificate: certificate,
       EXUpdatesCodeSigningMetadata: { keyid: 'main', alg: 'rsa-v1_5-sha256' },
     });
+  });
+
+  test('excludes downloaded releases from iOS backups', () => {
+    expect(signedBuild.expoPlist.EXUpdatesExcludeFromBackup).toBe(true);
   });
 
   test('enables signed updates on demand on Android', () => {

@@ -61,6 +61,9 @@ export const settings: Translations['settings'] = {
     downloading: 'Version {{version}} wird geladen',
     waiting: 'Die Kasse bestätigt noch die letzte Buchung',
     failedTitle: 'Die neue Version wurde nicht geladen',
+    rollbackTitle: 'Diese Version stürzt ab',
+    rollbackMessage:
+      'Die App beenden und neu öffnen, dann läuft wieder die ursprüngliche Version. Nichts wird gelöscht.',
     failures: {
       updates_disabled: 'Diese Ausgabe der App kann keine Versionen von der Kasse laden.',
       runtime_mismatch: 'Sie braucht eine neuere App. Bitte zuerst die App selbst aktualisieren.',

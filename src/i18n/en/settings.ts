@@ -58,6 +58,9 @@ export const settings = {
     downloading: 'Loading version {{version}}',
     waiting: 'Waiting for the register to confirm your last change',
     failedTitle: 'The new version was not loaded',
+    rollbackTitle: 'This version keeps closing',
+    rollbackMessage:
+      'Close the app and open it again to return to its original version. Nothing is deleted.',
     failures: {
       updates_disabled: 'This build of the app cannot load versions from the register.',
       runtime_mismatch: 'It needs a newer app. Update the app itself first.',

@@ -1,6 +1,5 @@
 import { attempt } from 'es-toolkit/util/attempt';
-import { attemptAsync } from 'es-toolkit/util/attemptAsync';
-import type { Clock } from '@/platform/clock';
+import type { DeviceServices } from '@/platform/device-services';
 import type { KeyValueStorage } from '@/platform/storage';
 import { getOverrideUrl, LAUNCH_COUNT_KEY, setOverrideUrl } from './update-override';
 import { isRunningEmergencyBundle, type UpdatesModule } from './updates-module';
@@ -8,44 +7,69 @@ import { isRunningEmergencyBundle, type UpdatesModule } from './updates-module';
 const STABLE_RUN_MS = 10_000;
 const ROLLBACK_LAUNCH_COUNT = 3;
 
-type LaunchGuardOptions = { updates: UpdatesModule; storage: KeyValueStorage; clock: Clock };
+type LaunchGuardOptions = Pick<DeviceServices, 'clock' | 'subscribeToForeground'> & {
+  updates: UpdatesModule;
+  storage: KeyValueStorage;
+};
 
-/** After `rollback` a reload is in progress, and the caller must not render the app. */
-type LaunchDecision = 'start' | 'rollback';
+export type LaunchDecision =
+  | { action: 'start' }
+  /** The caller renders the app only if `hasReloadStarted` resolves with false. */
+  | { action: 'rollback'; hasReloadStarted: Promise<boolean> };
+
+const START: LaunchDecision = { action: 'start' };
 
 /**
- * Returns to the embedded bundle if a release cannot launch or crashes repeatedly. expo-updates has
- * no fallback of its own while a URL override is set.
+ * Selects the embedded bundle after an emergency launch, or once launchCount reaches
+ * ROLLBACK_LAUNCH_COUNT. expo-updates has no fallback of its own while a URL override is set.
  */
 export function runLaunchGuard(options: LaunchGuardOptions): LaunchDecision {
   try {
     return decideLaunch(options);
   } catch {
-    // A storage failure, such as a full disk, must not prevent the launch.
-    return 'start';
+    // A storage error, such as SQLITE_FULL, must not prevent the launch.
+    return START;
   }
 }
 
-function decideLaunch({ updates, storage, clock }: LaunchGuardOptions): LaunchDecision {
-  if (!updates.isEnabled) return 'start';
+/** Resets launchCount after STABLE_RUN_MS or on a move to the background, whichever is first. */
+function scheduleLaunchCountReset({ storage, clock, subscribeToForeground }: LaunchGuardOptions) {
+  const cancelTimer = clock.startTimer(STABLE_RUN_MS, resetLaunchCount);
+  const unsubscribe = subscribeToForeground((isForeground) => {
+    if (!isForeground) resetLaunchCount();
+  });
+
+  function resetLaunchCount() {
+    cancelTimer();
+    unsubscribe();
+    attempt(() => storage.removeItem(LAUNCH_COUNT_KEY));
+  }
+}
+
+function decideLaunch(options: LaunchGuardOptions): LaunchDecision {
+  const { updates, storage } = options;
+  if (!updates.isEnabled) return START;
   const hasOverride = getOverrideUrl(storage) !== null;
   if (isRunningEmergencyBundle(updates) || (updates.isEmbeddedLaunch && hasOverride)) {
     setOverrideUrl(updates, storage, null);
-    return 'start';
+    return START;
   }
-  if (!hasOverride) return 'start';
+  if (!hasOverride) return START;
 
   const launchCount = Number(storage.getItem(LAUNCH_COUNT_KEY)) + 1;
   if (launchCount < ROLLBACK_LAUNCH_COUNT) {
-    clock.startTimer(STABLE_RUN_MS, () => attempt(() => storage.removeItem(LAUNCH_COUNT_KEY)));
+    scheduleLaunchCountReset(options);
     storage.setItem(LAUNCH_COUNT_KEY, String(launchCount));
-    return 'start';
+    return START;
   }
 
-  // Android persists the override asynchronously. The stored URL and count therefore remain until
-  // the embedded bundle has launched, so that an interrupted rollback is repeated.
+  // Android persists the override asynchronously. The stored URL and launchCount therefore remain
+  // until isEmbeddedLaunch is true, so that an interrupted rollback is repeated.
   updates.setUpdateURLAndRequestHeadersOverride(null);
-  // If the reload fails, the next cold start launches the embedded bundle.
-  void attemptAsync(() => updates.reloadAsync());
-  return 'rollback';
+  // If reloadAsync rejects, the next cold start launches the embedded bundle.
+  const hasReloadStarted = updates.reloadAsync().then(
+    () => true,
+    () => false,
+  );
+  return { action: 'rollback', hasReloadStarted };
 }

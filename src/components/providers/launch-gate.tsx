@@ -1,0 +1,25 @@
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { Alert } from 'react-native';
+import type { Language } from '@/domain/language';
+import { createI18n } from '@/i18n/i18n';
+import type { LaunchDecision } from '@/platform/updates/launch-guard';
+
+type LaunchGateProps = PropsWithChildren<{ decision: LaunchDecision; language: Language }>;
+
+/** Renders `children` unless a rollback is reloading the app. */
+export function LaunchGate({ decision, language, children }: LaunchGateProps) {
+  const [hasReloadFailed, setHasReloadFailed] = useState(false);
+
+  useEffect(() => {
+    if (decision.action !== 'rollback') return;
+    void decision.hasReloadStarted.then((hasStarted) => {
+      if (hasStarted) return;
+      setHasReloadFailed(true);
+      // A native alert stays readable even if this release cannot render its screens.
+      const { t } = createI18n(language);
+      Alert.alert(t('settings.update.rollbackTitle'), t('settings.update.rollbackMessage'));
+    });
+  }, [decision, language]);
+
+  return decision.action === 'start' || hasReloadFailed ? children : null;
+}
