@@ -63,8 +63,9 @@ export function RoomBrowser({
     useShallow((state) => (showsOtherTables ? selectOtherTables(state) : [])),
   );
   const otherRoom = { id: OTHER_ROOM_ID, name: t('connection.otherRoom') };
-  const rooms = otherTables.length > 0 ? [...catalog.rooms, otherRoom] : catalog.rooms;
-  const selectedRoom = rooms.find(({ id }) => id === roomId) ?? rooms[0];
+  // Other comes first: after the last room, a small phone would not show its tab.
+  const rooms = otherTables.length > 0 ? [otherRoom, ...catalog.rooms] : catalog.rooms;
+  const selectedRoom = rooms.find(({ id }) => id === roomId) ?? catalog.rooms[0] ?? rooms[0];
 
   if (!selectedRoom) {
     return (

@@ -4,9 +4,9 @@ export const connection: Translations['connection'] = {
   status: { live: 'Live', reconnecting: 'Verbindet', offline: 'Offline', demo: 'Demo' },
   statusLabel: 'Verbindung: {{status}}',
   lastUpdate: 'Stand {{time}}',
-  unsent_one: '{{count}} Artikel nicht gesendet',
-  unsent_other: '{{count}} Artikel nicht gesendet',
-  tryNow: 'Verbinden',
+  unsent_one: '{{count}} nicht gesendet',
+  unsent_other: '{{count}} nicht gesendet',
+  tryNow: 'Erneut',
   pairAgain: 'Neu koppeln',
   causes: {
     unreachable: 'Keine Verbindung zur Kasse',
