@@ -183,6 +183,46 @@ describe('with an unreadable reference', () => {
     expect(phone.getTable('t-1').status).toBe('free');
   });
 
+  test('a receipt without its id is shown again once the register has repaired it', async () => {
+    const { phone, clock, operator, receiptId, reconnectPhone } = await createMalformedFixture();
+    phone.jsonReplacer = createReceiptReplacer(receiptId, { id: null });
+    await reconnectPhone();
+    phone.jsonReplacer = undefined;
+    operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
+    await clock.advanceTime(3000);
+
+    expect(phone.getTable('t-1')).toMatchObject({ status: 'occupied', openTotalCents: 900 });
+  });
+
+  test('a record without any field does not mark a table that is paid later', async () => {
+    const { phone, clock, operator, receiptId, reconnectPhone } = await createMalformedFixture();
+    phone.jsonReplacer = (key, value) => (key === 'receipts' ? [...value, null] : value);
+    await reconnectPhone();
+    operator.payReceipt(receiptId);
+    await clock.advanceTime(3000);
+
+    expect(phone.getTable('t-1').status).toBe('free');
+  });
+
+  test('a response without the receipt id confirms its order', async () => {
+    const { phone, waitForResult } = await createPairedFixture();
+    const receiptId = phone.startDraft('t-1', 'lager');
+    phone.jsonReplacer = createReceiptReplacer(receiptId, { id: null });
+
+    expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('confirmed');
+  });
+
+  test('a conflict without the receipt id returns the order to the waiter', async () => {
+    const { phone, operator, receiptId, waitForResult } = await createMalformedFixture();
+    phone.addUnits(receiptId, 'lager');
+    phone.jsonReplacer = createReceiptReplacer(receiptId, { id: null });
+    operator.addItems(receiptId, [{ productId: 'cola', qty: 1 }]);
+
+    await waitForResult(phone.actions.sendDraft(receiptId));
+
+    expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+  });
+
   test('a receipt without its tableId stays on its last known table', async () => {
     const { phone, receiptId, reconnectPhone } = await createMalformedFixture();
     phone.jsonReplacer = createReceiptReplacer(receiptId, { tableId: null });

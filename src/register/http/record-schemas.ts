@@ -88,7 +88,7 @@ export function createTolerantWriteSchema(responseSchema: z.ZodObject<{ receipts
 
 /** A 409 rejects its write even if the client cannot read the current receipt. */
 export const malformedConflictSchema = conflictBodySchema.extend({
-  receipt: z.object({ id: idSchema }),
+  receipt: z.object({}),
 });
 
 /** Without `id` and `sequenceNumber` the change has no order, and only a snapshot can repair that. */

@@ -28,7 +28,7 @@ function listWrittenReceiptIds({ kind, payload, receiptId }: WriteRequest): stri
   return [receiptId];
 }
 
-/** False if `result` describes other receipts than those that `request` writes. */
+/** False if `result` has other receipts than `request` writes. An unreadable id matches any. */
 function matchesRequest(request: WriteRequest, result: WriteResult): boolean {
   const receiptIds = listWrittenReceiptIds(request);
   if (!result.ok) {
@@ -37,7 +37,7 @@ function matchesRequest(request: WriteRequest, result: WriteResult): boolean {
   const { receipts, malformedReceipts = [], payment } = result.value;
   if (payment && payment.receiptId !== request.receiptId) return false;
   const returnedIds = [...receipts, ...malformedReceipts].map(({ id }) => id);
-  return receiptIds.every((id) => returnedIds.includes(id));
+  return returnedIds.includes(null) || receiptIds.every((id) => returnedIds.includes(id));
 }
 
 function isRejection(error: RegisterError): boolean {

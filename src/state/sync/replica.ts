@@ -56,20 +56,23 @@ export function mergeMalformedReceipt(
   };
 }
 
-/** A record without an id may be any known receipt of its table that `snapshot` lacks. */
+/**
+ * Returns the known receipts that `snapshot` lacks and that may be one of its records without an
+ * id. A valid receipt qualifies only in the snapshot where such a record first appears.
+ */
 function listUnidentifiedReceipts(replica: Replica, snapshot: Snapshot): MalformedReceipt[] {
   const { receipts, malformedReceipts = [] } = snapshot;
-  const recordsWithoutId = malformedReceipts.filter(({ id }) => id === null);
-  if (recordsWithoutId.length === 0) return [];
-  const listedIds = new Set([...receipts, ...malformedReceipts].map(({ id }) => id));
-  return [
-    ...Object.values(replica.receipts),
+  const records = malformedReceipts.filter(({ id }) => id === null);
+  if (records.length === 0) return [];
+  const knownRecordCount = replica.malformedReceipts.filter(({ id }) => id === null).length;
+  const candidates = [
+    ...(records.length > knownRecordCount ? Object.values(replica.receipts) : []),
     ...replica.malformedReceipts.filter(({ isActive }) => isActive),
-  ]
+  ];
+  const listedIds = new Set([...receipts, ...malformedReceipts].map(({ id }) => id));
+  return candidates
     .filter(({ id }) => !listedIds.has(id))
-    .filter((known) =>
-      recordsWithoutId.some(({ tableId }) => !tableId || tableId === known.tableId),
-    )
+    .filter((known) => records.some(({ tableId }) => !tableId || tableId === known.tableId))
     .map(({ id, tableId, sequenceNumber }) => ({ id, tableId, sequenceNumber, isActive: true }));
 }
 

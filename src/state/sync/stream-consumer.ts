@@ -8,12 +8,14 @@ type StreamOptions = {
   signal: AbortSignal;
   onEvent(event: RegisterEvent): void;
   onProgress(): void;
+  /** Checked after each event. False closes the stream. */
+  canContinue(): boolean;
 };
 
 /** Resolves with the number of events when the stream ends or times out, or `signal` aborts. */
 export async function consumeEventStream(
   client: RegisterClient,
-  { clock, signal, onEvent, onProgress }: StreamOptions,
+  { clock, signal, onEvent, onProgress, canContinue }: StreamOptions,
 ): Promise<number> {
   const controller = new AbortController();
   const closeStream = () => controller.abort();
@@ -24,6 +26,7 @@ export async function consumeEventStream(
     eventCount += 1;
     idleTimeout.restartTimeout();
     onEvent(event);
+    if (!canContinue()) closeStream();
   }
 
   function handleProgress() {

@@ -18,7 +18,8 @@ const POLL_INTERVAL_MS = 2000;
  *
  * streaming   -> waiting, once the stream has ended
  * waiting     -> polling, POLL_INTERVAL_MS after the previous poll
- * polling     -> streaming if streamBackoff allows it, else waiting; backing_off after an error
+ * polling     -> streaming if its backoff and hasAllReceiptIds allow it, else waiting;
+ *                backing_off after an error
  * backing_off -> streaming
  * any state   -> stopped, by stopSync or by a 401 to a poll
  */
@@ -60,6 +61,11 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     });
   }
 
+  /** No event can refer to a receipt without an id, so only polls keep it current. */
+  function hasAllReceiptIds() {
+    return context.store.getState().malformedReceipts.every(({ id }) => id !== null);
+  }
+
   function applyEvent(event: RegisterEvent) {
     applyRegisterEvent(context, event);
     catalogLoader.trackRemoteVersion(event);
@@ -78,6 +84,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
       clock,
       signal,
       onProgress: monitor.reportProgress,
+      canContinue: hasAllReceiptIds,
       onEvent(event) {
         etag = null;
         applyEvent(event);
@@ -113,7 +120,8 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
       applyEvent({ type: 'snapshot', snapshot: result.value.snapshot });
     }
     handleResponse(signal);
-    return streamBackoff.canRetry() ? { name: 'streaming' } : { name: 'waiting' };
+    const canStream = streamBackoff.canRetry() && hasAllReceiptIds();
+    return canStream ? { name: 'streaming' } : { name: 'waiting' };
   }
 
   async function waitForBackoff(error: SyncError): Promise<SyncState> {
