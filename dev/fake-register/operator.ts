@@ -1,3 +1,5 @@
+import { clone } from 'es-toolkit/object/clone';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { Catalog, Product } from '@/domain/catalog/catalog';
 import type { Payment, PaymentPart } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
@@ -30,11 +32,15 @@ function addItems(state: RegisterState, receipt: Receipt, items: readonly OrderI
   return changeLines(state, receipt, { additions, reductions: [] }).receipt;
 }
 
+function setCatalog(state: RegisterState, catalog: Catalog): void {
+  state.catalog = catalog;
+  state.productsById = new Map(catalog.products.map((product) => [product.id, product]));
+  for (const table of catalog.tables) state.tablesById.set(table.id, table);
+}
+
 function replaceCatalog(state: RegisterState, changes: CatalogChanges): Catalog {
   const catalogVersion = state.catalog.catalogVersion + 1;
-  state.catalog = { ...state.catalog, ...changes, catalogVersion };
-  state.productsById = new Map(state.catalog.products.map((product) => [product.id, product]));
-  for (const table of state.catalog.tables) state.tablesById.set(table.id, table);
+  setCatalog(state, { ...state.catalog, ...changes, catalogVersion });
   publishEvent(state, { type: 'catalog.updated', catalogVersion });
   return state.catalog;
 }
@@ -46,6 +52,18 @@ function updateProduct(state: RegisterState, productId: string, changes: Product
   const products = state.catalog.products.map((item) => (item.id === productId ? product : item));
   replaceCatalog(state, { products });
   return product;
+}
+
+/** Copies the catalog and what a reset discards. The values in its maps are immutable. */
+function createBackup(state: RegisterState) {
+  const epochState = mapValues(createEpochState(''), (_, key) => clone(state[key]));
+  return { epochState, catalog: state.catalog };
+}
+
+function restoreBackup(state: RegisterState, backup: ReturnType<typeof createBackup>): void {
+  closeStreams(state);
+  Object.assign(state, mapValues(backup.epochState, clone), { epoch: state.createId() });
+  setCatalog(state, backup.catalog);
 }
 
 /** The actions of a person at the register. They ignore locks, and throw if the register refuses. */
@@ -110,6 +128,10 @@ export function createOperator(state: RegisterState) {
       state.uiRelease = uiRelease;
       publishEvent(state, { type: 'ui.updated', uiRelease });
     },
+    getEpoch: () => state.epoch,
+    createBackup: () => createBackup(state),
+    /** Starts a new epoch with the receipts, idempotency keys and catalog of `backup`. */
+    restoreBackup: (backup: ReturnType<typeof createBackup>) => restoreBackup(state, backup),
     /** Starts a new epoch without receipts or idempotency keys. Pairings and vouchers remain. */
     resetState(): void {
       Object.assign(state, createEpochState(state.createId()));

@@ -76,3 +76,51 @@ test('keeps the notice of an unknowable outcome across restarts until it is dism
   phone.restartApp();
   expect(phone.listNoticeTypes()).toEqual([]);
 });
+
+describe('after a restore from a backup', () => {
+  /** The backup has one lager on t-1. */
+  async function createBackupFixture() {
+    const fixture = await createPairedFixture();
+    const receiptId = await fixture.createReceipt({ lager: 1 });
+    const backup = fixture.operator.createBackup();
+
+    async function restoreBackup() {
+      fixture.operator.restoreBackup(backup);
+      await fixture.clock.advanceTime(3000);
+    }
+
+    return { ...fixture, receiptId, restoreBackup };
+  }
+
+  test('shows the older version of a receipt', async () => {
+    const { phone, clock, operator, receiptId, restoreBackup } = await createBackupFixture();
+    operator.addItems(receiptId, [{ productId: 'tea', qty: 1 }]);
+    await clock.advanceTime(100);
+    await restoreBackup();
+
+    expect(phone.getTable('t-1').openTotalCents).toBe(450);
+  });
+
+  test('shows a receipt as open that was paid after the backup', async () => {
+    const { phone, clock, operator, receiptId, restoreBackup } = await createBackupFixture();
+    operator.payReceipt(receiptId);
+    await clock.advanceTime(100);
+    await restoreBackup();
+
+    expect(phone.getTable('t-1')).toMatchObject({ status: 'occupied', openTotalCents: 450 });
+  });
+
+  test('loads a catalog that reuses a catalogVersion', async () => {
+    const { phone, clock, operator, restoreBackup, startOutage, endOutage } =
+      await createBackupFixture();
+    operator.replaceCatalog({ currency: 'CHF' });
+    await clock.advanceTime(100);
+    await startOutage(phone);
+    await restoreBackup();
+    operator.replaceCatalog({ currency: 'USD' });
+    await endOutage(phone);
+    await clock.advanceTime(100);
+
+    expect(phone.getState().catalog).toMatchObject({ catalogVersion: 2, currency: 'USD' });
+  });
+});

@@ -1,3 +1,4 @@
+import { addMalformedLine, removeTaxRate } from './malformed-records';
 import { expandWeights } from './random';
 import { PRODUCT_IDS } from './register-actions';
 
@@ -19,6 +20,33 @@ function resetRegister({ simulation }) {
   simulation.register.operator.resetState();
 }
 
+/** Restores the present state after `durationMs`. */
+function restoreBackup({ simulation: { clock, register, registerOracle }, durationMs }) {
+  const backup = register.operator.createBackup();
+  clock.startTimer(durationMs, () => {
+    registerOracle.checkEpoch();
+    register.operator.restoreBackup(backup);
+  });
+}
+
+/** Half of the tables return after `durationMs`. */
+function deleteTable({ simulation: { clock, random, register, tableIds }, durationMs }) {
+  const { operator } = register;
+  const tableId = random.drawItem(tableIds);
+  const table = operator.getCatalog().tables.find(({ id }) => id === tableId);
+  const listOtherTables = () => operator.getCatalog().tables.filter(({ id }) => id !== tableId);
+  operator.replaceCatalog({ tables: listOtherTables() });
+  if (!table || random.drawBoolean(0.5)) return;
+  clock.startTimer(durationMs, () =>
+    operator.replaceCatalog({ tables: [table, ...listOtherTables()] }),
+  );
+}
+
+/** At these rates, a snapshot or the catalog takes from a fraction of a second to over 8 s. */
+function limitBandwidth({ simulation: { random }, phone, durationMs }) {
+  phone.limitBandwidth(random.drawItem([500, 2000, 10_000]), durationMs);
+}
+
 /** Each entry is `[weight, applyFault]`. */
 const FAULTS = {
   outage: [10, ({ phone, durationMs }) => phone.startOutage(durationMs)],
@@ -38,6 +66,11 @@ const FAULTS = {
   ],
   plugin_off: [1, ({ simulation }) => disableSwitch(simulation, 'isPluginEnabled', 1000)],
   register_reset: [1, resetRegister],
+  backup_restored: [2, restoreBackup],
+  malformed_receipt: [5, addMalformedLine],
+  malformed_product: [2, removeTaxRate],
+  table_deleted: [2, deleteTable],
+  slow_link: [6, limitBandwidth],
 };
 
 const FAULT_NAMES = expandWeights(Object.entries(FAULTS).map(([name, [weight]]) => [weight, name]));

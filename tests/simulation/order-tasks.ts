@@ -10,12 +10,14 @@ import { PRODUCT_IDS } from './register-actions';
 
 const NOTES = ['no onion', 'no ice', 'to share'];
 
+/** Returns undefined if the drawn product is malformed, and so not on the menu. */
 function drawProduct({ app, random }) {
   return selectProduct(app.getState(), random.drawItem(PRODUCT_IDS));
 }
 
 function addUnit(waiter, { receiptId }) {
   const product = drawProduct(waiter);
+  if (!product) return;
   waiter.unitOracle.recordEntry([{ name: product.name, note: '', qty: 1 }]);
   waiter.callAction('addProductUnit', receiptId, product);
 }
@@ -34,6 +36,7 @@ function removeUnit({ random, unitOracle, callAction }, { receiptId, unsentLines
 function addLineWithNote(waiter, { receiptId }) {
   const { random } = waiter;
   const product = drawProduct(waiter);
+  if (!product) return;
   const line = {
     ...createLine('new', product),
     qty: random.drawInteger(1, 4),
@@ -73,7 +76,7 @@ function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLine
 
 function repeatRound({ app, unitOracle, callAction }, order) {
   const lines = selectRound(app.getState(), order).items.filter(
-    ({ productId, qty }) => qty > 0 && selectProduct(app.getState(), productId).active,
+    ({ productId, qty }) => qty > 0 && selectProduct(app.getState(), productId)?.active,
   );
   if (lines.length === 0) return;
   unitOracle.recordEntry(lines);

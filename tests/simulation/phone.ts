@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { createStoreServices } from '@tests/support/store-services';
 import { launchApp } from '@tests/support/virtual-app';
+import { alterMalformedReceipts } from './malformed-records';
 import { createPaymentOracle } from './payment-oracle';
 import { createRandomNetwork } from './random-network';
 import { checkReplica, watchReplica } from './register-oracle';
@@ -62,10 +63,17 @@ export function createPhone(simulation, deviceLabel) {
       }
       return randomNetwork.planRequest(request);
     },
-    getBytesPerSecond: () => Infinity,
+    getBytesPerSecond: randomNetwork.getBytesPerSecond,
     findRegister: () => register,
-    handleCall: (client, method, parameters) =>
-      method === 'sendWrite' ? handleWrite(client, ...parameters) : client[method](...parameters),
+    async handleCall(client, method, parameters) {
+      if (method === 'streamEvents') {
+        const [onEvent, signal] = parameters;
+        return client.streamEvents((event) => onEvent(alterMalformedReceipts(event)), signal);
+      }
+      const result =
+        method === 'sendWrite' ? handleWrite(client, ...parameters) : client[method](...parameters);
+      return alterMalformedReceipts(await result);
+    },
   };
 
   const overrides = { clock, createId, storage, defaultDeviceLabel: deviceLabel };
@@ -73,7 +81,7 @@ export function createPhone(simulation, deviceLabel) {
 
   function startApp() {
     app = launchApp(services, network);
-    watchReplica(app, reportViolation);
+    watchReplica(app, operator, reportViolation);
     app.subscribe(unitOracle.recordTransition);
     app.subscribe(({ syncStatus }) => {
       if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
@@ -97,6 +105,7 @@ export function createPhone(simulation, deviceLabel) {
       return status === 'paired' ? connection.id : undefined;
     },
     startOutage: randomNetwork.startOutage,
+    limitBandwidth: randomNetwork.limitBandwidth,
     killApp,
     killAtNextWrite: () => (killPoint = random.drawItem(['before_write', 'after_write'])),
     fillStorage: (durationMs) => (storageFullUntilMs = clock.getTimeMs() + durationMs),

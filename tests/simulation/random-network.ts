@@ -15,6 +15,7 @@ const EVENT_FAULT_FACTOR = 0.1;
 export function createRandomNetwork(simulation) {
   const { clock, random, drawFault } = simulation;
   let outage = { endTimeMs: 0 };
+  let bandwidthLimit = { endTimeMs: 0 };
 
   const isInOutage = () => clock.getTimeMs() < outage.endTimeMs;
 
@@ -31,6 +32,13 @@ export function createRandomNetwork(simulation) {
       const fault = random.drawItem(['connection_refused', 'request_dropped']);
       outage = { fault, endTimeMs: clock.getTimeMs() + durationMs };
     },
+
+    limitBandwidth(bytesPerSecond, durationMs) {
+      bandwidthLimit = { bytesPerSecond, endTimeMs: clock.getTimeMs() + durationMs };
+    },
+
+    getBytesPerSecond: () =>
+      clock.getTimeMs() < bandwidthLimit.endTimeMs ? bandwidthLimit.bytesPerSecond : Infinity,
 
     planRequest({ method }) {
       if (isInOutage()) return { fault: outage.fault, requestDelayMs: 1, responseDelayMs: 1 };

@@ -1,4 +1,9 @@
-import { countBy, isEqual, keyBy, sumBy } from 'es-toolkit';
+import { countBy, isEqual, keyBy, partition, pick, sumBy } from 'es-toolkit';
+import { isReceiptActive } from '@/domain/order/receipt';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectTableSummary } from '@/state/selectors/order-selectors';
+import { selectOtherTables } from '@/state/selectors/table-selectors';
+import { findMalformedLine } from './malformed-records';
 
 /** Invariants 2 and 4, on the register's payments, print jobs and vouchers. */
 export function createRegisterOracle(operator, reportViolation) {
@@ -37,26 +42,71 @@ export function createRegisterOracle(operator, reportViolation) {
   };
 }
 
-/** Invariant 5, during the run: within one epoch, no receipt returns to an earlier state. */
-export function watchReplica(app, reportViolation) {
+/** A record without an id can stand for any receipt. */
+const isMarkedMalformed = ({ malformedReceipts }, receiptId) =>
+  malformedReceipts.some(({ id, isActive }) => isActive && (id === receiptId || id === null));
+
+/**
+ * Invariants 5 and 6, during the run: within one epoch, no receipt returns to an earlier state, and
+ * none leaves the phone while it is open.
+ */
+export function watchReplica(app, operator, reportViolation) {
   const sequenceNumbersById = new Map();
-  app.subscribe(({ epoch, receipts }, previous) => {
+  app.subscribe((state, previous) => {
+    const { epoch, receipts } = state;
     if (receipts === previous.receipts) return;
     if (epoch !== previous.epoch) sequenceNumbersById.clear();
     for (const { id, sequenceNumber } of Object.values(receipts)) {
-      const isRevived = sequenceNumbersById.has(id) && !previous.receipts[id];
+      const wasOpen = previous.receipts[id] || isMarkedMalformed(previous, id);
+      const isRevived = sequenceNumbersById.has(id) && !wasOpen;
       if (isRevived || sequenceNumber < sequenceNumbersById.get(id)) {
         reportViolation(5, `receipt ${id} returned to sequenceNumber ${sequenceNumber}`);
       }
       sequenceNumbersById.set(id, sequenceNumber);
     }
+
+    if (epoch !== previous.epoch || epoch !== operator.getEpoch()) return;
+    for (const id of Object.keys(previous.receipts)) {
+      if (
+        !receipts[id] &&
+        !isMarkedMalformed(state, id) &&
+        isReceiptActive(operator.getReceipt(id))
+      ) {
+        reportViolation(6, `the open receipt ${id} was dropped`);
+      }
+    }
   });
 }
 
-/** Invariant 5, after the faults have stopped. */
-export function checkReplica({ syncStatus, receipts, catalog }, operator, reportViolation) {
-  const registerReceipts = keyBy(operator.listReceipts(), ({ id }) => id);
-  if (syncStatus !== 'live') reportViolation(5, `syncStatus remains ${syncStatus}`);
-  if (!isEqual(receipts, registerReceipts)) reportViolation(5, 'the receipts differ');
-  if (!isEqual(catalog, operator.getCatalog())) reportViolation(5, 'the catalog differs');
+/** Invariants 5 and 6, after the faults have stopped. */
+export function checkReplica(state, operator, reportViolation) {
+  const [malformedReceipts, validReceipts] = partition(operator.listReceipts(), findMalformedLine);
+  const catalog = operator.getCatalog();
+  const products = catalog.products.filter(({ taxRatePct }) => taxRatePct !== null);
+  if (state.syncStatus !== 'live') reportViolation(5, `syncStatus remains ${state.syncStatus}`);
+  if (
+    !isEqual(
+      state.receipts,
+      keyBy(validReceipts, ({ id }) => id),
+    )
+  ) {
+    reportViolation(5, 'the receipts differ');
+  }
+  if (!isEqual(pick(state.catalog, Object.keys(catalog)), { ...catalog, products })) {
+    reportViolation(5, 'the catalog differs');
+  }
+
+  const tableIds = [...selectCatalogIndex(state).tables, ...selectOtherTables(state)].map(
+    ({ id }) => id,
+  );
+  for (const { id, tableId } of validReceipts) {
+    if (!tableIds.includes(tableId)) reportViolation(6, `no tile leads to receipt ${id}`);
+  }
+  const hasMarkedTile = tableIds.some((id) => selectTableSummary(state, id).status === 'malformed');
+  if (hasMarkedTile !== malformedReceipts.length > 0) {
+    reportViolation(
+      6,
+      `hasMarkedTile is ${hasMarkedTile} with ${malformedReceipts.length} malformed receipts`,
+    );
+  }
 }
