@@ -1,6 +1,6 @@
 import { createPairedFixture } from './store-fixture';
 
-/** Leaves a draft of one lager that was entered during an outage. */
+/** Creates a draft of one lager with autoSendBlocker 'outage', on a phone that is live again. */
 async function createBlockedDraftFixture() {
   const fixture = await createPairedFixture();
   const { phone, startOutage, endOutage } = fixture;
@@ -35,20 +35,20 @@ test('does not send a draft that was entered offline on reconnecting or leaving'
   expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
 });
 
-test('does not send a held draft for Pay or Split', async () => {
+test('does not send a blocked draft for Pay or Split', async () => {
   const { phone, waitForResult, receiptId } = await createBlockedDraftFixture();
 
   expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
 });
 
-test('sends a held draft on Send', async () => {
+test('sends a blocked draft on Send', async () => {
   const { phone, operator, waitForResult, receiptId } = await createBlockedDraftFixture();
   await waitForResult(phone.actions.sendDraft(receiptId));
 
   expect(operator.getReceipt(receiptId).totalCents).toBe(450);
 });
 
-test('holds a draft that was entered before an outage', async () => {
+test('disables auto-send for a draft that was entered before an outage', async () => {
   const { phone, waitForResult, startOutage, endOutage } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   await startOutage(phone);
@@ -57,50 +57,85 @@ test('holds a draft that was entered before an outage', async () => {
   expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
 });
 
-test('rolls back a sold-out line, and holds the other four', async () => {
-  const { phone, operator, waitForResult } = await createPairedFixture();
-  const receiptId = phone.startDraft('t-1', 'lager', 'cola', 'schnitzel', 'soup', 'tea');
-  operator.updateProduct('schnitzel', { active: false });
-  await waitForResult(phone.actions.sendDraft(receiptId));
-  await waitForResult(phone.actions.autoSendDraft(receiptId));
+describe('when the register refuses one of five lines as sold out', () => {
+  async function createSoldOutFixture() {
+    const fixture = await createPairedFixture();
+    const receiptId = fixture.phone.startDraft('t-1', 'lager', 'cola', 'schnitzel', 'soup', 'tea');
+    fixture.operator.updateProduct('schnitzel', { active: false });
+    await fixture.waitForResult(fixture.phone.actions.sendDraft(receiptId));
+    return { ...fixture, receiptId };
+  }
 
-  expect(phone.listNotices()).toMatchObject([
-    {
-      type: 'line_refused',
-      name: 'Wiener Schnitzel',
-      qty: 1,
-      message: 'Wiener Schnitzel is sold out.',
-    },
-  ]);
-  expect(phone.getOrder(receiptId).unsentUnitCount).toBe(4);
-  expect(operator.listReceipts()).toEqual([]);
+  test('names that line', async () => {
+    const { phone } = await createSoldOutFixture();
+
+    expect(phone.listNotices()).toMatchObject([
+      {
+        type: 'line_refused',
+        name: 'Wiener Schnitzel',
+        qty: 1,
+        message: 'Wiener Schnitzel is sold out.',
+      },
+    ]);
+  });
+
+  test('keeps the other four unsent on leaving', async () => {
+    const { phone, waitForResult, receiptId } = await createSoldOutFixture();
+    await waitForResult(phone.actions.autoSendDraft(receiptId));
+
+    expect(phone.getOrder(receiptId).unsentUnitCount).toBe(4);
+  });
 });
 
-test('rolls back a refused reduction, and keeps the additions unsent', async () => {
-  const { phone, operator, createReceipt, waitForResult } = await createPairedFixture();
-  const receiptId = await createReceipt({ lager: 3 });
-  operator.setSwitches({ allowsReductions: false });
-  phone.actions.setSentLineQty(receiptId, phone.getOrder(receiptId).sentLines[0], 1);
-  phone.addUnits(receiptId, 'schnitzel');
-  await waitForResult(phone.actions.sendDraft(receiptId));
+describe('when the register refuses a reduction', () => {
+  async function createRefusedReductionFixture() {
+    const { phone, operator, createReceipt, waitForResult } = await createPairedFixture();
+    const receiptId = await createReceipt({ lager: 3 });
+    operator.setSwitches({ allowsReductions: false });
+    phone.actions.setSentLineQty(receiptId, phone.getOrder(receiptId).sentLines[0], 1);
+    phone.addUnits(receiptId, 'schnitzel');
+    await waitForResult(phone.actions.sendDraft(receiptId));
+    return { phone, receiptId };
+  }
 
-  expect(phone.listNotices()).toMatchObject([
-    { type: 'line_refused', name: 'Lager 0.5 L', qty: -2 },
-  ]);
-  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Wiener Schnitzel']);
+  test('names the reduction', async () => {
+    const { phone } = await createRefusedReductionFixture();
+
+    expect(phone.listNotices()).toMatchObject([
+      { type: 'line_refused', name: 'Lager 0.5 L', qty: -2 },
+    ]);
+  });
+
+  test('keeps only the additions in the draft', async () => {
+    const { phone, receiptId } = await createRefusedReductionFixture();
+
+    expect(phone.listUnsentLines(receiptId)).toEqual(['1 Wiener Schnitzel']);
+  });
 });
 
-test('keeps every line when a refusal names none', async () => {
-  const { phone, waitForResult } = await createPairedFixture();
-  const receiptId = phone.startDraft('t-1', 'lager');
-  const error = { type: 'refused', code: 'register_unavailable', message: 'Closing the day' };
-  phone.fixedResults.sendWrite = { ok: false, error };
-  await waitForResult(phone.actions.sendDraft(receiptId));
+describe('when a refusal has no lineId', () => {
+  async function createRefusalFixture() {
+    const { phone, waitForResult } = await createPairedFixture();
+    const receiptId = phone.startDraft('t-1', 'lager');
+    const error = { type: 'refused', code: 'register_unavailable', message: 'Closing the day' };
+    phone.fixedResults.sendWrite = { ok: false, error };
+    await waitForResult(phone.actions.sendDraft(receiptId));
+    return { phone, receiptId };
+  }
 
-  expect(phone.listNotices()).toMatchObject([
-    { type: 'write_refused', message: 'Closing the day' },
-  ]);
-  expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+  test('shows its message', async () => {
+    const { phone } = await createRefusalFixture();
+
+    expect(phone.listNotices()).toMatchObject([
+      { type: 'write_refused', message: 'Closing the day' },
+    ]);
+  });
+
+  test('keeps every line', async () => {
+    const { phone, receiptId } = await createRefusalFixture();
+
+    expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
+  });
 });
 
 test('restores a discarded draft once when Undo is tapped twice', async () => {

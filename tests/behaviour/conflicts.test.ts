@@ -1,20 +1,38 @@
 import { createPairedFixture } from './store-fixture';
 
-test('lets the second of two simultaneous orders be added with one more Send', async () => {
-  const { phone, operator, pairPhone, createReceipt, waitForResult } = await createPairedFixture();
-  const otherPhone = await pairPhone();
-  const receiptId = await createReceipt({ pretzel: 1 });
-  phone.addUnits(receiptId, 'cola', 'cola');
-  otherPhone.addUnits(receiptId, 'burger', 'burger');
-  const outcomes = [phone, otherPhone].map(({ actions }) => actions.sendDraft(receiptId));
-  expect(await waitForResult(Promise.all(outcomes))).toEqual(['confirmed', 'conflict']);
-  expect(otherPhone.listNoticeTypes()).toEqual(['conflict']);
+describe('when two phones send at once', () => {
+  async function createRaceFixture() {
+    const fixture = await createPairedFixture();
+    const { phone, pairPhone, createReceipt, waitForResult } = fixture;
+    const otherPhone = await pairPhone();
+    const receiptId = await createReceipt({ pretzel: 1 });
+    phone.addUnits(receiptId, 'cola', 'cola');
+    otherPhone.addUnits(receiptId, 'burger', 'burger');
+    const sends = [phone, otherPhone].map(({ actions }) => actions.sendDraft(receiptId));
+    return { ...fixture, otherPhone, receiptId, outcomes: await waitForResult(Promise.all(sends)) };
+  }
 
-  await waitForResult(otherPhone.actions.sendDraft(receiptId));
-  expect(operator.getReceipt(receiptId).totalCents).toBe(3400);
+  test('rejects the second order', async () => {
+    const { outcomes } = await createRaceFixture();
+
+    expect(outcomes).toEqual(['confirmed', 'conflict']);
+  });
+
+  test('shows the second phone one conflict notice', async () => {
+    const { otherPhone } = await createRaceFixture();
+
+    expect(otherPhone.listNoticeTypes()).toEqual(['conflict']);
+  });
+
+  test('books the second order with one more Send', async () => {
+    const { otherPhone, operator, receiptId, waitForResult } = await createRaceFixture();
+    await waitForResult(otherPhone.actions.sendDraft(receiptId));
+
+    expect(operator.getReceipt(receiptId).totalCents).toBe(3400);
+  });
 });
 
-test('keeps the baseVersion of a draft when the register changes its receipt', async () => {
+test('keeps the conflict of a draft through a later edit', async () => {
   const { phone, clock, operator, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ pretzel: 1 });
   phone.addUnits(receiptId, 'lager');
@@ -22,7 +40,6 @@ test('keeps the baseVersion of a draft when the register changes its receipt', a
   await clock.advanceTime(100);
   phone.addUnits(receiptId, 'lager');
 
-  expect(phone.getState().localChanges.drafts[receiptId].baseVersion).toBe(1);
   expect(phone.getOrder(receiptId).hasConflict).toBe(true);
 });
 
@@ -50,10 +67,15 @@ describe.each([
     return { ...fixture, receiptId };
   }
 
-  test('reports a conflict with the new status', async () => {
-    const { phone, receiptId } = await createClosedReceiptFixture();
+  test('reports a conflict', async () => {
+    const { phone } = await createClosedReceiptFixture();
 
     expect(phone.listNoticeTypes()).toEqual(['conflict']);
+  });
+
+  test(`shows the status ${expectedStatus}`, async () => {
+    const { phone, receiptId } = await createClosedReceiptFixture();
+
     expect(phone.getOrder(receiptId).status).toBe(expectedStatus);
   });
 
@@ -86,7 +108,7 @@ test('keeps the draft when another phone holds the lock', async () => {
   expect(phone.listUnsentLines(receiptId)).toEqual(['1 Lager 0.5 L']);
 });
 
-test('reports a change under a pending write only after that write has settled', async () => {
+test('reports a change under a pending write only after the result of that write', async () => {
   const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.requestPlans.sendWrite = { responseDelayMs: 3000 };

@@ -30,7 +30,7 @@ test('does not send a draft on leaving after it was moved to a new receipt', asy
   expect(phone.listRequests('sendWrite')).toEqual([]);
 });
 
-test('holds a draft that Undo restores during an outage', async () => {
+test('disables auto-send for a draft that Undo restores during an outage', async () => {
   const { phone, startOutage } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.actions.discardDraft(receiptId);

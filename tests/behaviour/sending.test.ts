@@ -36,19 +36,36 @@ test('sends the draft when the waiter leaves its receipt', async () => {
   expect(operator.getReceipt(receiptId).totalCents).toBe(450);
 });
 
-test.each(['response_dropped', 'connection_reset', 'invalid_response', 'server_error'])(
-  'books and prints an order once, with no conflict notice, after %s',
-  async (fault) => {
-    const { phone, operator, waitForResult, waitUntilSynced } = await createPairedFixture();
-    const receiptId = phone.startDraft('t-1', 'lager', 'lager');
-    phone.requestPlans.sendWrite = { fault };
-    expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('unknown');
-    await waitUntilSynced(phone);
+describe.each(['response_dropped', 'connection_reset', 'invalid_response', 'server_error'])(
+  'after %s',
+  (fault) => {
+    async function createFaultFixture() {
+      const { phone, operator, waitForResult, waitUntilSynced } = await createPairedFixture();
+      const receiptId = phone.startDraft('t-1', 'lager', 'lager');
+      phone.requestPlans.sendWrite = { fault };
+      expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('unknown');
+      await waitUntilSynced(phone);
+      return { phone, operator, receiptId };
+    }
 
-    expect(operator.getReceipt(receiptId).totalCents).toBe(900);
-    expect(operator.listPrintJobs()).toHaveLength(1);
-    expect(phone.getOrder(receiptId).totalCents).toBe(900);
-    expect(phone.listNoticeTypes()).toEqual(['order_sent']);
+    test('books an order once', async () => {
+      const { phone, operator, receiptId } = await createFaultFixture();
+
+      expect(operator.getReceipt(receiptId).totalCents).toBe(900);
+      expect(phone.getOrder(receiptId).totalCents).toBe(900);
+    });
+
+    test('prints an order once', async () => {
+      const { operator } = await createFaultFixture();
+
+      expect(operator.listPrintJobs()).toHaveLength(1);
+    });
+
+    test('reports the order as sent, without a conflict', async () => {
+      const { phone } = await createFaultFixture();
+
+      expect(phone.listNoticeTypes()).toEqual(['order_sent']);
+    });
   },
 );
 
@@ -158,15 +175,27 @@ test('prints only the second of two equal products, with its note', async () => 
   expect(operator.listPrintJobs()[1].text).toMatch(/-\n1 x Wiener Schnitzel\n +no onion$/);
 });
 
-test('reports a kitchen ticket that failed to print, and sends the order once', async () => {
-  const { phone, operator, waitForResult } = await createPairedFixture();
-  operator.setSwitches({ hasPaper: false });
-  const receiptId = phone.startDraft('t-1', 'lager');
-  await waitForResult(phone.actions.sendDraft(receiptId));
-  await waitForResult(phone.actions.autoSendDraft(receiptId));
+describe('when the kitchen ticket fails to print', () => {
+  async function createPaperOutFixture() {
+    const fixture = await createPairedFixture();
+    fixture.operator.setSwitches({ hasPaper: false });
+    const receiptId = fixture.phone.startDraft('t-1', 'lager');
+    await fixture.waitForResult(fixture.phone.actions.sendDraft(receiptId));
+    return { ...fixture, receiptId };
+  }
 
-  expect(operator.getReceipt(receiptId).totalCents).toBe(450);
-  expect(phone.listNoticeTypes()).toEqual(['order_not_printed']);
+  test('reports it', async () => {
+    const { phone } = await createPaperOutFixture();
+
+    expect(phone.listNoticeTypes()).toEqual(['order_not_printed']);
+  });
+
+  test('does not send the order again on leaving', async () => {
+    const { phone, operator, waitForResult, receiptId } = await createPaperOutFixture();
+    await waitForResult(phone.actions.autoSendDraft(receiptId));
+
+    expect(operator.getReceipt(receiptId).totalCents).toBe(450);
+  });
 });
 
 test('reprices a draft when the catalog changes', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
-import { pressControl } from '@tests/support/user';
+import { openTable, pressControl } from '@tests/support/user';
 
 /** Receipt of table 2, with 2 sent burgers and a second device. */
 async function renderBurgers() {
@@ -83,4 +83,74 @@ test('adds the items to the order that another device has started on the free ta
   await pressControl('Send 1 item');
 
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 750 }]));
+});
+
+test('names a removed line on Split', async () => {
+  const { operator, receiptId } = await renderReceipt([
+    { productId: 'burger', qty: 2 },
+    { productId: 'cola', qty: 1 },
+  ]);
+  await pressControl('Split');
+  await screen.findByRole('button', { name: 'Confirm' });
+
+  operator.reduceLine(receiptId, operator.getReceipt(receiptId).lines[1].id, 1);
+
+  expect(await screen.findByText('Already removed: 1× Cola')).toBeOnTheScreen();
+});
+
+test('says on Move that another device has moved the receipt', async () => {
+  const { moveRemotely } = await renderBurgers();
+  await pressControl('Back');
+  await pressControl('Move');
+
+  void moveRemotely();
+
+  expect(await screen.findByText('Moved to Table 8')).toBeOnTheScreen();
+});
+
+describe('with unsent items after a restart', () => {
+  async function restartApp(app) {
+    await app.restartApp();
+    await screen.findByText('Live');
+  }
+
+  async function moveToTable8() {
+    await openTable('2');
+    await pressControl('Move');
+    await openTable('8');
+    await pressControl('Move here');
+    await screen.findByRole('heading', { name: 'Table 8' });
+  }
+
+  test('Move takes them along, unsent', async () => {
+    const app = await renderBurgers();
+    await pressControl('One more Burger');
+    await restartApp(app);
+
+    await moveToTable8();
+
+    expect(await screen.findByText('1 item not sent')).toBeOnTheScreen();
+    expect(app.operator.listReceipts()).toMatchObject([{ tableId: 't-8', totalCents: 2400 }]);
+  });
+
+  test('Move takes along a receipt that was never sent', async () => {
+    const app = await renderAddItems();
+    await addLager();
+    await restartApp(app);
+
+    await moveToTable8();
+
+    expect(await screen.findByText('1 item not sent')).toBeOnTheScreen();
+    expect(app.operator.listReceipts()).toEqual([]);
+  });
+
+  test('the toast on Rooms names the change and the table of the draft', async () => {
+    const app = await renderBurgers();
+    await pressControl('One more Burger');
+    await restartApp(app);
+
+    void app.moveRemotely();
+
+    expect(await screen.findByText('Table 2: Moved to Table 8')).toBeOnTheScreen();
+  });
 });

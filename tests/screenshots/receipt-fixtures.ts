@@ -1,3 +1,5 @@
+import { openReceipt } from './order-driver';
+
 /** Each entry: tableId, units by product id, and the minutes that pass after it. */
 const ORDERS = [
   ['t-8', { schnitzel: 2, lager: 3, 'mixed-salad': 1 }, 26],
@@ -25,10 +27,13 @@ export function findReceiptId(operator, tableId) {
   return operator.listReceipts().find((receipt) => receipt.tableId === tableId).id;
 }
 
-/** Ends on Rooms with three unsent items on table 12: a restart holds a draft back. */
+/** Ends on Rooms with three unsent items on table 12: a restart disables auto-send. */
 export async function createUnsentDraft(driver) {
-  await driver.openTable('12');
-  await driver.clickControl(driver.t('table.repeat'));
+  await openReceipt(driver);
+  for (const productId of ['kaesespaetzle', 'veltliner', 'lager']) {
+    const name = driver.getProductName(productId);
+    await driver.clickControl(driver.t('order.line.oneMore', { name }));
+  }
   await driver.page.goto('/');
   await driver.waitForText(driver.t('connection.status.live'));
 }

@@ -1,4 +1,5 @@
 import { APP_SCENARIOS } from './scenarios/app';
+import { CONFLICT_SCENARIOS } from './scenarios/conflicts';
 import { CONNECT_SCENARIOS } from './scenarios/connect';
 import { ORDER_SCENARIOS } from './scenarios/order';
 import { PAYMENT_SCENARIOS } from './scenarios/payment';
@@ -19,6 +20,7 @@ export const SCENARIOS = [
   ...TABLE_SCENARIOS,
   ...ORDER_SCENARIOS,
   ...SPLIT_SCENARIOS,
+  ...CONFLICT_SCENARIOS,
   ...PAYMENT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...REGISTER_FAULT_SCENARIOS,

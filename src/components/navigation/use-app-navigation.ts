@@ -46,7 +46,7 @@ export function useAppNavigation() {
       router.navigate(getReceiptHref({ receiptId }, operation?.kind === 'pay' ? 'pay' : undefined)),
 
     /** Sends the draft first. If changes remain unsent, it opens Receipt instead of `screen`. */
-    async openAfterSending(params: ReceiptParams, screen: 'split' | 'pay' | 'transfer') {
+    async openAfterSending(params: ReceiptParams, screen: 'split' | 'pay') {
       const { receiptId } = params;
       const isCurrent = beginCheckout();
       const isSent = (await flushDraft(receiptId)) === 'confirmed';

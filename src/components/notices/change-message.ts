@@ -3,19 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { match, P } from 'ts-pattern';
 import { useAppState } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
+import { qualifyName } from '@/domain/catalog/menu';
 import type { BaseReceipt } from '@/domain/order/draft';
 import type { Line } from '@/domain/order/line';
 import type { ReceiptChange } from '@/domain/order/receipt-changes';
 import type { AppState } from '@/state/app-state';
 import { selectTable } from '@/state/selectors/catalog-selectors';
 import { selectClosure, selectRemoteChanges } from '@/state/selectors/conflict-selectors';
+import { selectMenu } from '@/state/selectors/menu-selectors';
 
 const MAX_NAMED_LINE_COUNT = 3;
 
-function formatLines(t: TFunction, lines: Line[]): string {
+function formatLines(t: TFunction, state: AppState, lines: Line[]): string {
+  const { productsById } = selectMenu(state);
   const namedLines = lines
     .slice(0, MAX_NAMED_LINE_COUNT)
-    .map(({ qty, name }) => `${qty}×\u00a0${name}`)
+    .map(
+      ({ qty, name, productId }) =>
+        `${qty}×\u00a0${qualifyName(name, productsById.get(productId))}`,
+    )
     .join(', ');
   const count = lines.length - MAX_NAMED_LINE_COUNT;
   return count > 0 ? t('order.conflict.moreLines', { lines: namedLines, count }) : namedLines;
@@ -24,7 +30,7 @@ function formatLines(t: TFunction, lines: Line[]): string {
 function formatChange(t: TFunction, state: AppState, change: ReceiptChange): string {
   return match(change)
     .with({ lines: P.array() }, ({ type, lines }) =>
-      t(`order.conflict.${type}`, { lines: formatLines(t, lines) }),
+      t(`order.conflict.${type}`, { lines: formatLines(t, state, lines) }),
     )
     .with({ tableId: P.string }, ({ type, tableId }) =>
       t(`order.conflict.${type}`, { table: formatTableTitle(t, selectTable(state, tableId)) }),
@@ -47,6 +53,18 @@ export function formatRemoteChanges(
 export function useChangeMessage(receiptId: string, base?: BaseReceipt): string {
   const { t } = useTranslation();
   return useAppState((state) => formatRemoteChanges(t, state, receiptId, base));
+}
+
+/** For the toast of a conflict. It names the table of the draft's base, or else `tableId`. */
+export function formatConflictNotice(
+  t: TFunction,
+  state: AppState,
+  { receiptId, tableId }: { receiptId: string; tableId: string },
+): string {
+  const baseTableId = state.localChanges.drafts[receiptId]?.baseReceipt?.tableId ?? tableId;
+  const table = formatTableTitle(t, selectTable(state, baseTableId));
+  const changes = formatRemoteChanges(t, state, receiptId);
+  return changes === '' ? t('notices.conflictMessage', { table }) : `${table}: ${changes}`;
 }
 
 /** Says why `receiptId` is inactive. */

@@ -14,8 +14,9 @@ import type { PendingOp } from '@/domain/pending-op';
 import { MAX_QTY } from '@/domain/primitives';
 import type { BannerContent } from '@/ui/banner';
 import { formatPart } from '@/components/payment/payment-labels';
-import { useActions, useFormatters } from '@/components/providers/app-context';
+import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
+import { formatConflictNotice } from './change-message';
 
 function createError(title: string, message?: string): BannerContent {
   return { tone: 'error', icon: CircleAlert, title, message };
@@ -30,6 +31,9 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { undoDiscard } = useActions();
+  const conflictMessage = useAppState((state) =>
+    notice.type === 'conflict' ? formatConflictNotice(t, state, notice) : undefined,
+  );
   const table = useTableTitle('tableId' in notice ? notice.tableId : '');
 
   function describeParts(parts: PaymentPart[]) {
@@ -67,7 +71,7 @@ export function useNoticeContent({ id, notice }: NoticeEntry): BannerContent {
       action: { label: t('notices.undo'), onPress: () => undoDiscard(id) },
     }))
     .with({ type: 'conflict' }, () =>
-      createWarning(t('common.conflictTitle'), t('notices.conflictMessage', { table }), RefreshCw),
+      createWarning(t('common.conflictTitle'), conflictMessage, RefreshCw),
     )
     .with({ type: 'products_unavailable' }, ({ names }) =>
       createWarning(t('notices.soldOut'), names.join(', ')),

@@ -34,10 +34,13 @@ test('is active before the first Send', () => {
 });
 
 test('keeps the unsent lines of a receipt that has left the register', () => {
+  expect(createOrder({ draft: ADDING_DRAFT })?.unsentUnitCount).toBe(2);
+});
+
+test('is inactive once its receipt has left the register', () => {
   expect(createOrder({ draft: ADDING_DRAFT })).toMatchObject({
     status: 'missing',
     isActive: false,
-    unsentUnitCount: 2,
   });
 });
 

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ConflictBanner } from '@/components/notices/conflict-banner';
+import { ReceiptChangeBanner } from '@/components/notices/receipt-change-banner';
 import {
   useActions,
   useAppState,
@@ -33,7 +33,6 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
   const { isFocused, returnToTable, openReceipt } = useAppNavigation();
   const canCheckOut = useAppState((state) => selectCanCheckOut(state, receipt.id));
   const [selection, setSelection] = useState<SplitSelection>({});
-  const [initialVersion] = useState(receipt.version);
   const [nextScreen, setNextScreen] = useState<'table' | 'pay'>('table');
 
   const { movedLines, movedCents, keptCents, error } = summarizeSplit(receipt.lines, selection);
@@ -62,9 +61,7 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
     <>
       <View style={layout.readableColumn}>
         <LockBanner receiptId={receipt.id} />
-        {receipt.version !== initialVersion && (
-          <ConflictBanner message={t('split.conflictMessage')} />
-        )}
+        <ReceiptChangeBanner receipt={receipt} />
         <SplitTotals keptCents={keptCents} movedCents={movedCents} />
         <FlashList
           data={receipt.lines}

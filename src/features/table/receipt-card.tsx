@@ -27,7 +27,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const { receiptId, receipt, unsentUnitCount } = order;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { openOrder, openAfterSending } = useAppNavigation();
+  const { openOrder, openReceipt, openAfterSending } = useAppNavigation();
   const age = useAge(receipt?.createdAt);
   const isOffline = useAppState(selectIsOffline);
   const status = useAppState((state) => selectOrderStatus(state, order));
@@ -36,6 +36,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
   const canTransfer = useAppState(
     (state) =>
       order.isActive &&
+      !(order.status === 'new' && order.operation) &&
       selectHasCapability(state, 'transfer') &&
       selectCanCheckOut(state, receiptId),
   );
@@ -76,10 +77,7 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
           </View>
         </Touchable>
         {canTransfer && (
-          <Touchable
-            style={styles.transfer}
-            onPress={() => void openAfterSending({ receiptId }, 'transfer')}
-          >
+          <Touchable style={styles.transfer} onPress={() => openReceipt({ receiptId }, 'transfer')}>
             <Icon icon={ArrowRightLeft} size={18} color="textSecondary" />
             <Text variant="captionStrong" color="textSecondary" maxFontSizeMultiplier={1.1}>
               {t('table.move')}

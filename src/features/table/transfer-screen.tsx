@@ -4,25 +4,26 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { LockBanner } from '@/components/notices/lock-banner';
+import { ReceiptChangeBanner } from '@/components/notices/receipt-change-banner';
 import { PaymentGate } from '@/components/payment/payment-gate';
 import { RoomBrowser } from '@/components/tables/room-browser';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
 import { selectTable } from '@/state/selectors/catalog-selectors';
 import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
+import { useTransferSource } from './use-transfer-source';
 
 export function TransferScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const { receipt } = useCheckoutReceipt(receiptId, 'transfer');
+  const source = useTransferSource(receiptId);
   const sourceRoomId = useAppState((state) => selectTable(state, tableId)?.roomId);
   const [roomId, setRoomId] = useState(sourceRoomId);
   const [targetTableId, setTargetTableId] = useState<string | null>(null);
 
-  if (!receipt) {
+  if (!source) {
     return (
       <Screen>
         <TableHeader tableId={tableId} />
@@ -34,12 +35,13 @@ export function TransferScreen() {
   return (
     <Screen>
       <TableHeader
-        tableId={receipt.tableId}
-        subtitle={t('table.transfer.subtitle', { amount: formatMoney(receipt.totalCents) })}
+        tableId={source.tableId}
+        subtitle={t('table.transfer.subtitle', { amount: formatMoney(source.totalCents) })}
       />
       <ConnectionBanner />
       <PaymentGate receiptId={receiptId}>
         <LockBanner receiptId={receiptId} />
+        {source.receipt && <ReceiptChangeBanner receipt={source.receipt} />}
         <RoomBrowser
           roomId={roomId}
           onSelectRoom={setRoomId}
@@ -47,7 +49,7 @@ export function TransferScreen() {
         />
         {targetTableId !== null && (
           <TransferSheet
-            receipt={receipt}
+            source={source}
             targetTableId={targetTableId}
             onClose={() => setTargetTableId(null)}
           />

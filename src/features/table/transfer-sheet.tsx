@@ -1,8 +1,10 @@
+import { compact } from 'es-toolkit/array/compact';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
+import { formatRemoteChanges } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
 import {
   useActions,
@@ -13,36 +15,57 @@ import {
 import { useTableTitle } from '@/components/tables/table-title';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Receipt } from '@/domain/order/receipt';
-import { selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectCanCheckOut, selectOperation } from '@/state/selectors/status-selectors';
 import type { WriteOutcome } from '@/state/writes/writer';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import type { TransferSource } from './use-transfer-source';
 
 type TransferSheetProps = {
-  receipt: Receipt;
+  source: TransferSource;
   targetTableId: string;
   onClose(): void;
 };
 
-/** Offers to move `receipt` to the target table, or to merge it into a receipt there. */
-export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheetProps) {
+/** Lists the remote changes to `submittedReceipts`, which made the register reject the transfer. */
+function TransferConflictBanner({ submittedReceipts }: { submittedReceipts: Receipt[] }) {
+  const { t } = useTranslation();
+  const changes = useAppState((state) =>
+    submittedReceipts
+      .map((base) => formatRemoteChanges(t, state, base.id, base))
+      .filter(Boolean)
+      .join('\n'),
+  );
+  // A rejection without a change is a lock, which disables the buttons.
+  if (changes === '') return null;
+  return (
+    <ConflictBanner style={null} message={`${changes}\n${t('table.transfer.conflictMessage')}`} />
+  );
+}
+
+/** Offers to move `source` to `targetTableId`, or to merge it into a receipt there. */
+export function TransferSheet({ source, targetTableId, onClose }: TransferSheetProps) {
+  const { receiptId, receipt } = source;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { playHaptic } = useServices();
-  const { transferReceipt, mergeReceipts } = useActions();
+  const { transferReceipt, mergeReceipts, transferNewReceipt, mergeNewReceipt } = useActions();
   const { isFocused, returnToTable } = useAppNavigation();
-  const sourceTitle = useTableTitle(receipt.tableId);
+  const sourceTitle = useTableTitle(source.tableId);
   const targetTitle = useTableTitle(targetTableId);
   const targetOrders = useAppState(useShallow((state) => selectTableOrders(state, targetTableId)));
-  const operation = useAppState((state) => selectOperation(state, receipt.id));
-  const canSubmit = useAppState((state) => selectCanCheckOut(state, receipt.id)) && !operation;
-  const [hasConflict, setHasConflict] = useState(false);
+  const operation = useAppState((state) => selectOperation(state, receiptId));
+  const canSubmit = useAppState((state) => selectCanCheckOut(state, receiptId)) && !operation;
+  const unsentUnitCount = useAppState(
+    (state) => selectOrder(state, receiptId)?.unsentUnitCount ?? 0,
+  );
+  const [rejectedReceipts, setRejectedReceipts] = useState<Receipt[]>([]);
 
-  const isSameTable = targetTableId === receipt.tableId;
+  const isSameTable = targetTableId === source.tableId;
   const mergeOptions = targetOrders.flatMap((order, index) =>
-    order.receipt && order.isActive && order.receiptId !== receipt.id
+    order.receipt && order.isActive && order.receiptId !== receiptId
       ? {
           target: order.receipt,
           number: index + 1,
@@ -51,17 +74,26 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
       : [],
   );
 
-  async function handleOutcome(pendingOutcome: Promise<WriteOutcome>) {
-    const outcome = await pendingOutcome;
+  async function submitTransfer(target?: Receipt): Promise<WriteOutcome> {
+    if (receipt)
+      return target ? mergeReceipts(receipt, target) : transferReceipt(receipt, targetTableId);
+    const isMoved = target
+      ? mergeNewReceipt(receiptId, target.id)
+      : transferNewReceipt(receiptId, targetTableId);
+    return isMoved ? 'confirmed' : 'not_sent';
+  }
+
+  async function handleTransfer(target?: Receipt) {
+    const outcome = await submitTransfer(target);
     if (!isFocused()) return;
-    setHasConflict(outcome === 'conflict');
+    setRejectedReceipts(outcome === 'conflict' ? compact([receipt, target]) : []);
     if (outcome !== 'conflict') onClose();
     if (outcome === 'confirmed') {
       playHaptic('success');
       returnToTable(targetTableId);
     } else if (outcome === 'unknown') {
-      // Table shows an unknown outcome, and its result when the register answers.
-      returnToTable(receipt.tableId);
+      // TableScreen shows the pending operation, and its result once it is resolved.
+      returnToTable(source.tableId);
     }
   }
 
@@ -71,7 +103,7 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
         table: targetTitle,
       })}
       subtitle={t('table.transfer.sheetSubtitle', {
-        amount: formatMoney(receipt.totalCents),
+        amount: formatMoney(source.totalCents),
         table: sourceTitle,
       })}
       onClose={onClose}
@@ -84,12 +116,17 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
             )}
             isDisabled={!canSubmit}
             isBusy={operation?.status === 'sending'}
-            onPress={() => void handleOutcome(transferReceipt(receipt, targetTableId))}
+            onPress={() => void handleTransfer()}
           />
         )
       }
     >
-      {hasConflict && <ConflictBanner style={null} message={t('table.transfer.conflictMessage')} />}
+      <TransferConflictBanner submittedReceipts={rejectedReceipts} />
+      {unsentUnitCount > 0 && (
+        <Text variant="label" color="info">
+          {t('table.transfer.unsent', { count: unsentUnitCount })}
+        </Text>
+      )}
       {isSameTable && mergeOptions.length === 0 && (
         <Text color="textSecondary">{t('table.transfer.alreadyHere')}</Text>
       )}
@@ -100,7 +137,7 @@ export function TransferSheet({ receipt, targetTableId, onClose }: TransferSheet
           icon={Merge}
           label={t('table.transfer.mergeInto', { number, amount: formatMoney(target.totalCents) })}
           isDisabled={!canSubmit || isBusy}
-          onPress={() => void handleOutcome(mergeReceipts(receipt, target))}
+          onPress={() => void handleTransfer(target)}
         />
       ))}
       {mergeOptions.some(({ isBusy }) => isBusy) && (

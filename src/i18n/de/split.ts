@@ -17,5 +17,4 @@ export const split: Translations['split'] = {
     all_moved: 'Zum Splitten muss ein Artikel links bleiben.',
     negative_total: 'Kein Bon darf negativ sein. Rückgaben bei ihren Artikeln lassen.',
   },
-  conflictMessage: 'Vor dem Splitten die Artikel prüfen.',
 };

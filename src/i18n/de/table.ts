@@ -28,6 +28,8 @@ export const table: Translations['table'] = {
     mergeInto: 'Zu Bon {{number}} legen · {{amount}}',
     alreadyHere: 'Der Bon liegt schon auf diesem Tisch. Bitte einen anderen wählen.',
     targetBusy: 'Ein Bon, der gerade kassiert oder geändert wird, lässt sich nicht zusammenlegen.',
+    unsent_one: '{{count}} nicht gesendeter Artikel zieht mit um und bleibt ungesendet.',
+    unsent_other: '{{count}} nicht gesendete Artikel ziehen mit um und bleiben ungesendet.',
     conflictMessage: 'Nichts wurde umgebucht. Beträge prüfen und erneut versuchen.',
   },
 };

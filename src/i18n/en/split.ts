@@ -15,5 +15,4 @@ export const split = {
     all_moved: 'To split, leave at least one item on this receipt.',
     negative_total: 'Neither receipt may be negative. Keep a return with its items.',
   },
-  conflictMessage: 'Check the items before you confirm.',
 };

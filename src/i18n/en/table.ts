@@ -26,6 +26,8 @@ export const table = {
     mergeInto: 'Merge into receipt {{number}} · {{amount}}',
     alreadyHere: 'The receipt is on this table already. Choose another one.',
     targetBusy: 'A receipt that is being paid or changed cannot be merged.',
+    unsent_one: '{{count}} unsent item moves along and stays unsent.',
+    unsent_other: '{{count}} unsent items move along and stay unsent.',
     conflictMessage: 'Nothing was moved. Check the amounts and try again.',
   },
 };
