@@ -31,7 +31,8 @@ export function createEnvelopeRoute(register: FakeRegister, codec: JweCodec): Ho
       throw createAccessError('plugin_disabled');
     }
     const { head, body, key, sender } = await decryptRequest(register, codec, jwe);
-    const { requestId, method, path, headers } = head;
+    const { requestId, method, path } = head;
+    const headers = { ...head.headers, 'content-length': String(Buffer.byteLength(body)) };
     if (!isRepeatable(head) && !register.keyStore.recordRequestId(key.keyId, requestId)) {
       throw createRefusal('invalid_request', MESSAGES.invalidRequest);
     }
