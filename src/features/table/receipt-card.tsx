@@ -67,9 +67,11 @@ export function ReceiptCard({ order, receiptNumber }: { order: Order; receiptNum
                 {order.isActive ? origin : inactiveCause}
               </Text>
             </View>
-            <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>
-              {total}
-            </Amount>
+            {order.status !== 'malformed' && (
+              <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>
+                {total}
+              </Amount>
+            )}
             <Icon icon={ChevronRight} size={20} color="textSecondary" />
           </Row>
           <View style={styles.lines}>
