@@ -21,11 +21,16 @@ function resetRegister({ simulation }) {
 }
 
 /** Restores the present state after `durationMs`. */
-function restoreBackup({ simulation: { clock, register, registerOracle }, durationMs }) {
-  const backup = register.operator.createBackup();
-  clock.startTimer(durationMs, () => {
-    registerOracle.checkEpoch();
-    register.operator.restoreBackup(backup);
+function restoreBackup({ simulation, durationMs }) {
+  const { operator } = simulation.register;
+  const backup = operator.createBackup();
+  simulation.clock.startTimer(durationMs, () => {
+    simulation.registerOracle.checkEpoch();
+    for (const receipt of backup.epochState.activeReceiptsById.values()) {
+      if (operator.getReceipt(receipt.id) !== receipt)
+        simulation.guestOracle.recordRollback(receipt.id);
+    }
+    operator.restoreBackup(backup);
   });
 }
 

@@ -47,7 +47,7 @@ const isMarkedMalformed = ({ malformedReceipts }, receiptId) =>
   malformedReceipts.some(({ id, isActive }) => isActive && (id === receiptId || id === null));
 
 /**
- * Invariants 5 and 6, during the run: within one epoch, no receipt returns to an earlier state, and
+ * Invariants 5 and 7, during the run: within one epoch, no receipt returns to an earlier state, and
  * none leaves the phone while it is open.
  */
 export function watchReplica(app, operator, reportViolation) {
@@ -72,13 +72,13 @@ export function watchReplica(app, operator, reportViolation) {
         !isMarkedMalformed(state, id) &&
         isReceiptActive(operator.getReceipt(id))
       ) {
-        reportViolation(6, `the open receipt ${id} was dropped`);
+        reportViolation(7, `the open receipt ${id} was dropped`);
       }
     }
   });
 }
 
-/** Invariants 5 and 6, after the faults have stopped. */
+/** Invariants 5 and 7, after the faults have stopped. */
 export function checkReplica(state, operator, reportViolation) {
   const [malformedReceipts, validReceipts] = partition(operator.listReceipts(), findMalformedLine);
   const catalog = operator.getCatalog();
@@ -100,12 +100,12 @@ export function checkReplica(state, operator, reportViolation) {
     ({ id }) => id,
   );
   for (const { id, tableId } of validReceipts) {
-    if (!tableIds.includes(tableId)) reportViolation(6, `no tile leads to receipt ${id}`);
+    if (!tableIds.includes(tableId)) reportViolation(7, `no tile leads to receipt ${id}`);
   }
   const hasMarkedTile = tableIds.some((id) => selectTableSummary(state, id).status === 'malformed');
   if (hasMarkedTile !== malformedReceipts.length > 0) {
     reportViolation(
-      6,
+      7,
       `hasMarkedTile is ${hasMarkedTile} with ${malformedReceipts.length} malformed receipts`,
     );
   }
