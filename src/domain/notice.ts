@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object/pick';
 import { z } from 'zod';
 import type { Draft } from './order/draft';
 import { storedPartSchema } from './payment/stored-part';
@@ -6,8 +7,20 @@ import { idSchema } from './primitives';
 
 const receiptNoticeSchema = z.object({ receiptId: idSchema, tableId: idSchema });
 const writeKindSchema = z.enum(['lines', 'split', 'transfer', 'pay']);
+const lineSummarySchema = z.object({
+  name: z.string(),
+  /** Negative for a reduction. */
+  qty: z.int(),
+  note: z.string(),
+});
 
-/** A notice about money or an order. It is stored, and stays until the waiter dismisses it. */
+export type LineSummary = z.infer<typeof lineSummarySchema>;
+
+export function summarizeLine(line: LineSummary): LineSummary {
+  return pick(line, lineSummarySchema.keyof().options);
+}
+
+/** A notice about money or an order. It is stored until it is dismissed or its cause is gone. */
 export const persistentNoticeSchema = z.discriminatedUnion('type', [
   receiptNoticeSchema.extend({
     type: z.literal('line_refused'),
@@ -16,7 +29,11 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     qty: z.int(),
     message: z.string(),
   }),
-  receiptNoticeSchema.extend({ type: z.literal('order_not_printed') }),
+  receiptNoticeSchema.extend({
+    type: z.literal('order_not_printed'),
+    /** Absent in format version 1. */
+    lines: z.array(lineSummarySchema).optional(),
+  }),
   receiptNoticeSchema.extend({
     type: z.literal('receipt_not_printed'),
     registerReceiptNo: z.string(),
@@ -26,7 +43,18 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     kind: writeKindSchema,
     message: z.string(),
   }),
-  receiptNoticeSchema.extend({ type: z.literal('write_aborted'), kind: writeKindSchema }),
+  receiptNoticeSchema.extend({
+    type: z.literal('write_aborted'),
+    kind: writeKindSchema,
+    hasServerError: z.boolean().optional(),
+  }),
+  /** `tableId` is the source. After a merge, `receiptId` is the target. */
+  receiptNoticeSchema.extend({ type: z.literal('receipt_moved'), targetTableId: idSchema }),
+  z.object({
+    type: z.literal('register_reset'),
+    /** The lines that this device knew as open, and that the new epoch lacks. */
+    lostReceipts: z.array(receiptNoticeSchema.extend({ lines: z.array(lineSummarySchema) })),
+  }),
   receiptNoticeSchema.extend({
     type: z.literal('outcome_indeterminate'),
     operation: pendingOpSchema,
@@ -40,8 +68,10 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
 
 export type PersistentNotice = z.infer<typeof persistentNoticeSchema>;
 
-/** A notice that is held in memory only. */
-export type SessionNotice =
+/** A notice that ends with its toast. */
+export type TransientNotice =
+  | { type: 'receipt_locked'; receiptId: string; tableId: string; deviceLabel: string }
+  | { type: 'lines_sold_out'; receiptId: string; tableId: string; lines: LineSummary[] }
   | { type: 'conflict'; receiptId: string; tableId: string }
   | {
       type: 'order_sent';
@@ -53,11 +83,30 @@ export type SessionNotice =
   | { type: 'draft_discarded'; draft: Draft }
   | { type: 'products_unavailable'; names: string[] }
   | { type: 'qty_limit' }
-  | { type: 'register_reset' }
-  | { type: 'storage_write_failed' }
-  | { type: 'change_invalid' }
-  | { type: 'records_quarantined' };
+  | { type: 'change_invalid' };
 
-export type Notice = PersistentNotice | SessionNotice;
+/** These report a fault of the storage, so they cannot be stored. */
+type StorageNotice = { type: 'storage_write_failed' } | { type: 'records_quarantined' };
+
+/** A notice that is held in memory only. */
+export type SessionNotice = TransientNotice | StorageNotice;
+
+/** A notice that needs action, and is a task of To do. */
+export type LastingNotice = PersistentNotice | StorageNotice;
+
+type Notice = PersistentNotice | SessionNotice;
+
+export type NoticeOf<Type extends Notice['type']> = Extract<Notice, { type: Type }>;
 
 export type NoticeEntry<Content extends Notice = Notice> = { id: string; notice: Content };
+
+export function isStorageEntry(entry: NoticeEntry): entry is NoticeEntry<StorageNotice> {
+  const { type } = entry.notice;
+  return type === 'storage_write_failed' || type === 'records_quarantined';
+}
+
+export function isTransientEntry(
+  entry: NoticeEntry<SessionNotice>,
+): entry is NoticeEntry<TransientNotice> {
+  return !isStorageEntry(entry);
+}

@@ -26,6 +26,8 @@ const baseSchema = z.object({
   baseVersion: counterSchema,
   createdAt: timestampSchema,
   status: z.enum(['sending', 'unknown']),
+  /** The register has answered a request for this operation with status 5xx. */
+  hasServerError: z.boolean().optional(),
 });
 
 /** A write whose outcome this device has not applied yet. It is persisted before it is sent. */
@@ -43,6 +45,12 @@ export function getBaseVersion(operation: PendingOp, receiptId: string): number 
   if (operation.receiptId === receiptId) return operation.baseVersion;
   const mergeTarget = operation.kind === 'transfer' ? operation.payload.mergeTarget : undefined;
   return mergeTarget?.receiptId === receiptId ? mergeTarget.baseVersion : undefined;
+}
+
+/** Returns the cause for a receipt that `operation` has closed or cancelled. */
+export function getOwnClosureCause({ kind }: PendingOp) {
+  if (kind === 'pay') return 'own_payment';
+  return kind === 'transfer' ? 'own_merge' : 'own_removal';
 }
 
 /** Writes are serial per receipt, so at most one operation matches. */

@@ -12,6 +12,7 @@ import { createNoticeQueue } from './session-notices';
 import type { StoreServices } from './store-services';
 import { createUpdateActions } from './actions/update-actions';
 import { createLocalChangesRepository } from './storage/local-changes-repository';
+import { watchObsoleteNotices } from './writes/obsolete-notices';
 
 export type AppStore = ReturnType<typeof createAppStore>;
 
@@ -26,6 +27,7 @@ export function createAppStore(services: StoreServices) {
   const deviceRepository = createDeviceRepository(context);
   const sessionManager = createSessionManager(context, deviceRepository);
 
+  watchObsoleteNotices(context);
   sessionManager.restoreSession();
 
   const actions = {

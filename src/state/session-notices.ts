@@ -12,3 +12,8 @@ export function createNoticeQueue(store: StateStore, createId: () => string): Sh
     store.setState({ sessionNotices: [...sessionNotices, { id: createId(), notice }] });
   };
 }
+
+export function removeSessionNotice(store: StateStore, type: SessionNotice['type']): void {
+  const { sessionNotices } = store.getState();
+  store.setState({ sessionNotices: sessionNotices.filter(({ notice }) => notice.type !== type) });
+}

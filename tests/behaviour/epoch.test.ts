@@ -70,11 +70,11 @@ test('keeps the notice of an unknowable outcome across restarts until it is dism
   operator.resetState();
   await clock.advanceTime(100);
   phone.restartApp();
-  expect(phone.listNoticeTypes()).toEqual(['outcome_indeterminate']);
+  expect(phone.listNoticeTypes()).toEqual(['outcome_indeterminate', 'register_reset']);
 
   phone.actions.dismissNotice(phone.getState().localChanges.notices[0].id);
   phone.restartApp();
-  expect(phone.listNoticeTypes()).toEqual([]);
+  expect(phone.listNoticeTypes()).toEqual(['register_reset']);
 });
 
 describe('after a restore from a backup', () => {

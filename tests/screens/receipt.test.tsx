@@ -70,7 +70,7 @@ test('a refused reduction rolls back with a notice', async () => {
 
   await pressControl('Send 1 change');
 
-  expect(await screen.findByText('Table 2: 1× Cola not removed')).toBeOnTheScreen();
+  expect(await screen.findByText('Table 2 · 1× Cola not removed')).toBeOnTheScreen();
   expect(await findTotal()).toHaveTextContent('Total€8.00');
 });
 
@@ -94,7 +94,9 @@ test('removing the last line cancels the receipt without a conflict banner', asy
 
   await pressControl('Send 1 change');
 
-  expect(await screen.findByText('This receipt has been cancelled.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You removed its last item, which closed this receipt.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
 });
 
@@ -116,7 +118,7 @@ test('a receipt that the register no longer has leads back to Rooms', async () =
 
   operator.resetState();
 
-  await screen.findByText('This receipt is no longer open.');
+  await screen.findByText('The register lost its data, and this receipt with it.');
   await pressControl('Back to tables');
   expect(await screen.findByRole('button', { name: 'Table 2, Free' })).toBeOnTheScreen();
 });

@@ -84,7 +84,7 @@ test('keeps a notice of a receipt that was not printed when another table is ope
 
   await payAndOpenAnotherTable();
 
-  expect(await screen.findByText(/receipt R-0001 not printed$/)).toBeOnTheScreen();
+  expect(await screen.findByText('Reprint receipt R-0001 at the register.')).toBeOnTheScreen();
 });
 
 test('leads back from an unknown route', async () => {

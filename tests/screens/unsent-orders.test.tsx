@@ -11,12 +11,12 @@ async function renderBlockedDraft() {
   return app;
 }
 
-test('the bar on Rooms opens an unsent draft', async () => {
+test('the bar on Rooms opens To do', async () => {
   await renderBlockedDraft();
 
-  await pressControl('Table 2: 1 item not sent');
+  await pressControl(/^Table 2 · not sent/);
 
-  expect(await screen.findByText('Not sent yet · €4.00')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Send: Table 2 · not sent' })).toBeOnTheScreen();
 });
 
 test.each(['Cash', 'Split'])('%s on Table opens Receipt while a draft is held', async (label) => {

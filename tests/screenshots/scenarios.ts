@@ -8,6 +8,7 @@ import { ROOMS_SCENARIOS } from './scenarios/rooms';
 import { SETTINGS_SCENARIOS } from './scenarios/settings';
 import { SPLIT_SCENARIOS } from './scenarios/split';
 import { TABLE_SCENARIOS } from './scenarios/table';
+import { TASK_SCENARIOS } from './scenarios/tasks';
 
 /**
  * A scenario has `screen`, `state` and `enterState(driver)`. Optional: `isMain` (captured in every
@@ -22,6 +23,7 @@ export const SCENARIOS = [
   ...SPLIT_SCENARIOS,
   ...CONFLICT_SCENARIOS,
   ...PAYMENT_SCENARIOS,
+  ...TASK_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...REGISTER_FAULT_SCENARIOS,
   ...APP_SCENARIOS,

@@ -36,6 +36,12 @@ export function createTestNetwork(fetch, register) {
       return releaseRequests;
     },
 
+    /** The requests that match `pattern` get status 500, and the register books nothing. */
+    failRequests(pattern) {
+      interceptRequest = async (request, sendRequest) =>
+        pattern.test(request) ? new Response('', { status: 500 }) : sendRequest();
+    },
+
     /** The register handles the requests that match `pattern`, but their responses never arrive. */
     dropResponses(pattern) {
       interceptRequest = async (request, sendRequest) => {

@@ -1,14 +1,16 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 
+type FallbackContentProps = PropsWithChildren<{ bannerSlot?: ReactNode; onExit?(): void }>;
+
 /** Content whose only action is the return to Rooms. */
-export function FallbackContent({ onExit, children }: PropsWithChildren<{ onExit?(): void }>) {
+export function FallbackContent({ bannerSlot, onExit, children }: FallbackContentProps) {
   const { t } = useTranslation();
 
   function handleExit() {
@@ -19,6 +21,7 @@ export function FallbackContent({ onExit, children }: PropsWithChildren<{ onExit
   return (
     <>
       <ScreenContent>{children}</ScreenContent>
+      {bannerSlot}
       <ScreenFooter>
         <Button label={t('common.backToTables')} onPress={handleExit} />
       </ScreenFooter>

@@ -36,6 +36,7 @@ export function useAppNavigation() {
     goBack: () => router.back(),
     openPrivacy: () => router.navigate('/privacy'),
     returnToRooms: () => router.dismissTo('/'),
+    openTasks: () => router.dismissTo('/tasks'),
     openTable: (tableId: string) => router.navigate(getTableHref(tableId)),
     returnToTable: (tableId: string) => router.dismissTo(getTableHref(tableId)),
     openReceipt: (params: ReceiptParams, screen?: ReceiptScreen) =>

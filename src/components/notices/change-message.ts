@@ -11,6 +11,7 @@ import type { AppState } from '@/state/app-state';
 import { selectTable } from '@/state/selectors/catalog-selectors';
 import { selectClosure, selectRemoteChanges } from '@/state/selectors/conflict-selectors';
 import { selectMenu } from '@/state/selectors/menu-selectors';
+import { selectLocalClosureCause } from '@/state/selectors/write-selectors';
 
 const MAX_NAMED_LINE_COUNT = 3;
 
@@ -70,5 +71,9 @@ export function formatConflictNotice(
 /** Says why `receiptId` is inactive. */
 export function useClosureMessage(receiptId: string): string {
   const { t } = useTranslation();
-  return useAppState((state) => formatChange(t, state, selectClosure(state, receiptId)));
+  return useAppState((state) => {
+    const localCause = selectLocalClosureCause(state, receiptId);
+    if (localCause) return t(`common.receiptClosed.${localCause}`);
+    return formatChange(t, state, selectClosure(state, receiptId));
+  });
 }

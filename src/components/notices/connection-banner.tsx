@@ -59,7 +59,6 @@ function OfflineBanner() {
 
   return (
     <ScreenBanner
-      isCompact
       tone="inverse"
       icon={cause === 'unreachable' ? WifiOff : Unplug}
       title={t(`connection.causes.${cause}`)}
@@ -79,7 +78,6 @@ function CatalogErrorBanner({ error }: { error: SyncError }) {
     .otherwise(() => 'server_error' as const);
   return (
     <ScreenBanner
-      isCompact
       tone="error"
       icon={TriangleAlert}
       title={t(hasCatalog ? 'connection.catalog.outdatedTitle' : 'connection.catalog.missingTitle')}

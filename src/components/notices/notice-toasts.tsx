@@ -1,29 +1,35 @@
 import { partition } from 'es-toolkit/array/partition';
-import { sortBy } from 'es-toolkit/array/sortBy';
-import { useEffect } from 'react';
-import type { Notice, NoticeEntry } from '@/domain/notice';
-import { useActions, useAppState, useServices } from '@/components/providers/app-context';
-import { Toast, ToastCard, ToastPill } from './toast';
-import { useNoticeContent } from './use-notice-content';
+import { useEffect, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { useVisibleReceiptId } from '@/components/navigation/use-visible-receipt-id';
+import { useActions, useAppState, useServices } from '@/components/providers/app-context';
+import { useTaskText } from '@/components/tasks/use-task-text';
+import {
+  isStorageEntry,
+  isTransientEntry,
+  type LastingNotice,
+  type NoticeEntry,
+  type TransientNotice,
+} from '@/domain/notice';
+import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
+import { selectLastingEntries } from '@/state/selectors/notice-selectors';
+import { Toast, ToastCard, ToastPill } from './toast';
+import { useToastContent } from './use-toast-content';
 
-/** Every other notice stays until the waiter dismisses it. */
-const DURATIONS_MS: Partial<Record<Notice['type'], number>> = {
-  order_sent: 1800,
-  qty_limit: 4000,
-  conflict: 6000,
-  draft_discarded: 6000,
-  products_unavailable: 8000,
-};
+const PILL_DURATION_MS = 1800;
+const CARD_DURATION_MS = 5000;
 
-function getDurationMs({ notice }: NoticeEntry): number {
-  return DURATIONS_MS[notice.type] ?? Infinity;
+/** True if the focused screen belongs to the receipt of `notice`, where a banner says the same. */
+function useHasBanner({ notice }: NoticeEntry): boolean {
+  const receiptId = useVisibleReceiptId();
+  return notice.type !== 'order_sent' && 'receiptId' in notice && notice.receiptId === receiptId;
 }
 
-function NoticeToast({ entry }: { entry: NoticeEntry }) {
+function TransientToast({ entry }: { entry: NoticeEntry<TransientNotice> }) {
   const { playHaptic } = useServices();
   const { dismissNotice } = useActions();
-  const content = useNoticeContent(entry);
+  const content = useToastContent(entry);
+  const hasBanner = useHasBanner(entry);
   const { type } = entry.notice;
   const isPill = type === 'order_sent';
   const handleDismiss = () => dismissNotice(entry.id);
@@ -32,47 +38,61 @@ function NoticeToast({ entry }: { entry: NoticeEntry }) {
     if (type !== 'draft_discarded') playHaptic(type === 'order_sent' ? 'success' : 'error');
   }, [playHaptic, type]);
 
+  useEffect(() => {
+    if (hasBanner) dismissNotice(entry.id);
+  }, [dismissNotice, entry.id, hasBanner]);
+
+  if (hasBanner) return null;
+  const durationMs = isPill ? PILL_DURATION_MS : CARD_DURATION_MS;
   return (
-    <Toast
-      id={entry.id}
-      isPill={isPill}
-      durationMs={getDurationMs(entry)}
-      onDismiss={handleDismiss}
-    >
+    <Toast id={entry.id} isPill={isPill} durationMs={durationMs} onDismiss={handleDismiss}>
       {isPill ? <ToastPill {...content} /> : <ToastCard {...content} onDismiss={handleDismiss} />}
     </Toast>
   );
 }
 
-/** The screens of a receipt show its conflict as a banner, which makes the toast redundant. */
-function ConflictToast({ entry, receiptId }: { entry: NoticeEntry; receiptId: string }) {
-  const { playHaptic } = useServices();
-  const { dismissNotice } = useActions();
-  const isReceiptVisible = useVisibleReceiptId() === receiptId;
-
-  useEffect(() => {
-    if (!isReceiptVisible) return;
-    playHaptic('error');
-    dismissNotice(entry.id);
-  }, [dismissNotice, entry.id, isReceiptVisible, playHaptic]);
-
-  return !isReceiptVisible && <NoticeToast entry={entry} />;
+function TaskToast({ task, onDismiss }: { task: Task; onDismiss(): void }) {
+  const { tone, icon, title, message } = useTaskText(task);
+  return (
+    <Toast id={task.id} durationMs={CARD_DURATION_MS} onDismiss={onDismiss}>
+      <ToastCard tone={tone} icon={icon} title={title} message={message} onDismiss={onDismiss} />
+    </Toast>
+  );
 }
 
-/** Shows one pill and one card at a time. Notices that expire go first, then the newest. */
-export function NoticeToasts() {
-  const sessionNotices = useAppState((state) => state.sessionNotices);
-  const persistentNotices = useAppState((state) => state.localChanges.notices);
-  const [pills, cards] = partition(
-    sortBy([...persistentNotices, ...sessionNotices].reverse(), [getDurationMs]),
-    ({ notice }) => notice.type === 'order_sent',
-  );
+/** Vibrates once. A refusal or a fault of the storage also gets a toast, whose end keeps the notice. */
+function LastingNoticeAlert({ entry }: { entry: NoticeEntry<LastingNotice> }) {
+  const { playHaptic } = useServices();
+  const { notice } = entry;
+  const hasBanner = useHasBanner(entry);
+  const isRefusal = isWriteFailure(notice) || notice.type === 'line_refused';
+  const [hasToast, setHasToast] = useState((isRefusal || isStorageEntry(entry)) && !hasBanner);
+  const [task] = mergeNotices([entry]);
 
-  return [...pills.slice(0, 1), ...cards.slice(0, 1)].map((entry) =>
-    entry.notice.type === 'conflict' ? (
-      <ConflictToast key={entry.id} entry={entry} receiptId={entry.notice.receiptId} />
-    ) : (
-      <NoticeToast key={entry.id} entry={entry} />
-    ),
+  useEffect(() => playHaptic('error'), [playHaptic]);
+
+  return hasToast && task && <TaskToast task={task} onDismiss={() => setHasToast(false)} />;
+}
+
+/** Alerts to each lasting notice that was not stored before the launch. */
+function LastingNoticeAlerts() {
+  const entries = useAppState(useShallow(selectLastingEntries));
+  const [storedEntries] = useState(() => entries.filter((entry) => !isStorageEntry(entry)));
+  return entries
+    .filter((entry) => !storedEntries.includes(entry))
+    .map((entry) => <LastingNoticeAlert key={entry.id} entry={entry} />);
+}
+
+/** Of the transient notices, it shows the newest pill and the newest card. No toast stays. */
+export function NoticeToasts() {
+  const entries = useAppState((state) => state.sessionNotices).filter(isTransientEntry);
+  const [pills, cards] = partition(entries, ({ notice }) => notice.type === 'order_sent');
+  return (
+    <>
+      {[...pills.slice(-1), ...cards.slice(-1)].map((entry) => (
+        <TransientToast key={entry.id} entry={entry} />
+      ))}
+      <LastingNoticeAlerts />
+    </>
   );
 }

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { spacing } from '@/ui/tokens';
 
-/** A banner between the header and the content of a screen. */
+/** A banner inside a BannerSlot. */
 export function ScreenBanner(props: ComponentProps<typeof Banner>) {
-  return <Banner style={styles.banner} {...props} />;
+  return <Banner isCompact style={styles.banner} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  banner: { marginHorizontal: spacing.md, marginVertical: spacing.xs },
 });

@@ -43,6 +43,8 @@ export const draftSchema = z.object({
   reductions: z.array(reductionSchema),
   /** Unless null, only an explicit Send sends the draft: the register may have its lines already. */
   autoSendBlocker: z.enum(['outage', 'refusal', 'conflict', 'transfer']).nullable(),
+  /** Why the receipt is gone, if no other device is the cause. */
+  closureCause: z.enum(['own_payment', 'own_removal', 'own_merge', 'register_reset']).optional(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;

@@ -43,6 +43,8 @@ export type Order = {
   /** The changes in `operation`. */
   pendingLines: ChangeLine[];
   unsentLines: ChangeLine[];
+  /** The unsent additions whose product the catalog lists as sold out. */
+  soldOutLines: Line[];
   unsentUnitCount: number;
   totalCents: number;
 };
@@ -124,6 +126,9 @@ export function buildOrder(
     sentLines,
     pendingLines,
     unsentLines,
+    soldOutLines: (draft?.additions ?? []).filter(
+      ({ productId }) => productsById.get(productId)?.active === false,
+    ),
     unsentUnitCount: draft ? countDraftUnits(draft) : 0,
     totalCents: calculateTotalCents([...sentLines, ...countedPendingLines, ...unsentLines]),
   };

@@ -1,12 +1,13 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { useChangeMessage } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { useActions, useAppState } from '@/components/providers/app-context';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
+import { formatLines } from '@/components/tasks/task-text';
 import type { Order } from '@/domain/order/order';
 import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
@@ -34,27 +35,39 @@ function UnknownOutcomeBanner({ order, areLinesVisible }: OrderBannersProps) {
   const { resetBackoff } = useActions();
   const isOffline = useAppState(selectIsOffline);
   const hasPendingLines = order.pendingLines.length > 0;
-  if (hasPendingLines && areLinesVisible) return null;
+  const hasServerError = order.operation?.hasServerError === true;
+  if (hasPendingLines && areLinesVisible && !hasServerError) return null;
   // While offline, ConnectionBanner has the explanation and the action.
   const details = !isOffline && {
-    message: t('order.unknown.message'),
+    message: t(hasServerError ? 'notices.serverError' : 'order.unknown.message'),
     action: { label: t('order.unknown.checkNow'), onPress: resetBackoff },
   };
   const title = t(hasPendingLines ? 'order.sections.unknown' : 'table.unknown');
   return <ScreenBanner tone="warning" icon={Hourglass} title={title} {...details} />;
 }
 
+function SoldOutBanner({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const hasOtherLines = order.unsentLines.length > order.soldOutLines.length;
+  return (
+    <ScreenBanner
+      tone="error"
+      icon={CircleAlert}
+      title={t('notices.soldOutLines', { lines: formatLines(order.soldOutLines) })}
+      message={hasOtherLines ? t('notices.soldOutMessage') : undefined}
+    />
+  );
+}
+
 /** The reasons why an active order cannot simply be sent or paid. */
 export function OrderBanners(props: OrderBannersProps) {
-  const { receiptId, hasConflict, operation } = props.order;
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const { receiptId, hasConflict, operation, soldOutLines } = props.order;
   return (
-    <>
-      {/* With the keyboard, it would leave a small phone no space for search results. */}
-      {!isKeyboardVisible && <ConnectionBanner />}
+    <BannerSlot scope={{ receiptId }}>
       <LockBanner receiptId={receiptId} />
       {hasConflict && <DraftConflictBanner receiptId={receiptId} />}
       {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}
-    </>
+      {soldOutLines.length > 0 && <SoldOutBanner order={props.order} />}
+    </BannerSlot>
   );
 }

@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { RoomBrowser } from '@/components/tables/room-browser';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import type { Table } from '@/domain/catalog/catalog';
-import { selectAlertOrders, selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { useIsTablet } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
-import { AlertBars } from './alert-bars';
 import { PaymentResultCard } from './payment-result-card';
 import { RoomsHeader } from './rooms-header';
 import { RoomsPlaceholder } from './rooms-placeholder';
@@ -23,10 +20,7 @@ import { UpdateNotice } from './update-notice';
 export function RoomsScreen() {
   const { getState, actions } = useAppStore();
   const { openTable, openReceipt } = useAppNavigation();
-  const { bottom } = useSafeAreaInsets();
-  const isTablet = useIsTablet();
   const hasCatalog = useAppState((state) => state.catalog !== null);
-  const hasAlertBars = useAppState((state) => selectAlertOrders(state).length > 0);
   const result = useAppState((state) => state.localChanges.paymentResult);
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
@@ -63,7 +57,6 @@ export function RoomsScreen() {
   return (
     <Screen>
       <RoomsHeader query={query} onChangeQuery={setQuery} />
-      <ConnectionBanner />
       <View style={layout.fill}>
         {!hasCatalog && <RoomsPlaceholder />}
         {hasCatalog && isSearching && <TableSearchResults query={query} {...gridOptions} />}
@@ -72,10 +65,7 @@ export function RoomsScreen() {
         )}
         {result && !isSearching && (
           <View
-            style={[
-              styles.overlay,
-              { paddingBottom: (isTablet && !hasAlertBars ? bottom : 0) + spacing.md },
-            ]}
+            style={styles.overlay}
             onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
           >
             <PaymentResultCard
@@ -87,7 +77,7 @@ export function RoomsScreen() {
           </View>
         )}
       </View>
-      {hasAlertBars && <AlertBars />}
+      <TabBannerSlot />
       <UpdateNotice />
     </Screen>
   );
@@ -101,5 +91,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.readableWidth,
     paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.md,
   },
 });

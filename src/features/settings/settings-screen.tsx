@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch, View } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { formatAddress } from '@/domain/pairing/address';
@@ -64,7 +64,6 @@ export function SettingsScreen() {
       <TabHeader title={t('settings.title')}>
         <ConnectionStatus />
       </TabHeader>
-      <ConnectionBanner />
       <ScreenContent>
         {updateView && !isDismissed && <UpdateBanner view={updateView} />}
         <Section title={t('settings.register')}>
@@ -118,6 +117,7 @@ export function SettingsScreen() {
           onPress={() => setSheet('disconnect')}
         />
       </ScreenContent>
+      <TabBannerSlot />
       {sheet === 'rename' && (
         <RenameSheet deviceLabel={connection.deviceLabel} onClose={() => setSheet(null)} />
       )}

@@ -10,6 +10,7 @@ import {
   useFormatters,
   useServices,
 } from '@/components/providers/app-context';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
@@ -60,8 +61,6 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
   return (
     <>
       <View style={layout.readableColumn}>
-        <LockBanner receiptId={receipt.id} />
-        <ReceiptChangeBanner receipt={receipt} />
         <SplitTotals keptCents={keptCents} movedCents={movedCents} />
         <FlashList
           data={receipt.lines}
@@ -71,6 +70,10 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
           )}
         />
       </View>
+      <BannerSlot scope={{ receiptId: receipt.id }}>
+        <LockBanner receiptId={receipt.id} />
+        <ReceiptChangeBanner receipt={receipt} />
+      </BannerSlot>
       <ScreenFooter>
         <Text
           variant="caption"

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
 import { PaymentGate } from '@/components/payment/payment-gate';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
@@ -15,7 +14,6 @@ export function SplitScreen() {
   return (
     <Screen>
       <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
-      <ConnectionBanner />
       {receipt ? (
         <PaymentGate receiptId={receiptId}>
           <SplitEditor receipt={receipt} isSubmitted={status === 'submitted'} />

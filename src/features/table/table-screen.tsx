@@ -6,7 +6,7 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { FallbackContent } from '@/components/navigation/fallback-screens';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
@@ -84,7 +84,6 @@ export function TableScreen({ FreeTable }: TableScreenProps) {
         tableId={tableId}
         subtitle={hasMalformedReceipt ? room : t('table.openTotal', { room, amount })}
       />
-      <ConnectionBanner />
       <ScreenContent>
         {hasMalformedReceipt && (
           <Banner
@@ -98,6 +97,7 @@ export function TableScreen({ FreeTable }: TableScreenProps) {
           <ReceiptCard key={order.receiptId} order={order} receiptNumber={index + 1} />
         ))}
       </ScreenContent>
+      <BannerSlot scope={{ tableId }} isAtBottom={!isListed} />
       {isListed && (
         <ScreenFooter>
           <Button

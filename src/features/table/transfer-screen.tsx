@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ReceiptChangeBanner } from '@/components/notices/receipt-change-banner';
 import { PaymentGate } from '@/components/payment/payment-gate';
@@ -38,15 +38,16 @@ export function TransferScreen() {
         tableId={source.tableId}
         subtitle={t('table.transfer.subtitle', { amount: formatMoney(source.totalCents) })}
       />
-      <ConnectionBanner />
       <PaymentGate receiptId={receiptId}>
-        <LockBanner receiptId={receiptId} />
-        {source.receipt && <ReceiptChangeBanner receipt={source.receipt} />}
         <RoomBrowser
           roomId={roomId}
           onSelectRoom={setRoomId}
           onPress={({ id }) => setTargetTableId(id)}
         />
+        <BannerSlot isAtBottom scope={{ receiptId }}>
+          <LockBanner receiptId={receiptId} />
+          {source.receipt && <ReceiptChangeBanner receipt={source.receipt} />}
+        </BannerSlot>
         {targetTableId !== null && (
           <TransferSheet
             source={source}

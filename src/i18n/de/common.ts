@@ -19,6 +19,10 @@ export const common: Translations['common'] = {
   receiptClosed: {
     closed: 'Dieser Bon ist schon bezahlt.',
     cancelled: 'Dieser Bon wurde storniert.',
+    own_payment: 'Dieser Bon wurde auf diesem Gerät kassiert.',
+    own_removal: 'Mit dem Storno des letzten Artikels wurde dieser Bon geschlossen.',
+    own_merge: 'Dieser Bon wurde auf diesem Gerät mit einem anderen zusammengelegt.',
+    register_reset: 'Die Kasse hat ihre Daten verloren, auch diesen Bon.',
     missing: 'Dieser Bon ist nicht mehr offen.',
   },
   lock: {

@@ -11,6 +11,8 @@ export const order: Translations['order'] = {
   send: {
     empty: 'Senden',
     busy: 'Wird gesendet …',
+    rest: 'Rest senden',
+    removeSoldOut: 'Ausverkauftes entfernen',
     items_one: '{{count}} Artikel senden',
     items_other: '{{count}} Artikel senden',
     changes_one: '{{count}} Änderung senden',
@@ -24,6 +26,7 @@ export const order: Translations['order'] = {
     unknown: 'Evtl. gebucht, nicht neu bonieren',
     unknownHint: 'Senden und Kassieren gehen wieder, sobald die Kasse antwortet.',
     unsent: 'Nicht gesendet · {{amount}}',
+    autoSendHint: 'Wird beim Verlassen gesendet',
     manualSendHint:
       'Wird nicht automatisch gesendet. Vor dem Splitten oder Kassieren senden oder verwerfen.',
   },

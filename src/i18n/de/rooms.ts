@@ -32,14 +32,6 @@ export const rooms: Translations['rooms'] = {
     accessible: { now: 'jetzt', minutes: '{{value}} Min. her', hours: '{{value}} Std. her' },
     long: { now: 'gerade eben', minutes: 'vor {{value}} Min.', hours: 'vor {{value}} Std.' },
   },
-  unsentBar_one: '{{table}}: {{count}} Artikel nicht gesendet',
-  unsentBar_other: '{{table}}: {{count}} Artikel nicht gesendet',
-  unknownBar: {
-    lines: '{{table}}: Bestellung wird geprüft',
-    split: '{{table}}: Split wird geprüft',
-    transfer: '{{table}}: Umbuchung wird geprüft',
-    pay: '{{table}}: Zahlung wird geprüft',
-  },
   result: {
     tablePaid: '{{table}} ist bezahlt',
     receiptPaid: '{{table}}: ein Bon bezahlt',

@@ -11,6 +11,7 @@ import { scanner } from './scanner';
 import { settings } from './settings';
 import { split } from './split';
 import { table } from './table';
+import { tasks } from './tasks';
 
 export const german: Translations = {
   common,
@@ -25,4 +26,5 @@ export const german: Translations = {
   settings,
   split,
   table,
+  tasks,
 };

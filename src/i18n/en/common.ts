@@ -17,6 +17,10 @@ export const common = {
   receiptClosed: {
     closed: 'This receipt has already been paid.',
     cancelled: 'This receipt has been cancelled.',
+    own_payment: 'You have taken the payment for this receipt.',
+    own_removal: 'You removed its last item, which closed this receipt.',
+    own_merge: 'You merged this receipt into another one.',
+    register_reset: 'The register lost its data, and this receipt with it.',
     missing: 'This receipt is no longer open.',
   },
   lock: {

@@ -9,6 +9,8 @@ export const order = {
   send: {
     empty: 'Send',
     busy: 'Sending…',
+    rest: 'Send the rest',
+    removeSoldOut: 'Remove sold out',
     items_one: 'Send {{count}} item',
     items_other: 'Send {{count}} items',
     changes_one: 'Send {{count}} change',
@@ -22,6 +24,7 @@ export const order = {
     unknown: 'May have arrived, don’t enter again',
     unknownHint: 'You can send and pay again as soon as the register answers.',
     unsent: 'Not sent yet · {{amount}}',
+    autoSendHint: 'Leaving sends them',
     manualSendHint:
       'Send or discard these before you split or pay. They are not sent automatically.',
   },

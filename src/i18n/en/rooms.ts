@@ -30,14 +30,6 @@ export const rooms = {
     accessible: { now: 'now', minutes: '{{value}} min ago', hours: '{{value}} h ago' },
     long: { now: 'just now', minutes: '{{value}} min ago', hours: '{{value}} h ago' },
   },
-  unsentBar_one: '{{table}}: {{count}} item not sent',
-  unsentBar_other: '{{table}}: {{count}} items not sent',
-  unknownBar: {
-    lines: '{{table}}: checking the order',
-    split: '{{table}}: checking the split',
-    transfer: '{{table}}: checking the move',
-    pay: '{{table}}: checking the payment',
-  },
   result: {
     tablePaid: '{{table}} is paid',
     receiptPaid: '{{table}}: one receipt paid',

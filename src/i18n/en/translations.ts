@@ -10,6 +10,7 @@ import { scanner } from './scanner';
 import { settings } from './settings';
 import { split } from './split';
 import { table } from './table';
+import { tasks } from './tasks';
 
 export const english = {
   common,
@@ -24,6 +25,7 @@ export const english = {
   settings,
   split,
   table,
+  tasks,
 };
 
 /** Every other language has this type, so a missing translation fails the type check. */

@@ -1,16 +1,46 @@
+import { addLines, createNewReceiptDraft, mergeDrafts, rebaseDraft } from '@/domain/order/draft';
+import { copyLine } from '@/domain/order/line';
 import type { StoreContext } from '@/state/store-context';
 
-export function createNoticeActions({ store, localChangesRepository }: StoreContext) {
+export function createNoticeActions({ store, services, localChangesRepository }: StoreContext) {
   return {
-    dismissNotice(noticeId: string) {
+    dismissNotice(...noticeIds: string[]) {
+      const isKept = ({ id }: { id: string }) => !noticeIds.includes(id);
       const { sessionNotices, localChanges } = store.getState();
-      if (localChanges.notices.some(({ id }) => id === noticeId)) {
-        localChangesRepository.updateChanges((nextChanges) => {
-          nextChanges.notices = localChanges.notices.filter(({ id }) => id !== noticeId);
-        });
-      } else {
-        store.setState({ sessionNotices: sessionNotices.filter(({ id }) => id !== noticeId) });
+      if (!sessionNotices.every(isKept)) {
+        store.setState({ sessionNotices: sessionNotices.filter(isKept) });
       }
+      if (localChanges.notices.every(isKept)) return;
+      localChangesRepository.updateChanges((nextChanges) => {
+        nextChanges.notices = localChanges.notices.filter(isKept);
+      });
+    },
+
+    /**
+     * Replaces the notice of an indeterminate order with a draft that only an explicit Send sends.
+     * Returns the id of the draft's receipt, or null if `noticeId` is no such notice.
+     */
+    restoreOrder(noticeId: string): string | null {
+      const { localChanges, receipts } = store.getState();
+      const notice = localChanges.notices.find(({ id }) => id === noticeId)?.notice;
+      if (notice?.type !== 'outcome_indeterminate' || notice.operation.kind !== 'lines') {
+        return null;
+      }
+      const receipt = receipts[notice.receiptId];
+      const emptyDraft = createNewReceiptDraft(receipt?.id ?? services.createId(), notice.tableId);
+      // A backup of the register can contain the lines already.
+      const lines = notice.operation.payload.additions
+        .filter(({ id }) => !receipt?.lines.some((line) => line.id === id))
+        .map((line) => copyLine(line, services.createId()));
+      const draft = addLines(receipt ? rebaseDraft(emptyDraft, receipt) : emptyDraft, lines);
+      localChangesRepository.updateChanges((nextChanges) => {
+        nextChanges.notices = localChanges.notices.filter(({ id }) => id !== noticeId);
+        nextChanges.drafts[draft.receiptId] = mergeDrafts(
+          { ...draft, autoSendBlocker: 'refusal' },
+          localChanges.drafts[draft.receiptId],
+        );
+      });
+      return draft.receiptId;
     },
   };
 }

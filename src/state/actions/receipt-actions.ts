@@ -1,7 +1,9 @@
+import { summarizeLine } from '@/domain/notice';
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
@@ -10,7 +12,7 @@ import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
 
 /** The writes that change a receipt's content: lines, split and transfer. */
 export function createReceiptActions(context: StoreContext, getSession: GetSession) {
-  const { store, services, localChangesRepository } = context;
+  const { store, services, localChangesRepository, showNotice } = context;
 
   async function submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
     return getSession()?.writer.submitWrite(intent) ?? 'not_sent';
@@ -30,6 +32,13 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
 
   async function submitDraft(draft: Draft): Promise<WriteOutcome> {
     const { receiptId, tableId, baseVersion } = draft;
+    // The register would name only the first of these lines.
+    const lines = selectOrder(store.getState(), receiptId)?.soldOutLines.map(summarizeLine) ?? [];
+    if (lines.length > 0) {
+      disableDraftAutoSend(receiptId);
+      showNotice({ type: 'lines_sold_out', receiptId, tableId, lines });
+      return 'refused';
+    }
     const outcome = await submitWrite({
       kind: 'lines',
       receiptId,
@@ -84,6 +93,14 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
       const receipt = store.getState().receipts[receiptId];
       const acceptsConflict = receipt && draft.autoSendBlocker === 'conflict';
       return submitDraft(acceptsConflict ? rebaseDraft(draft, receipt) : draft);
+    },
+
+    /** Sends each draft of `receiptIds` that still has no SendBlocker. It accepts no conflict. */
+    async sendUnblockedDrafts(receiptIds: string[]): Promise<void> {
+      const drafts = selectUnblockedDraftIds(store.getState())
+        .filter((receiptId) => receiptIds.includes(receiptId))
+        .flatMap((receiptId) => getUnsentDraft(receiptId) ?? []);
+      await Promise.all(drafts.map(submitDraft));
     },
 
     /** Call when the screens of `receiptId` lose the focus. Deletes a draft without changes. */

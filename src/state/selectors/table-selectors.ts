@@ -26,6 +26,10 @@ export function selectIsReceiptMalformed(state: AppState, receiptId: string): bo
   return state.malformedReceipts.some(({ id, isActive }) => isActive && id === receiptId);
 }
 
+export function selectMalformedTableIds(state: AppState): string[] {
+  return uniq(state.malformedReceipts.filter(({ isActive }) => isActive).map(getTableId));
+}
+
 export function selectHasMalformedReceipt(state: AppState, tableId: string): boolean {
   return state.malformedReceipts.some(
     (receipt) => receipt.isActive && getTableId(receipt) === tableId,

@@ -1,7 +1,9 @@
 import type { Receipt } from '@/domain/order/receipt';
-import type { PendingOp } from '@/domain/pending-op';
+import type { Order } from '@/domain/order/order';
+import { getOwnClosureCause, type PendingOp } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
-import { selectOrder } from './order-selectors';
+import { selectAlertOrders, selectOrder } from './order-selectors';
+import { selectCanWrite, selectLockStatus } from './status-selectors';
 
 /** With status `submitted`, `receipt` is the one from before the write, whatever has arrived since. */
 export type CheckoutReceipt =
@@ -25,9 +27,50 @@ export function selectCheckoutReceipt(
   return receipt ? { status: 'editable', receipt } : { status: 'closed' };
 }
 
-/** True if the receipt is no longer open, and no write of this device can be the cause. */
+/** Returns why the receipt is gone, or undefined if another device or the register has closed it. */
+export function selectLocalClosureCause(state: AppState, receiptId: string) {
+  const { drafts, notices } = state.localChanges;
+  if (drafts[receiptId]?.closureCause) return drafts[receiptId].closureCause;
+  const write = state.ownWrites[receiptId];
+  if (write && write.confirmedVersion === state.closedReceipts[receiptId]?.version) {
+    return getOwnClosureCause(write.operation);
+  }
+  const isLost = notices.some(
+    ({ notice }) =>
+      notice.type === 'register_reset' &&
+      notice.lostReceipts.some((receipt) => receipt.receiptId === receiptId),
+  );
+  return isLost && !state.closedReceipts[receiptId] ? 'register_reset' : undefined;
+}
+
+/** True if the receipt is no longer open, and neither an own write nor a reset can be the cause. */
 export function selectIsClosedRemotely(state: AppState, receiptId: string): boolean {
   const order = selectOrder(state, receiptId);
   if (!order || order.isActive || order.operation) return false;
-  return !order.receipt || order.receipt.version !== state.ownWrites[receiptId]?.confirmedVersion;
+  return selectLocalClosureCause(state, receiptId) === undefined;
+}
+
+export type SendBlocker = 'closed' | 'pending' | 'conflict' | 'locked' | 'sold_out';
+
+/** Returns why the draft of `order` needs a look at the receipt before Send, or null. */
+export function selectSendBlocker(state: AppState, order: Order): SendBlocker | null {
+  if (order.operation?.status === 'unknown') return 'pending';
+  if (order.hasConflict) return 'conflict';
+  if (!order.isActive) return 'closed';
+  if (selectLockStatus(state, order.receiptId) === 'foreign') return 'locked';
+  return order.soldOutLines.length > 0 ? 'sold_out' : null;
+}
+
+/** The receipts whose draft has no SendBlocker. Compare the result shallowly. */
+export function selectUnblockedDraftIds(state: AppState): string[] {
+  return selectAlertOrders(state)
+    .filter((order) => order.unsentUnitCount > 0 && !selectSendBlocker(state, order))
+    .map(({ receiptId }) => receiptId);
+}
+
+/** True if leaving the screens of the receipt sends its draft. */
+export function selectIsAutoSendReady(state: AppState, receiptId: string): boolean {
+  const order = selectOrder(state, receiptId);
+  if (!order || order.isAutoSendDisabled) return false;
+  return selectCanWrite(state) && !selectSendBlocker(state, order);
 }

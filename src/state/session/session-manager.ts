@@ -24,7 +24,6 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
   function closeSession() {
     session?.closeSession();
     session = null;
-    deleteSnapshotCache(context);
   }
 
   /** Keeps `localChanges`, which continue after pairing with the same register again. */
@@ -32,6 +31,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
     deviceRepository.updatePairing({ type: 'revoked' });
     deviceRepository.deleteSecrets();
     closeSession();
+    deleteSnapshotCache(context);
   }
 
   function startSession(credentials: Credentials) {
@@ -72,7 +72,10 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
     restoreSession: () => loadWithRetry(loadStoredData),
 
     replaceSession(credentials: Credentials) {
+      const previousRegisterId = store.getState().pairing.connection?.registerId;
       closeSession();
+      // The cached epoch and receipts reveal what the same register has lost in the meantime.
+      if (credentials.connection.registerId !== previousRegisterId) deleteSnapshotCache(context);
       deviceRepository.saveCredentials(credentials);
       loadWithRetry(loadLocalChanges);
       startSession(credentials);
@@ -83,6 +86,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
       cancelReadRetry?.();
       deviceRepository.deletePairing();
       closeSession();
+      deleteSnapshotCache(context);
       localChangesRepository.deleteChanges();
       store.setState({ loadError: null });
     },

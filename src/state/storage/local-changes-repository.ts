@@ -4,6 +4,7 @@ import { hasChanges } from '@/domain/order/draft';
 import type { Line } from '@/domain/order/line';
 import type { Connection } from '@/domain/pairing/connection';
 import type { BaseContext } from '@/state/base-context';
+import { removeSessionNotice } from '@/state/session-notices';
 import { EMPTY_LOCAL_CHANGES, type LocalChanges } from './documents/local-changes';
 import { deleteRegisterDocuments, openRegisterDocuments } from './register-documents';
 import type { LoadError, SaveError } from './storage-result';
@@ -46,9 +47,14 @@ export function createLocalChangesRepository(context: BaseContext): LocalChanges
   let documents: ReturnType<typeof openRegisterDocuments> | null = null;
   let isPersisted = true;
 
+  function markPersisted() {
+    if (!isPersisted) removeSessionNotice(store, 'storage_write_failed');
+    isPersisted = true;
+  }
+
   function saveChanges(localChanges: LocalChanges): SaveError | null {
     const error = documents ? documents.localChanges.saveData(localChanges) : NOT_LOADED;
-    if (error === null) isPersisted = true;
+    if (error === null) markPersisted();
     if (error?.type === 'write_failed') showNotice({ type: 'storage_write_failed' });
     if (error?.type === 'invalid_data') showNotice({ type: 'change_invalid' });
     return error;
@@ -94,7 +100,9 @@ export function createLocalChangesRepository(context: BaseContext): LocalChanges
     },
 
     flushChanges() {
-      isPersisted ||= !documents?.localChanges.saveData(store.getState().localChanges);
+      if (!isPersisted && !documents?.localChanges.saveData(store.getState().localChanges)) {
+        markPersisted();
+      }
       return isPersisted;
     },
 

@@ -7,7 +7,7 @@ import type { UiRelease } from '@/domain/ui-release';
 import { detectConflicts } from '@/state/writes/conflict-detection';
 import { mergeMalformedReceipt, mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
 import type { StoreContext } from '@/state/store-context';
-import { disableAutoSend } from '@/state/storage/local-changes-repository';
+import { recordRegisterReset } from '@/state/writes/register-reset';
 
 /** Far above REQUEST_TIMEOUT_MS, after which no response to an earlier request is accepted. */
 const CLOSED_RECEIPT_RETENTION_MS = 60_000;
@@ -67,7 +67,7 @@ function applyServerTime({ store, services }: StoreContext, serverTime: string):
 }
 
 function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
-  const { store, localChangesRepository, showNotice } = context;
+  const { store } = context;
   const previous = store.getState();
   const replica = mergeSnapshot(previous, snapshot);
   if (!replica) return;
@@ -75,8 +75,7 @@ function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
   if (previous.epoch !== snapshot.epoch) store.setState({ stockSequenceNumber: -1 });
   applyStockCounts(context, snapshot.stockCounts ?? {}, snapshot.sequenceNumber);
   if (previous.epoch !== null && previous.epoch !== snapshot.epoch) {
-    localChangesRepository.updateChanges(disableAutoSend);
-    showNotice({ type: 'register_reset' });
+    recordRegisterReset(context, Object.values(previous.receipts));
   }
   detectConflicts(context);
   applyUiRelease(context, snapshot.uiRelease);

@@ -71,7 +71,7 @@ export function detectDraftConflict(context: StoreContext, receiptId: string): v
     replaceDraft(context, draft, { ...capped, tableId, autoSendBlocker: 'conflict' });
   } else if (draft.baseVersion === NEW_RECEIPT_VERSION) {
     detectCompetingReceipt(context, draft);
-  } else {
+  } else if (!draft.closureCause) {
     const mergeTarget = selectMergeTarget(state, receiptId);
     if (mergeTarget) followMerge(context, draft, mergeTarget);
     else replaceDraft(context, draft, { ...draft, autoSendBlocker: 'conflict' });

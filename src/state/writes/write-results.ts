@@ -6,12 +6,13 @@ import {
   removeChange,
   type Draft,
 } from '@/domain/order/draft';
-import type { PersistentNotice } from '@/domain/notice';
+import { summarizeLine, type PersistentNotice } from '@/domain/notice';
 import { listChangeLines } from '@/domain/order/order';
+import { isReceiptActive } from '@/domain/order/receipt';
 import { calculateLastChangeCents } from '@/domain/payment/figures';
 import type { Payment } from '@/domain/payment/payment';
 import { removePart } from '@/domain/payment/payment-reducer';
-import { getBaseVersion, type PendingOp } from '@/domain/pending-op';
+import { getBaseVersion, getOwnClosureCause, type PendingOp } from '@/domain/pending-op';
 import type { PrintStatus, WriteResponse } from '@/domain/write';
 import type { ConflictError, RefusalError } from '@/register/errors';
 import { detectConflicts } from './conflict-detection';
@@ -78,6 +79,30 @@ function recordPayment(
   });
 }
 
+/** Changes that were entered while `operation` closed their receipt wait for a new receipt. */
+function recordOwnClosure(
+  localChanges: LocalChanges,
+  operation: PendingOp,
+  { receipts }: WriteResponse,
+) {
+  const draft = localChanges.drafts[operation.receiptId];
+  const receipt = receipts.find(({ id }) => id === operation.receiptId);
+  // The draft of a merged receipt follows to the target.
+  if (!draft || !receipt || isReceiptActive(receipt) || operation.kind === 'transfer') return;
+  draft.closureCause = getOwnClosureCause(operation);
+  draft.autoSendBlocker = 'refusal';
+}
+
+/** After a lost response, no screen has followed the receipt to its new table. */
+function recordLateMove(localChanges: LocalChanges, operation: PendingOp) {
+  if (operation.kind !== 'transfer' || operation.status !== 'unknown') return;
+  const { tableId: targetTableId, mergeTarget } = operation.payload;
+  const receiptId = mergeTarget?.receiptId ?? operation.receiptId;
+  const { tableId } = operation;
+  if (tableId === targetTableId) return;
+  addNotice(localChanges, operation, { type: 'receipt_moved', receiptId, tableId, targetTableId });
+}
+
 export function applyConfirmation(
   context: StoreContext,
   operation: PendingOp,
@@ -90,10 +115,13 @@ export function applyConfirmation(
   localChangesRepository.updateChanges((localChanges) => {
     removeOperation(localChanges, operation);
     advanceBaseVersions(localChanges, operation, response);
+    recordOwnClosure(localChanges, operation, response);
+    recordLateMove(localChanges, operation);
     if (payment) {
       recordPayment(localChanges, operation, payment, printStatus);
-    } else if (printStatus === 'failed') {
-      addNotice(localChanges, operation, { type: 'order_not_printed', receiptId, tableId });
+    } else if (printStatus === 'failed' && operation.kind === 'lines') {
+      const lines = listChangeLines(operation.payload).map(summarizeLine);
+      addNotice(localChanges, operation, { type: 'order_not_printed', receiptId, tableId, lines });
     }
   });
   applyReceipts(context, response.receipts, response.malformedReceipts);
@@ -110,14 +138,24 @@ export function applyConfirmation(
 export function applyConflict(
   context: StoreContext,
   operation: PendingOp,
-  { receipt }: ConflictError,
+  { code, receipt }: ConflictError,
 ): void {
   context.localChangesRepository.updateChanges((localChanges) => {
     removeOperation(localChanges, operation);
     if (operation.kind === 'lines') restoreDraft(localChanges, operation.payload);
   });
   applyReceipts(context, [receipt]);
-  context.showNotice({ type: 'conflict', receiptId: receipt.id, tableId: receipt.tableId });
+  const { id: receiptId, tableId, lock, version } = receipt;
+  if (code === 'receipt_locked' && lock && version === getBaseVersion(operation, receiptId)) {
+    context.showNotice({
+      type: 'receipt_locked',
+      receiptId,
+      tableId,
+      deviceLabel: lock.deviceLabel,
+    });
+  } else {
+    context.showNotice({ type: 'conflict', receiptId, tableId });
+  }
 }
 
 /** Returns the unsent changes and parts to the waiter, except the line or voucher at fault. */
@@ -148,7 +186,7 @@ export function applyRefusal(
   operation: PendingOp,
   error: RefusalError,
 ): void {
-  const { receiptId, tableId, kind } = operation;
+  const { receiptId, tableId, kind, hasServerError } = operation;
   context.localChangesRepository.updateChanges((localChanges) => {
     removeOperation(localChanges, operation);
     const notice = match(error.code)
@@ -162,7 +200,7 @@ export function applyRefusal(
       }))
       .with('operation_aborted', () => {
         if (operation.kind === 'lines') restoreDraft(localChanges, operation.payload);
-        return { type: 'write_aborted', receiptId, tableId, kind };
+        return { type: 'write_aborted', receiptId, tableId, kind, hasServerError };
       })
       .otherwise(() => rollBackOperation(localChanges, operation, error));
     addNotice(localChanges, operation, notice);

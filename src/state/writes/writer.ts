@@ -46,12 +46,14 @@ export function createWriter(
   const requestsByOperationId = new Map<string, ActiveRequest>();
   const resolveBackoff = createBackoff(services.clock);
 
-  function markUnknown(operation: PendingOp): WriteOutcome {
+  function markUnknown(operation: PendingOp, hasServerError = false): WriteOutcome {
     // The first resolve call of a write does not wait for the failures of an earlier one.
     if (operation.status === 'sending') resolveBackoff.clearFailures();
     localChangesRepository.updateChanges((localChanges) => {
       const stored = localChanges.operations.find(({ id }) => id === operation.id);
-      if (stored) stored.status = 'unknown';
+      if (!stored) return;
+      stored.status = 'unknown';
+      if (hasServerError) stored.hasServerError = true;
     });
     return 'unknown';
   }
@@ -78,7 +80,7 @@ export function createWriter(
         onUnauthorized();
         return markUnknown(operation);
       })
-      .otherwise(() => markUnknown(operation));
+      .otherwise(({ type }) => markUnknown(operation, type === 'server_error'));
   }
 
   function startRequest(operation: PendingOp, method: 'sendWrite' | 'resolveWrite') {

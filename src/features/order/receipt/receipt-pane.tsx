@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useClosureMessage } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
@@ -30,7 +30,6 @@ function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 
   const { t } = useTranslation();
   return (
     <>
-      <OrderBanners order={order} areLinesVisible />
       {hasLines(order) ? (
         <ReceiptList order={order} onEdit={onEdit} />
       ) : (
@@ -42,6 +41,7 @@ function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 
           />
         </ScreenContent>
       )}
+      <OrderBanners order={order} areLinesVisible />
     </>
   );
 }
@@ -52,11 +52,6 @@ function InactiveContent({ receiptId, order, isClosedRemotely, onEdit }: Content
   const hasList = order !== null && hasLines(order);
   return (
     <>
-      <ConnectionBanner />
-      {isClosedRemotely && <ConflictBanner message={hasList ? text : undefined} />}
-      {!isClosedRemotely && hasList && (
-        <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
-      )}
       {hasList ? (
         <ReceiptList order={order} onEdit={onEdit} />
       ) : (
@@ -64,11 +59,17 @@ function InactiveContent({ receiptId, order, isClosedRemotely, onEdit }: Content
           <EmptyState icon={ReceiptText} title={t('order.inactive.title')} message={text} />
         </ScreenContent>
       )}
+      <BannerSlot scope={{ receiptId }}>
+        {isClosedRemotely && <ConflictBanner message={hasList ? text : undefined} />}
+        {!isClosedRemotely && hasList && (
+          <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
+        )}
+      </BannerSlot>
     </>
   );
 }
 
-function MalformedContent({ order, onEdit }: ContentProps) {
+function MalformedContent({ receiptId, order, onEdit }: ContentProps) {
   const { t } = useTranslation();
   const notice = {
     tone: 'error',
@@ -76,19 +77,17 @@ function MalformedContent({ order, onEdit }: ContentProps) {
     title: t('connection.malformedReceipt.title'),
     message: t('connection.malformedReceipt.message'),
   } as const;
+  const hasList = order !== null && hasLines(order);
   return (
     <>
-      <ConnectionBanner />
-      {order && hasLines(order) ? (
-        <>
-          <ScreenBanner {...notice} />
-          <ReceiptList order={order} onEdit={onEdit} />
-        </>
+      {hasList ? (
+        <ReceiptList order={order} onEdit={onEdit} />
       ) : (
         <ScreenContent>
           <EmptyState {...notice} />
         </ScreenContent>
       )}
+      <BannerSlot scope={{ receiptId }}>{hasList && <ScreenBanner {...notice} />}</BannerSlot>
     </>
   );
 }

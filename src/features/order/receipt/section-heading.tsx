@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useActions, useFormatters } from '@/components/providers/app-context';
+import { StyleSheet, View } from 'react-native';
+import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import { selectIsAutoSendReady } from '@/state/selectors/write-selectors';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -25,12 +26,22 @@ export function SectionHeading({ receiptId, section, totalCents }: SectionHeadin
   const amount = useFormatters().formatMoney(totalCents);
   const title = t(`order.sections.${section}`, { amount });
   const color = SECTION_COLORS[section];
+  const isAutoSendReady = useAppState(
+    (state) => section === 'unsent' && selectIsAutoSendReady(state, receiptId),
+  );
   useAnnouncement(section === 'unknown' ? title : null);
   return (
     <Row style={styles.heading}>
-      <Text role="heading" variant="labelStrong" color={color} style={layout.fill}>
-        {title}
-      </Text>
+      <View style={layout.fill}>
+        <Text role="heading" variant="labelStrong" color={color}>
+          {title}
+        </Text>
+        {isAutoSendReady && (
+          <Text variant="caption" color="textSecondary">
+            {t('order.sections.autoSendHint')}
+          </Text>
+        )}
+      </View>
       {section === 'unsent' ? (
         <Touchable style={styles.discard} onPress={() => discardDraft(receiptId)}>
           <Icon icon={Trash} size={16} color="textSecondary" />

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { listStartProducts } from '@/domain/catalog/order-history';
 import { hasLines } from '@/domain/order/order';
@@ -73,7 +73,11 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
         )}
       </ScreenContent>
       {/* Above the tiles, which keep their distance from the footer. */}
-      {isStarted ? <OrderBanners order={order} areLinesVisible={false} /> : <ConnectionBanner />}
+      {isStarted ? (
+        <OrderBanners order={order} areLinesVisible={false} />
+      ) : (
+        <BannerSlot scope={{ tableId }} />
+      )}
       <View style={styles.tiles}>
         {rows.length > 0 && (
           <Text role="heading" variant="captionStrong" color="textSecondary" style={styles.heading}>

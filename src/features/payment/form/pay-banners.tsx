@@ -1,7 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
+import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useFormatters } from '@/components/providers/app-context';
@@ -13,8 +13,7 @@ export function PayBanners({ payment: { receipt, draft } }: { payment: OpenPayme
   const [dismissedVersion, setDismissedVersion] = useState<number | null>(null);
   const isChanged = draft.parts.length > 0 && receipt.version !== draft.baseVersion;
   return (
-    <>
-      <ConnectionBanner />
+    <BannerSlot scope={{ receiptId: receipt.id }}>
       <LockBanner receiptId={receipt.id} />
       {isChanged && receipt.version !== dismissedVersion && (
         <ScreenBanner
@@ -25,6 +24,6 @@ export function PayBanners({ payment: { receipt, draft } }: { payment: OpenPayme
           onDismiss={() => setDismissedVersion(receipt.version)}
         />
       )}
-    </>
+    </BannerSlot>
   );
 }

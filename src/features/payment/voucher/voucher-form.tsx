@@ -4,6 +4,8 @@ import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
+import { BannerSlot } from '@/components/notices/banner-slot';
+import { LockBanner } from '@/components/notices/lock-banner';
 import { useFormatters } from '@/components/providers/app-context';
 import type { VoucherApplication } from '@/domain/payment/payment-reducer';
 import type { Receipt } from '@/domain/order/receipt';
@@ -102,6 +104,9 @@ export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormPro
           />
         )}
       </ScrollView>
+      <BannerSlot scope={{ receiptId: receipt.id }}>
+        <LockBanner receiptId={receipt.id} />
+      </BannerSlot>
       <ScreenFooter>
         {check.status === 'idle' && (
           <Text variant="label" color="textSecondary" style={styles.hint}>

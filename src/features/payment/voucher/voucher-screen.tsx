@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
-import { ConnectionBanner } from '@/components/notices/connection-banner';
-import { LockBanner } from '@/components/notices/lock-banner';
 import { TableHeader } from '@/components/tables/table-header';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
@@ -51,8 +49,6 @@ export function VoucherScreen() {
   return (
     <Screen>
       <TableHeader tableId={tableId} subtitle={subtitle} />
-      <ConnectionBanner />
-      <LockBanner receiptId={receiptId} />
       <VoucherForm receipt={receipt} availableCents={limitCents} onApply={handleApply} />
     </Screen>
   );

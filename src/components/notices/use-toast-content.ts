@@ -1,0 +1,73 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
+import { useActions, useAppState } from '@/components/providers/app-context';
+import { useTableTitle } from '@/components/tables/table-title';
+import { formatLines } from '@/components/tasks/task-text';
+import type { NoticeEntry, TransientNotice } from '@/domain/notice';
+import { countDraftUnits } from '@/domain/order/draft';
+import { MAX_QTY } from '@/domain/primitives';
+import type { BannerContent } from '@/ui/banner';
+import { formatConflictNotice } from './change-message';
+
+function createError(title: string, message?: string): BannerContent {
+  return { tone: 'error', icon: CircleAlert, title, message };
+}
+
+function createWarning(title: string, message?: string, icon = TriangleAlert): BannerContent {
+  return { tone: 'warning', icon, title, message };
+}
+
+export function useToastContent({ id, notice }: NoticeEntry<TransientNotice>): BannerContent {
+  const { t } = useTranslation();
+  const { undoDiscard } = useActions();
+  const table = useTableTitle('tableId' in notice ? notice.tableId : '');
+  const conflictMessage = useAppState((state) =>
+    notice.type === 'conflict' ? formatConflictNotice(t, state, notice) : undefined,
+  );
+
+  return match(notice)
+    .returnType<BannerContent>()
+    .with({ type: 'order_sent' }, ({ unitCount, hasReductions }) => ({
+      tone: 'inverse',
+      icon: Check,
+      title: hasReductions
+        ? t('notices.changesSent')
+        : t('notices.orderSent', { count: unitCount }),
+    }))
+    .with({ type: 'draft_discarded' }, ({ draft }) => ({
+      tone: 'inverse',
+      icon: Trash,
+      title: t('notices.discarded', { count: countDraftUnits(draft) }),
+      action: { label: t('notices.undo'), onPress: () => undoDiscard(id) },
+    }))
+    .with({ type: 'conflict' }, () =>
+      createWarning(t('common.conflictTitle'), conflictMessage, RefreshCw),
+    )
+    .with({ type: 'receipt_locked' }, ({ deviceLabel: label }) =>
+      createWarning(
+        t('common.lock.foreignTitle', { label }),
+        `${table}: ${t('common.lock.foreignMessage')}`,
+        Lock,
+      ),
+    )
+    .with({ type: 'lines_sold_out' }, ({ lines }) =>
+      createError(
+        t('notices.failed.lines', { table }),
+        t('notices.soldOutLines', { lines: formatLines(lines) }),
+      ),
+    )
+    .with({ type: 'products_unavailable' }, ({ names }) =>
+      createWarning(t('notices.soldOut'), names.join(', ')),
+    )
+    .with({ type: 'qty_limit' }, () => createWarning(t('notices.qtyLimit', { max: MAX_QTY })))
+    .with({ type: 'change_invalid' }, () =>
+      createError(t('notices.changeInvalid'), t('notices.changeInvalidMessage')),
+    )
+    .exhaustive();
+}

@@ -1,0 +1,55 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import type { Task } from '@/domain/task';
+import { Icon } from '@/ui/icon';
+import { layout } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, sizes, spacing, tones } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { useTaskText } from './use-task-text';
+
+/** Names `task`, counts the others, and opens To do. */
+export function TaskBar({ task, otherCount }: { task: Task; otherCount: number }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { openTasks } = useAppNavigation();
+  const { tone, icon, title, message } = useTaskText(task);
+  const { background, foreground } = tones[tone === 'unsent' ? 'info' : tone];
+  useAnnouncement(title);
+  return (
+    <Touchable
+      accessibilityHint={t('tasks.barHint')}
+      style={[styles.bar, { backgroundColor: colors[background] }]}
+      onPress={openTasks}
+    >
+      <Icon icon={icon} size={20} color={foreground} />
+      <View style={layout.fill}>
+        <Text variant="labelStrong" color={foreground} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color={foreground} numberOfLines={1}>
+          {otherCount > 0 ? t('tasks.more', { count: otherCount }) : message.split('\n')[0]}
+        </Text>
+      </View>
+      <Icon icon={ChevronRight} size={20} color={foreground} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    marginHorizontal: spacing.md,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,50 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import type { TaskText } from './task-text';
+
+type TaskSheetProps = { text: TaskText; onDismiss(): void; onClose(): void };
+
+export function DetailsSheet({ text, onDismiss, onClose }: TaskSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={text.title}
+      subtitle={text.message}
+      footer={<Button icon={Check} label={t('tasks.actions.done')} onPress={onDismiss} />}
+      onClose={onClose}
+    >
+      {text.details?.map((detail, index) => (
+        <Text key={index}>{detail}</Text>
+      ))}
+    </Sheet>
+  );
+}
+
+/** The register may have printed the order before it lost its data, and Send prints it again. */
+export function EnterAgainSheet({
+  text,
+  onRestore,
+  onDismiss,
+  onClose,
+}: TaskSheetProps & { onRestore(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t('tasks.enterAgain.title')}
+      subtitle={text.title}
+      footer={
+        <>
+          <Button tone="neutral" label={t('tasks.enterAgain.dismiss')} onPress={onDismiss} />
+          <Button tone="unsent" label={t('tasks.enterAgain.restore')} onPress={onRestore} />
+        </>
+      }
+      onClose={onClose}
+    >
+      <Text>{text.message}</Text>
+      <Text color="textSecondary">{t('tasks.enterAgain.message')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import type { LineSummary } from '@/domain/notice';
+import type { Formatters } from '@/i18n/formatters';
+import type { Tone } from '@/ui/tokens';
+
+/** `open` leads to a screen of the receipt, or to Table if `receiptId` is absent. */
+export type TaskAction =
+  | { type: 'dismiss' }
+  | { type: 'send'; receiptId: string }
+  | { type: 'enter_again' }
+  | { type: 'open'; tableId: string; receiptId?: string }
+  | { type: 'pay'; receiptId: string };
+
+export type TaskText = {
+  tone: Tone;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  /** One entry for each table or receipt that the task concerns. */
+  details?: string[];
+  action?: TaskAction;
+};
+
+export type TextContext = Pick<Formatters, 'formatMoney'> & {
+  t: TFunction;
+  getTableTitle(tableId: string): string;
+};
+
+/** "2× Burger (no onion), −1× Cola" */
+export function formatLines(lines: readonly LineSummary[]): string {
+  return lines
+    .map(({ qty, name, note }) => {
+      const count = qty < 0 ? `−${-qty}` : qty;
+      return `${count}×\u00A0${name}${note && ` (${note})`}`;
+    })
+    .join(', ');
+}
+
+export function joinLines(...texts: (string | false | undefined)[]): string {
+  return texts.filter(Boolean).join('\n');
+}

@@ -1,0 +1,112 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { formatTableTitle } from '@/components/tables/table-title';
+import type { RecordCounts } from '@/domain/catalog/catalog';
+import type { PendingOp } from '@/domain/pending-op';
+import type { Task, TaskOf } from '@/domain/task';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectSendBlocker, type SendBlocker } from '@/state/selectors/write-selectors';
+import {
+  describeNotice,
+  describePrintFailures,
+  formatFailureCause,
+  formatOperation,
+} from './describe-notice';
+import { formatLines, joinLines, type TaskText, type TextContext } from './task-text';
+
+const RECORD_KINDS = ['rooms', 'tables', 'categories', 'products'] as const;
+
+function describeUnsent(
+  context: TextContext,
+  { order, failure }: TaskOf<'unsent'>,
+  blocker: SendBlocker | null,
+): TaskText {
+  const { t, getTableTitle } = context;
+  const { receiptId, tableId } = order;
+  const cause = match(blocker)
+    .with(null, () => failure && formatFailureCause(context, failure))
+    .with('conflict', () => t('common.conflictTitle'))
+    .with('closed', () => t('common.receiptClosed.missing'))
+    .with('pending', () => t('tasks.waitsForResult'))
+    .with('locked', () =>
+      t('common.lock.foreignTitle', { label: order.receipt?.lock?.deviceLabel }),
+    )
+    .with('sold_out', () => t('notices.soldOutLines', { lines: formatLines(order.soldOutLines) }))
+    .exhaustive();
+  return {
+    tone: 'unsent',
+    icon: CircleAlert,
+    title: t('notices.failed.lines', { table: getTableTitle(tableId) }),
+    message: joinLines(formatLines(order.unsentLines), cause),
+    action: blocker ? { type: 'open', tableId, receiptId } : { type: 'send', receiptId },
+  };
+}
+
+function describePending(context: TextContext, operation: PendingOp): TaskText {
+  const { t, getTableTitle } = context;
+  const { kind, receiptId, tableId, hasServerError } = operation;
+  return {
+    tone: 'warning',
+    icon: Hourglass,
+    title: t(`tasks.pending.${kind}`, { table: getTableTitle(tableId) }),
+    message: joinLines(
+      formatOperation(context, operation),
+      hasServerError && t('notices.serverError'),
+      t(kind === 'pay' ? 'tasks.pendingPayment' : 'tasks.pendingWrite'),
+    ),
+    action: { type: 'open', tableId, receiptId },
+  };
+}
+
+function describeOmittedRecords({ t }: TextContext, counts: RecordCounts): TaskText {
+  const records = RECORD_KINDS.filter((kind) => counts[kind] > 0)
+    .map((kind) => t(`tasks.omitted.${kind}`, { count: counts[kind] }))
+    .join(', ');
+  return {
+    tone: 'neutral',
+    icon: BookOpen,
+    title: t('tasks.omitted.title', { records }),
+    message: t('tasks.omitted.message'),
+  };
+}
+
+/** Derives the text of `task` from the current state. */
+export function useTaskText(task: Task): TaskText {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { tablesById } = useAppState(selectCatalogIndex);
+  const sendBlocker = useAppState((state) =>
+    task.type === 'unsent' ? selectSendBlocker(state, task.order) : null,
+  );
+  const getTableTitle = (tableId: string) => formatTableTitle(t, tablesById.get(tableId));
+  const context = { t, formatMoney, getTableTitle };
+
+  return match(task)
+    .returnType<TaskText>()
+    .with({ type: 'notice' }, ({ notice }) => describeNotice(context, notice))
+    .with({ type: 'not_printed' }, ({ notices }) => describePrintFailures(context, notices))
+    .with({ type: 'unsent' }, (unsent) => describeUnsent(context, unsent, sendBlocker))
+    .with({ type: 'pending' }, ({ operation }) => describePending(context, operation))
+    .with({ type: 'unfinished_payment' }, ({ receiptId, tableId }) => ({
+      tone: 'warning',
+      icon: Wallet,
+      title: t('tasks.unfinishedPayment', { table: getTableTitle(tableId) }),
+      message: t('tasks.unfinishedPaymentMessage'),
+      action: { type: 'pay', receiptId },
+    }))
+    .with({ type: 'malformed_receipt' }, ({ tableId }) => ({
+      tone: 'error',
+      icon: TriangleAlert,
+      title: t('tasks.malformed', { table: getTableTitle(tableId) }),
+      message: t('connection.malformedReceipt.tableMessage'),
+      action: { type: 'open', tableId },
+    }))
+    .with({ type: 'omitted_records' }, ({ counts }) => describeOmittedRecords(context, counts))
+    .exhaustive();
+}

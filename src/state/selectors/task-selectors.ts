@@ -1,0 +1,132 @@
+import { partition } from 'es-toolkit/array/partition';
+import { weakMapMemoize } from 'reselect';
+import type { RecordCounts } from '@/domain/catalog/catalog';
+import type { LastingNotice, NoticeEntry } from '@/domain/notice';
+import type { Order } from '@/domain/order/order';
+import type { PendingOp } from '@/domain/pending-op';
+import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
+import type { AppState } from '@/state/app-state';
+import { selectOmittedRecordCounts } from './catalog-selectors';
+import { isNoticeInScope, selectLastingEntries, type NoticeScope } from './notice-selectors';
+import { selectAlertOrders, selectOrder, selectOrderStatus } from './order-selectors';
+import { selectIsOffline } from './status-selectors';
+import { selectMalformedTableIds } from './table-selectors';
+
+// Each task keeps its identity until its source changes. Compare the lists shallowly.
+
+type Entry = NoticeEntry<LastingNotice>;
+
+const createNoticeTasks = weakMapMemoize((...entries: Entry[]) => mergeNotices(entries));
+
+const createUnsentTask = weakMapMemoize((order: Order, entry: Entry | undefined): Task => ({
+  type: 'unsent',
+  id: `unsent ${order.receiptId}`,
+  noticeIds: entry ? [entry.id] : [],
+  order,
+  failure: entry && isWriteFailure(entry.notice) ? entry.notice : undefined,
+}));
+
+const createPendingTask = weakMapMemoize((operation: PendingOp): Task => ({
+  type: 'pending',
+  id: `pending ${operation.id}`,
+  noticeIds: [],
+  operation,
+}));
+
+const createPaymentTask = weakMapMemoize(({ receiptId, tableId }: Order): Task => ({
+  type: 'unfinished_payment',
+  id: `payment ${receiptId}`,
+  noticeIds: [],
+  receiptId,
+  tableId,
+}));
+
+const createMalformedTask = weakMapMemoize((tableId: string): Task => ({
+  type: 'malformed_receipt',
+  id: `malformed ${tableId}`,
+  noticeIds: [],
+  tableId,
+}));
+
+const createOmittedTask = weakMapMemoize((counts: RecordCounts): Task => ({
+  type: 'omitted_records',
+  id: 'omitted',
+  noticeIds: [],
+  counts,
+}));
+
+function isFailureOf({ notice }: Entry, kind: PendingOp['kind'], receiptId?: string): boolean {
+  if (!isWriteFailure(notice) || notice.kind !== kind) return false;
+  return receiptId === undefined || notice.receiptId === receiptId;
+}
+
+function selectPendingTasks({ localChanges }: AppState): Task[] {
+  return localChanges.operations
+    .filter(({ status }) => status === 'unknown')
+    .map((operation) => createPendingTask(operation));
+}
+
+/** Omits a payment whose failure is one of `entries`. */
+function selectPaymentTasks(state: AppState, entries: Entry[]): Task[] {
+  return Object.keys(state.localChanges.paymentDrafts)
+    .filter((receiptId) => !entries.some((entry) => isFailureOf(entry, 'pay', receiptId)))
+    .flatMap((receiptId) => selectOrder(state, receiptId) ?? [])
+    .filter((order) => !order.operation && selectOrderStatus(state, order) === 'unfinished')
+    .map((order) => createPaymentTask(order));
+}
+
+function selectUnsentTasks(state: AppState, failures: Entry[]): Task[] {
+  return selectAlertOrders(state)
+    .filter((order) => order.unsentUnitCount > 0)
+    .map((order) =>
+      createUnsentTask(
+        order,
+        failures.findLast((entry) => isFailureOf(entry, 'lines', order.receiptId)),
+      ),
+    );
+}
+
+/** The tasks that the waiter can finish on this device. The failure of a Send joins its draft. */
+function selectLocalTasks(state: AppState, entries: Entry[]): Task[] {
+  const [sendFailures, otherEntries] = partition(entries, (entry) => isFailureOf(entry, 'lines'));
+  return [
+    ...createNoticeTasks(...otherEntries),
+    ...selectPendingTasks(state),
+    ...selectPaymentTasks(state, otherEntries),
+    ...selectUnsentTasks(state, sendFailures),
+  ];
+}
+
+/** The rows of To do, in their order. */
+export function selectTasks(state: AppState): Task[] {
+  const omittedCounts = selectOmittedRecordCounts(state);
+  return [
+    ...selectLocalTasks(state, selectLastingEntries(state)),
+    ...selectMalformedTableIds(state).map((tableId) => createMalformedTask(tableId)),
+    ...(omittedCounts ? [createOmittedTask(omittedCounts)] : []),
+  ];
+}
+
+/** The notices that a screen of `scope` shows as banners. */
+export function selectBannerTasks(state: AppState, scope: NoticeScope): Task[] {
+  const entries = selectLastingEntries(state);
+  return [
+    ...createNoticeTasks(...entries.filter(({ notice }) => isNoticeInScope(notice, scope))),
+    // The event of a move can precede its response, and leave the source table without a card.
+    ...state.localChanges.operations
+      .filter(({ status, tableId }) => status === 'unknown' && tableId === scope.tableId)
+      .filter(({ receiptId }) => selectOrder(state, receiptId)?.tableId !== scope.tableId)
+      .map((operation) => createPendingTask(operation)),
+  ];
+}
+
+/** The tasks behind the bar that opens To do. While serving a `scope`, only notices interrupt. */
+export function selectBarTasks(state: AppState, scope?: NoticeScope): Task[] {
+  const entries = selectLastingEntries(state);
+  if (scope) {
+    return createNoticeTasks(...entries.filter(({ notice }) => !isNoticeInScope(notice, scope)));
+  }
+  // The connection banner counts the unsent items.
+  const isOffline = selectIsOffline(state);
+  return selectLocalTasks(state, entries).filter(({ type }) => !isOffline || type !== 'unsent');
+}

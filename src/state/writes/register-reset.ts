@@ -1,0 +1,41 @@
+import { rebaseDraft } from '@/domain/order/draft';
+import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
+import { summarizeLine } from '@/domain/notice';
+import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
+import { disableAutoSend } from '@/state/storage/local-changes-repository';
+import type { StoreContext } from '@/state/store-context';
+
+/** Call once the store has the receipts of a new epoch. `previousReceipts` are those before it. */
+export function recordRegisterReset(context: StoreContext, previousReceipts: Receipt[]): void {
+  const { store, services, localChangesRepository } = context;
+  const state = store.getState();
+  const isLost = (receiptId: string) =>
+    !state.receipts[receiptId] && !selectIsReceiptMalformed(state, receiptId);
+  const lostReceipts = previousReceipts.flatMap(({ id, tableId, lines }) => {
+    const keptLineIds = new Set(state.receipts[id]?.lines.map((line) => line.id));
+    const lostLines = lines.filter((line) => !keptLineIds.has(line.id)).map(summarizeLine);
+    return lostLines.length > 0 ? { receiptId: id, tableId, lines: lostLines } : [];
+  });
+
+  localChangesRepository.updateChanges((localChanges) => {
+    // No other device has changed these receipts, so their drafts must not report a conflict.
+    for (const draft of Object.values(state.localChanges.drafts)) {
+      const { receiptId, baseVersion, autoSendBlocker } = draft;
+      const receipt = state.receipts[receiptId];
+      if (baseVersion === NEW_RECEIPT_VERSION || autoSendBlocker === 'conflict') continue;
+      if (receipt) {
+        localChanges.drafts[receiptId] = {
+          ...rebaseDraft(draft, receipt),
+          closureCause: undefined,
+        };
+      } else if (isLost(receiptId)) {
+        localChanges.drafts[receiptId] = { closureCause: 'register_reset', ...draft };
+      }
+    }
+    disableAutoSend(localChanges);
+    localChanges.notices.push({
+      id: services.createId(),
+      notice: { type: 'register_reset', lostReceipts },
+    });
+  });
+}
