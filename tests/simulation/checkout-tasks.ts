@@ -32,9 +32,16 @@ function answerWarning({ app, random, simulation, callAction }, receiptId) {
   return true;
 }
 
-/** Resolves with a receipt that the gate of Split and Move lets through. */
-async function startSplitOrMove(waiter) {
-  const receipt = await startCheckout(waiter);
+/** Like startCheckout, but leaves the draft unsent, as Move does. */
+async function startMove(waiter, receiptId = waiter.drawReceipt()?.id) {
+  if (!receiptId || !selectCanCheckOut(waiter.app.getState(), receiptId)) return undefined;
+  const receipt = waiter.app.getState().receipts[receiptId];
+  await waiter.waitForNextTap();
+  return receipt;
+}
+
+/** Returns `receipt` if the gate of Split and Move lets it through. */
+function applyPaymentGate(waiter, receipt) {
   if (!receipt || selectHasPaymentParts(waiter.app.getState(), receipt.id)) return undefined;
   const isAllowed = answerWarning(waiter, receipt.id);
   waiter.app.actions.resetWarning(receipt.id);
@@ -43,7 +50,7 @@ async function startSplitOrMove(waiter) {
 
 export async function splitReceipt(waiter) {
   const { random, callAction } = waiter;
-  const receipt = await startSplitOrMove(waiter);
+  const receipt = applyPaymentGate(waiter, await startCheckout(waiter));
   if (!receipt) return;
   const lines = receipt.lines
     .map(({ id, qty }) => ({ lineId: id, qty: random.drawInteger(0, qty) }))
@@ -54,14 +61,14 @@ export async function splitReceipt(waiter) {
 }
 
 export async function transferReceipt(waiter) {
-  const receipt = await startSplitOrMove(waiter);
+  const receipt = applyPaymentGate(waiter, await startMove(waiter));
   if (!receipt) return;
   const tableId = waiter.random.drawItem(waiter.simulation.tableIds);
   await waiter.pressButton(() => waiter.callAction('transferReceipt', receipt, tableId));
 }
 
-export async function mergeReceipts(waiter) {
-  const source = await startSplitOrMove(waiter);
+export async function mergeReceipts(waiter, sourceId) {
+  const source = applyPaymentGate(waiter, await startMove(waiter, sourceId));
   const target = waiter.drawReceipt();
   if (!source || !target || source.id === target.id) return;
   await waiter.pressButton(() => waiter.callAction('mergeReceipts', source, target));

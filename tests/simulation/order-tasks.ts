@@ -3,6 +3,7 @@ import { selectProduct } from '@/state/selectors/catalog-selectors';
 import { selectRound } from '@/state/selectors/menu-selectors';
 import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
 import { selectAlertOrders } from '@/state/selectors/order-selectors';
+import { mergeReceipts } from './checkout-tasks';
 import { expandWeights } from './random';
 import { PRODUCT_IDS } from './register-actions';
 
@@ -153,9 +154,7 @@ export async function resumeDraft(waiter) {
 /** Merges a receipt whose draft has just been edited, and is still unsent. */
 export async function mergeUnderDraft(waiter) {
   const source = waiter.drawReceipt();
-  const target = waiter.drawReceipt();
-  if (!source || source.id === target.id) return;
+  if (!source) return;
   await waiter.random.drawItem(EDITS)(waiter, waiter.getOrder(source.id));
-  await waiter.waitForNextTap();
-  await waiter.pressButton(() => waiter.callAction('mergeReceipts', source, target));
+  await mergeReceipts(waiter, source.id);
 }

@@ -75,8 +75,9 @@ export function TransferSheet({ source, targetTableId, onClose }: TransferSheetP
   );
 
   async function submitTransfer(target?: Receipt): Promise<WriteOutcome> {
-    if (receipt)
+    if (receipt) {
       return target ? mergeReceipts(receipt, target) : transferReceipt(receipt, targetTableId);
+    }
     const isMoved = target
       ? mergeNewReceipt(receiptId, target.id)
       : transferNewReceipt(receiptId, targetTableId);

@@ -12,7 +12,8 @@ export function useTransferSource(receiptId: string): TransferSource | null {
   const { getState } = useAppStore();
   const { receipt } = useCheckoutReceipt(receiptId, 'transfer');
   const [initialOrder] = useState(() => selectOrder(getState(), receiptId));
-  if (receipt)
+  if (receipt) {
     return { receiptId, tableId: receipt.tableId, totalCents: receipt.totalCents, receipt };
+  }
   return initialOrder?.status === 'new' ? initialOrder : null;
 }
