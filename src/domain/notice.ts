@@ -6,7 +6,15 @@ import { pendingOpSchema } from './pending-op';
 import { idSchema } from './primitives';
 
 const receiptNoticeSchema = z.object({ receiptId: idSchema, tableId: idSchema });
-const writeKindSchema = z.enum(['lines', 'split', 'transfer', 'pay']);
+const writeKindSchema = z.enum([
+  'lines',
+  'split',
+  'transfer',
+  'pay',
+  'kitchen_status',
+  'assignment',
+  'print',
+]);
 const lineSummarySchema = z.object({
   name: z.string(),
   /** Negative for a reduction. */

@@ -17,31 +17,56 @@ const transferPayloadSchema = z.object({
 
 const payPayloadSchema = z.object({ parts: z.array(storedPartSchema) });
 
-const baseSchema = z.object({
+const kitchenStatusPayloadSchema = z.object({
+  lineIds: z.array(idSchema),
+  status: z.enum(['fired', 'served']),
+});
+
+const printPayloadSchema = z.object({
+  kind: z.enum(['interim_bill', 'kitchen_message', 'receipt_copy', 'business_receipt']),
+  text: z.string().optional(),
+});
+
+const unversionedSchema = z.object({
   /** The idempotency key. */
   id: idSchema,
   epoch: z.string(),
   receiptId: idSchema,
   tableId: idSchema,
-  baseVersion: counterSchema,
   createdAt: timestampSchema,
   status: z.enum(['sending', 'unknown']),
   /** The register has answered a request for this operation with status 5xx. */
   hasServerError: z.boolean().optional(),
 });
 
+const versionedSchema = unversionedSchema.extend({ baseVersion: counterSchema });
+
 /** A write whose outcome this device has not applied yet. It is persisted before it is sent. */
 export const pendingOpSchema = z.discriminatedUnion('kind', [
-  baseSchema.extend({ kind: z.literal('lines'), payload: draftSchema }),
-  baseSchema.extend({ kind: z.literal('split'), payload: splitPayloadSchema }),
-  baseSchema.extend({ kind: z.literal('transfer'), payload: transferPayloadSchema }),
-  baseSchema.extend({ kind: z.literal('pay'), payload: payPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('lines'), payload: draftSchema }),
+  versionedSchema.extend({ kind: z.literal('split'), payload: splitPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('transfer'), payload: transferPayloadSchema }),
+  versionedSchema.extend({ kind: z.literal('pay'), payload: payPayloadSchema }),
+  unversionedSchema.extend({
+    kind: z.literal('kitchen_status'),
+    payload: kitchenStatusPayloadSchema,
+  }),
+  unversionedSchema.extend({ kind: z.literal('assignment'), payload: z.object({}) }),
+  unversionedSchema.extend({ kind: z.literal('print'), payload: printPayloadSchema }),
 ]);
 
 export type PendingOp = z.infer<typeof pendingOpSchema>;
 
+export type VersionedOp = Extract<PendingOp, { baseVersion: number }>;
+
+/** An operation without `baseVersion` neither blocks nor waits for other writes to its receipt. */
+export function isVersioned(operation: PendingOp): operation is VersionedOp {
+  return 'baseVersion' in operation;
+}
+
 /** Returns the version that `operation` expects of `receiptId`, if it writes to that receipt. */
 export function getBaseVersion(operation: PendingOp, receiptId: string): number | undefined {
+  if (!isVersioned(operation)) return undefined;
   if (operation.receiptId === receiptId) return operation.baseVersion;
   const mergeTarget = operation.kind === 'transfer' ? operation.payload.mergeTarget : undefined;
   return mergeTarget?.receiptId === receiptId ? mergeTarget.baseVersion : undefined;
@@ -53,10 +78,12 @@ export function getOwnClosureCause({ kind }: PendingOp) {
   return kind === 'transfer' ? 'own_merge' : 'own_removal';
 }
 
-/** Writes are serial per receipt, so at most one operation matches. */
+/** Versioned writes are serial per receipt, so at most one operation matches. */
 export function findOperation(
   operations: readonly PendingOp[],
   receiptId: string,
-): PendingOp | undefined {
-  return operations.find((operation) => getBaseVersion(operation, receiptId) !== undefined);
+): VersionedOp | undefined {
+  return operations
+    .filter(isVersioned)
+    .find((operation) => getBaseVersion(operation, receiptId) !== undefined);
 }

@@ -7,6 +7,7 @@ import { createNoticeActions } from './actions/notice-actions';
 import { createPairingActions } from './actions/pairing-actions';
 import { createPaymentActions } from './actions/payment-actions';
 import { createReceiptActions } from './actions/receipt-actions';
+import { createServiceActions } from './actions/service-actions';
 import { createSessionManager } from './session/session-manager';
 import { createNoticeQueue } from './session-notices';
 import type { StoreServices } from './store-services';
@@ -36,6 +37,7 @@ export function createAppStore(services: StoreServices) {
     ...createDraftActions(context),
     ...createReceiptActions(context, sessionManager.getSession),
     ...createPaymentActions(context, sessionManager.getSession),
+    ...createServiceActions(sessionManager.getSession),
     ...createNoticeActions(context),
     ...createUpdateActions(context, deviceRepository),
   };

@@ -26,7 +26,8 @@ export function formatOperation(context: TextContext, operation: PendingOp): str
     .with({ kind: 'transfer' }, ({ payload }) =>
       context.t('notices.moveTarget', { table: context.getTableTitle(payload.tableId) }),
     )
-    .with({ kind: 'split' }, () => undefined)
+    .with({ kind: 'print' }, ({ payload }) => payload.text)
+    .with({ kind: 'split' }, { kind: 'kitchen_status' }, { kind: 'assignment' }, () => undefined)
     .exhaustive();
 }
 

@@ -1,6 +1,6 @@
 import { countDraftUnits, findRaisingLine, hasChanges, type Draft } from './draft';
 import { getCurrentUnitCents, type Line, type ProductIndex } from './line';
-import type { PendingOp } from '@/domain/pending-op';
+import type { VersionedOp } from '@/domain/pending-op';
 import {
   calculateTotalCents,
   isReceiptActive,
@@ -34,7 +34,7 @@ export type Order = {
   status: 'new' | 'missing' | 'malformed' | Receipt['state'];
   isActive: boolean;
   receipt: Receipt | undefined;
-  operation: PendingOp | undefined;
+  operation: VersionedOp | undefined;
   /** Also true if the remote change has left the draft nothing to send. */
   hasConflict: boolean;
   /** Only an explicit Send sends the unsent lines. */
@@ -98,7 +98,7 @@ export function buildOrder(
   productsById: ProductIndex,
   receipt: Receipt | undefined,
   draft: Draft | undefined,
-  operation: PendingOp | undefined,
+  operation: VersionedOp | undefined,
 ): Order | null {
   const localSource = draft ?? operation;
   const source = receipt ? { receiptId: receipt.id, tableId: receipt.tableId } : localSource;

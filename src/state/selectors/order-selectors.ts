@@ -12,6 +12,7 @@ import {
   type DeviceView,
   type TableSummary,
 } from '@/domain/order/table-summary';
+import { isVersioned } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex } from './catalog-selectors';
 import { selectOperation } from './status-selectors';
@@ -48,7 +49,7 @@ function selectOrders(state: AppState, receiptIds: string[]): Order[] {
 /** The orders with unsent changes or a pending write. */
 function selectLocallyChangedOrders(state: AppState): Order[] {
   const { drafts, operations } = state.localChanges;
-  const sources = [...operations, ...Object.values(drafts).filter(hasChanges)];
+  const sources = [...operations.filter(isVersioned), ...Object.values(drafts).filter(hasChanges)];
   return selectOrders(
     state,
     sources.map(({ receiptId }) => receiptId),

@@ -1,4 +1,4 @@
-import { findOperation, type PendingOp } from '@/domain/pending-op';
+import { findOperation, type VersionedOp } from '@/domain/pending-op';
 import { getLockStatus, type LockStatus } from '@/domain/order/receipt';
 import type { AppState } from '@/state/app-state';
 
@@ -10,7 +10,7 @@ export function selectIsOffline({ syncStatus }: AppState): boolean {
   return syncStatus === 'offline';
 }
 
-export function selectOperation(state: AppState, receiptId: string): PendingOp | undefined {
+export function selectOperation(state: AppState, receiptId: string): VersionedOp | undefined {
   return findOperation(state.localChanges.operations, receiptId);
 }
 

@@ -3,6 +3,7 @@ import { weakMapMemoize } from 'reselect';
 import type { Table } from '@/domain/catalog/catalog';
 import { hasChanges } from '@/domain/order/draft';
 import type { MalformedReceipt } from '@/domain/snapshot';
+import { isVersioned } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex, selectRoom, selectTable } from './catalog-selectors';
 
@@ -45,7 +46,10 @@ export function selectOccupiedTableCount(state: AppState, roomId: string): numbe
 /** The tables with an open receipt, unsent changes or a pending write. */
 export function selectUsedTableIds(state: AppState): string[] {
   const { drafts, operations } = state.localChanges;
-  const localSources = [...operations, ...Object.values(drafts).filter(hasChanges)];
+  const localSources = [
+    ...operations.filter(isVersioned),
+    ...Object.values(drafts).filter(hasChanges),
+  ];
   return uniq([
     ...listReceiptTableIds(state.receipts, state.malformedReceipts),
     ...localSources.map(({ tableId }) => tableId),

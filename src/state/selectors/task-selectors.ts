@@ -3,7 +3,7 @@ import { weakMapMemoize } from 'reselect';
 import type { RecordCounts } from '@/domain/catalog/catalog';
 import type { LastingNotice, NoticeEntry } from '@/domain/notice';
 import type { Order } from '@/domain/order/order';
-import type { PendingOp } from '@/domain/pending-op';
+import { isVersioned, type PendingOp } from '@/domain/pending-op';
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
 import type { AppState } from '@/state/app-state';
 import { selectOmittedRecordCounts } from './catalog-selectors';
@@ -114,6 +114,7 @@ export function selectBannerTasks(state: AppState, scope: NoticeScope): Task[] {
     ...createNoticeTasks(...entries.filter(({ notice }) => isNoticeInScope(notice, scope))),
     // The event of a move can precede its response, and leave the source table without a card.
     ...state.localChanges.operations
+      .filter(isVersioned)
       .filter(({ status, tableId }) => status === 'unknown' && tableId === scope.tableId)
       .filter(({ receiptId }) => selectOrder(state, receiptId)?.tableId !== scope.tableId)
       .map((operation) => createPendingTask(operation)),

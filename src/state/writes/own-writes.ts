@@ -1,6 +1,6 @@
 import { omit } from 'es-toolkit/object/omit';
 import { pickBy } from 'es-toolkit/object/pickBy';
-import type { PendingOp } from '@/domain/pending-op';
+import { isVersioned, type PendingOp } from '@/domain/pending-op';
 import type { WriteResponse } from '@/domain/write';
 import type { AppState, StateStore } from '@/state/app-state';
 
@@ -8,6 +8,7 @@ import type { AppState, StateStore } from '@/state/app-state';
 // write-selectors.ts give one result for either order.
 
 export function recordSubmission(store: StateStore, operation: PendingOp): void {
+  if (!isVersioned(operation)) return;
   const { ownWrites, receipts, closedReceipts } = store.getState();
   const { receiptId } = operation;
   const retainedWrites = pickBy(ownWrites, (_, id) => id in receipts || id in closedReceipts);
@@ -24,6 +25,7 @@ export function recordConfirmation(
   operation: PendingOp,
   response: WriteResponse,
 ): void {
+  if (!isVersioned(operation)) return;
   const { ownWrites } = store.getState();
   const { receiptId } = operation;
   const baseReceipt = ownWrites[receiptId]?.baseReceipt;
@@ -33,6 +35,7 @@ export function recordConfirmation(
   });
 }
 
-export function recordRejection(store: StateStore, { receiptId }: PendingOp): void {
-  store.setState({ ownWrites: omit(store.getState().ownWrites, [receiptId]) });
+export function recordRejection(store: StateStore, operation: PendingOp): void {
+  if (!isVersioned(operation)) return;
+  store.setState({ ownWrites: omit(store.getState().ownWrites, [operation.receiptId]) });
 }

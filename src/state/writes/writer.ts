@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { match } from 'ts-pattern';
 import { findOperation, type PendingOp } from '@/domain/pending-op';
 import type { WriteResponse } from '@/domain/write';
@@ -21,6 +22,15 @@ type WithoutGeneratedFields<Operation> = Operation extends PendingOp
 export type WriteIntent = WithoutGeneratedFields<PendingOp>;
 
 type ActiveRequest = { outcome: Promise<WriteOutcome>; controller: AbortController };
+
+/** An unversioned write is blocked only by an equal one, such as the first tap of a double tap. */
+function isBlocked(intent: WriteIntent, operations: PendingOp[]): boolean {
+  if ('baseVersion' in intent) return findOperation(operations, intent.receiptId) !== undefined;
+  return operations.some(
+    ({ kind, receiptId, payload }) =>
+      kind === intent.kind && receiptId === intent.receiptId && isEqual(payload, intent.payload),
+  );
+}
 
 function addOperation(localChanges: LocalChanges, operation: PendingOp) {
   localChanges.operations.push(operation);
@@ -110,7 +120,7 @@ export function createWriter(
     async submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
       const state = store.getState();
       if (!selectCanWrite(state) || state.epoch === null) return 'not_sent';
-      if (findOperation(state.localChanges.operations, intent.receiptId)) return 'not_sent';
+      if (isBlocked(intent, state.localChanges.operations)) return 'not_sent';
       const operation: PendingOp = {
         ...intent,
         id: services.createId(),
