@@ -11,20 +11,19 @@ async function listSeriousViolations(page) {
 }
 
 for (const scenario of SCENARIOS.filter(({ isMain }) => isMain)) {
-  test(`${scenario.screen}/${scenario.state} has no serious axe finding and logs no warning`, async ({
-    browser,
-    baseURL,
-  }) => {
+  test.describe(`${scenario.screen}/${scenario.state}`, () => {
     let violations;
-    const logMessages = await runScenario(
-      browser,
-      scenario,
-      { ...VARIANTS.phone, baseURL },
-      async (page) => {
-        violations = await listSeriousViolations(page);
-      },
-    );
+    let logMessages;
 
-    expect([...violations, ...logMessages]).toEqual([]);
+    test.beforeAll(async ({ browser, baseURL }) => {
+      const options = { ...VARIANTS.phone, baseURL };
+      logMessages = await runScenario(browser, scenario, options, async (page) => {
+        violations = await listSeriousViolations(page);
+      });
+    });
+
+    test('has no serious axe violation', () => expect(violations).toEqual([]));
+
+    test('logs no warning or error', () => expect(logMessages).toEqual([]));
   });
 }
