@@ -25,7 +25,7 @@ for (const platform of PLATFORMS) {
   console.log(`${platform}: ${size} of bytecode (limit ${formatMegabytes(MAX_BYTECODE_BYTES)})`);
 }
 
-// Written last: build:update refuses an export without this file.
+// Write the app config last: writeUiRelease treats an export without it as incomplete.
 writeFileSync(
   path.join(APP_EXPORT_DIRECTORY, APP_CONFIG_FILE_NAME),
   execSync('expo config --type public --json'),

@@ -9,7 +9,7 @@ type UiReleaseOptions = {
   exportDirectory: string;
   releaseDirectory: string;
   privateKey: KeyObject;
-  /** The certificate that the installed apps were built with. */
+  /** Must equal the UPDATES_CERTIFICATE_PATH certificate of the installed builds. */
   certificate: X509Certificate;
 };
 
@@ -17,10 +17,10 @@ type UiReleaseOptions = {
 export function writeUiRelease(options: UiReleaseOptions): string {
   const { exportDirectory, releaseDirectory, privateKey, certificate } = options;
   if (!certificate.checkPrivateKey(privateKey)) {
-    throw new Error(`The private key does not match the certificate ${certificate.subject}`);
+    throw new Error(`privateKey does not match the certificate ${certificate.subject}`);
   }
   if (!existsSync(path.join(exportDirectory, APP_CONFIG_FILE_NAME))) {
-    throw new Error(`${exportDirectory} holds no complete export: run npm run build`);
+    throw new Error(`exportDirectory ${exportDirectory} is incomplete: run npm run build`);
   }
   const appConfig = readExportJson(exportDirectory, APP_CONFIG_FILE_NAME);
   const { appVersion: runtimeVersion, uiVersion } = appVersionsSchema.parse(appConfig);
@@ -44,7 +44,7 @@ export function writeUiRelease(options: UiReleaseOptions): string {
     writeFileSync(`${manifestPath}.sig`, createSignatureHeader(manifest, privateKey));
   }
 
-  // Written last: this file marks the release as complete.
+  // Write release.json last: listUiReleases skips a directory without it.
   const release: UiRelease = { version: uiVersion, runtimeVersion };
   writeFileSync(path.join(outputDirectory, 'release.json'), JSON.stringify(release));
   return outputDirectory;
@@ -55,7 +55,7 @@ function createOutputDirectory(releaseDirectory: string, uiVersion: string): str
     throw new Error(`UI_VERSION must be a valid URL path segment, received "${uiVersion}"`);
   }
   const outputDirectory = path.join(releaseDirectory, uiVersion);
-  // A phone that already runs this version would never be offered the replacement.
+  // A device whose currentVersion equals uiVersion would never load the replacement.
   if (existsSync(path.join(outputDirectory, 'release.json'))) {
     throw new Error(`${outputDirectory} exists: raise UI_VERSION in app.config.ts and rebuild`);
   }
@@ -63,7 +63,7 @@ function createOutputDirectory(releaseDirectory: string, uiVersion: string): str
   return outputDirectory;
 }
 
-/** Copies a file into the release and returns its manifest entry. */
+/** Copies `sourcePath` into `outputDirectory` and returns its manifest entry. */
 function copyAsset(sourcePath: string, extension: string, outputDirectory: string) {
   const content = readFileSync(sourcePath);
   // The bundle looks up each asset by Metro's MD5 digest, so the key must equal that digest.

@@ -7,9 +7,9 @@ import type { Updater } from './updater';
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export type Permission = {
-  /** Reads the status without prompting. */
+  /** Returns the current PermissionStatus without a system prompt. */
   getStatus(): Promise<PermissionStatus>;
-  /** Shows the system prompt if the system still allows one. */
+  /** Opens the system prompt unless the system blocks it, and returns the resulting status. */
   requestAccess(): Promise<PermissionStatus>;
 };
 
@@ -18,7 +18,7 @@ export type BarcodeType = 'qr' | 'code128' | 'ean13';
 export type CameraPreviewProps = {
   barcodeTypes: BarcodeType[];
   isTorchOn: boolean;
-  /** Called for every frame that contains a code. */
+  /** Called with the decoded `text` for every frame that contains one of `barcodeTypes`. */
   onScan(text: string): void;
 };
 
@@ -30,10 +30,10 @@ export type Locale = {
   formatTag: string;
 };
 
-/** Everything that the app needs from the device. An entry point supplies the implementations. */
+/** The device APIs. index.tsx injects the Expo implementations, and dev/index.tsx injects fakes. */
 export type DeviceServices = {
   storage: ListableStorage;
-  /** Excluded from backups. The system may clear it at any time. */
+  /** The operating system can delete any value in `cacheStorage` at any time. */
   cacheStorage: KeyValueStorage;
   secureStorage: KeyValueStorage;
   clock: Clock;
@@ -48,7 +48,7 @@ export type DeviceServices = {
   openSystemSettings(): void;
   playHaptic(kind: HapticKind): void;
   setKeepScreenOn(isEnabled: boolean): void;
-  /** Reports each move between foreground and background. Returns the unsubscribe function. */
+  /** Calls `onChange` whenever `isForeground` changes. Returns the unsubscribe function. */
   subscribeToForeground(onChange: (isForeground: boolean) => void): () => void;
   updater: Updater;
 };

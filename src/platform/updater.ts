@@ -1,15 +1,15 @@
 import type { Address } from '@/domain/pairing/address';
 import type { UiRelease } from '@/domain/ui-release';
 
-/** After each failure the running version stays loaded. */
+/** After each failure, `currentVersion` keeps running. */
 export type UpdateFailure =
-  /** This is a development build, or a build without a code-signing certificate. */
+  /** `Updates.isEnabled` is false: a development build, or one without a signing certificate. */
   | 'updates_disabled'
-  /** The release needs another version of the native app. */
+  /** The release's `runtimeVersion` differs from the native app's. */
   | 'runtime_mismatch'
-  /** The download failed, or the release failed verification. */
+  /** The download failed, or its signature, an asset hash or its `uiVersion` is wrong. */
   | 'download_failed'
-  /** The release is installed, and starts once the user closes and reopens the app. */
+  /** `reloadAsync` rejected. The release is installed and launches at the next cold start. */
   | 'reopen_required';
 
 /** `cancelled`: `confirmReload` resolved with false, and the download will not launch. */

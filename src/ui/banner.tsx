@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   content: { flex: 1, gap: 2 },
-  // Negative margins give these controls a full touch target without enlarging the banner.
+  // Negative margins keep these controls at `sizes.touchTarget` without increasing the banner height.
   action: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -8,13 +8,13 @@ import { Touchable } from './touchable';
 
 type ButtonProps = {
   label: string;
-  /** Replaces `label` for screen readers. */
+  /** The accessible name. Defaults to `label`. */
   accessibleLabel?: string;
   icon?: LucideIcon;
   tone?: Tone;
   isCompact?: boolean;
   isDisabled?: boolean;
-  /** Shows a spinner and ignores presses. */
+  /** If true, renders a spinner and does not call `onPress`. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;

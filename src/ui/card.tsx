@@ -21,7 +21,7 @@ function Divider() {
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }
 
-/** A card with a divider between its children. */
+/** A card with a divider between the elements of `children`. */
 export function ListCard({ style, children }: CardProps) {
   return (
     <Card style={style}>

@@ -6,12 +6,12 @@ import { useColors } from './theme';
 import { radii, spacing, tones } from './tokens';
 import { Touchable } from './touchable';
 
-/** iOS has no trait for a tab, and would read it as plain text. */
+/** iOS has no accessibility trait for the role `tab`, and VoiceOver would read it as static text. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type ChipProps = {
   label: string;
-  /** Replaces `label` and `count` for screen readers. */
+  /** The accessible name. Defaults to `label`. */
   accessibleLabel?: string;
   /** A `tab` needs a `tablist` parent, and a `radio` needs a `radiogroup` parent. */
   role?: 'button' | 'tab' | 'radio';

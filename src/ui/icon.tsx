@@ -5,7 +5,7 @@ import type { ColorName } from './tokens';
 
 type IconProps = { icon: LucideIcon; size?: number; color?: ColorName };
 
-/** Decorative: the control around it carries the accessible label. */
+/** Has `aria-hidden`: the parent control must provide the accessible name. */
 export function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps) {
   const colors = useColors();
   return (

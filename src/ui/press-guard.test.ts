@@ -13,7 +13,7 @@ function isSecondPressAccepted(overrides) {
   });
 }
 
-test('ignores a fast second tap that lands on another control', () => {
+test('ignores a fast second tap on another control', () => {
   expect(isSecondPressAccepted()).toBe(false);
 });
 

@@ -5,10 +5,13 @@ const DOUBLE_TAP_RADIUS = 24;
 
 type Press = { controlId: string; isRepeatable: boolean; timeMs: number; x: number; y: number };
 
-/** Returns false if the press must be ignored. */
+/** Returns false if `press` must be ignored. */
 type PressGuard = (press: Press) => boolean;
 
-/** Ignores the second tap of a double tap, unless it reaches the same repeatable control. */
+/**
+ * Rejects a press within DOUBLE_TAP_INTERVAL_MS and DOUBLE_TAP_RADIUS of the last accepted one,
+ * unless it has the same `controlId` and `isRepeatable`.
+ */
 export function createPressGuard(): PressGuard {
   let previous: Press | undefined;
   return (press) => {

@@ -9,7 +9,7 @@ export function Row({ style, ...props }: ViewProps) {
   return <View style={[styles.row, style]} {...props} />;
 }
 
-/** Gives its children equal widths. At large system font sizes it has two per line. */
+/** Gives `children` equal widths, two per line if `fontScale` exceeds MAX_SINGLE_ROW_FONT_SCALE. */
 export function ButtonRow({ children }: PropsWithChildren) {
   const flexBasis = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0;
   return (
@@ -35,9 +35,9 @@ export function LabeledRow({ label, children }: PropsWithChildren<{ label: strin
 }
 
 export const layout = StyleSheet.create({
-  /** Takes an equal share of the space. */
+  /** Flex basis 0: siblings with this style get equal sizes. */
   fill: { flex: 1 },
-  /** Takes its content's size plus a share of the remaining space. */
+  /** Flex basis auto: starts from the content size, then grows or shrinks. */
   grow: { flexGrow: 1, flexShrink: 1 },
   readableColumn: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
 });

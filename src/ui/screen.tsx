@@ -7,14 +7,14 @@ import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
 import { useKeyboardScrollProps } from './use-keyboard-scroll-props';
 
-/** Fills the window, clear of the keyboard and of the top and side insets. */
+/** The root view of a route. It pads by the keyboard height and the top, left and right insets. */
 export function Screen({ children }: PropsWithChildren) {
   const colors = useColors();
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the bottom inset, for which the footer already pads.
+      // The keyboard height includes `bottom`, by which ScreenFooter already pads.
       keyboardVerticalOffset={-bottom}
       style={[
         layout.fill,
@@ -31,7 +31,7 @@ export function Screen({ children }: PropsWithChildren) {
   );
 }
 
-/** Scrolling content with a readable width. */
+/** Scrolls `children` in a centered column of at most `sizes.readableWidth`. */
 export function ScreenContent({ children }: PropsWithChildren) {
   const { bottom } = useSafeAreaInsets();
   const keyboardScrollProps = useKeyboardScrollProps();
@@ -49,7 +49,7 @@ export function ScreenContent({ children }: PropsWithChildren) {
   );
 }
 
-/** The bar that holds the primary action, clear of the bottom inset. */
+/** Renders `children` in a fixed bar that pads by the bottom inset. */
 export function ScreenFooter({ children }: PropsWithChildren) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();

@@ -18,14 +18,14 @@ import { useSheetMotion } from './use-sheet-motion';
 type SheetProps = PropsWithChildren<{
   title: string;
   subtitle?: string;
-  /** Stays above the keyboard while `children` scroll. */
+  /** Rendered between the scrolling `children` and the keyboard. */
   footer?: ReactNode;
-  /** Focus a field here: on Android, `autoFocus` opens no keyboard inside a Modal. */
+  /** Call a TextInput's `focus()` here: on Android, `autoFocus` opens no keyboard inside a Modal. */
   onShow?(): void;
   onClose(): void;
 }>;
 
-/** A bottom sheet that is open while it is mounted. iOS presents only one at a time. */
+/** A bottom sheet that is visible while mounted. iOS presents at most one Modal at a time. */
 export function Sheet(props: SheetProps) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();

@@ -34,7 +34,7 @@ type StepperProps = PropsWithChildren<{
   min: number;
   max: number;
   tone?: Tone;
-  /** Name the buttons where a screen has several steppers. */
+  /** The accessible names of the buttons. Set them if a screen has several steppers. */
   labels?: { decrease: string; increase: string };
   onChange(value: number): void;
 }>;

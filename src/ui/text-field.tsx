@@ -61,9 +61,9 @@ export function InputBox({
 
 type TextFieldProps = InputProps & {
   error?: string;
-  /** Marks the field although its error is shown elsewhere. */
+  /** If true, renders the error border even without `error`. */
   isInvalid?: boolean;
-  /** Shown at the end of the label row, such as a character count. */
+  /** Text to the right of `label`, such as a character count. */
   detail?: string;
 };
 

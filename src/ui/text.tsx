@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
   );
 }
 
-/** A formatted amount or count. It never wraps; if its space is too narrow, it scales down. */
+/** A formatted amount or count on one line. Its font size decreases to fit the available width. */
 export function Amount({ style, ...props }: TextProps) {
   return <Text numberOfLines={1} adjustsFontSizeToFit style={[styles.amount, style]} {...props} />;
 }

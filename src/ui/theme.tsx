@@ -9,7 +9,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   return <ColorsContext value={colors}>{children}</ColorsContext>;
 }
 
-/** For content on top of the camera image, which is dark in both themes. */
+/** Provides `darkColors` to `children` in both color schemes, for overlays on the camera preview. */
 export function DarkTheme({ children }: PropsWithChildren) {
   return <ColorsContext value={darkColors}>{children}</ColorsContext>;
 }

@@ -36,8 +36,8 @@ test.each([
   ['light', lightColors],
   ['dark', darkColors],
 ])('text has a contrast of at least 4.5:1 in the %s theme', (_theme, colors) => {
-  const weakPairs = TEXT_PAIRS.filter(
+  const lowContrastPairs = TEXT_PAIRS.filter(
     ([foreground, background]) => calculateContrast(colors[foreground], colors[background]) < 4.5,
   );
-  expect(weakPairs).toEqual([]);
+  expect(lowContrastPairs).toEqual([]);
 });

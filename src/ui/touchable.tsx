@@ -14,15 +14,15 @@ const LONG_PRESS_DELAY_MS = 350;
 type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress(): void;
-  /** If false, a double tap counts once. */
+  /** If false, a double tap calls `onPress` once. */
   isRepeatable?: boolean;
   /** `label` names the equivalent accessibility action. */
   longPress?: { label: string; onLongPress(): void };
 };
 
 /**
- * The base of every control. A control whose action changes under the finger needs a `key` per
- * action, so that the press guard treats it as another control.
+ * The base of every control. If a press replaces the control's `onPress` action, give each action
+ * its own `key`, so that the press guard gets a new `controlId`.
  */
 export function Touchable({
   style,

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `text` on mount and on each change, unless the screen is covered. */
+/** Announces `text` to screen readers on mount and on each change, if the route has focus. */
 export function useAnnouncement(text: string | null): void {
   const navigation = useNavigation();
   const isFocused = useEffectEvent(() => navigation.isFocused());

@@ -8,7 +8,7 @@ const ENTRY_OFFSET = 120;
 const CLOSE_DRAG_DISTANCE = 80;
 const TIMING = { duration: durationsMs.regular, easing: Easing.out(Easing.cubic) };
 
-/** Slides a sheet in, and calls `onClose` when it is dragged down. */
+/** Animates `translateY` to 0 on mount, and calls `onClose` after a drag beyond CLOSE_DRAG_DISTANCE. */
 export function useSheetMotion(onClose: () => void) {
   const offsetY = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offsetY.set(withTiming(0, TIMING)), [offsetY]);

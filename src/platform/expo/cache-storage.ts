@@ -8,7 +8,7 @@ export const cacheStorage: KeyValueStorage = {
     return file.exists ? file.textSync() : null;
   },
   setItem(key, value) {
-    // writeSync is not atomic. The move keeps an interrupted write from leaving a truncated value.
+    // writeSync is not atomic. With temporaryFile, an interrupted write cannot truncate `key`'s file.
     const temporaryFile = new File(Paths.cache, `${key}.tmp`);
     temporaryFile.writeSync(value);
     temporaryFile.moveSync(new File(Paths.cache, key), { overwrite: true });

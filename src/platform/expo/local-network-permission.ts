@@ -4,8 +4,8 @@ import type { Permission } from '@/platform/device-services';
 const ANDROID_17_API_LEVEL = 37;
 
 /**
- * Android below 17 has no such permission. iOS prompts at the first request and has no API for the
- * status, so there a denial appears as an unreachable register.
+ * Always 'granted'. Android below API level 37 has no ACCESS_LOCAL_NETWORK. iOS prompts at the first
+ * request and has no status API, so a denial there surfaces as a network error.
  */
 const implicitPermission: Permission = {
   getStatus: async () => 'granted',

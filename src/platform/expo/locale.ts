@@ -10,7 +10,7 @@ export function selectLocale(
       .map(({ languageCode }) => languageCode)
       .find((languageCode) => languageCode === 'en' || languageCode === 'de') ?? 'en';
   const regionCode = systemLocales[0]?.regionCode ?? '';
-  // Intl throws on a malformed tag.
+  // Intl throws a RangeError if formatTag has a malformed regionCode.
   const isValidRegion = /^([A-Z]{2}|\d{3})$/.test(regionCode);
   return { language, formatTag: isValidRegion ? `${language}-${regionCode}` : language };
 }

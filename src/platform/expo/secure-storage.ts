@@ -6,8 +6,8 @@ const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY
 /**
  * The iOS Keychain or the Android Keystore. A key must match `/^[\w.-]+$/`.
  *
- * The empty string stands for a removed value: expo-secure-store deletes only asynchronously, and
- * such a delete could complete after a later `setItem` and erase the new value.
+ * `removeItem` stores the empty string: expo-secure-store has only `deleteItemAsync`, which could
+ * complete after a later `setItem` and delete the new value.
  */
 export const secureStorage: KeyValueStorage = {
   getItem: (key) => SecureStore.getItem(key, OPTIONS) || null,

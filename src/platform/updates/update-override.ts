@@ -11,7 +11,7 @@ export function getOverrideUrl(storage: KeyValueStorage): string | null {
 }
 
 /**
- * Selects the release that expo-updates downloads and launches, and resets the launch count.
+ * Selects the release that expo-updates downloads and launches, and removes LAUNCH_COUNT_KEY.
  * A `manifestUrl` of `null` selects the embedded bundle.
  */
 export function setOverrideUrl(
