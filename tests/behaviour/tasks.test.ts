@@ -142,6 +142,18 @@ describe('true causes', () => {
     expect(phone.listNoticeTypes()).toEqual([]);
   });
 
+  test('names the target table of a move whose response is lost', async () => {
+    const { phone, createReceipt, waitUntilSynced } = await createPairedFixture();
+    const receiptId = await createReceipt({ lager: 1 });
+    phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+    void phone.actions.transferReceipt(phone.getOrder(receiptId).receipt, 't-8');
+    await waitUntilSynced(phone);
+
+    expect(phone.listNotices()).toEqual([
+      { type: 'receipt_moved', receiptId, tableId: 't-1', targetTableId: 't-8' },
+    ]);
+  });
+
   test('records a status 500 in the notice of the write', async () => {
     const { phone, waitUntilSynced } = await createPairedFixture();
     // The register books nothing, and the fault replaces its response.
