@@ -42,3 +42,29 @@ test('an order from one phone appears on another, which takes its payment', asyn
   const printJobs = simulator.register.operator.listPrintJobs();
   expect(printJobs.map((job) => job.kind)).toEqual(['order', 'receipt']);
 });
+
+test('a card that one phone has charged is not charged again on another', async ({
+  browser,
+  baseURL,
+}) => {
+  const { operator } = simulator.register;
+  operator.createReceipt('t-3', [{ productId: 'lager', qty: 2 }]);
+  const firstPhone = await pairPreview(browser, baseURL);
+  const secondPhone = await pairPreview(browser, baseURL);
+  for (const name of [/^Table 3,/, 'Debit', 'Back', 'Yes, finish later'])
+    await clickControl(firstPhone, name);
+
+  await clickControl(secondPhone, /^Table 3,/);
+  await clickControl(secondPhone, 'Cash');
+  await expect(
+    secondPhone.getByRole('heading', { name: /may have collected €9.00$/ }),
+  ).toBeVisible();
+  await clickControl(secondPhone, /^Let .* finish$/);
+  await clickControl(firstPhone, 'Continue the payment');
+  await clickControl(firstPhone, 'Finish · €9.00');
+
+  await expect(firstPhone.getByText('Table 3 is paid')).toBeVisible();
+  expect(operator.listPayments()).toMatchObject([
+    { parts: [{ method: 'debit', amountCents: 900 }] },
+  ]);
+});

@@ -12,9 +12,7 @@ import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-
-/** Below this window height the figure shrinks, so that the edited part stays in view. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './use-is-short-window';
 
 /** Only change is green, so that no other amount is handed back by mistake. */
 const FIGURE_TONES: Record<Figure['type'], Tone> = {
@@ -34,10 +32,12 @@ function FigureCard({ figure, detail, isPaired }: FigureCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
-  const window = useWindowDimensions();
-  const isTall = window.height >= MIN_TALL_WINDOW_HEIGHT;
-  const rowWidth = Math.min(window.width, sizes.readableWidth) - 2 * spacing.lg;
-  const textWidth = (isPaired ? rowWidth / 2 : rowWidth) - 2 * spacing.md;
+  const isShort = useIsShortWindow();
+  // In a short window, a single figure stands beside its label.
+  const isInline = isShort && !isPaired;
+  const rowWidth = Math.min(useWindowDimensions().width, sizes.readableWidth) - 2 * spacing.lg;
+  const textWidth = isInline ? rowWidth * 0.55 : (isPaired ? rowWidth / 2 : rowWidth) - spacing.xl;
+  const maxVariant = isInline ? 'display' : isShort ? 'title' : 'hero';
   const tone = isPaired && figure.type === 'change' ? 'success' : FIGURE_TONES[figure.type];
   const { background, foreground } = tones[tone];
   const label = t(`payment.figures.${figure.type}`);
@@ -49,22 +49,24 @@ function FigureCard({ figure, detail, isPaired }: FigureCardProps) {
       accessible
       role="status"
       aria-label={`${label} ${amount}`}
-      style={[styles.card, isTall && styles.tallCard, { backgroundColor: colors[background] }]}
+      style={[
+        styles.card,
+        !isShort && styles.tallCard,
+        isInline && styles.inlineCard,
+        { backgroundColor: colors[background] },
+      ]}
     >
-      <Row>
-        <Text variant="label" color={foreground} style={layout.fill}>
+      <View style={isInline ? layout.fill : styles.labelRow}>
+        <Text variant="label" color={foreground}>
           {label}
         </Text>
         {detail && (
-          <Amount variant="label" color={foreground}>
+          <Text variant={isInline ? 'small' : 'label'} color={foreground}>
             {detail}
-          </Amount>
+          </Text>
         )}
-      </Row>
-      <Amount
-        variant={fitAmountVariant(amount, textWidth, isTall ? 'hero' : 'title')}
-        color={foreground}
-      >
+      </View>
+      <Amount variant={fitAmountVariant(amount, textWidth, maxVariant)} color={foreground}>
         {amount}
       </Amount>
     </View>
@@ -115,5 +117,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
   },
+  inlineCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  labelRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   tallCard: { minHeight: 100, paddingTop: 6 },
 });

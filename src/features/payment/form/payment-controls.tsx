@@ -35,7 +35,7 @@ export function PaymentControls({ payState, editor }: PaymentControlsProps) {
   }
 
   function handleMethod(method: PaymentMethod) {
-    if (!editor.closeField({})) return;
+    if (!editor.closeField()) return;
     if (method === 'voucher') return openVoucher();
     playHaptic('light');
     actions.addPaymentPart(receiptId, method);
@@ -53,7 +53,7 @@ export function PaymentControls({ payState, editor }: PaymentControlsProps) {
         chargeCents={sumChargeCents(parts)}
         isDisabled={hasError || blocker !== null}
         isSending={payState.status === 'sending'}
-        onFinish={() => editor.closeField({}) && void actions.finishPayment(receiptId)}
+        onFinish={() => editor.closeField() && void actions.finishPayment(receiptId)}
       />
     </>
   );

@@ -22,6 +22,7 @@ import { PaymentHint } from './payment-hint';
 import { PaymentOptions } from './payment-options';
 import { ShareProgress } from './share-progress';
 import { TabletLayout } from './tablet-layout';
+import { useIsShortWindow } from './use-is-short-window';
 
 /** Takes over the amount due once the figure shows something else. */
 function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {
@@ -36,6 +37,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   const { payment } = payState;
   const { receipt, terms } = payment;
   const isTablet = useIsTablet();
+  const isShortWindow = useIsShortWindow();
   const editor = usePartEditor(payment);
   const { part, field, question } = editor;
   const preview = { ...payment, draft: editor.previewDraft };
@@ -44,7 +46,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   const overview = (
     <>
       <FigureCards payment={preview} />
-      {preview.draft.guestCount > 1 && <ShareProgress payment={preview} />}
+      {preview.draft.guestCount > 1 && !isShortWindow && <ShareProgress payment={preview} />}
       <PartList editor={editor}>
         {!field && payState.status === 'editing' && (
           <PaymentHint payment={payment} hasPendingWrite={hasPendingWrite} />

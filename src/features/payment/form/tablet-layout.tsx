@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/ui/row';
 import { useColors } from '@/ui/theme';
@@ -12,30 +12,42 @@ type TabletLayoutProps = PropsWithChildren<{
   keypad: ReactNode;
 }>;
 
+/** In a narrower window the panel spans both panes, which leaves the receipt more width. */
+const MIN_WIDE_WINDOW_WIDTH = 1000;
+
 /** The receipt on the left. On the right, `children` above a panel with a permanent keypad. */
 export function TabletLayout({ receiptPane, keys, controls, keypad, children }: TabletLayoutProps) {
   const { border: borderColor, surface: backgroundColor } = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
+  const panel = (
+    <View style={[styles.panel, { backgroundColor, borderColor, paddingBottom }]}>
+      <View style={styles.controls}>
+        <View style={styles.keys}>{keys}</View>
+        {controls}
+      </View>
+      <View style={layout.fill}>{keypad}</View>
+    </View>
+  );
   return (
-    <View style={styles.panes}>
-      <View style={[styles.receiptPane, { borderColor, paddingBottom }]}>{receiptPane}</View>
-      <View style={styles.paymentPane}>
-        <View style={layout.fill}>{children}</View>
-        <View style={[styles.panel, { backgroundColor, borderColor, paddingBottom }]}>
-          <View style={styles.controls}>
-            <View style={styles.keys}>{keys}</View>
-            {controls}
-          </View>
-          <View style={layout.fill}>{keypad}</View>
+    <>
+      <View style={styles.panes}>
+        <View style={[styles.receiptPane, { borderColor }, isWide && { paddingBottom }]}>
+          {receiptPane}
+        </View>
+        <View style={styles.paymentPane}>
+          <View style={layout.fill}>{children}</View>
+          {isWide && panel}
         </View>
       </View>
-    </View>
+      {!isWide && panel}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  receiptPane: { width: '31%', borderRightWidth: 1 },
+  receiptPane: { width: 360, borderRightWidth: 1 },
   paymentPane: { flex: 1, paddingTop: spacing.md },
   panel: { flexDirection: 'row', gap: spacing.xl, padding: spacing.lg, borderTopWidth: 1 },
   controls: { flex: 1.8, gap: spacing.sm },

@@ -77,7 +77,7 @@ export function PartRow({ part, isShared, editor, onChangeMethod }: PartRowProps
         <Touchable
           aria-label={t('payment.part.changeMethod')}
           style={styles.iconCell}
-          onPress={() => editor.closeField({}) && onChangeMethod()}
+          onPress={() => editor.closeField() && onChangeMethod()}
         >
           {icon}
         </Touchable>
@@ -104,7 +104,7 @@ export function PartRow({ part, isShared, editor, onChangeMethod }: PartRowProps
           color="textSecondary"
           style={styles.remove}
           onPress={() =>
-            editor.closeField({}) && editor.requestAction({ type: 'remove_part', partId })
+            editor.closeField() && editor.requestAction({ type: 'remove_part', partId })
           }
         />
       </Row>

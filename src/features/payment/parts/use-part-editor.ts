@@ -69,7 +69,7 @@ export function usePartEditor({ draft, terms }: OpenPayment) {
   }
 
   /**
-   * Stores valid text and discards other text, then applies nextSelection. Returns false if the
+   * Stores valid text and discards other text, then applies nextSelection, if any. Returns false if the
    * text needs a confirmation, in which case the caller must not continue.
    */
   function closeField(nextSelection?: Selection): boolean {
@@ -77,7 +77,7 @@ export function usePartEditor({ draft, terms }: OpenPayment) {
     const action = isAbandoned ? removal : typedAction;
     const isClosed = !action || requestAction(action);
     resetText();
-    setSelection(isClosed && nextSelection ? nextSelection : { partId: selection.partId });
+    setSelection((isClosed && nextSelection) || {});
     return isClosed;
   }
 
