@@ -5,9 +5,9 @@ export type Formatters = ReturnType<typeof createFormatters>;
  * cashIncrementCents its smallest coin.
  */
 export function createFormatters(formatTag: string, currency: string, cashIncrementCents = 1) {
-  function createMoneyFormatter(fractionDigitCount: number) {
+  function createMoneyFormatter(style: 'currency' | 'decimal', fractionDigitCount: number) {
     const numberFormat = new Intl.NumberFormat(formatTag, {
-      style: 'currency',
+      style,
       currency,
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
@@ -16,10 +16,14 @@ export function createFormatters(formatTag: string, currency: string, cashIncrem
     return (cents: number) => numberFormat.format(cents / 100 || 0).replace('-', '−');
   }
 
-  const formatDecimalMoney = createMoneyFormatter(2);
-  const formatWholeMoney = createMoneyFormatter(0);
-  const formatShortMoney = (cents: number) =>
-    cents % 100 === 0 ? formatWholeMoney(cents) : formatDecimalMoney(cents);
+  function createShortFormatter(style: 'currency' | 'decimal') {
+    const formatWhole = createMoneyFormatter(style, 0);
+    const formatFractional = createMoneyFormatter(style, 2);
+    return (cents: number) => (cents % 100 === 0 ? formatWhole(cents) : formatFractional(cents));
+  }
+
+  const formatDecimalMoney = createMoneyFormatter('currency', 2);
+  const formatShortMoney = createShortFormatter('currency');
   const timeFormat = new Intl.DateTimeFormat(formatTag, { hour: 'numeric', minute: '2-digit' });
 
   return {
@@ -29,6 +33,8 @@ export function createFormatters(formatTag: string, currency: string, cashIncrem
     formatDecimalMoney,
     /** Omits the cents of a whole amount: €20, but €20.50. */
     formatShortMoney,
+    /** Also omits the currency, for a narrow key: 1,150,000. */
+    formatShortNumber: createShortFormatter('decimal'),
     formatTime: (timeMs: number) => timeFormat.format(timeMs),
     decimalSeparator: formatDecimalMoney(150).includes('1,50') ? ',' : '.',
   };

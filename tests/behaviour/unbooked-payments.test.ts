@@ -159,6 +159,17 @@ test('withdraws the sum of a part that was removed before a restart', async () =
   expect(listUnbookedCents()).toEqual([]);
 });
 
+test('reports again after the register has restored an earlier backup', async () => {
+  const { phone, clock, operator, receiptId, listUnbookedCents } = await createPayFixture();
+  const backup = operator.createBackup();
+  phone.actions.addPaymentPart(receiptId, 'debit');
+  await clock.advanceTime(100);
+  operator.restoreBackup(backup);
+  await clock.advanceTime(3000);
+
+  expect(listUnbookedCents()).toEqual([2340]);
+});
+
 test('ignores a report that a later one has overtaken', async () => {
   const { phone, clock, receiptId, editLastPart, listUnbookedCents } = await createPayFixture();
   phone.requestPlans.reportUnbookedPayment = { requestDelayMs: 500 };

@@ -45,6 +45,12 @@ test('disables Finish while another device holds the lock', async () => {
   expect(getFinishButton()).toBeDisabled();
 });
 
+test('shows no amount to charge while another device holds the lock', async () => {
+  await renderLockedPay();
+
+  expect(screen.queryByText('Card terminal')).not.toBeOnTheScreen();
+});
+
 test('takes the lock once the other device releases it', async () => {
   const app = await renderLockedPay();
 

@@ -117,7 +117,7 @@ function takeMoney(waiter, receiptId) {
   );
   if (!part || !payment || !hasLock || !isSaved || !app.isActive()) return;
   simulation.incrementCount('operations', 'handover');
-  simulation.guestOracle.recordHandover(payment.receipt, part);
+  simulation.guestOracle.recordHandover(state.epoch, payment.receipt, part);
 }
 
 async function addPart(waiter, receiptId) {

@@ -10,13 +10,18 @@ export function createGuestOracle(reportViolation) {
   const excusedReceiptIds = new Set();
 
   return {
-    /** The money for `receipt` includes what was handed over for the receipts merged into it. */
-    recordHandover(receipt, { id, amountCents }) {
-      handoversByPartId.set(id, { receiptId: receipt.id, amountCents });
+    /**
+     * The money for `receipt` includes that for the receipts merged into it. Each epoch counts alone,
+     * because a restored backup reopens paid receipts.
+     */
+    recordHandover(epoch, receipt, { id, amountCents }) {
+      handoversByPartId.set(id, { epoch, receiptId: receipt.id, amountCents });
       const receiptIds = [receipt.id, ...receipt.mergedReceiptIds];
       if (receiptIds.some((receiptId) => excusedReceiptIds.has(receiptId))) return;
       const handedCents = sumBy([...handoversByPartId.values()], (handover) =>
-        receiptIds.includes(handover.receiptId) ? handover.amountCents : 0,
+        handover.epoch === epoch && receiptIds.includes(handover.receiptId)
+          ? handover.amountCents
+          : 0,
       );
       if (handedCents <= receipt.totalCents) return;
       reportViolation(

@@ -35,6 +35,7 @@ test.each([
     [setGuestCount(2), CASH, setTendered(5000), DEBIT],
     { terminal: 1170 },
   ],
+  ['the rest while a part has no amount', [DEBIT, setAmount(0)], { unpaid: 2340 }],
   ['the missing cash', [CASH, setTendered(1000)], { short: 1340 }],
   ['the rest after a voucher', [applyVoucher(1000)], { unpaid: 1340 }],
   ['a collected card, not as a terminal amount', [DEBIT, collectPart()], { collected: 2340 }],

@@ -7,6 +7,7 @@ import {
 } from './payment';
 import {
   findUncollectedPart,
+  isPartEmpty,
   type DraftPart,
   type PaymentDraft,
   type PaymentTerms,
@@ -51,7 +52,7 @@ export function listFigures(draft: PaymentDraft, terms: PaymentTerms): Figure[] 
   const preferChange = (figure: Figure) => [change.cents > 0 ? change : figure];
 
   const part = findUncollectedPart(draft);
-  if (part) {
+  if (part && !isPartEmpty(part)) {
     const cents = calculateChargeCents(part);
     return part.method === 'cash'
       ? preferChange({ type: 'cash', cents })

@@ -23,10 +23,11 @@ export function waitForState(store: StateStore, isExpected: (state: AppState) =>
   });
 }
 
-/** Calls `onReconnect` each time that writes become possible, which includes the first sync. */
+/** Calls `onReconnect` when writes become possible, as at the first sync, and in a new epoch. */
 export function subscribeToReconnect(store: StateStore, onReconnect: () => void): void {
   store.subscribe((state, previousState) => {
-    if (selectCanWrite(state) && !selectCanWrite(previousState)) onReconnect();
+    const isContinuous = selectCanWrite(previousState) && state.epoch === previousState.epoch;
+    if (selectCanWrite(state) && !isContinuous) onReconnect();
   });
 }
 

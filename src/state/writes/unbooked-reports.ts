@@ -38,7 +38,7 @@ export function createUnbookedReports(context: StoreContext, getSession: GetSess
     });
   }
 
-  // A restart loses the reports that were not answered yet.
+  // A restart loses the reports that were not answered yet, and a restored backup those that were.
   subscribeToReconnect(store, () => {
     const { localChanges, receipts } = store.getState();
     for (const draft of Object.values(localChanges.paymentDrafts)) {

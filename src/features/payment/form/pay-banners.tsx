@@ -1,9 +1,7 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BannerSlot } from '@/components/notices/banner-slot';
-import { LockBanner } from '@/components/notices/lock-banner';
-import { ScreenBanner } from '@/components/notices/screen-banner';
+import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { useFormatters } from '@/components/providers/app-context';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 
@@ -14,12 +12,8 @@ export function PayBanners({ payment: { receipt, draft } }: { payment: OpenPayme
   const isChanged = draft.parts.length > 0 && receipt.version !== draft.baseVersion;
   return (
     <BannerSlot scope={{ receiptId: receipt.id }}>
-      <LockBanner receiptId={receipt.id} />
       {isChanged && receipt.version !== dismissedVersion && (
-        <ScreenBanner
-          tone="warning"
-          icon={RefreshCw}
-          title={t('common.conflictTitle')}
+        <ConflictBanner
           message={t('payment.changedTotal', { amount: formatMoney(receipt.totalCents) })}
           onDismiss={() => setDismissedVersion(receipt.version)}
         />

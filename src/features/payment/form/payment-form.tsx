@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LockBanner } from '@/components/notices/lock-banner';
 import { TableHeader } from '@/components/tables/table-header';
 import { useFormatters } from '@/components/providers/app-context';
 import { AmountKeypad } from '@/features/payment/keypad/amount-keypad';
@@ -41,15 +42,20 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   const editor = usePartEditor(payment);
   const { part, field, question } = editor;
   const preview = { ...payment, draft: editor.previewDraft };
-  const hasPendingWrite = payState.status === 'editing' && payState.blocker === 'pending';
+  const blocker = payState.status === 'editing' ? payState.blocker : null;
 
   const overview = (
     <>
-      <FigureCards payment={preview} />
+      {/* Under another device's lock, no figure may invite the waiter to charge. */}
+      {blocker === 'locked' ? (
+        <LockBanner receiptId={receipt.id} />
+      ) : (
+        <FigureCards payment={preview} />
+      )}
       {preview.draft.guestCount > 1 && !isShortWindow && <ShareProgress payment={preview} />}
       <PartList editor={editor}>
         {!field && payState.status === 'editing' && (
-          <PaymentHint payment={payment} hasPendingWrite={hasPendingWrite} />
+          <PaymentHint payment={payment} hasPendingWrite={blocker === 'pending'} />
         )}
         {!field && !isTablet && <PaymentOptions payment={payment} />}
       </PartList>

@@ -9,7 +9,7 @@ import { Touchable } from '@/ui/touchable';
 export const KEY_GAP = 6;
 
 /** A longer label takes a smaller text style, so that four keys fit at 360 dp. */
-const MAX_LARGE_LABEL_LENGTH = 9;
+const MAX_LARGE_LABEL_LENGTH = 8;
 
 export function KeyRow({ children }: PropsWithChildren) {
   return <View style={styles.row}>{children}</View>;

@@ -14,6 +14,9 @@ import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import type { PartEditor } from './use-part-editor';
 
+/** Longer amounts omit the currency, so that four keys fit at 360 dp. */
+const MAX_MONEY_LENGTH = 8;
+
 type KeyGroupProps = {
   part: DraftPart;
   field: 'charge' | 'tendered';
@@ -28,7 +31,9 @@ type KeyGroupProps = {
 /** The lowest value of `field`, round amounts with the tip or change that they give, and Other. */
 function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGroupProps) {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
+  const { formatShortMoney, formatShortNumber } = useFormatters();
+  const isLong = formatShortMoney(baseCents).length > MAX_MONEY_LENGTH;
+  const formatAmount = isLong ? formatShortNumber : formatShortMoney;
   const isTip = field === 'charge';
   const title = t(isTip ? 'payment.keys.tipHeading' : 'payment.fields.tendered');
   const currentCents = getFieldCents(part, field);
@@ -44,7 +49,7 @@ function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGr
       </Row>
       <KeyRow>
         <SuggestionKey
-          label={isTip ? formatShortMoney(baseCents) : t('payment.keys.exact')}
+          label={isTip ? formatAmount(baseCents) : t('payment.keys.exact')}
           detail={t(isTip ? 'payment.keys.noTip' : 'payment.keys.noChange')}
           isSelected={currentCents === baseCents}
           onPress={() => setCents(null)}
@@ -52,9 +57,9 @@ function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGr
         {suggestions.map((cents) => (
           <SuggestionKey
             key={cents}
-            label={formatShortMoney(cents)}
+            label={formatAmount(cents)}
             detail={t(isTip ? 'payment.keys.tip' : 'payment.keys.change', {
-              amount: formatShortMoney(cents - baseCents),
+              amount: formatAmount(cents - baseCents),
             })}
             isSelected={currentCents === cents}
             onPress={() => setCents(cents)}
