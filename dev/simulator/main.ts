@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 import { DEFAULT_PORT } from '@/domain/pairing/address';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createSampleRegister } from '@dev/fakes/sample-register';
 import { LOOPBACK_HOST, WILDCARD_HOST } from './advertised-host';
 import { startSimulator } from './simulator';
 
@@ -8,6 +10,7 @@ async function runSimulator(): Promise<void> {
     options: {
       host: { type: 'string', default: LOOPBACK_HOST },
       port: { type: 'string', default: String(DEFAULT_PORT) },
+      language: { type: 'string', default: 'en' },
       'release-directory': { type: 'string', default: 'dist/releases' },
     },
   });
@@ -16,9 +19,14 @@ async function runSimulator(): Promise<void> {
   if (host !== LOOPBACK_HOST && host !== WILDCARD_HOST) {
     throw new Error(`--host must be ${LOOPBACK_HOST} or ${WILDCARD_HOST}, received ${host}`);
   }
+  const { language } = values;
+  if (language !== 'en' && language !== 'de') {
+    throw new Error(`--language must be en or de, received ${language}`);
+  }
   const { port } = await startSimulator({
     host,
     port: Number(values.port),
+    register: createSampleRegister({ catalog: createSampleCatalog(language) }),
     releaseDirectory: values['release-directory'],
   });
   console.log(`Register simulator listening on ${host}:${port}`);

@@ -1,6 +1,6 @@
-import { pick } from 'es-toolkit/object/pick';
 import { z } from 'zod';
 import type { Draft } from './order/draft';
+import { formatFullName, type Line } from './order/line';
 import { storedPartSchema } from './payment/stored-part';
 import { pendingOpSchema } from './pending-op';
 import { idSchema } from './primitives';
@@ -24,8 +24,8 @@ const lineSummarySchema = z.object({
 
 export type LineSummary = z.infer<typeof lineSummarySchema>;
 
-export function summarizeLine(line: LineSummary): LineSummary {
-  return pick(line, lineSummarySchema.keyof().options);
+export function summarizeLine(line: LineSummary & Pick<Line, 'options'>): LineSummary {
+  return { name: formatFullName(line), qty: line.qty, note: line.note };
 }
 
 /** A notice about money or an order. It is stored until it is dismissed or its cause is gone. */

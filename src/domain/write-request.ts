@@ -9,6 +9,7 @@ function createLinesPayload({ additions, ...fields }: Draft): LinesPayload {
       ...lineFields,
       optionIds: options?.map(({ id }) => id),
       unitCents: hasOpenPrice ? unitCents : undefined,
+      expectedUnitCents: unitCents,
     })),
   };
 }

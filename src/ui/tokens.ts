@@ -103,6 +103,7 @@ export const tones = {
   info: { background: 'infoContainer', foreground: 'info' },
   warning: { background: 'warningContainer', foreground: 'onWarningContainer' },
   error: { background: 'errorContainer', foreground: 'error' },
+  alert: { background: 'error', foreground: 'surface' },
   neutral: { background: 'surfaceMuted', foreground: 'text' },
   muted: { background: 'surfaceMuted', foreground: 'textSecondary' },
   surface: { background: 'surface', foreground: 'text' },

@@ -1,3 +1,4 @@
+import { createLine } from '@/domain/order/line';
 import { selectProduct } from '@/state/selectors/catalog-selectors';
 import { selectOrder, selectTableSummary } from '@/state/selectors/order-selectors';
 import { createMemoryStorage } from '@dev/fakes/memory-storage';
@@ -109,7 +110,9 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
 
     addUnits(receiptId, ...productIds) {
       for (const productId of productIds) {
-        phone.actions.addProductUnit(receiptId, selectProduct(phone.getState(), productId));
+        phone.actions.addLines(receiptId, [
+          createLine('new', selectProduct(phone.getState(), productId)),
+        ]);
       }
     },
 

@@ -1,6 +1,7 @@
 import { Session } from 'node:inspector/promises';
 import path from 'node:path';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager, renderAddItems } from '@tests/support/order-driver';
 import { enterAmount, renderPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
@@ -53,7 +54,15 @@ test('renders one tile for a product tap', async () => {
 
   const renderCounts = await countRenders(addLager);
 
-  expect(renderCounts.ProductTile).toBe(1);
+  expect(renderCounts.SingleTile).toBe(1);
+});
+
+test('renders one variant for a tap on a size', async () => {
+  await renderAddItems({ catalog: createSampleCatalog('en'), services: { clock } });
+
+  const { VariantButton, VariantTile, SingleTile, CategoryTab } = await countRenders(addLager);
+
+  expect({ VariantButton, VariantTile, SingleTile, CategoryTab }).toEqual({ VariantButton: 1 });
 });
 
 test('renders one row for a split move', async () => {

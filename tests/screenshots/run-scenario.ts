@@ -63,9 +63,10 @@ function createPageDriver(page, register, locale) {
  */
 export async function runScenario(browser, scenario, contextOptions, inspectPage) {
   const { isPaired = true, editCatalog = (catalog) => catalog, storage } = scenario;
+  const { createCatalog = createBasicCatalog } = scenario;
   let clockOffsetMs = 0;
   const clock = { ...systemClock, getTimeMs: () => Date.now() + clockOffsetMs };
-  const catalog = editCatalog(createBasicCatalog(contextOptions.locale.slice(0, 2)));
+  const catalog = editCatalog(createCatalog(contextOptions.locale.slice(0, 2)));
   const register = createBasicRegister({ clock, catalog });
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0, register });
   const otherDevice = await connectStore(register);

@@ -1,6 +1,7 @@
 import { APP_SCENARIOS } from './scenarios/app';
 import { CONFLICT_SCENARIOS } from './scenarios/conflicts';
 import { CONNECT_SCENARIOS } from './scenarios/connect';
+import { MENU_SCENARIOS } from './scenarios/menu';
 import { ORDER_SCENARIOS } from './scenarios/order';
 import { PAYMENT_SCENARIOS } from './scenarios/payment';
 import { REGISTER_FAULT_SCENARIOS } from './scenarios/register-faults';
@@ -12,14 +13,15 @@ import { TASK_SCENARIOS } from './scenarios/tasks';
 
 /**
  * A scenario has `screen`, `state` and `enterState(driver)`. Optional: `isMain` (captured in every
- * variant and checked with axe), `isPaired`, `storage`, `editCatalog(catalog)`,
- * `prepareRegister(driver)` and `logsErrors`.
+ * variant and checked with axe), `isPaired`, `storage`, `createCatalog(language)`,
+ * `editCatalog(catalog)`, `prepareRegister(driver)` and `logsErrors`.
  */
 export const SCENARIOS = [
   ...CONNECT_SCENARIOS,
   ...ROOMS_SCENARIOS,
   ...TABLE_SCENARIOS,
   ...ORDER_SCENARIOS,
+  ...MENU_SCENARIOS,
   ...SPLIT_SCENARIOS,
   ...CONFLICT_SCENARIOS,
   ...PAYMENT_SCENARIOS,

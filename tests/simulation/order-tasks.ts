@@ -16,11 +16,18 @@ function drawProduct({ app, random }) {
   return selectProduct(app.getState(), random.drawItem(PRODUCT_IDS));
 }
 
+function drawLine({ random }, product) {
+  const options = product.optionGroups.flatMap((group) => group.options);
+  const optionIds = options.filter(() => random.drawBoolean(0.4)).map(({ id }) => id);
+  return createLine('new', product, optionIds);
+}
+
 function addUnit(waiter, { receiptId }) {
   const product = drawProduct(waiter);
   if (!product) return;
-  waiter.unitOracle.recordEntry([{ name: product.name, note: '', qty: 1 }]);
-  waiter.callAction('addProductUnit', receiptId, product);
+  const line = drawLine(waiter, product);
+  waiter.unitOracle.recordEntry([line]);
+  waiter.callAction('addLines', receiptId, [line]);
 }
 
 function removeUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
@@ -39,7 +46,7 @@ function addLineWithNote(waiter, { receiptId }) {
   const product = drawProduct(waiter);
   if (!product) return;
   const line = {
-    ...createLine('new', product),
+    ...drawLine(waiter, product),
     qty: random.drawInteger(1, 4),
     note: random.drawItem(NOTES),
   };

@@ -1,11 +1,32 @@
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
+import { updateOption } from '@tests/support/sample-menus';
 import { expandWeights } from './random';
 
 /** Few products, so that the orders of different phones and the sold-out product overlap. */
 export const PRODUCT_IDS = ['lager', 'cola', 'burger', 'schnitzel', 'tap-water', 'deposit-return'];
 
+/** The basic menu, with optional extras on two of PRODUCT_IDS. */
+export function createSimulationCatalog() {
+  const catalog = createBasicCatalog();
+  return {
+    ...catalog,
+    capabilities: [...catalog.capabilities, 'options'],
+    optionGroups: createSampleCatalog('en').optionGroups.filter(({ id }) => id === 'extras'),
+    products: catalog.products.map((product) =>
+      ['burger', 'schnitzel'].includes(product.id)
+        ? { ...product, optionGroupIds: ['extras'] }
+        : product,
+    ),
+  };
+}
+
 function drawItems({ random, register }) {
   const { products } = register.operator.getCatalog();
-  const available = products.filter(({ id, active }) => active && PRODUCT_IDS.includes(id));
+  const available = products.filter(
+    ({ id, active }) =>
+      active && PRODUCT_IDS.includes(id) && !(id in register.operator.getStockCounts()),
+  );
   const productId = random.drawItem(available)?.id ?? 'pretzel';
   return [{ productId, qty: random.drawInteger(1, 3) }];
 }
@@ -36,6 +57,15 @@ function changePrice({ random, register }) {
   register.operator.updateProduct('lager', { priceCents: random.drawInteger(400, 600) });
 }
 
+function changeOption({ random, register }) {
+  const changes = { active: random.drawBoolean(0.8), surchargeCents: random.drawInteger(100, 300) };
+  updateOption(register.operator, 'fried-egg', changes);
+}
+
+function changeStock({ random, register }) {
+  register.operator.setStockCount('schnitzel', random.drawItem([null, null, 3, 20]));
+}
+
 /** Every phone redeems the latest voucher, so they compete for its balance. */
 export function issueVoucher(simulation) {
   const { random, register, registerOracle } = simulation;
@@ -51,6 +81,8 @@ const ACTIONS = expandWeights([
   [1, reduceLine],
   [4, closeReceipt],
   [1, changePrice],
+  [1, changeOption],
+  [1, changeStock],
   [3, issueVoucher],
 ]);
 

@@ -6,7 +6,7 @@ import { injectFault, MAX_FAULT_DURATION_MS } from './faults';
 import { createGuestOracle } from './guest-oracle';
 import { createPhone } from './phone';
 import { createRandom } from './random';
-import { issueVoucher, performRegisterAction } from './register-actions';
+import { createSimulationCatalog, issueVoucher, performRegisterAction } from './register-actions';
 import { createRegisterOracle } from './register-oracle';
 
 const PHONE_COUNT = 8;
@@ -28,7 +28,7 @@ function createSimulation(seed) {
   const random = createRandom(seed);
   const networkFaultRate = random.drawItem(NETWORK_FAULT_RATES);
   const createId = createIdSequence();
-  const register = createBasicRegister({ clock, createId });
+  const register = createBasicRegister({ clock, createId, catalog: createSimulationCatalog() });
   const counts = { operations: {}, bookedWrites: {}, faults: {}, notices: {} };
   const violations = [];
 

@@ -33,8 +33,8 @@ function listObsoleteReductions({ localChanges, receipts }) {
 }
 
 function addCounts(countsByItem, lines, factor) {
-  for (const { name, note, qty } of lines) {
-    const item = qty < 0 ? `reduction of ${name}` : `${name} (${note})`;
+  for (const { name, note, qty, options = [], optionIds = options.map(({ id }) => id) } of lines) {
+    const item = qty < 0 ? `reduction of ${name}` : `${name} (${[note, ...optionIds]})`;
     const count = (countsByItem.get(item) ?? 0) + Math.abs(qty) * factor;
     if (count === 0) countsByItem.delete(item);
     else countsByItem.set(item, count);
@@ -62,7 +62,7 @@ export function createUnitOracle(reportViolation) {
 
   function recordRefusalNotice(key, { name, qty }) {
     const line = refusedLinesByKey.get(key);
-    if (line?.name !== name || line.qty !== qty) {
+    if (!line || !name.startsWith(line.name) || line.qty !== qty) {
       reportViolation(1, `a notice reports ${qty} x ${name}, which the register did not refuse`);
     } else if (!reportedLineIdsByKey.has(key)) {
       reportedLineIdsByKey.set(key, line.id);
@@ -93,6 +93,14 @@ export function createUnitOracle(reportViolation) {
       bookedKeys.add(write.id);
       if (write.kind !== 'lines') return;
       addCounts(expectedCounts, diffLines(before, after), -1);
+      for (const { id, name, expectedUnitCents } of write.payload.additions) {
+        const { unitCents } = after.lines.find((line) => line.id === id);
+        if (unitCents === expectedUnitCents) continue;
+        reportViolation(
+          1,
+          `${name} is booked at ${unitCents} cents, expected ${expectedUnitCents}`,
+        );
+      }
       for (const { lineId, keptQty, name } of write.payload.reductions) {
         const qty = after.lines.find(({ id }) => id === lineId)?.qty ?? 0;
         if (qty < keptQty) reportViolation(1, `${name} is reduced to ${qty}, expected ${keptQty}`);

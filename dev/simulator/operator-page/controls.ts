@@ -4,7 +4,11 @@ import QRCode from 'qrcode';
 export type Html = ReturnType<typeof html>;
 
 /** An operator API call. `path` is relative to /operator. */
-type OperatorCall = { method: 'POST' | 'PATCH' | 'DELETE'; path: string; body?: object | null };
+type OperatorCall = {
+  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  body?: object | null;
+};
 
 /** The page's script sends the call on a click. */
 export function renderButton(label: string, { method, path, body = {} }: OperatorCall): Html {

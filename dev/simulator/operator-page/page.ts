@@ -30,6 +30,19 @@ function renderItemForm({ tables, products }: Catalog): Html {
   </form>`;
 }
 
+function renderStockForm({ products }: Catalog): Html {
+  return html`<form action="/operator/stock" data-method="PUT" data-path-field="productId">
+    <label class="wide"
+      >Product
+      <select name="productId">
+        ${renderOptions(products)}
+      </select></label
+    >
+    <label>Count <input name="count" type="number" value="3" min="0" required data-number /></label>
+    <button>Set stock</button>
+  </form>`;
+}
+
 function renderVoucherForm({ products }: Catalog): Html {
   const taxRates = uniq(products.map((product) => product.taxRatePct)).sort((a, b) => a - b);
   const taxRateOptions = taxRates.map((rate) => ({ id: String(rate), name: `${rate} %` }));
@@ -79,7 +92,10 @@ export function renderPage(catalog: Catalog): Html {
       renderSection('Devices', 'devices'),
       renderSection('UI version', 'releases', RELEASE_FORM),
     ],
-    [renderSection('Open receipts', 'receipts', renderItemForm(catalog))],
+    [
+      renderSection('Open receipts', 'receipts', renderItemForm(catalog)),
+      renderSection('Stock', 'stock', renderStockForm(catalog)),
+    ],
     [renderSection('Printer', 'printer')],
     [
       renderSection('Faults', 'faults', RESET_FORM),

@@ -2,6 +2,7 @@ import { html } from 'hono/html';
 import { formatAddress } from '@/domain/pairing/address';
 import { formatPairingCode } from '@/domain/pairing/pairing-code';
 import type { Catalog } from '@/domain/catalog/catalog';
+import { formatFullName } from '@/domain/order/line';
 import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
 import type { Operator } from '@dev/fake-register/operator';
@@ -44,7 +45,7 @@ function renderReceipt(receipt: Receipt, catalog: Catalog): Html {
     ${receipt.state === 'paying' ? html`<p class="notice">Paying on ${receipt.lock?.deviceLabel}</p>` : ''}
     ${receipt.unbookedPayments.map(({ deviceLabel, amountCents }) => html`<p class="notice">${deviceLabel} may have collected ${formatCents(amountCents, catalog)}</p>`)}
     <ul>
-      ${receipt.lines.map(({ qty, name, note }) => html`<li>${qty} × ${name} <span class="muted">${note}</span></li>`)}
+      ${receipt.lines.map((line) => html`<li>${line.qty} × ${formatFullName(line)} <span class="muted">${line.note}</span></li>`)}
     </ul>
     <div class="actions">
       <button form="item-form" formaction="/operator${path}/items">Add selected item</button>
@@ -77,6 +78,13 @@ function renderFaults(switches: Switches): Html {
 
 function renderSoldOutCheckboxes({ products }: Catalog): Html {
   return html`${products.map(({ id, name, active }) => renderCheckbox(name, !active, `/products/${id}`, { active: !active }))}`;
+}
+
+function renderStockCount([productId, count]: [string, number], { products }: Catalog): Html {
+  return html`<div class="row">
+    <span>${count} × ${products.find(({ id }) => id === productId)?.name ?? productId}</span>
+    ${renderButton('No limit', { method: 'PUT', path: `/stock/${productId}`, body: { count: null } })}
+  </div>`;
 }
 
 function renderReleases(offeredRelease: UiRelease | null, builtReleases: UiRelease[]): Html {
@@ -115,6 +123,11 @@ export function renderPanels(
     ),
     faults: renderFaults(operator.getSwitches()),
     products: renderSoldOutCheckboxes(catalog),
+    stock: renderList(
+      Object.entries(operator.getStockCounts()),
+      'No product is counted.',
+      (entry) => renderStockCount(entry, catalog),
+    ),
     releases: renderReleases(operator.getUiRelease(), builtReleases),
   };
 }

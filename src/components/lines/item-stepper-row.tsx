@@ -10,7 +10,7 @@ import { useLineText } from './use-line-text';
 
 type ItemStepperRowProps = PropsWithChildren<{
   line: Line;
-  /** Follows the note below the name. */
+  /** Follows the note and the options below the name. */
   detail: string;
   qty: number;
   maxQty: number;
@@ -30,7 +30,10 @@ export function ItemStepperRow({
   children,
 }: ItemStepperRowProps) {
   const { t } = useTranslation();
-  const name = useLineText().formatTitle(line);
+  const { formatTitle, formatOptions } = useLineText();
+  const name = formatTitle(line);
+  const options = formatOptions(line);
+  const fullName = [name, options].filter(Boolean).join(', ');
   const lineCount = isCompact ? 1 : undefined;
   return (
     <Row style={styles.row}>
@@ -42,7 +45,7 @@ export function ItemStepperRow({
           {line.note !== '' && (
             <Text variant="captionStrong" color="note">{`${line.note} · `}</Text>
           )}
-          {detail}
+          {[options, detail].filter(Boolean).join(' · ')}
         </Text>
       </View>
       {children}
@@ -52,8 +55,8 @@ export function ItemStepperRow({
         max={maxQty}
         tone={qty > 0 ? 'info' : 'neutral'}
         labels={{
-          decrease: t('order.menu.removeOne', { name }),
-          increase: t('order.line.oneMore', { name }),
+          decrease: t('order.menu.removeOne', { name: fullName }),
+          increase: t('order.line.oneMore', { name: fullName }),
         }}
         onChange={onChange}
       />

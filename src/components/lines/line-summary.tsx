@@ -23,6 +23,16 @@ export function LineNote({ note }: { note: string }) {
   );
 }
 
+export function LineOptions({ line }: { line: ChangeLine }) {
+  const text = useLineText().formatOptions(line);
+  if (text === '') return null;
+  return (
+    <Text variant="caption" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
 type LineSummaryProps = PropsWithChildren<{
   line: ChangeLine;
   /** The tone of the quantity. `muted` also greys the text. */
@@ -30,7 +40,7 @@ type LineSummaryProps = PropsWithChildren<{
   style?: StyleProp<ViewStyle>;
 }>;
 
-/** Quantity, name, note and total of one line. `children` appear below the name. */
+/** Quantity, name, options, note and total of one line. `children` appear below the name. */
 export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
@@ -42,6 +52,7 @@ export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
         <Text variant="item" color={color} android_hyphenationFrequency="normal">
           {formatTitle(line)}
         </Text>
+        {line.options && <LineOptions line={line} />}
         <LineNote note={line.note} />
         {children}
       </View>

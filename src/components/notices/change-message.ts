@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { formatFullName } from '@/domain/order/line';
 import { match, P } from 'ts-pattern';
 import { useAppState } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
@@ -8,20 +9,19 @@ import type { BaseReceipt } from '@/domain/order/draft';
 import type { Line } from '@/domain/order/line';
 import type { ReceiptChange } from '@/domain/order/receipt-changes';
 import type { AppState } from '@/state/app-state';
-import { selectTable } from '@/state/selectors/catalog-selectors';
+import { selectTable, selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectClosure, selectRemoteChanges } from '@/state/selectors/conflict-selectors';
-import { selectMenu } from '@/state/selectors/menu-selectors';
 import { selectLocalClosureCause } from '@/state/selectors/write-selectors';
 
 const MAX_NAMED_LINE_COUNT = 3;
 
 function formatLines(t: TFunction, state: AppState, lines: Line[]): string {
-  const { productsById } = selectMenu(state);
+  const { productsById } = selectCatalogIndex(state);
   const namedLines = lines
     .slice(0, MAX_NAMED_LINE_COUNT)
     .map(
-      ({ qty, name, productId }) =>
-        `${qty}×\u00a0${qualifyName(name, productsById.get(productId))}`,
+      (line) =>
+        `${line.qty}×\u00a0${qualifyName(formatFullName(line), productsById.get(line.productId))}`,
     )
     .join(', ');
   const count = lines.length - MAX_NAMED_LINE_COUNT;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import type { LineSummary } from '@/domain/notice';
+import { summarizeLine, type LineSummary } from '@/domain/notice';
 import type { Formatters } from '@/i18n/formatters';
 import type { Tone } from '@/ui/tokens';
 
@@ -30,6 +30,7 @@ export type TextContext = Pick<Formatters, 'formatMoney'> & {
 /** "2× Burger (no onion), −1× Cola" */
 export function formatLines(lines: readonly LineSummary[]): string {
   return lines
+    .map(summarizeLine)
     .map(({ qty, name, note }) => {
       const count = qty < 0 ? `−${-qty}` : qty;
       return `${count}×\u00A0${name}${note && ` (${note})`}`;

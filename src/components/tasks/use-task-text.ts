@@ -37,6 +37,7 @@ function describeUnsent(
     .with('locked', () =>
       t('common.lock.foreignTitle', { label: order.receipt?.lock?.deviceLabel }),
     )
+    .with('repriced', () => t('order.repriced.title'))
     .with('sold_out', () => t('notices.soldOutLines', { lines: formatLines(order.soldOutLines) }))
     .exhaustive();
   return {

@@ -3,7 +3,7 @@ import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
 import { counterSchema, idSchema } from '@/domain/primitives';
 
 /** The 14 allergens of the EU's food information regulation. */
-const ALLERGENS = [
+export const ALLERGENS = [
   'gluten',
   'crustaceans',
   'eggs',

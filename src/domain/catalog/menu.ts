@@ -1,53 +1,81 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import type { Catalog, Product } from './catalog';
+import type { Catalog, Category, Product } from './catalog';
+import { listVariants, type ProductWithOptions } from './options';
 import { createSearch } from './search';
 
-/** A product with what the screens need of the records that it refers to. */
-export type MenuProduct = Product & {
-  categoryName: string;
+/** A product with the records that it refers to. */
+export type MenuProduct = ProductWithOptions & {
+  category: Category;
+  /** The sort index of `category`. */
   categoryIndex: number;
   /** True if a product of another category has the same name. */
   isNameAmbiguous: boolean;
 };
 
-export type MenuCategory = { id: string; name: string; index: number; products: MenuProduct[] };
+export type MenuCategory = Category & { index: number; products: MenuProduct[] };
 
 export type Menu = {
   categories: MenuCategory[];
   /** All products in menu order. */
   products: MenuProduct[];
   productsById: ReadonlyMap<string, MenuProduct>;
+  /** False if the register has no allergen data at all. */
+  hasAllergens: boolean;
 };
 
 function getNameKey({ name }: Product): string {
   return name.trim().toLowerCase();
 }
 
+/** Leaves out a product whose category is missing. */
 export function buildMenu(catalog: Catalog | null): Menu {
   const productsByCategoryId = groupBy(catalog?.products ?? [], ({ categoryId }) => categoryId);
   const productsByName = groupBy(catalog?.products ?? [], getNameKey);
-  const categories = sortBy(catalog?.categories ?? [], ['sort']).map(({ id, name }, index) => ({
-    id,
-    name,
-    index,
-    products: (productsByCategoryId[id] ?? []).map((product) => ({
+  const groups = catalog?.capabilities.includes('options') ? catalog.optionGroups : [];
+  const groupsById = new Map(groups.map((group) => [group.id, group]));
+
+  function resolveProduct(
+    product: Product,
+    category: Category,
+    categoryIndex: number,
+  ): MenuProduct {
+    const namesakes = productsByName[getNameKey(product)] ?? [];
+    return {
       ...product,
-      categoryName: name,
-      categoryIndex: index,
-      isNameAmbiguous:
-        productsByName[getNameKey(product)]?.some(({ categoryId }) => categoryId !== id) ?? false,
-    })),
+      category,
+      categoryIndex,
+      optionGroups: product.optionGroupIds?.flatMap((id) => groupsById.get(id) ?? []) ?? [],
+      isNameAmbiguous: namesakes.some(({ categoryId }) => categoryId !== category.id),
+    };
+  }
+
+  const categories = sortBy(catalog?.categories ?? [], ['sort']).map((category, index) => ({
+    ...category,
+    index,
+    products: (productsByCategoryId[category.id] ?? []).map((product) =>
+      resolveProduct(product, category, index),
+    ),
   }));
   const products = categories.flatMap((category) => category.products);
-  return { categories, products, productsById: new Map(products.map((item) => [item.id, item])) };
+  return {
+    categories,
+    products,
+    productsById: new Map(products.map((product) => [product.id, product])),
+    hasAllergens: products.some(({ allergens }) => allergens !== undefined),
+  };
 }
 
 /** Appends the category to `name` if that alone does not identify `product`. */
 export function qualifyName(name: string, product: MenuProduct | undefined): string {
-  return product?.isNameAmbiguous ? `${name} (${product.categoryName})` : name;
+  return product?.isNameAmbiguous ? `${name} (${product.category.name})` : name;
 }
 
 export function createMenuSearch({ products }: Menu) {
-  return createSearch(products, (product) => [product.name, product.categoryName]);
+  return createSearch(products, (product) => [
+    product.name,
+    product.productNumber ?? '',
+    product.category.name,
+    ...listVariants(product).map(({ name }) => name),
+  ]);
 }

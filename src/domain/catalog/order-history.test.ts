@@ -37,8 +37,13 @@ test('omits the least ordered of 13 products', () => {
   expect(listFrequentIds(productIds, history).join('')).toBe('abdefghijklm');
 });
 
-test('fills the start products up with the first products of the menu', () => {
-  const products = ['lager', 'cola', 'soup', 'tea'].map((id) => ({ id, priceCents: 100 }));
+test('fills the start products up with the first product of each category', () => {
+  const products = [
+    ['lager', 'beer'],
+    ['pils', 'beer'],
+    ['cola', 'soft'],
+    ['tea', 'soft'],
+  ].map(([id, categoryId]) => ({ id, categoryId, priceCents: 100 }));
   expect(listStartProducts(products, createHistory([{ productId: 'tea' }]), 3)).toMatchObject([
     { id: 'lager' },
     { id: 'cola' },

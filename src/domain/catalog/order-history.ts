@@ -1,5 +1,7 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniq } from 'es-toolkit/array/uniq';
+import { zip } from 'es-toolkit/array/zip';
 import { z } from 'zod';
 import type { Product } from './catalog';
 import type { Line } from '@/domain/order/line';
@@ -51,15 +53,20 @@ export function listFrequentProducts<Item extends Product>(
   );
 }
 
-/** For a free table. Fills up with the first products of the menu, and omits negative prices. */
+/**
+ * For a free table. Fills up with the first product of each category, then with the second, and
+ * omits negative prices.
+ */
 export function listStartProducts<Item extends Product>(
   products: readonly Item[],
   history: OrderHistory,
   count: number,
 ): Item[] {
-  return listMostOrdered(
-    products.filter((product) => product.priceCents >= 0),
-    history,
-    count,
+  const candidates = products.filter((product) => product.priceCents >= 0);
+  const columns = Object.values(groupBy(candidates, ({ categoryId }) => categoryId));
+  const interleaved = zip(...columns).flatMap((row) =>
+    row.filter((product) => product !== undefined),
   );
+  const startProducts = new Set(listMostOrdered(interleaved, history, count));
+  return candidates.filter((product) => startProducts.has(product));
 }

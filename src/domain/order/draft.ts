@@ -107,7 +107,7 @@ export function findEqualLine(
 
 /** Returns the unsent line that raises the qty of `sentLine`. */
 export function findRaisingLine(draft: Draft | undefined, sentLine: Line): DraftLine | undefined {
-  return findEqualLine(draft?.additions ?? [], { ...sentLine, sourceLineId: sentLine.id });
+  return findEqualLine(draft?.additions ?? [], createRaisingLine(sentLine, sentLine.id, 1));
 }
 
 export function createRaisingLine(sentLine: Line, id: string, qty: number): DraftLine {
@@ -157,6 +157,16 @@ export function editUnsentLine(
   for (const editedLine of applyLineEdit(line, edit, newLineId).toReversed()) {
     additions = insertLine(additions, editedLine, index);
   }
+  return { ...draft, additions };
+}
+
+export function removeUnits(draft: Draft, units: Pick<Line, 'id' | 'qty'>[]): Draft {
+  const additions = draft.additions
+    .map((line) => ({
+      ...line,
+      qty: line.qty - countUnits(units.filter(({ id }) => id === line.id)),
+    }))
+    .filter((line) => line.qty > 0);
   return { ...draft, additions };
 }
 

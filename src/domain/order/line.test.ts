@@ -1,4 +1,4 @@
-import { copyLine, getCurrentUnitCents, isSameItem } from './line';
+import { copyLine, isSameItem, priceLine } from './line';
 import { createDraftLine, createSentLine } from './order.fixtures';
 
 test('copies a sent line without the fields of the register', () => {
@@ -29,12 +29,12 @@ test.each([
 });
 
 test('prices a line from the catalog', () => {
-  const productsById = new Map([['lager', { priceCents: 600 }]]);
-  expect(getCurrentUnitCents(createDraftLine(), productsById)).toBe(600);
+  const productsById = new Map([['lager', { priceCents: 600, optionGroups: [] }]]);
+  expect(priceLine(createDraftLine(), productsById).unitCents).toBe(600);
 });
 
 test('keeps the price of a line whose product has left the catalog', () => {
-  expect(getCurrentUnitCents(createDraftLine(), new Map())).toBe(450);
+  expect(priceLine(createDraftLine(), new Map()).unitCents).toBe(450);
 });
 
 test('copies a discounted line at its original price', () => {

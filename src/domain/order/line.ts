@@ -1,7 +1,13 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
-import type { Product } from '@/domain/catalog/catalog';
+import {
+  isValidSelection,
+  listChosenOptions,
+  listDefaultOptionIds,
+  type ProductWithOptions,
+} from '@/domain/catalog/options';
 import { idSchema, qtySchema, seatNumberSchema } from '@/domain/primitives';
 import type { ReceiptLine } from './receipt';
 
@@ -32,14 +38,41 @@ export type Line = z.infer<typeof lineSchema>;
 
 export type Item = z.infer<typeof itemSchema> & Partial<Line>;
 
-export type ProductIndex = ReadonlyMap<string, Product>;
+export type ProductIndex = ReadonlyMap<string, ProductWithOptions>;
 
 const ITEM_FIELDS = itemSchema.keyof().options;
+const OPTION_FIELDS = ['id', 'name', 'surchargeCents'] as const;
 const LINE_FIELDS = lineSchema.keyof().options;
 
+/** Returns the available options among `optionIds`, and `baseCents` with their surcharges. */
+export function chooseOptions(
+  product: ProductWithOptions,
+  optionIds: readonly string[],
+  baseCents: number,
+): Pick<Line, 'options' | 'unitCents'> {
+  const options = listChosenOptions(product, optionIds).map((option) =>
+    pick(option, OPTION_FIELDS),
+  );
+  return {
+    options: options.length > 0 ? options : undefined,
+    unitCents: baseCents + sumSurcharges(options),
+  };
+}
+
 /** Returns one unit of `product` without a note. */
-export function createLine(id: string, { id: productId, name, priceCents }: Product): Line {
-  return { id, productId, name, unitCents: priceCents, qty: 1, note: '' };
+export function createLine(
+  id: string,
+  product: ProductWithOptions,
+  optionIds = listDefaultOptionIds(product),
+): Line {
+  const { id: productId, name, priceCents, hasOpenPrice } = product;
+  const choices = chooseOptions(product, optionIds, priceCents);
+  return { id, productId, name, qty: 1, note: '', hasOpenPrice, ...choices };
+}
+
+/** True if the waiter has to enter a price or choose an option before `line` can be added. */
+export function needsEditing(line: Line, product: ProductWithOptions): boolean {
+  return product.hasOpenPrice === true || !isValidSelection(product, listOptionIds(line));
 }
 
 /** Copies each field of lineSchema and no other, so a copy has no kitchen status and no discount. */
@@ -52,7 +85,7 @@ export function copyLine(
   return { ...pick(line, LINE_FIELDS), id, qty, unitCents };
 }
 
-function listOptionIds({ options = [] }: Item): string[] {
+export function listOptionIds({ options = [] }: Item): string[] {
   return options.map(({ id }) => id).sort();
 }
 
@@ -66,7 +99,29 @@ export function isSameItem(first: Item, second: Item): boolean {
   );
 }
 
-/** Returns the price that the register charges for a new unit of `line`. */
-export function getCurrentUnitCents(line: Line, productsById: ProductIndex): number {
-  return productsById.get(line.productId)?.priceCents ?? line.unitCents;
+function sumSurcharges(options: Line['options'] = []): number {
+  return sumBy(options, ({ surchargeCents }) => surchargeCents);
+}
+
+/** Returns the unit price without surcharges. */
+export function calculateBaseCents({ unitCents, options }: Line): number {
+  return unitCents - sumSurcharges(options);
+}
+
+/** Returns `line` at the price that the register charges for a new unit. An open price stays. */
+export function priceLine<Priced extends Line>(line: Priced, productsById: ProductIndex): Priced {
+  const product = productsById.get(line.productId);
+  if (!product) return line;
+  const currentOptions = listChosenOptions(product, listOptionIds(line));
+  const options = line.options?.map((option) =>
+    pick(currentOptions.find(({ id }) => id === option.id) ?? option, OPTION_FIELDS),
+  );
+  const { hasOpenPrice, priceCents } = product;
+  const baseCents = hasOpenPrice ? calculateBaseCents(line) : priceCents;
+  return { ...line, options, hasOpenPrice, unitCents: baseCents + sumSurcharges(options) };
+}
+
+/** "Rump steak · Fries · Rare", for a text that has no second line for the options. */
+export function formatFullName({ name, options = [] }: Pick<Line, 'name' | 'options'>): string {
+  return [name, ...options.map((option) => option.name)].join(' · ');
 }

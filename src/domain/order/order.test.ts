@@ -17,7 +17,11 @@ const REDUCING_DRAFT = createDraft({
 
 function createOrder(sources) {
   const productsById = new Map();
-  productsById.set('lager', { priceCents: sources.priceCents ?? 450 });
+  productsById.set('lager', {
+    priceCents: sources.priceCents ?? 450,
+    active: true,
+    optionGroups: [],
+  });
   return buildOrder(productsById, sources.receipt, sources.draft, sources.operation);
 }
 

@@ -1,5 +1,7 @@
 import { countDraftUnits, findRaisingLine, hasChanges, type Draft } from './draft';
-import { getCurrentUnitCents, type Line, type ProductIndex } from './line';
+import { priceLine, type Line, type ProductIndex } from './line';
+import { listLineProblems, type LineProblem } from './line-problem';
+import type { StockCounts } from '@/domain/snapshot';
 import type { VersionedOp } from '@/domain/pending-op';
 import {
   calculateTotalCents,
@@ -10,7 +12,7 @@ import {
 } from './receipt';
 
 /** An addition, or a reduction with a negative qty and the id of the sent line. */
-export type ChangeLine = Omit<Line, 'productId'> & { productId?: string };
+export type ChangeLine = Omit<Line, 'productId'> & { productId?: string; problem?: LineProblem };
 
 export type SentLine = ReceiptLine & {
   /** The units that the draft removes. */
@@ -43,26 +45,16 @@ export type Order = {
   /** The changes in `operation`. */
   pendingLines: ChangeLine[];
   unsentLines: ChangeLine[];
-  /** The unsent additions whose product the catalog lists as sold out. */
-  soldOutLines: Line[];
+  /** The unsent units that the register would refuse for their product, stock or options. */
+  soldOutLines: ChangeLine[];
   unsentUnitCount: number;
   totalCents: number;
 };
 
-/**
- * Additions take the catalog's current price, as they will on the register. A reduction takes the
- * other fields, such as the note, from its line in `sentLines`.
- */
-export function listChangeLines(
-  draft: Draft,
-  productsById: ProductIndex = new Map(),
-  sentLines: readonly Line[] = [],
-): ChangeLine[] {
+/** A reduction takes the other fields, such as the note, from its line in `sentLines`. */
+export function listChangeLines(draft: Draft, sentLines: readonly Line[] = []): ChangeLine[] {
   return [
-    ...draft.additions.map((line) => ({
-      ...line,
-      unitCents: getCurrentUnitCents(line, productsById),
-    })),
+    ...draft.additions,
     ...draft.reductions.map(({ lineId, name, removedQty, unitCents }) => ({
       note: '',
       ...sentLines.find(({ id }) => id === lineId),
@@ -72,6 +64,30 @@ export function listChangeLines(
       unitCents,
     })),
   ];
+}
+
+/** Additions take the catalog's current price, as they will on the register. */
+function listUnsentLines(
+  draft: Draft,
+  sentLines: readonly Line[],
+  productsById: ProductIndex,
+  stockCounts: StockCounts,
+): ChangeLine[] {
+  const problems = listLineProblems(draft.additions, productsById, stockCounts);
+  const additions = draft.additions.map((line, index) => ({
+    ...priceLine(line, productsById),
+    problem: problems[index],
+  }));
+  return listChangeLines({ ...draft, additions }, sentLines);
+}
+
+function listSoldOutUnits(line: ChangeLine): ChangeLine[] {
+  if (line.problem?.type === 'sold_out') return [{ ...line, qty: line.problem.soldOutQty }];
+  return line.problem?.type === 'options' ? [line] : [];
+}
+
+export function listRepricedLines(lines: ChangeLine[]): ChangeLine[] {
+  return lines.filter(({ problem }) => problem?.type === 'price');
 }
 
 function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): SentLine[] {
@@ -99,6 +115,7 @@ export function buildOrder(
   receipt: Receipt | undefined,
   draft: Draft | undefined,
   operation: VersionedOp | undefined,
+  stockCounts: StockCounts = {},
 ): Order | null {
   const localSource = draft ?? operation;
   const source = receipt ? { receiptId: receipt.id, tableId: receipt.tableId } : localSource;
@@ -106,8 +123,8 @@ export function buildOrder(
 
   const pendingDraft = operation?.kind === 'lines' ? operation.payload : undefined;
   const sentLines = listSentLines(receipt, draft, pendingDraft);
-  const pendingLines = pendingDraft ? listChangeLines(pendingDraft, productsById, sentLines) : [];
-  const unsentLines = draft ? listChangeLines(draft, productsById, sentLines) : [];
+  const pendingLines = pendingDraft ? listChangeLines(pendingDraft, sentLines) : [];
+  const unsentLines = draft ? listUnsentLines(draft, sentLines, productsById, stockCounts) : [];
   // A receipt that is newer than the operation may already include its reductions.
   const countedPendingLines = pendingLines.filter(
     (line) => line.qty > 0 || receipt?.version === operation?.baseVersion,
@@ -122,13 +139,13 @@ export function buildOrder(
     receipt,
     operation,
     hasConflict: draft?.autoSendBlocker === 'conflict',
-    isAutoSendDisabled: draft !== undefined && hasChanges(draft) && draft.autoSendBlocker !== null,
+    isAutoSendDisabled:
+      (draft !== undefined && hasChanges(draft) && draft.autoSendBlocker !== null) ||
+      listRepricedLines(unsentLines).length > 0,
     sentLines,
     pendingLines,
     unsentLines,
-    soldOutLines: (draft?.additions ?? []).filter(
-      ({ productId }) => productsById.get(productId)?.active === false,
-    ),
+    soldOutLines: unsentLines.flatMap(listSoldOutUnits),
     unsentUnitCount: draft ? countDraftUnits(draft) : 0,
     totalCents: calculateTotalCents([...sentLines, ...countedPendingLines, ...unsentLines]),
   };

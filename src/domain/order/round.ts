@@ -1,6 +1,5 @@
 import { MAX_QTY } from '@/domain/primitives';
 import { copyLine, isSameItem, type Line } from './line';
-import type { ReceiptLine } from './receipt';
 
 export type Round = {
   /** One line per distinct item. `qty` is its units in the round, and 0 if it has none. */
@@ -14,7 +13,7 @@ export type Round = {
  * of one Send that satisfy `isPreselectable` and have no negative price.
  */
 export function buildRound(
-  lines: readonly ReceiptLine[],
+  lines: readonly (Line & { orderedAt: string })[],
   isPreselectable: (line: Line) => boolean,
 ): Round {
   const candidates = lines.filter((line) => line.unitCents >= 0 && isPreselectable(line));

@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { BannerSlot } from '@/components/notices/banner-slot';
@@ -7,10 +6,10 @@ import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
-import { formatLines } from '@/components/tasks/task-text';
-import type { Order } from '@/domain/order/order';
+import { listRepricedLines, type Order } from '@/domain/order/order';
 import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
+import { RepricedBanner, SoldOutBanner } from './menu-change-banners';
 
 /** Without `areLinesVisible`, the banners also say what the receipt's lines would. */
 type OrderBannersProps = { order: Order; areLinesVisible: boolean };
@@ -46,28 +45,19 @@ function UnknownOutcomeBanner({ order, areLinesVisible }: OrderBannersProps) {
   return <ScreenBanner tone="warning" icon={Hourglass} title={title} {...details} />;
 }
 
-function SoldOutBanner({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const hasOtherLines = order.unsentLines.length > order.soldOutLines.length;
-  return (
-    <ScreenBanner
-      tone="error"
-      icon={CircleAlert}
-      title={t('notices.soldOutLines', { lines: formatLines(order.soldOutLines) })}
-      message={hasOtherLines ? t('notices.soldOutMessage') : undefined}
-    />
-  );
-}
-
 /** The reasons why an active order cannot simply be sent or paid. */
 export function OrderBanners(props: OrderBannersProps) {
   const { receiptId, hasConflict, operation, soldOutLines } = props.order;
+  const repricedLines = listRepricedLines(props.order.unsentLines);
   return (
     <BannerSlot scope={{ receiptId }}>
       <LockBanner receiptId={receiptId} />
       {hasConflict && <DraftConflictBanner receiptId={receiptId} />}
       {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}
       {soldOutLines.length > 0 && <SoldOutBanner order={props.order} />}
+      {repricedLines.length > 0 && !props.areLinesVisible && (
+        <RepricedBanner lines={repricedLines} />
+      )}
     </BannerSlot>
   );
 }

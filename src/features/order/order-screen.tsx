@@ -10,6 +10,7 @@ import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { Screen } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
 import { LineEditor, type EditTarget } from './line-edit/line-editor';
+import { NO_ALLERGENS } from './menu/allergen-filter';
 import { MenuFooter } from './menu/menu-footer';
 import { MenuPane } from './menu/menu-pane';
 import { ReceiptPane } from './receipt/receipt-pane';
@@ -26,6 +27,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const [lastLine, setLastLine] = useState<Line | null>(null);
+  const [allergenFilter, setAllergenFilter] = useState(NO_ALLERGENS);
   const activePane = useIsTablet() ? 'both' : phonePane;
   const pane = order?.isActive ? activePane : 'receipt';
   const navigation = useOrderNavigation({
@@ -39,7 +41,15 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const header = (
     <TableHeader tableId={tableId} subtitle={pane === 'menu' ? t('order.addItems') : roomName} />
   );
-  const menu = <MenuPane receiptId={receiptId} onAdded={setLastLine} onEdit={setEditTarget} />;
+  const menu = (
+    <MenuPane
+      receiptId={receiptId}
+      allergenFilter={allergenFilter}
+      onAllergenFilterChange={setAllergenFilter}
+      onAdded={setLastLine}
+      onEdit={setEditTarget}
+    />
+  );
   const receipt = (
     <ReceiptPane
       key={receiptId}
@@ -68,6 +78,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
         <LineEditor
           receiptId={receiptId}
           target={editTarget}
+          allergenFilter={allergenFilter}
           onSaved={setLastLine}
           onClose={() => setEditTarget(null)}
         />

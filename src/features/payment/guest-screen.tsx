@@ -10,6 +10,7 @@ import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { fitAmountVariant } from '@/components/payment/amount-variant';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
+import { formatFullName } from '@/domain/order/line';
 import { calculateTotalCents } from '@/domain/order/receipt';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { listCollectedParts } from '@/domain/payment/payment-draft';
@@ -76,7 +77,10 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
             isLast={false}
             style={[styles.line, index === 0 && styles.firstLine]}
           >
-            <BillRow label={`${line.qty}× ${line.name}`} cents={calculateTotalCents([line])} />
+            <BillRow
+              label={`${line.qty}× ${formatFullName(line)}`}
+              cents={calculateTotalCents([line])}
+            />
           </CardSegment>
         )}
         ListFooterComponent={

@@ -10,7 +10,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useFormatters } from '@/components/providers/app-context';
-import { LineNote } from '@/components/lines/line-summary';
+import { LineNote, LineOptions } from '@/components/lines/line-summary';
+import { useLineText } from '@/components/lines/use-line-text';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -33,6 +34,7 @@ type SplitCardProps = {
 function SplitCard({ line, qty, isTarget = false, motionStyle, onMove }: SplitCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { formatTitle } = useLineText();
   const isEmpty = qty === 0;
   const tone = isTarget ? 'success' : 'neutral';
   return (
@@ -47,8 +49,9 @@ function SplitCard({ line, qty, isTarget = false, motionStyle, onMove }: SplitCa
         <Card style={[styles.card, isEmpty && styles.emptyCard]}>
           <View>
             <Text variant="labelStrong" color={isEmpty ? 'textSecondary' : 'text'}>
-              {line.name}
+              {formatTitle(line)}
             </Text>
+            {line.options && <LineOptions line={line} />}
             <LineNote note={line.note} />
           </View>
           <Row style={styles.details}>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLineText } from '@/components/lines/use-line-text';
 import type { Order } from '@/domain/order/order';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -10,6 +11,7 @@ const MAX_ROW_COUNT = 5;
 /** The first lines of an order, which let the waiter tell a table's receipts apart. */
 export function LinePreview({ order, isStale }: { order: Order; isStale: boolean }) {
   const { t } = useTranslation();
+  const { formatTitle, formatOptions } = useLineText();
   const sentLines = order.isActive ? order.sentLines : [];
   const lines = [...sentLines, ...order.pendingLines, ...order.unsentLines].filter(
     ({ qty }) => qty > 0,
@@ -28,7 +30,7 @@ export function LinePreview({ order, isStale }: { order: Order; isStale: boolean
             numberOfLines={1}
             style={layout.fill}
           >
-            {line.name}
+            {[formatTitle(line), formatOptions(line)].filter(Boolean).join(' · ')}
           </Text>
         </Row>
       ))}

@@ -8,16 +8,18 @@ import { ItemStepperRow } from '@/components/lines/item-stepper-row';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
-import { getCurrentUnitCents, type Line } from '@/domain/order/line';
+import { priceLine, type Line } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents, countUnits } from '@/domain/order/receipt';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { selectAvailableQty, selectRound } from '@/state/selectors/menu-selectors';
+import { selectRepeatableQty, selectRound } from '@/state/selectors/menu-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+
+type RepeatRow = { line: Line; maxQty: number; isPreselected: boolean };
 
 /** Orders a receipt's items again. Nothing enters the draft before its button is pressed. */
 export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void }) {
@@ -31,11 +33,11 @@ export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void 
   const [baseOrder] = useState(order);
   const [round] = useState(() => selectRound(getState(), order));
   const [qtysById, setQtysById] = useState<Record<string, number>>({});
-  const [sentLines, setSentLines] = useState<Line[] | null>(null);
+  const [sentRows, setSentRows] = useState<RepeatRow[] | null>(null);
   const canSend = useAppState((state) => selectCanCheckOut(state, receiptId));
   const { productsById } = useAppState(selectCatalogIndex);
   const availableQtys = useAppState(
-    useShallow((state) => round.items.map((item) => selectAvailableQty(state, item.productId))),
+    useShallow((state) => round.items.map((item) => selectRepeatableQty(state, item))),
   );
 
   const isOpenRef = useRef(false);
@@ -44,17 +46,18 @@ export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void 
     return () => void (isOpenRef.current = false);
   }, []);
 
-  const rows = round.items.map((item, index) => {
+  const currentRows = round.items.map((item, index) => {
     const maxQty = availableQtys[index] ?? 0;
     const qty = Math.min(qtysById[item.id] ?? item.qty, maxQty);
-    const unitCents = getCurrentUnitCents(item, productsById);
-    return { line: { ...item, qty, unitCents }, maxQty, isPreselected: item.qty > 0 };
+    return { line: { ...priceLine(item, productsById), qty }, maxQty, isPreselected: item.qty > 0 };
   });
+  // The units in flight lower the stock, which must not change the rows.
+  const rows = sentRows ?? currentRows;
   const [roundRows, otherRows] = partition(rows, (row) => row.isPreselected);
-  const lines = sentLines ?? rows.map((row) => row.line).filter((line) => line.qty > 0);
+  const lines = rows.map((row) => row.line).filter((line) => line.qty > 0);
 
   async function sendLines() {
-    setSentLines(lines);
+    setSentRows(rows);
     actions.addLines(receiptId, lines, baseOrder);
     const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
     if (!isOpenRef.current) return;
@@ -63,7 +66,7 @@ export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void 
     else openReceipt({ receiptId, origin: 'shortcut' });
   }
 
-  function renderRow({ line, maxQty }: (typeof rows)[number]) {
+  function renderRow({ line, maxQty }: RepeatRow) {
     return (
       <ItemStepperRow
         key={line.id}
@@ -96,13 +99,13 @@ export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void 
               ? t('order.send.empty')
               : t(canSend ? 'order.repeat.send' : 'order.repeat.add', { count, amount })
           }
-          isBusy={sentLines !== null}
+          isBusy={sentRows !== null}
           isDisabled={count === 0}
           onPress={sendLines}
         />
       }
     >
-      <View style={[styles.rows, sentLines && styles.locked]}>
+      <View style={[styles.rows, sentRows && styles.locked]}>
         {roundRows.map(renderRow)}
         {roundRows.length > 0 && otherRows.length > 0 && (
           <Text variant="captionStrong" color="textSecondary" style={styles.heading}>

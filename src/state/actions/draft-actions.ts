@@ -1,5 +1,4 @@
 import { partition } from 'es-toolkit/array/partition';
-import type { Product } from '@/domain/catalog/catalog';
 import {
   addLines,
   createNewReceiptDraft,
@@ -10,15 +9,17 @@ import {
   mergeDrafts,
   rebaseDraft,
   removeChange,
+  removeUnits,
   setSentLineQty,
   type Draft,
   type LineEdit,
 } from '@/domain/order/draft';
-import { copyLine, createLine, type Line } from '@/domain/order/line';
+import { copyLine, formatFullName, priceLine, type Line } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { findOperation } from '@/domain/pending-op';
 import { NEW_RECEIPT_VERSION, type ReceiptLine } from '@/domain/order/receipt';
-import { selectAvailableQty } from '@/state/selectors/menu-selectors';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectRepeatableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { detectConflicts } from '@/state/writes/conflict-detection';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
@@ -52,6 +53,15 @@ export function createDraftActions(context: StoreContext) {
     return { ...emptyDraft, wasTableFree: draft?.wasTableFree ?? false };
   }
 
+  /** A copy of a sent line starts at the current price, so only a later change is reported. */
+  function priceNewLines(edited: Draft, previous: Draft): Draft {
+    const { productsById } = selectCatalogIndex(store.getState());
+    const additions = edited.additions.map((line) =>
+      previous.additions.some(({ id }) => id === line.id) ? line : priceLine(line, productsById),
+    );
+    return { ...edited, additions };
+  }
+
   /**
    * Returns false if the edit was not applied. `baseOrder` is an earlier state of the order on
    * which the waiter decided; a change since then is a conflict.
@@ -63,7 +73,7 @@ export function createDraftActions(context: StoreContext) {
   ): boolean {
     const draft = getEditableDraft(receiptId, baseOrder);
     if (!draft) return false;
-    const edited = applyEdit(draft);
+    const edited = priceNewLines(applyEdit(draft), draft);
     if (exceedsMaxQty(edited)) {
       showNotice({ type: 'qty_limit' });
       return false;
@@ -94,9 +104,6 @@ export function createDraftActions(context: StoreContext) {
       return receiptId;
     },
 
-    addProductUnit: (receiptId: string, product: Product) =>
-      editDraft(receiptId, (draft) => addLines(draft, [createLine(createId(), product)])),
-
     /** Adds a copy of each of `lines`, with a new id. */
     addLines: (receiptId: string, lines: Line[], baseOrder?: Order) =>
       editDraft(
@@ -123,9 +130,13 @@ export function createDraftActions(context: StoreContext) {
     removeChange: (receiptId: string, lineId: string) =>
       editDraft(receiptId, (draft) => removeChange(draft, lineId)),
 
+    /** Lowers each unsent line that `units` names by its `qty`. */
+    removeUnits: (receiptId: string, units: Pick<Line, 'id' | 'qty'>[]) =>
+      editDraft(receiptId, (draft) => removeUnits(draft, units)),
+
     reorderOneUnit(receiptId: string, line: ReceiptLine): boolean {
-      if (selectAvailableQty(store.getState(), line.productId) === 0) {
-        showNotice({ type: 'products_unavailable', names: [line.name] });
+      if (selectRepeatableQty(store.getState(), line) === 0) {
+        showNotice({ type: 'products_unavailable', names: [formatFullName(line)] });
         return false;
       }
       return editDraft(receiptId, (draft) =>

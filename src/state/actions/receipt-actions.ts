@@ -1,7 +1,9 @@
 import { summarizeLine } from '@/domain/notice';
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
+import { priceLine } from '@/domain/order/line';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
@@ -39,19 +41,24 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
       showNotice({ type: 'lines_sold_out', receiptId, tableId, lines });
       return 'refused';
     }
+    // The register books only at these prices, which are the displayed ones.
+    const { productsById } = selectCatalogIndex(store.getState());
     const outcome = await submitWrite({
       kind: 'lines',
       receiptId,
       tableId,
       baseVersion,
-      payload: draft,
+      payload: {
+        ...draft,
+        additions: draft.additions.map((line) => priceLine(line, productsById)),
+      },
     });
     if (outcome === 'not_sent') disableDraftAutoSend(receiptId);
     return outcome;
   }
 
   /**
-   * Waits for the pending write to `receiptId`, then sends its draft unless autoSendBlocker is set.
+   * Waits for the pending write to `receiptId`, then sends its draft unless isAutoSendDisabled is set.
    * Resolves with `confirmed` if the register has every change to the receipt.
    */
   async function flushDraft(receiptId: string): Promise<WriteOutcome> {
@@ -65,7 +72,8 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
     const draft = getUnsentDraft(receiptId);
     if (!draft) return 'confirmed';
     const isMalformed = selectIsReceiptMalformed(store.getState(), receiptId);
-    return draft.autoSendBlocker || isMalformed ? 'not_sent' : submitDraft(draft);
+    const isAutoSendDisabled = selectOrder(store.getState(), receiptId)?.isAutoSendDisabled;
+    return isAutoSendDisabled || isMalformed ? 'not_sent' : submitDraft(draft);
   }
 
   function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {

@@ -2,14 +2,8 @@ import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { sum } from 'es-toolkit/math/sum';
 import { weakMapMemoize } from 'reselect';
-import type {
-  Capability,
-  Catalog,
-  Product,
-  RecordCounts,
-  Room,
-  Table,
-} from '@/domain/catalog/catalog';
+import type { Capability, Catalog, RecordCounts, Room, Table } from '@/domain/catalog/catalog';
+import { buildMenu, type MenuProduct } from '@/domain/catalog/menu';
 import { qualifyTables } from '@/domain/catalog/table-names';
 import type { AppState } from '@/state/app-state';
 
@@ -19,27 +13,21 @@ function indexById<Item extends { id: string }>(items: readonly Item[]): Map<str
 
 const buildCatalogIndex = weakMapMemoize((catalog: Catalog | null) => {
   const rooms = sortBy(catalog?.rooms ?? [], ['sort']);
-  const categories = sortBy(catalog?.categories ?? [], ['sort']);
-  const productsByCategoryId = groupBy(catalog?.products ?? [], (product) => product.categoryId);
   const roomsById = indexById(rooms);
   const deletedTables = catalog?.deletedTables ?? [];
   const knownTables = qualifyTables([...deletedTables, ...(catalog?.tables ?? [])], roomsById);
   const tablesByRoomId = groupBy(knownTables.slice(deletedTables.length), (table) => table.roomId);
   const tables = rooms.flatMap((room) => tablesByRoomId[room.id] ?? []);
   return {
+    ...buildMenu(catalog),
     rooms,
-    categories,
     /** All tables, room by room. */
     tables,
-    /** All products in menu order. */
-    products: categories.flatMap((category) => productsByCategoryId[category.id] ?? []),
     tablesByRoomId,
-    productsByCategoryId,
     roomsById,
     roomsByTableId: new Map(tables.map(({ id, roomId }) => [id, roomsById.get(roomId)])),
     /** Includes the tables that no room shows. */
     tablesById: indexById(knownTables),
-    productsById: indexById(catalog?.products ?? []),
   };
 });
 
@@ -57,7 +45,7 @@ export function selectRoom(state: AppState, tableId: string): Room | undefined {
   return selectCatalogIndex(state).roomsByTableId.get(tableId);
 }
 
-export function selectProduct(state: AppState, productId: string): Product | undefined {
+export function selectProduct(state: AppState, productId: string): MenuProduct | undefined {
   return selectCatalogIndex(state).productsById.get(productId);
 }
 

@@ -1,24 +1,58 @@
-import { weakMapMemoize } from 'reselect';
-import { buildMenu, type Menu } from '@/domain/catalog/menu';
+import { clamp } from 'es-toolkit/math/clamp';
+import { isValidSelection } from '@/domain/catalog/options';
+import { listProductLines } from '@/domain/order/draft';
+import { copyLine, listOptionIds, priceLine, type Line } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
+import { countUnits } from '@/domain/order/receipt';
 import { buildRound, type Round } from '@/domain/order/round';
 import { MAX_QTY } from '@/domain/primitives';
 import type { AppState } from '@/state/app-state';
-import { selectProduct } from './catalog-selectors';
+import { selectCatalogIndex, selectProduct } from './catalog-selectors';
 
-const buildMemoizedMenu = weakMapMemoize(buildMenu);
-
-/** The result keeps its identity until the catalog changes. */
-export function selectMenu(state: AppState): Menu {
-  return buildMemoizedMenu(state.catalog);
+/** Counts the units of all drafts and pending writes that the stock count does not include yet. */
+function selectUnbookedQty({ localChanges, receipts }: AppState, productId: string): number {
+  const pendingLines = localChanges.operations.flatMap((operation) =>
+    operation.kind === 'lines'
+      ? listProductLines(operation.payload, productId).filter(
+          (line) => !receipts[operation.receiptId]?.lines.some(({ id }) => id === line.id),
+        )
+      : [],
+  );
+  const drafts = Object.values(localChanges.drafts);
+  return countUnits([
+    ...pendingLines,
+    ...drafts.flatMap((draft) => listProductLines(draft, productId)),
+  ]);
 }
 
-/** Returns how many more units of the product this device can add. */
+/** Returns how many more units of the product this device can add, up to MAX_QTY. */
 export function selectAvailableQty(state: AppState, productId: string): number {
-  return selectProduct(state, productId)?.active ? MAX_QTY : 0;
+  if (!selectProduct(state, productId)?.active) return 0;
+  const stockCount = state.stockCounts[productId];
+  if (typeof stockCount !== 'number') return MAX_QTY;
+  return clamp(stockCount - selectUnbookedQty(state, productId), 0, MAX_QTY);
 }
 
-/** Returns what Repeat offers for `order`. */
-export function selectRound(_state: AppState, order: Order): Round {
-  return buildRound(order.sentLines, () => true);
+export function selectHasValidOptions(state: AppState, line: Line): boolean {
+  const product = selectProduct(state, line.productId);
+  return product !== undefined && isValidSelection(product, listOptionIds(line));
+}
+
+/** Returns how many more units with the options of `line` this device can add. */
+export function selectRepeatableQty(state: AppState, line: Line): number {
+  return selectHasValidOptions(state, line) ? selectAvailableQty(state, line.productId) : 0;
+}
+
+/** Returns what Repeat offers: the drinks, or every item if no category has a kind. */
+export function selectRound(state: AppState, order: Order): Round {
+  const { productsById, categories } = selectCatalogIndex(state);
+  const hasKinds = categories.some(({ kind }) => kind !== undefined);
+  const lines = order.sentLines.map((line) => ({
+    ...priceLine(copyLine(line, line.id), productsById),
+    orderedAt: line.orderedAt,
+  }));
+  return buildRound(
+    lines,
+    ({ productId }) => !hasKinds || productsById.get(productId)?.category.kind === 'drink',
+  );
 }

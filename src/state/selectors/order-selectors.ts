@@ -38,6 +38,8 @@ export function selectOrder(state: AppState, receiptId: string): Order | null {
     state.receipts[receiptId] ?? state.closedReceipts[receiptId],
     state.localChanges.drafts[receiptId],
     selectOperation(state, receiptId),
+    // Only a draft depends on the stock, so a stock event rebuilds no other order.
+    state.localChanges.drafts[receiptId] && state.stockCounts,
   );
   return order && selectIsReceiptMalformed(state, receiptId) ? markMalformed(order) : order;
 }

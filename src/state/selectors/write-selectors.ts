@@ -1,5 +1,5 @@
 import type { Receipt } from '@/domain/order/receipt';
-import type { Order } from '@/domain/order/order';
+import { listRepricedLines, type Order } from '@/domain/order/order';
 import { getOwnClosureCause, type PendingOp } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
 import { selectAlertOrders, selectOrder } from './order-selectors';
@@ -50,7 +50,7 @@ export function selectIsClosedRemotely(state: AppState, receiptId: string): bool
   return selectLocalClosureCause(state, receiptId) === undefined;
 }
 
-export type SendBlocker = 'closed' | 'pending' | 'conflict' | 'locked' | 'sold_out';
+export type SendBlocker = 'closed' | 'pending' | 'conflict' | 'locked' | 'sold_out' | 'repriced';
 
 /** Returns why the draft of `order` needs a look at the receipt before Send, or null. */
 export function selectSendBlocker(state: AppState, order: Order): SendBlocker | null {
@@ -58,7 +58,8 @@ export function selectSendBlocker(state: AppState, order: Order): SendBlocker | 
   if (order.hasConflict) return 'conflict';
   if (!order.isActive) return 'closed';
   if (selectLockStatus(state, order.receiptId) === 'foreign') return 'locked';
-  return order.soldOutLines.length > 0 ? 'sold_out' : null;
+  if (order.soldOutLines.length > 0) return 'sold_out';
+  return listRepricedLines(order.unsentLines).length > 0 ? 'repriced' : null;
 }
 
 /** The receipts whose draft has no SendBlocker. Compare the result shallowly. */

@@ -7,6 +7,7 @@ import {
   type Draft,
 } from '@/domain/order/draft';
 import { summarizeLine, type PersistentNotice } from '@/domain/notice';
+import { formatFullName } from '@/domain/order/line';
 import { listChangeLines } from '@/domain/order/order';
 import { isReceiptActive } from '@/domain/order/receipt';
 import { calculateLastChangeCents } from '@/domain/payment/figures';
@@ -162,14 +163,25 @@ export function applyConflict(
 function rollBackOperation(
   localChanges: LocalChanges,
   operation: PendingOp,
-  { message, lineId, voucherCode }: RefusalError,
+  { code, message, lineId, voucherCode }: RefusalError,
 ): PersistentNotice {
   const { receiptId, tableId, kind } = operation;
   if (operation.kind === 'lines') {
-    const line = listChangeLines(operation.payload).find(({ id }) => id === lineId);
+    // Such a line stays in the draft, which shows its problem once the catalog has loaded.
+    const isCorrectable = code === 'price_changed' || code === 'options_invalid';
+    const line = listChangeLines(operation.payload).find(
+      ({ id }) => id === lineId && !isCorrectable,
+    );
     restoreDraft(localChanges, line ? removeChange(operation.payload, line.id) : operation.payload);
     if (line) {
-      return { type: 'line_refused', receiptId, tableId, name: line.name, qty: line.qty, message };
+      return {
+        type: 'line_refused',
+        receiptId,
+        tableId,
+        name: formatFullName(line),
+        qty: line.qty,
+        message,
+      };
     }
   }
   const paymentDraft = localChanges.paymentDrafts[receiptId];

@@ -49,8 +49,12 @@ document.addEventListener('click', (event) => {
 
 document.addEventListener('submit', (event) => {
   event.preventDefault();
-  const url = event.submitter.getAttribute('formaction') ?? event.target.action;
-  sendAction('POST', url, JSON.stringify(readFields(event.target)));
+  const form = event.target;
+  const { method = 'POST', pathField } = form.dataset;
+  const fields = readFields(form);
+  const url = event.submitter.getAttribute('formaction') ?? form.action;
+  const suffix = pathField ? `/${encodeURIComponent(fields[pathField])}` : '';
+  sendAction(method, url + suffix, JSON.stringify(fields));
 });
 
 pollPanels();

@@ -7,9 +7,12 @@ import { Row } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
 import type { EditedLine, LineForm } from './use-line-form';
 
-/** Sent units keep the price at which they were booked. */
-function calculateEditedCents(line: EditedLine, qty: number): number {
-  if (line.kind !== 'sent') return qty * line.unitCents;
+/** Sent units keep their booked price, and the units outside the scope keep their options. */
+function calculateEditedCents(line: EditedLine, form: LineForm, qty: number): number {
+  if (line.kind !== 'sent') {
+    const keptQty = line.kind === 'unsent' && form.values.scope === 'one' ? qty - 1 : 0;
+    return keptQty * line.unitCents + (qty - keptQty) * form.choices.unitCents;
+  }
   const sentQty = Math.min(qty, line.sentLine.qty);
   return sentQty * line.sentLine.unitCents + (qty - sentQty) * line.unitCents;
 }
@@ -33,7 +36,11 @@ export function LineActions({ line, form, onRemove }: LineActionsProps) {
         />
       )}
       <Button
-        label={qty ? `${verb} · ${formatMoney(calculateEditedCents(line, qty))}` : verb}
+        label={
+          qty && !form.errors.priceText
+            ? `${verb} · ${formatMoney(calculateEditedCents(line, form, qty))}`
+            : verb
+        }
         isDisabled={!form.isValid}
         style={styles.save}
         onPress={form.submitForm}

@@ -2,10 +2,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters, useServices } from '@/components/providers/app-context';
+import { useServices } from '@/components/providers/app-context';
 import { LineNote } from '@/components/lines/line-summary';
 import { useLineText } from '@/components/lines/use-line-text';
+import type { Allergen } from '@/domain/catalog/allergens';
+import { findFinalGroup } from '@/domain/catalog/options';
 import type { LineEdit } from '@/domain/order/draft';
+import { listOptionIds } from '@/domain/order/line';
 import { MAX_QTY } from '@/domain/primitives';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -15,13 +18,20 @@ import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { LineActions } from './line-actions';
 import { NoteField, SentNote } from './note-fields';
+import { OptionGroupField } from './option-fields';
+import { PriceField } from './price-field';
 import { QuantityField } from './quantity-field';
 import { useLineForm, type EditedLine } from './use-line-form';
+import { useLineSubtitle } from './use-line-subtitle';
+
+/** The footer does not scroll. */
+const MAX_FOOTER_OPTION_COUNT = 6;
 
 export type SaveFailure = 'changed' | 'closed' | 'sent' | 'qtyLimit';
 
 type LineEditSheetProps = {
   line: EditedLine;
+  allergenFilter: readonly Allergen[];
   isReceiptClosed: boolean;
   /** Returns null if the edit was applied. */
   onSave(edit: LineEdit): SaveFailure | null;
@@ -29,11 +39,16 @@ type LineEditSheetProps = {
 };
 
 /** A confirmation replaces the content of the same Sheet, because iOS presents one at a time. */
-export function LineEditSheet({ line, isReceiptClosed, onSave, onClose }: LineEditSheetProps) {
+export function LineEditSheet({
+  line,
+  allergenFilter,
+  isReceiptClosed,
+  onSave,
+  onClose,
+}: LineEditSheetProps) {
   const { t } = useTranslation();
   const { playHaptic } = useServices();
-  const { formatMoney } = useFormatters();
-  const title = useLineText().formatTitle(line);
+  const { formatTitle } = useLineText();
   const [confirmation, setConfirmation] = useState<'remove' | 'removeSent' | 'discardNote' | null>(
     null,
   );
@@ -53,6 +68,17 @@ export function LineEditSheet({ line, isReceiptClosed, onSave, onClose }: LineEd
   }
 
   const form = useLineForm(line, (edit) => (edit.qty === 0 ? confirmRemoval() : saveEdit(edit)));
+  const title = formatTitle({ ...line, ...form.choices });
+  const subtitle = useLineSubtitle(line, form);
+  const groups = line.kind === 'sent' ? [] : (line.product?.optionGroups ?? []);
+  const finalGroup =
+    line.kind === 'new' && line.product
+      ? findFinalGroup(line.product, listOptionIds(line))
+      : undefined;
+  const finalField = finalGroup && (
+    <OptionGroupField isFinal group={finalGroup} form={form} allergenFilter={allergenFilter} />
+  );
+  const isFinalFieldInFooter = (finalGroup?.options.length ?? 0) <= MAX_FOOTER_OPTION_COUNT;
 
   if (confirmation) {
     const removeLine = () => saveEdit({ qty: 0, note: line.note, scope: 'all' });
@@ -85,16 +111,15 @@ export function LineEditSheet({ line, isReceiptClosed, onSave, onClose }: LineEd
   return (
     <Sheet
       title={title}
-      subtitle={
-        line.kind === 'sent'
-          ? t('order.edit.sentUnitPrice', {
-              amount: formatMoney(line.sentLine.unitCents),
-              count: line.sentLine.qty,
-            })
-          : t('order.edit.unitPrice', { amount: formatMoney(line.unitCents) })
-      }
+      subtitle={subtitle}
       onClose={form.hasUnsavedNote ? () => setConfirmation('discardNote') : onClose}
-      footer={<LineActions line={line} form={form} onRemove={confirmRemoval} />}
+      footer={
+        finalField ? (
+          isFinalFieldInFooter && finalField
+        ) : (
+          <LineActions line={line} form={form} onRemove={confirmRemoval} />
+        )
+      }
     >
       {isReceiptClosed && !saveFailure && (
         <Banner
@@ -113,12 +138,24 @@ export function LineEditSheet({ line, isReceiptClosed, onSave, onClose }: LineEd
           message={t(`order.edit.failures.${saveFailure}`, { max: MAX_QTY })}
         />
       )}
+      {line.kind !== 'sent' && line.hasOpenPrice && <PriceField form={form} />}
       <QuantityField line={line} form={form} onRemove={confirmRemoval} />
+      {groups
+        .filter((group) => group !== finalGroup)
+        .map((group) => (
+          <OptionGroupField
+            key={group.id}
+            group={group}
+            form={form}
+            allergenFilter={allergenFilter}
+          />
+        ))}
       {line.kind === 'sent' ? (
-        <SentNote note={line.note} />
+        <SentNote line={line.sentLine} />
       ) : (
         <NoteField productId={line.productId} form={form} />
       )}
+      {!isFinalFieldInFooter && finalField}
     </Sheet>
   );
 }

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useActions, useAppState } from '@/components/providers/app-context';
+import type { Allergen } from '@/domain/catalog/allergens';
+import type { Menu } from '@/domain/catalog/menu';
 import { applyLineEdit, type LineEdit } from '@/domain/order/draft';
-import { getCurrentUnitCents, type Line } from '@/domain/order/line';
+import { copyLine, priceLine, type Line } from '@/domain/order/line';
 import type { SentLine } from '@/domain/order/order';
 import { MAX_QTY } from '@/domain/primitives';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { selectAvailableQty } from '@/state/selectors/menu-selectors';
+import { selectAvailableQty, selectRepeatableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { LineEditSheet, type SaveFailure } from './line-edit-sheet';
 import type { EditedLine } from './use-line-form';
@@ -15,34 +17,44 @@ export type EditTarget = { kind: 'new' | 'unsent'; line: Line } | { kind: 'sent'
 type LineEditorProps = {
   receiptId: string;
   target: EditTarget;
+  allergenFilter: readonly Allergen[];
   /** Receives the saved item, unless it is a sent line or was removed. */
   onSaved?(line: Line): void;
   onClose(): void;
 };
 
-function createEditedLine(target: EditTarget, unitCents: number, availableQty: number): EditedLine {
+function createEditedLine(
+  target: EditTarget,
+  productsById: Menu['productsById'],
+  availableQty: number,
+): EditedLine {
+  const product = productsById.get(target.line.productId);
+  const fields = { ...priceLine(copyLine(target.line, target.line.id), productsById), product };
   const getMaxQty = (orderedQty: number) => Math.min(orderedQty + availableQty, MAX_QTY);
   if (target.kind !== 'sent') {
     const { kind, line } = target;
-    return { ...line, kind, unitCents, maxQty: getMaxQty(kind === 'new' ? 0 : line.qty) };
+    return { ...fields, kind, maxQty: getMaxQty(kind === 'new' ? 0 : line.qty) };
   }
   const { kind, line } = target;
   const qty = Math.max(line.qty - line.removedQty, 0) + line.addedQty;
-  return {
-    ...line,
-    kind,
-    unitCents,
-    qty,
-    sentLine: line,
-    maxQty: getMaxQty(line.qty + line.addedQty),
-  };
+  return { ...fields, kind, qty, sentLine: line, maxQty: getMaxQty(line.qty + line.addedQty) };
 }
 
 /** Connects the Line edit sheet to the draft action for `target`. */
-export function LineEditor({ receiptId, target, onSaved, onClose }: LineEditorProps) {
+export function LineEditor({
+  receiptId,
+  target,
+  allergenFilter,
+  onSaved,
+  onClose,
+}: LineEditorProps) {
   const { addLines, editUnsentLine, setSentLineQty } = useActions();
   const { productsById } = useAppState(selectCatalogIndex);
-  const availableQty = useAppState((state) => selectAvailableQty(state, target.line.productId));
+  const availableQty = useAppState((state) =>
+    target.kind === 'sent'
+      ? selectRepeatableQty(state, target.line)
+      : selectAvailableQty(state, target.line.productId),
+  );
   const order = useAppState((state) => selectOrder(state, receiptId));
   const [lastActiveOrder, setLastActiveOrder] = useState(order);
   if (order?.isActive && order !== lastActiveOrder) setLastActiveOrder(order);
@@ -61,7 +73,12 @@ export function LineEditor({ receiptId, target, onSaved, onClose }: LineEditorPr
     if (target.kind === 'sent') return saveSentLine(target.line, edit.qty);
     const { kind, line } = target;
     if (kind === 'unsent' && !order?.unsentLines.some(({ id }) => id === line.id)) return 'sent';
-    const lines = applyLineEdit(line, edit, line.id);
+    // A new line has no earlier options or price, so `scope` concerns only its note.
+    const baseLine =
+      kind === 'new'
+        ? { ...line, options: edit.options, unitCents: edit.unitCents ?? line.unitCents }
+        : line;
+    const lines = applyLineEdit(baseLine, edit, line.id);
     const isSaved =
       kind === 'new'
         ? addLines(receiptId, lines, closedOrder)
@@ -73,7 +90,8 @@ export function LineEditor({ receiptId, target, onSaved, onClose }: LineEditorPr
 
   return (
     <LineEditSheet
-      line={createEditedLine(target, getCurrentUnitCents(target.line, productsById), availableQty)}
+      line={createEditedLine(target, productsById, availableQty)}
+      allergenFilter={allergenFilter}
       isReceiptClosed={closedOrder !== undefined}
       onSave={saveEdit}
       onClose={onClose}

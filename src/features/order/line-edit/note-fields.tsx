@@ -3,7 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LineNote, LineOptions } from '@/components/lines/line-summary';
 import { useAppState } from '@/components/providers/app-context';
+import type { Line } from '@/domain/order/line';
 import { appendNote, normalizeNote } from '@/domain/order/line-input';
 import { MAX_NOTE_LENGTH } from '@/domain/primitives';
 import { Card } from '@/ui/card';
@@ -65,13 +67,14 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
 }
 
 /** Read-only, so that a note never looks delivered when it is not. */
-export function SentNote({ note }: { note: string }) {
+export function SentNote({ line }: { line: Line }) {
   const { t } = useTranslation();
   return (
     <Card style={styles.sentNote}>
       <Icon icon={Lock} size={18} color="textSecondary" />
       <View style={layout.fill}>
-        {note !== '' && <Text variant="item">{note}</Text>}
+        <LineOptions line={line} />
+        <LineNote note={line.note} />
         <Text variant="caption" color="textSecondary">
           {t('order.edit.noteReadOnly')}
         </Text>

@@ -1,28 +1,52 @@
 import { useFormik, type FormikErrors } from 'formik';
 import { useTranslation } from 'react-i18next';
+import type { MenuProduct } from '@/domain/catalog/menu';
+import { isGroupSatisfied } from '@/domain/catalog/options';
 import type { LineEdit } from '@/domain/order/draft';
-import type { Line } from '@/domain/order/line';
+import { calculateBaseCents, chooseOptions, listOptionIds, type Line } from '@/domain/order/line';
 import { normalizeNote, parseQty } from '@/domain/order/line-input';
+import { parseAmountCents } from '@/domain/payment/input/money';
 import { MAX_NOTE_LENGTH, MAX_QTY } from '@/domain/primitives';
 
 /** `unitCents` is the price of a unit that is ordered now. */
 export type EditedLine = Line & {
-  /** Below MAX_QTY if the product is sold out. */
+  /** Undefined if the product has left the catalog. */
+  product: MenuProduct | undefined;
+  /** Below MAX_QTY if the stock is limited. */
   maxQty: number;
 } & ({ kind: 'new' | 'unsent' } | { kind: 'sent'; sentLine: Line });
 
-type LineFormValues = Pick<LineEdit, 'note' | 'scope'> & { qtyText: string };
+type LineFormValues = Pick<LineEdit, 'note' | 'scope'> & {
+  qtyText: string;
+  optionIds: string[];
+  /** The typed open price. Null until the first key. */
+  priceText: string | null;
+};
 
 export type LineForm = ReturnType<typeof useLineForm>;
+
+/** Returns the price without surcharges, or null if an open price has not been entered. */
+function getBaseCents(line: EditedLine, { priceText }: LineFormValues): number | null {
+  if (priceText !== null) return parseAmountCents(priceText);
+  const baseCents = calculateBaseCents(line);
+  return line.kind === 'new' && line.hasOpenPrice && baseCents === 0 ? null : baseCents;
+}
+
+/** Returns the options and the unit price that `values` result in. */
+function getChoices(line: EditedLine, values: LineFormValues): Pick<Line, 'options' | 'unitCents'> {
+  const { kind, product, options, unitCents } = line;
+  if (kind === 'sent' || !product) return { options, unitCents };
+  return chooseOptions(product, values.optionIds, getBaseCents(line, values) ?? 0);
+}
 
 export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void) {
   const { t } = useTranslation();
   // A qty of 0 removes an existing line.
   const minQty = line.kind === 'new' ? 1 : 0;
 
-  function validateValues({ qtyText, note }: LineFormValues) {
+  function validateValues(values: LineFormValues) {
     const errors: FormikErrors<LineFormValues> = {};
-    const qty = parseQty(qtyText);
+    const qty = parseQty(values.qtyText);
     if (qty === null || qty < minQty) {
       errors.qtyText = t('order.edit.qtyInvalid', { max: MAX_QTY });
     } else if (qty > line.maxQty) {
@@ -31,30 +55,55 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
           ? t('order.menu.soldOut')
           : t('order.edit.qtyLimit', { max: line.maxQty });
     }
-    if (line.kind !== 'sent' && normalizeNote(note).length > MAX_NOTE_LENGTH) {
+    if (line.kind === 'sent') return errors;
+    if (normalizeNote(values.note).length > MAX_NOTE_LENGTH) {
       errors.note = t('order.edit.noteTooLong', { max: MAX_NOTE_LENGTH });
     }
+    const openGroup = line.product?.optionGroups.find(
+      (group) => !isGroupSatisfied(group, values.optionIds),
+    );
+    if (openGroup) errors.optionIds = openGroup.name;
+    if (getBaseCents(line, values) === null) errors.priceText = t('order.edit.enterPrice');
     return errors;
   }
 
   const { values, setValues, submitForm } = useFormik<LineFormValues>({
-    initialValues: { qtyText: String(line.qty), note: line.note, scope: 'all' },
+    initialValues: {
+      qtyText: String(line.qty),
+      note: line.note,
+      scope: 'all',
+      optionIds: listOptionIds(line),
+      priceText: null,
+    },
     validate: validateValues,
     validateOnChange: false,
-    onSubmit: ({ qtyText, ...fields }) => onSubmit({ qty: Number(qtyText), ...fields }),
+    onSubmit: submitValues,
   });
-  // Formik would validate only after a change of `values`, but the catalog changes too.
-  const errors = validateValues(values);
+
+  function submitValues(submitted: LineFormValues) {
+    const { qtyText, note, scope } = submitted;
+    onSubmit({ qty: Number(qtyText), note, scope, ...getChoices(line, submitted) });
+  }
+
+  function isValidWith(changes: Partial<LineFormValues>): boolean {
+    return Object.keys(validateValues({ ...values, ...changes })).length === 0;
+  }
 
   return {
     values,
-    errors,
-    isValid: Object.keys(errors).length === 0,
+    // Formik would validate only after a change of `values`, but the catalog changes too.
+    errors: validateValues(values),
+    isValid: isValidWith({}),
+    isValidWith,
     minQty,
     /** Null while the typed text is not a quantity. */
     qty: parseQty(values.qtyText),
+    openPriceCents: getBaseCents(line, values),
+    choices: getChoices(line, values),
     hasUnsavedNote: normalizeNote(values.note) !== normalizeNote(line.note),
     changeValues: (changes: Partial<LineFormValues>) => void setValues({ ...values, ...changes }),
     submitForm,
+    /** For a control that is enabled only if `isValidWith(changes)`. */
+    submitWith: (changes: Partial<LineFormValues>) => submitValues({ ...values, ...changes }),
   };
 }

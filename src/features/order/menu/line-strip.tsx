@@ -4,11 +4,11 @@ import { ItemStepperRow } from '@/components/lines/item-stepper-row';
 import { useLineText } from '@/components/lines/use-line-text';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { findEqualLine, type DraftLine } from '@/domain/order/draft';
-import { getCurrentUnitCents } from '@/domain/order/line';
+import { priceLine } from '@/domain/order/line';
 import { MAX_QTY } from '@/domain/primitives';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { selectAvailableQty } from '@/state/selectors/menu-selectors';
+import { selectRepeatableQty } from '@/state/selectors/menu-selectors';
 import { IconButton } from '@/ui/icon-button';
 
 type LineStripProps = { receiptId: string; item: DraftLine; onEdit(target: EditTarget): void };
@@ -23,7 +23,7 @@ export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
   const { addLines, editUnsentLine } = useActions();
   const name = useLineText().formatTitle(item);
   const { productsById } = useAppState(selectCatalogIndex);
-  const availableQty = useAppState((state) => selectAvailableQty(state, item.productId));
+  const availableQty = useAppState((state) => selectRepeatableQty(state, item));
   const line = useAppState((state) =>
     findEqualLine(state.localChanges.drafts[receiptId]?.additions ?? [], item),
   );
@@ -41,9 +41,9 @@ export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
   return (
     <ItemStepperRow
       isCompact
-      line={item}
+      line={priceLine(item, productsById)}
       detail={t('order.edit.unitPrice', {
-        amount: formatMoney(getCurrentUnitCents(item, productsById)),
+        amount: formatMoney(priceLine(item, productsById).unitCents),
       })}
       qty={qty}
       maxQty={Math.min(qty + availableQty, MAX_QTY)}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
+import type { Allergen } from '@/domain/catalog/allergens';
 import type { Line } from '@/domain/order/line';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
@@ -12,22 +13,36 @@ import { layout, Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { SearchField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
+import { AllergenFilter } from './allergen-filter';
 import { CategoryTabs } from './category-tabs';
 import { ProductGrid } from './product-grid';
 import { useMenu } from './use-menu';
 
 type MenuPaneProps = {
   receiptId: string;
+  allergenFilter: readonly Allergen[];
+  onAllergenFilterChange(allergens: readonly Allergen[]): void;
   onAdded(line: Line): void;
   onEdit(target: EditTarget): void;
 };
 
-export function MenuPane({ receiptId, onAdded, onEdit }: MenuPaneProps) {
+export function MenuPane({
+  receiptId,
+  allergenFilter,
+  onAllergenFilterChange,
+  onAdded,
+  onEdit,
+}: MenuPaneProps) {
   const { t } = useTranslation();
-  const { tabs, searchProducts } = useMenu();
+  const { tabs, hasAllergens, searchProducts } = useMenu();
   const [tabId, setTabId] = useState<string>();
   const [searchText, setSearchText] = useState('');
-  const tileHandlers = useTileHandlers({ getReceiptId: () => receiptId, onAdded, onEdit });
+  const tileHandlers = useTileHandlers({
+    getReceiptId: () => receiptId,
+    allergenFilter,
+    onAdded,
+    onEdit,
+  });
   const query = searchText.trim();
   const isSearching = query !== '';
   const tab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
@@ -56,6 +71,9 @@ export function MenuPane({ receiptId, onAdded, onEdit }: MenuPaneProps) {
           style={layout.fill}
           onChangeText={setSearchText}
         />
+        {(hasAllergens || allergenFilter.length > 0) && (
+          <AllergenFilter value={allergenFilter} onChange={onAllergenFilterChange} />
+        )}
       </Row>
       <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
       {products.length > 0 ? (
@@ -63,6 +81,7 @@ export function MenuPane({ receiptId, onAdded, onEdit }: MenuPaneProps) {
           products={products}
           filterKey={`${tab.id} ${query}`}
           receiptId={receiptId}
+          allergenFilter={allergenFilter}
           {...tileHandlers}
         />
       ) : (

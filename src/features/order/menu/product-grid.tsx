@@ -3,22 +3,30 @@ import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScrollReset } from '@/components/use-scroll-reset';
 import type { MenuProduct } from '@/domain/catalog/menu';
-import { ProductTile, type TileHandlers } from '@/features/order/tiles/product-tile';
+import { listTileVariants } from '@/domain/catalog/options';
+import { ProductTile } from '@/features/order/tiles/product-tile';
 import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
+import type { TileProps } from '@/features/order/tiles/use-tile';
 import { spacing } from '@/ui/tokens';
 import { useMenuWidth } from './use-menu-width';
 
 /** One row of tiles. FlashList's default mounts three times as many beyond the screen. */
 const DRAW_DISTANCE = 80;
 
-type ProductGridProps = TileHandlers & {
+type ProductGridProps = Omit<TileProps, 'product'> & {
   products: MenuProduct[];
   /** The grid scrolls to its start when this value changes. */
   filterKey: string;
-  receiptId: string;
 };
 
-export function ProductGrid({ products, filterKey, receiptId, onAdd, onEdit }: ProductGridProps) {
+export function ProductGrid({
+  products,
+  filterKey,
+  receiptId,
+  allergenFilter,
+  onAdd,
+  onEdit,
+}: ProductGridProps) {
   const { bottom } = useSafeAreaInsets();
   const listRef = useScrollReset<MenuProduct>(filterKey);
   const columnCount = useColumnCount(useMenuWidth());
@@ -29,6 +37,7 @@ export function ProductGrid({ products, filterKey, receiptId, onAdd, onEdit }: P
       numColumns={columnCount}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={(product) => product.id}
+      getItemType={(product) => listTileVariants(product).length}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -37,7 +46,13 @@ export function ProductGrid({ products, filterKey, receiptId, onAdd, onEdit }: P
         paddingBottom: bottom + spacing.sm,
       }}
       renderItem={({ item }) => (
-        <ProductTile product={item} receiptId={receiptId} onAdd={onAdd} onEdit={onEdit} />
+        <ProductTile
+          product={item}
+          receiptId={receiptId}
+          allergenFilter={allergenFilter}
+          onAdd={onAdd}
+          onEdit={onEdit}
+        />
       )}
     />
   );

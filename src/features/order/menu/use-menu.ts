@@ -4,14 +4,14 @@ import { weakMapMemoize } from 'reselect';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { createMenuSearch, type MenuCategory } from '@/domain/catalog/menu';
 import { listFrequentProducts } from '@/domain/catalog/order-history';
-import { selectMenu } from '@/state/selectors/menu-selectors';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 
 /** idSchema rejects this value, so no category of the register has it. */
 const FREQUENT_CATEGORY_ID = '#frequent';
 const FREQUENT_PRODUCT_COUNT = 12;
 
 /** Frequent has no `index`, and so no colour. */
-export type MenuTab = Omit<MenuCategory, 'index'> & { index?: number };
+export type MenuTab = Pick<MenuCategory, 'id' | 'name' | 'products'> & { index?: number };
 
 const getMenuSearch = weakMapMemoize(createMenuSearch);
 
@@ -19,7 +19,7 @@ const getMenuSearch = weakMapMemoize(createMenuSearch);
 export function useMenu() {
   const { t } = useTranslation();
   const { getState } = useAppStore();
-  const menu = useAppState(selectMenu);
+  const menu = useAppState(selectCatalogIndex);
   // Read once, so that a Send does not change the tiles of Frequent while the screen is open.
   const [history] = useState(() => getState().history);
 
@@ -33,6 +33,7 @@ export function useMenu() {
   };
   return {
     tabs: [frequentTab, ...menu.categories].filter((tab) => tab.products.length > 0),
+    hasAllergens: menu.hasAllergens,
     searchProducts: (query: string) => getMenuSearch(menu)(query),
   };
 }

@@ -5,9 +5,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
+import { LineProblemText } from '@/components/lines/line-problem-text';
 import { LineSummary } from '@/components/lines/line-summary';
+import { useLineText } from '@/components/lines/use-line-text';
 import type { ChangeLine, SentLine } from '@/domain/order/order';
-import { selectProduct } from '@/state/selectors/catalog-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { Badge } from '@/ui/badge';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
@@ -29,7 +30,8 @@ type SentLineRowProps = RowProps<SentLine> & {
 };
 
 export function SentLineRow({ line, position, isActive, onEdit, onReorder }: SentLineRowProps) {
-  const { name, addedQty, removedQty } = line;
+  const { addedQty, removedQty } = line;
+  const name = useLineText().formatTitle(line);
   const { t } = useTranslation();
   const isOffline = useAppState(selectIsOffline);
   const reorderLabelKey = addedQty > 0 ? 'order.line.oneMoreWithCount' : 'order.line.oneMore';
@@ -86,9 +88,6 @@ export function UnsentLineRow({ line, position, receiptId, onEdit }: UnsentLineR
   const addition = useAppState((state) =>
     state.localChanges.drafts[receiptId]?.additions.find(({ id }) => id === line.id),
   );
-  const isSoldOut = useAppState(
-    (state) => addition && !selectProduct(state, addition.productId)?.active,
-  );
 
   if (line.qty < 0) {
     return (
@@ -116,11 +115,7 @@ export function UnsentLineRow({ line, position, receiptId, onEdit }: UnsentLineR
         onPress={() => addition && onEdit({ kind: 'unsent', line: addition })}
       >
         <LineSummary line={line} tone="info" style={styles.summary}>
-          {isSoldOut && (
-            <Text variant="captionStrong" color="error">
-              {t('order.menu.soldOut')}
-            </Text>
-          )}
+          <LineProblemText line={line} />
         </LineSummary>
         <View style={styles.accessory}>
           <Icon icon={Pencil} size={18} color="textSecondary" />

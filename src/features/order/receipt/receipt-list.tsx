@@ -4,8 +4,10 @@ import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { match } from 'ts-pattern';
-import { useActions, useServices } from '@/components/providers/app-context';
+import { useAppStore, useServices } from '@/components/providers/app-context';
+import { copyLine } from '@/domain/order/line';
 import type { Order, SentLine } from '@/domain/order/order';
+import { selectAvailableQty, selectHasValidOptions } from '@/state/selectors/menu-selectors';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
@@ -59,7 +61,7 @@ const ListItem = memo(function ListItem({
 
 export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: EditTarget): void }) {
   const { receiptId, isActive, unsentUnitCount, hasConflict } = order;
-  const { reorderOneUnit } = useActions();
+  const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
   const listRef = useRef<FlashListRef<ReceiptListItem>>(null);
   const isPinnedToEnd = useRef(false);
@@ -80,8 +82,13 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
     handleOrderChange();
   }, [hasChanges, isLoaded, unsentUnitCount, hasConflict, isOutcomeUnknown]);
 
+  /** Line edit replaces an option that is no longer available. */
   function handleReorder(line: SentLine) {
-    const isAdded = reorderOneUnit(receiptId, line);
+    const state = getState();
+    if (selectAvailableQty(state, line.productId) > 0 && !selectHasValidOptions(state, line)) {
+      return onEdit({ kind: 'new', line: copyLine(line, line.id, 1) });
+    }
+    const isAdded = actions.reorderOneUnit(receiptId, line);
     hasReordered.current = isAdded;
     if (isAdded) playHaptic('light');
   }

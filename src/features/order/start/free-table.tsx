@@ -10,11 +10,12 @@ import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { listStartProducts } from '@/domain/catalog/order-history';
 import { hasLines } from '@/domain/order/order';
 import { LineEditor, type EditTarget } from '@/features/order/line-edit/line-editor';
+import { NO_ALLERGENS } from '@/features/order/menu/allergen-filter';
 import { OrderBanners } from '@/features/order/order-banners';
 import { ProductTile } from '@/features/order/tiles/product-tile';
 import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
-import { selectMenu } from '@/state/selectors/menu-selectors';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -42,7 +43,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
   const columnCount = useColumnCount(Math.min(width, sizes.readableWidth) - 2 * spacing.lg);
   const [history] = useState(() => getState().history);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
-  const { products } = useAppState(selectMenu);
+  const { products } = useAppState(selectCatalogIndex);
   const order = useAppState((state) => (receiptId ? selectOrder(state, receiptId) : null));
   const isStarted = order !== null && hasLines(order);
   const tileCount = columnCount * (height < MIN_THREE_ROW_HEIGHT ? 2 : 3);
@@ -55,7 +56,11 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
     return startedId;
   }
 
-  const tileHandlers = useTileHandlers({ getReceiptId: startReceipt, onEdit: setEditTarget });
+  const tileHandlers = useTileHandlers({
+    getReceiptId: startReceipt,
+    allergenFilter: NO_ALLERGENS,
+    onEdit: setEditTarget,
+  });
 
   /** Add items takes the draft over, and Table then lists it as a receipt. */
   function openAddItems(origin: 'table' | 'shortcut') {
@@ -91,6 +96,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
                 <ProductTile
                   product={product}
                   receiptId={receiptId ?? undefined}
+                  allergenFilter={NO_ALLERGENS}
                   {...tileHandlers}
                 />
               </View>
@@ -110,7 +116,12 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
         )}
       </ScreenFooter>
       {editTarget && receiptId && (
-        <LineEditor receiptId={receiptId} target={editTarget} onClose={() => setEditTarget(null)} />
+        <LineEditor
+          receiptId={receiptId}
+          target={editTarget}
+          allergenFilter={NO_ALLERGENS}
+          onClose={() => setEditTarget(null)}
+        />
       )}
     </>
   );

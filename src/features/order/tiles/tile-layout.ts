@@ -15,3 +15,5 @@ export function useColumnCount(gridWidth: number): number {
 export function useMinTileHeight(): number {
   return useIsTablet() ? 104 : 74;
 }
+
+export const MAX_VISIBLE_STOCK_COUNT = 9;

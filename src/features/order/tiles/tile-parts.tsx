@@ -1,9 +1,26 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, spacing, type ColorName } from '@/ui/tokens';
+import { radii, spacing, tones, type ColorName, type Tone } from '@/ui/tokens';
+
+/** A longer name takes a smaller text style, so that its three lines hold more of it. */
+const MAX_LARGE_NAME_LENGTH = 34;
 
 export const COUNT_SIZE = 24;
+
+export function TileName({ name, color }: { name: string; color: ColorName }) {
+  return (
+    <Text
+      variant={name.length > MAX_LARGE_NAME_LENGTH ? 'captionStrong' : 'labelStrong'}
+      color={color}
+      numberOfLines={3}
+      android_hyphenationFrequency="normal"
+      style={styles.name}
+    >
+      {name}
+    </Text>
+  );
+}
 
 /** The unsent units. It is an overlay, so that a tap changes no tile's height. */
 export function TileCount({ qty, style }: { qty: number; style: StyleProp<ViewStyle> }) {
@@ -17,23 +34,25 @@ export function TileCount({ qty, style }: { qty: number; style: StyleProp<ViewSt
   );
 }
 
-export type TileMark = { text: string; color: ColorName; background: ColorName };
+/** `label` replaces `text` for screen readers. */
+export type Mark = { text: string; label?: string; tone: Tone };
 
-export function TileMarks({ marks }: { marks: TileMark[] }) {
+export function MarkBadge({ mark }: { mark: Mark }) {
   const colors = useColors();
-  return marks.map(({ text, color, background }) => (
+  const { background, foreground } = tones[mark.tone];
+  return (
     <Text
-      key={text}
       variant="smallStrong"
-      color={color}
+      color={foreground}
       style={[styles.mark, { backgroundColor: colors[background] }]}
     >
-      {text}
+      {mark.text}
     </Text>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
+  name: { flexGrow: 1, flexShrink: 1 },
   count: {
     position: 'absolute',
     alignItems: 'center',
@@ -47,8 +66,8 @@ const styles = StyleSheet.create({
   mark: {
     flexShrink: 1,
     paddingHorizontal: 7,
-    paddingVertical: 2,
-    borderRadius: 10,
+    paddingVertical: 1,
+    borderRadius: 9,
     overflow: 'hidden',
   },
 });

@@ -1,32 +1,54 @@
+import { useTranslation } from 'react-i18next';
 import { useAppStore, useServices } from '@/components/providers/app-context';
+import type { Allergen } from '@/domain/catalog/allergens';
 import type { MenuProduct } from '@/domain/catalog/menu';
+import { listDefaultOptionIds } from '@/domain/catalog/options';
 import { findEqualLine } from '@/domain/order/draft';
-import { createLine, type Line } from '@/domain/order/line';
+import { createLine, needsEditing, type Line } from '@/domain/order/line';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
-import type { TileHandlers } from './product-tile';
+import type { TileHandlers } from './use-tile';
 
 type Options = {
   /** Called at each press, so that a free table can start its receipt then. */
   getReceiptId(): string;
+  allergenFilter: readonly Allergen[];
   onAdded?(line: Line): void;
   onEdit(target: EditTarget): void;
 };
 
 /** What a tap and a long press on a product tile do. */
-export function useTileHandlers({ getReceiptId, onAdded, onEdit }: Options): TileHandlers {
+export function useTileHandlers({
+  getReceiptId,
+  allergenFilter,
+  onAdded,
+  onEdit,
+}: Options): TileHandlers {
+  const { t } = useTranslation();
   const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
+
+  /** An item of a category without a kind may be food, so it gets the allergy too. */
+  function createTileLine(product: MenuProduct, variantId: string | undefined): Line {
+    const line = createLine(product.id, product, listDefaultOptionIds(product, variantId));
+    if (allergenFilter.length === 0 || product.category.kind === 'drink') return line;
+    const names = allergenFilter.map((code) => t(`order.allergens.names.${code}`)).join(', ');
+    return { ...line, note: t('order.allergens.note', { names }) };
+  }
+
   return {
-    onAdd(product: MenuProduct) {
-      if (!actions.addProductUnit(getReceiptId(), product)) return;
+    onAdd(product, variantId) {
+      const receiptId = getReceiptId();
+      const line = createTileLine(product, variantId);
+      if (needsEditing(line, product)) return onEdit({ kind: 'new', line });
+      if (!actions.addLines(receiptId, [line])) return;
       playHaptic('light');
-      onAdded?.(createLine(product.id, product));
+      onAdded?.(line);
     },
 
     /** Units that differ from a tapped one stay as they are: the edit then starts a new line. */
-    onEdit(product: MenuProduct) {
+    onEdit(product, variantId) {
       const receiptId = getReceiptId();
-      const newLine = createLine(product.id, product);
+      const newLine = createTileLine(product, variantId);
       const line = findEqualLine(
         getState().localChanges.drafts[receiptId]?.additions ?? [],
         newLine,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { TableHeader } from '@/components/tables/table-header';
 import { useFormatters } from '@/components/providers/app-context';
-import { AmountKeypad } from '@/features/payment/keypad/amount-keypad';
+import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { FieldBar } from '@/features/payment/parts/field-bar';
 import { PartKeys } from '@/features/payment/parts/part-keys';
 import { PartList } from '@/features/payment/parts/part-list';

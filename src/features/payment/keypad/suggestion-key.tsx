@@ -1,12 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KEY_GAP } from '@/components/payment/amount-keypad';
 import { Amount } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, tones } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-
-export const KEY_GAP = 6;
 
 /** A longer label takes a smaller text style, so that four keys fit at 360 dp. */
 const MAX_LARGE_LABEL_LENGTH = 8;

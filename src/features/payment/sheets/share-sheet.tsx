@@ -12,7 +12,8 @@ import {
   listShareCents,
   MAX_GUEST_COUNT,
 } from '@/domain/payment/shares';
-import { KEY_GAP, KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
+import { KEY_GAP } from '@/components/payment/amount-keypad';
+import { KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { Sheet } from '@/ui/sheet';
 

@@ -14,7 +14,8 @@ import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { radii, spacing, textStyles } from '@/ui/tokens';
-import { KEY_GAP, KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
+import { KEY_GAP } from '@/components/payment/amount-keypad';
+import { KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
 import type { CheckState } from './use-voucher-check';
 
 const BARCODE_TYPES: BarcodeType[] = ['qr', 'code128', 'ean13'];

@@ -14,7 +14,7 @@ import { Button } from '@/ui/button';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
-import { AmountKeypad } from '@/features/payment/keypad/amount-keypad';
+import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
 import { useAmountInput } from '@/features/payment/keypad/use-amount-input';
 import { useVoucherCheck } from './use-voucher-check';

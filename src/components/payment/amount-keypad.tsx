@@ -8,7 +8,8 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { KEY_GAP } from './suggestion-key';
+
+export const KEY_GAP = 6;
 
 /** With the gap as its hit slop, a key of this height is a full touch target. */
 const MIN_KEY_HEIGHT = 42;

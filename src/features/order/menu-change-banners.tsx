@@ -1,0 +1,54 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { useLineText } from '@/components/lines/use-line-text';
+import { ScreenBanner } from '@/components/notices/screen-banner';
+import { useFormatters } from '@/components/providers/app-context';
+import { formatLines, joinLines } from '@/components/tasks/task-text';
+import type { ChangeLine, Order } from '@/domain/order/order';
+import { countUnits } from '@/domain/order/receipt';
+
+export function SoldOutBanner({ order: { soldOutLines, unsentUnitCount } }: { order: Order }) {
+  const { t } = useTranslation();
+  const optionProblems = soldOutLines.flatMap(({ problem }) =>
+    problem?.type === 'options' ? [problem] : [],
+  );
+  const names = uniq(optionProblems.flatMap(({ optionNames }) => optionNames)).join(', ');
+  const titleKey = optionProblems.length > 0 ? 'order.unavailable' : 'notices.soldOutLines';
+  const message = joinLines(
+    names !== '' && t('order.line.optionsUnavailable', { names }),
+    countUnits(soldOutLines) < unsentUnitCount && t('notices.soldOutMessage'),
+  );
+  return (
+    <ScreenBanner
+      tone="error"
+      icon={CircleAlert}
+      title={t(titleKey, { lines: formatLines(soldOutLines) })}
+      message={message || undefined}
+    />
+  );
+}
+
+export function RepricedBanner({ lines }: { lines: ChangeLine[] }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { formatTitle } = useLineText();
+  const changes = lines.map(
+    (line) =>
+      line.problem?.type === 'price' &&
+      t('order.repriced.line', {
+        name: formatTitle(line),
+        previous: formatMoney(line.problem.previousUnitCents),
+        amount: formatMoney(line.unitCents),
+      }),
+  );
+  return (
+    <ScreenBanner
+      tone="warning"
+      icon={Tag}
+      title={t('order.repriced.title')}
+      message={joinLines(...uniq(changes))}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/ui/icon-button';
+import { Sheet } from '@/ui/sheet';
+import { radii, spacing } from '@/ui/tokens';
+import { CategoryTab, TAB_GAP } from './category-tab';
+import type { MenuTab } from './use-menu';
+
+type CategorySheetProps = { tabs: MenuTab[]; selectedId: string; onSelect(id: string): void };
+
+/** Opens all categories at once, for a menu whose tabs take several screen widths. */
+export function CategorySheetButton({ tabs, selectedId, onSelect }: CategorySheetProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('order.menu.allCategories');
+
+  function handleSelect(id: string) {
+    setIsOpen(false);
+    onSelect(id);
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={LayoutGrid}
+        label={title}
+        background="surfaceMuted"
+        style={styles.button}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
+          <View role="tablist" style={styles.tabs}>
+            {tabs.map((tab) => (
+              <CategoryTab
+                key={tab.id}
+                tab={tab}
+                isSelected={tab.id === selectedId}
+                onSelect={handleSelect}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    marginVertical: TAB_GAP / 2,
+    marginLeft: TAB_GAP,
+    marginRight: spacing.lg,
+    borderRadius: radii.field,
+  },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: TAB_GAP },
+});

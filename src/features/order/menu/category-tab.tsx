@@ -1,0 +1,57 @@
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { TAB_ROLE } from '@/ui/chip';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { getCategoryTone, radii, spacing, tones } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import type { MenuTab } from './use-menu';
+
+export const TAB_GAP = 6;
+
+type CategoryTabProps = {
+  tab: MenuTab;
+  isSelected: boolean;
+  onSelect(id: string): void;
+  onLayout?(id: string, event: LayoutChangeEvent): void;
+};
+
+export function CategoryTab({
+  tab: { id, name, index },
+  isSelected,
+  onSelect,
+  onLayout,
+}: CategoryTabProps) {
+  const colors = useColors();
+  const idleTone = index === undefined ? tones.surface : getCategoryTone(index);
+  const { background, foreground } = isSelected ? tones.inverse : idleTone;
+  const borderColor = colors[background === 'surface' ? 'border' : background];
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={name}
+      aria-selected={isSelected}
+      hitSlop={TAB_GAP / 2}
+      style={[styles.tab, { backgroundColor: colors[background], borderColor }]}
+      onLayout={onLayout && ((event) => onLayout(id, event))}
+      onPress={() => onSelect(id)}
+    >
+      <Text variant="labelStrong" color={foreground}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 64,
+    maxWidth: '100%',
+    minHeight: 42,
+    paddingHorizontal: spacing.md - 1,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+  },
+});

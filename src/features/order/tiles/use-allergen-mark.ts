@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { findAllergens, type Allergen } from '@/domain/catalog/allergens';
+import type { Product } from '@/domain/catalog/catalog';
+import type { Mark } from './tile-parts';
+
+/** Returns the function that marks a product with its options, or one option, for `filter`. */
+export function useAllergenMark(filter: readonly Allergen[]) {
+  const { t } = useTranslation();
+  return function getAllergenMark(components: Pick<Product, 'allergens'>[]): Mark | undefined {
+    if (filter.length === 0) return undefined;
+    const { allergens, isComplete } = findAllergens(components, filter);
+    if (allergens.length === 0) {
+      return isComplete ? undefined : { text: t('order.allergens.noData'), tone: 'surface' };
+    }
+    const names = allergens.map((code) => t(`order.allergens.names.${code}`)).join(', ');
+    return { text: names, label: t('order.allergens.contains', { names }), tone: 'alert' };
+  };
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { useAppState } from '@/components/providers/app-context';
+import type { Allergen } from '@/domain/catalog/allergens';
+import { qualifyName, type MenuProduct } from '@/domain/catalog/menu';
+import {
+  listChosenOptions,
+  listDefaultOptionIds,
+  listTileVariants,
+} from '@/domain/catalog/options';
+import { listProductLines } from '@/domain/order/draft';
+import { listOptionIds } from '@/domain/order/line';
+import { countUnits } from '@/domain/order/receipt';
+import { selectAvailableQty } from '@/state/selectors/menu-selectors';
+import { getCategoryTone } from '@/ui/tokens';
+import { MAX_VISIBLE_STOCK_COUNT } from './tile-layout';
+import type { Mark } from './tile-parts';
+import { useAllergenMark } from './use-allergen-mark';
+
+/** `variantId` is the option whose share of the tile was pressed. */
+export type TileHandlers = {
+  onAdd(product: MenuProduct, variantId?: string): void;
+  onEdit(product: MenuProduct, variantId?: string): void;
+};
+
+export type TileProps = TileHandlers & {
+  product: MenuProduct;
+  /** Undefined on a free table before the first press. */
+  receiptId: string | undefined;
+  allergenFilter: readonly Allergen[];
+};
+
+const SOLD_OUT_TONE = { background: 'transparent', foreground: 'textSecondary' } as const;
+
+/** Subscribes to the unsent units of one tile or variant, so that a tap renders no other. */
+export function useUnsentQty(receiptId = '', productId: string, variantId?: string): number {
+  return useAppState((state) =>
+    countUnits(
+      listProductLines(state.localChanges.drafts[receiptId], productId).filter(
+        (line) => variantId === undefined || listOptionIds(line).includes(variantId),
+      ),
+    ),
+  );
+}
+
+/** What both kinds of tile show of `product`. */
+export function useTile(product: MenuProduct, allergenFilter: readonly Allergen[]) {
+  const { t } = useTranslation();
+  const getAllergenMark = useAllergenMark(allergenFilter);
+  const count = useAppState((state) =>
+    Math.min(selectAvailableQty(state, product.id), MAX_VISIBLE_STOCK_COUNT + 1),
+  );
+  const isSoldOut = useAppState((state) => !product.active || state.stockCounts[product.id] === 0);
+  const defaultOptions = listChosenOptions(product, listDefaultOptionIds(product));
+
+  function getStockMark(): Mark | undefined {
+    if (isSoldOut) return { text: t('order.menu.soldOut'), tone: 'muted' };
+    if (count > MAX_VISIBLE_STOCK_COUNT) return undefined;
+    return { text: t('order.menu.stockCount', { count }), tone: 'surface' };
+  }
+
+  const stockMark = getStockMark();
+  const allergenMark = getAllergenMark([product, ...defaultOptions, ...listTileVariants(product)]);
+  return {
+    ...(isSoldOut ? SOLD_OUT_TONE : getCategoryTone(product.categoryIndex)),
+    name: qualifyName(product.name, product),
+    stockMark,
+    marks: [stockMark, allergenMark].filter((mark) => mark !== undefined),
+    isSoldOut,
+    canAdd: count > 0,
+  };
+}

@@ -1,0 +1,110 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Text } from './text';
+import { useColors } from './theme';
+import { radii, sizes, spacing, tones } from './tokens';
+import { Touchable } from './touchable';
+
+const GAP = 6;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
+const MAX_THREE_COLUMN_LABEL_LENGTH = 12;
+
+type ChoiceGridProps = PropsWithChildren<{
+  label: string;
+  role: 'group' | 'radiogroup';
+  /** The labels of `children`, which determine the number of columns. */
+  choiceLabels: string[];
+}>;
+
+/** Lays ChoiceButtons out in two or three equal columns. */
+export function ChoiceGrid({ label, role, choiceLabels, children }: ChoiceGridProps) {
+  const { fontScale } = useWindowDimensions();
+  const hasTwoColumns =
+    [2, 4].includes(choiceLabels.length) ||
+    fontScale > MAX_THREE_COLUMN_FONT_SCALE ||
+    choiceLabels.some(({ length }) => length > MAX_THREE_COLUMN_LABEL_LENGTH);
+  const width = hasTwoColumns ? '50%' : '33.33%';
+  return (
+    <View role={role} aria-label={label} style={styles.grid}>
+      {Children.map(children, (child) => (
+        <View style={[styles.cell, { width }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+type ChoiceButtonProps = PropsWithChildren<{
+  role: 'radio' | 'checkbox' | 'button';
+  label: string;
+  /** Below `label`, such as a surcharge. */
+  detail?: string;
+  /** Follows `label` and `detail` for screen readers, who do not hear `children`. */
+  accessibleDetail?: string;
+  isSelected?: boolean;
+  /** The choice also submits its form. */
+  isPrimary?: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}>;
+
+export function ChoiceButton({
+  role,
+  label,
+  detail,
+  accessibleDetail,
+  isSelected = false,
+  isPrimary = false,
+  isDisabled = false,
+  onPress,
+  children,
+}: ChoiceButtonProps) {
+  const colors = useColors();
+  const idleTone = isPrimary ? 'unsent' : 'surface';
+  const { background, foreground } = tones[isSelected ? 'inverse' : idleTone];
+  return (
+    <Touchable
+      role={role}
+      aria-label={[label, detail, accessibleDetail].filter(Boolean).join(', ')}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
+      style={[
+        styles.button,
+        isPrimary && styles.primary,
+        isDisabled && styles.disabled,
+        {
+          backgroundColor: colors[background],
+          borderColor: colors[background === 'surface' ? 'border' : background],
+        },
+      ]}
+      onPress={onPress}
+    >
+      <Text variant={isPrimary ? 'strong' : 'labelStrong'} color={foreground} style={styles.text}>
+        {label}
+      </Text>
+      {Boolean(detail) && (
+        <Text variant="small" color={foreground}>
+          {detail}
+        </Text>
+      )}
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  cell: { padding: GAP / 2 },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.field,
+    borderWidth: 1,
+  },
+  primary: { minHeight: sizes.button, borderRadius: radii.card },
+  disabled: { opacity: 0.4 },
+  text: { textAlign: 'center' },
+});
