@@ -8,6 +8,7 @@ import { payment } from './payment';
 import { privacy } from './privacy';
 import { rooms } from './rooms';
 import { scanner } from './scanner';
+import { service } from './service';
 import { settings } from './settings';
 import { split } from './split';
 import { table } from './table';
@@ -23,6 +24,7 @@ export const german: Translations = {
   privacy,
   rooms,
   scanner,
+  service,
   settings,
   split,
   table,

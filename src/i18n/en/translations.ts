@@ -7,6 +7,7 @@ import { payment } from './payment';
 import { privacy } from './privacy';
 import { rooms } from './rooms';
 import { scanner } from './scanner';
+import { service } from './service';
 import { settings } from './settings';
 import { split } from './split';
 import { table } from './table';
@@ -22,6 +23,7 @@ export const english = {
   privacy,
   rooms,
   scanner,
+  service,
   settings,
   split,
   table,

@@ -1,4 +1,5 @@
 import { rebaseDraft } from '@/domain/order/draft';
+import { listHeldLines } from '@/domain/order/line-groups';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { summarizeLine } from '@/domain/notice';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
@@ -33,6 +34,9 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
       }
     }
     disableAutoSend(localChanges);
+    localChanges.restoredHeldLineIds = Object.values(state.receipts)
+      .flatMap(({ lines }) => listHeldLines(lines))
+      .map(({ id }) => id);
     localChanges.notices.push({
       id: services.createId(),
       notice: { type: 'register_reset', lostReceipts },

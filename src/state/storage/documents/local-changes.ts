@@ -30,6 +30,8 @@ const localChangesSchema = z.object({
   paymentResult: paymentResultSchema.nullable().catch(null),
   /** The revision of the latest report of an unbooked sum. */
   unbookedRevision: counterSchema.catch(0),
+  /** The lines that were held when the latest epoch began. Absent before the first reset. */
+  restoredHeldLineIds: z.array(idSchema).optional(),
   notices: z.array(z.object({ id: idSchema, notice: persistentNoticeSchema })).default([]),
 });
 
