@@ -36,6 +36,8 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     /** Negative for a reduction. */
     qty: z.int(),
     message: z.string(),
+    /** True if the register refused the discount on `qty` units of a sent line. */
+    isDiscount: z.boolean().optional(),
   }),
   receiptNoticeSchema.extend({
     type: z.literal('order_not_printed'),
@@ -86,7 +88,7 @@ export type TransientNotice =
       receiptId: string;
       tableId: string;
       unitCount: number;
-      hasReductions: boolean;
+      hasCorrections: boolean;
     }
   | { type: 'draft_discarded'; draft: Draft }
   | { type: 'products_unavailable'; names: string[] }

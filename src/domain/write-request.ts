@@ -2,15 +2,24 @@ import type { Draft } from './order/draft';
 import type { PendingOp } from './pending-op';
 import type { LinesPayload, WriteRequest } from './write';
 
-function createLinesPayload({ additions, ...fields }: Draft): LinesPayload {
+function createLinesPayload({ additions, discounts = [], ...fields }: Draft): LinesPayload {
   return {
     ...fields,
-    additions: additions.map(({ options, hasOpenPrice, unitCents, ...lineFields }) => ({
+    additions: additions.map(({ options, hasOpenPrice, unitCents, willBeHeld, ...lineFields }) => ({
       ...lineFields,
       optionIds: options?.map(({ id }) => id),
       unitCents: hasOpenPrice ? unitCents : undefined,
       expectedUnitCents: unitCents,
+      ...(willBeHeld && { isHeld: true }),
     })),
+    ...(discounts.length > 0 && {
+      discounts: discounts.map(({ id, lineId, qty, discount }) => ({
+        lineId,
+        qty,
+        discountId: discount?.id,
+        newLineId: id,
+      })),
+    }),
   };
 }
 

@@ -4,7 +4,7 @@ import { counterSchema, idSchema, qtySchema, seatNumberSchema } from './primitiv
 import type { Receipt } from './order/receipt';
 import type { MalformedReceipt } from './snapshot';
 
-const MAX_RECEIPT_NAME_LENGTH = 40;
+export const MAX_RECEIPT_NAME_LENGTH = 40;
 const MAX_MESSAGE_LENGTH = 200;
 
 const additionSchema = z.object({

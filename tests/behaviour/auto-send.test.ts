@@ -92,7 +92,7 @@ describe('when the register refuses a reduction', () => {
     const { phone, operator, createReceipt, waitForResult } = await createPairedFixture();
     const receiptId = await createReceipt({ lager: 3 });
     operator.setSwitches({ allowsReductions: false });
-    phone.actions.setSentLineQty(receiptId, phone.getOrder(receiptId).sentLines[0], 1);
+    phone.actions.editSentLine(receiptId, phone.getOrder(receiptId).sentLines[0], { qty: 1 });
     phone.addUnits(receiptId, 'schnitzel');
     await waitForResult(phone.actions.sendDraft(receiptId));
     return { phone, receiptId };

@@ -42,7 +42,7 @@ test.each([500, 1500])(
   'does not attribute its own removal of the last line to another device after %i ms',
   async (elapsedMs) => {
     const { phone, clock, receipt } = await createRaceFixture();
-    phone.actions.setSentLineQty(receipt.id, receipt.lines[0], 0);
+    phone.actions.editSentLine(receipt.id, receipt.lines[0], { qty: 0 });
     void phone.actions.sendDraft(receipt.id);
     await clock.advanceTime(elapsedMs);
 

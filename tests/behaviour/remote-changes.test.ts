@@ -23,7 +23,7 @@ async function createTwoPhoneFixture(qtyByProductId) {
     listChanges: (id = receiptId) => selectRemoteChanges(phone.getState(), id),
     listRegisterLines: (id = receiptId) => formatLines(operator.getReceipt(id).lines),
     setFirstLineQty: (device, qty) =>
-      device.actions.setSentLineQty(receiptId, device.getOrder(receiptId).sentLines[0], qty),
+      device.actions.editSentLine(receiptId, device.getOrder(receiptId).sentLines[0], { qty }),
 
     /** Opens a receipt of one tea on `tableId`, and returns its id. */
     async createTarget(tableId) {

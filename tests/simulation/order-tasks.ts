@@ -79,7 +79,7 @@ function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLine
     { ...line, qty: line.addedQty },
   ]);
   unitOracle.recordEntry([{ ...line, qty: qty - line.qty }]);
-  callAction('setSentLineQty', receiptId, line, qty);
+  callAction('editSentLine', receiptId, line, { qty });
 }
 
 function repeatRound({ app, unitOracle, callAction }, order) {

@@ -36,6 +36,10 @@ function formatChange(t: TFunction, state: AppState, change: ReceiptChange): str
     .with({ tableId: P.string }, ({ type, tableId }) =>
       t(`order.conflict.${type}`, { table: formatTableTitle(t, selectTable(state, tableId)) }),
     )
+    .with({ type: 'named' }, ({ name }) => t('order.conflict.named', { name }))
+    .with({ type: P.union('unnamed', 'takeaway', 'dineIn') }, ({ type }) =>
+      t(`order.conflict.${type}`),
+    )
     .otherwise(({ type }) => t(`common.receiptClosed.${type}`));
 }
 

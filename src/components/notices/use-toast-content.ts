@@ -33,10 +33,10 @@ export function useToastContent({ id, notice }: NoticeEntry<TransientNotice>): B
 
   return match(notice)
     .returnType<BannerContent>()
-    .with({ type: 'order_sent' }, ({ unitCount, hasReductions }) => ({
+    .with({ type: 'order_sent' }, ({ unitCount, hasCorrections }) => ({
       tone: 'inverse',
       icon: Check,
-      title: hasReductions
+      title: hasCorrections
         ? t('notices.changesSent')
         : t('notices.orderSent', { count: unitCount }),
     }))

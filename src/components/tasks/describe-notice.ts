@@ -90,6 +90,11 @@ export function describeNotice(context: TextContext, notice: TaskOf<'notice'>['n
   const table = 'tableId' in notice ? getTableTitle(notice.tableId) : '';
   return match(notice)
     .returnType<TaskText>()
+    .with({ type: 'line_refused', isDiscount: true }, ({ qty, name, message }) => ({
+      ...ERROR,
+      title: t('notices.discountRefused', { table, qty, name }),
+      message,
+    }))
     .with({ type: 'line_refused' }, ({ qty, name, message }) => ({
       ...ERROR,
       title: t(qty > 0 ? 'notices.additionRefused' : 'notices.reductionRefused', {

@@ -7,6 +7,8 @@ import { createSearch } from './search';
 /** A product with the records that it refers to. */
 export type MenuProduct = ProductWithOptions & {
   category: Category;
+  /** The default course. Undefined for a drink, and without the capability `courses`. */
+  courseId: string | undefined;
   /** The sort index of `category`. */
   categoryIndex: number;
   /** True if a product of another category has the same name. */
@@ -20,6 +22,8 @@ export type Menu = {
   /** All products in menu order. */
   products: MenuProduct[];
   productsById: ReadonlyMap<string, MenuProduct>;
+  /** In serving order. Empty without the capability `courses`. */
+  courses: Catalog['courses'];
   /** False if the register has no allergen data at all. */
   hasAllergens: boolean;
 };
@@ -34,6 +38,9 @@ export function buildMenu(catalog: Catalog | null): Menu {
   const productsByName = groupBy(catalog?.products ?? [], getNameKey);
   const groups = catalog?.capabilities.includes('options') ? catalog.optionGroups : [];
   const groupsById = new Map(groups.map((group) => [group.id, group]));
+  const courses = sortBy(catalog?.capabilities.includes('courses') ? catalog.courses : [], [
+    'sort',
+  ]);
 
   function resolveProduct(
     product: Product,
@@ -41,8 +48,10 @@ export function buildMenu(catalog: Catalog | null): Menu {
     categoryIndex: number,
   ): MenuProduct {
     const namesakes = productsByName[getNameKey(product)] ?? [];
+    const course = courses.find(({ id }) => id === category.courseId);
     return {
       ...product,
+      courseId: category.kind === 'drink' ? undefined : course?.id,
       category,
       categoryIndex,
       optionGroups: product.optionGroupIds?.flatMap((id) => groupsById.get(id) ?? []) ?? [],
@@ -62,6 +71,7 @@ export function buildMenu(catalog: Catalog | null): Menu {
     categories,
     products,
     productsById: new Map(products.map((product) => [product.id, product])),
+    courses,
     hasAllergens: products.some(({ allergens }) => allergens !== undefined),
   };
 }

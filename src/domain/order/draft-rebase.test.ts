@@ -1,4 +1,4 @@
-import { capReductions, reassignDraft } from './draft-rebase';
+import { capCorrections, reassignDraft } from './draft-rebase';
 import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
 
 function createReceipt(qty) {
@@ -10,7 +10,7 @@ function createReducingDraft(removedQty, keptQty) {
   return createDraft({ reductions: [{ lineId: 's-1', removedQty, keptQty }] });
 }
 
-describe('capReductions of a line that the waiter lowered from 4 to 1', () => {
+describe('capCorrections of a line that the waiter lowered from 4 to 1', () => {
   test.each([
     [4, [{ removedQty: 3 }]],
     [2, [{ removedQty: 1 }]],
@@ -18,7 +18,7 @@ describe('capReductions of a line that the waiter lowered from 4 to 1', () => {
     [0, []],
     [6, [{ removedQty: 3 }]],
   ])('at a current qty of %i leaves %j', (qty, expectedReductions) => {
-    const draft = capReductions(createReducingDraft(3, 1), createReceipt(qty));
+    const draft = capCorrections(createReducingDraft(3, 1), createReceipt(qty));
     expect(draft.reductions).toMatchObject(expectedReductions);
   });
 });

@@ -1,11 +1,13 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { capDiscounts, type DiscountChange } from './discount';
+import { omitBookedLabel, subtractReductions } from './draft-corrections';
 import { hasChanges, mergeDrafts, type Draft } from './draft';
-import { isReceiptActive, type Receipt } from './receipt';
+import { countUnits, isReceiptActive, type Receipt } from './receipt';
 
-/** Lowers each removedQty by the units that have left `receipt` already, so none is voided twice. */
-export function capReductions(draft: Draft, receipt: Receipt): Draft {
+/** Drops the part of each correction that `receipt` has already, so that none is applied twice. */
+export function capCorrections(draft: Draft, receipt: Receipt): Draft {
   if (!isReceiptActive(receipt)) return draft;
   const reductions = draft.reductions
     .map((reduction) => {
@@ -13,7 +15,9 @@ export function capReductions(draft: Draft, receipt: Receipt): Draft {
       return { ...reduction, removedQty: Math.min(reduction.removedQty, qty - reduction.keptQty) };
     })
     .filter(({ removedQty }) => removedQty > 0);
-  return { ...draft, reductions };
+  const keptLines = subtractReductions(receipt.lines, { ...draft, reductions });
+  const discounts = draft.discounts && capDiscounts(draft.discounts, keptLines);
+  return omitBookedLabel({ ...draft, reductions, ...(discounts && { discounts }) }, receipt);
 }
 
 /** A merge joins the parts of a split line, so the reductions with one lineId add up. */
@@ -29,6 +33,16 @@ function sumReductions(reductions: Draft['reductions']): Draft['reductions'] {
   });
 }
 
+/** Likewise, equal discounts of one lineId add up. Of two different ones, the first stays. */
+function sumDiscounts(changes: DiscountChange[]): DiscountChange[] {
+  return uniqBy(changes, ({ lineId }) => lineId).map((change) => {
+    const parts = changes.filter(
+      ({ lineId, discount }) => lineId === change.lineId && discount?.id === change.discount?.id,
+    );
+    return { ...change, qty: countUnits(parts) };
+  });
+}
+
 function joinDrafts(draft: Draft, targetDraft: Draft): Draft {
   const { baseReceipt } = draft;
   const baseLines = [...(baseReceipt?.lines ?? []), ...(targetDraft.baseReceipt?.lines ?? [])];
@@ -36,6 +50,7 @@ function joinDrafts(draft: Draft, targetDraft: Draft): Draft {
     ...mergeDrafts(draft, targetDraft),
     baseReceipt: baseReceipt && { ...baseReceipt, lines: uniqBy(baseLines, ({ id }) => id) },
     reductions: sumReductions([...draft.reductions, ...targetDraft.reductions]),
+    discounts: sumDiscounts([...(draft.discounts ?? []), ...(targetDraft.discounts ?? [])]),
   };
 }
 
@@ -50,7 +65,7 @@ export function reassignDraft(
 ): Draft {
   const joined = targetDraft && hasChanges(targetDraft) ? joinDrafts(draft, targetDraft) : draft;
   return {
-    ...capReductions(joined, target),
+    ...capCorrections(joined, target),
     receiptId: target.id,
     previousReceiptId: draft.receiptId,
     tableId: target.tableId,

@@ -1,5 +1,6 @@
 import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
-import { addLines, editUnsentLine, mergeDrafts, setSentLineQty } from './draft';
+import { addLines, editUnsentLine, mergeDrafts } from './draft';
+import { editSentLine } from './draft-corrections';
 
 /** The lines get the ids a-1, a-2 and so on. */
 function createDraftWithLines(...lines) {
@@ -78,11 +79,11 @@ describe('editUnsentLine', () => {
   });
 });
 
-describe('setSentLineQty', () => {
+describe('editSentLine', () => {
   const sentLine = createSentLine({ qty: 3, note: 'no foam' });
 
   test('adds an unsent line with the same note for a higher qty', () => {
-    expect(setSentLineQty(createDraft(), sentLine, 5, 'new')).toMatchObject({
+    expect(editSentLine(createDraft(), sentLine, { qty: 5 }, () => 'new')).toMatchObject({
       additions: [{ id: 'new', qty: 2, note: 'no foam' }],
       reductions: [],
     });
@@ -93,25 +94,29 @@ describe('setSentLineQty', () => {
     [3, []],
     [2, []],
   ])('replaces an earlier raise from 3 to 4 with the qty %d', (qty, expectedAdditions) => {
-    const raised = setSentLineQty(createDraft(), sentLine, 4, 'first');
-    expect(setSentLineQty(raised, sentLine, qty, 'new').additions).toMatchObject(expectedAdditions);
+    const raised = editSentLine(createDraft(), sentLine, { qty: 4 }, () => 'first');
+    expect(editSentLine(raised, sentLine, { qty }, () => 'new').additions).toMatchObject(
+      expectedAdditions,
+    );
   });
 
   test('keeps equal units that were added from the menu', () => {
     const draft = createDraftWithLines({ note: 'no foam' });
-    expect(setSentLineQty(draft, sentLine, 3, 'new').additions).toMatchObject([{ qty: 1 }]);
+    expect(editSentLine(draft, sentLine, { qty: 3 }, () => 'new').additions).toMatchObject([
+      { qty: 1 },
+    ]);
   });
 
   test('records a reduction for a lower qty', () => {
-    expect(setSentLineQty(createDraft(), sentLine, 1, 'new')).toMatchObject({
+    expect(editSentLine(createDraft(), sentLine, { qty: 1 }, () => 'new')).toMatchObject({
       additions: [],
       reductions: [{ lineId: 's-1', removedQty: 2, keptQty: 1 }],
     });
   });
 
   test('cancels the reduction at the sent qty', () => {
-    const reduced = setSentLineQty(createDraft(), sentLine, 1, 'new');
-    expect(setSentLineQty(reduced, sentLine, 3, 'new')).toMatchObject({
+    const reduced = editSentLine(createDraft(), sentLine, { qty: 1 }, () => 'new');
+    expect(editSentLine(reduced, sentLine, { qty: 3 }, () => 'new')).toMatchObject({
       additions: [],
       reductions: [],
     });

@@ -1,9 +1,11 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
+import { discountChangeSchema } from './discount';
 import { normalizeNote } from './line-input';
 import { counterSchema, idSchema, MAX_QTY, qtySchema, timestampSchema } from '@/domain/primitives';
 import { copyLine, isSameItem, lineSchema, type Item, type Line } from './line';
-import { countUnits, NEW_RECEIPT_VERSION, type Receipt, type ReceiptLine } from './receipt';
+import { countUnits, NEW_RECEIPT_VERSION, type Receipt } from './receipt';
 
 /** `name` and `unitCents` keep a reduction readable after its line leaves the receipt. */
 const reductionSchema = z.object({
@@ -13,23 +15,31 @@ const reductionSchema = z.object({
   keptQty: counterSchema,
   name: z.string(),
   unitCents: z.int(),
+  reasonId: idSchema.optional(),
 });
 
 const draftLineSchema = lineSchema.extend({
   /** The sent line whose qty these units raise. */
   sourceLineId: idSchema.optional(),
+  /** Derived by resolveAdditions for each Send, and stored with its operation. */
+  willBeHeld: z.boolean().optional(),
 });
 
+/** In a draft, an omitted field stays as it is on the receipt, and an empty `name` removes it. */
+const labelSchema = z.object({ name: z.string().optional(), isTakeaway: z.boolean().optional() });
+
+const baseLineSchema = lineSchema.extend({ discount: z.object({ id: idSchema }).optional() });
+
 /** A receipt as the waiter saw it. Format version 1 stored no `updatedAt`, and only the line ids. */
-const baseReceiptSchema = z.object({
+const baseReceiptSchema = labelSchema.extend({
   id: idSchema,
   tableId: idSchema,
   updatedAt: timestampSchema.optional(),
-  lines: z.array(z.union([lineSchema, lineSchema.pick({ id: true })])),
+  lines: z.array(z.union([baseLineSchema, lineSchema.pick({ id: true })])),
 });
 
 /** The unsent changes to one receipt. This is a stored format. */
-export const draftSchema = z.object({
+export const draftSchema = labelSchema.extend({
   receiptId: idSchema,
   tableId: idSchema,
   /** The receiptId before a merge. The screens of that receipt follow the draft. */
@@ -41,6 +51,10 @@ export const draftSchema = z.object({
   wasTableFree: z.boolean(),
   additions: z.array(draftLineSchema),
   reductions: z.array(reductionSchema),
+  /** At most one per lineId. */
+  discounts: z.array(discountChangeSchema).optional(),
+  /** By courseId: whether the next Send holds that course, in place of the automatic rule. */
+  holdOverrides: z.record(idSchema, z.boolean()).optional(),
   /** Unless null, only an explicit Send sends the draft: the register may have its lines already. */
   autoSendBlocker: z.enum(['outage', 'refusal', 'conflict', 'transfer']).nullable(),
   /** Why the receipt is gone, if no other device is the cause. */
@@ -50,6 +64,8 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>;
 
 export type BaseReceipt = z.infer<typeof baseReceiptSchema>;
+
+export type ReceiptLabel = z.infer<typeof labelSchema>;
 
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
@@ -72,19 +88,39 @@ export function createNewReceiptDraft(receiptId: string, tableId: string): Draft
 
 /** Records `receipt` as the state that the waiter has seen. */
 export function rebaseDraft(draft: Draft, receipt: Receipt): Draft {
-  const { id, tableId, updatedAt, lines } = receipt;
+  const { id, tableId, updatedAt, name, isTakeaway } = receipt;
+  const lines = receipt.lines.map((line) => ({
+    ...copyLine(line, line.id),
+    ...(line.discount && { discount: { id: line.discount.id } }),
+  }));
   return {
     ...draft,
     tableId,
     baseVersion: receipt.version,
-    baseReceipt: { id, tableId, updatedAt, lines: lines.map((line) => copyLine(line, line.id)) },
+    baseReceipt: { id, tableId, updatedAt, name, isTakeaway, lines },
     wasTableFree: false,
   };
 }
 
-/** Counts the units of `draft.additions` and `draft.reductions`. */
+/** Counts the changes to what the register has. The label of a new receipt waits for a line. */
+export function countCorrections(draft: Draft): number {
+  const { baseVersion, name, isTakeaway, reductions, discounts = [] } = draft;
+  const labelFields = baseVersion === NEW_RECEIPT_VERSION ? [] : [name, isTakeaway];
+  return (
+    sumBy(reductions, ({ removedQty }) => removedQty) +
+    countUnits(discounts) +
+    labelFields.filter((field) => field !== undefined).length
+  );
+}
+
 export function countDraftUnits(draft: Draft): number {
-  return countUnits(draft.additions) + sumBy(draft.reductions, ({ removedQty }) => removedQty);
+  return countUnits(draft.additions) + countCorrections(draft);
+}
+
+/** Returns `draft` with its base, and without any change. */
+export function clearDraft(draft: Draft): Draft {
+  const fields = omit(draft, ['discounts', 'holdOverrides', 'name', 'isTakeaway']);
+  return { ...fields, additions: [], reductions: [], autoSendBlocker: null };
 }
 
 export function hasChanges(draft: Draft): boolean {
@@ -170,36 +206,22 @@ export function removeUnits(draft: Draft, units: Pick<Line, 'id' | 'qty'>[]): Dr
   return { ...draft, additions };
 }
 
-/** Removes the addition or the reduction that `lineId` identifies. */
+/** Removes the addition or discount change with the id `lineId`, or the reduction of that line. */
 export function removeChange(draft: Draft, lineId: string): Draft {
   return {
     ...draft,
     additions: draft.additions.filter((line) => line.id !== lineId),
     reductions: draft.reductions.filter((reduction) => reduction.lineId !== lineId),
+    discounts: draft.discounts?.filter((change) => change.id !== lineId),
   };
 }
 
-/**
- * Replaces the draft's changes to `line`. A qty below the sent one becomes a reduction; one above
- * it becomes an unsent line.
- */
-export function setSentLineQty(
-  draft: Draft,
-  line: ReceiptLine,
-  qty: number,
-  newLineId: string,
-): Draft {
-  const { name, unitCents } = line;
-  const raisingLine = findRaisingLine(draft, line);
-  const unreduced = removeChange(
-    raisingLine ? removeChange(draft, raisingLine.id) : draft,
-    line.id,
-  );
-  if (qty >= line.qty) {
-    return addLines(unreduced, [createRaisingLine(line, newLineId, qty - line.qty)]);
-  }
-  const reduction = { lineId: line.id, removedQty: line.qty - qty, keptQty: qty, name, unitCents };
-  return { ...unreduced, reductions: [...unreduced.reductions, reduction] };
+function replaceByLineId<Change extends { lineId: string }>(
+  earlier: Change[] = [],
+  later: Change[] = [],
+): Change[] {
+  const laterLineIds = later.map(({ lineId }) => lineId);
+  return [...earlier.filter(({ lineId }) => !laterLineIds.includes(lineId)), ...later];
 }
 
 /**
@@ -208,15 +230,20 @@ export function setSentLineQty(
  */
 export function mergeDrafts(earlier: Draft, later: Draft | undefined): Draft {
   if (!later) return earlier;
-  const laterLineIds = later.reductions.map(({ lineId }) => lineId);
+  const reductions = replaceByLineId(earlier.reductions, later.reductions);
+  const discounts = replaceByLineId(earlier.discounts, later.discounts).flatMap((change) => {
+    const keptQty = reductions.find(({ lineId }) => lineId === change.lineId)?.keptQty ?? MAX_QTY;
+    return keptQty > 0 ? { ...change, qty: Math.min(change.qty, keptQty) } : [];
+  });
   const concatenated = {
     ...earlier,
     autoSendBlocker: earlier.autoSendBlocker ?? later.autoSendBlocker,
     additions: [...earlier.additions, ...later.additions],
-    reductions: [
-      ...earlier.reductions.filter(({ lineId }) => !laterLineIds.includes(lineId)),
-      ...later.reductions,
-    ],
+    reductions,
+    discounts,
+    holdOverrides: { ...earlier.holdOverrides, ...later.holdOverrides },
+    name: later.name ?? earlier.name,
+    isTakeaway: later.isTakeaway ?? earlier.isTakeaway,
   };
   const merged = addLines({ ...concatenated, additions: earlier.additions }, later.additions);
   return exceedsMaxQty(merged) ? concatenated : merged;

@@ -9,6 +9,7 @@ import {
   type ProductWithOptions,
 } from '@/domain/catalog/options';
 import { idSchema, qtySchema, seatNumberSchema } from '@/domain/primitives';
+import { getOriginalUnitCents } from './discount';
 import type { ReceiptLine } from './receipt';
 
 /** With the option ids and an open price, these fields identify what is ordered. */
@@ -59,15 +60,15 @@ export function chooseOptions(
   };
 }
 
-/** Returns one unit of `product` without a note. */
+/** Returns one unit of `product` in its default course, without a note. */
 export function createLine(
   id: string,
-  product: ProductWithOptions,
+  product: ProductWithOptions & Pick<Line, 'courseId'>,
   optionIds = listDefaultOptionIds(product),
 ): Line {
-  const { id: productId, name, priceCents, hasOpenPrice } = product;
+  const { id: productId, name, priceCents, hasOpenPrice, courseId } = product;
   const choices = chooseOptions(product, optionIds, priceCents);
-  return { id, productId, name, qty: 1, note: '', hasOpenPrice, ...choices };
+  return { id, productId, name, qty: 1, note: '', hasOpenPrice, courseId, ...choices };
 }
 
 /** True if the waiter has to enter a price or choose an option before `line` can be added. */
@@ -81,8 +82,7 @@ export function copyLine(
   id: string,
   qty = line.qty,
 ): Line {
-  const unitCents = line.discount?.originalUnitCents ?? line.unitCents;
-  return { ...pick(line, LINE_FIELDS), id, qty, unitCents };
+  return { ...pick(line, LINE_FIELDS), id, qty, unitCents: getOriginalUnitCents(line) };
 }
 
 export function listOptionIds({ options = [] }: Item): string[] {

@@ -21,8 +21,10 @@ function createOrder(sources) {
     priceCents: sources.priceCents ?? 450,
     active: true,
     optionGroups: [],
+    category: {},
   });
-  return buildOrder(productsById, sources.receipt, sources.draft, sources.operation);
+  const catalog = { productsById, courses: [], discounts: [], tablesById: new Map() };
+  return buildOrder(catalog, sources.receipt, sources.draft, sources.operation);
 }
 
 function createOperation(payload) {

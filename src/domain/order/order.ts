@@ -1,5 +1,12 @@
-import { countDraftUnits, findRaisingLine, hasChanges, type Draft } from './draft';
-import { priceLine, type Line, type ProductIndex } from './line';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { countDraftUnits, findRaisingLine, hasChanges, type Draft, type DraftLine } from './draft';
+import {
+  priceDiscounts,
+  resolveAdditions,
+  type OrderCatalog,
+  type PricedDiscount,
+} from './draft-resolution';
+import type { Line } from './line';
 import { listLineProblems, type LineProblem } from './line-problem';
 import type { StockCounts } from '@/domain/snapshot';
 import type { VersionedOp } from '@/domain/pending-op';
@@ -12,14 +19,19 @@ import {
 } from './receipt';
 
 /** An addition, or a reduction with a negative qty and the id of the sent line. */
-export type ChangeLine = Omit<Line, 'productId'> & { productId?: string; problem?: LineProblem };
+export type ChangeLine = Omit<DraftLine, 'productId'> & {
+  productId?: string;
+  problem?: LineProblem;
+  /** The void reason of a reduction. */
+  reasonId?: string;
+};
 
 export type SentLine = ReceiptLine & {
   /** The units that the draft removes. */
   removedQty: number;
   /** The unsent units that raise the qty of this line. */
   addedQty: number;
-  /** A pending operation reduces this line, so it cannot be edited. */
+  /** A pending operation reduces or discounts this line, so it cannot be edited. */
   hasPendingReduction: boolean;
   /** The draft has a conflict, and its baseReceipt lacks this line. */
   isNew: boolean;
@@ -47,38 +59,48 @@ export type Order = {
   unsentLines: ChangeLine[];
   /** The unsent units that the register would refuse for their product, stock or options. */
   soldOutLines: ChangeLine[];
+  /** The draft's additions as Send submits them. */
+  additions: DraftLine[];
+  pendingDiscounts: PricedDiscount[];
+  unsentDiscounts: PricedDiscount[];
+  /** Includes an unsent or pending change. Empty if the receipt has no name. */
+  name: string;
+  /** Includes an unsent or pending change. */
+  isTakeaway: boolean;
+  /** False for a counter sale and a take-away. */
+  canHold: boolean;
+  /** Counts added, voided and discounted units, and a changed name or `isTakeaway` as one each. */
   unsentUnitCount: number;
   totalCents: number;
 };
 
-/** A reduction takes the other fields, such as the note, from its line in `sentLines`. */
+/** A reduction takes the other fields, such as the note and the price, from its line in `sentLines`. */
 export function listChangeLines(draft: Draft, sentLines: readonly Line[] = []): ChangeLine[] {
   return [
     ...draft.additions,
-    ...draft.reductions.map(({ lineId, name, removedQty, unitCents }) => ({
+    ...draft.reductions.map(({ lineId, name, removedQty, unitCents, reasonId }) => ({
       note: '',
+      unitCents,
       ...sentLines.find(({ id }) => id === lineId),
       id: lineId,
       name,
       qty: -removedQty,
-      unitCents,
+      reasonId,
     })),
   ];
 }
 
-/** Additions take the catalog's current price, as they will on the register. */
+/** `additions` is the result of resolveAdditions for `draft`. */
 function listUnsentLines(
   draft: Draft,
+  additions: DraftLine[],
   sentLines: readonly Line[],
-  productsById: ProductIndex,
+  { productsById }: OrderCatalog,
   stockCounts: StockCounts,
 ): ChangeLine[] {
   const problems = listLineProblems(draft.additions, productsById, stockCounts);
-  const additions = draft.additions.map((line, index) => ({
-    ...priceLine(line, productsById),
-    problem: problems[index],
-  }));
-  return listChangeLines({ ...draft, additions }, sentLines);
+  const checkedLines = additions.map((line, index) => ({ ...line, problem: problems[index] }));
+  return listChangeLines({ ...draft, additions: checkedLines }, sentLines);
 }
 
 function listSoldOutUnits(line: ChangeLine): ChangeLine[] {
@@ -93,6 +115,7 @@ export function listRepricedLines(lines: ChangeLine[]): ChangeLine[] {
 function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): SentLine[] {
   // The event of a write can precede its response. Its lines stay pending until the result is applied.
   const pendingLineIds = new Set(pendingDraft?.additions.map((line) => line.id));
+  const corrections = [...(pendingDraft?.reductions ?? []), ...(pendingDraft?.discounts ?? [])];
   const baseLineIds =
     draft?.autoSendBlocker === 'conflict'
       ? new Set(draft.baseReceipt?.lines.map(({ id }) => id))
@@ -103,15 +126,22 @@ function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): 
       ...line,
       removedQty: draft?.reductions.find(({ lineId }) => lineId === line.id)?.removedQty ?? 0,
       addedQty: findRaisingLine(draft, line)?.qty ?? 0,
-      hasPendingReduction:
-        pendingDraft?.reductions.some(({ lineId }) => lineId === line.id) ?? false,
+      hasPendingReduction: corrections.some(({ lineId }) => lineId === line.id),
       isNew: baseLineIds !== null && !baseLineIds.has(line.id),
     }));
 }
 
+/** The lines that are held on the receipt once the pending operation and `draft` are booked. */
+function listHeldLines(sentLines: SentLine[], draft: Draft, pendingDraft: Draft | undefined) {
+  return [
+    ...sentLines.filter((line) => line.kitchenStatus === 'held' && line.qty > line.removedQty),
+    ...(pendingDraft?.additions.filter((line) => line.willBeHeld) ?? []),
+  ];
+}
+
 /** Returns null if `receipt`, `draft` and `operation` are all absent. */
 export function buildOrder(
-  productsById: ProductIndex,
+  catalog: OrderCatalog,
   receipt: Receipt | undefined,
   draft: Draft | undefined,
   operation: VersionedOp | undefined,
@@ -124,11 +154,23 @@ export function buildOrder(
   const pendingDraft = operation?.kind === 'lines' ? operation.payload : undefined;
   const sentLines = listSentLines(receipt, draft, pendingDraft);
   const pendingLines = pendingDraft ? listChangeLines(pendingDraft, sentLines) : [];
-  const unsentLines = draft ? listUnsentLines(draft, sentLines, productsById, stockCounts) : [];
-  // A receipt that is newer than the operation may already include its reductions.
-  const countedPendingLines = pendingLines.filter(
-    (line) => line.qty > 0 || receipt?.version === operation?.baseVersion,
-  );
+  const isTakeaway = draft?.isTakeaway ?? pendingDraft?.isTakeaway ?? receipt?.isTakeaway ?? false;
+  const canHold = !isTakeaway && catalog.tablesById.get(source.tableId)?.kind !== 'counter';
+  const additions = draft
+    ? resolveAdditions(
+        draft,
+        catalog,
+        canHold ? listHeldLines(sentLines, draft, pendingDraft) : null,
+      )
+    : [];
+  const unsentLines = draft
+    ? listUnsentLines(draft, additions, sentLines, catalog, stockCounts)
+    : [];
+  const unsentDiscounts = priceDiscounts(draft, sentLines, catalog);
+  // A receipt that is newer than the operation may already include its reductions and discounts.
+  const isOnBaseVersion = receipt?.version === operation?.baseVersion;
+  const countedPendingLines = pendingLines.filter((line) => line.qty > 0 || isOnBaseVersion);
+  const pendingDiscounts = isOnBaseVersion ? priceDiscounts(pendingDraft, sentLines, catalog) : [];
   const isNew = localSource?.baseVersion === NEW_RECEIPT_VERSION;
 
   return {
@@ -146,11 +188,25 @@ export function buildOrder(
     pendingLines,
     unsentLines,
     soldOutLines: unsentLines.flatMap(listSoldOutUnits),
+    additions,
+    pendingDiscounts,
+    unsentDiscounts,
+    name: draft?.name ?? pendingDraft?.name ?? receipt?.name ?? '',
+    isTakeaway,
+    canHold,
     unsentUnitCount: draft ? countDraftUnits(draft) : 0,
-    totalCents: calculateTotalCents([...sentLines, ...countedPendingLines, ...unsentLines]),
+    totalCents:
+      calculateTotalCents([...sentLines, ...countedPendingLines, ...unsentLines]) +
+      sumBy([...pendingDiscounts, ...unsentDiscounts], (change) => change.differenceCents),
   };
 }
 
 export function hasLines({ sentLines, pendingLines, unsentLines }: Order): boolean {
   return sentLines.length + pendingLines.length + unsentLines.length > 0;
+}
+
+/** Seats are on for a receipt once one of its lines has a seat. Returns 0 if none has. */
+export function getHighestSeatNumber({ sentLines, pendingLines, unsentLines }: Order): number {
+  const lines = [...sentLines, ...pendingLines, ...unsentLines];
+  return Math.max(0, ...lines.map(({ seatNumber = 0 }) => seatNumber));
 }

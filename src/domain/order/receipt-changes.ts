@@ -1,16 +1,22 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { BaseReceipt } from './draft';
-import { copyLine, type Line } from './line';
-import type { Receipt } from './receipt';
+import { isSameItem, type Line } from './line';
+import type { Receipt, ReceiptLine } from './receipt';
 
 /**
  * Each qty in `lines` is a difference. `lowered` lines are still on the receipt, `removed` lines are
  * not, and `split` lines are on another one. `started` lines are a new receipt of the same table.
  */
-type LineChange = { type: 'added' | 'lowered' | 'removed' | 'split' | 'started'; lines: Line[] };
+type LineChange = {
+  type: 'added' | 'lowered' | 'removed' | 'split' | 'started' | 'discounted' | 'undiscounted';
+  lines: Line[];
+};
 
 export type ReceiptChange =
   | LineChange
   | { type: 'moved' | 'merged'; tableId: string }
+  | { type: 'named'; name: string }
+  | { type: 'unnamed' | 'takeaway' | 'dineIn' }
   | { type: 'closed' | 'cancelled' | 'missing' };
 
 /** A line keeps its id in a split, which creates a receipt after `base.updatedAt`. */
@@ -20,36 +26,76 @@ function listSplitLineIds({ updatedAt }: BaseReceipt, otherReceipts: readonly Re
     .flatMap(({ lines }) => lines.map(({ id }) => id));
 }
 
+type BaseLine = { id: string; discount?: { id: string } };
+
+/** A discount on some units of a base line moves them to a new line, which keeps `orderedAt`. */
+function findBaseLine(base: BaseReceipt, receipt: Receipt, line: ReceiptLine) {
+  const findById = (id: string): BaseLine | undefined =>
+    base.lines.find((baseLine) => baseLine.id === id);
+  const isOrigin = (other: ReceiptLine) =>
+    other.orderedAt === line.orderedAt &&
+    other.discount?.id !== line.discount?.id &&
+    isSameItem(other, line);
+  return (
+    findById(line.id) ??
+    receipt.lines
+      .filter(isOrigin)
+      .flatMap(({ id }) => findById(id) ?? [])
+      .at(0)
+  );
+}
+
 function listLineChanges(
   base: BaseReceipt,
   receipt: Receipt,
   splitLineIds: string[],
 ): LineChange[] {
-  const qtyById = new Map(receipt.lines.map(({ id, qty }) => [id, qty]));
-  const baseLineIds = new Set(base.lines.map(({ id }) => id));
+  const pairs = receipt.lines.map((line) => ({
+    line,
+    baseLine: findBaseLine(base, receipt, line),
+  }));
+  const countKeptUnits = (id: string) =>
+    sumBy(pairs, ({ line, baseLine }) => (baseLine?.id === id ? line.qty : 0));
   const differences = [
     ...base.lines
       .filter((line) => 'qty' in line)
-      .map((line) => ({ line, qty: (qtyById.get(line.id) ?? 0) - line.qty })),
-    ...receipt.lines
-      .filter(({ id }) => !baseLineIds.has(id))
-      .map((line) => ({ line, qty: line.qty })),
+      .map((line) => ({ line, qty: countKeptUnits(line.id) - line.qty })),
+    ...pairs.filter(({ baseLine }) => !baseLine).map(({ line }) => ({ line, qty: line.qty })),
   ].filter(({ qty }) => qty !== 0);
+  const repricedLines = pairs
+    .filter(({ line, baseLine }) => baseLine && baseLine.discount?.id !== line.discount?.id)
+    .map(({ line }) => line);
 
   function getChangeType({ line, qty }: (typeof differences)[number]): LineChange['type'] {
     if (qty > 0) return 'added';
     if (splitLineIds.includes(line.id)) return 'split';
-    return qtyById.has(line.id) ? 'lowered' : 'removed';
+    return countKeptUnits(line.id) > 0 ? 'lowered' : 'removed';
   }
 
-  return (['lowered', 'removed', 'split', 'added'] as const)
-    .map((type) => ({
-      type,
-      lines: differences
-        .filter((difference) => getChangeType(difference) === type)
-        .map(({ line, qty }) => copyLine(line, line.id, Math.abs(qty))),
-    }))
-    .filter(({ lines }) => lines.length > 0);
+  const qtyChanges = (['lowered', 'removed', 'split', 'added'] as const).map((type) => ({
+    type,
+    lines: differences
+      .filter((difference) => getChangeType(difference) === type)
+      .map(({ line, qty }) => ({ ...line, qty: Math.abs(qty) })),
+  }));
+  const changes: LineChange[] = [
+    ...qtyChanges,
+    { type: 'discounted', lines: repricedLines.filter(({ discount }) => discount) },
+    { type: 'undiscounted', lines: repricedLines.filter(({ discount }) => !discount) },
+  ];
+  return changes.filter(({ lines }) => lines.length > 0);
+}
+
+/** After a merge, `receipt` has a label of its own, which is no change. */
+function listLabelChanges(base: BaseReceipt, receipt: Receipt): ReceiptChange[] {
+  if (receipt.id !== base.id) return [];
+  const { name = '', isTakeaway = false } = receipt;
+  const changes: ReceiptChange[] = [];
+  if (name !== (base.name ?? ''))
+    changes.push(name ? { type: 'named', name } : { type: 'unnamed' });
+  if (isTakeaway !== (base.isTakeaway ?? false))
+    changes.push({ type: isTakeaway ? 'takeaway' : 'dineIn' });
+  return changes;
 }
 
 function listTableChanges(base: BaseReceipt, { id, tableId }: Receipt): ReceiptChange[] {
@@ -74,5 +120,6 @@ export function listReceiptChanges(
   return [
     ...tableChanges,
     ...listLineChanges(base, receipt, listSplitLineIds(base, otherReceipts)),
+    ...listLabelChanges(base, receipt),
   ];
 }

@@ -7,13 +7,13 @@ import { countUnits } from '@/domain/order/receipt';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 
-function getVariant({ operation, unsentLines, unsentUnitCount, soldOutLines, hasConflict }: Order) {
+function getVariant({ operation, additions, unsentUnitCount, soldOutLines, hasConflict }: Order) {
   if (operation?.status === 'sending') return 'busy';
-  if (unsentLines.length === 0) return 'empty';
+  if (unsentUnitCount === 0) return 'empty';
   if (soldOutLines.length > 0) {
     return countUnits(soldOutLines) < unsentUnitCount ? 'rest' : 'removeSoldOut';
   }
-  if (unsentLines.some((line) => line.qty < 0)) return 'changes';
+  if (countUnits(additions) < unsentUnitCount) return 'changes';
   return hasConflict ? 'conflict' : 'items';
 }
 

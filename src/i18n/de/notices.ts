@@ -11,6 +11,7 @@ export const notices: Translations['notices'] = {
   soldOut: 'Ausverkauft, nicht hinzugefügt',
   qtyLimit: 'Höchstens {{max}} von einem Artikel',
   additionRefused: '{{table}} · {{qty}}× {{name}} nicht bestellt',
+  discountRefused: '{{table}} · {{qty}}× {{name}}: Rabatt nicht gebucht',
   reductionRefused: '{{table}} · {{qty}}× {{name}} nicht storniert',
   soldOutLines: 'Ausverkauft: {{lines}}',
   soldOutMessage: 'Der Rest ist noch nicht gesendet.',

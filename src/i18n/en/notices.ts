@@ -9,6 +9,7 @@ export const notices = {
   soldOut: 'Sold out, not added',
   qtyLimit: 'At most {{max}} of one item',
   additionRefused: '{{table}} · {{qty}}× {{name}} not ordered',
+  discountRefused: '{{table}} · {{qty}}× {{name}}: discount not booked',
   reductionRefused: '{{table}} · {{qty}}× {{name}} not removed',
   soldOutLines: 'Sold out: {{lines}}',
   soldOutMessage: 'The rest is not sent yet.',

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit/array/partition';
 import {
   addLines,
+  clearDraft,
   createNewReceiptDraft,
   createRaisingLine,
   editUnsentLine,
@@ -10,10 +11,20 @@ import {
   rebaseDraft,
   removeChange,
   removeUnits,
-  setSentLineQty,
   type Draft,
   type LineEdit,
+  type ReceiptLabel,
 } from '@/domain/order/draft';
+import type { DiscountEdit } from '@/domain/order/discount';
+import {
+  editSentLine,
+  omitBookedLabel,
+  setDiscounts,
+  type SentLineEdit,
+} from '@/domain/order/draft-corrections';
+import { normalizeNote } from '@/domain/order/line-input';
+import { MAX_QTY } from '@/domain/primitives';
+import { MAX_RECEIPT_NAME_LENGTH } from '@/domain/write';
 import { copyLine, formatFullName, priceLine, type Line } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { findOperation } from '@/domain/pending-op';
@@ -50,7 +61,8 @@ export function createDraftActions(context: StoreContext) {
     if (!order?.isActive) return null;
     const emptyDraft = createNewReceiptDraft(receiptId, order.tableId);
     if (order.receipt) return rebaseDraft(emptyDraft, order.receipt);
-    return { ...emptyDraft, wasTableFree: draft?.wasTableFree ?? false };
+    const { wasTableFree = false, name, isTakeaway } = draft ?? {};
+    return { ...emptyDraft, wasTableFree, name, isTakeaway };
   }
 
   /** A copy of a sent line starts at the current price, so only a later change is reported. */
@@ -83,6 +95,16 @@ export function createDraftActions(context: StoreContext) {
     );
     detectConflicts(context);
     return true;
+  }
+
+  function editLabel(receiptId: string, label: ReceiptLabel): boolean {
+    const order = selectOrder(store.getState(), receiptId);
+    const pendingDraft = order?.operation?.kind === 'lines' ? order.operation.payload : undefined;
+    const bookedLabel = {
+      name: pendingDraft?.name ?? order?.receipt?.name,
+      isTakeaway: pendingDraft?.isTakeaway ?? order?.receipt?.isTakeaway,
+    };
+    return editDraft(receiptId, (draft) => omitBookedLabel({ ...draft, ...label }, bookedLabel));
   }
 
   return {
@@ -123,10 +145,39 @@ export function createDraftActions(context: StoreContext) {
       return editDraft(receiptId, (draft) => editUnsentLine(draft, lineId, edit, createId()));
     },
 
-    setSentLineQty: (receiptId: string, line: ReceiptLine, qty: number, baseOrder?: Order) =>
-      editDraft(receiptId, (draft) => setSentLineQty(draft, line, qty, createId()), baseOrder),
+    /** Replaces the draft's reduction, added units and discount change of `line`. */
+    editSentLine: (receiptId: string, line: ReceiptLine, edit: SentLineEdit, baseOrder?: Order) =>
+      editDraft(receiptId, (draft) => editSentLine(draft, line, edit, createId), baseOrder),
 
-    /** Removes an unsent line, or cancels the reduction of a sent line. */
+    /**
+     * Sets `discount` on all units of each sent line; null removes their discounts. The protocol
+     * cannot discount unsent lines, so send those first. Returns false while a write is pending.
+     */
+    discountReceipt(receiptId: string, discount: DiscountEdit['discount']): boolean {
+      const order = selectOrder(store.getState(), receiptId);
+      if (!order || order.operation) return false;
+      return editDraft(receiptId, (draft) =>
+        setDiscounts(draft, order.sentLines, { qty: MAX_QTY, discount }, createId),
+      );
+    },
+
+    /** Overrides the automatic hold for the draft's lines of `courseId`. */
+    setCourseHeld: (receiptId: string, courseId: string, isHeld: boolean) =>
+      editDraft(receiptId, (draft) => ({
+        ...draft,
+        holdOverrides: { ...draft.holdOverrides, [courseId]: isHeld },
+      })),
+
+    /** An empty `name` removes it. Returns false if it exceeds MAX_RECEIPT_NAME_LENGTH. */
+    setReceiptName(receiptId: string, name: string): boolean {
+      const normalizedName = normalizeNote(name);
+      if (normalizedName.length > MAX_RECEIPT_NAME_LENGTH) return false;
+      return editLabel(receiptId, { name: normalizedName });
+    },
+
+    setTakeaway: (receiptId: string, isTakeaway: boolean) => editLabel(receiptId, { isTakeaway }),
+
+    /** Removes an unsent line or discount change, or cancels the reduction of a sent line. */
     removeChange: (receiptId: string, lineId: string) =>
       editDraft(receiptId, (draft) => removeChange(draft, lineId)),
 
@@ -147,7 +198,7 @@ export function createDraftActions(context: StoreContext) {
     discardDraft(receiptId: string) {
       const draft = store.getState().localChanges.drafts[receiptId];
       if (!draft || !hasChanges(draft)) return;
-      saveDraft({ ...draft, additions: [], reductions: [], autoSendBlocker: null });
+      saveDraft(clearDraft(draft));
       showNotice({ type: 'draft_discarded', draft });
     },
 
@@ -169,6 +220,9 @@ export function createDraftActions(context: StoreContext) {
       const newDraft: Draft = {
         ...createNewReceiptDraft(createId(), draft.tableId),
         additions: draft.additions,
+        holdOverrides: draft.holdOverrides,
+        name: draft.name ?? draft.baseReceipt?.name,
+        isTakeaway: draft.isTakeaway ?? draft.baseReceipt?.isTakeaway,
         // The closed receipt may already include these lines, so leaving must not send them.
         autoSendBlocker: 'refusal',
       };

@@ -1,9 +1,7 @@
 import { summarizeLine } from '@/domain/notice';
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
-import { priceLine } from '@/domain/order/line';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
-import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
@@ -34,24 +32,21 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
 
   async function submitDraft(draft: Draft): Promise<WriteOutcome> {
     const { receiptId, tableId, baseVersion } = draft;
+    const order = selectOrder(store.getState(), receiptId);
     // The register would name only the first of these lines.
-    const lines = selectOrder(store.getState(), receiptId)?.soldOutLines.map(summarizeLine) ?? [];
+    const lines = order?.soldOutLines.map(summarizeLine) ?? [];
     if (lines.length > 0) {
       disableDraftAutoSend(receiptId);
       showNotice({ type: 'lines_sold_out', receiptId, tableId, lines });
       return 'refused';
     }
-    // The register books only at these prices, which are the displayed ones.
-    const { productsById } = selectCatalogIndex(store.getState());
     const outcome = await submitWrite({
       kind: 'lines',
       receiptId,
       tableId,
       baseVersion,
-      payload: {
-        ...draft,
-        additions: draft.additions.map((line) => priceLine(line, productsById)),
-      },
+      // The register books the prices and holds that `order` displays.
+      payload: { ...draft, additions: order?.additions ?? draft.additions },
     });
     if (outcome === 'not_sent') disableDraftAutoSend(receiptId);
     return outcome;

@@ -28,6 +28,9 @@ const buildCatalogIndex = weakMapMemoize((catalog: Catalog | null) => {
     roomsByTableId: new Map(tables.map(({ id, roomId }) => [id, roomsById.get(roomId)])),
     /** Includes the tables that no room shows. */
     tablesById: indexById(knownTables),
+    /** Empty without the capability `discounts`. */
+    discounts: catalog?.capabilities.includes('discounts') ? catalog.discounts : [],
+    voidReasons: catalog?.voidReasons ?? [],
   };
 });
 

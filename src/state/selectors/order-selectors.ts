@@ -34,7 +34,7 @@ const groupReceiptsByTableId = weakMapMemoize((receipts: AppState['receipts']) =
 /** The result keeps its identity until the receipt, its local changes or the catalog change. */
 export function selectOrder(state: AppState, receiptId: string): Order | null {
   const order = buildMemoizedOrder(
-    selectCatalogIndex(state).productsById,
+    selectCatalogIndex(state),
     state.receipts[receiptId] ?? state.closedReceipts[receiptId],
     state.localChanges.drafts[receiptId],
     selectOperation(state, receiptId),

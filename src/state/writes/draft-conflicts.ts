@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
-import { capReductions, reassignDraft } from '@/domain/order/draft-rebase';
+import { capCorrections, reassignDraft } from '@/domain/order/draft-rebase';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import {
   selectCompetingReceipt,
@@ -67,7 +67,7 @@ export function detectDraftConflict(context: StoreContext, receiptId: string): v
 
   if (receipt) {
     const { tableId } = receipt;
-    const capped = capReductions(draft, receipt);
+    const capped = capCorrections(draft, receipt);
     replaceDraft(context, draft, { ...capped, tableId, autoSendBlocker: 'conflict' });
   } else if (draft.baseVersion === NEW_RECEIPT_VERSION) {
     detectCompetingReceipt(context, draft);

@@ -1,5 +1,6 @@
 import { match } from 'ts-pattern';
 import {
+  countCorrections,
   countDraftUnits,
   mergeDrafts,
   rebaseDraft,
@@ -131,8 +132,8 @@ export function applyConfirmation(
   localChangesRepository.recordOrder(operation.payload.additions);
   if (printStatus === 'printed') {
     const unitCount = countDraftUnits(operation.payload);
-    const hasReductions = operation.payload.reductions.length > 0;
-    showNotice({ type: 'order_sent', receiptId, tableId, unitCount, hasReductions });
+    const hasCorrections = countCorrections(operation.payload) > 0;
+    showNotice({ type: 'order_sent', receiptId, tableId, unitCount, hasCorrections });
   }
 }
 
@@ -167,6 +168,12 @@ function rollBackOperation(
 ): PersistentNotice {
   const { receiptId, tableId, kind } = operation;
   if (operation.kind === 'lines') {
+    const change = operation.payload.discounts?.find((other) => other.lineId === lineId);
+    if (change && code === 'discount_refused') {
+      restoreDraft(localChanges, removeChange(operation.payload, change.id));
+      const { name, qty } = change;
+      return { type: 'line_refused', receiptId, tableId, name, qty, message, isDiscount: true };
+    }
     // Such a line stays in the draft, which shows its problem once the catalog has loaded.
     const isCorrectable = code === 'price_changed' || code === 'options_invalid';
     const line = listChangeLines(operation.payload).find(

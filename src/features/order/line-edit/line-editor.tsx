@@ -48,7 +48,7 @@ export function LineEditor({
   onSaved,
   onClose,
 }: LineEditorProps) {
-  const { addLines, editUnsentLine, setSentLineQty } = useActions();
+  const { addLines, editUnsentLine, editSentLine } = useActions();
   const { productsById } = useAppState(selectCatalogIndex);
   const availableQty = useAppState((state) =>
     target.kind === 'sent'
@@ -66,7 +66,7 @@ export function LineEditor({
     // The edit is relative to the displayed qty, which another device may have changed since.
     const currentLine = lastActiveOrder?.sentLines.find(({ id }) => id === line.id);
     if (currentLine?.qty !== line.qty) return 'changed';
-    return setSentLineQty(receiptId, line, qty, closedOrder) ? null : 'qtyLimit';
+    return editSentLine(receiptId, line, { qty }, closedOrder) ? null : 'qtyLimit';
   }
 
   function saveEdit(edit: LineEdit): SaveFailure | null {

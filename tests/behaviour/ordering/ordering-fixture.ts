@@ -1,0 +1,42 @@
+import { createMenuFixture } from '@tests/behaviour/menu-fixture';
+
+export const TEN_PERCENT = { id: 'ten-percent', name: '10 %', ratePct: 10 };
+export const ON_THE_HOUSE = { id: 'on-the-house', name: 'On the house', ratePct: 100 };
+
+/** A paired fixture whose register has the sample menu and every capability of order entry. */
+export async function createOrderingFixture() {
+  const fixture = await createMenuFixture();
+  const { phone, operator, waitForResult } = fixture;
+  operator.replaceCatalog({
+    capabilities: ['transfer', 'options', 'courses', 'seats', 'discounts', 'names'],
+    voidReasons: [{ id: 'complaint', name: 'Complaint' }],
+    tables: [
+      ...operator.getCatalog().tables,
+      { id: 't-kiosk', roomId: 'bar', name: 'Kiosk', kind: 'counter' },
+    ],
+  });
+  await fixture.waitForCatalog();
+  const sendDraft = (receiptId, device = phone) =>
+    waitForResult(device.actions.sendDraft(receiptId));
+
+  return {
+    ...fixture,
+    sendDraft,
+
+    /** Returns the id of a new receipt on t-1 on which the register has booked `productIds`. */
+    async sendOrder(...productIds) {
+      const receiptId = phone.startDraft('t-1', ...productIds);
+      await sendDraft(receiptId);
+      return receiptId;
+    },
+
+    /** Changes the first sent line of `receiptId`, and keeps its qty unless `edit` has one. */
+    editFirstLine(receiptId, edit, device = phone) {
+      const [line] = device.getOrder(receiptId).sentLines;
+      device.actions.editSentLine(receiptId, line, { qty: line.qty, ...edit });
+    },
+
+    listBookedPrices: (receiptId) =>
+      operator.getReceipt(receiptId).lines.map(({ qty, unitCents }) => [qty, unitCents]),
+  };
+}
