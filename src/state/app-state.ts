@@ -6,6 +6,7 @@ import type { OrderHistory } from '@/domain/catalog/order-history';
 import type { Receipt } from '@/domain/order/receipt';
 import type { UnbookedWarning } from '@/domain/payment/unbooked-warning';
 import type { PendingOp } from '@/domain/pending-op';
+import { FIRST_SHIFT, type Shift } from '@/domain/shift/shift';
 import type { MalformedReceipt, StockCounts } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
 import type { UpdateFailure } from '@/platform/updater';
@@ -95,6 +96,10 @@ export type AppState = DeviceData &
     /** By receipt id, the warning that the waiter has accepted for this visit to Pay, Split or Move. */
     acceptedWarnings: Record<string, UnbookedWarning>;
     history: OrderHistory;
+    /** The open shift. It includes `localChanges.journalOutbox`. */
+    shift: Shift;
+    /** By shiftNumber. It is incomplete before `actions.loadPastShifts`. */
+    pastShifts: Record<number, Shift>;
     sessionNotices: NoticeEntry<SessionNotice>[];
     update: UpdateState;
   };
@@ -132,6 +137,8 @@ export const INITIAL_STATE: AppState = {
   localChanges: EMPTY_LOCAL_CHANGES,
   acceptedWarnings: {},
   history: {},
+  shift: FIRST_SHIFT,
+  pastShifts: {},
   sessionNotices: [],
   update: { status: 'idle' },
 };

@@ -8,11 +8,13 @@ import { createPairingActions } from './actions/pairing-actions';
 import { createPaymentActions } from './actions/payment-actions';
 import { createReceiptActions } from './actions/receipt-actions';
 import { createServiceActions } from './actions/service-actions';
+import { createShiftActions } from './actions/shift-actions';
 import { createSessionManager } from './session/session-manager';
 import { createNoticeQueue } from './session-notices';
 import type { StoreServices } from './store-services';
 import { createUpdateActions } from './actions/update-actions';
 import { createLocalChangesRepository } from './storage/local-changes-repository';
+import { createShiftRepository } from './storage/shift-repository';
 import { watchObsoleteNotices } from './writes/obsolete-notices';
 
 export type AppStore = ReturnType<typeof createAppStore>;
@@ -21,10 +23,9 @@ export type AppStore = ReturnType<typeof createAppStore>;
 export function createAppStore(services: StoreServices) {
   const store = createStore(() => INITIAL_STATE);
   const baseContext = { store, services, showNotice: createNoticeQueue(store, services.createId) };
-  const context = {
-    ...baseContext,
-    localChangesRepository: createLocalChangesRepository(baseContext),
-  };
+  const localChangesRepository = createLocalChangesRepository(baseContext);
+  const shiftRepository = createShiftRepository(baseContext, localChangesRepository);
+  const context = { ...baseContext, localChangesRepository, shiftRepository };
   const deviceRepository = createDeviceRepository(context);
   const sessionManager = createSessionManager(context, deviceRepository);
 
@@ -38,6 +39,7 @@ export function createAppStore(services: StoreServices) {
     ...createReceiptActions(context, sessionManager.getSession),
     ...createPaymentActions(context, sessionManager.getSession),
     ...createServiceActions(sessionManager.getSession),
+    ...createShiftActions(context),
     ...createNoticeActions(context),
     ...createUpdateActions(context, deviceRepository),
   };

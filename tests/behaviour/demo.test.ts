@@ -59,3 +59,14 @@ test('opens an empty demo after Disconnect', async () => {
   expect(phone.getTable('t-1').status).toBe('free');
   expect(phone.getState().history).toEqual({});
 });
+
+test('keeps the shifts of the demo in memory only', async () => {
+  const { phone, waitUntilSynced } = createUnpairedFixture();
+  await phone.actions.pairDevice(DEMO_TARGET);
+  await waitUntilSynced(phone);
+  phone.actions.setOpeningFloat(10_000);
+  phone.actions.endShift();
+
+  expect(phone.getState().pastShifts).toMatchObject({ 1: { openingFloatCents: 10_000 } });
+  expect(phone.services.storage.listKeys()).toEqual(['device']);
+});

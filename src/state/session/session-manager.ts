@@ -12,7 +12,7 @@ export type SessionManager = ReturnType<typeof createSessionManager>;
 
 /** Owns the current session, and syncs it only while the app is in the foreground. */
 export function createSessionManager(context: StoreContext, deviceRepository: DeviceRepository) {
-  const { store, services, localChangesRepository } = context;
+  const { store, services, localChangesRepository, shiftRepository } = context;
   let session: Session | null = null;
   let isForeground = false;
   let cancelReadRetry: CancelTimer | undefined;
@@ -51,7 +51,9 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
 
   function loadLocalChanges(): LoadError | null {
     const { connection } = store.getState().pairing;
-    const loadError = connection && localChangesRepository.loadChanges(connection);
+    const loadError =
+      connection &&
+      (localChangesRepository.loadChanges(connection) ?? shiftRepository.loadShift(connection));
     detectConflicts(context);
     return loadError;
   }
@@ -88,6 +90,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
       closeSession();
       deleteSnapshotCache(context);
       localChangesRepository.deleteChanges();
+      shiftRepository.unloadShifts();
       store.setState({ loadError: null });
     },
 

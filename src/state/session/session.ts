@@ -19,7 +19,7 @@ export function openSession(
   { connection, secrets }: Credentials,
   onUnauthorized: () => void,
 ) {
-  const { store, services, localChangesRepository } = context;
+  const { store, services, localChangesRepository, shiftRepository } = context;
   const { host, port, registerId, demo } = connection;
   const client = demo
     ? services.createDemoClient()
@@ -32,6 +32,7 @@ export function openSession(
     client,
     onResponse() {
       localChangesRepository.flushChanges();
+      shiftRepository.flushOutbox();
       writer.resolvePendingOperations();
       void labelSync.sendLabel();
     },

@@ -12,7 +12,7 @@ import {
 } from './stored-document';
 
 /** Matches each key of a register's document, in any format version. Group 1 is the registerId. */
-const REGISTER_KEY_PATTERN = /^(?:local-changes|work|history)\.(.+)$/;
+const REGISTER_KEY_PATTERN = /^(?:local-changes|work|history|shift-\d+)\.(.+)$/;
 
 /** Validates as a stored document does, and persists nothing. */
 function createDemoDocument<Data>({ schema, emptyData }: DocumentDefinition<Data>) {
@@ -25,13 +25,20 @@ function createDemoDocument<Data>({ schema, emptyData }: DocumentDefinition<Data
   } satisfies StoredDocument<Data>;
 }
 
-export function openRegisterDocuments(context: BaseContext, { registerId, demo }: Connection) {
-  const openDocument = <Data>(definition: DocumentDefinition<Data>): StoredDocument<Data> =>
-    demo ? createDemoDocument(definition) : createStoredDocument(context, definition);
+export function openDocument<Data>(
+  context: BaseContext,
+  { demo }: Connection,
+  definition: DocumentDefinition<Data>,
+): StoredDocument<Data> {
+  return demo ? createDemoDocument(definition) : createStoredDocument(context, definition);
+}
+
+export function openRegisterDocuments(context: BaseContext, connection: Connection) {
+  const { registerId } = connection;
   return {
     registerId,
-    localChanges: openDocument(defineLocalChangesDocument(registerId)),
-    history: openDocument(defineHistoryDocument(registerId)),
+    localChanges: openDocument(context, connection, defineLocalChangesDocument(registerId)),
+    history: openDocument(context, connection, defineHistoryDocument(registerId)),
   };
 }
 

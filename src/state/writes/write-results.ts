@@ -15,6 +15,7 @@ import { calculateLastChangeCents } from '@/domain/payment/figures';
 import type { Payment } from '@/domain/payment/payment';
 import { removePart } from '@/domain/payment/payment-reducer';
 import { getBaseVersion, getOwnClosureCause, type PendingOp } from '@/domain/pending-op';
+import { createJournalEntry } from '@/domain/shift/journal-entry';
 import type { PrintStatus, WriteResponse } from '@/domain/write';
 import type { ConflictError, RefusalError } from '@/register/errors';
 import { detectConflicts } from './conflict-detection';
@@ -110,7 +111,7 @@ export function applyConfirmation(
   operation: PendingOp,
   response: WriteResponse,
 ): void {
-  const { localChangesRepository, showNotice } = context;
+  const { localChangesRepository, shiftRepository, showNotice } = context;
   const { receiptId, tableId } = operation;
   const { payment, printStatus = 'printed' } = response;
 
@@ -120,6 +121,7 @@ export function applyConfirmation(
     recordOwnClosure(localChanges, operation, response);
     recordLateMove(localChanges, operation);
     if (payment) {
+      localChanges.journalOutbox.push(createJournalEntry(operation, payment, response.receipts));
       recordPayment(localChanges, operation, payment, printStatus);
     } else if (printStatus === 'failed' && operation.kind === 'lines') {
       const lines = listChangeLines(operation.payload).map(summarizeLine);
@@ -127,6 +129,7 @@ export function applyConfirmation(
     }
   });
   applyReceipts(context, response.receipts, response.malformedReceipts);
+  shiftRepository.flushOutbox();
 
   if (operation.kind !== 'lines') return;
   localChangesRepository.recordOrder(operation.payload.additions);

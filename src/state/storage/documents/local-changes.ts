@@ -5,6 +5,7 @@ import { paymentDraftSchema } from '@/domain/payment/payment-draft';
 import { storedPartSchema } from '@/domain/payment/stored-part';
 import { pendingOpSchema } from '@/domain/pending-op';
 import { counterSchema, idSchema } from '@/domain/primitives';
+import { journalEntrySchema } from '@/domain/shift/journal-entry';
 import { migrateLocalChangesToVersion2 } from '@/state/storage/migrations/local-changes-2';
 import type { DocumentDefinition } from '@/state/storage/stored-document';
 
@@ -26,6 +27,8 @@ const localChangesSchema = z.object({
   drafts: z.record(idSchema, draftSchema).default({}),
   paymentDrafts: z.record(idSchema, paymentDraftSchema).default({}),
   operations: z.array(pendingOpSchema).default([]),
+  /** The confirmed payments that the document of the open shift may still lack. */
+  journalOutbox: z.array(journalEntrySchema).default([]),
   /** An invalid result is dropped: the register has the payment. */
   paymentResult: paymentResultSchema.nullable().catch(null),
   /** The revision of the latest report of an unbooked sum. */
