@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { createI18n } from '@/i18n/i18n';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { startSimulator } from '@dev/simulator/simulator';
-import { seedOpenReceipts } from '@tests/screenshots/receipt-fixtures';
 import { createRandom } from '@tests/simulation/random';
 import { openPreview } from '@tests/support/preview';
 
@@ -41,6 +41,18 @@ function listReachableControls(elements) {
     const isTextField = element.matches('textarea, input:not([type=checkbox])');
     return isReachable ? [{ x, y, isTextField }] : [];
   });
+}
+
+/** Opens a receipt of three lines on every second table of the sample catalog. */
+function seedReceipts(operator) {
+  const { tables, products } = createSampleCatalog('en');
+  const items = products
+    .filter(({ active, optionGroupIds }) => active && !optionGroupIds?.length)
+    .slice(0, 3)
+    .map(({ id }) => ({ productId: id, qty: 2 }));
+  for (const table of tables.filter((_table, index) => index % 2 === 0)) {
+    operator.createReceipt(table.id, items);
+  }
 }
 
 async function pressRandomControl(page, random) {
@@ -84,7 +96,7 @@ test(`random presses on two previews throw no error (seed ${SEED})`, async ({
 }) => {
   test.setTimeout(STEP_COUNT * 1000);
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0 });
-  seedOpenReceipts({ operator: simulator.register.operator, advanceMinutes() {} });
+  seedReceipts(simulator.register.operator);
 
   async function runPreview(layoutDelayMs) {
     const random = createRandom(`${SEED}/${layoutDelayMs}`);
