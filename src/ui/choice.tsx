@@ -8,6 +8,8 @@ import { Touchable } from './touchable';
 const GAP = 6;
 const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 const MAX_THREE_COLUMN_LABEL_LENGTH = 12;
+/** Such a word would break in a column of a small phone. */
+const LONG_WORD = /\S{11}/;
 
 type ChoiceGridProps = PropsWithChildren<{
   label: string;
@@ -59,6 +61,7 @@ export function ChoiceButton({
   children,
 }: ChoiceButtonProps) {
   const colors = useColors();
+  const labelVariant = LONG_WORD.test(label) ? 'captionStrong' : 'labelStrong';
   const idleTone = isPrimary ? 'unsent' : 'surface';
   const { background, foreground } = tones[isSelected ? 'inverse' : idleTone];
   return (
@@ -78,7 +81,7 @@ export function ChoiceButton({
       ]}
       onPress={onPress}
     >
-      <Text variant={isPrimary ? 'strong' : 'labelStrong'} color={foreground} style={styles.text}>
+      <Text variant={isPrimary ? 'strong' : labelVariant} color={foreground} style={styles.text}>
         {label}
       </Text>
       {Boolean(detail) && (

@@ -8,6 +8,8 @@ import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { useLineText } from './use-line-text';
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 type ItemStepperRowProps = PropsWithChildren<{
   line: Line;
   /** Follows the note and the options below the name. */
@@ -38,7 +40,13 @@ export function ItemStepperRow({
   return (
     <Row style={styles.row}>
       <View style={layout.fill}>
-        <Text variant="item" color={qty > 0 ? 'text' : 'textSecondary'} numberOfLines={lineCount}>
+        <Text
+          variant={isCompact && name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'item'}
+          color={qty > 0 ? 'text' : 'textSecondary'}
+          numberOfLines={lineCount}
+          // The end of a name holds its variant.
+          ellipsizeMode="middle"
+        >
           {name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>

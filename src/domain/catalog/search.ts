@@ -1,6 +1,5 @@
 import { memoize } from 'es-toolkit/function/memoize';
 import { range } from 'es-toolkit/math/range';
-import { sumBy } from 'es-toolkit/math/sumBy';
 import { distance } from 'fastest-levenshtein';
 import { listSpellings } from './spellings';
 
@@ -70,6 +69,19 @@ function getBestRank(names: Name[], rankers: Ranker[]): number {
   return bestRank;
 }
 
+/** Stops at the first term without a match, which most items have. */
+function sumTermRanks(primary: Name[], secondary: Name[], terms: Ranker[][]): number {
+  let sum = 0;
+  for (const rankers of terms) {
+    sum += Math.min(
+      getBestRank(primary, rankers),
+      getBestRank(secondary, rankers) + SECONDARY_NAME_PENALTY,
+    );
+    if (sum === RANKS.none) break;
+  }
+  return sum;
+}
+
 /**
  * Returns a search over `items`. Each word of a query must match one of an item's names, in any
  * order. The first of its names is the primary one. Equal ranks keep the order of `items`.
@@ -94,14 +106,7 @@ export function createSearch<Item>(items: readonly Item[], listNames: (item: Ite
     const matchesByRank: Item[][] = [];
     for (const { item, primary, secondary } of entries) {
       const isExact = primary.some(({ text }) => querySpellings.includes(text));
-      const rank = isExact
-        ? RANKS.exact
-        : sumBy(terms, (rankers) =>
-            Math.min(
-              getBestRank(primary, rankers),
-              getBestRank(secondary, rankers) + SECONDARY_NAME_PENALTY,
-            ),
-          );
+      const rank = isExact ? RANKS.exact : sumTermRanks(primary, secondary, terms);
       if (rank !== RANKS.none) (matchesByRank[rank] ??= []).push(item);
     }
     return matchesByRank.flat();

@@ -123,7 +123,7 @@ export function VariantTile(props: TileProps) {
         },
       ]}
     >
-      <View aria-hidden style={styles.header}>
+      <View aria-hidden style={[styles.header, tile.marks.length > 0 && styles.wrapping]}>
         <TileName name={tile.name} color={tile.foreground} />
         {tile.marks.map((mark) => (
           <MarkBadge key={mark.text} mark={mark} />
@@ -154,12 +154,12 @@ const styles = StyleSheet.create({
   soldOut: { borderWidth: 2, borderStyle: 'dashed' },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    alignItems: 'baseline',
     columnGap: spacing.xs,
     paddingTop: spacing.sm,
     paddingHorizontal: 10,
   },
+  wrapping: { flexWrap: 'wrap' },
   buttons: { flexDirection: 'row', paddingHorizontal: PANEL_INSET / 2 },
   button: {
     flex: 1,
