@@ -15,6 +15,14 @@ function sellOutProduct({ simulation: { clock, random, register }, durationMs })
   clock.startTimer(durationMs, () => register.operator.updateProduct(productId, { active: true }));
 }
 
+function revokeDevice({ simulation: { register, guestOracle }, phone }) {
+  const deviceId = phone.getDeviceId();
+  for (const { id, lock } of register.operator.listReceipts()) {
+    if (lock?.deviceId === deviceId) guestOracle.recordRevokedLock(id);
+  }
+  register.operator.revokeDevice(deviceId);
+}
+
 function resetRegister({ simulation }) {
   simulation.registerOracle.checkEpoch();
   simulation.register.operator.resetState();
@@ -26,10 +34,6 @@ function restoreBackup({ simulation, durationMs }) {
   const backup = operator.createBackup();
   simulation.clock.startTimer(durationMs, () => {
     simulation.registerOracle.checkEpoch();
-    for (const receipt of backup.epochState.activeReceiptsById.values()) {
-      if (operator.getReceipt(receipt.id) !== receipt)
-        simulation.guestOracle.recordRollback(receipt.id);
-    }
     operator.restoreBackup(backup);
   });
 }
@@ -59,10 +63,7 @@ const FAULTS = {
   kill: [6, ({ phone }) => phone.killApp()],
   kill_at_storage_write: [12, ({ phone }) => phone.killAtNextWrite()],
   storage_full: [5, ({ phone, durationMs }) => phone.fillStorage(durationMs)],
-  revocation: [
-    3,
-    ({ simulation, phone }) => simulation.register.operator.revokeDevice(phone.getDeviceId()),
-  ],
+  revocation: [3, revokeDevice],
   sold_out: [3, sellOutProduct],
   paper_out: [2, ({ simulation, durationMs }) => disableSwitch(simulation, 'hasPaper', durationMs)],
   reductions_off: [

@@ -32,8 +32,8 @@ export function createGuestOracle(reportViolation) {
 
     recordRefund: (part) => handoversByPartId.delete(part.id),
     recordAcceptedWarning: (receiptId) => excusedReceiptIds.add(receiptId),
-    /** A restore has undone changes to the receipt, so no device can know what its guests paid. */
-    recordRollback: (receiptId) => excusedReceiptIds.add(receiptId),
+    /** A revoked device loses its lock, and can no longer report the sum that it has just taken. */
+    recordRevokedLock: (receiptId) => excusedReceiptIds.add(receiptId),
 
     recordRefundNotices({ localChanges }) {
       for (const { notice } of localChanges.notices) {

@@ -83,6 +83,7 @@ export function createPhone(simulation, deviceLabel) {
     app = launchApp(services, network);
     watchReplica(app, operator, reportViolation);
     app.subscribe(unitOracle.recordTransition);
+    app.subscribe(paymentOracle.recordTransition);
     app.subscribe(({ syncStatus }) => {
       if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
     });
