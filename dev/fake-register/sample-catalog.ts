@@ -65,7 +65,7 @@ export function createSampleCatalog(language: Language): Catalog {
     catalogVersion: 1,
     currency: 'EUR',
     ...EURO_CASH_UNITS,
-    capabilities: ['tips', 'transfer', 'options'],
+    capabilities: ['tips', 'transfer', 'options', 'courses'],
     rooms: ROOMS.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
     tables: createTables(),
     categories: CATEGORIES.map((category, sort) => ({

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { INITIAL_STATE } from './app-state';
 import { createConnectionActions } from './actions/connection-actions';
 import { createDeviceRepository } from './storage/device-repository';
+import { createDemoActions } from './actions/demo-actions';
 import { createDraftActions } from './actions/draft-actions';
 import { createNoticeActions } from './actions/notice-actions';
 import { createPairingActions } from './actions/pairing-actions';
@@ -40,6 +41,7 @@ export function createAppStore(services: StoreServices) {
     ...createPaymentActions(context, sessionManager.getSession),
     ...createServiceActions(sessionManager.getSession),
     ...createShiftActions(context),
+    ...createDemoActions(context, sessionManager.getSession),
     ...createNoticeActions(context),
     ...createUpdateActions(context, deviceRepository),
   };

@@ -1,5 +1,6 @@
 import type { Address } from '@/domain/pairing/address';
 import type { DeviceServices } from '@/platform/device-services';
+import type { DemoClient } from '@/register/demo-client';
 import type { DeviceCredentials, RegisterClient } from '@/register/register-client';
 
 /** The dependencies of the store. None of them needs React. */
@@ -15,6 +16,6 @@ export type StoreServices = Pick<
   | 'updater'
 > & {
   createHttpClient(address: Address, credentials: DeviceCredentials | null): RegisterClient;
-  createDemoClient(): RegisterClient;
+  createDemoClient(): DemoClient;
   isHostAllowed(host: string): boolean;
 };

@@ -96,7 +96,7 @@ export function renderPage(catalog: Catalog): Html {
       renderSection('Open receipts', 'receipts', renderItemForm(catalog)),
       renderSection('Stock', 'stock', renderStockForm(catalog)),
     ],
-    [renderSection('Printer', 'printer')],
+    [renderSection('Kitchen', 'kitchen'), renderSection('Printer', 'printer')],
     [
       renderSection('Faults', 'faults', RESET_FORM),
       renderSection('Sold out', 'products'),

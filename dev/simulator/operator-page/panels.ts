@@ -9,6 +9,7 @@ import type { Operator } from '@dev/fake-register/operator';
 import type { Device, Switches, Voucher } from '@dev/fake-register/register-state';
 import type { PairingOffer } from '@dev/simulator/pairing-display';
 import { renderButton, renderCheckbox, renderList, renderQrCode, type Html } from './controls';
+import { renderKitchen } from './kitchen-panel';
 
 const VISIBLE_PRINT_JOB_COUNT = 30;
 
@@ -117,6 +118,7 @@ export function renderPanels(
     receipts: renderList(operator.listReceipts(), 'No open receipts.', (receipt) =>
       renderReceipt(receipt, catalog),
     ),
+    kitchen: renderKitchen(operator.listReceipts(), catalog),
     printer: renderList(printJobs, 'Nothing printed yet.', ({ text }) => html`<pre>${text}</pre>`),
     vouchers: renderList(operator.listVouchers().reverse(), 'No vouchers issued.', (voucher) =>
       renderVoucher(voucher, catalog),

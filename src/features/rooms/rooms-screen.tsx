@@ -11,6 +11,7 @@ import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { sizes, spacing } from '@/ui/tokens';
+import { DemoOffer } from './demo-offer';
 import { PaymentResultCard } from './payment-result-card';
 import { RoomsHeader } from './rooms-header';
 import { RoomsPlaceholder } from './rooms-placeholder';
@@ -77,6 +78,7 @@ export function RoomsScreen() {
           </View>
         )}
       </View>
+      {!isSearching && !result && <DemoOffer />}
       <TabBannerSlot />
       <UpdateNotice />
     </Screen>

@@ -2,6 +2,7 @@ import type { Translations } from '@/i18n/en/translations';
 
 export const rooms: Translations['rooms'] = {
   title: 'Tische',
+  fillDemo: 'Mit einem vollen Abend füllen',
   search: 'Tisch suchen',
   loading: 'Tische werden geladen',
   roomTab: '{{name}}, {{count}} besetzt',

@@ -1,5 +1,6 @@
 export const rooms = {
   title: 'Tables',
+  fillDemo: 'Fill with a busy evening',
   search: 'Search tables',
   loading: 'Loading the tables',
   roomTab: '{{name}}, {{count}} occupied',

@@ -21,9 +21,10 @@ export function openSession(
 ) {
   const { store, services, localChangesRepository, shiftRepository } = context;
   const { host, port, registerId, demo } = connection;
-  const client = demo
-    ? services.createDemoClient()
-    : services.createHttpClient({ host, port }, secrets && { deviceId: connection.id, ...secrets });
+  const demoClient = demo ? services.createDemoClient() : null;
+  const client =
+    demoClient ??
+    services.createHttpClient({ host, port }, secrets && { deviceId: connection.id, ...secrets });
 
   const cache = demo ? null : openSnapshotCache(context, registerId);
   const writer = createWriter(context, client, onUnauthorized);
@@ -67,6 +68,7 @@ export function openSession(
 
   return {
     client,
+    demoClient,
     writer,
     sendLabel: labelSync.sendLabel,
     restartSync,

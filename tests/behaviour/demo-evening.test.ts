@@ -1,0 +1,52 @@
+import { DEMO_TARGET } from '@/domain/pairing/pairing-input';
+import { createUnpairedFixture } from './store-fixture';
+
+async function createFilledDemoFixture() {
+  const fixture = createUnpairedFixture();
+  const { phone, clock, waitUntilSynced } = fixture;
+  await phone.actions.pairDevice(DEMO_TARGET);
+  await waitUntilSynced(phone);
+  phone.actions.fillDemo();
+  phone.actions.fillDemo();
+  await clock.advanceTime(10);
+  return fixture;
+}
+
+function listKitchenStatuses(phone, tableId) {
+  const receipt = Object.values(phone.getState().receipts).find(
+    (other) => other.tableId === tableId,
+  );
+  return receipt.lines.flatMap(({ kitchenStatus }) => kitchenStatus ?? []);
+}
+
+test('adds the evening once for a double tap', async () => {
+  const { phone } = await createFilledDemoFixture();
+
+  expect(Object.keys(phone.getState().receipts)).toHaveLength(11);
+});
+
+test('has a locked and an unsent table', async () => {
+  const { phone } = await createFilledDemoFixture();
+
+  expect(['t-4', 't-6'].map((tableId) => phone.getTable(tableId).status)).toEqual([
+    'locked',
+    'unsent',
+  ]);
+});
+
+test.each([
+  [19_000, 'fired'],
+  [21_000, 'ready'],
+])('reports a course that was fired %i ms ago as %s', async (elapsedMs, expectedStatus) => {
+  const { phone, clock } = await createFilledDemoFixture();
+  await clock.advanceTime(elapsedMs);
+
+  expect(listKitchenStatuses(phone, 't-22')).toEqual([expectedStatus, expectedStatus]);
+});
+
+test('keeps a held course held', async () => {
+  const { phone, clock } = await createFilledDemoFixture();
+  await clock.advanceTime(60_000);
+
+  expect(listKitchenStatuses(phone, 't-15')).toEqual(['held', 'held']);
+});
