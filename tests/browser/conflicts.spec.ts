@@ -23,7 +23,7 @@ test('Back from Add items opens the target after another phone has merged the re
   operator.createReceipt('t-2', [{ productId: 'tea', qty: 1 }]);
   const phone = await openPreview(browser, { baseURL, simulator });
   const otherPhone = await openPreview(browser, { baseURL, simulator });
-  await clickControls(phone, /^Table 1,/, /^Receipt 1/, 'Add items', /^Lager,/);
+  await clickControls(phone, /^Table 1,/, /^Receipt 1/, 'Add items', /^Lager 0.5 L,/);
 
   await clickControls(otherPhone, /^Table 1,/, 'Move', /^Table 2,/, /^Merge into receipt 1/);
   await expect(phone.getByRole('heading', { name: 'Table 2' })).toBeVisible();
@@ -31,5 +31,5 @@ test('Back from Add items opens the target after another phone has merged the re
 
   await expect
     .poll(() => operator.listReceipts())
-    .toMatchObject([{ tableId: 't-2', totalCents: 960 }]);
+    .toMatchObject([{ tableId: 't-2', totalCents: 1150 }]);
 });
