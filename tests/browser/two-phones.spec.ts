@@ -1,11 +1,12 @@
 import { expect, test } from '@playwright/test';
 import { startSimulator } from '@dev/simulator/simulator';
+import { createBasicRegister } from '@tests/support/basic-register';
 import { clickControl, openPreview } from '@tests/support/preview';
 
 let simulator;
 
 test.beforeEach(async () => {
-  simulator = await startSimulator({ host: '127.0.0.1', port: 0 });
+  simulator = await startSimulator({ host: '127.0.0.1', port: 0, register: createBasicRegister() });
 });
 
 test.afterEach(() => simulator.close());
@@ -51,8 +52,9 @@ test('a card that one phone has charged is not charged again on another', async 
   operator.createReceipt('t-3', [{ productId: 'lager', qty: 2 }]);
   const firstPhone = await pairPreview(browser, baseURL);
   const secondPhone = await pairPreview(browser, baseURL);
-  for (const name of [/^Table 3,/, 'Debit', 'Back', 'Yes, finish later'])
+  for (const name of [/^Table 3,/, 'Debit', 'Back', 'Yes, finish later']) {
     await clickControl(firstPhone, name);
+  }
 
   await clickControl(secondPhone, /^Table 3,/);
   await clickControl(secondPhone, 'Cash');

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useReducer } from 'react';
 import { Text } from 'react-native';
 
 // Each test fails without the FlashList patch in patches/.
@@ -18,10 +18,9 @@ function ItemList({ itemCount, columnCount }) {
 
 /** Renders ItemList with each element of `propsSequence` in turn, all before the first paint. */
 function ChangingList({ propsSequence }) {
-  const [index, setIndex] = useState(0);
+  const [index, incrementIndex] = useReducer((previousIndex) => previousIndex + 1, 0);
   useLayoutEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- Each commit starts the next one.
-    if (index < propsSequence.length - 1) setIndex(index + 1);
+    if (index < propsSequence.length - 1) incrementIndex();
   }, [index, propsSequence]);
   return <ItemList {...propsSequence[index]} />;
 }
