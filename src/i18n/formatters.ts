@@ -25,6 +25,11 @@ export function createFormatters(formatTag: string, currency: string, cashIncrem
   const formatDecimalMoney = createMoneyFormatter('currency', 2);
   const formatShortMoney = createShortFormatter('currency');
   const timeFormat = new Intl.DateTimeFormat(formatTag, { hour: 'numeric', minute: '2-digit' });
+  const dateFormat = new Intl.DateTimeFormat(formatTag, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+  });
 
   return {
     /** A currency without a coin below one unit shows no decimals that are zero: ¥4,300. */
@@ -36,6 +41,7 @@ export function createFormatters(formatTag: string, currency: string, cashIncrem
     /** Also omits the currency, for a narrow key: 1,150,000. */
     formatShortNumber: createShortFormatter('decimal'),
     formatTime: (timeMs: number) => timeFormat.format(timeMs),
+    formatDate: (timeMs: number) => dateFormat.format(timeMs),
     decimalSeparator: formatDecimalMoney(150).includes('1,50') ? ',' : '.',
   };
 }

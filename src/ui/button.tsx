@@ -16,6 +16,8 @@ type ButtonProps = {
   isDisabled?: boolean;
   /** If true, renders a spinner and does not call `onPress`. */
   isBusy?: boolean;
+  /** If false, a double tap calls `onPress` once. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 };
@@ -28,6 +30,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
+  isRepeatable,
   style,
   onPress,
 }: ButtonProps) {
@@ -38,6 +41,7 @@ export function Button({
       aria-label={accessibleLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -12,6 +12,7 @@ export const lightColors = {
   occupied: '#0B5D45',
   onOccupied: '#FFFFFF',
   onOccupiedSecondary: '#BFE3D4',
+  occupiedRaised: '#2A735D',
   occupiedOffline: '#666A64',
   warningContainer: '#FCE8BD',
   onWarningContainer: '#633E00',
@@ -21,6 +22,7 @@ export const lightColors = {
   error: '#AB221B',
   errorContainer: '#FBE5E2',
   inverse: '#1D201E',
+  inverseRaised: '#383B39',
   onInverse: '#F2F3F0',
   onInverseSecondary: '#B9BEB8',
   note: '#8A3D00',
@@ -62,6 +64,7 @@ export const darkColors: Colors = {
   occupied: '#17563F',
   onOccupied: '#FFFFFF',
   onOccupiedSecondary: '#B4DFCC',
+  occupiedRaised: '#2F6A55',
   occupiedOffline: '#3A3F3B',
   warningContainer: '#43300B',
   onWarningContainer: '#FFD98C',
@@ -71,6 +74,7 @@ export const darkColors: Colors = {
   error: '#FFA59C',
   errorContainer: '#431A16',
   inverse: '#F2F3F0',
+  inverseRaised: '#D9DBD7',
   onInverse: '#161815',
   onInverseSecondary: '#5A5E58',
   note: '#FFC48C',
@@ -108,6 +112,8 @@ export const tones = {
   muted: { background: 'surfaceMuted', foreground: 'textSecondary' },
   surface: { background: 'surface', foreground: 'text' },
   inverse: { background: 'inverse', foreground: 'onInverse' },
+  inverseRaised: { background: 'inverseRaised', foreground: 'onInverse' },
+  occupiedRaised: { background: 'occupiedRaised', foreground: 'onOccupied' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 export type Tone = keyof typeof tones;

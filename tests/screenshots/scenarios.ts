@@ -7,6 +7,7 @@ import { PAYMENT_SCENARIOS } from './scenarios/payment';
 import { REGISTER_FAULT_SCENARIOS } from './scenarios/register-faults';
 import { ROOMS_SCENARIOS } from './scenarios/rooms';
 import { SETTINGS_SCENARIOS } from './scenarios/settings';
+import { SHIFT_SCENARIOS } from './scenarios/shift';
 import { SPLIT_SCENARIOS } from './scenarios/split';
 import { TABLE_SCENARIOS } from './scenarios/table';
 import { TASK_SCENARIOS } from './scenarios/tasks';
@@ -26,6 +27,7 @@ export const SCENARIOS = [
   ...CONFLICT_SCENARIOS,
   ...PAYMENT_SCENARIOS,
   ...TASK_SCENARIOS,
+  ...SHIFT_SCENARIOS,
   ...SETTINGS_SCENARIOS,
   ...REGISTER_FAULT_SCENARIOS,
   ...APP_SCENARIOS,

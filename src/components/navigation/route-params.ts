@@ -30,3 +30,8 @@ export function useReceiptParams(): ReceiptParams {
 export function useTableIdParam(): string {
   return parseRouteId(useLocalSearchParams().tableId);
 }
+
+/** An invalid number becomes 0, which no shift has. */
+export function useShiftNumberParam(): number {
+  return z.coerce.number().int().catch(0).parse(useLocalSearchParams().shiftNumber);
+}

@@ -11,7 +11,7 @@ import { LabeledRow, layout, Row } from '@/ui/row';
 import { ScreenContent, ScreenFooter } from '@/ui/screen';
 import { Amount } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { AmountRow } from './amount-row';
+import { AmountRow } from '@/components/payment/amount-row';
 
 type UnknownOutcomeProps = { parts: PaymentPart[]; changeCents: number };
 

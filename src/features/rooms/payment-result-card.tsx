@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { PaidReceiptButtons } from '@/components/payment/paid-receipt-buttons';
 import { formatPart } from '@/components/payment/payment-labels';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
@@ -113,6 +114,7 @@ export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResu
           {amount}
         </Amount>
       </Row>
+      <PaidReceiptButtons receiptId={payment.receiptId} tableId={tableId} tone="inverseRaised" />
       {remainingOrders.length > 0 && (
         <>
           <View style={[styles.divider, { backgroundColor: colors.onInverse }]} />

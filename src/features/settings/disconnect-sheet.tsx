@@ -2,7 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnsentDataDescriptions } from '@/components/notices/use-unsent-data-descriptions';
-import { useActions, useAppState } from '@/components/providers/app-context';
+import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import type { AppState } from '@/state/app-state';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { hasUnsentData } from '@/state/selectors/unsent-data';
@@ -16,14 +17,29 @@ function selectMessageKey(state: AppState) {
   return selectCanWrite(state) ? 'message' : 'offlineMessage';
 }
 
+function useShiftWarnings(): string[] {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { countOtherShifts } = useActions();
+  const shift = useAppState((state) => state.shift);
+  const [count] = useState(countOtherShifts);
+  const amount = formatMoney(calculateShiftTotals(shift).expectedCashCents);
+  return [
+    ...(shift.startedAt ? [t('shift.deletion.openShift', { amount })] : []),
+    ...(count > 0 ? [t('shift.deletion.otherShifts', { count })] : []),
+  ];
+}
+
 function useDeletionWarnings(): string[] {
   const { t } = useTranslation();
   const { loadOtherRegistersChanges } = useActions();
   const descriptions = useUnsentDataDescriptions();
+  const shiftWarnings = useShiftWarnings();
   const hasLoadError = useAppState((state) => state.loadError !== null);
   const [hasOtherData] = useState(() => loadOtherRegistersChanges().some(hasUnsentData));
   return [
     ...descriptions,
+    ...shiftWarnings,
     ...(hasLoadError ? [t('settings.unsentData.notLoaded')] : []),
     ...(hasOtherData ? [t('settings.unsentData.otherRegister')] : []),
   ];

@@ -1,9 +1,8 @@
-import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useActions } from '@/components/providers/app-context';
-import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/pairing/connection';
+import { useDeviceLabelForm } from '@/components/use-device-label-form';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
@@ -13,18 +12,9 @@ export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onC
   const { renameDevice } = useActions();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
 
-  const form = useFormik({
-    initialValues: { label: deviceLabel },
-    validate({ label }) {
-      const { length } = label.trim();
-      if (length === 0) return { label: t('settings.rename.missing') };
-      if (length <= MAX_DEVICE_LABEL_LENGTH) return {};
-      return { label: t('settings.rename.tooLong', { max: MAX_DEVICE_LABEL_LENGTH }) };
-    },
-    onSubmit({ label }) {
-      renameDevice(label.trim());
-      onClose();
-    },
+  const { fieldProps, submitForm } = useDeviceLabelForm(deviceLabel, (label) => {
+    renameDevice(label);
+    onClose();
   });
 
   return (
@@ -33,17 +23,15 @@ export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onC
       subtitle={t('settings.rename.subtitle')}
       onShow={() => input.current?.focus()}
       onClose={onClose}
-      footer={<Button label={t('settings.rename.save')} onPress={() => form.handleSubmit()} />}
+      footer={<Button label={t('settings.rename.save')} onPress={submitForm} />}
     >
       <TextField
         ref={input}
         selectTextOnFocus
         enterKeyHint="done"
         label={t('settings.label')}
-        value={form.values.label}
-        error={form.errors.label}
-        onChangeText={form.handleChange('label')}
-        onSubmitEditing={() => form.handleSubmit()}
+        {...fieldProps}
+        onSubmitEditing={submitForm}
       />
     </Sheet>
   );

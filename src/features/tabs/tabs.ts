@@ -2,11 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 /** `name` is a route in src/app/(paired)/(tabs). Android Back returns to the first tab. */
 export const TABS = [
   { name: 'index', icon: LayoutGrid, titleKey: 'rooms.title' },
   { name: 'tasks', icon: Bell, titleKey: 'tasks.title' },
+  { name: 'shift', icon: Wallet, titleKey: 'shift.title' },
   { name: 'settings', icon: Settings, titleKey: 'settings.title' },
 ] as const satisfies { name: string; icon: LucideIcon; titleKey: string }[];
 

@@ -12,7 +12,7 @@ export const privacy: Translations['privacy'] = {
     },
     stored: {
       title: 'Bleibt auf diesem Gerät',
-      text: 'Kopplung, Einstellungen, Speisekarte, offene Bons, häufige Artikel und Wünsche und alles, was die Kasse noch nicht gebucht hat. Nichts davon kommt in ein Backup.',
+      text: 'Kopplung, Einstellungen, Speisekarte, offene Bons, häufige Artikel und Wünsche, die Zahlungen dieser und der letzten 14 Schichten (ohne Gutscheincodes) und alles, was die Kasse noch nicht gebucht hat. Nichts davon kommt in ein Backup.',
     },
     camera: {
       title: 'Kamera',
@@ -24,7 +24,7 @@ export const privacy: Translations['privacy'] = {
     },
     deletion: {
       title: 'Daten löschen',
-      text: '„Trennen“ löscht die Kopplung und alle Daten der Kasse von diesem Gerät. Was die Kasse speichert, weiß die Leitung des Lokals.',
+      text: '„Trennen“ löscht die Kopplung, die Schichten und alle Daten der Kasse von diesem Gerät. Was die Kasse speichert, weiß die Leitung des Lokals.',
     },
   },
 };

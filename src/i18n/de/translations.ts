@@ -10,6 +10,7 @@ import { rooms } from './rooms';
 import { scanner } from './scanner';
 import { service } from './service';
 import { settings } from './settings';
+import { shift } from './shift';
 import { split } from './split';
 import { table } from './table';
 import { tasks } from './tasks';
@@ -26,6 +27,7 @@ export const german: Translations = {
   scanner,
   service,
   settings,
+  shift,
   split,
   table,
   tasks,

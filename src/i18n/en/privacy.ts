@@ -10,7 +10,7 @@ export const privacy = {
     },
     stored: {
       title: 'Kept on this device',
-      text: 'The pairing, your settings, the menu, open receipts, frequent items and requests, and whatever the register has not booked yet. None of it goes into backups.',
+      text: 'The pairing, your settings, the menu, open receipts, frequent items and requests, the payments of this shift and the last 14 (without voucher codes), and whatever the register has not booked yet. None of it goes into backups.',
     },
     camera: {
       title: 'Camera',
@@ -22,7 +22,7 @@ export const privacy = {
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Disconnect deletes the pairing and all of the register’s data from this device. For what the register keeps, ask the restaurant’s management.',
+      text: 'Disconnect deletes the pairing, your shifts and all of the register’s data from this device. For what the register keeps, ask the restaurant’s management.',
     },
   },
 };

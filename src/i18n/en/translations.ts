@@ -9,6 +9,7 @@ import { rooms } from './rooms';
 import { scanner } from './scanner';
 import { service } from './service';
 import { settings } from './settings';
+import { shift } from './shift';
 import { split } from './split';
 import { table } from './table';
 import { tasks } from './tasks';
@@ -25,6 +26,7 @@ export const english = {
   scanner,
   service,
   settings,
+  shift,
   split,
   table,
   tasks,

@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '@/components/providers/app-context';
-import { countImpliedCharacters } from '@/domain/payment/input/keypad';
-import { Amount, Text } from '@/ui/text';
+import { TypedAmount, useTypedAmount } from '@/components/payment/typed-amount';
+import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import type { AmountInput } from './use-amount-input';
+import type { AmountInput } from '@/components/payment/use-amount-input';
 
 type AmountFieldProps = {
   label: string;
@@ -18,23 +17,14 @@ type AmountFieldProps = {
 };
 
 export function AmountField({ label, isLabelHidden, cents, input, onPress }: AmountFieldProps) {
-  const { formatMoney, formatDecimalMoney, decimalSeparator } = useFormatters();
   const colors = useColors();
-  const text = input?.text ?? null;
+  const typedAmount = useTypedAmount(cents, input);
   const hasError = Boolean(input?.error);
   const accentColor = hasError ? colors.error : colors.primary;
 
-  const formatAmount = text?.includes('.') ? formatDecimalMoney : formatMoney;
-  const amount = formatAmount(text === null ? cents : (input?.cents ?? 0));
-  // The fraction that has not been typed is lighter, which shows where the next digit goes.
-  const numberEndIndex = amount.search(/\D*$/);
-  const hasFraction = amount[numberEndIndex - 3] === decimalSeparator;
-  const impliedCount = text !== null && hasFraction ? countImpliedCharacters(text) : 0;
-  const typedEndIndex = numberEndIndex - impliedCount;
-
   return (
     <Touchable
-      aria-label={`${label} ${amount}`}
+      aria-label={`${label} ${typedAmount.amount}`}
       aria-expanded={input !== undefined}
       style={[
         styles.field,
@@ -50,13 +40,12 @@ export function AmountField({ label, isLabelHidden, cents, input, onPress }: Amo
           {label}
         </Text>
       )}
-      <Amount variant="strong" color={hasError ? 'error' : 'text'}>
-        {amount.slice(0, typedEndIndex)}
-        <Text variant="item" color="textSecondary">
-          {amount.slice(typedEndIndex, numberEndIndex)}
-        </Text>
-        {amount.slice(numberEndIndex)}
-      </Amount>
+      <TypedAmount
+        {...typedAmount}
+        variant="strong"
+        impliedVariant="item"
+        color={hasError ? 'error' : 'text'}
+      />
     </Touchable>
   );
 }

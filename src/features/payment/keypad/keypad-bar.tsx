@@ -6,7 +6,7 @@ import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import type { AmountInput } from './use-amount-input';
+import type { AmountInput } from '@/components/payment/use-amount-input';
 
 type KeypadBarProps = {
   input: AmountInput;

@@ -15,7 +15,7 @@ import {
   type DraftPart,
 } from '@/domain/payment/payment-draft';
 import type { PartAction } from '@/domain/payment/payment-reducer';
-import { useAmountInput } from '@/features/payment/keypad/use-amount-input';
+import { useAmountInput } from '@/components/payment/use-amount-input';
 import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
 import { useVoucherLimit } from './use-voucher-limit';
 

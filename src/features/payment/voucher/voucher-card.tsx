@@ -11,8 +11,8 @@ import { useColors } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { AmountField } from '@/features/payment/keypad/amount-field';
-import { AmountRow } from '@/features/payment/amount-row';
-import type { AmountInput } from '@/features/payment/keypad/use-amount-input';
+import { AmountRow } from '@/components/payment/amount-row';
+import type { AmountInput } from '@/components/payment/use-amount-input';
 
 type VoucherCardProps = {
   voucher: VoucherCheck;

@@ -16,7 +16,7 @@ import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
-import { useAmountInput } from '@/features/payment/keypad/use-amount-input';
+import { useAmountInput } from '@/components/payment/use-amount-input';
 import { useVoucherCheck } from './use-voucher-check';
 import { VoucherCard } from './voucher-card';
 import { VoucherCodeEntry } from './voucher-code-entry';

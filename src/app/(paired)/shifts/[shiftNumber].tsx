@@ -1,0 +1,1 @@
+export { PastShiftScreen as default } from '@/features/shift/past-shift-screen';

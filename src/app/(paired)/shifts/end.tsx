@@ -1,0 +1,1 @@
+export { EndShiftScreen as default } from '@/features/shift/end-shift-screen';

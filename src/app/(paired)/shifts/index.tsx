@@ -1,0 +1,1 @@
+export { PastShiftsScreen as default } from '@/features/shift/past-shifts-screen';

@@ -1,0 +1,78 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '@/components/providers/app-context';
+import { Icon } from '@/ui/icon';
+import { layout } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+type MoneyRowProps = {
+  icon: LucideIcon;
+  title: string;
+  detail?: string;
+  /** Read by screen readers in place of `icon`. */
+  iconLabel?: string;
+  amountCents: number;
+  tipCents: number;
+  onPress?(): void;
+};
+
+/** The row of a payment, a part, a method or a shift: its amount, with its tip below. */
+export function MoneyRow(props: MoneyRowProps) {
+  const { icon, title, detail, iconLabel, amountCents, tipCents, onPress } = props;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const colors = useColors();
+  const amount = formatMoney(amountCents);
+  const tip = tipCents > 0 && t('payment.addedTip', { amount: formatMoney(tipCents) });
+  const label = [title, detail, iconLabel, amount, tip].filter(Boolean).join(', ');
+  const content = (
+    <>
+      <View style={[styles.icon, { backgroundColor: colors.surfaceMuted }]}>
+        <Icon icon={icon} size={20} />
+      </View>
+      <View style={layout.fill}>
+        <Text variant="item">{title}</Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <View style={styles.amounts}>
+        <Amount variant="strong">{amount}</Amount>
+        {tip && (
+          <Text variant="caption" color="primary" style={styles.tip}>
+            {tip}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable aria-label={label} style={styles.row} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    width: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  icon: { padding: 10, borderRadius: radii.field },
+  amounts: { alignItems: 'flex-end', maxWidth: '50%' },
+  tip: { textAlign: 'right' },
+});

@@ -1,0 +1,101 @@
+import { FlashList } from '@shopify/flash-list';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormatters } from '@/components/providers/app-context';
+import type { JournalEntry } from '@/domain/shift/journal-entry';
+import type { Shift } from '@/domain/shift/shift';
+import { calculateShiftTotals } from '@/domain/shift/shift-totals';
+import { EntrySheet } from '@/features/shift/sheets/entry-sheet';
+import { CardSegment } from '@/ui/card-segment';
+import { EmptyState } from '@/ui/empty-state';
+import { layout, Row } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { useIsTablet } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
+import { EntryRow } from './entry-row';
+import { MethodTotals } from './method-totals';
+import { TotalTiles } from './total-tiles';
+
+type ShiftOverviewProps = { shift: Shift; cashCard: ReactNode };
+
+/** The totals and the payments of `shift`, newest first. A tablet shows them side by side. */
+export function ShiftOverview({ shift, cashCard }: ShiftOverviewProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isTablet = useIsTablet();
+  const { bottom } = useSafeAreaInsets();
+  const [openEntry, setOpenEntry] = useState<JournalEntry | null>(null);
+  const totals = calculateShiftTotals(shift);
+  const entries = [...shift.entries].reverse();
+
+  const summary = (
+    <View style={styles.summary}>
+      {cashCard}
+      <TotalTiles totals={totals} />
+      {isTablet && <MethodTotals totals={totals} />}
+    </View>
+  );
+  const listHeading = entries.length > 0 && (
+    <Row accessible style={styles.listHeading}>
+      <Text variant="label" color="textSecondary" style={layout.fill}>
+        {t('shift.receiptCount', { count: entries.length })}
+      </Text>
+      <Amount variant="label" color="textSecondary">
+        {formatMoney(totals.all.amountCents)}
+      </Amount>
+    </Row>
+  );
+
+  return (
+    <View style={styles.columns}>
+      {isTablet && (
+        <ScrollView style={layout.fill} contentContainerStyle={styles.summaryColumn}>
+          {summary}
+        </ScrollView>
+      )}
+      <View style={layout.fill}>
+        <FlashList
+          data={entries}
+          keyExtractor={(entry) => entry.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom }}
+          ListHeaderComponent={
+            <>
+              {!isTablet && summary}
+              {listHeading}
+            </>
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon={ReceiptText}
+              title={t(shift.closure ? 'shift.empty.endedTitle' : 'shift.empty.title')}
+              message={shift.closure ? undefined : t('shift.empty.message')}
+            />
+          }
+          ListFooterComponent={
+            <Text variant="caption" color="textSecondary" style={styles.scope}>
+              {t('shift.scope')}
+            </Text>
+          }
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+              <EntryRow entry={item} onPress={() => setOpenEntry(item)} />
+            </CardSegment>
+          )}
+        />
+      </View>
+      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  summaryColumn: { paddingLeft: spacing.lg, paddingBottom: spacing.xl },
+  summary: { gap: spacing.sm },
+  listHeading: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  scope: { paddingVertical: spacing.md, textAlign: 'center' },
+});

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { useFormatters } from '@/components/providers/app-context';
+import type { ShiftTotals } from '@/domain/shift/shift-totals';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Amount, Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { MethodTotals } from './method-totals';
+
+const MIN_TILE_WIDTH = 96;
+const AMOUNT_WIDTH = 96;
+
+type TileProps = { label: string; cents: number; detail: string; onPress(): void };
+
+function Tile({ label, cents, detail, onPress }: TileProps) {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const amount = useFormatters().formatMoney(cents);
+  return (
+    <Touchable
+      aria-label={`${label} ${amount}, ${detail}`}
+      style={[
+        styles.tile,
+        {
+          flexBasis: MIN_TILE_WIDTH * fontScale,
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+        },
+      ]}
+      onPress={onPress}
+    >
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Amount variant={fitAmountVariant(amount, AMOUNT_WIDTH, 'heading')}>{amount}</Amount>
+      <Text variant="small" color="textSecondary">
+        {detail}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Each tile opens the totals by method. */
+export function TotalTiles({ totals }: { totals: ShiftTotals }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => setIsSheetOpen(true);
+  return (
+    <>
+      <Row style={styles.tiles}>
+        {(['cards', 'voucher'] as const).map((key) => (
+          <Tile
+            key={key}
+            label={t(`shift.totals.${key}`)}
+            cents={totals[key].amountCents}
+            detail={t('shift.totals.partCount', { count: totals[key].partCount })}
+            onPress={openSheet}
+          />
+        ))}
+        <Tile
+          label={t('shift.totals.tips')}
+          cents={totals.all.tipCents}
+          detail={t('shift.totals.cardTips', { amount: formatMoney(totals.cards.tipCents) })}
+          onPress={openSheet}
+        />
+      </Row>
+      {isSheetOpen && (
+        <Sheet
+          title={t('shift.totals.title')}
+          subtitle={t('shift.scope')}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <MethodTotals totals={totals} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexWrap: 'wrap', alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    paddingVertical: 10,
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 1,
+  },
+});
