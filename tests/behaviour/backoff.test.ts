@@ -1,5 +1,7 @@
 import { createPairedFixture } from './store-fixture';
 
+const INSTANT_FAILURE = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
+
 function listIntervalsMs(requests) {
   return requests.slice(1).map(({ timeMs }, index) => timeMs - requests[index].timeMs);
 }

@@ -1,8 +1,6 @@
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { createPairedFixture } from './store-fixture';
 
-const INSTANT_FAILURE = { fault: 'server_error', requestDelayMs: 0, responseDelayMs: 0 };
-
 /** Leaves `phone` with working polls and no stream. */
 async function createPollingFixture(fault) {
   const fixture = await createPairedFixture();
