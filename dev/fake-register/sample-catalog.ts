@@ -26,6 +26,12 @@ const DISCOUNTS = [
   { id: 'on-the-house', name: { en: 'On the house', de: 'Aufs Haus' }, ratePct: 100 },
 ];
 
+const VOID_REASONS = [
+  { id: 'wrong-item', name: { en: 'Wrong item', de: 'Fehlbon' } },
+  { id: 'not-wanted', name: { en: 'Not wanted', de: 'Abbestellt' } },
+  { id: 'complaint', name: { en: 'Complaint', de: 'Reklamation' } },
+];
+
 const ROOMS = [
   { id: 'dining-room', name: { en: 'Dining room', de: 'Gaststube' } },
   { id: 'garden', name: { en: 'Garden', de: 'Biergarten' } },
@@ -36,7 +42,7 @@ function createNumberedTables(roomId: string, numbers: number[]): Table[] {
   return numbers.map((number) => ({ id: `t-${number}`, roomId, name: String(number) }));
 }
 
-function createTables(): Table[] {
+function createTables(language: Language): Table[] {
   const diningRoomNumbers = range(1, 19).filter((number) => number !== 13);
   return [
     ...createNumberedTables('dining-room', diningRoomNumbers),
@@ -45,6 +51,12 @@ function createTables(): Table[] {
     { id: 't-terrace-2', roomId: 'garden', name: 'Stehtisch Terrasse 2' },
     ...createNumberedTables('bar', range(31, 34)),
     { id: 't-regulars', roomId: 'bar', name: 'Stammtisch' },
+    {
+      id: 't-counter',
+      roomId: 'bar',
+      name: language === 'de' ? 'Theke' : 'Counter',
+      kind: 'counter',
+    },
   ];
 }
 
@@ -65,9 +77,9 @@ export function createSampleCatalog(language: Language): Catalog {
     catalogVersion: 1,
     currency: 'EUR',
     ...EURO_CASH_UNITS,
-    capabilities: ['tips', 'transfer', 'options', 'courses'],
+    capabilities: ['tips', 'transfer', 'options', 'courses', 'discounts', 'names'],
     rooms: ROOMS.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
-    tables: createTables(),
+    tables: createTables(language),
     categories: CATEGORIES.map((category, sort) => ({
       ...translateName(omit(category, ['products']), language),
       sort,
@@ -81,7 +93,7 @@ export function createSampleCatalog(language: Language): Catalog {
     })),
     courses: COURSES.map((course, sort) => ({ ...translateName(course, language), sort })),
     discounts: DISCOUNTS.map((discount) => translateName(discount, language)),
-    voidReasons: [],
+    voidReasons: VOID_REASONS.map((reason) => translateName(reason, language)),
     products: createProducts(language),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_QTY = 999;
-const MAX_SEAT_NUMBER = 99;
+export const MAX_SEAT_NUMBER = 99;
 export const MAX_NOTE_LENGTH = 100;
 
 /** The character set keeps an id usable as a URL path segment and as a record key. */

@@ -5,8 +5,9 @@ import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager, renderAddItems } from '@tests/support/order-driver';
 import { enterAmount, renderPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
+import { createServiceCatalog } from '@tests/support/sample-menus';
 import { createTimerlessClock } from '@tests/support/timerless-clock';
-import { openTable, pressControl } from '@tests/support/user';
+import { openTab, openTable, pressControl } from '@tests/support/user';
 
 const DRINKS = ['lager', 'wheat-beer', 'espresso'].map((productId) => ({ productId, qty: 2 }));
 
@@ -63,6 +64,16 @@ test('renders one variant for a tap on a size', async () => {
   const { VariantButton, VariantTile, SingleTile, CategoryTab } = await countRenders(addLager);
 
   expect({ VariantButton, VariantTile, SingleTile, CategoryTab }).toEqual({ VariantButton: 1 });
+});
+
+test('renders one tile, and no seat key, for a dish on a seat', async () => {
+  await renderAddItems({ catalog: createServiceCatalog('en'), services: { clock } });
+  await pressControl('Seats', 'switch');
+  await openTab('Mains');
+
+  const { SingleTile, SeatKey, MenuPane } = await countRenders(() => pressControl(/^Käsespätzle,/));
+
+  expect({ SingleTile, SeatKey, MenuPane }).toEqual({ SingleTile: 1 });
 });
 
 test('renders one row for a split move', async () => {

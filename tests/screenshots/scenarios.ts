@@ -2,6 +2,7 @@ import { APP_SCENARIOS } from './scenarios/app';
 import { CONFLICT_SCENARIOS } from './scenarios/conflicts';
 import { CONNECT_SCENARIOS } from './scenarios/connect';
 import { MENU_SCENARIOS } from './scenarios/menu';
+import { ORDER_ENTRY_SCENARIOS } from './scenarios/order-entry';
 import { ORDER_SCENARIOS } from './scenarios/order';
 import { PAYMENT_SCENARIOS } from './scenarios/payment';
 import { REGISTER_FAULT_SCENARIOS } from './scenarios/register-faults';
@@ -23,6 +24,7 @@ export const SCENARIOS = [
   ...TABLE_SCENARIOS,
   ...ORDER_SCENARIOS,
   ...MENU_SCENARIOS,
+  ...ORDER_ENTRY_SCENARIOS,
   ...SPLIT_SCENARIOS,
   ...CONFLICT_SCENARIOS,
   ...PAYMENT_SCENARIOS,

@@ -16,7 +16,7 @@ type ItemStepperRowProps = PropsWithChildren<{
   detail: string;
   qty: number;
   maxQty: number;
-  /** Truncates the texts, so that the row keeps its height for any line. */
+  /** Truncates the name to one line, and the text below it to two. */
   isCompact?: boolean;
   onChange(qty: number): void;
 }>;
@@ -49,7 +49,7 @@ export function ItemStepperRow({
         >
           {name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
+        <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 2 : undefined}>
           {line.note !== '' && (
             <Text variant="captionStrong" color="note">{`${line.note} · `}</Text>
           )}

@@ -91,10 +91,12 @@ function listLabelChanges(base: BaseReceipt, receipt: Receipt): ReceiptChange[] 
   if (receipt.id !== base.id) return [];
   const { name = '', isTakeaway = false } = receipt;
   const changes: ReceiptChange[] = [];
-  if (name !== (base.name ?? ''))
+  if (name !== (base.name ?? '')) {
     changes.push(name ? { type: 'named', name } : { type: 'unnamed' });
-  if (isTakeaway !== (base.isTakeaway ?? false))
+  }
+  if (isTakeaway !== (base.isTakeaway ?? false)) {
     changes.push({ type: isTakeaway ? 'takeaway' : 'dineIn' });
+  }
   return changes;
 }
 

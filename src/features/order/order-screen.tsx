@@ -1,19 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '@/components/providers/app-context';
+import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import type { Line } from '@/domain/order/line';
+import { selectIsCounter } from '@/state/selectors/catalog-selectors';
+import { selectHighestSeatNumber } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
-import { Screen } from '@/ui/screen';
+import { Screen, ScreenFooter } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
+import { CounterMethods } from './counter/counter-methods';
 import { LineEditor, type EditTarget } from './line-edit/line-editor';
 import { NO_ALLERGENS } from './menu/allergen-filter';
 import { MenuFooter } from './menu/menu-footer';
 import { MenuPane } from './menu/menu-pane';
 import { ReceiptPane } from './receipt/receipt-pane';
+import type { SeatSelection } from './seats/seat-toggle';
 import { TabletLayout } from './tablet-layout';
 import { useDraftRedirect } from './use-draft-redirect';
 import { useOrderNavigation } from './use-order-navigation';
@@ -28,6 +32,11 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const [lastLine, setLastLine] = useState<Line | null>(null);
   const [allergenFilter, setAllergenFilter] = useState(NO_ALLERGENS);
+  const isCounter = useAppState((state) => selectIsCounter(state, tableId));
+  const { getState } = useAppStore();
+  const [seats, setSeats] = useState<SeatSelection>(() => ({
+    isOn: !isCounter && selectHighestSeatNumber(getState(), receiptId) > 0,
+  }));
   const activePane = useIsTablet() ? 'both' : phonePane;
   const pane = order?.isActive ? activePane : 'receipt';
   const navigation = useOrderNavigation({
@@ -38,17 +47,30 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   });
   useDraftRedirect(receiptId);
 
-  const header = (
-    <TableHeader tableId={tableId} subtitle={pane === 'menu' ? t('order.addItems') : roomName} />
-  );
+  function formatSubtitle(): string {
+    if (isCounter && pane !== 'receipt') return order?.name || t('order.counter.newSale');
+    if (pane !== 'menu') return roomName;
+    const { seatNumber: number } = seats;
+    return number ? t('order.seats.addItems', { number }) : t('order.addItems');
+  }
+
+  const header = <TableHeader tableId={tableId} subtitle={formatSubtitle()} />;
   const menu = (
     <MenuPane
       receiptId={receiptId}
+      isCounter={isCounter}
+      seats={seats}
+      onSeatsChange={setSeats}
       allergenFilter={allergenFilter}
       onAllergenFilterChange={setAllergenFilter}
       onAdded={setLastLine}
       onEdit={setEditTarget}
     />
+  );
+  const counterFooter = isCounter && order && (
+    <ScreenFooter>
+      <CounterMethods order={order} navigation={navigation} />
+    </ScreenFooter>
   );
   const receipt = (
     <ReceiptPane
@@ -63,12 +85,17 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
 
   return (
     <Screen>
-      {pane === 'both' ? <TabletLayout header={header} menu={menu} receipt={receipt} /> : header}
+      {pane === 'both' ? (
+        <TabletLayout header={header} menu={menu} menuFooter={counterFooter} receipt={receipt} />
+      ) : (
+        header
+      )}
       {pane === 'receipt' && receipt}
       {pane === 'menu' && menu}
       {pane === 'menu' && order && (
         <MenuFooter
           order={order}
+          isCounter={isCounter}
           lastLine={lastLine}
           navigation={navigation}
           onEdit={setEditTarget}

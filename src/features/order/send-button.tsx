@@ -17,13 +17,20 @@ function getVariant({ operation, additions, unsentUnitCount, soldOutLines, hasCo
   return hasConflict ? 'conflict' : 'items';
 }
 
-type SendButtonProps = { order: Order; style?: StyleProp<ViewStyle>; onPress(): void };
+type SendButtonProps = {
+  order: Order;
+  /** The payment methods beside this button are the main action. */
+  isPayingLater?: boolean;
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+};
 
-export function SendButton({ order, style, onPress }: SendButtonProps) {
+export function SendButton({ order, isPayingLater, style, onPress }: SendButtonProps) {
   const { t } = useTranslation();
   const isWritable = useAppState((state) => selectCanCheckOut(state, order.receiptId));
   const { removeUnits } = useActions();
   const variant = getVariant(order);
+  const isSecondary = isPayingLater && (variant === 'items' || variant === 'empty');
   const conflictVersion = order.hasConflict ? order.receipt?.version : null;
 
   /** Removes only the units that the banner has named. */
@@ -36,9 +43,11 @@ export function SendButton({ order, style, onPress }: SendButtonProps) {
     <Button
       // A press that began before a conflict, a sold-out line or a new price was shown must not accept it.
       key={`${conflictVersion} ${countUnits(order.soldOutLines)} ${listRepricedLines(order.unsentLines).length}`}
-      tone="unsent"
+      tone={isSecondary ? 'neutral' : 'unsent'}
       icon={Send}
-      label={t(`order.send.${variant}`, { count: order.unsentUnitCount })}
+      label={t(`order.send.${isSecondary ? 'payLater' : variant}`, {
+        count: order.unsentUnitCount,
+      })}
       isBusy={variant === 'busy'}
       isDisabled={variant === 'empty' || !isWritable}
       style={style}

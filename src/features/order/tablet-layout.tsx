@@ -8,9 +8,14 @@ import { sizes, spacing } from '@/ui/tokens';
 
 export const RECEIPT_PANE_WIDTH = 390;
 
-type TabletLayoutProps = { header: ReactNode; menu: ReactNode; receipt: ReactNode };
+type TabletLayoutProps = {
+  header: ReactNode;
+  menu: ReactNode;
+  menuFooter: ReactNode;
+  receipt: ReactNode;
+};
 
-export function TabletLayout({ header, menu, receipt }: TabletLayoutProps) {
+export function TabletLayout({ header, menu, menuFooter, receipt }: TabletLayoutProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -18,6 +23,7 @@ export function TabletLayout({ header, menu, receipt }: TabletLayoutProps) {
       <View style={layout.fill}>
         {header}
         {menu}
+        {menuFooter}
       </View>
       <View style={[styles.receiptPane, { borderColor: colors.border }]}>
         <View style={styles.receiptHeader}>

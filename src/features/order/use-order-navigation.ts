@@ -63,12 +63,14 @@ export function useOrderNavigation({
     else showReceipt();
   }
 
-  async function openCheckout(screen: 'split' | 'pay') {
+  async function openCheckout(screen: 'split' | 'pay', method?: ReceiptParams['method']) {
     // A failure must stay on this screen, whereas openAfterSending would open another Receipt.
     // openAfterSending then sends only the products that were tapped during this request.
     const isCurrent = beginCheckout();
     const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
-    if (isConfirmed && isCurrent() && canNavigate()) await openAfterSending({ receiptId }, screen);
+    if (isConfirmed && isCurrent() && canNavigate()) {
+      await openAfterSending({ receiptId, method }, screen);
+    }
   }
 
   function moveDraftToNewReceipt() {

@@ -8,6 +8,7 @@ import { layout, Row } from '@/ui/row';
 import { TabHeader } from '@/ui/screen-header';
 import { SearchField } from '@/ui/text-field';
 import { sizes, spacing } from '@/ui/tokens';
+import { CounterButton } from './counter-button';
 
 type RoomsHeaderProps = {
   /** Null while the search is closed. */
@@ -42,6 +43,7 @@ export function RoomsHeader({ query, onChangeQuery }: RoomsHeaderProps) {
   return (
     <TabHeader title={t('rooms.title')}>
       <ConnectionStatus />
+      <CounterButton />
       <IconButton
         icon={Search}
         label={t('rooms.search')}

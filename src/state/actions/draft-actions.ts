@@ -29,7 +29,7 @@ import { copyLine, formatFullName, priceLine, type Line } from '@/domain/order/l
 import type { Order } from '@/domain/order/order';
 import { findOperation } from '@/domain/pending-op';
 import { NEW_RECEIPT_VERSION, type ReceiptLine } from '@/domain/order/receipt';
-import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectCatalogIndex, selectIsCounter } from '@/state/selectors/catalog-selectors';
 import { selectRepeatableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { detectConflicts } from '@/state/writes/conflict-detection';
@@ -121,7 +121,9 @@ export function createDraftActions(context: StoreContext) {
           !findOperation(operations, draft.receiptId),
       );
       const receiptId = unusedDraft?.receiptId ?? createId();
-      const wasTableFree = selectTableOrders(state, tableId).length === 0;
+      // Sales at the counter are independent, so another one is no conflict.
+      const wasTableFree =
+        !selectIsCounter(state, tableId) && selectTableOrders(state, tableId).length === 0;
       saveDraft({ ...createNewReceiptDraft(receiptId, tableId), wasTableFree });
       return receiptId;
     },

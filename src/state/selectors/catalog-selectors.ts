@@ -28,6 +28,7 @@ const buildCatalogIndex = weakMapMemoize((catalog: Catalog | null) => {
     roomsByTableId: new Map(tables.map(({ id, roomId }) => [id, roomsById.get(roomId)])),
     /** Includes the tables that no room shows. */
     tablesById: indexById(knownTables),
+    counterTable: tables.find(({ kind }) => kind === 'counter'),
     /** Empty without the capability `discounts`. */
     discounts: catalog?.capabilities.includes('discounts') ? catalog.discounts : [],
     voidReasons: catalog?.voidReasons ?? [],
@@ -41,6 +42,10 @@ export function selectCatalogIndex(state: AppState) {
 
 export function selectTable(state: AppState, tableId: string): Table | undefined {
   return selectCatalogIndex(state).tablesById.get(tableId);
+}
+
+export function selectIsCounter(state: AppState, tableId: string): boolean {
+  return selectTable(state, tableId)?.kind === 'counter';
 }
 
 /** Returns the room that shows the table, or undefined if the table or its room is gone. */

@@ -2,12 +2,13 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { isValidSelection } from '@/domain/catalog/options';
 import { listProductLines } from '@/domain/order/draft';
 import { copyLine, listOptionIds, priceLine, type Line } from '@/domain/order/line';
-import type { Order } from '@/domain/order/order';
+import { getHighestSeatNumber, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 import { buildRound, type Round } from '@/domain/order/round';
 import { MAX_QTY } from '@/domain/primitives';
 import type { AppState } from '@/state/app-state';
-import { selectCatalogIndex, selectProduct } from './catalog-selectors';
+import { selectCatalogIndex, selectHasCapability, selectProduct } from './catalog-selectors';
+import { selectOrder } from './order-selectors';
 
 /** Counts the units of all drafts and pending writes that the stock count does not include yet. */
 function selectUnbookedQty({ localChanges, receipts }: AppState, productId: string): number {
@@ -55,4 +56,10 @@ export function selectRound(state: AppState, order: Order): Round {
     lines,
     ({ productId }) => !hasKinds || productsById.get(productId)?.category.kind === 'drink',
   );
+}
+
+/** Returns 0 if no line of the receipt has a seat, or if the register lacks the capability `seats`. */
+export function selectHighestSeatNumber(state: AppState, receiptId: string): number {
+  const order = selectOrder(state, receiptId);
+  return order && selectHasCapability(state, 'seats') ? getHighestSeatNumber(order) : 0;
 }

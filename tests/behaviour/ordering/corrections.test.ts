@@ -1,5 +1,6 @@
 import { selectRemoteChanges } from '@/state/selectors/conflict-selectors';
 import { selectRound } from '@/state/selectors/menu-selectors';
+import { DRINK_TAX_RATE_PCT } from '@dev/fake-register/sample/menu';
 import { createOrderingFixture, ON_THE_HOUSE, TEN_PERCENT } from './ordering-fixture';
 
 const ONE_FREE = { discountEdit: { qty: 1, discount: ON_THE_HOUSE } };
@@ -127,6 +128,19 @@ describe('a discount', () => {
 
     expect(phone.getOrder(receiptId).unsentLines).toMatchObject([{ qty: 1, unitCents: 720 }]);
     expect(selectRound(phone.getState(), order).items).toMatchObject([{ qty: 3, unitCents: 720 }]);
+  });
+
+  test.each(['multi', 'single'])('lowers what a voucher of kind %s can cover', async (kind) => {
+    const { phone, operator, receiptId, waitForResult } = await createDiscountedFixture();
+    const code = operator.issueVoucher({
+      kind,
+      balanceCents: 5000,
+      taxRatePct: DRINK_TAX_RATE_PCT,
+    });
+
+    const result = await waitForResult(phone.actions.checkVoucher(receiptId, code));
+
+    expect(result.value.applicableCents).toBe(1440);
   });
 
   test('keeps its price through a split and a merge', async () => {

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
+import { calculateDifferenceCents } from '@/domain/order/discount';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
@@ -14,7 +15,11 @@ function calculateEditedCents(line: EditedLine, form: LineForm, qty: number): nu
     return keptQty * line.unitCents + (qty - keptQty) * form.choices.unitCents;
   }
   const sentQty = Math.min(qty, line.sentLine.qty);
-  return sentQty * line.sentLine.unitCents + (qty - sentQty) * line.unitCents;
+  const changesDiscount = form.discountEdit.discount?.id !== line.sentLine.discount?.id;
+  const differenceCents = changesDiscount
+    ? calculateDifferenceCents(line.sentLine, form.discountEdit)
+    : 0;
+  return sentQty * line.sentLine.unitCents + (qty - sentQty) * line.unitCents + differenceCents;
 }
 
 type LineActionsProps = { line: EditedLine; form: LineForm; onRemove(): void };

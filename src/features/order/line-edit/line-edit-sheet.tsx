@@ -7,7 +7,6 @@ import { LineNote } from '@/components/lines/line-summary';
 import { useLineText } from '@/components/lines/use-line-text';
 import type { Allergen } from '@/domain/catalog/allergens';
 import { findFinalGroup } from '@/domain/catalog/options';
-import type { LineEdit } from '@/domain/order/draft';
 import { listOptionIds } from '@/domain/order/line';
 import { MAX_QTY } from '@/domain/primitives';
 import { Banner } from '@/ui/banner';
@@ -16,12 +15,14 @@ import { ButtonRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { DiscountField, VoidReasonField } from './correction-fields';
 import { LineActions } from './line-actions';
 import { NoteField, SentNote } from './note-fields';
 import { OptionGroupField } from './option-fields';
 import { PriceField } from './price-field';
 import { QuantityField } from './quantity-field';
-import { useLineForm, type EditedLine } from './use-line-form';
+import { ServiceFields } from './service-fields';
+import { useLineForm, type EditedLine, type LineFormEdit } from './use-line-form';
 import { useLineSubtitle } from './use-line-subtitle';
 
 /** The footer does not scroll. */
@@ -30,16 +31,18 @@ const MAX_FOOTER_OPTION_COUNT = 6;
 export type SaveFailure = 'changed' | 'closed' | 'sent' | 'qtyLimit';
 
 type LineEditSheetProps = {
+  receiptId: string;
   line: EditedLine;
   allergenFilter: readonly Allergen[];
   isReceiptClosed: boolean;
   /** Returns null if the edit was applied. */
-  onSave(edit: LineEdit): SaveFailure | null;
+  onSave(edit: LineFormEdit): SaveFailure | null;
   onClose(): void;
 };
 
 /** A confirmation replaces the content of the same Sheet, because iOS presents one at a time. */
 export function LineEditSheet({
+  receiptId,
   line,
   allergenFilter,
   isReceiptClosed,
@@ -59,7 +62,7 @@ export function LineEditSheet({
     setConfirmation(line.kind === 'sent' ? 'removeSent' : 'remove');
   }
 
-  function saveEdit(edit: LineEdit) {
+  function saveEdit(edit: LineFormEdit) {
     const failure = onSave(edit);
     playHaptic(failure ? 'error' : 'light');
     if (!failure) return onClose();
@@ -81,7 +84,9 @@ export function LineEditSheet({
   const isFinalFieldInFooter = (finalGroup?.options.length ?? 0) <= MAX_FOOTER_OPTION_COUNT;
 
   if (confirmation) {
-    const removeLine = () => saveEdit({ qty: 0, note: line.note, scope: 'all' });
+    const { reasonId } = form.values;
+    const removeLine = () =>
+      saveEdit({ qty: 0, note: line.note, scope: 'all', ...(reasonId && { reasonId }) });
     return (
       <Sheet
         title={t(`order.edit.confirmations.${confirmation}.title`)}
@@ -97,6 +102,7 @@ export function LineEditSheet({
             <Button
               tone="error"
               label={t(`order.edit.confirmations.${confirmation}.confirm`)}
+              isDisabled={line.kind === 'sent' && line.needsReason && !reasonId}
               onPress={confirmation === 'discardNote' ? onClose : removeLine}
             />
           </ButtonRow>
@@ -104,6 +110,12 @@ export function LineEditSheet({
       >
         <Text>{t(`order.edit.confirmations.${confirmation}.message`)}</Text>
         <LineNote note={form.values.note} />
+        {line.kind === 'sent' && line.needsReason && (
+          <>
+            <Text variant="strong">{t('order.edit.voidReasonPrompt')}</Text>
+            <VoidReasonField isVoiding form={form} />
+          </>
+        )}
       </Sheet>
     );
   }
@@ -140,6 +152,14 @@ export function LineEditSheet({
       )}
       {line.kind !== 'sent' && line.hasOpenPrice && <PriceField form={form} />}
       <QuantityField line={line} form={form} onRemove={confirmRemoval} />
+      {line.kind === 'sent' ? (
+        <>
+          <VoidReasonField form={form} isVoiding={(form.qty ?? line.qty) < line.sentLine.qty} />
+          <DiscountField line={line.sentLine} form={form} />
+        </>
+      ) : (
+        <ServiceFields receiptId={receiptId} line={line} form={form} />
+      )}
       {groups
         .filter((group) => group !== finalGroup)
         .map((group) => (

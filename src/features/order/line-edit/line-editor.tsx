@@ -1,16 +1,15 @@
 import { useState } from 'react';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import type { Allergen } from '@/domain/catalog/allergens';
-import type { Menu } from '@/domain/catalog/menu';
-import { applyLineEdit, type LineEdit } from '@/domain/order/draft';
+import { applyLineEdit } from '@/domain/order/draft';
 import { copyLine, priceLine, type Line } from '@/domain/order/line';
-import type { SentLine } from '@/domain/order/order';
+import type { Order, SentLine } from '@/domain/order/order';
 import { MAX_QTY } from '@/domain/primitives';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectAvailableQty, selectRepeatableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { LineEditSheet, type SaveFailure } from './line-edit-sheet';
-import type { EditedLine } from './use-line-form';
+import type { EditedLine, LineFormEdit } from './use-line-form';
 
 export type EditTarget = { kind: 'new' | 'unsent'; line: Line } | { kind: 'sent'; line: SentLine };
 
@@ -25,7 +24,8 @@ type LineEditorProps = {
 
 function createEditedLine(
   target: EditTarget,
-  productsById: Menu['productsById'],
+  order: Order | null,
+  { productsById, discounts, voidReasons }: ReturnType<typeof selectCatalogIndex>,
   availableQty: number,
 ): EditedLine {
   const product = productsById.get(target.line.productId);
@@ -37,7 +37,23 @@ function createEditedLine(
   }
   const { kind, line } = target;
   const qty = Math.max(line.qty - line.removedQty, 0) + line.addedQty;
-  return { ...fields, kind, qty, sentLine: line, maxQty: getMaxQty(line.qty + line.addedQty) };
+  // A discount that has left the catalog has no key, and stays until another one replaces it.
+  const bookedDiscount = line.discount && {
+    ratePct: 0,
+    ...line.discount,
+    ...discounts.find(({ id }) => id === line.discount?.id),
+  };
+  const discountChange = order?.unsentDiscounts.find(({ lineId }) => lineId === line.id);
+  return {
+    ...fields,
+    kind,
+    qty,
+    maxQty: getMaxQty(line.qty + line.addedQty),
+    sentLine: line,
+    needsReason: voidReasons.length > 0,
+    reasonId: order?.unsentLines.find(({ id }) => id === line.id)?.reasonId,
+    discountEdit: discountChange ?? { qty: 1, discount: bookedDiscount ?? null },
+  };
 }
 
 /** Connects the Line edit sheet to the draft action for `target`. */
@@ -49,7 +65,7 @@ export function LineEditor({
   onClose,
 }: LineEditorProps) {
   const { addLines, editUnsentLine, editSentLine } = useActions();
-  const { productsById } = useAppState(selectCatalogIndex);
+  const catalog = useAppState(selectCatalogIndex);
   const availableQty = useAppState((state) =>
     target.kind === 'sent'
       ? selectRepeatableQty(state, target.line)
@@ -61,16 +77,17 @@ export function LineEditor({
   // A receipt that has closed meanwhile still takes added units: its draft can move to a new one.
   const closedOrder = order?.isActive ? undefined : (lastActiveOrder ?? undefined);
 
-  function saveSentLine(line: SentLine, qty: number): SaveFailure | null {
-    if (closedOrder && qty < line.qty) return 'closed';
-    // The edit is relative to the displayed qty, which another device may have changed since.
+  function saveSentLine(line: SentLine, edit: LineFormEdit): SaveFailure | null {
+    const changesDiscount = edit.discountEdit?.discount?.id !== line.discount?.id;
+    if (closedOrder && (edit.qty < line.qty || changesDiscount)) return 'closed';
+    // The edit is relative to the displayed qty and price, which another device may have changed since.
     const currentLine = lastActiveOrder?.sentLines.find(({ id }) => id === line.id);
-    if (currentLine?.qty !== line.qty) return 'changed';
-    return editSentLine(receiptId, line, { qty }, closedOrder) ? null : 'qtyLimit';
+    if (currentLine?.qty !== line.qty || currentLine.unitCents !== line.unitCents) return 'changed';
+    return editSentLine(receiptId, line, edit, closedOrder) ? null : 'qtyLimit';
   }
 
-  function saveEdit(edit: LineEdit): SaveFailure | null {
-    if (target.kind === 'sent') return saveSentLine(target.line, edit.qty);
+  function saveEdit(edit: LineFormEdit): SaveFailure | null {
+    if (target.kind === 'sent') return saveSentLine(target.line, edit);
     const { kind, line } = target;
     if (kind === 'unsent' && !order?.unsentLines.some(({ id }) => id === line.id)) return 'sent';
     // A new line has no earlier options or price, so `scope` concerns only its note.
@@ -90,7 +107,8 @@ export function LineEditor({
 
   return (
     <LineEditSheet
-      line={createEditedLine(target, productsById, availableQty)}
+      receiptId={receiptId}
+      line={createEditedLine(target, order, catalog, availableQty)}
       allergenFilter={allergenFilter}
       isReceiptClosed={closedOrder !== undefined}
       onSave={saveEdit}

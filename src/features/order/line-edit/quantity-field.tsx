@@ -27,9 +27,12 @@ function ScopeField({ form, count }: { form: LineForm; count: number }) {
   );
 }
 
-function QuantityLabel({ addedQty, error }: { addedQty: number; error: string | undefined }) {
+type QuantityLabelProps = { addedQty: number; needsReason: boolean; error: string | undefined };
+
+function QuantityLabel({ addedQty, needsReason, error }: QuantityLabelProps) {
   const { t } = useTranslation();
-  const hintKey = addedQty > 0 ? 'order.edit.qtyRaised' : 'order.edit.qtyReduced';
+  const reducedKey = needsReason ? 'order.edit.qtyReducedBecause' : 'order.edit.qtyReduced';
+  const hintKey = addedQty > 0 ? 'order.edit.qtyRaised' : reducedKey;
   const hint = addedQty === 0 ? undefined : t(hintKey, { count: Math.abs(addedQty) });
   return (
     <View style={styles.label}>
@@ -69,6 +72,7 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
       ) : (
         <QuantityLabel
           addedQty={line.kind === 'sent' ? qty - line.sentLine.qty : 0}
+          needsReason={form.errors.reasonId !== undefined}
           error={error}
         />
       )}

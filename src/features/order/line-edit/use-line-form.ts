@@ -1,10 +1,14 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import { useFormik, type FormikErrors } from 'formik';
 import { useTranslation } from 'react-i18next';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { isGroupSatisfied } from '@/domain/catalog/options';
+import type { DiscountEdit } from '@/domain/order/discount';
 import type { LineEdit } from '@/domain/order/draft';
+import type { SentLineEdit } from '@/domain/order/draft-corrections';
 import { calculateBaseCents, chooseOptions, listOptionIds, type Line } from '@/domain/order/line';
 import { normalizeNote, parseQty } from '@/domain/order/line-input';
+import type { ReceiptLine } from '@/domain/order/receipt';
 import { parseAmountCents } from '@/domain/payment/input/money';
 import { MAX_NOTE_LENGTH, MAX_QTY } from '@/domain/primitives';
 
@@ -14,9 +18,28 @@ export type EditedLine = Line & {
   product: MenuProduct | undefined;
   /** Below MAX_QTY if the stock is limited. */
   maxQty: number;
-} & ({ kind: 'new' | 'unsent' } | { kind: 'sent'; sentLine: Line });
+} & (
+    | { kind: 'new' | 'unsent' }
+    | {
+        kind: 'sent';
+        sentLine: ReceiptLine;
+        /** True if the catalog lists void reasons. */
+        needsReason: boolean;
+        /** The reason of the draft's reduction. */
+        reasonId: string | undefined;
+        /** The draft's discount change, or else the booked discount on one unit. */
+        discountEdit: DiscountEdit;
+      }
+  );
 
-type LineFormValues = Pick<LineEdit, 'note' | 'scope'> & {
+export type LineFormEdit = LineEdit & SentLineEdit;
+
+type LineFormValues = Pick<
+  LineFormEdit,
+  'note' | 'scope' | 'seatNumber' | 'courseId' | 'reasonId'
+> & {
+  discount: DiscountEdit['discount'];
+  discountQty: number;
   qtyText: string;
   optionIds: string[];
   /** The typed open price. Null until the first key. */
@@ -39,7 +62,17 @@ function getChoices(line: EditedLine, values: LineFormValues): Pick<Line, 'optio
   return chooseOptions(product, values.optionIds, getBaseCents(line, values) ?? 0);
 }
 
-export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void) {
+/** A discount covers only the sent units that the entered qty keeps. */
+function getMaxDiscountQty(line: EditedLine, { qtyText }: LineFormValues): number {
+  return line.kind === 'sent' ? clamp(parseQty(qtyText) ?? 1, 1, line.sentLine.qty) : 1;
+}
+
+function getDiscountEdit(line: EditedLine, values: LineFormValues): DiscountEdit {
+  const qty = Math.min(values.discountQty, getMaxDiscountQty(line, values));
+  return { qty, discount: values.discount };
+}
+
+export function useLineForm(line: EditedLine, onSubmit: (edit: LineFormEdit) => void) {
   const { t } = useTranslation();
   // A qty of 0 removes an existing line.
   const minQty = line.kind === 'new' ? 1 : 0;
@@ -55,7 +88,14 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
           ? t('order.menu.soldOut')
           : t('order.edit.qtyLimit', { max: line.maxQty });
     }
-    if (line.kind === 'sent') return errors;
+    if (line.kind === 'sent') {
+      // For a qty of 0, the confirmation asks for the reason.
+      const isVoiding = qty !== null && qty > 0 && qty < line.sentLine.qty;
+      if (isVoiding && line.needsReason && !values.reasonId) {
+        errors.reasonId = t('order.edit.voidReason');
+      }
+      return errors;
+    }
     if (normalizeNote(values.note).length > MAX_NOTE_LENGTH) {
       errors.note = t('order.edit.noteTooLong', { max: MAX_NOTE_LENGTH });
     }
@@ -67,6 +107,7 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
     return errors;
   }
 
+  const sentFields = line.kind === 'sent' ? line : undefined;
   const { values, setValues, submitForm } = useFormik<LineFormValues>({
     initialValues: {
       qtyText: String(line.qty),
@@ -74,6 +115,11 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
       scope: 'all',
       optionIds: listOptionIds(line),
       priceText: null,
+      seatNumber: line.seatNumber,
+      courseId: line.courseId,
+      reasonId: sentFields?.reasonId,
+      discount: sentFields?.discountEdit.discount ?? null,
+      discountQty: sentFields?.discountEdit.qty ?? 1,
     },
     validate: validateValues,
     validateOnChange: false,
@@ -81,8 +127,11 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
   });
 
   function submitValues(submitted: LineFormValues) {
-    const { qtyText, note, scope } = submitted;
-    onSubmit({ qty: Number(qtyText), note, scope, ...getChoices(line, submitted) });
+    const { qtyText, note, scope, seatNumber, courseId, reasonId } = submitted;
+    const fields = sentFields
+      ? { reasonId, discountEdit: getDiscountEdit(line, submitted) }
+      : { seatNumber, courseId, ...getChoices(line, submitted) };
+    onSubmit({ qty: Number(qtyText), note, scope, ...fields });
   }
 
   function isValidWith(changes: Partial<LineFormValues>): boolean {
@@ -100,6 +149,8 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineEdit) => void
     qty: parseQty(values.qtyText),
     openPriceCents: getBaseCents(line, values),
     choices: getChoices(line, values),
+    discountEdit: getDiscountEdit(line, values),
+    maxDiscountQty: getMaxDiscountQty(line, values),
     hasUnsavedNote: normalizeNote(values.note) !== normalizeNote(line.note),
     changeValues: (changes: Partial<LineFormValues>) => void setValues({ ...values, ...changes }),
     submitForm,

@@ -9,6 +9,7 @@ import { MAX_QTY } from '@/domain/primitives';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectRepeatableQty } from '@/state/selectors/menu-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { IconButton } from '@/ui/icon-button';
 
 type LineStripProps = { receiptId: string; item: DraftLine; onEdit(target: EditTarget): void };
@@ -22,12 +23,28 @@ export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
   const { formatMoney } = useFormatters();
   const { addLines, editUnsentLine } = useActions();
   const name = useLineText().formatTitle(item);
-  const { productsById } = useAppState(selectCatalogIndex);
+  const { productsById, courses } = useAppState(selectCatalogIndex);
   const availableQty = useAppState((state) => selectRepeatableQty(state, item));
   const line = useAppState((state) =>
     findEqualLine(state.localChanges.drafts[receiptId]?.additions ?? [], item),
   );
+  const willBeHeld = useAppState(
+    (state) =>
+      selectOrder(state, receiptId)?.additions.find(({ id }) => id === line?.id)?.willBeHeld,
+  );
+  const pricedItem = priceLine(item, productsById);
   const qty = line?.qty ?? 0;
+
+  /** "Seat 2 · Mains, held", or the unit price of an item without a seat and a course. */
+  function formatDetail(): string {
+    const course = courses.find(({ id }) => id === item.courseId)?.name;
+    const detailParts = [
+      item.seatNumber && t('order.seats.seat', { number: item.seatNumber }),
+      willBeHeld ? t('order.courses.held', { course }) : course,
+    ].filter(Boolean);
+    const amount = formatMoney(pricedItem.unitCents);
+    return detailParts.join(' · ') || t('order.edit.unitPrice', { amount });
+  }
 
   function changeQty(nextQty: number) {
     if (line) editUnsentLine(receiptId, line.id, { qty: nextQty, note: line.note, scope: 'all' });
@@ -41,10 +58,8 @@ export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
   return (
     <ItemStepperRow
       isCompact
-      line={priceLine(item, productsById)}
-      detail={t('order.edit.unitPrice', {
-        amount: formatMoney(priceLine(item, productsById).unitCents),
-      })}
+      line={pricedItem}
+      detail={formatDetail()}
       qty={qty}
       maxQty={Math.min(qty + availableQty, MAX_QTY)}
       onChange={changeQty}

@@ -9,6 +9,7 @@ import { Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
+import { CounterMethods } from '@/features/order/counter/counter-methods';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { OrderBanners } from '@/features/order/order-banners';
 import { SendButton } from '@/features/order/send-button';
@@ -17,6 +18,7 @@ import { LineStrip } from './line-strip';
 
 type MenuFooterProps = {
   order: Order;
+  isCounter: boolean;
   /** The line that was last added or edited on this screen. */
   lastLine: Line | null;
   navigation: OrderNavigation;
@@ -24,7 +26,7 @@ type MenuFooterProps = {
 };
 
 /** The banners are below the products, so that no tile moves when one appears. */
-export function MenuFooter({ order, lastLine, navigation, onEdit }: MenuFooterProps) {
+export function MenuFooter({ order, isCounter, lastLine, navigation, onEdit }: MenuFooterProps) {
   const { t } = useTranslation();
   const amount = useFormatters().formatMoney(order.totalCents);
   return (
@@ -40,6 +42,7 @@ export function MenuFooter({ order, lastLine, navigation, onEdit }: MenuFooterPr
             </Text>
           </Row>
         )}
+        {isCounter && <CounterMethods order={order} navigation={navigation} />}
         <Row>
           <Button
             tone="neutral"
@@ -49,7 +52,12 @@ export function MenuFooter({ order, lastLine, navigation, onEdit }: MenuFooterPr
             style={styles.total}
             onPress={navigation.showReceipt}
           />
-          <SendButton order={order} style={styles.send} onPress={navigation.sendDraft} />
+          <SendButton
+            order={order}
+            isPayingLater={isCounter}
+            style={styles.send}
+            onPress={navigation.sendDraft}
+          />
         </Row>
       </ScreenFooter>
     </>

@@ -2,14 +2,19 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
+import { useAppState } from '@/components/providers/app-context';
 import type { Allergen } from '@/domain/catalog/allergens';
 import type { Line } from '@/domain/order/line';
+import { CounterTools } from '@/features/order/counter/counter-tools';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { SeatRow } from '@/features/order/seats/seat-row';
+import { SeatToggle, type SeatSelection } from '@/features/order/seats/seat-toggle';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
+import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
-import { layout, Row } from '@/ui/row';
+import { Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { SearchField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
@@ -20,6 +25,9 @@ import { useMenu } from './use-menu';
 
 type MenuPaneProps = {
   receiptId: string;
+  isCounter: boolean;
+  seats: SeatSelection;
+  onSeatsChange(seats: SeatSelection): void;
   allergenFilter: readonly Allergen[];
   onAllergenFilterChange(allergens: readonly Allergen[]): void;
   onAdded(line: Line): void;
@@ -28,6 +36,9 @@ type MenuPaneProps = {
 
 export function MenuPane({
   receiptId,
+  isCounter,
+  seats,
+  onSeatsChange,
   allergenFilter,
   onAllergenFilterChange,
   onAdded,
@@ -35,11 +46,14 @@ export function MenuPane({
 }: MenuPaneProps) {
   const { t } = useTranslation();
   const { tabs, hasAllergens, searchProducts } = useMenu();
+  const offersSeats = useAppState((state) => selectHasCapability(state, 'seats')) && !isCounter;
+  const offersNames = useAppState((state) => selectHasCapability(state, 'names')) && isCounter;
   const [tabId, setTabId] = useState<string>();
   const [searchText, setSearchText] = useState('');
   const tileHandlers = useTileHandlers({
     getReceiptId: () => receiptId,
     allergenFilter,
+    seatNumber: seats.seatNumber,
     onAdded,
     onEdit,
   });
@@ -67,14 +81,26 @@ export function MenuPane({
       <Row style={styles.toolbar}>
         <SearchField
           label={t('order.menu.search')}
+          placeholder={t('order.menu.searchShort')}
           value={searchText}
-          style={layout.fill}
+          style={styles.search}
           onChangeText={setSearchText}
         />
+        {offersSeats && <SeatToggle isOn={seats.isOn} onChange={onSeatsChange} />}
+        {offersNames && <CounterTools receiptId={receiptId} />}
         {(hasAllergens || allergenFilter.length > 0) && (
           <AllergenFilter value={allergenFilter} onChange={onAllergenFilterChange} />
         )}
       </Row>
+      {seats.isOn && (
+        <View style={styles.seats}>
+          <SeatRow
+            receiptId={receiptId}
+            seatNumber={seats.seatNumber}
+            onSelect={(seatNumber) => onSeatsChange({ isOn: true, seatNumber })}
+          />
+        </View>
+      )}
       <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
       {products.length > 0 ? (
         <ProductGrid
@@ -99,4 +125,6 @@ export function MenuPane({
 
 const styles = StyleSheet.create({
   toolbar: { gap: 6, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  search: { flex: 1, minWidth: 112 },
+  seats: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

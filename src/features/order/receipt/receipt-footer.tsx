@@ -20,7 +20,7 @@ const SECONDARY_PROPS = { isCompact: true, tone: 'neutral', style: layout.grow }
 
 function getPrimaryAction(order: Order, isMenuVisible: boolean) {
   if (!hasLines(order)) return isMenuVisible ? 'send' : 'add';
-  return order.unsentLines.length > 0 || order.pendingLines.length > 0 ? 'send' : 'pay';
+  return order.unsentUnitCount > 0 || order.operation?.kind === 'lines' ? 'send' : 'pay';
 }
 
 export function ReceiptFooter({

@@ -12,6 +12,7 @@ type Options = {
   /** Called at each press, so that a free table can start its receipt then. */
   getReceiptId(): string;
   allergenFilter: readonly Allergen[];
+  seatNumber?: number;
   onAdded?(line: Line): void;
   onEdit(target: EditTarget): void;
 };
@@ -20,6 +21,7 @@ type Options = {
 export function useTileHandlers({
   getReceiptId,
   allergenFilter,
+  seatNumber,
   onAdded,
   onEdit,
 }: Options): TileHandlers {
@@ -29,7 +31,8 @@ export function useTileHandlers({
 
   /** An item of a category without a kind may be food, so it gets the allergy too. */
   function createTileLine(product: MenuProduct, variantId: string | undefined): Line {
-    const line = createLine(product.id, product, listDefaultOptionIds(product, variantId));
+    const optionIds = listDefaultOptionIds(product, variantId);
+    const line = { ...createLine(product.id, product, optionIds), seatNumber };
     if (allergenFilter.length === 0 || product.category.kind === 'drink') return line;
     const names = allergenFilter.map((code) => t(`order.allergens.names.${code}`)).join(', ');
     return { ...line, note: t('order.allergens.note', { names }) };

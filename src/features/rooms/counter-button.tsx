@@ -1,0 +1,26 @@
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { useActions, useAppState } from '@/components/providers/app-context';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { useIsTablet } from '@/ui/theme';
+
+/** Starts a counter sale. It renders nothing unless the register has a counter table. */
+export function CounterButton() {
+  const { t } = useTranslation();
+  const { startReceipt } = useActions();
+  const { openReceipt } = useAppNavigation();
+  const isTablet = useIsTablet();
+  const { counterTable } = useAppState(selectCatalogIndex);
+  if (!counterTable) return null;
+
+  const props = {
+    icon: ShoppingBag,
+    label: t('order.counter.start'),
+    onPress: () =>
+      openReceipt({ receiptId: startReceipt(counterTable.id), origin: 'shortcut' }, 'add'),
+  };
+  return isTablet ? <Button isCompact tone="neutral" {...props} /> : <IconButton {...props} />;
+}

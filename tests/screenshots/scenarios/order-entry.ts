@@ -1,0 +1,127 @@
+import { createServiceCatalog } from '@tests/support/sample-menus';
+import { openAddItems, openReceipt, showReceipt } from '../order-driver';
+
+const getRecordName = ({ operator }, list, recordId) =>
+  operator.getCatalog()[list].find(({ id }) => id === recordId).name;
+
+const openCategory = (driver, categoryId) =>
+  driver.clickControl(getRecordName(driver, 'categories', categoryId), 'tab');
+
+const tapProduct = (driver, productId) =>
+  driver.clickControlStartingWith(`${driver.getProductName(productId)},`);
+
+const selectSeat = ({ t, clickControl }, number) =>
+  clickControl(t('order.seats.seat', { number }), 'radio');
+
+/** Six seats order three courses. The guest on seat 6 is allergic to nuts. */
+async function orderForSix(driver) {
+  const { t, clickControl } = driver;
+  await openAddItems(driver);
+  await clickControl(t('order.seats.title'), 'switch');
+  await openCategory(driver, 'starters');
+  await tapProduct(driver, 'beef-broth');
+  await selectSeat(driver, 2);
+  await tapProduct(driver, 'goat-cheese-salad');
+  await openCategory(driver, 'desserts');
+  await selectSeat(driver, 3);
+  await tapProduct(driver, 'sorbet');
+  await openCategory(driver, 'mains');
+  await selectSeat(driver, 4);
+  await tapProduct(driver, 'goulash');
+  await clickControl(t('order.seats.add'));
+  await tapProduct(driver, 'duck');
+  await clickControl(t('order.seats.add'));
+  await driver.clickControlStartingWith(t('order.allergens.title'));
+  await clickControl(t('order.allergens.names.nuts'), 'checkbox');
+  await tapProduct(driver, 'kaesespaetzle');
+}
+
+async function openSentLine(driver) {
+  await openReceipt(driver);
+  await driver.clickControlStartingWith('3×');
+}
+
+async function chooseOnTheHouse(driver) {
+  const name = getRecordName(driver, 'discounts', 'on-the-house');
+  await driver.clickControlStartingWith(name, 'checkbox');
+}
+
+async function startCounterSale(driver) {
+  await driver.clickControl(driver.t('order.counter.start'));
+  await driver.page
+    .getByRole('button', { name: driver.getProductName('lager') })
+    .nth(1)
+    .click();
+}
+
+export const ORDER_ENTRY_SCENARIOS = [
+  { state: 'seats', isMain: true, enterState: orderForSix },
+  {
+    state: 'seats-receipt',
+    async enterState(driver) {
+      await orderForSix(driver);
+      await showReceipt(driver);
+    },
+  },
+  {
+    state: 'seat-and-course',
+    isMain: true,
+    async enterState(driver) {
+      await openAddItems(driver);
+      await driver.clickControl(driver.t('order.seats.title'), 'switch');
+      await openCategory(driver, 'mains');
+      await tapProduct(driver, 'steak');
+    },
+  },
+  {
+    state: 'course-choice',
+    async enterState(driver) {
+      const { t } = driver;
+      await orderForSix(driver);
+      await driver.clickControlStartingWith(t('order.menu.editLine', { name: 'Käsespätzle' }));
+      await driver.clickControlStartingWith(t('order.courses.change', { name: '' }));
+    },
+  },
+  {
+    state: 'void-and-discount',
+    isMain: true,
+    async enterState(driver) {
+      await openSentLine(driver);
+      await driver.clickControl(driver.t('common.decrease'));
+      await chooseOnTheHouse(driver);
+    },
+  },
+  {
+    state: 'void-reason',
+    async enterState(driver) {
+      await openSentLine(driver);
+      await driver.clickControl(driver.t('order.edit.remove'));
+    },
+  },
+  {
+    state: 'unsent-discount',
+    async enterState(driver) {
+      await openSentLine(driver);
+      await chooseOnTheHouse(driver);
+      await driver.clickControlStartingWith(driver.t('order.edit.save'));
+    },
+  },
+  { state: 'counter', isMain: true, enterState: startCounterSale },
+  {
+    state: 'counter-takeaway',
+    async enterState(driver) {
+      const { t, page, clickControl } = driver;
+      await startCounterSale(driver);
+      await clickControl(t('order.counter.takeaway'), 'switch');
+      await clickControl(t('order.counter.name'));
+      await page.getByRole('textbox', { name: t('order.counter.guestName') }).fill('Mrs Huber');
+      await clickControl(t('order.edit.save'));
+    },
+  },
+].map((scenario) => ({
+  screen: 'order-entry',
+  createCatalog: createServiceCatalog,
+  prepareRegister: ({ operator }) =>
+    operator.createReceipt('t-12', [{ productId: 'lager', qty: 3 }]),
+  ...scenario,
+}));
