@@ -65,6 +65,17 @@ test('applies a typed amount', async () => {
   expect(await screen.findByLabelText('Remaining €11.00')).toBeOnTheScreen();
 });
 
+test('keeps a typed amount when its field is opened again', async () => {
+  await renderVoucher('€15.00');
+  await checkVoucher('GS-10');
+  await enterAmount('Amount to apply €10.00', '4');
+  await pressControl('Done');
+
+  await pressControl('Amount to apply €4.00');
+
+  expect(screen.getByRole('button', { name: 'Apply €4.00' })).toBeEnabled();
+});
+
 test('rejects a typed amount above the balance', async () => {
   await renderVoucher('€15.00');
   await checkVoucher('GS-10');

@@ -25,7 +25,7 @@ export const payment: Translations['payment'] = {
   },
   part: {
     collected: 'Kassiert',
-    uncollected: 'Noch offen',
+    uncollected: 'Offen',
     guestTitle: 'Gast {{number}} · {{method}}',
     leftover: '{{amount}} Restguthaben',
     remove: '{{method}} {{amount}} entfernen',
@@ -63,7 +63,7 @@ export const payment: Translations['payment'] = {
     aboveRemaining: 'Zu viel: Nur {{amount}} sind noch offen',
     aboveVoucher: 'Zu viel: Der Gutschein deckt {{amount}}',
     charge: 'Betrag mit Trinkgeld eintippen',
-    tendered: 'Eintippen, was der Gast gegeben hat',
+    tendered: 'Gegebenen Betrag eintippen',
     tooLong: 'Höchstens {{count}} Stellen vor dem Komma',
     belowAmount: 'Der Betrag muss mindestens {{amount}} sein',
   },

@@ -96,9 +96,9 @@ export const PAY_SCENARIOS = [
   {
     state: 'large-amounts',
     prepareRegister: seedTable({ schnitzel: 40, 'pinot-noir': 15, lager: 31 }),
-    async enterState({ openPay, clickKey }) {
+    async enterState({ openPay, typeAmount }) {
       await openPay('cash');
-      await clickKey(150_000);
+      await typeAmount('tendered', '1500');
     },
   },
   { state: 'guest-count', enterState: openShareSheet },

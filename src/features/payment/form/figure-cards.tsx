@@ -9,9 +9,10 @@ import { findCurrentGuestIndex } from '@/domain/payment/shares';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsTablet } from '@/ui/theme';
 import { radii, sizes, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { RECEIPT_PANE_WIDTH } from './tablet-layout';
 import { useIsShortWindow } from './use-is-short-window';
 
 /** Only change is green, so that no other amount is handed back by mistake. */
@@ -35,7 +36,11 @@ function FigureCard({ figure, detail, isPaired }: FigureCardProps) {
   const isShort = useIsShortWindow();
   // In a short window, a single figure stands beside its label.
   const isInline = isShort && !isPaired;
-  const rowWidth = Math.min(useWindowDimensions().width, sizes.readableWidth) - 2 * spacing.lg;
+  const { width } = useWindowDimensions();
+  const paneWidth = useIsTablet()
+    ? width - RECEIPT_PANE_WIDTH
+    : Math.min(width, sizes.readableWidth);
+  const rowWidth = paneWidth - 2 * spacing.lg;
   const textWidth = isInline ? rowWidth * 0.55 : (isPaired ? rowWidth / 2 : rowWidth) - spacing.xl;
   const maxVariant = isInline ? 'display' : isShort ? 'title' : 'hero';
   const tone = isPaired && figure.type === 'change' ? 'success' : FIGURE_TONES[figure.type];

@@ -12,6 +12,8 @@ type TabletLayoutProps = PropsWithChildren<{
   keypad: ReactNode;
 }>;
 
+export const RECEIPT_PANE_WIDTH = 360;
+
 /** In a narrower window the panel spans both panes, which leaves the receipt more width. */
 const MIN_WIDE_WINDOW_WIDTH = 1000;
 
@@ -47,7 +49,7 @@ export function TabletLayout({ receiptPane, keys, controls, keypad, children }: 
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  receiptPane: { width: 360, borderRightWidth: 1 },
+  receiptPane: { width: RECEIPT_PANE_WIDTH, borderRightWidth: 1 },
   paymentPane: { flex: 1, paddingTop: spacing.md },
   panel: { flexDirection: 'row', gap: spacing.xl, padding: spacing.lg, borderTopWidth: 1 },
   controls: { flex: 1.8, gap: spacing.sm },

@@ -21,7 +21,9 @@ export function PartList({ editor, children }: PropsWithChildren<{ editor: PartE
   const uncollectedPart = findUncollectedPart(draft);
   const currentPart = editor.part ?? draft.parts.at(-1);
   const rowLayout = currentPart && layoutsByPartId[currentPart.id];
-  const spaceAbove = Math.max(viewportHeight - (rowLayout?.height ?? 0) - HINT_HEIGHT, 0);
+  // If freeHeight is negative, the bottom of the row stays in view, because its fields are there.
+  const freeHeight = viewportHeight - (rowLayout?.height ?? 0);
+  const spaceAbove = Math.max(freeHeight - HINT_HEIGHT, Math.min(freeHeight, 0));
   const scrollY = rowLayout && Math.max(rowLayout.y - spaceAbove, 0);
 
   useEffect(() => {

@@ -33,17 +33,19 @@ export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormPro
   const { check, checkCode } = useVoucherCheck(receipt);
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [isEditing, setIsEditing] = useState(false);
+  const [enteredCents, setEnteredCents] = useState<number | null>(null);
 
   const voucher = check.status === 'accepted' ? check.voucher : null;
   const limitCents = Math.min(voucher?.applicableCents ?? 0, availableCents);
   const limit = { amount: formatMoney(limitCents) };
   const limitCause = limitCents < availableCents ? 'aboveVoucher' : 'aboveRemaining';
   const input = useAmountInput(0, limitCents);
-  const requestedCents = input.text === null ? limitCents : (input.cents ?? 0);
+  const requestedCents = input.text === null ? (enteredCents ?? limitCents) : (input.cents ?? 0);
   const amountCents = requestedCents > limitCents ? 0 : requestedCents;
 
   function closeKeypad() {
-    if (input.error) input.resetText();
+    if (input.text !== null && !input.error) setEnteredCents(requestedCents);
+    input.resetText();
     setIsEditing(false);
   }
 
@@ -52,12 +54,12 @@ export function VoucherForm({ receipt, availableCents, onApply }: VoucherFormPro
   function handleCode(code: string | null) {
     setIsEditing(false);
     input.resetText();
+    setEnteredCents(null);
     checkCode(code);
   }
 
   function openKeypad() {
     Keyboard.dismiss();
-    input.resetText();
     setIsEditing(true);
   }
 
