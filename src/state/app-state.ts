@@ -93,7 +93,7 @@ export type AppState = DeviceData &
     /** Unless null, stored data is not loaded, and the app accepts no edit. */
     loadError: LoadError | null;
     localChanges: LocalChanges;
-    /** By receipt id, the warning that the waiter has accepted for this visit to Pay, Split or Move. */
+    /** By receipt id, the warning that the waiter has accepted on the open Pay, Split or Move. */
     acceptedWarnings: Record<string, UnbookedWarning>;
     history: OrderHistory;
     /** The open shift. It includes `localChanges.journalOutbox`. */

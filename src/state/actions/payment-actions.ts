@@ -57,7 +57,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
     }
   }
 
-  /** An acceptance lasts for one visit to Pay, Split or Move. */
+  /** An acceptance lasts until Pay, Split or Move closes. */
   function resetWarning(receiptId: string) {
     const { acceptedWarnings } = store.getState();
     if (acceptedWarnings[receiptId]) {

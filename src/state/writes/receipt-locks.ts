@@ -12,8 +12,8 @@ import type { UnbookedReports } from './unbooked-reports';
 
 const MIN_RENEWAL_INTERVAL_MS = 10_000;
 
-/** The lock of one visit to Pay. */
-type Visit = { lock: LockReference; requestTimeMs: number };
+/** The latest request for the lock of an open Pay screen. */
+type LockRequest = { lock: LockReference; timeMs: number };
 
 function selectHasOwnLock(state: AppState, receiptId: string): boolean {
   return ['own', 'own_expired'].includes(selectLockStatus(state, receiptId));
@@ -33,7 +33,7 @@ export function createReceiptLocks(
   reports: UnbookedReports,
 ) {
   const { store, services } = context;
-  const visitsByReceiptId = new Map<string, Visit>();
+  const requestsByReceiptId = new Map<string, LockRequest>();
   const getVersion = (receiptId: string) => store.getState().receipts[receiptId]?.version;
 
   async function sendLock(lock: LockReference, isNeeded: () => boolean): Promise<void> {
@@ -58,20 +58,20 @@ export function createReceiptLocks(
     await reports.waitUntilReported(receiptId);
   }
 
-  /** Each request replaces the visit's entry, which ends the retries of the previous one. */
+  /** Each request replaces the entry of its receipt, which ends the retries of the previous one. */
   function requestLock(lock: LockReference) {
     const { receiptId } = lock;
-    const visit = { lock, requestTimeMs: services.clock.getTimeMs() };
-    visitsByReceiptId.set(receiptId, visit);
+    const request = { lock, timeMs: services.clock.getTimeMs() };
+    requestsByReceiptId.set(receiptId, request);
     const isNeeded = () =>
-      visitsByReceiptId.get(receiptId) === visit && selectCanLock(store.getState(), receiptId);
+      requestsByReceiptId.get(receiptId) === request && selectCanLock(store.getState(), receiptId);
     void sendLock(lock, isNeeded);
   }
 
   /** A restart loses the lockId, so the lock is replaced by one that can be released. */
   async function releaseStaleLock(receiptId: string) {
     const isStale = () =>
-      !visitsByReceiptId.has(receiptId) && selectHasOwnLock(store.getState(), receiptId);
+      !requestsByReceiptId.has(receiptId) && selectHasOwnLock(store.getState(), receiptId);
     await waitUntilReleasable(receiptId);
     if (!isStale()) return;
     const lock = { receiptId, lockId: services.createId() };
@@ -88,7 +88,7 @@ export function createReceiptLocks(
 
   // Another device has released its lock, or the waiter has accepted a warning.
   store.subscribe((state, previousState) => {
-    for (const [receiptId, { lock }] of visitsByReceiptId) {
+    for (const [receiptId, { lock }] of requestsByReceiptId) {
       const isAvailable = (candidate: AppState) =>
         selectCanLock(candidate, receiptId) && !selectHasOwnLock(candidate, receiptId);
       if (isAvailable(state) && !isAvailable(previousState)) requestLock(lock);
@@ -100,16 +100,16 @@ export function createReceiptLocks(
 
     /** Sends at most one request in MIN_RENEWAL_INTERVAL_MS. */
     renewLock(receiptId: string) {
-      const visit = visitsByReceiptId.get(receiptId);
-      if (!visit) return;
-      const elapsedMs = Math.abs(services.clock.getTimeMs() - visit.requestTimeMs);
-      if (elapsedMs >= MIN_RENEWAL_INTERVAL_MS) requestLock(visit.lock);
+      const request = requestsByReceiptId.get(receiptId);
+      if (!request) return;
+      const elapsedMs = Math.abs(services.clock.getTimeMs() - request.timeMs);
+      if (elapsedMs >= MIN_RENEWAL_INTERVAL_MS) requestLock(request.lock);
     },
 
     releaseLock(receiptId: string) {
-      const visit = visitsByReceiptId.get(receiptId);
-      visitsByReceiptId.delete(receiptId);
-      if (visit) void waitUntilReleasable(receiptId).then(() => sendUnlock(visit.lock));
+      const request = requestsByReceiptId.get(receiptId);
+      requestsByReceiptId.delete(receiptId);
+      if (request) void waitUntilReleasable(receiptId).then(() => sendUnlock(request.lock));
     },
   };
 }
