@@ -92,7 +92,7 @@ test('opens only the last of Split and Pay that are pressed during a slow Send',
   const { network } = await renderTable('€23.40');
   await pressControl('Repeat');
   const releaseRequests = network.deferRequests(/lines$/);
-  await pressControl('Send 2 items');
+  await pressControl(/^Send 2 items/);
   await pressControl('Back');
   await pressControl('Debit');
   await pressControl('Split');
