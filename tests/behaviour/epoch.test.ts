@@ -101,6 +101,16 @@ describe('after a restore from a backup', () => {
     expect(phone.getTable('t-1').openTotalCents).toBe(450);
   });
 
+  test('drops the reduction of a line that the backup lacks', async () => {
+    const { phone, clock, operator, receiptId, restoreBackup } = await createBackupFixture();
+    const { lines } = operator.addItems(receiptId, [{ productId: 'schnitzel', qty: 1 }]);
+    await clock.advanceTime(100);
+    phone.actions.editSentLine(receiptId, lines.at(-1), { qty: 0 });
+    await restoreBackup();
+
+    expect(phone.getTable('t-1').openTotalCents).toBe(450);
+  });
+
   test('shows a receipt as open that was paid after the backup', async () => {
     const { phone, clock, operator, receiptId, restoreBackup } = await createBackupFixture();
     operator.payReceipt(receiptId);

@@ -1,4 +1,5 @@
 import { rebaseDraft } from '@/domain/order/draft';
+import { capCorrections } from '@/domain/order/draft-rebase';
 import { listHeldLines } from '@/domain/order/line-groups';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { summarizeLine } from '@/domain/notice';
@@ -26,7 +27,7 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
       if (baseVersion === NEW_RECEIPT_VERSION || autoSendBlocker === 'conflict') continue;
       if (receipt) {
         localChanges.drafts[receiptId] = {
-          ...rebaseDraft(draft, receipt),
+          ...rebaseDraft(capCorrections(draft, receipt), receipt),
           closureCause: undefined,
         };
       } else if (isLost(receiptId)) {
