@@ -65,6 +65,35 @@ test('books a restored order on its table with Send', async () => {
   expect(operator.listReceipts()).toMatchObject([{ tableId: 't-1', totalCents: 450 }]);
 });
 
+test('restores an order with its name and isTakeaway', async () => {
+  const { phone } = await createDataLossFixture((phone, receiptId) => {
+    phone.actions.setReceiptName(receiptId, 'Meyer');
+    phone.actions.setTakeaway(receiptId, true);
+    sendLager(phone, receiptId);
+  });
+
+  expect(phone.getOrder(restoreOrder(phone))).toMatchObject({ name: 'Meyer', isTakeaway: true });
+});
+
+test('restores no line that a backup has on another receipt', async () => {
+  const fixture = await createPairedFixture();
+  const { phone, operator, clock, waitForResult, startOutage, endOutage } = fixture;
+  const otherPhone = await fixture.pairPhone();
+  const targetId = await fixture.createReceipt({ cola: 1 });
+  const receiptId = phone.startDraft('t-2', 'lager');
+  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+  void phone.actions.sendDraft(receiptId);
+  await clock.advanceTime(100);
+  await startOutage(phone);
+  const { receipts } = otherPhone.getState();
+  await waitForResult(otherPhone.actions.mergeReceipts(receipts[receiptId], receipts[targetId]));
+  operator.restoreBackup(operator.createBackup());
+  await endOutage(phone);
+  await clock.advanceTime(3000);
+
+  expect(phone.listUnsentLines(restoreOrder(phone))).toEqual([]);
+});
+
 test('restores an order once', async () => {
   const { phone } = await createDataLossFixture(sendLager);
   const { id } = phone.getState().localChanges.notices.at(-1);

@@ -86,6 +86,16 @@ export function createNewReceiptDraft(receiptId: string, tableId: string): Draft
   };
 }
 
+/** Returns a draft without lines for `receiptId`, with the table, label and holds of `source`. */
+export function createSuccessorDraft(source: Draft, receiptId: string): Draft {
+  return {
+    ...createNewReceiptDraft(receiptId, source.tableId),
+    holdOverrides: source.holdOverrides,
+    name: source.name ?? source.baseReceipt?.name,
+    isTakeaway: source.isTakeaway ?? source.baseReceipt?.isTakeaway,
+  };
+}
+
 /** Records `receipt` as the state that the waiter has seen. */
 export function rebaseDraft(draft: Draft, receipt: Receipt): Draft {
   const { id, tableId, updatedAt, name, isTakeaway } = receipt;

@@ -4,6 +4,7 @@ import {
   clearDraft,
   createNewReceiptDraft,
   createRaisingLine,
+  createSuccessorDraft,
   editUnsentLine,
   exceedsMaxQty,
   hasChanges,
@@ -220,11 +221,8 @@ export function createDraftActions(context: StoreContext) {
       const draft = store.getState().localChanges.drafts[receiptId];
       if (!draft) return null;
       const newDraft: Draft = {
-        ...createNewReceiptDraft(createId(), draft.tableId),
+        ...createSuccessorDraft(draft, createId()),
         additions: draft.additions,
-        holdOverrides: draft.holdOverrides,
-        name: draft.name ?? draft.baseReceipt?.name,
-        isTakeaway: draft.isTakeaway ?? draft.baseReceipt?.isTakeaway,
         // The closed receipt may already include these lines, so leaving must not send them.
         autoSendBlocker: 'refusal',
       };

@@ -1,4 +1,5 @@
-import { addLines, createNewReceiptDraft, mergeDrafts, rebaseDraft } from '@/domain/order/draft';
+import { addLines, createSuccessorDraft, mergeDrafts, rebaseDraft } from '@/domain/order/draft';
+import { omitBookedLabel } from '@/domain/order/draft-corrections';
 import { copyLine } from '@/domain/order/line';
 import type { StoreContext } from '@/state/store-context';
 
@@ -27,12 +28,17 @@ export function createNoticeActions({ store, services, localChangesRepository }:
         return null;
       }
       const receipt = receipts[notice.receiptId];
-      const emptyDraft = createNewReceiptDraft(receipt?.id ?? services.createId(), notice.tableId);
-      // A backup of the register can contain the lines already.
-      const lines = notice.operation.payload.additions
-        .filter(({ id }) => !receipt?.lines.some((line) => line.id === id))
+      const { payload } = notice.operation;
+      const emptyDraft = createSuccessorDraft(payload, receipt?.id ?? services.createId());
+      // A backup of the register can contain the lines already, after a merge on another receipt.
+      const bookedLines = Object.values(receipts).flatMap(({ lines }) => lines);
+      const lines = payload.additions
+        .filter(({ id }) => !bookedLines.some((line) => line.id === id))
         .map((line) => copyLine(line, services.createId()));
-      const draft = addLines(receipt ? rebaseDraft(emptyDraft, receipt) : emptyDraft, lines);
+      const draft = addLines(
+        receipt ? omitBookedLabel(rebaseDraft(emptyDraft, receipt), receipt) : emptyDraft,
+        lines,
+      );
       localChangesRepository.updateChanges((nextChanges) => {
         nextChanges.notices = localChanges.notices.filter(({ id }) => id !== noticeId);
         nextChanges.drafts[draft.receiptId] = mergeDrafts(
