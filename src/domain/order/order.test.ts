@@ -1,5 +1,5 @@
 import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
-import { buildOrder } from './order';
+import { buildOrder, listChangeLines } from './order';
 
 const RECEIPT = {
   id: 'r-1',
@@ -73,6 +73,14 @@ test('lists a reduction with the note of its sent line', () => {
   const receipt = { ...RECEIPT, lines: [createSentLine({ qty: 3, note: 'warm' })] };
   expect(createOrder({ receipt, draft: REDUCING_DRAFT })?.unsentLines).toMatchObject([
     { qty: -1, note: 'warm' },
+  ]);
+});
+
+test('lists a reduction with the options of its base line if sentLines is omitted', () => {
+  const options = [{ id: 'beer-large', name: '0.5 L', surchargeCents: 90 }];
+  const baseReceipt = { ...RECEIPT, lines: [createSentLine({ qty: 3, options })] };
+  expect(listChangeLines({ ...REDUCING_DRAFT, baseReceipt })).toMatchObject([
+    { qty: -1, productId: 'lager', options: [{ name: '0.5 L' }] },
   ]);
 });
 

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { pick } from 'es-toolkit/object/pick';
 import { countDraftUnits, findRaisingLine, hasChanges, type Draft, type DraftLine } from './draft';
 import {
   priceDiscounts,
@@ -74,14 +75,19 @@ export type Order = {
   totalCents: number;
 };
 
-/** A reduction takes the other fields, such as the note and the price, from its line in `sentLines`. */
+function findBaseItem({ baseReceipt }: Draft, lineId: string) {
+  const line = baseReceipt?.lines.find(({ id }) => id === lineId);
+  return line && 'qty' in line ? pick(line, ['productId', 'options', 'note']) : undefined;
+}
+
+/** A reduction takes its other fields from its line in `sentLines`, or else in `draft.baseReceipt`. */
 export function listChangeLines(draft: Draft, sentLines: readonly Line[] = []): ChangeLine[] {
   return [
     ...draft.additions,
     ...draft.reductions.map(({ lineId, name, removedQty, unitCents, reasonId }) => ({
       note: '',
       unitCents,
-      ...sentLines.find(({ id }) => id === lineId),
+      ...(sentLines.find(({ id }) => id === lineId) ?? findBaseItem(draft, lineId)),
       id: lineId,
       name,
       qty: -removedQty,
