@@ -12,7 +12,7 @@ test('replaces all receipts after a reset, although their sequence numbers are l
   expect(phone.listNoticeTypes()).toEqual(['register_reset']);
 });
 
-test('holds a draft after a reset', async () => {
+test('disables auto-send for a draft after a reset', async () => {
   const { phone, clock, operator, waitForResult } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   operator.resetState();
@@ -51,7 +51,7 @@ test('reports an order whose response is from before the reset, and does not off
   ]);
 });
 
-test('reports a payment from before the reset as unknowable, never as not booked', async () => {
+test('reports a payment from before the reset as indeterminate, never as not booked', async () => {
   const { phone, clock, operator, createReceipt, waitUntilSynced } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.addPaymentPart(receiptId, 'credit');
@@ -64,7 +64,7 @@ test('reports a payment from before the reset as unknowable, never as not booked
   expect(phone.listNoticeTypes()).toEqual(['register_reset', 'outcome_indeterminate']);
 });
 
-test('keeps the notice of an unknowable outcome across restarts until it is dismissed', async () => {
+test('keeps the notice of an indeterminate outcome across restarts until it is dismissed', async () => {
   const { phone, clock, operator } = await createPairedFixture();
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
   operator.resetState();

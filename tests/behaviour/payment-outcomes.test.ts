@@ -121,7 +121,7 @@ test('clears the notice of an aborted payment when a tap books it', async () => 
   expect(phone.listNoticeTypes()).toEqual([]);
 });
 
-test('freezes the parts while the outcome is unknown', async () => {
+test('ignores edits of the parts while the outcome is unknown', async () => {
   const { phone, waitForResult, receiptId } = await createPaymentFixture();
   phone.isLinkUp = false;
   await waitForResult(phone.actions.finishPayment(receiptId));

@@ -47,7 +47,7 @@ test('keeps the parts when the register refuses the payment', async () => {
   expect(phone.listParts(receiptId)).toMatchObject(CARD_PARTS);
 });
 
-test('keeps a notice with the card amount, across a restart, when the receipt closes elsewhere', async () => {
+test('keeps a notice with the card amount, across a restart, when the receipt closes remotely', async () => {
   const { phone, clock, operator, receiptId } = await createCardPartFixture();
   operator.payReceipt(receiptId);
   await clock.advanceTime(100);

@@ -28,7 +28,7 @@ test('unpairs on a 401 to a write, and keeps its outcome unknown', async () => {
   });
 });
 
-test('holds a draft across a revocation and a new pairing', async () => {
+test('keeps a draft unsent across a revocation and a new pairing', async () => {
   const fixture = await createPairedFixture();
   const { phone, pairPhone, waitForResult } = fixture;
   const receiptId = phone.startDraft('t-1', 'lager');

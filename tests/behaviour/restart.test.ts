@@ -85,7 +85,7 @@ test('restores a draft on its own receipt only', async () => {
   expect(phone.listUnsentLines(otherReceiptId)).toEqual([]);
 });
 
-test('holds a restored draft', async () => {
+test('disables auto-send for a restored draft', async () => {
   const { phone, waitForResult, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   phone.restartApp();

@@ -80,7 +80,7 @@ test('keeps a card part and shows the excess when the total falls', async () => 
   expect(getFinishButton()).toBeDisabled();
 });
 
-test('names the refund when the receipt is paid elsewhere', async () => {
+test('names the refund when the receipt is paid remotely', async () => {
   const { operator, receipt } = await renderPay('€23.40', 'Debit');
 
   operator.payReceipt(receipt.id);

@@ -49,7 +49,7 @@ test('Back from Add items without a draft creates no receipt', async () => {
   expect(network.requests).not.toContainEqual(LINES_REQUEST);
 });
 
-test('leaving does not send a held draft', async () => {
+test('leaving does not send a draft with auto-send disabled', async () => {
   const { operator, network, receiptId } = await renderReceipt(ONE_COLA);
   await pressControl('One more Cola');
   operator.addItems(receiptId, ONE_COLA);

@@ -26,7 +26,7 @@ test('Undo restores a discarded draft', async () => {
   expect(await findTotal()).toHaveTextContent('Total€8.00');
 });
 
-test('freezes the lines of a Send whose response is lost', async () => {
+test('disables the lines of a Send whose response is lost', async () => {
   const { network } = await renderReceipt([{ productId: 'cola', qty: 2 }]);
   network.disableLinkAfter(/lines$/);
   await pressControl('One more Cola');

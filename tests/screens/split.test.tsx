@@ -48,7 +48,7 @@ test('writes nothing on Back', async () => {
   expect(network.requests.filter((request) => request.startsWith('POST /receipts'))).toEqual([]);
 });
 
-test('keeps the selection and shows a banner when the receipt changes elsewhere', async () => {
+test('keeps the selection and shows a banner when the receipt changes remotely', async () => {
   const { operator, receipt } = await renderSplitOfFourLagers();
   await pressControl(/4×/);
 

@@ -19,14 +19,17 @@ test('the bar on Rooms opens To do', async () => {
   expect(await screen.findByRole('button', { name: 'Send: Table 2 · not sent' })).toBeOnTheScreen();
 });
 
-test.each(['Cash', 'Split'])('%s on Table opens Receipt while a draft is held', async (label) => {
-  await renderBlockedDraft();
-  await openTable('2');
+test.each(['Cash', 'Split'])(
+  '%s on Table opens Receipt while auto-send is disabled',
+  async (label) => {
+    await renderBlockedDraft();
+    await openTable('2');
 
-  await pressControl(label);
+    await pressControl(label);
 
-  expect(await screen.findByText('Not sent yet · €4.00')).toBeOnTheScreen();
-});
+    expect(await screen.findByText('Not sent yet · €4.00')).toBeOnTheScreen();
+  },
+);
 
 test('a conflict is a toast away from its receipt', async () => {
   const { operator, receiptId } = await renderBlockedDraft();

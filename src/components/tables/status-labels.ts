@@ -19,7 +19,7 @@ type StatusLabels = {
   text: string;
 };
 
-/** Describes why a table or receipt needs the waiter's attention. Returns null if it does not. */
+/** Returns the icon and texts of `status`, or null if it is `free` or `occupied`. */
 export function getStatusLabels(
   t: TFunction,
   { status, unsentUnitCount: count, lockedByDevice }: StatusSource,

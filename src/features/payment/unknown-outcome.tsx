@@ -15,7 +15,7 @@ import { AmountRow } from '@/components/payment/amount-row';
 
 type UnknownOutcomeProps = { parts: PaymentPart[]; changeCents: number };
 
-/** The frozen parts of a payment that the register may or may not have booked. */
+/** The read-only parts of a payment that the register may or may not have booked. */
 export function UnknownOutcome({ parts, changeCents }: UnknownOutcomeProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();

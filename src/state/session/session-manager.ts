@@ -76,7 +76,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
     replaceSession(credentials: Credentials) {
       const previousRegisterId = store.getState().pairing.connection?.registerId;
       closeSession();
-      // The cached epoch and receipts reveal what the same register has lost in the meantime.
+      // The cached epoch and receipts identify what the same register has lost in the meantime.
       if (credentials.connection.registerId !== previousRegisterId) deleteSnapshotCache(context);
       deviceRepository.saveCredentials(credentials);
       loadWithRetry(loadLocalChanges);

@@ -24,7 +24,7 @@ function orphanPaymentDraft(
   const parts = listNonEmptyParts(draft);
   localChangesRepository.updateChanges((localChanges) => {
     delete localChanges.paymentDrafts[receiptId];
-    // The notice of an unknowable payment lists the same parts, which may have been booked.
+    // The notice of an indeterminate payment lists the same parts, which may have been booked.
     if (parts.length === 0 || hasIndeterminatePayment(localChanges, receiptId)) return;
     localChanges.notices.push({
       id: services.createId(),

@@ -261,7 +261,7 @@ export const PAY_SCENARIOS = [
     },
   },
   {
-    state: 'closed-elsewhere',
+    state: 'closed-remotely',
     async enterState({ t, operator, receiptId, openPay, waitForText }) {
       await openPay('debit');
       await waitForText(t('payment.figures.terminal'));

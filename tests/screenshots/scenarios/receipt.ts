@@ -75,7 +75,7 @@ export const RECEIPT_SCENARIOS = [
     },
   },
   {
-    state: 'paid-elsewhere',
+    state: 'paid-remotely',
     async enterState({ operator, ...driver }) {
       await enterDraft(driver);
       operator.payReceipt(findReceiptId(operator, 't-12'));
