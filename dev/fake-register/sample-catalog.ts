@@ -77,7 +77,7 @@ export function createSampleCatalog(language: Language): Catalog {
     catalogVersion: 1,
     currency: 'EUR',
     ...EURO_CASH_UNITS,
-    capabilities: ['tips', 'transfer', 'options', 'courses', 'discounts', 'names'],
+    capabilities: ['tips', 'transfer', 'options', 'courses', 'discounts', 'prints', 'names'],
     rooms: ROOMS.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
     tables: createTables(language),
     categories: CATEGORIES.map((category, sort) => ({

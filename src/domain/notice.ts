@@ -2,8 +2,9 @@ import { z } from 'zod';
 import type { Draft } from './order/draft';
 import { formatFullName, type Line } from './order/line';
 import { storedPartSchema } from './payment/stored-part';
-import { pendingOpSchema } from './pending-op';
+import { pendingOpSchema, printPayloadSchema } from './pending-op';
 import { idSchema } from './primitives';
+import type { PrintPayload } from './write';
 
 const receiptNoticeSchema = z.object({ receiptId: idSchema, tableId: idSchema });
 const writeKindSchema = z.enum([
@@ -43,6 +44,19 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     type: z.literal('order_not_printed'),
     /** Absent in format version 1. */
     lines: z.array(lineSummarySchema).optional(),
+    /** Present for the ticket that reports a move of `lines` to `tableId`. */
+    sourceTableId: idSchema.optional(),
+  }),
+  receiptNoticeSchema.extend({
+    type: z.literal('request_not_printed'),
+    printKind: printPayloadSchema.shape.kind,
+    text: z.string().optional(),
+  }),
+  /** A Fire has skipped `lines`, which had left the receipt. */
+  receiptNoticeSchema.extend({
+    type: z.literal('lines_still_held'),
+    lineIds: z.array(idSchema),
+    lines: z.array(lineSummarySchema),
   }),
   receiptNoticeSchema.extend({
     type: z.literal('receipt_not_printed'),
@@ -90,6 +104,7 @@ export type TransientNotice =
       unitCount: number;
       hasCorrections: boolean;
     }
+  | { type: 'request_confirmed'; request: PrintPayload['kind'] | 'fire' | 'assignment' }
   | { type: 'draft_discarded'; draft: Draft }
   | { type: 'products_unavailable'; names: string[] }
   | { type: 'qty_limit' }
@@ -119,4 +134,9 @@ export function isTransientEntry(
   entry: NoticeEntry<SessionNotice>,
 ): entry is NoticeEntry<TransientNotice> {
   return !isStorageEntry(entry);
+}
+
+/** True if `notice` only confirms a write, and needs no attention. */
+export function isConfirmation({ type }: Notice): boolean {
+  return type === 'order_sent' || type === 'request_confirmed';
 }

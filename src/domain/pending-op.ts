@@ -22,7 +22,7 @@ const kitchenStatusPayloadSchema = z.object({
   status: z.enum(['fired', 'served']),
 });
 
-const printPayloadSchema = z.object({
+export const printPayloadSchema = z.object({
   kind: z.enum(['interim_bill', 'kitchen_message', 'receipt_copy', 'business_receipt']),
   text: z.string().optional(),
 });

@@ -5,7 +5,7 @@ import type { Receipt } from './order/receipt';
 import type { MalformedReceipt } from './snapshot';
 
 export const MAX_RECEIPT_NAME_LENGTH = 40;
-const MAX_MESSAGE_LENGTH = 200;
+export const MAX_MESSAGE_LENGTH = 200;
 
 const additionSchema = z.object({
   id: idSchema,

@@ -6,6 +6,8 @@ import { useColors } from './theme';
 import { radii, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
+const DENSE_HEIGHT = 40;
+
 type ButtonProps = {
   label: string;
   /** The accessible name. Defaults to `label`. */
@@ -13,6 +15,8 @@ type ButtonProps = {
   icon?: LucideIcon;
   tone?: Tone;
   isCompact?: boolean;
+  /** Compact and 40 dp high, with hit slop up to `sizes.touchTarget`. */
+  isDense?: boolean;
   isDisabled?: boolean;
   /** If true, renders a spinner and does not call `onPress`. */
   isBusy?: boolean;
@@ -28,6 +32,7 @@ export function Button({
   icon,
   tone = 'primary',
   isCompact = false,
+  isDense = false,
   isDisabled = false,
   isBusy = false,
   isRepeatable,
@@ -42,10 +47,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       isRepeatable={isRepeatable}
+      hitSlop={isDense ? (sizes.touchTarget - DENSE_HEIGHT) / 2 : undefined}
       onPress={onPress}
       style={[
         styles.button,
-        isCompact && styles.compact,
+        (isCompact || isDense) && styles.compact,
+        isDense && styles.dense,
         isDisabled && !isBusy && styles.disabled,
         { backgroundColor: colors[background] },
         style,
@@ -53,7 +60,11 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
       {icon && !isBusy && <Icon icon={icon} size={20} color={foreground} />}
-      <Text variant={isCompact ? 'labelStrong' : 'strong'} color={foreground} style={styles.label}>
+      <Text
+        variant={isCompact || isDense ? 'labelStrong' : 'strong'}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -77,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.field,
   },
+  dense: { minHeight: DENSE_HEIGHT, paddingHorizontal: spacing.md },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

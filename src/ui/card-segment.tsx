@@ -6,6 +6,8 @@ import { radii, type ColorName } from './tokens';
 export type SegmentPosition = { isFirst: boolean; isLast: boolean };
 
 type CardSegmentProps = PropsWithChildren<SegmentPosition> & {
+  /** If true, no divider separates the row from the next. */
+  isJoined?: boolean;
   background?: ColorName;
   outline?: ColorName;
   style?: StyleProp<ViewStyle>;
@@ -15,6 +17,7 @@ type CardSegmentProps = PropsWithChildren<SegmentPosition> & {
 export function CardSegment({
   isFirst,
   isLast,
+  isJoined = false,
   background = 'surface',
   outline = 'border',
   style,
@@ -27,6 +30,7 @@ export function CardSegment({
         styles.segment,
         isFirst && styles.first,
         isLast && styles.last,
+        isJoined && !isLast && styles.joined,
         {
           backgroundColor: colors[background],
           borderColor: colors[outline],
@@ -43,5 +47,6 @@ export function CardSegment({
 const styles = StyleSheet.create({
   segment: { flexDirection: 'row', borderWidth: 1, borderTopWidth: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  joined: { borderBottomWidth: 0 },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 });

@@ -14,7 +14,7 @@ type ChipProps = {
   /** The accessible name. Defaults to `label`. */
   accessibleLabel?: string;
   /** A `tab` needs a `tablist` parent, and a `radio` needs a `radiogroup` parent. */
-  role?: 'button' | 'tab' | 'radio';
+  role?: 'button' | 'tab' | 'radio' | 'checkbox';
   isSelected?: boolean;
   icon?: LucideIcon;
   count?: number;
@@ -38,7 +38,7 @@ export function Chip({
       role={role === 'tab' ? TAB_ROLE : role}
       aria-label={accessibleLabel ?? label}
       aria-selected={role === 'tab' ? isSelected : undefined}
-      aria-checked={role === 'radio' ? isSelected : undefined}
+      aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       hitSlop={2}
       onPress={onPress}
       style={[styles.chip, { backgroundColor: colors[background], borderColor }]}

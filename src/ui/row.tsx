@@ -9,14 +9,18 @@ export function Row({ style, ...props }: ViewProps) {
   return <View style={[styles.row, style]} {...props} />;
 }
 
-/** Gives `children` equal widths, two per line if `fontScale` exceeds MAX_SINGLE_ROW_FONT_SCALE. */
-export function ButtonRow({ children }: PropsWithChildren) {
+/**
+ * Divides the width among `children` by `weights`, which default to 1. It has two per line if
+ * `fontScale` exceeds MAX_SINGLE_ROW_FONT_SCALE.
+ */
+export function ButtonRow({ weights, children }: PropsWithChildren<{ weights?: number[] }>) {
   const flexBasis = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0;
   return (
     <Row style={styles.buttonRow}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.buttonCell, { flexBasis }]}>{child}</View>,
+        (child, index) =>
+          child && <View style={{ flexBasis, flexGrow: weights?.[index] ?? 1 }}>{child}</View>,
       )}
     </Row>
   );
@@ -39,13 +43,13 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** Flex basis auto: starts from the content size, then grows or shrinks. */
   grow: { flexGrow: 1, flexShrink: 1 },
+  wrap: { flexWrap: 'wrap' },
   readableColumn: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   buttonRow: { flexWrap: 'wrap' },
-  buttonCell: { flexGrow: 1 },
   labeledRow: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,

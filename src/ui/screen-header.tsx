@@ -7,23 +7,39 @@ import { layout, Row } from './row';
 import { Text } from './text';
 import { sizes, spacing } from './tokens';
 
-type ScreenHeaderProps = PropsWithChildren<{ title: string; subtitle?: string; onBack(): void }>;
+type HeaderProps = PropsWithChildren<{ title: string; subtitle?: string }>;
 
-export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeaderProps) {
+function HeaderTitle({ title, subtitle }: HeaderProps) {
+  return (
+    <View style={layout.fill}>
+      <Text role="heading" variant="heading" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ScreenHeader({ onBack, children, ...texts }: HeaderProps & { onBack(): void }) {
   const { t } = useTranslation();
   return (
     <Row style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
-      <View style={layout.fill}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
-      </View>
+      <HeaderTitle {...texts} />
+      {children}
+    </Row>
+  );
+}
+
+/** The header of a tablet's second pane, which has no Back button. */
+export function PaneHeader({ children, ...texts }: HeaderProps) {
+  return (
+    <Row style={[styles.header, styles.tabHeader]}>
+      <HeaderTitle {...texts} />
       {children}
     </Row>
   );

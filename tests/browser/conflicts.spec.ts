@@ -25,7 +25,14 @@ test('Back from Add items opens the target after another phone has merged the re
   const otherPhone = await openPreview(browser, { baseURL, simulator });
   await clickControls(phone, /^Table 1,/, /^Receipt 1/, 'Add items', /^Lager 0.5 L,/);
 
-  await clickControls(otherPhone, /^Table 1,/, 'Move', /^Table 2,/, /^Merge into receipt 1/);
+  await clickControls(
+    otherPhone,
+    /^Table 1,/,
+    'More actions',
+    'Move',
+    /^Table 2,/,
+    /^Merge into receipt 1/,
+  );
   await expect(phone.getByRole('heading', { name: 'Table 2' })).toBeVisible();
   await clickControls(phone, 'Back', 'Send my 1 item');
 

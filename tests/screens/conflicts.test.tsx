@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
-import { openTable, pressControl } from '@tests/support/user';
+import { openTable, pressControl, pressMenuItem } from '@tests/support/user';
 
 /** Receipt of table 2, with 2 sent burgers and a second device. */
 async function renderBurgers() {
@@ -101,7 +101,7 @@ test('names a removed line on Split', async () => {
 test('says on Move that another device has moved the receipt', async () => {
   const { moveRemotely } = await renderBurgers();
   await pressControl('Back');
-  await pressControl('Move');
+  await pressMenuItem('Move');
 
   void moveRemotely();
 
@@ -116,7 +116,7 @@ describe('with unsent items after a restart', () => {
 
   async function moveToTable8() {
     await openTable('2');
-    await pressControl('Move');
+    await pressMenuItem('Move');
     await openTable('8');
     await pressControl('Move here');
     await screen.findByRole('heading', { name: 'Table 8' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { listRegisterLines, renderReceipt } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
-import { openTable, pressControl } from '@tests/support/user';
+import { openTable, pressControl, pressMenuItem } from '@tests/support/user';
 
 const COLA = { productId: 'cola', qty: 1 };
 
@@ -76,7 +76,7 @@ test('says on the source table where a receipt went if the response to its move 
     prepareRegister: (operator) => operator.createReceipt('t-2', [COLA]),
   });
   await openTable('2');
-  await pressControl('Move');
+  await pressMenuItem('Move');
   await openTable('8');
   network.disableLinkAfter(/transfer/);
   await pressControl('Move here');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderPay, renderTable } from '@tests/support/pay-driver';
-import { pressControl } from '@tests/support/user';
+import { pressControl, pressMenuItem } from '@tests/support/user';
 
 const WARNING = 'Bar phone may have collected €23.40';
 
@@ -30,10 +30,13 @@ describe('on the device that collected', () => {
     expect(screen.queryByLabelText(/^Remove Cash/)).not.toBeOnTheScreen();
   });
 
-  test.each(['Split', 'Move'])('%s leads to the unfinished payment', async (action) => {
+  test.each([
+    ['Split', pressControl],
+    ['Move', pressMenuItem],
+  ])('%s leads to the unfinished payment', async (action, pressAction) => {
     await exitWithChargedCard();
 
-    await pressControl(action);
+    await pressAction(action);
     await screen.findByText('Finish the payment first');
     await pressControl('Continue the payment');
 
@@ -42,10 +45,14 @@ describe('on the device that collected', () => {
 });
 
 describe('on another device', () => {
-  test.each(['Debit', 'Split', 'Move'])('%s asks first', async (action) => {
+  test.each([
+    ['Debit', pressControl],
+    ['Split', pressControl],
+    ['Move', pressMenuItem],
+  ])('%s asks first', async (action, pressAction) => {
     await renderWarning();
 
-    await pressControl(action);
+    await pressAction(action);
 
     expect(await screen.findByRole('heading', { name: WARNING })).toBeOnTheScreen();
   });

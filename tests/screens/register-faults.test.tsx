@@ -3,7 +3,13 @@ import { Platform } from 'react-native';
 import { systemClock } from '@/platform/clock';
 import { renderReceipt } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
-import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
+import {
+  longPressControl,
+  openTable,
+  pressControl,
+  pressMenuItem,
+  typeText,
+} from '@tests/support/user';
 
 const MALFORMED_ITEMS = [{ productId: 'lager', qty: 0.4 }];
 
@@ -78,7 +84,7 @@ describe('the €37.80 receipt of a deleted table', () => {
     const { operator } = await renderOtherTab();
 
     await openTable('12');
-    await pressControl('Move');
+    await pressMenuItem('Move');
     await openTable('2');
     await pressControl('Move here');
 

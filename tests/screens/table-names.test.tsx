@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createBasicCatalog } from '@tests/support/basic-register';
 import { renderApp } from '@tests/support/render-app';
-import { pressControl, typeText } from '@tests/support/user';
+import { pressControl, pressMenuItem, typeText } from '@tests/support/user';
 
 const CATALOG = {
   ...createBasicCatalog('en'),
@@ -42,7 +42,7 @@ test('names no room for a unique table', async () => {
 test('names both rooms in a move between two tables 1', async () => {
   await renderRooms();
   await pressControl(/^Table 1 \(Inside\),/);
-  await pressControl('Move');
+  await pressMenuItem('Move');
   await pressControl(/^Terrace/, Platform.OS === 'ios' ? 'button' : 'tab');
 
   await pressControl('Table 1 (Terrace), Free');

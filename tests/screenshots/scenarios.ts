@@ -7,6 +7,7 @@ import { ORDER_SCENARIOS } from './scenarios/order';
 import { PAYMENT_SCENARIOS } from './scenarios/payment';
 import { REGISTER_FAULT_SCENARIOS } from './scenarios/register-faults';
 import { ROOMS_SCENARIOS } from './scenarios/rooms';
+import { SERVICE_SCENARIOS } from './scenarios/service';
 import { SETTINGS_SCENARIOS } from './scenarios/settings';
 import { SHIFT_SCENARIOS } from './scenarios/shift';
 import { SPLIT_SCENARIOS } from './scenarios/split';
@@ -25,6 +26,7 @@ export const SCENARIOS = [
   ...ORDER_SCENARIOS,
   ...MENU_SCENARIOS,
   ...ORDER_ENTRY_SCENARIOS,
+  ...SERVICE_SCENARIOS,
   ...SPLIT_SCENARIOS,
   ...CONFLICT_SCENARIOS,
   ...PAYMENT_SCENARIOS,

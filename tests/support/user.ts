@@ -32,6 +32,12 @@ export function openTable(tableName) {
   return pressControl(new RegExp(`^Table ${tableName},`));
 }
 
+/** Presses an item of the receipt's menu on Table or Receipt. */
+export async function pressMenuItem(name) {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
 /** Returns the number of presses that `performFlow` makes. */
 export async function countPresses(performFlow) {
   const initialCount = pressCount;

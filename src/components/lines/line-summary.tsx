@@ -1,14 +1,16 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ChangeLine } from '@/domain/order/order';
-import { calculateTotalCents } from '@/domain/order/receipt';
+import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { sizes, spacing, type Tone } from '@/ui/tokens';
+import { spacing, type Tone } from '@/ui/tokens';
 import { useFormatters } from '@/components/providers/app-context';
+import { SeatMark } from './seat-mark';
 import { useLineText } from './use-line-text';
 
 export function LineNote({ note }: { note: string }) {
@@ -33,14 +35,24 @@ export function LineOptions({ line }: { line: ChangeLine }) {
   );
 }
 
+function LineDiscount({ discount }: { discount: NonNullable<ReceiptLine['discount']> }) {
+  const { t } = useTranslation();
+  const amount = useFormatters().formatMoney(discount.originalUnitCents);
+  return (
+    <Text variant="captionStrong" color="primary">
+      {t('service.discounted', { name: discount.name, amount })}
+    </Text>
+  );
+}
+
 type LineSummaryProps = PropsWithChildren<{
-  line: ChangeLine;
+  line: ChangeLine & Pick<ReceiptLine, 'discount'>;
   /** The tone of the quantity. `muted` also greys the text. */
   tone?: Tone;
   style?: StyleProp<ViewStyle>;
 }>;
 
-/** Quantity, name, options, note and total of one line. `children` appear below the name. */
+/** Quantity, name, seat, options, discount, note and total of one line. `children` appear below the name. */
 export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
@@ -49,24 +61,37 @@ export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
     <Row style={[styles.row, style]}>
       <QuantityBadge qty={line.qty} tone={tone} />
       <View style={layout.fill}>
-        <Text variant="item" color={color} android_hyphenationFrequency="normal">
-          {formatTitle(line)}
-        </Text>
+        <View style={styles.title}>
+          <Text
+            variant="item"
+            color={color}
+            android_hyphenationFrequency="normal"
+            style={styles.name}
+          >
+            {formatTitle(line)}
+          </Text>
+          {line.seatNumber !== undefined && <SeatMark seatNumber={line.seatNumber} />}
+        </View>
         {line.options && <LineOptions line={line} />}
+        {line.discount && <LineDiscount discount={line.discount} />}
         <LineNote note={line.note} />
         {children}
       </View>
-      <Amount color={color}>{formatMoney(calculateTotalCents([line]))}</Amount>
+      <Amount variant="label" color={color}>
+        {formatMoney(calculateTotalCents([line]))}
+      </Amount>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    gap: 10,
+    minHeight: 44,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
   },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flexShrink: 1 },
   note: { gap: spacing.xs },
 });

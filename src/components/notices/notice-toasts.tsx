@@ -5,6 +5,7 @@ import { useVisibleReceiptId } from '@/components/navigation/use-visible-receipt
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import { useTaskText } from '@/components/tasks/use-task-text';
 import {
+  isConfirmation,
   isStorageEntry,
   isTransientEntry,
   type LastingNotice,
@@ -22,7 +23,7 @@ const CARD_DURATION_MS = 5000;
 /** True if the focused screen belongs to the receipt of `notice`, where a banner says the same. */
 function useHasBanner({ notice }: NoticeEntry): boolean {
   const receiptId = useVisibleReceiptId();
-  return notice.type !== 'order_sent' && 'receiptId' in notice && notice.receiptId === receiptId;
+  return !isConfirmation(notice) && 'receiptId' in notice && notice.receiptId === receiptId;
 }
 
 function TransientToast({ entry }: { entry: NoticeEntry<TransientNotice> }) {
@@ -31,12 +32,12 @@ function TransientToast({ entry }: { entry: NoticeEntry<TransientNotice> }) {
   const content = useToastContent(entry);
   const hasBanner = useHasBanner(entry);
   const { type } = entry.notice;
-  const isPill = type === 'order_sent';
+  const isPill = isConfirmation(entry.notice);
   const handleDismiss = () => dismissNotice(entry.id);
 
   useEffect(() => {
-    if (type !== 'draft_discarded') playHaptic(type === 'order_sent' ? 'success' : 'error');
-  }, [playHaptic, type]);
+    if (type !== 'draft_discarded') playHaptic(isPill ? 'success' : 'error');
+  }, [isPill, playHaptic, type]);
 
   useEffect(() => {
     if (hasBanner) dismissNotice(entry.id);
@@ -86,7 +87,7 @@ function LastingNoticeAlerts() {
 /** Of the transient notices, it shows the newest pill and the newest card. No toast stays. */
 export function NoticeToasts() {
   const entries = useAppState((state) => state.sessionNotices).filter(isTransientEntry);
-  const [pills, cards] = partition(entries, ({ notice }) => notice.type === 'order_sent');
+  const [pills, cards] = partition(entries, ({ notice }) => isConfirmation(notice));
   return (
     <>
       {[...pills.slice(-1), ...cards.slice(-1)].map((entry) => (

@@ -40,6 +40,11 @@ export function useToastContent({ id, notice }: NoticeEntry<TransientNotice>): B
         ? t('notices.changesSent')
         : t('notices.orderSent', { count: unitCount }),
     }))
+    .with({ type: 'request_confirmed' }, ({ request }) => ({
+      tone: 'inverse',
+      icon: Check,
+      title: t(`notices.confirmed.${request}`),
+    }))
     .with({ type: 'draft_discarded' }, ({ draft }) => ({
       tone: 'inverse',
       icon: Trash,

@@ -1,19 +1,28 @@
 import type { PropsWithChildren } from 'react';
-import { ScreenHeader } from '@/ui/screen-header';
+import { PaneHeader, ScreenHeader } from '@/ui/screen-header';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useTableTitle } from './table-title';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 
-type TableHeaderProps = PropsWithChildren<{ tableId: string; subtitle?: string }>;
+export type TableHeaderProps = PropsWithChildren<{ tableId: string; subtitle?: string }>;
 
-/** The header of every screen that belongs to a table. */
+/** The header of every screen that belongs to a table. `children` appear at its end. */
 export function TableHeader({ tableId, subtitle, children }: TableHeaderProps) {
   const { goBack } = useAppNavigation();
   const title = useTableTitle(tableId);
   return (
     <ScreenHeader title={title} subtitle={subtitle} onBack={goBack}>
-      {children}
       <ConnectionStatus />
+      {children}
     </ScreenHeader>
+  );
+}
+
+/** The header of a table beside Rooms, which shows the connection status itself. */
+export function TablePaneHeader({ tableId, subtitle, children }: TableHeaderProps) {
+  return (
+    <PaneHeader title={useTableTitle(tableId)} subtitle={subtitle}>
+      {children}
+    </PaneHeader>
   );
 }

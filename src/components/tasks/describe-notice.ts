@@ -37,9 +37,16 @@ export function formatFailureCause({ t }: TextContext, failure: WriteFailure): s
   return `${cause} ${t(failure.kind === 'pay' ? 'notices.finishAgain' : 'notices.nothingBooked')}`;
 }
 
-function formatPrintStep({ t }: TextContext, notice: PrintNotice): string {
+function formatPrintStep({ t, getTableTitle }: TextContext, notice: PrintNotice): string {
   if (notice.type === 'receipt_not_printed') {
     return t('notices.notPrinted.receipt', { number: notice.registerReceiptNo });
+  }
+  if (notice.sourceTableId !== undefined) {
+    return t('notices.notPrinted.tableChange', {
+      source: getTableTitle(notice.sourceTableId),
+      target: getTableTitle(notice.tableId),
+      lines: formatLines(notice.lines ?? []),
+    });
   }
   return notice.lines
     ? t('notices.notPrinted.order', { lines: formatLines(notice.lines) })
@@ -123,6 +130,17 @@ export function describeNotice(context: TextContext, notice: TaskOf<'notice'>['n
       ...WARNING,
       title: t('notices.orphaned', { table }),
       message: describeRefund(context, parts),
+    }))
+    .with({ type: 'request_not_printed' }, ({ printKind, text }) => ({
+      ...WARNING,
+      icon: Printer,
+      title: t('notices.notPrinted.title', { table }),
+      message: t(`notices.notPrinted.requests.${printKind}`, { text }),
+    }))
+    .with({ type: 'lines_still_held' }, ({ lines }) => ({
+      ...WARNING,
+      title: t('notices.stillHeld', { table, lines: formatLines(lines) }),
+      message: t('notices.stillHeldMessage'),
     }))
     .with({ type: 'receipt_moved' }, ({ targetTableId }) => ({
       ...WARNING,

@@ -44,6 +44,20 @@ export function isDiscountable(line: PricedLine): boolean {
   return getOriginalUnitCents(line) > 0;
 }
 
+/** Returns `line` as the register books it once all its units have `discount`. */
+export function previewDiscount<Line extends PricedLine>(
+  line: Line,
+  discount: DiscountEdit['discount'],
+): Line {
+  if (!isDiscountable(line)) return line;
+  const originalUnitCents = getOriginalUnitCents(line);
+  return {
+    ...line,
+    unitCents: calculateDiscountedCents(originalUnitCents, discount?.ratePct ?? 0),
+    discount: discount ? { id: discount.id, name: discount.name, originalUnitCents } : undefined,
+  };
+}
+
 /** Lowers each qty to the units of its line in `lines`, and drops each change without an effect. */
 export function capDiscounts(
   changes: readonly DiscountChange[],

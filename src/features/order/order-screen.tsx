@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
@@ -16,6 +17,7 @@ import { LineEditor, type EditTarget } from './line-edit/line-editor';
 import { NO_ALLERGENS } from './menu/allergen-filter';
 import { MenuFooter } from './menu/menu-footer';
 import { MenuPane } from './menu/menu-pane';
+import { OrderMenu } from './receipt/order-menu';
 import { ReceiptPane } from './receipt/receipt-pane';
 import type { SeatSelection } from './seats/seat-toggle';
 import { TabletLayout } from './tablet-layout';
@@ -49,12 +51,17 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
 
   function formatSubtitle(): string {
     if (isCounter && pane !== 'receipt') return order?.name || t('order.counter.newSale');
-    if (pane !== 'menu') return roomName;
+    if (pane !== 'menu') return compact([order?.name, roomName]).join(' · ');
     const { seatNumber: number } = seats;
     return number ? t('order.seats.addItems', { number }) : t('order.addItems');
   }
 
-  const header = <TableHeader tableId={tableId} subtitle={formatSubtitle()} />;
+  const orderMenu = order?.isActive && <OrderMenu key={receiptId} order={order} />;
+  const header = (
+    <TableHeader tableId={tableId} subtitle={formatSubtitle()}>
+      {pane === 'receipt' && orderMenu}
+    </TableHeader>
+  );
   const menu = (
     <MenuPane
       receiptId={receiptId}
@@ -86,7 +93,13 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   return (
     <Screen>
       {pane === 'both' ? (
-        <TabletLayout header={header} menu={menu} menuFooter={counterFooter} receipt={receipt} />
+        <TabletLayout
+          header={header}
+          menu={menu}
+          menuFooter={counterFooter}
+          receiptMenu={orderMenu}
+          receipt={receipt}
+        />
       ) : (
         header
       )}

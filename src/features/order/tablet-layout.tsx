@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { PaneHeader } from '@/ui/screen-header';
 import { useColors } from '@/ui/theme';
-import { sizes, spacing } from '@/ui/tokens';
 
 export const RECEIPT_PANE_WIDTH = 390;
 
@@ -12,10 +11,17 @@ type TabletLayoutProps = {
   header: ReactNode;
   menu: ReactNode;
   menuFooter: ReactNode;
+  receiptMenu: ReactNode;
   receipt: ReactNode;
 };
 
-export function TabletLayout({ header, menu, menuFooter, receipt }: TabletLayoutProps) {
+export function TabletLayout({
+  header,
+  menu,
+  menuFooter,
+  receiptMenu,
+  receipt,
+}: TabletLayoutProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -26,11 +32,7 @@ export function TabletLayout({ header, menu, menuFooter, receipt }: TabletLayout
         {menuFooter}
       </View>
       <View style={[styles.receiptPane, { borderColor: colors.border }]}>
-        <View style={styles.receiptHeader}>
-          <Text role="heading" variant="heading">
-            {t('order.receipt')}
-          </Text>
-        </View>
+        <PaneHeader title={t('order.receipt')}>{receiptMenu}</PaneHeader>
         {receipt}
       </View>
     </View>
@@ -40,10 +42,4 @@ export function TabletLayout({ header, menu, menuFooter, receipt }: TabletLayout
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   receiptPane: { width: RECEIPT_PANE_WIDTH, borderLeftWidth: 1 },
-  receiptHeader: {
-    justifyContent: 'center',
-    minHeight: sizes.header,
-    marginBottom: spacing.xs,
-    paddingHorizontal: spacing.lg + spacing.xs,
-  },
 });

@@ -3,7 +3,7 @@ import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions } from '@/components/providers/app-context';
 import { calculateRemainingCents, type PaymentMethod } from '@/domain/payment/payment';
 import { findUncollectedPart } from '@/domain/payment/payment-draft';
-import type { PayState } from '@/state/selectors/payment-selectors';
+import { listLinesToFire, type PayState } from '@/state/selectors/payment-selectors';
 
 /** Applies the method that was tapped on Table once, when Pay first becomes editable. */
 export function useInitialMethod(payState: PayState, method: PaymentMethod | undefined): void {
@@ -19,6 +19,8 @@ export function useInitialMethod(payState: PayState, method: PaymentMethod | und
     // The waiter has not seen the stored parts yet, so this tap must not change or collect one.
     const hasRest = calculateRemainingCents(terms.totalCents, draft.parts) > 0;
     if (!method || !hasRest || findUncollectedPart(draft) || payState.blocker === 'locked') return;
+    // The held lines are listed only until the first part.
+    if (listLinesToFire(payState.payment).length > 0) return;
     if (method === 'voucher') openReceipt({ receiptId }, 'voucher');
     else addPaymentPart(receiptId, method);
   });

@@ -1,11 +1,31 @@
 import type { Translations } from '@/i18n/en/translations';
 
 export const service: Translations['service'] = {
+  drinks: 'Getränke',
+  other: 'Sonstiges',
+  statuses: {
+    held: 'auf Abruf',
+    fired: '{{age}} abgerufen',
+    ready: '{{age}} fertig',
+    served: '{{age}} serviert',
+  },
+  seat: 'Platz {{number}}',
+  discounted: '{{name}} · statt je {{amount}}',
   unknownCourse: 'Gang',
   fire: 'Gang abrufen',
   fireCourse: 'Gang abrufen: {{course}}',
   serve: 'Serviert',
   serveCourse: 'Serviert: {{course}}',
+  hold: 'Auf Abruf',
+  holdCourse: '{{course}} auf Abruf',
+  willBeHeld: '{{course}} · geht auf Abruf',
+  held: {
+    title: 'Noch auf Abruf. Kassieren schickt das in die Küche.',
+    void: 'Storno',
+    voidTitle: 'Artikel auf Abruf stornieren?',
+    voidMessage: 'Sie gehen vom Bon, und die Küche erhält keinen Ausdruck.',
+    chooseReason: 'Sie gehen vom Bon. Bitte den Grund wählen.',
+  },
   restored: {
     title: 'Hat die Küche das schon?',
     message: 'Die Kasse hat Daten verloren und es vielleicht schon gedruckt.',

@@ -1,5 +1,6 @@
 import { isStorageEntry, type LastingNotice, type NoticeEntry } from '@/domain/notice';
 import { hasChanges } from '@/domain/order/draft';
+import { listHeldLines } from '@/domain/order/line-groups';
 import { isWriteFailure } from '@/domain/task';
 import { EMPTY_REPLICA, type AppState } from '@/state/app-state';
 import { selectIsReceiptMalformed } from './table-selectors';
@@ -16,14 +17,29 @@ function selectIsReceiptGone(state: AppState, receiptId: string): boolean {
   );
 }
 
+/** False if no open receipt has one of `lineIds`: the event of their split may still be on its way. */
+function selectAreLinesFired({ receipts }: AppState, lineIds: string[]): boolean {
+  const lines = Object.values(receipts).flatMap((receipt) =>
+    receipt.lines.filter(({ id }) => lineIds.includes(id)),
+  );
+  return lines.length > 0 && listHeldLines(lines).length === 0;
+}
+
+/** A copy and a business receipt are printed for a closed receipt, and a message outlasts it. */
+function needsOpenReceipt(notice: LastingNotice): notice is LastingNotice & { receiptId: string } {
+  if (isWriteFailure(notice)) return notice.kind !== 'print';
+  if (notice.type === 'request_not_printed') return notice.printKind === 'interim_bill';
+  return notice.type === 'receipt_moved';
+}
+
 /** True if the cause of `notice` is gone. Any other notice stays until it is dismissed. */
 export function selectIsNoticeObsolete(state: AppState, notice: LastingNotice): boolean {
   if (isWriteFailure(notice) && notice.kind === 'lines') {
     const draft = state.localChanges.drafts[notice.receiptId];
     return !draft || !hasChanges(draft);
   }
-  const needsOpenReceipt = isWriteFailure(notice) || notice.type === 'receipt_moved';
-  return needsOpenReceipt && selectIsReceiptGone(state, notice.receiptId);
+  if (notice.type === 'lines_still_held') return selectAreLinesFired(state, notice.lineIds);
+  return needsOpenReceipt(notice) && selectIsReceiptGone(state, notice.receiptId);
 }
 
 /** The notices that need action, oldest first. Compare the result shallowly. */

@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { weakMapMemoize } from 'reselect';
 import type { Catalog } from '@/domain/catalog/catalog';
+import { listHeldLines } from '@/domain/order/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
 import { calculateLastChangeCents } from '@/domain/payment/figures';
@@ -53,6 +54,11 @@ export function selectOpenPayment(state: AppState, receiptId: string): OpenPayme
   const receipt = state.receipts[receiptId];
   const draft = state.localChanges.paymentDrafts[receiptId];
   return receipt ? buildOpenPayment(receipt, draft, state.catalog) : null;
+}
+
+/** The held lines that Pay names before the first part, because the payment will fire them. */
+export function listLinesToFire({ receipt, draft }: OpenPayment) {
+  return draft.parts.length === 0 ? listHeldLines(receipt.lines) : [];
 }
 
 export function selectHasPaymentParts(state: AppState, receiptId: string): boolean {

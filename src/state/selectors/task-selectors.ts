@@ -107,16 +107,22 @@ export function selectTasks(state: AppState): Task[] {
   ];
 }
 
+/** True if `operation` belongs to `scope`, and no order there shows its status. */
+function selectNeedsBanner(state: AppState, operation: PendingOp, scope: NoticeScope): boolean {
+  const isOnTable = operation.tableId === scope.tableId;
+  if (!isVersioned(operation)) return isOnTable || operation.receiptId === scope.receiptId;
+  // The event of a move can precede its response, and leave the source table without a card.
+  return isOnTable && selectOrder(state, operation.receiptId)?.tableId !== scope.tableId;
+}
+
 /** The notices that a screen of `scope` shows as banners. */
 export function selectBannerTasks(state: AppState, scope: NoticeScope): Task[] {
   const entries = selectLastingEntries(state);
   return [
     ...createNoticeTasks(...entries.filter(({ notice }) => isNoticeInScope(notice, scope))),
-    // The event of a move can precede its response, and leave the source table without a card.
     ...state.localChanges.operations
-      .filter(isVersioned)
-      .filter(({ status, tableId }) => status === 'unknown' && tableId === scope.tableId)
-      .filter(({ receiptId }) => selectOrder(state, receiptId)?.tableId !== scope.tableId)
+      .filter((operation) => operation.status === 'unknown')
+      .filter((operation) => selectNeedsBanner(state, operation, scope))
       .map((operation) => createPendingTask(operation)),
   ];
 }

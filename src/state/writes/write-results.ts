@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array/compact';
 import { match } from 'ts-pattern';
 import {
   countCorrections,
@@ -7,7 +8,7 @@ import {
   removeChange,
   type Draft,
 } from '@/domain/order/draft';
-import { summarizeLine, type PersistentNotice } from '@/domain/notice';
+import type { PersistentNotice } from '@/domain/notice';
 import { formatFullName } from '@/domain/order/line';
 import { listChangeLines } from '@/domain/order/order';
 import { isReceiptActive } from '@/domain/order/receipt';
@@ -19,6 +20,12 @@ import { createJournalEntry } from '@/domain/shift/journal-entry';
 import type { PrintStatus, WriteResponse } from '@/domain/write';
 import type { ConflictError, RefusalError } from '@/register/errors';
 import { detectConflicts } from './conflict-detection';
+import {
+  findPrintFailure,
+  findStillHeldLines,
+  getConfirmedRequest,
+  isSupersededBy,
+} from './print-notices';
 import { applyReceipts } from '@/state/sync/register-data';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
@@ -30,7 +37,8 @@ function removeOperation(localChanges: LocalChanges, operation: PendingOp) {
 }
 
 function addNotice(localChanges: LocalChanges, operation: PendingOp, notice: PersistentNotice) {
-  localChanges.notices.push({ id: operation.id, notice });
+  // One operation can cause notices of several types.
+  localChanges.notices.push({ id: `${operation.id}:${notice.type}`, notice });
 }
 
 function restoreDraft(localChanges: LocalChanges, draft: Draft) {
@@ -114,6 +122,11 @@ export function applyConfirmation(
   const { localChangesRepository, shiftRepository, showNotice } = context;
   const { receiptId, tableId } = operation;
   const { payment, printStatus = 'printed' } = response;
+  const { receipts, ownWrites } = context.store.getState();
+  const printNotices = compact([
+    findPrintFailure(operation, response, ownWrites[receiptId]?.baseReceipt?.lines),
+    findStillHeldLines(operation, response, Object.values(receipts)),
+  ]);
 
   localChangesRepository.updateChanges((localChanges) => {
     removeOperation(localChanges, operation);
@@ -123,14 +136,17 @@ export function applyConfirmation(
     if (payment) {
       localChanges.journalOutbox.push(createJournalEntry(operation, payment, response.receipts));
       recordPayment(localChanges, operation, payment, printStatus);
-    } else if (printStatus === 'failed' && operation.kind === 'lines') {
-      const lines = listChangeLines(operation.payload).map(summarizeLine);
-      addNotice(localChanges, operation, { type: 'order_not_printed', receiptId, tableId, lines });
     }
+    localChanges.notices = localChanges.notices.filter(
+      ({ notice }) => !isSupersededBy(notice, operation),
+    );
+    for (const notice of printNotices) addNotice(localChanges, operation, notice);
   });
   applyReceipts(context, response.receipts, response.malformedReceipts);
   shiftRepository.flushOutbox();
 
+  const request = printNotices.length === 0 && getConfirmedRequest(operation);
+  if (request) showNotice({ type: 'request_confirmed', request });
   if (operation.kind !== 'lines') return;
   localChangesRepository.recordOrder(operation.payload.additions);
   if (printStatus === 'printed') {

@@ -72,6 +72,7 @@ export const CONFLICT_SCENARIOS = [
     async enterState(driver) {
       await createUnsentDraft(driver);
       await driver.openTable('12');
+      await driver.clickControl(driver.t('table.more'));
       await driver.clickControl(driver.t('table.move'));
       await driver.otherDevice.actions.transferReceipt(getReceipt(driver, 't-12'), 't-2');
       await driver.openTable('1');

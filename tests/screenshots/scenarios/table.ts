@@ -2,6 +2,7 @@ import { findReceiptId, createUnsentDraft, seedOpenReceipts } from '../receipt-f
 
 async function openTransfer({ t, openTable, clickControl }) {
   await openTable('8');
+  await clickControl(t('table.more'));
   await clickControl(t('table.move'));
 }
 

@@ -2,7 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Split from 'lucide-react-native/icons/split';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { match } from 'ts-pattern';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
@@ -38,11 +39,21 @@ export function ReceiptFooter({
   const primaryAction = getPrimaryAction(order, isMenuVisible);
   const addProps = { icon: Plus, onPress: navigation.openAddItems };
   const payProps = {
-    icon: Wallet,
     label: t('order.pay'),
     isDisabled: !canCheckOut,
     onPress: () => navigation.openCheckout('pay'),
   };
+  const splitProps = {
+    label: t('order.split'),
+    isDisabled: !canCheckOut,
+    onPress: () => navigation.openCheckout('split'),
+  };
+  // Each action has its own key, so that the second tap of a double tap cannot reach the next one.
+  const primaryButton = match(primaryAction)
+    .with('add', () => <Button key="add" {...addProps} label={t('order.addItems')} />)
+    .with('send', () => <SendButton order={order} onPress={navigation.sendDraft} />)
+    .with('pay', () => <Button key="pay" icon={Wallet} {...payProps} />)
+    .exhaustive();
 
   return (
     <ScreenFooter>
@@ -52,27 +63,29 @@ export function ReceiptFooter({
         </Text>
         <Amount variant="title">{formatMoney(order.totalCents)}</Amount>
       </Row>
-      <Row style={styles.secondaryActions}>
-        {!isMenuVisible && primaryAction !== 'add' && (
-          <Button
-            {...SECONDARY_PROPS}
-            {...addProps}
-            label={t('order.addItemsShort')}
-            accessibleLabel={t('order.addItems')}
-          />
-        )}
-        <Button
-          {...SECONDARY_PROPS}
-          icon={Split}
-          label={t('order.split')}
-          isDisabled={!canCheckOut}
-          onPress={() => navigation.openCheckout('split')}
-        />
-        {primaryAction !== 'pay' && <Button {...SECONDARY_PROPS} {...payProps} />}
-      </Row>
-      {primaryAction === 'add' && <Button {...addProps} label={t('order.addItems')} />}
-      {primaryAction === 'send' && <SendButton order={order} onPress={navigation.sendDraft} />}
-      {primaryAction === 'pay' && <Button {...payProps} />}
+      {isMenuVisible ? (
+        <Row style={layout.wrap}>
+          <Button tone="neutral" {...splitProps} />
+          {primaryAction !== 'pay' && <Button tone="neutral" {...payProps} />}
+          <View style={styles.primaryAction}>{primaryButton}</View>
+        </Row>
+      ) : (
+        <>
+          <Row style={layout.wrap}>
+            {primaryAction !== 'add' && (
+              <Button
+                {...SECONDARY_PROPS}
+                {...addProps}
+                label={t('order.addItemsShort')}
+                accessibleLabel={t('order.addItems')}
+              />
+            )}
+            <Button {...SECONDARY_PROPS} icon={Split} {...splitProps} />
+            {primaryAction !== 'pay' && <Button {...SECONDARY_PROPS} icon={Wallet} {...payProps} />}
+          </Row>
+          {primaryButton}
+        </>
+      )}
     </ScreenFooter>
   );
 }
@@ -100,5 +113,5 @@ export function InactiveReceiptFooter({ order, navigation }: InactiveReceiptFoot
 
 const styles = StyleSheet.create({
   total: { paddingHorizontal: spacing.xs },
-  secondaryActions: { flexWrap: 'wrap' },
+  primaryAction: { flexGrow: 1 },
 });

@@ -1,86 +1,66 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { match } from 'ts-pattern';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAppStore, useServices } from '@/components/providers/app-context';
+import { GroupHeading } from '@/components/service/group-heading';
+import { useLineGrouping } from '@/components/service/use-line-grouping';
 import { copyLine } from '@/domain/order/line';
+import type { LineGroup } from '@/domain/order/line-groups';
 import type { Order, SentLine } from '@/domain/order/order';
-import { selectAvailableQty, selectHasValidOptions } from '@/state/selectors/menu-selectors';
-import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
-import { PendingLineRow, SentLineRow, UnsentLineRow } from './line-rows';
-import { listReceiptItems, type ReceiptListItem } from './receipt-list-items';
-import { SectionHeading } from './section-heading';
+import { selectAvailableQty, selectHasValidOptions } from '@/state/selectors/menu-selectors';
+import { sizes, spacing } from '@/ui/tokens';
+import { ChangesPanel } from './changes-panel';
+import { SentLineRow } from './line-rows';
 
-type ListItemProps = {
-  item: ReceiptListItem;
-  receiptId: string;
+type ListItem = { key: string } & (
+  | { type: 'heading'; group: LineGroup; isFirst: boolean; isOnlyGroup: boolean }
+  | { type: 'line'; line: SentLine; isLast: boolean }
+);
+
+function listItems(groups: LineGroup<SentLine>[]): ListItem[] {
+  const lastLine = groups.at(-1)?.lines.at(-1);
+  const isOnlyGroup = groups.length === 1;
+  return groups.flatMap((group, index): ListItem[] => [
+    { key: `heading ${group.id}`, type: 'heading', group, isFirst: index === 0, isOnlyGroup },
+    ...group.lines.map(
+      (line) => ({ key: line.id, type: 'line', line, isLast: line === lastLine }) as const,
+    ),
+  ]);
+}
+
+type ListRowProps = {
+  item: ListItem;
+  receipt: { id: string; tableId: string };
   isActive: boolean;
   onEdit(target: EditTarget): void;
   onReorder(line: SentLine): void;
 };
 
 // Each edit rebuilds every item, so the props are compared by value.
-const ListItem = memo(function ListItem({
-  item,
-  receiptId,
-  isActive,
-  onEdit,
-  onReorder,
-}: ListItemProps) {
-  const { t } = useTranslation();
-  return match(item)
-    .with({ type: 'heading' }, ({ section, totalCents }) => (
-      <SectionHeading receiptId={receiptId} section={section} totalCents={totalCents} />
-    ))
-    .with({ type: 'hint' }, ({ hint }) => (
-      <Text variant="caption" color="textSecondary" style={styles.hint}>
-        {t(`order.sections.${hint}`)}
-      </Text>
-    ))
-    .with({ type: 'sent' }, ({ line, position }) => (
-      <SentLineRow
-        line={line}
-        position={position}
-        isActive={isActive}
-        onEdit={onEdit}
-        onReorder={onReorder}
-      />
-    ))
-    .with({ type: 'unsent' }, ({ line, position }) => (
-      <UnsentLineRow line={line} position={position} receiptId={receiptId} onEdit={onEdit} />
-    ))
-    .with({ type: 'sending' }, { type: 'unknown' }, ({ type, line, position }) => (
-      <PendingLineRow line={line} position={position} isUnknown={type === 'unknown'} />
-    ))
-    .exhaustive();
+const ListRow = memo(function ListRow({ item, receipt, isActive, ...handlers }: ListRowProps) {
+  if (item.type === 'line') {
+    return <SentLineRow line={item.line} isLast={item.isLast} isActive={isActive} {...handlers} />;
+  }
+  const { group, isFirst, isOnlyGroup } = item;
+  return (
+    <GroupHeading
+      receipt={receipt}
+      group={group}
+      isActive={isActive}
+      isFirst={isFirst}
+      isOnlyGroup={isOnlyGroup}
+    />
+  );
 }, isEqual);
 
+/** The sent lines by course, and below them this device's changes, which do not scroll with them. */
 export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: EditTarget): void }) {
-  const { receiptId, isActive, unsentUnitCount, hasConflict } = order;
+  const { receiptId, tableId, isActive, sentLines } = order;
   const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
-  const listRef = useRef<FlashListRef<ReceiptListItem>>(null);
-  const isPinnedToEnd = useRef(false);
-  const hasReordered = useRef(false);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const hasChanges = unsentUnitCount > 0 || order.pendingLines.length > 0;
-  const isOutcomeUnknown = order.operation?.status === 'unknown';
-
-  function keepEndVisible() {
-    if (isPinnedToEnd.current) listRef.current?.scrollToEnd({ animated: false });
-  }
-  const handleOrderChange = useEffectEvent(keepEndVisible);
-
-  // Keeps this device's changes in view, except after "one more", whose row must not move.
-  useEffect(() => {
-    isPinnedToEnd.current = isLoaded && hasChanges && !hasReordered.current;
-    hasReordered.current = false;
-    handleOrderChange();
-  }, [hasChanges, isLoaded, unsentUnitCount, hasConflict, isOutcomeUnknown]);
+  const groupLines = useLineGrouping();
 
   /** Line edit replaces an option that is no longer available. */
   function handleReorder(line: SentLine) {
@@ -88,36 +68,39 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
     if (selectAvailableQty(state, line.productId) > 0 && !selectHasValidOptions(state, line)) {
       return onEdit({ kind: 'new', line: copyLine(line, line.id, 1) });
     }
-    const isAdded = actions.reorderOneUnit(receiptId, line);
-    hasReordered.current = isAdded;
-    if (isAdded) playHaptic('light');
+    if (actions.reorderOneUnit(receiptId, line)) playHaptic('light');
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={listReceiptItems(order)}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      onLoad={() => setIsLoaded(true)}
-      onLayout={keepEndVisible}
-      renderItem={({ item }) => (
-        <ListItem
-          item={item}
-          receiptId={receiptId}
-          isActive={isActive}
-          onEdit={onEdit}
-          onReorder={handleReorder}
-        />
+    <View style={styles.container}>
+      {sentLines.length > 0 && (
+        <View style={styles.sentLines}>
+          <FlashList
+            data={listItems(groupLines(sentLines))}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+            renderItem={({ item }) => (
+              <ListRow
+                item={item}
+                receipt={{ id: receiptId, tableId }}
+                isActive={isActive}
+                onEdit={onEdit}
+                onReorder={handleReorder}
+              />
+            )}
+          />
+        </View>
       )}
-    />
+      <ChangesPanel order={order} onEdit={onEdit} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  hint: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+  container: { flex: 1 },
+  sentLines: { flex: 1, minHeight: sizes.touchTarget },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -30,7 +30,7 @@ function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 
   const { t } = useTranslation();
   return (
     <>
-      {hasLines(order) ? (
+      {hasLines(order) || order.unsentUnitCount > 0 ? (
         <ReceiptList order={order} onEdit={onEdit} />
       ) : (
         <ScreenContent>

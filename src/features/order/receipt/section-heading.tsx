@@ -1,69 +1,56 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { HeadingBand } from '@/components/lines/heading-band';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import type { Order } from '@/domain/order/order';
+import { calculateTotalCents } from '@/domain/order/receipt';
+import type { PendingOp } from '@/domain/pending-op';
 import { selectIsAutoSendReady } from '@/state/selectors/write-selectors';
 import { Icon } from '@/ui/icon';
-import { layout, Row } from '@/ui/row';
-import { Amount, Text } from '@/ui/text';
-import { sizes, spacing, type ColorName } from '@/ui/tokens';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
-import type { Section } from './receipt-list-items';
 
-const SECTION_COLORS: Record<Section, ColorName> = {
-  sent: 'textSecondary',
-  sending: 'info',
-  unknown: 'onWarningContainer',
-  unsent: 'info',
-};
+export function PendingHeading({ status }: Pick<PendingOp, 'status'>) {
+  const { t } = useTranslation();
+  const title = t(`order.sections.${status}`);
+  useAnnouncement(status === 'unknown' ? title : null);
+  return <HeadingBand title={title} color={status === 'unknown' ? 'onWarningContainer' : 'info'} />;
+}
 
-type SectionHeadingProps = { receiptId: string; section: Section; totalCents: number };
-
-export function SectionHeading({ receiptId, section, totalCents }: SectionHeadingProps) {
+export function UnsentHeading({ order }: { order: Order }) {
+  const { receiptId, unsentLines, unsentDiscounts } = order;
   const { t } = useTranslation();
   const { discardDraft } = useActions();
-  const amount = useFormatters().formatMoney(totalCents);
-  const title = t(`order.sections.${section}`, { amount });
-  const color = SECTION_COLORS[section];
-  const isAutoSendReady = useAppState(
-    (state) => section === 'unsent' && selectIsAutoSendReady(state, receiptId),
+  const amount = useFormatters().formatMoney(
+    calculateTotalCents(unsentLines) + sumBy(unsentDiscounts, (change) => change.differenceCents),
   );
-  useAnnouncement(section === 'unknown' ? title : null);
+  const isAutoSendReady = useAppState((state) => selectIsAutoSendReady(state, receiptId));
   return (
-    <Row style={styles.heading}>
-      <View style={layout.fill}>
-        <Text role="heading" variant="labelStrong" color={color}>
-          {title}
+    <HeadingBand
+      title={t('order.sections.unsent', { amount })}
+      detail={isAutoSendReady ? t('order.sections.autoSendHint') : undefined}
+      color="info"
+    >
+      <Touchable style={styles.discard} onPress={() => discardDraft(receiptId)}>
+        <Icon icon={Trash} size={16} color="textSecondary" />
+        <Text variant="captionStrong" color="textSecondary">
+          {t('order.discard')}
         </Text>
-        {isAutoSendReady && (
-          <Text variant="caption" color="textSecondary">
-            {t('order.sections.autoSendHint')}
-          </Text>
-        )}
-      </View>
-      {section === 'unsent' ? (
-        <Touchable style={styles.discard} onPress={() => discardDraft(receiptId)}>
-          <Icon icon={Trash} size={16} color="textSecondary" />
-          <Text variant="labelStrong" color="textSecondary">
-            {t('order.discard')}
-          </Text>
-        </Touchable>
-      ) : (
-        <Amount variant="labelStrong" color={color}>
-          {amount}
-        </Amount>
-      )}
-    </Row>
+      </Touchable>
+    </HeadingBand>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: 40, paddingHorizontal: spacing.xs, paddingVertical: 2 },
   discard: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
+    paddingRight: spacing.sm,
   },
 });

@@ -4,7 +4,7 @@ import { LineSummary } from '@/components/lines/line-summary';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { CardSegment } from '@/ui/card-segment';
 import { layout } from '@/ui/row';
-import { sizes, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 
 /** A scrolling card of read-only lines, which mounts only those near the viewport. */
 export function LineList({ lines }: { lines: ReceiptLine[] }) {
@@ -14,14 +14,11 @@ export function LineList({ lines }: { lines: ReceiptLine[] }) {
         data={lines}
         keyExtractor={(line) => line.id}
         contentContainerStyle={styles.content}
-        renderItem={({ item: line, index }) => {
-          const isLast = index === lines.length - 1;
-          return (
-            <CardSegment isFirst={index === 0} isLast={isLast} style={!isLast && styles.joined}>
-              <LineSummary line={line} style={styles.line} />
-            </CardSegment>
-          );
-        }}
+        renderItem={({ item: line, index }) => (
+          <CardSegment isJoined isFirst={index === 0} isLast={index === lines.length - 1}>
+            <LineSummary line={line} style={layout.fill} />
+          </CardSegment>
+        )}
       />
     </View>
   );
@@ -29,11 +26,4 @@ export function LineList({ lines }: { lines: ReceiptLine[] }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  joined: { borderBottomWidth: 0 },
-  line: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-  },
 });

@@ -4,13 +4,18 @@ import { LockBanner } from '@/components/notices/lock-banner';
 import { TableHeader } from '@/components/tables/table-header';
 import { useFormatters } from '@/components/providers/app-context';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
+import { HeldLines } from '@/features/payment/held/held-lines';
 import { FieldBar } from '@/features/payment/parts/field-bar';
 import { PartKeys } from '@/features/payment/parts/part-keys';
 import { PartList } from '@/features/payment/parts/part-list';
 import { usePartEditor } from '@/features/payment/parts/use-part-editor';
 import { ConfirmationSheet } from '@/features/payment/sheets/confirmation-sheet';
 import { NavigationGuard } from '@/features/payment/sheets/navigation-guard';
-import type { OpenPayment, PayFormState } from '@/state/selectors/payment-selectors';
+import {
+  listLinesToFire,
+  type OpenPayment,
+  type PayFormState,
+} from '@/state/selectors/payment-selectors';
 import { layout } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
@@ -68,7 +73,17 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   );
   const keypad = <AmountKeypad isDisabled={!part} onKey={editor.handleKey} />;
   const controls = <PaymentControls payState={payState} editor={editor} />;
-  const lines = <LineList lines={receipt.lines} />;
+  const heldLines = listLinesToFire(payment);
+  const lines =
+    heldLines.length > 0 ? (
+      <HeldLines
+        receiptId={receipt.id}
+        lines={heldLines}
+        canVoid={payState.status === 'editing' && !blocker}
+      />
+    ) : (
+      <LineList lines={receipt.lines} />
+    );
   const banners = <PayBanners payment={payment} />;
 
   const receiptPane = (

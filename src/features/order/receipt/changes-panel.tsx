@@ -1,0 +1,148 @@
+import { useRef, type ComponentRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAppState } from '@/components/providers/app-context';
+import type { Order } from '@/domain/order/order';
+import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { spacing, tones } from '@/ui/tokens';
+import { DiscountRow, LabelRow } from './correction-rows';
+import { HoldChips } from './hold-chips';
+import { PendingLineRow, UnsentLineRow } from './line-rows';
+import { PendingHeading, UnsentHeading } from './section-heading';
+
+const MAX_HEIGHT_RATIO = 0.4;
+
+type ChangesCardProps = PropsWithChildren<{
+  tone: 'info' | 'warning';
+  heading: ReactNode;
+  /** The list scrolls to its end when this grows. */
+  rowCount: number;
+  footer?: ReactNode;
+}>;
+
+/** A card whose `children` scroll between `heading` and `footer`. */
+function ChangesCard({ tone, heading, rowCount, footer, children }: ChangesCardProps) {
+  const colors = useColors();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const previousRowCount = useRef(0);
+  const { background, foreground } = tones[tone];
+
+  function showNewRow() {
+    if (rowCount > previousRowCount.current) scrollRef.current?.scrollToEnd({ animated: false });
+    previousRowCount.current = rowCount;
+  }
+
+  return (
+    <Card style={[styles.shrinking, { borderColor: colors[foreground] }]}>
+      <View style={[styles.heading, { backgroundColor: colors[background] }]}>{heading}</View>
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.shrinking}
+        onContentSizeChange={showNewRow}
+      >
+        {children}
+      </ScrollView>
+      {footer}
+    </Card>
+  );
+}
+
+function Hint({ text }: { text: string }) {
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.hint}>
+      {text}
+    </Text>
+  );
+}
+
+/** The changes of the pending Send, which are frozen until its result is known. */
+function PendingChanges({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const { operation, pendingLines, pendingDiscounts } = order;
+  if (operation?.kind !== 'lines') return null;
+  const tone = operation.status === 'unknown' ? 'warning' : 'info';
+  return (
+    <>
+      <ChangesCard
+        tone={tone}
+        heading={<PendingHeading status={operation.status} />}
+        rowCount={pendingLines.length}
+      >
+        <LabelRow label={operation.payload} />
+        {pendingDiscounts.map((change) => (
+          <DiscountRow key={change.id} change={change} sentLines={order.sentLines} />
+        ))}
+        {pendingLines.map((line) => (
+          <PendingLineRow key={line.id} line={line} tone={tone} />
+        ))}
+      </ChangesCard>
+      {operation.status === 'unknown' && <Hint text={t('order.sections.unknownHint')} />}
+    </>
+  );
+}
+
+type ChangesPanelProps = { order: Order; onEdit(target: EditTarget): void };
+
+function UnsentChanges({ order, onEdit }: ChangesPanelProps) {
+  const { receiptId, unsentLines, unsentDiscounts } = order;
+  const { t } = useTranslation();
+  const name = useAppState((state) => state.localChanges.drafts[receiptId]?.name);
+  const isTakeaway = useAppState((state) => state.localChanges.drafts[receiptId]?.isTakeaway);
+  return (
+    <>
+      <ChangesCard
+        tone="info"
+        heading={<UnsentHeading order={order} />}
+        rowCount={unsentLines.length}
+        footer={order.isActive && <HoldChips order={order} />}
+      >
+        <LabelRow label={{ name, isTakeaway }} />
+        {unsentDiscounts.map((change) => (
+          <DiscountRow
+            key={change.id}
+            change={change}
+            sentLines={order.sentLines}
+            receiptId={receiptId}
+          />
+        ))}
+        {unsentLines.map((line) => (
+          <UnsentLineRow key={line.id} line={line} receiptId={receiptId} onEdit={onEdit} />
+        ))}
+      </ChangesCard>
+      {order.isAutoSendDisabled && order.isActive && (
+        <Hint text={t('order.sections.manualSendHint')} />
+      )}
+    </>
+  );
+}
+
+/** This device's changes. Below sent lines, they take at most MAX_HEIGHT_RATIO of the window. */
+export function ChangesPanel({ order, onEdit }: ChangesPanelProps) {
+  const { height } = useWindowDimensions();
+  const hasUnsentChanges = order.unsentUnitCount > 0;
+  if (!hasUnsentChanges && order.operation?.kind !== 'lines') return null;
+  const maxHeight = order.sentLines.length > 0 ? height * MAX_HEIGHT_RATIO : undefined;
+  return (
+    <View style={[styles.panel, { maxHeight }]}>
+      <PendingChanges order={order} />
+      {hasUnsentChanges && <UnsentChanges order={order} onEdit={onEdit} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexShrink: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  shrinking: { flexGrow: 0, flexShrink: 1 },
+  heading: { flexDirection: 'row' },
+  hint: { paddingHorizontal: spacing.xs },
+});

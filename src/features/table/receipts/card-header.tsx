@@ -1,0 +1,78 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { useAge } from '@/components/tables/use-age';
+import type { Order } from '@/domain/order/order';
+import { calculateOpenCents } from '@/domain/order/table-summary';
+import { selectIsOffline } from '@/state/selectors/status-selectors';
+import { Icon } from '@/ui/icon';
+import { layout } from '@/ui/row';
+import { Amount, Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { formatReceiptTitle } from './receipt-title';
+
+/** "Anna · open 21 min", or the reason why the register lacks the receipt. */
+function useCaption({ receipt, status, isActive, isTakeaway }: Order): string {
+  const { t } = useTranslation();
+  const age = useAge(receipt?.createdAt);
+  const billAge = useAge(receipt?.billPrintedAt);
+  if (status === 'malformed') return t('connection.malformedReceipt.title');
+  if (!isActive) return t('table.closedRemotely');
+  if (!receipt) return t('table.localOnly');
+  return [
+    isTakeaway && t('table.takeaway'),
+    receipt.assignedDevice?.deviceLabel ?? t(`table.createdBy.${receipt.createdBy}`),
+    billAge ? t('table.billPrinted', { age: billAge.long }) : t('table.opened', { age: age?.long }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+type CardHeaderProps = { order: Order; receiptNumber: number; isSingle: boolean };
+
+/** Names the receipt, shows its total, and opens it. */
+export function CardHeader({ order, receiptNumber, isSingle }: CardHeaderProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { openOrder } = useAppNavigation();
+  const isOffline = useAppState(selectIsOffline);
+  const caption = useCaption(order);
+  const title = formatReceiptTitle(t, order, receiptNumber);
+  const total = order.status !== 'malformed' && formatMoney(calculateOpenCents(order));
+  return (
+    <Touchable
+      aria-label={[title, caption, total].filter(Boolean).join(', ')}
+      style={styles.header}
+      onPress={() => openOrder(order)}
+    >
+      <View style={layout.fill}>
+        <Text variant="strong">{isSingle && order.name === '' ? t('order.receipt') : title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+      {total && (
+        <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>
+          {total}
+        </Amount>
+      )}
+      <Icon icon={ChevronRight} size={20} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.header,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+});

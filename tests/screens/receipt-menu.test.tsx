@@ -1,0 +1,114 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { createBasicCatalog } from '@tests/support/basic-register';
+import { renderApp } from '@tests/support/render-app';
+import { DINNER_ITEMS, listPrintKinds } from '@tests/support/service-fixtures';
+import {
+  countPresses,
+  openTable,
+  pressControl,
+  pressMenuItem,
+  typeText,
+} from '@tests/support/user';
+
+function renderDinner() {
+  return renderApp({
+    catalog: createSampleCatalog('en'),
+    prepareRegister: (operator) => operator.createReceipt('t-2', DINNER_ITEMS),
+  });
+}
+
+async function renderTable() {
+  const app = await renderDinner();
+  await openTable('2');
+  return app;
+}
+
+test('prints an interim bill from Rooms in 2 presses', async () => {
+  const { operator } = await renderDinner();
+
+  const pressCount = await countPresses(async () => {
+    await openTable('2');
+    await pressControl('Print bill');
+    await screen.findByText('Bill printed');
+  });
+
+  expect(listPrintKinds(operator)).toEqual(['order', 'interim_bill']);
+  expect(pressCount).toBe(2);
+});
+
+test('sends the draft before it prints the bill from Receipt', async () => {
+  const { operator } = await renderTable();
+  await pressControl(/^Receipt 1/);
+  await pressControl(/^One more Lager/);
+
+  await pressMenuItem('Print bill');
+
+  await waitFor(() => expect(listPrintKinds(operator)).toEqual(['order', 'order', 'interim_bill']));
+});
+
+test('names a receipt and makes it a take-away', async () => {
+  const { operator } = await renderTable();
+
+  await pressMenuItem('Name or to go');
+  await typeText('Name', '  Huber ');
+  await pressControl('To go', 'radio');
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(operator.listReceipts()).toMatchObject([{ name: 'Huber', isTakeaway: true }]),
+  );
+});
+
+test('books the discount that the sheet has shown', async () => {
+  const { operator } = await renderTable();
+
+  await pressMenuItem('Discount');
+  await pressControl('10 %', 'radio');
+  await pressControl('Apply · −€4.35');
+
+  await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 3915 }]));
+});
+
+test('takes over a receipt', async () => {
+  const { operator } = await renderTable();
+
+  await pressMenuItem('Take over');
+
+  await screen.findByText('Taken over');
+  expect(operator.listReceipts()).toMatchObject([{ assignedDevice: operator.listDevices()[0] }]);
+});
+
+test('prints a message in the kitchen', async () => {
+  const { operator } = await renderTable();
+
+  await pressMenuItem('Message to the kitchen');
+  await typeText('Message', 'Children first');
+  await pressControl('Print in the kitchen');
+
+  await screen.findByText('Message printed');
+  expect(JSON.stringify(operator.listPrintJobs().at(-1))).toContain('Children first');
+});
+
+test('asks before it discards a typed message', async () => {
+  await renderTable();
+  await pressMenuItem('Message to the kitchen');
+  await typeText('Message', 'Children first');
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Discard the message?')).toBeOnTheScreen();
+});
+
+test('offers no service action for a register without capabilities', async () => {
+  await renderApp({
+    catalog: { ...createBasicCatalog(), capabilities: [] },
+    prepareRegister: (operator) => operator.createReceipt('t-2', [{ productId: 'cola', qty: 1 }]),
+  });
+  await openTable('2');
+
+  await pressControl('More actions');
+
+  await screen.findByRole('button', { name: 'New receipt' });
+  expect(screen.queryByText(/Print bill|Name|Discount|Take over|kitchen/)).toBeNull();
+});
