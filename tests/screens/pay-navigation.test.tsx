@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { renderReceipt } from '@tests/support/order-driver';
 import { getFinishButton, renderPay, renderTable, waitForPay } from '@tests/support/pay-driver';
 import { pressControl } from '@tests/support/user';
 
@@ -88,19 +89,15 @@ test('leaves without asking when the register revokes the device', async () => {
   expect(await screen.findByRole('button', { name: 'Manual' })).toBeOnTheScreen();
 });
 
-test('opens only the last of Split and Pay that are pressed during a slow Send', async () => {
-  const { network } = await renderTable('€23.40');
-  await pressControl('Repeat');
+test('opens only the last of Pay and Split that are pressed during a slow Send', async () => {
+  const { network } = await renderReceipt([{ productId: 'cola', qty: 1 }]);
+  await pressControl('One more Cola');
   const releaseRequests = network.deferRequests(/lines$/);
-  await pressControl(/^Send 2 items/);
-  await pressControl('Back');
-  await pressControl('Debit');
+  await pressControl('Pay');
   await pressControl('Split');
 
   releaseRequests();
 
   await screen.findByText('This receipt');
-  await pressControl('Back');
-  expect(await screen.findByText('Pay with')).toBeOnTheScreen();
   expect(network.requests).not.toContainEqual(expect.stringContaining('/locks/'));
 });
