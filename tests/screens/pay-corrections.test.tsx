@@ -6,7 +6,7 @@ import { pressControl } from '@tests/support/user';
 async function answerExitQuestion(answer) {
   await pressControl('Back');
   await pressControl(answer);
-  await screen.findByText('Pay with');
+  await screen.findByRole('button', { name: 'Repeat' });
 }
 
 /** Of €39.90, the guest has paid €23.40 by debit. Pay shows no uncollected part. */
@@ -109,7 +109,7 @@ describe('an amount above its limit', () => {
 
     await pressControl('Back');
 
-    await screen.findByText('Pay with');
+    await screen.findByRole('button', { name: 'Repeat' });
     expect(screen.queryByText('Continue the payment')).not.toBeOnTheScreen();
   });
 });

@@ -8,7 +8,7 @@ async function exitWithChargedCard() {
   await renderPay('€23.40', 'Debit');
   await pressControl('Back');
   await pressControl('Yes, finish later');
-  await screen.findByText('Pay with');
+  await screen.findByRole('button', { name: 'Repeat' });
 }
 
 /** Shows Table after another device has left Pay with a debit part. */
@@ -63,7 +63,7 @@ describe('on another device', () => {
     await pressControl('Debit');
     await pressControl('Let Bar phone finish');
 
-    await screen.findByText('Pay with');
+    await screen.findByRole('button', { name: 'Repeat' });
     expect(network.requests).not.toContainEqual(expect.stringMatching(/^PUT/));
   });
 

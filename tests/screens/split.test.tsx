@@ -44,7 +44,7 @@ test('writes nothing on Back', async () => {
 
   await pressControl('Back');
 
-  await screen.findByText('Pay with');
+  await screen.findByRole('button', { name: 'Repeat' });
   expect(network.requests.filter((request) => request.startsWith('POST /receipts'))).toEqual([]);
 });
 
