@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppState } from '@/components/providers/app-context';
 import { NoticeToasts } from '@/components/notices/notice-toasts';
 import { Toasters } from '@/components/notices/toast';
+import { ReadyAlerts } from '@/components/service/ready-alerts';
 import { useColors } from '@/ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/fallback-screens';
@@ -31,6 +32,7 @@ export default function RootLayout() {
         </Stack>
         <Toasters />
         <NoticeToasts />
+        {section === 'paired' && <ReadyAlerts />}
       </SafeAreaProvider>
     </ThemeProvider>
   );

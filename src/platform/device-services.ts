@@ -22,7 +22,8 @@ export type CameraPreviewProps = {
   onScan(text: string): void;
 };
 
-export type HapticKind = 'light' | 'success' | 'error';
+/** `alert` is long enough to be felt in a pocket. */
+export type HapticKind = 'light' | 'success' | 'error' | 'alert';
 
 export type Locale = {
   language: Language;

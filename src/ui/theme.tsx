@@ -21,3 +21,8 @@ export function useColors(): Colors {
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= sizes.tabletWidth;
 }
+
+/** True if Rooms shows the selected table beside its grid. */
+export function useHasTablePane(): boolean {
+  return useWindowDimensions().width >= sizes.minTablePaneWindow;
+}

@@ -28,6 +28,7 @@ const TEXT_PAIRS = [
   ),
   ['onOccupied', 'occupied'],
   ['onOccupied', 'occupiedOffline'],
+  ['onColleague', 'colleague'],
   ['onOccupiedSecondary', 'occupied'],
   ['onInverseSecondary', 'inverse'],
 ];

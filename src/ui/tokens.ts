@@ -14,6 +14,8 @@ export const lightColors = {
   onOccupiedSecondary: '#BFE3D4',
   occupiedRaised: '#2A735D',
   occupiedOffline: '#666A64',
+  colleague: '#C9E6D7',
+  onColleague: '#07402F',
   warningContainer: '#FCE8BD',
   onWarningContainer: '#633E00',
   info: '#1C4FC0',
@@ -66,6 +68,8 @@ export const darkColors: Colors = {
   onOccupiedSecondary: '#B4DFCC',
   occupiedRaised: '#2F6A55',
   occupiedOffline: '#3A3F3B',
+  colleague: '#12281F',
+  onColleague: '#A9EED1',
   warningContainer: '#43300B',
   onWarningContainer: '#FFD98C',
   info: '#9DBAFF',
@@ -182,6 +186,8 @@ export const sizes = {
   rail: 96,
   readableWidth: 560,
   tabletWidth: 768,
+  tablePane: 400,
+  minTablePaneWindow: 1000,
 } as const;
 
 export const durationsMs = { fast: 120, regular: 200, slow: 250 } as const;

@@ -1,4 +1,5 @@
 import { APP_SCENARIOS } from './scenarios/app';
+import { BUSY_EVENING_SCENARIOS } from './scenarios/busy-evening';
 import { CONFLICT_SCENARIOS } from './scenarios/conflicts';
 import { CONNECT_SCENARIOS } from './scenarios/connect';
 import { MENU_SCENARIOS } from './scenarios/menu';
@@ -22,6 +23,7 @@ import { TASK_SCENARIOS } from './scenarios/tasks';
 export const SCENARIOS = [
   ...CONNECT_SCENARIOS,
   ...ROOMS_SCENARIOS,
+  ...BUSY_EVENING_SCENARIOS,
   ...TABLE_SCENARIOS,
   ...ORDER_SCENARIOS,
   ...MENU_SCENARIOS,

@@ -104,7 +104,7 @@ export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>
   return (
     <Row style={[styles.pill, styles.shadow, { backgroundColor: colors.inverse }]}>
       <Icon icon={icon} size={18} color="onInverse" />
-      <Text variant="labelStrong" color="onInverse">
+      <Text variant="labelStrong" color="onInverse" style={styles.pillText}>
         {title}
       </Text>
     </Row>
@@ -125,9 +125,11 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     // Ends left of the search button in the header of Rooms.
     marginRight: sizes.touchTarget + spacing.xs,
+    marginLeft: spacing.sm,
     minHeight: 44,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
   },
+  pillText: { flexShrink: 1 },
   shadow: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
 });

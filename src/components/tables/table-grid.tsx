@@ -4,25 +4,27 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Table } from '@/domain/catalog/catalog';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { useIsTablet } from '@/ui/theme';
+import { useHasTablePane, useIsTablet } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { useAppState } from '@/components/providers/app-context';
 import { TableTile, type TileHandlers } from './table-tile';
 import { useScrollReset } from '@/components/use-scroll-reset';
 
-const MIN_CELL_WIDTH = { phone: 110, tablet: 156 };
+const MIN_CELL_WIDTH = { phone: 110, tablet: 150 };
 
 export function useGridColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   const isTablet = useIsTablet();
   const cellWidth = MIN_CELL_WIDTH[isTablet ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
-  const gridWidth = width - (isTablet ? sizes.rail : 0) - 2 * spacing.md;
+  const paneWidth = useHasTablePane() ? sizes.tablePane : 0;
+  const gridWidth = width - (isTablet ? sizes.rail : 0) - paneWidth - 2 * spacing.md;
   return Math.max(Math.floor(gridWidth / cellWidth), 1);
 }
 
 export type GridOptions = TileHandlers & {
   /** The height of the content that floats over the end of the grid. */
   overlayHeight?: number;
+  selectedTableId?: string;
 };
 
 type TableGridProps = GridOptions & {
@@ -37,6 +39,7 @@ export function TableGrid({
   filterKey,
   showsRoomNames = false,
   overlayHeight = 0,
+  selectedTableId,
   onPress,
   onLongPress,
 }: TableGridProps) {
@@ -60,6 +63,7 @@ export function TableGrid({
       renderItem={({ item: table }) => (
         <TableTile
           table={table}
+          isSelected={table.id === selectedTableId}
           roomName={
             showsRoomNames
               ? (roomsByTableId.get(table.id)?.name ?? t('connection.otherRoom'))

@@ -7,19 +7,20 @@ import type { TableSummary } from '@/domain/order/table-summary';
 import { selectTableSummary } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { Icon } from '@/ui/icon';
-import { layout, Row } from '@/ui/row';
+import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsTablet } from '@/ui/theme';
 import { durationsMs, radii, spacing, tones, type ColorName, type TextVariant } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { getStatusLabels } from './status-labels';
 import { formatTableTitle } from './table-title';
+import { TileMarker } from './tile-marker';
 import { useAge } from './use-age';
 
 type TileColors = { background: ColorName; foreground: ColorName; secondary?: ColorName };
 
-function getTileColors(status: TableSummary['status'], isOffline: boolean): TileColors {
+function getTileColors({ status, colleagueLabel }: TableSummary, isOffline: boolean): TileColors {
   if (status === 'free') return { ...tones.surface, secondary: 'textSecondary' };
   // These statuses need the waiter's action even offline, so they keep their color.
   if (status === 'unsent') return tones.unsent;
@@ -27,6 +28,7 @@ function getTileColors(status: TableSummary['status'], isOffline: boolean): Tile
   if (status === 'malformed') return tones.error;
   if (isOffline) return { background: 'occupiedOffline', foreground: 'onOccupied' };
   if (status !== 'occupied') return tones.warning;
+  if (colleagueLabel !== null) return { background: 'colleague', foreground: 'onColleague' };
   return { background: 'occupied', foreground: 'onOccupied', secondary: 'onOccupiedSecondary' };
 }
 
@@ -38,12 +40,13 @@ function getNameVariant(name: string): TextVariant {
 
 export type TileHandlers = { onPress(table: Table): void; onLongPress?(table: Table): void };
 
-type TableTileProps = TileHandlers & { table: Table; roomName?: string };
+type TableTileProps = TileHandlers & { table: Table; roomName?: string; isSelected: boolean };
 
-export function TableTile({ table, roomName, onPress, onLongPress }: TableTileProps) {
+export function TableTile({ table, roomName, isSelected, onPress, onLongPress }: TableTileProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
+  const isTablet = useIsTablet();
   const isMotionReduced = useReducedMotion();
   const summary = useAppState(useShallow((state) => selectTableSummary(state, table.id)));
   const isOffline = useAppState(selectIsOffline);
@@ -51,11 +54,14 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
 
   const { status, openReceiptCount } = summary;
   const name = table.name || '?';
-  const tileColors = getTileColors(status, isOffline);
+  const tileColors = getTileColors(summary, isOffline);
   const { background, foreground } = tileColors;
   const secondary = tileColors.secondary ?? foreground;
   const isFree = status === 'free';
   const statusLabels = getStatusLabels(t, summary);
+  const colleagueLabel = statusLabels ? null : summary.colleagueLabel;
+  // Offline, the kitchen status may be out of date.
+  const marker = statusLabels || isOffline || colleagueLabel !== null ? null : summary.marker;
   // The total of a table with a malformed receipt is unknown.
   const total = isFree || status === 'malformed' ? null : formatMoney(summary.openTotalCents);
   const caption = isFree
@@ -69,6 +75,8 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
   // The visible words keep their order, so that voice control finds the tile by them.
   const labelParts = [
     formatTableTitle(t, table),
+    colleagueLabel,
+    marker && t(`rooms.tile.markers.${marker}`),
     table.roomName ? receiptCount : subtitle,
     total,
     statusLabels?.accessibilityLabel ?? caption,
@@ -84,7 +92,8 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
       }
       style={styles.cell}
     >
-      <View style={styles.tile}>
+      {isSelected && <View style={[styles.selection, { borderColor: colors.text }]} />}
+      <View style={[styles.tile, isTablet && styles.tabletTile]}>
         <Animated.View
           // The key prevents a color transition when the list recycles this tile for another table.
           // The text is a sibling, so that it is not mounted again.
@@ -101,13 +110,15 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
           ]}
         />
         <Row style={styles.nameRow}>
-          <Text variant={getNameVariant(name)} color={foreground} style={layout.fill}>
+          <Text variant={getNameVariant(name)} color={foreground} style={styles.shrink}>
             {name}
           </Text>
-          {statusLabels && (
-            <View style={styles.marker}>
-              <Icon icon={statusLabels.icon} size={18} color={foreground} />
-            </View>
+          {statusLabels && <Icon icon={statusLabels.icon} size={18} color={foreground} />}
+          {marker && <TileMarker marker={marker} />}
+          {colleagueLabel !== null && (
+            <Text variant="small" color={foreground} numberOfLines={1} style={styles.shrink}>
+              {colleagueLabel}
+            </Text>
           )}
         </Row>
         <View>
@@ -137,7 +148,7 @@ export function TableTile({ table, roomName, onPress, onLongPress }: TableTilePr
   );
 }
 
-export const TILE_MIN_HEIGHT = 112;
+export const TILE_MIN_HEIGHT = 102;
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: spacing.xs },
@@ -148,9 +159,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: 11,
     paddingVertical: 10,
   },
+  tabletTile: { minHeight: 122, paddingHorizontal: 14, paddingVertical: spacing.md },
+  selection: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radii.card + spacing.xs,
+    borderWidth: 2,
+  },
   background: { borderRadius: radii.card, borderWidth: 1 },
-  nameRow: { alignItems: 'flex-start', gap: 0 },
-  marker: { paddingTop: 2 },
+  // The marker wraps below a long name.
+  nameRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0 },
+  shrink: { flexShrink: 1 },
   captionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,10 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { weakMapMemoize } from 'reselect';
-import { useAppState, useServices } from '@/components/providers/app-context';
-import { createTicker } from './ticker';
-
-const getTicker = weakMapMemoize(createTicker);
+import { useTimedState } from './use-timed-state';
 
 function getAgeUnit(minuteCount: number) {
   if (minuteCount < 1) return { unit: 'now', value: 0 } as const;
@@ -15,12 +10,8 @@ function getAgeUnit(minuteCount: number) {
 /** Describes the time since `timestamp` by the register's clock. Returns null without one. */
 export function useAge(timestamp: string | null | undefined) {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  const clockOffsetMs = useAppState((state) => state.clockOffsetMs);
-  const minuteCount = useSyncExternalStore(getTicker(clock), () =>
-    timestamp
-      ? Math.floor((clock.getTimeMs() + clockOffsetMs - Date.parse(timestamp)) / 60_000)
-      : null,
+  const minuteCount = useTimedState(({ timeMs }) =>
+    timestamp ? Math.floor((timeMs - Date.parse(timestamp)) / 60_000) : null,
   );
   if (minuteCount === null) return null;
   const { unit, value } = getAgeUnit(minuteCount);

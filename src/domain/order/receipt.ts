@@ -85,3 +85,8 @@ export function getLockStatus(receipt: Receipt, deviceId: string | undefined): L
   if (receipt.lock.deviceId === deviceId) return isExpired ? 'own_expired' : 'own';
   return isExpired ? 'foreign_expired' : 'foreign';
 }
+
+/** A receipt without an `assignedDevice` belongs to every device. */
+export function isOwnReceipt({ assignedDevice }: Receipt, deviceId: string | undefined): boolean {
+  return assignedDevice === undefined || assignedDevice.deviceId === deviceId;
+}

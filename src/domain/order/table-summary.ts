@@ -3,7 +3,13 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Order } from './order';
 import { listNonEmptyParts, type PaymentDraft } from '@/domain/payment/payment-draft';
 import { findUnbookedWarning } from '@/domain/payment/unbooked-warning';
-import { calculateTotalCents, getLockStatus } from './receipt';
+import {
+  calculateTotalCents,
+  getLockStatus,
+  isOwnReceipt,
+  type KitchenStatus,
+  type Receipt,
+} from './receipt';
 
 /** Ordered by priority: a table shows the first status that one of its orders has. */
 const ORDER_STATUSES = [
@@ -31,6 +37,10 @@ export type TableSummary = {
   unsentUnitCount: number;
   /** The device that holds the lock or, with status `unbooked`, may have collected money. */
   lockedByDevice: string | null;
+  /** The most urgent step of the service. */
+  marker: 'ready' | 'bill' | 'held' | null;
+  /** The device that serves the table, or null if one of its receipts belongs to this device. */
+  colleagueLabel: string | null;
   updatedAt: string | null;
 };
 
@@ -48,6 +58,14 @@ export function getOrderStatus(order: Order, device: DeviceView): OrderStatus {
   return hasParts || lockStatus === 'own_expired' ? 'unfinished' : 'occupied';
 }
 
+function findMarker(receipts: Receipt[]): TableSummary['marker'] {
+  const hasStatus = (status: KitchenStatus) =>
+    receipts.some(({ lines }) => lines.some(({ kitchenStatus }) => kitchenStatus === status));
+  if (hasStatus('ready')) return 'ready';
+  if (receipts.some(({ billPrintedAt }) => billPrintedAt !== undefined)) return 'bill';
+  return hasStatus('held') ? 'held' : null;
+}
+
 export function summarizeTable(orders: readonly Order[], device: DeviceView): TableSummary {
   const statuses = orders.map((order) => getOrderStatus(order, device));
   const status = ORDER_STATUSES.find((candidate) => statuses.includes(candidate));
@@ -55,6 +73,7 @@ export function summarizeTable(orders: readonly Order[], device: DeviceView): Ta
   const warning = highestPriorityOrder && findOrderWarning(highestPriorityOrder, device);
   const activeOrders = orders.filter((order) => order.isActive);
   const receipts = activeOrders.flatMap((order) => order.receipt ?? []);
+  const isOwn = receipts.some((receipt) => isOwnReceipt(receipt, device.deviceId));
   return {
     status: status ?? 'free',
     openTotalCents: sumBy(orders, calculateOpenCents),
@@ -62,6 +81,8 @@ export function summarizeTable(orders: readonly Order[], device: DeviceView): Ta
     lineCount: sumBy(activeOrders, (order) => order.sentLines.length + order.pendingLines.length),
     unsentUnitCount: sumBy(orders, (order) => order.unsentUnitCount),
     lockedByDevice: (warning ?? highestPriorityOrder?.receipt?.lock)?.deviceLabel ?? null,
+    marker: findMarker(receipts),
+    colleagueLabel: isOwn ? null : (receipts[0]?.assignedDevice?.deviceLabel ?? null),
     updatedAt: maxBy(receipts, ({ updatedAt }) => Date.parse(updatedAt))?.updatedAt ?? null,
   };
 }

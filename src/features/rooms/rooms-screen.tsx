@@ -10,15 +10,17 @@ import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { useHasTablePane } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { DemoOffer } from './demo-offer';
 import { PaymentResultCard } from './payment-result-card';
 import { RoomsHeader } from './rooms-header';
 import { RoomsPlaceholder } from './rooms-placeholder';
+import { SidePane, type SidePaneProps } from './side-pane';
 import { TableSearchResults } from './table-search-results';
 import { UpdateNotice } from './update-notice';
 
-export function RoomsScreen() {
+export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'>) {
   const { getState, actions } = useAppStore();
   const { openTable, openReceipt } = useAppNavigation();
   const hasCatalog = useAppState((state) => state.catalog !== null);
@@ -26,6 +28,9 @@ export function RoomsScreen() {
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
   const [resultHeight, setResultHeight] = useState(0);
+  const hasPane = useHasTablePane();
+  const [paneTableId, setPaneTableId] = useState<string>();
+  const selectedTableId = hasPane ? paneTableId : undefined;
   const isSearching = query !== null;
 
   useHardwareBack(isSearching, () => setQuery(null));
@@ -37,7 +42,8 @@ export function RoomsScreen() {
 
   function handlePress(table: Table) {
     resetTransientState();
-    openTable(table.id);
+    if (hasPane) setPaneTableId(table.id);
+    else openTable(table.id);
   }
 
   function handleLongPress(table: Table) {
@@ -51,41 +57,54 @@ export function RoomsScreen() {
 
   const gridOptions = {
     overlayHeight: result ? resultHeight : 0,
+    selectedTableId,
     onPress: handlePress,
     onLongPress: handleLongPress,
   };
 
   return (
     <Screen>
-      <RoomsHeader query={query} onChangeQuery={setQuery} />
-      <View style={layout.fill}>
-        {!hasCatalog && <RoomsPlaceholder />}
-        {hasCatalog && isSearching && <TableSearchResults query={query} {...gridOptions} />}
-        {hasCatalog && !isSearching && (
-          <RoomBrowser showsOtherTables roomId={roomId} onSelectRoom={setRoomId} {...gridOptions} />
-        )}
-        {result && !isSearching && (
-          <View
-            style={styles.overlay}
-            onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
-          >
-            <PaymentResultCard
-              key={result.payment.receiptId}
-              result={result}
-              onContinue={resetTransientState}
-              onDismiss={actions.dismissPaymentResult}
-            />
+      <View style={styles.columns}>
+        <View style={layout.fill}>
+          <RoomsHeader query={query} onChangeQuery={setQuery} />
+          <View style={layout.fill}>
+            {!hasCatalog && <RoomsPlaceholder />}
+            {hasCatalog && isSearching && <TableSearchResults query={query} {...gridOptions} />}
+            {hasCatalog && !isSearching && (
+              <RoomBrowser
+                showsOtherTables
+                roomId={roomId}
+                onSelectRoom={setRoomId}
+                {...gridOptions}
+              />
+            )}
+            {result && !isSearching && (
+              <View
+                style={styles.overlay}
+                onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
+              >
+                <PaymentResultCard
+                  key={result.payment.receiptId}
+                  result={result}
+                  onContinue={resetTransientState}
+                  onDismiss={actions.dismissPaymentResult}
+                />
+              </View>
+            )}
           </View>
-        )}
+          {!isSearching && !result && <DemoOffer />}
+          {/* A selected table has its own banners. */}
+          {selectedTableId === undefined && <TabBannerSlot />}
+          <UpdateNotice />
+        </View>
+        {hasPane && <SidePane tableId={selectedTableId} TableContent={TableContent} />}
       </View>
-      {!isSearching && !result && <DemoOffer />}
-      <TabBannerSlot />
-      <UpdateNotice />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
   overlay: {
     position: 'absolute',
     bottom: 0,

@@ -5,6 +5,7 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
+import { RepeatSheet } from '@/components/lines/repeat-sheet';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { ScreenBanner } from '@/components/notices/screen-banner';
@@ -26,7 +27,6 @@ import { ActionBar } from './receipts/action-bar';
 import { CardMenu } from './receipts/card-menu';
 import { ReceiptCards } from './receipts/receipt-cards';
 import { useStatusBanners } from './receipts/use-status-banners';
-import { RepeatSheet } from './repeat-sheet';
 
 type OpenSheet = { type: 'menu' | 'cardMenu' | 'repeat'; receiptId: string };
 
@@ -38,6 +38,7 @@ type TableSheetProps = {
 
 /** Outside the list, so that another device's change to the table cannot unmount a sheet. */
 function TableSheet({ sheet: { type, receiptId }, orders, onChange }: TableSheetProps) {
+  const { returnToRooms } = useAppNavigation();
   const index = orders.findIndex((order) => order.receiptId === receiptId);
   const order = orders[index];
   if (!order?.isActive) return null;
@@ -51,7 +52,7 @@ function TableSheet({ sheet: { type, receiptId }, orders, onChange }: TableSheet
         onRepeat={() => onChange({ type: 'repeat', receiptId })}
       />
     ))
-    .with('repeat', () => <RepeatSheet {...props} />)
+    .with('repeat', () => <RepeatSheet {...props} onSent={returnToRooms} />)
     .exhaustive();
 }
 

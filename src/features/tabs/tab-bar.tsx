@@ -2,8 +2,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
-import { useAppState } from '@/components/providers/app-context';
-import { selectTasks } from '@/state/selectors/task-selectors';
+import { useTimedState } from '@/components/tables/use-timed-state';
+import { selectTaskCount } from '@/state/selectors/service-selectors';
 import { useColors } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { TabButton, type TabBadge } from './tab-button';
@@ -12,7 +12,7 @@ import { TABS, type Tab } from './tabs';
 function useTabBadges(): Partial<Record<Tab['name'], TabBadge>> {
   const { t } = useTranslation();
   const hasUpdate = useOfferedVersion() !== null;
-  const count = useAppState((state) => selectTasks(state).length);
+  const count = useTimedState(({ state, timeMs }) => selectTaskCount(state, 'mine', timeMs));
   return {
     tasks: count > 0 ? { label: t('tasks.count', { count }), count } : undefined,
     settings: hasUpdate ? { label: t('settings.update.notice') } : undefined,

@@ -1,25 +1,37 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
+import { RepeatSheet } from '@/components/lines/repeat-sheet';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useActions, useAppState } from '@/components/providers/app-context';
+import { useTimedState } from '@/components/tables/use-timed-state';
+import { selectHasCapability } from '@/state/selectors/catalog-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
+import {
+  selectServiceTasks,
+  selectTaskCount,
+  type TaskFilter,
+} from '@/state/selectors/service-selectors';
 import { selectCanWrite, selectIsOffline } from '@/state/selectors/status-selectors';
 import { selectTasks } from '@/state/selectors/task-selectors';
 import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
 import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { layout } from '@/ui/row';
+import { layout, Row } from '@/ui/row';
 import { Screen, ScreenContent } from '@/ui/screen';
 import { TabHeader } from '@/ui/screen-header';
 import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
-import { TaskRow } from './task-row';
+import { TaskList } from './task-list';
+
+const FILTERS = ['mine', 'everyone'] as const;
 
 function EmptyTasks() {
   const { t } = useTranslation();
@@ -54,44 +66,74 @@ function SendAllButton() {
   );
 }
 
+type FilterTabProps = { filter: TaskFilter; isSelected: boolean; onPress(): void };
+
+function FilterTab({ filter, ...chipProps }: FilterTabProps) {
+  const { t } = useTranslation();
+  const count = useTimedState(({ state, timeMs }) => selectTaskCount(state, filter, timeMs));
+  const label = t(`tasks.filters.${filter}`);
+  const accessibleLabel = `${label}, ${t('tasks.count', { count })}`;
+  return (
+    <Chip role="tab" label={label} accessibleLabel={accessibleLabel} count={count} {...chipProps} />
+  );
+}
+
+/** The screen owns the sheet, because any new order removes the row that opened it. */
+function RepeatHost({ receiptId, onClose }: { receiptId: string; onClose(): void }) {
+  const order = useAppState((state) => selectOrder(state, receiptId));
+  return order?.isActive && <RepeatSheet order={order} onClose={onClose} />;
+}
+
 export function TasksScreen() {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
+  const [selectedFilter, setSelectedFilter] = useState<TaskFilter>('mine');
+  const [repeatReceiptId, setRepeatReceiptId] = useState<string | null>(null);
+  const hasAssignments = useAppState((state) => selectHasCapability(state, 'courses'));
   const tasks = useAppState(useShallow(selectTasks));
+  const serviceTasks = useTimedState(
+    useShallow(({ state, timeMs }) => selectServiceTasks(state, selectedFilter, timeMs)),
+  );
   return (
     <Screen>
       <TabHeader title={t('tasks.title')}>
         <ConnectionStatus />
       </TabHeader>
       <View style={[layout.readableColumn, { marginBottom: isTablet ? bottom : 0 }]}>
-        {tasks.length === 0 ? (
+        {hasAssignments && (
+          <Row role="tablist" style={styles.filters}>
+            {FILTERS.map((filter) => (
+              <FilterTab
+                key={filter}
+                filter={filter}
+                isSelected={filter === selectedFilter}
+                onPress={() => setSelectedFilter(filter)}
+              />
+            ))}
+          </Row>
+        )}
+        {tasks.length + serviceTasks.length === 0 ? (
           <EmptyTasks />
         ) : (
-          <FlashList
-            data={tasks}
-            keyExtractor={(task) => task.id}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-            renderItem={({ item, index }) => (
-              // Without `key`, a recycled row would keep its open sheet and accept a double tap.
-              <TaskRow
-                key={item.id}
-                task={item}
-                isFirst={index === 0}
-                isLast={index === tasks.length - 1}
-              />
-            )}
+          <TaskList
+            key={selectedFilter}
+            tasks={tasks}
+            serviceTasks={serviceTasks}
+            onRepeat={setRepeatReceiptId}
           />
         )}
         <BannerSlot hasTaskBar={false} />
         <SendAllButton />
       </View>
+      {repeatReceiptId && (
+        <RepeatHost receiptId={repeatReceiptId} onClose={() => setRepeatReceiptId(null)} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  filters: { flexWrap: 'wrap', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   sendAll: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

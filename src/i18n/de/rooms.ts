@@ -4,6 +4,7 @@ export const rooms: Translations['rooms'] = {
   title: 'Tische',
   fillDemo: 'Mit einem vollen Abend füllen',
   search: 'Tisch suchen',
+  noSelection: 'Tisch antippen',
   loading: 'Tische werden geladen',
   roomTab: '{{name}}, {{count}} besetzt',
   noRooms: {
@@ -26,6 +27,7 @@ export const rooms: Translations['rooms'] = {
     unfinished: 'Zahlung nicht beendet',
     askDevice: '{{label}} fragen',
     addItems: 'Bestellen',
+    markers: { ready: 'Fertig', bill: 'Zahlt', held: 'Abruf' },
   },
   unfinishedPayment: 'Zahlung nicht abgeschlossen',
   age: {

@@ -12,12 +12,27 @@ export const tasks: Translations['tasks'] = {
     send: 'Senden',
     open: 'Öffnen',
     pay: 'Kassieren',
+    repeat: 'Runde',
     enterAgain: 'Neu eingeben',
+  },
+  filters: { mine: 'Meine', everyone: 'Alle' },
+  service: {
+    titles: {
+      ready: '{{table}} · {{course}} fertig',
+      bill: '{{table}} · möchte zahlen',
+      held: '{{table}} · {{course}} auf Abruf',
+      quiet: '{{table}} · nachfragen',
+      in_kitchen: '{{table}} · {{course}}',
+    },
+    bill: '{{amount}} · Rechnung {{age}} gedruckt',
+    ordered: 'Bestellt {{age}}',
+    quiet: 'Seit {{duration}} nichts bestellt',
+    inKitchen: 'In der Küche',
   },
   empty: {
     live: {
       title: 'Nichts zu tun',
-      message: 'Nicht gesendete Artikel und Hinweise erscheinen hier.',
+      message: 'Nicht gesendete Artikel, Hinweise und wartende Tische erscheinen hier.',
     },
     offline: {
       title: 'Nichts wartet',

@@ -2,6 +2,7 @@ export const rooms = {
   title: 'Tables',
   fillDemo: 'Fill with a busy evening',
   search: 'Search tables',
+  noSelection: 'Tap a table',
   loading: 'Loading the tables',
   roomTab: '{{name}}, {{count}} occupied',
   noRooms: {
@@ -24,6 +25,7 @@ export const rooms = {
     unfinished: 'Payment not finished',
     askDevice: 'Ask {{label}}',
     addItems: 'Add items',
+    markers: { ready: 'Ready', bill: 'Bill', held: 'Held' },
   },
   unfinishedPayment: 'Your payment is not finished',
   age: {

@@ -10,10 +10,28 @@ export const tasks = {
     send: 'Send',
     open: 'Open',
     pay: 'Pay',
+    repeat: 'Repeat',
     enterAgain: 'Enter again',
   },
+  filters: { mine: 'Mine', everyone: 'Everyone' },
+  service: {
+    titles: {
+      ready: '{{table}} · {{course}} ready',
+      bill: '{{table}} · wants to pay',
+      held: '{{table}} · {{course}} held',
+      quiet: '{{table}} · quiet',
+      in_kitchen: '{{table}} · {{course}}',
+    },
+    bill: '{{amount}} · bill printed {{age}}',
+    ordered: 'Ordered {{age}}',
+    quiet: 'No order for {{duration}}',
+    inKitchen: 'In the kitchen',
+  },
   empty: {
-    live: { title: 'Nothing to do', message: 'Unsent items and notices appear here.' },
+    live: {
+      title: 'Nothing to do',
+      message: 'Unsent items, notices and tables that need you appear here.',
+    },
     offline: {
       title: 'Nothing is waiting',
       message: 'Keep taking orders. They wait here until you send them.',

@@ -22,6 +22,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/row';
 import { ScreenContent, ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useHasTablePane } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { StartedFooter, StartedLines } from './started-order';
 
@@ -40,7 +41,8 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
   const { getState, actions } = useAppStore();
   const { openReceipt } = useAppNavigation();
   const { width, height } = useWindowDimensions();
-  const columnCount = useColumnCount(Math.min(width, sizes.readableWidth) - 2 * spacing.lg);
+  const contentWidth = useHasTablePane() ? sizes.tablePane : Math.min(width, sizes.readableWidth);
+  const columnCount = useColumnCount(contentWidth - 2 * spacing.lg);
   const [history] = useState(() => getState().history);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const { products } = useAppState(selectCatalogIndex);

@@ -4,7 +4,6 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { ItemStepperRow } from '@/components/lines/item-stepper-row';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
@@ -18,16 +17,24 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { ItemStepperRow } from './item-stepper-row';
 
 type RepeatRow = { line: Line; maxQty: number; isPreselected: boolean };
 
+type RepeatSheetProps = {
+  order: Order;
+  onClose(): void;
+  /** Called after `onClose` if the register has confirmed the round. */
+  onSent?(): void;
+};
+
 /** Orders a receipt's items again. Nothing enters the draft before its button is pressed. */
-export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void }) {
+export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
   const { receiptId } = order;
   const { t } = useTranslation();
   const { formatMoney, formatTime } = useFormatters();
   const { getState, actions } = useAppStore();
-  const { openReceipt, returnToRooms } = useAppNavigation();
+  const { openReceipt } = useAppNavigation();
   const table = useTableTitle(order.tableId);
   // Read once: a round that another device sends meanwhile must become a conflict.
   const [baseOrder] = useState(order);
@@ -62,7 +69,7 @@ export function RepeatSheet({ order, onClose }: { order: Order; onClose(): void 
     const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
     if (!isOpenRef.current) return;
     onClose();
-    if (isConfirmed) returnToRooms();
+    if (isConfirmed) onSent?.();
     else openReceipt({ receiptId, origin: 'shortcut' });
   }
 

@@ -1,0 +1,40 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Pause from 'lucide-react-native/icons/pause';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii } from '@/ui/tokens';
+
+const MARKERS = {
+  ready: { icon: BellRing, background: 'onOccupied', foreground: 'occupied' },
+  bill: { icon: ReceiptText, background: 'occupiedRaised', foreground: 'onOccupied' },
+  held: { icon: Pause, background: 'occupiedRaised', foreground: 'onOccupied' },
+} as const;
+
+export function TileMarker({ marker }: { marker: keyof typeof MARKERS }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { icon, background, foreground } = MARKERS[marker];
+  return (
+    <Row style={[styles.marker, { backgroundColor: colors[background] }]}>
+      <Icon icon={icon} size={12} color={foreground} />
+      <Text variant="smallStrong" color={foreground}>
+        {t(`rooms.tile.markers.${marker}`)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    gap: 3,
+    marginRight: -6,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/ui/button';
+import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, spacing, type ColorName } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+const MIN_TEXT_WIDTH = 120;
+
+type RowLayoutProps = SegmentPosition & {
+  icon: LucideIcon;
+  iconColors: { background: ColorName; foreground: ColorName };
+  title: string;
+  message: string;
+  details?: ReactNode;
+  button?: ComponentProps<typeof Button>;
+  /** Called on a press of the text. */
+  onPress?(): void;
+  /** The content after `button`. */
+  children?: ReactNode;
+};
+
+export function RowLayout(props: RowLayoutProps) {
+  const { icon, iconColors, title, message, details, button, onPress, children, ...position } =
+    props;
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const textStyle = [styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }];
+  const text = (
+    <>
+      <Text variant="labelStrong">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {message}
+      </Text>
+      {details}
+    </>
+  );
+  return (
+    <CardSegment {...position} style={styles.row}>
+      <View style={[styles.icon, { backgroundColor: colors[iconColors.background] }]}>
+        <Icon icon={icon} size={20} color={iconColors.foreground} />
+      </View>
+      {onPress ? (
+        <Touchable style={textStyle} onPress={onPress}>
+          {text}
+        </Touchable>
+      ) : (
+        <View accessible style={textStyle}>
+          {text}
+        </View>
+      )}
+      {button && (
+        <Button
+          key={button.label}
+          isCompact
+          {...button}
+          accessibleLabel={`${button.label}: ${title}`}
+          style={styles.button}
+        />
+      )}
+      {children}
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text, the button wraps below the text.
+  row: {
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  icon: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 40,
+    height: 40,
+    borderRadius: radii.field,
+  },
+  text: { flex: 1, justifyContent: 'center', minHeight: 44 },
+  button: { paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,54 @@
+import { weakMapMemoize } from 'reselect';
+import type { Catalog } from '@/domain/catalog/catalog';
+import { isOwnReceipt } from '@/domain/order/receipt';
+import {
+  hasAction,
+  isTaskDue,
+  listServiceTasks,
+  sortServiceTasks,
+  type CourseTask,
+  type ServiceTask,
+} from '@/domain/service/service-task';
+import type { AppState } from '@/state/app-state';
+import { selectTasks } from './task-selectors';
+
+// Each task keeps its identity until its receipt changes. Compare the lists shallowly.
+
+export type TaskFilter = 'mine' | 'everyone';
+
+const listReceiptTasks = weakMapMemoize(listServiceTasks);
+
+const listAllTasks = weakMapMemoize((receipts: AppState['receipts'], catalog: Catalog | null) =>
+  catalog
+    ? sortServiceTasks(
+        Object.values(receipts).flatMap((receipt) => listReceiptTasks(receipt, catalog.courses)),
+      )
+    : [],
+);
+
+function selectFilteredTasks(state: AppState, filter: TaskFilter): ServiceTask[] {
+  const tasks = listAllTasks(state.receipts, state.catalog);
+  if (filter === 'everyone') return tasks;
+  return tasks.filter(({ receipt }) => isOwnReceipt(receipt, state.pairing.connection?.id));
+}
+
+/** `timeMs` is the current time of the register. */
+export function selectServiceTasks(
+  state: AppState,
+  filter: TaskFilter,
+  timeMs: number,
+): ServiceTask[] {
+  return selectFilteredTasks(state, filter).filter((task) => isTaskDue(task, timeMs));
+}
+
+/** Counts the rows of To do above "In the kitchen". */
+export function selectTaskCount(state: AppState, filter: TaskFilter, timeMs: number): number {
+  const serviceTasks = selectServiceTasks(state, filter, timeMs).filter(hasAction);
+  return selectTasks(state).length + serviceTasks.length;
+}
+
+export function selectOwnReadyTasks(state: AppState): CourseTask[] {
+  return selectFilteredTasks(state, 'mine').filter(
+    (task): task is CourseTask => task.type === 'ready',
+  );
+}

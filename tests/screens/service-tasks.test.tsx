@@ -1,0 +1,156 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
+import { systemClock } from '@/platform/clock';
+import { TAB_ROLE } from '@/ui/chip';
+import { waitForPay } from '@tests/support/pay-driver';
+import { renderApp } from '@tests/support/render-app';
+import { countPresses, openTab, openTable, pressControl } from '@tests/support/user';
+
+const LAGER = { productId: 'lager', qty: 2 };
+const SCHNITZEL = { productId: 'schnitzel', qty: 2 };
+
+/** Table 3 has one receipt with `items`. Ends on Rooms. */
+async function renderReceipt(items, options = {}) {
+  const app = await renderApp({
+    catalog: createSampleCatalog('en'),
+    prepareRegister: (operator) => operator.createReceipt('t-3', items),
+    ...options,
+  });
+  const [receipt] = app.operator.listReceipts();
+  const lineIds = receipt.lines.map(({ id }) => id);
+  return {
+    ...app,
+    receipt,
+    markReady: () => act(() => app.operator.markLinesReady(receipt.id, lineIds)),
+    getKitchenStatus: () => app.operator.getReceipt(receipt.id).lines[0].kitchenStatus,
+  };
+}
+
+async function assignToColleague({ connectOtherDevice, receipt }) {
+  const { actions } = await connectOtherDevice();
+  await act(() => actions.takeOverReceipt(receipt));
+  await screen.findByRole('button', { name: /^Table 3, Bar phone,/ });
+}
+
+function countAlerts({ playHaptic }) {
+  return playHaptic.mock.calls.filter(([kind]) => kind === 'alert').length;
+}
+
+describe('from Rooms', () => {
+  test('a held course is fired in 2 taps', async () => {
+    const { getKitchenStatus } = await renderReceipt([{ ...SCHNITZEL, isHeld: true }]);
+
+    const pressCount = await countPresses(async () => {
+      await openTab('To do, 1 open');
+      await pressControl('Fire: Table 3 · Mains held');
+      await waitFor(() => expect(getKitchenStatus()).toBe('fired'));
+    });
+
+    expect(pressCount).toBe(2);
+  });
+
+  test('a ready course is served in 2 taps', async () => {
+    const { getKitchenStatus, markReady } = await renderReceipt([SCHNITZEL]);
+    await markReady();
+
+    const pressCount = await countPresses(async () => {
+      await openTab('To do, 1 open');
+      await pressControl('Served: Table 3 · Mains ready');
+      await waitFor(() => expect(getKitchenStatus()).toBe('served'));
+    });
+
+    expect(pressCount).toBe(2);
+  });
+});
+
+describe('To do', () => {
+  test('lists a fired course without counting it', async () => {
+    await renderReceipt([SCHNITZEL]);
+
+    await openTab('To do');
+
+    expect(await screen.findByRole('heading', { name: 'In the kitchen' })).toBeOnTheScreen();
+  });
+
+  test('opens Pay for a printed bill', async () => {
+    const { connectOtherDevice, receipt } = await renderReceipt([LAGER]);
+    const { actions } = await connectOtherDevice();
+    await act(() => actions.requestPrint(receipt, { kind: 'interim_bill' }));
+    await openTab('To do, 1 open');
+
+    await pressControl('Pay: Table 3 · wants to pay');
+
+    expect(await waitForPay()).toBeOnTheScreen();
+  });
+
+  test('repeats the round of a table without an order for 30 minutes', async () => {
+    let offsetMs = -31 * 60_000;
+    const registerClock = { ...systemClock, getTimeMs: () => Date.now() + offsetMs };
+    const { operator } = await renderReceipt([], {
+      registerClock,
+      prepareRegister(registerOperator) {
+        registerOperator.createReceipt('t-3', [LAGER]);
+        offsetMs = 0;
+      },
+    });
+    await openTab('To do, 1 open');
+
+    await pressControl('Repeat: Table 3 · quiet');
+    await pressControl(/^Send 2 items/);
+
+    await screen.findByText('Nothing to do');
+    expect(operator.listReceipts()[0].lines.map(({ qty }) => qty)).toEqual([2, 2]);
+  });
+
+  test('shows the task of a colleague only under Everyone', async () => {
+    await assignToColleague(await renderReceipt([{ ...SCHNITZEL, isHeld: true }]));
+    await openTab('To do');
+    await screen.findByText('Nothing to do');
+
+    await pressControl('Everyone, 1 open', TAB_ROLE);
+
+    expect(await screen.findByText('Bar phone · Ordered just now')).toBeOnTheScreen();
+  });
+});
+
+describe('a ready course', () => {
+  test('is announced on another screen', async () => {
+    const { markReady } = await renderReceipt([SCHNITZEL]);
+    await openTable('1');
+
+    await markReady();
+
+    expect(await screen.findByText('Table 3 · Mains ready')).toBeOnTheScreen();
+  });
+
+  test('vibrates once, although its receipt changes again', async () => {
+    const { markReady, operator, receipt, services } = await renderReceipt([SCHNITZEL]);
+    await markReady();
+    await screen.findByRole('button', { name: /^Table 3, Ready,/ });
+
+    await act(() => operator.addItems(receipt.id, [LAGER]));
+
+    await screen.findByRole('button', { name: /^Table 3, Ready,.*2 lines/ });
+    expect(countAlerts(services)).toBe(1);
+  });
+
+  test('does not vibrate for the table of a colleague', async () => {
+    const app = await renderReceipt([SCHNITZEL]);
+    await assignToColleague(app);
+    await openTab('To do');
+
+    await app.markReady();
+
+    await screen.findByRole(TAB_ROLE, { name: 'Everyone, 1 open' });
+    expect(countAlerts(app.services)).toBe(0);
+  });
+});
+
+test('a wide window shows the table beside Rooms', async () => {
+  await renderReceipt([SCHNITZEL], { window: { width: 1180, height: 820 } });
+
+  await openTable('3');
+
+  await screen.findByText('Wiener Schnitzel');
+  expect(screen.getByRole('heading', { name: 'Tables' })).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+async function fillDemo({ t, clickControl, waitForText }) {
+  await clickControl(t('connect.tryDemo'));
+  await clickControl(t('rooms.fillDemo'));
+  await waitForText(t('rooms.tile.markers.held'));
+}
+
+/** Waits for the end of the toast about the ready course. */
+async function showRooms(driver) {
+  await fillDemo(driver);
+  const title = driver.t('tasks.service.titles.ready', { table: '', course: '' });
+  const toast = driver.page.getByText(new RegExp(title.trim().replace(/\s+/g, '.*')));
+  await toast.first().waitFor();
+  await toast.first().waitFor({ state: 'hidden' });
+}
+
+export const BUSY_EVENING_SCENARIOS = [
+  {
+    screen: 'rooms',
+    state: 'demo-offer',
+    async enterState({ t, clickControl, waitForText }) {
+      await clickControl(t('connect.tryDemo'));
+      await waitForText(t('rooms.fillDemo'));
+    },
+  },
+  { screen: 'rooms', state: 'ready-alert', enterState: fillDemo },
+  { screen: 'rooms', state: 'busy-evening', isMain: true, enterState: showRooms },
+  {
+    screen: 'table',
+    state: 'busy-evening',
+    isMain: true,
+    async enterState(driver) {
+      await showRooms(driver);
+      await driver.openTable('12');
+    },
+  },
+  {
+    screen: 'tasks',
+    state: 'busy-evening',
+    isMain: true,
+    async enterState(driver) {
+      await showRooms(driver);
+      await driver.clickControlStartingWith(driver.t('tasks.title'), 'tab');
+    },
+  },
+].map((scenario) => ({ isPaired: false, ...scenario }));
