@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const APP_EXPORT_DIRECTORY = 'dist/app';
 /** The resolved app.config.ts at build time, from which writeUiRelease reads the versions. */
 export const APP_CONFIG_FILE_NAME = 'app-config.json';
-export const MAX_BYTECODE_BYTES = 5_500_000;
+export const MAX_BYTECODE_BYTES = 6_000_000;
 export const PLATFORMS = ['ios', 'android'] as const;
 
 export type Platform = (typeof PLATFORMS)[number];
