@@ -71,8 +71,10 @@ export const notices: Translations['notices'] = {
   orphanedParts: 'Hier eingegeben und nicht gebucht: {{parts}}',
   reset: {
     title: 'Die Kasse hat ihre Daten verloren',
-    message: 'Bitte die Tische mit der Kasse vergleichen.',
-    lostMessage: 'Das war offen und fehlt jetzt. Absprechen, wer es neu bucht.',
+    message:
+      'Bitte die Tische mit der Kasse vergleichen. Bezahlte können wieder offen sein: vor dem Kassieren fragen.',
+    lostMessage:
+      'Das war offen und fehlt jetzt. Absprechen, wer es neu bucht. Bezahlte Tische können wieder offen sein: vor dem Kassieren fragen.',
   },
   storageWriteFailed: 'Dieses Gerät kann nicht speichern',
   storageWriteFailedMessage:

@@ -69,8 +69,10 @@ export const notices = {
   orphanedParts: 'Entered here and not booked: {{parts}}',
   reset: {
     title: 'The register lost its data',
-    message: 'Compare your tables with the register.',
-    lostMessage: 'These were open and are gone. Agree who books them again.',
+    message:
+      'Compare your tables with the register. A paid one may be open again: ask before you charge.',
+    lostMessage:
+      'These were open and are gone. Agree who books them again. A paid table may be open again: ask before you charge.',
   },
   storageWriteFailed: 'This device cannot save',
   storageWriteFailedMessage:
