@@ -80,7 +80,8 @@ export function addSampleEvening(state: RegisterState, device: Device): SampleDe
     [createRound(64, { lager: 3 }), createRound(35, { schnitzel: 2, 'mixed-salad': 1 })],
     { name: 'Huber', billPrintedAt: getTimestamp(state, -3 * 60_000) },
   );
-  addReceipt(state, 't-8', BEN, [createRound(51, { kaesespaetzle: 1, lager: 1 })], {
+  addReceipt(state, 't-8', device, [createRound(20, { kaesespaetzle: 1, lager: 1 })]);
+  addReceipt(state, 't-11', BEN, [createRound(51, { kaesespaetzle: 1, lager: 1 })], {
     unbookedPayments: [{ ...BEN, amountCents: 1000 }],
   });
   addReceipt(state, 't-9', device, [
