@@ -65,7 +65,7 @@ test('keeps the shifts of the demo in memory only', async () => {
   await phone.actions.pairDevice(DEMO_TARGET);
   await waitUntilSynced(phone);
   phone.actions.setOpeningFloat(10_000);
-  phone.actions.endShift();
+  phone.actions.endShift(1);
 
   expect(phone.getState().pastShifts).toMatchObject({ 1: { openingFloatCents: 10_000 } });
   expect(phone.services.storage.listKeys()).toEqual(['device']);

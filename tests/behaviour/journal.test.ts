@@ -103,7 +103,7 @@ test('does not end a shift whose payment is still in the stored outbox', async (
   };
   await waitForResult(outcome);
 
-  expect(phone.actions.endShift()).toBe(false);
+  expect(phone.actions.endShift(1)).toBe(false);
 });
 
 test('keeps the shift across a revocation and a new pairing', async () => {
@@ -148,7 +148,7 @@ test('writes the same bytes for a product tap with 0 and with 1,000 payments', a
 test('rewrites no past shift for a payment', async () => {
   const { phone, takePayment } = await createShiftFixture();
   await takePayment();
-  phone.actions.endShift();
+  phone.actions.endShift(1);
   const writes = await recordWrites(phone, takePayment);
 
   expect(writes.map(({ key }) => key).filter((key) => key.startsWith('shift'))).toEqual([

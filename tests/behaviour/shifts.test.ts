@@ -15,7 +15,7 @@ test('starts the next shift with the same opening float and no payments', async 
   const { phone, takePayment } = await createShiftFixture();
   phone.actions.setOpeningFloat(10_000);
   await takePayment();
-  phone.actions.endShift();
+  phone.actions.endShift(1);
   phone.restartApp();
 
   expect(phone.getState().shift).toEqual({
@@ -30,7 +30,7 @@ test('starts the next shift with the same opening float and no payments', async 
 test('reads an ended shift with its payments and its waiter after a restart', async () => {
   const { phone, takePayment } = await createShiftFixture();
   await takePayment();
-  phone.actions.endShift();
+  phone.actions.endShift(1);
   phone.restartApp();
   phone.actions.loadPastShifts();
 
@@ -41,12 +41,20 @@ test('reads an ended shift with its payments and its waiter after a restart', as
 
 test('keeps the last 14 of 16 ended shifts', async () => {
   const { phone } = await createShiftFixture();
-  range(16).forEach(() => phone.actions.endShift());
+  for (const shiftNumber of range(1, 17)) phone.actions.endShift(shiftNumber);
   phone.restartApp();
   phone.actions.loadPastShifts();
 
   expect(Object.keys(phone.getState().pastShifts).map(Number)).toEqual(range(3, 17));
   expect(phone.actions.countOtherShifts()).toBe(14);
+});
+
+test('ends one shift for a double tap', async () => {
+  const { phone } = await createShiftFixture();
+  phone.actions.endShift(1);
+  phone.actions.endShift(1);
+
+  expect(phone.getState().shift.shiftNumber).toBe(2);
 });
 
 test('continues a shift past midnight', async () => {
@@ -67,13 +75,13 @@ test('leaves the shift open when its end cannot be saved', async () => {
   await takePayment();
   phone.services.storage.isFull = true;
 
-  expect(phone.actions.endShift()).toBe(false);
+  expect(phone.actions.endShift(1)).toBe(false);
   expect(listReceiptNumbers()).toEqual(['R-0001']);
 });
 
 test('deletes the open and the past shifts on Disconnect', async () => {
   const { phone, takePayment, listReceiptNumbers } = await createShiftFixture();
-  phone.actions.endShift();
+  phone.actions.endShift(1);
   await takePayment();
   phone.actions.disconnectDevice();
 

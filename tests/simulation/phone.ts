@@ -1,6 +1,7 @@
 import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { createStoreServices } from '@tests/support/store-services';
 import { launchApp } from '@tests/support/virtual-app';
+import { createJournalOracle } from './journal-oracle';
 import { alterMalformedReceipts } from './malformed-records';
 import { createPaymentOracle } from './payment-oracle';
 import { createRandomNetwork } from './random-network';
@@ -18,6 +19,7 @@ export function createPhone(simulation, deviceLabel) {
   const paymentOracle = createPaymentOracle(clock, reportViolation);
   const randomNetwork = createRandomNetwork(simulation);
   const memoryStorage = createMemoryStorage();
+  const journalOracle = createJournalOracle(memoryStorage, reportViolation);
   // The oracles need the app's own fields of a write, which the request omits.
   const sentWritesByKey = new Map();
   let storageFullUntilMs = 0;
@@ -45,7 +47,11 @@ export function createPhone(simulation, deviceLabel) {
     if (before?.version !== after?.version) {
       simulation.incrementCount('bookedWrites', write.kind);
       unitOracle.recordBooking(write, before, after);
-      if (write.kind === 'pay') paymentOracle.recordBooking(write, operator.listPayments().at(-1));
+      if (write.kind === 'pay') {
+        const payment = operator.listPayments().at(-1);
+        paymentOracle.recordBooking(write, payment);
+        journalOracle.recordBooking(write, payment);
+      }
     }
     const result = await response;
     if (!result.ok) unitOracle.recordRefusal(write, result.error);
@@ -83,6 +89,7 @@ export function createPhone(simulation, deviceLabel) {
     app = launchApp(services, network);
     watchReplica(app, operator, reportViolation);
     app.subscribe(unitOracle.recordTransition);
+    app.subscribe(journalOracle.recordNotices);
     app.subscribe(paymentOracle.recordTransition);
     app.subscribe(({ syncStatus }) => {
       if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
@@ -122,6 +129,7 @@ export function createPhone(simulation, deviceLabel) {
       unitOracle.checkState(state);
       paymentOracle.checkState(state);
       paymentOracle.checkFinalState(state);
+      journalOracle.checkFinalState();
       checkReplica(state, operator, reportViolation);
     },
   };

@@ -1,3 +1,4 @@
+import { MAX_PAST_SHIFT_COUNT } from '@/domain/shift/shift';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { waitForDelay } from '@tests/support/virtual-clock';
 import { mergeReceipts, payReceipt, splitReceipt, transferReceipt } from './checkout-tasks';
@@ -7,6 +8,13 @@ import { expandWeights } from './random';
 function retryConnection({ app, random, callAction }) {
   const isOffline = app.getState().syncStatus === 'offline';
   if (isOffline && random.drawBoolean(0.3)) callAction('resetBackoff');
+}
+
+/** Stops before the first shift would be deleted, because the journal oracle reads them all. */
+function endShift({ app, random, callAction }) {
+  const { shiftNumber } = app.getState().shift;
+  if (shiftNumber <= MAX_PAST_SHIFT_COUNT && random.drawBoolean(0.3))
+    callAction('endShift', shiftNumber);
 }
 
 const TASKS = expandWeights([
@@ -19,6 +27,7 @@ const TASKS = expandWeights([
   [1, mergeUnderDraft],
   [7, payReceipt],
   [1, retryConnection],
+  [1, endShift],
 ]);
 
 const DOUBLE_TAP_PROBABILITY = 0.15;

@@ -1,11 +1,12 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useUnsentDataDescriptions } from '@/components/notices/use-unsent-data-descriptions';
-import { useActions, useAppState } from '@/components/providers/app-context';
+import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import { useDeviceLabelForm } from '@/components/use-device-label-form';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
@@ -20,6 +21,8 @@ import { TextField } from '@/ui/text-field';
 import { HandInCard } from './overview/hand-in-card';
 import { MethodTotals } from './overview/method-totals';
 import { useSaveFeedback } from './use-save-feedback';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 function UnfinishedBanner() {
   const { t } = useTranslation();
@@ -42,31 +45,36 @@ function OpenTablesBanner() {
   const tableIds = useAppState(useShallow(selectOwnOpenTableIds));
   const { tablesById } = useAppState(selectCatalogIndex);
   if (tableIds.length === 0) return null;
+  const titles = tableIds
+    .map((id) => formatTableTitle(t, tablesById.get(id)).replace(' ', NO_BREAK_SPACE))
+    .sort((first, second) => first.localeCompare(second, undefined, { numeric: true }));
   return (
     <Banner
       isCompact
       tone="info"
       icon={LayoutGrid}
       title={t('shift.end.openTables', { count: tableIds.length })}
-      message={tableIds.map((id) => formatTableTitle(t, tablesById.get(id))).join(', ')}
+      message={titles.join(', ')}
     />
   );
 }
 
 export function EndShiftScreen() {
   const { t } = useTranslation();
-  const { endShift, renameDevice } = useActions();
+  const { getState, actions } = useAppStore();
   const { goBack, replaceWithPastShift } = useAppNavigation();
   const { reportSave, failureBanner } = useSaveFeedback();
-  const shift = useAppState((state) => state.shift);
+  const [shiftNumber] = useState(() => getState().shift.shiftNumber);
+  // The ended shift stays on this screen during the transition.
+  const shift = useAppState((state) => state.pastShifts[shiftNumber] ?? state.shift);
   const deviceLabel = useAppState((state) => state.pairing.connection?.deviceLabel ?? '');
 
   const { fieldProps, submitForm } = useDeviceLabelForm(deviceLabel, (nextLabel) => {
-    const isSaved = endShift();
+    const isSaved = actions.endShift(shiftNumber);
     reportSave(isSaved);
     if (!isSaved) return;
-    if (nextLabel !== deviceLabel) renameDevice(nextLabel);
-    replaceWithPastShift(shift.shiftNumber);
+    if (nextLabel !== deviceLabel) actions.renameDevice(nextLabel);
+    replaceWithPastShift(shiftNumber);
   });
 
   return (

@@ -12,7 +12,7 @@ export const privacy: Translations['privacy'] = {
     },
     stored: {
       title: 'Bleibt auf diesem Gerät',
-      text: 'Kopplung, Einstellungen, Speisekarte, offene Bons, häufige Artikel und Wünsche, die Zahlungen dieser und der letzten 14 Schichten (ohne Gutscheincodes) und alles, was die Kasse noch nicht gebucht hat. Nichts davon kommt in ein Backup.',
+      text: 'Kopplung, Einstellungen, Speisekarte, offene Bons, häufige Artikel und Wünsche, die Zahlungen dieser und der letzten 14 Schichten (mit Bonnamen, ohne Gutscheincodes) und alles, was die Kasse noch nicht gebucht hat. Nichts davon kommt in ein Backup.',
     },
     camera: {
       title: 'Kamera',

@@ -9,7 +9,7 @@ export const shift: Translations['shift'] = {
   empty: {
     title: 'Noch keine Zahlung',
     endedTitle: 'Keine Zahlungen',
-    message: 'Oben auf „Start“ tippen und das Wechselgeld eingeben. Jede Zahlung erscheint hier.',
+    message: 'Oben auf „Start“ tippen und das Wechselgeld eingeben.',
   },
   wallet: {
     title: 'Bargeld in der Geldbörse',

@@ -10,7 +10,7 @@ export const privacy = {
     },
     stored: {
       title: 'Kept on this device',
-      text: 'The pairing, your settings, the menu, open receipts, frequent items and requests, the payments of this shift and the last 14 (without voucher codes), and whatever the register has not booked yet. None of it goes into backups.',
+      text: 'The pairing, your settings, the menu, open receipts, frequent items and requests, the payments of this shift and the last 14 (with receipt names, without voucher codes), and whatever the register has not booked yet. None of it goes into backups.',
     },
     camera: {
       title: 'Camera',

@@ -7,7 +7,7 @@ export const shift = {
   empty: {
     title: 'No payments yet',
     endedTitle: 'No payments',
-    message: 'Tap “Start” above to enter the cash you begin with. Each payment then appears here.',
+    message: 'Tap “Start” above to enter the cash you begin with.',
   },
   wallet: {
     title: 'Cash in your wallet',

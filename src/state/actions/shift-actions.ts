@@ -14,8 +14,10 @@ export function createShiftActions({ store, services, shiftRepository }: StoreCo
       return shiftRepository.commitShift({ ...shift, startedAt, openingFloatCents });
     },
 
-    endShift(): boolean {
+    /** A second call with the same `shiftNumber`, as from a double tap, leaves the next shift open. */
+    endShift(shiftNumber: number): boolean {
       const { shift, pairing } = store.getState();
+      if (shiftNumber !== shift.shiftNumber) return true;
       const deviceLabel = pairing.connection?.deviceLabel ?? '';
       const closure = { endedAt: getTimestamp(), deviceLabel };
       return shiftRepository.commitShift({ ...shift, closure });

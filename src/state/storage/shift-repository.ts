@@ -6,6 +6,7 @@ import {
   listPastShiftNumbers,
   MAX_PAST_SHIFT_COUNT,
   type Shift,
+  type ShiftData,
 } from '@/domain/shift/shift';
 import type { BaseContext } from '@/state/base-context';
 import { defineShiftDocument, parseShiftKey } from './documents/shift';
@@ -13,6 +14,7 @@ import type { LocalChangesRepository } from './local-changes-repository';
 import { isQuarantineKey } from './quarantine';
 import { openDocument } from './register-documents';
 import { attemptRead, attemptWrite, type LoadError, type LoadResult } from './storage-result';
+import type { StoredDocument } from './stored-document';
 
 export type ShiftRepository = ReturnType<typeof createShiftRepository>;
 
@@ -27,6 +29,8 @@ export function createShiftRepository(
   const { store, services } = context;
   /** Null until loadShift has succeeded. */
   let loadedConnection: Connection | null = null;
+  /** The document of the open shift, from its first save on. */
+  let writableDocument: StoredDocument<ShiftData> | null = null;
 
   function listShiftKeys() {
     return services.storage
@@ -51,8 +55,11 @@ export function createShiftRepository(
 
   /** The read keeps a document that is unreadable or has a newer version from being overwritten. */
   function saveShift(shift: Shift): boolean {
-    const document = loadedConnection && openShiftDocument(loadedConnection, shift.shiftNumber);
-    return document !== null && document.loadData().ok && document.saveData(shift) === null;
+    if (loadedConnection && !writableDocument) {
+      const document = openShiftDocument(loadedConnection, shift.shiftNumber);
+      if (document.loadData().ok) writableDocument = document;
+    }
+    return writableDocument?.saveData(shift) === null;
   }
 
   /** After a failure, the next call deletes the remaining documents. */
@@ -79,6 +86,7 @@ export function createShiftRepository(
 
   function unloadShifts() {
     loadedConnection = null;
+    writableDocument = null;
     store.setState({ shift: FIRST_SHIFT, pastShifts: {} });
   }
 
@@ -127,6 +135,7 @@ export function createShiftRepository(
         store.setState({ shift });
         return true;
       }
+      writableDocument = null;
       const nextShift = createNextShift(shift);
       const pastShifts = { ...store.getState().pastShifts, [shift.shiftNumber]: shift };
       store.setState({ shift: nextShift, pastShifts });

@@ -87,7 +87,13 @@ export function ShiftOverview({ shift, cashCard }: ShiftOverviewProps) {
           )}
         />
       </View>
-      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+      {openEntry && (
+        <EntrySheet
+          entry={openEntry}
+          // A slow print calls this later, when the sheet of another entry can be open.
+          onClose={() => setOpenEntry((entry) => (entry === openEntry ? null : entry))}
+        />
+      )}
     </View>
   );
 }

@@ -14,6 +14,8 @@ import { MethodTotals } from './method-totals';
 
 const MIN_TILE_WIDTH = 96;
 const AMOUNT_WIDTH = 96;
+/** In the smallest amount style, with the tile's padding. A longer amount widens its tile. */
+const CHARACTER_WIDTH = 10;
 
 type TileProps = { label: string; cents: number; detail: string; onPress(): void };
 
@@ -27,7 +29,7 @@ function Tile({ label, cents, detail, onPress }: TileProps) {
       style={[
         styles.tile,
         {
-          flexBasis: MIN_TILE_WIDTH * fontScale,
+          flexBasis: Math.max(MIN_TILE_WIDTH, amount.length * CHARACTER_WIDTH) * fontScale,
           backgroundColor: colors.surface,
           borderColor: colors.border,
         },

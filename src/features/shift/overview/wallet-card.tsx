@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     marginTop: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   breakdownText: { flexShrink: 1 },
 });
