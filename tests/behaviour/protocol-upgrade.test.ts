@@ -4,7 +4,7 @@ import { getValue } from '@tests/contract/results';
 import { createStoreFixture, REGISTER_HOST } from './store-fixture';
 import { restoreVersion1Phone } from './version-1-phone';
 
-/** The stored phone, and a register that holds its receipt r-1 and has booked its order op-1. */
+/** The stored phone, and a register that holds its receipts r-1 and r-6 and has booked op-1. */
 async function createUpgradeFixture() {
   const fixture = createStoreFixture();
   const createId = jest.fn(createIdSequence()).mockReturnValueOnce('epoch-1');
@@ -26,6 +26,7 @@ async function createUpgradeFixture() {
   const client = register.createClient({ deviceToken, language: 'en' });
   for (const [id, receiptId, tableId, addition] of [
     ['op-0', 'r-1', 't-1', { id: 'l-1', productId: 'lager', qty: 2, note: '' }],
+    ['op-9', 'r-6', 't-6', { id: 'l-6', productId: 'lager', qty: 5, note: '' }],
     ['op-1', 'r-2', 't-2', { id: 'l-3', productId: 'cola', qty: 1, note: '' }],
   ]) {
     const payload = { tableId, additions: [addition], reductions: [] };

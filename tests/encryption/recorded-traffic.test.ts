@@ -48,7 +48,7 @@ async function serveTable(operator, address) {
   getValue(await client.getCatalog());
 
   const write = { epoch: stream.firstEvent.snapshot.epoch, receiptId: 'r-1' };
-  const additions = [{ id: 'l-1', productId: 'schnitzel', qty: 1, note: '' }];
+  const additions = [{ id: 'l-1', productId: 'espresso', qty: 1, note: '' }];
   const payload = { tableId: 't-1', additions, reductions: [] };
   getValue(await client.sendWrite({ ...write, id: 'w-1', kind: 'lines', baseVersion: 0, payload }));
   const { receipt } = await stream.readReceiptEvent('r-1');
@@ -77,7 +77,7 @@ async function serveTable(operator, address) {
     'pairing code': code,
     'grouped pairing code': formatPairingCode(code),
     'device label': 'Annabelle',
-    'product id': 'schnitzel',
+    'product id': 'espresso',
     'product name': receipt.lines[0].name,
     'voucher code': voucherCode,
   };
