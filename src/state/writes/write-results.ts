@@ -37,8 +37,7 @@ function removeOperation(localChanges: LocalChanges, operation: PendingOp) {
 }
 
 function addNotice(localChanges: LocalChanges, operation: PendingOp, notice: PersistentNotice) {
-  // One operation can cause notices of several types.
-  localChanges.notices.push({ id: `${operation.id}:${notice.type}`, notice });
+  localChanges.notices.push({ id: operation.id, notice });
 }
 
 function restoreDraft(localChanges: LocalChanges, draft: Draft) {
@@ -140,7 +139,10 @@ export function applyConfirmation(
     localChanges.notices = localChanges.notices.filter(
       ({ notice }) => !isSupersededBy(notice, operation),
     );
-    for (const notice of printNotices) addNotice(localChanges, operation, notice);
+    // These can accompany another notice of `operation`, so each needs its own id.
+    for (const notice of printNotices) {
+      localChanges.notices.push({ id: `${operation.id}:${notice.type}`, notice });
+    }
   });
   applyReceipts(context, response.receipts, response.malformedReceipts);
   shiftRepository.flushOutbox();
