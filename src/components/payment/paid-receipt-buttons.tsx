@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
+import { selectPrintWriteStatus } from '@/state/selectors/kitchen-selectors';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
@@ -26,15 +27,7 @@ function PrintButton(props: PaidReceiptButtonsProps & { kind: keyof typeof ICONS
   const { playHaptic } = useServices();
   const { requestPrint } = useActions();
   const canWrite = useAppState(selectCanWrite);
-  const status = useAppState(
-    ({ localChanges }) =>
-      localChanges.operations.find(
-        (operation) =>
-          operation.kind === 'print' &&
-          operation.receiptId === receiptId &&
-          operation.payload.kind === kind,
-      )?.status,
-  );
+  const status = useAppState((state) => selectPrintWriteStatus(state, receiptId, kind));
 
   async function handlePress() {
     playHaptic('light');
