@@ -123,6 +123,18 @@ export const SHIFT_SCENARIOS = [
       await waitForText(t('shift.prints.business_receipt'));
     },
   },
+  {
+    state: 'result-card-with-open-receipt',
+    async enterState(driver) {
+      const { t, operator, openTable, clickControlStartingWith, clickFinish, waitForText } =
+        createPayDriver(driver);
+      await openTable('12');
+      await clickControlStartingWith(t('common.methods.cash'));
+      operator.createReceipt('t-12', [{ productId: 'lager', qty: 2 }]);
+      await clickFinish();
+      await waitForText(t('rooms.result.splitNext'));
+    },
+  },
 ].map((scenario) => ({
   screen: 'shift',
   storage,
