@@ -67,6 +67,20 @@ test('removes a booked discount', async () => {
   );
 });
 
+test('names an unsent discount in To do', async () => {
+  const { restartApp } = await renderLagers();
+  await openLine();
+  await pressControl(/^On the house/, 'checkbox');
+  await pressControl(/^Save/);
+  await screen.findByText('Send 1 change');
+
+  await restartApp();
+  await pressControl(/^Table 2 · not sent/);
+
+  expect(await screen.findByRole('button', { name: /^Send: / })).toBeOnTheScreen();
+  expect(screen.getAllByText(/1×\sLager \(On the house\)/)).not.toEqual([]);
+});
+
 test('saves no void without a reason', async () => {
   await renderLagers();
   await openLine();

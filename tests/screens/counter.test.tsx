@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
-import { countPresses, pressControl, typeText } from '@tests/support/user';
+import { countPresses, pressControl } from '@tests/support/user';
 
 const renderRooms = (options) => renderApp({ catalog: createSampleCatalog('en'), ...options });
 
@@ -28,7 +28,7 @@ test('sends a named take-away that is paid later', async () => {
   await pressControl('Counter sale');
   await pressControl('To go', 'switch');
   await pressControl('Name');
-  await typeText('Guest’s name', 'Huber');
+  await fireEvent.changeText(screen.getAllByLabelText('Name').at(-1), 'Huber');
   await pressControl('Save');
   await addLager();
 

@@ -10,6 +10,8 @@ import { PRODUCT_IDS } from './register-actions';
 // Each edit tells the oracle what the waiter intends before it calls the store.
 
 const NOTES = ['no onion', 'no ice', 'to share'];
+const COURSE_IDS = [undefined, 'starters', 'mains', 'mains'];
+const SEAT_NUMBERS = [undefined, undefined, 1, 2];
 
 /** Returns undefined if the drawn product is malformed, and so not on the menu. */
 function drawProduct({ app, random }) {
@@ -19,7 +21,11 @@ function drawProduct({ app, random }) {
 function drawLine({ random }, product) {
   const options = product.optionGroups.flatMap((group) => group.options);
   const optionIds = options.filter(() => random.drawBoolean(0.4)).map(({ id }) => id);
-  return createLine('new', product, optionIds);
+  return {
+    ...createLine('new', product, optionIds),
+    courseId: random.drawItem(COURSE_IDS),
+    seatNumber: random.drawItem(SEAT_NUMBERS),
+  };
 }
 
 function addUnit(waiter, { receiptId }) {
@@ -54,6 +60,18 @@ function addLineWithNote(waiter, { receiptId }) {
   waiter.callAction('addLines', receiptId, [line]);
 }
 
+function addTwoCourses(waiter, { receiptId }) {
+  const product = drawProduct(waiter);
+  if (!product) return;
+  const lines = ['starters', 'mains'].map((courseId) => ({
+    ...drawLine(waiter, product),
+    courseId,
+    qty: 2,
+  }));
+  waiter.unitOracle.recordEntry(lines);
+  waiter.callAction('addLines', receiptId, lines);
+}
+
 function addNoteToOneUnit({ random, unitOracle, callAction }, { receiptId, unsentLines }) {
   const line = random.drawItem(unsentLines.filter(({ qty }) => qty > 0));
   if (!line) return;
@@ -70,7 +88,13 @@ function removeUnsentLine({ random, unitOracle, callAction }, { receiptId, unsen
   callAction('removeChange', receiptId, line.id);
 }
 
-function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLines }) {
+/** Null removes a discount. */
+function drawDiscount({ app, random }) {
+  return random.drawItem([...app.getState().catalog.discounts, null]);
+}
+
+function editSentLine(waiter, { receiptId, sentLines }) {
+  const { random, unitOracle, callAction } = waiter;
   const line = random.drawItem(sentLines.filter(({ hasPendingReduction }) => !hasPendingReduction));
   if (!line) return;
   const qty = random.drawInteger(0, line.qty + 1);
@@ -79,7 +103,23 @@ function changeSentQty({ random, unitOracle, callAction }, { receiptId, sentLine
     { ...line, qty: line.addedQty },
   ]);
   unitOracle.recordEntry([{ ...line, qty: qty - line.qty }]);
-  callAction('editSentLine', receiptId, line, { qty });
+  const discountEdit = random.drawBoolean(0.5)
+    ? { qty: random.drawInteger(1, line.qty), discount: drawDiscount(waiter) }
+    : undefined;
+  callAction('editSentLine', receiptId, line, { qty, reasonId: 'complaint', discountEdit });
+}
+
+function discountReceipt(waiter, { receiptId }) {
+  waiter.callAction('discountReceipt', receiptId, drawDiscount(waiter));
+}
+
+function overrideHold({ random, callAction }, { receiptId }) {
+  callAction('setCourseHeld', receiptId, 'mains', random.drawBoolean(0.7));
+}
+
+function editLabel({ random, callAction }, { receiptId }) {
+  if (random.drawBoolean(0.3)) callAction('setTakeaway', receiptId, random.drawBoolean(0.5));
+  else callAction('setReceiptName', receiptId, random.drawItem(['', 'Huber', 'Meier']));
 }
 
 function repeatRound({ app, unitOracle, callAction }, order) {
@@ -112,7 +152,11 @@ const EDITS = expandWeights([
   [4, addLineWithNote],
   [1, addNoteToOneUnit],
   [1, removeUnsentLine],
-  [3, changeSentQty],
+  [4, editSentLine],
+  [1, discountReceipt],
+  [3, addTwoCourses],
+  [2, overrideHold],
+  [1, editLabel],
   [1, repeatRound],
   [1, discardDraft],
 ]);
@@ -147,7 +191,7 @@ export async function editOpenReceipt(waiter) {
 /** Opens a draft from the bar on Rooms. The draft of a closed receipt moves to a new one. */
 export async function resumeDraft(waiter) {
   const order = waiter.random.drawItem(selectAlertOrders(waiter.app.getState()));
-  if (!order || order.unsentLines.length === 0) return;
+  if (!order || order.unsentUnitCount === 0) return;
   const target = selectCompetingReceipt(waiter.app.getState(), order.receiptId);
   if (target && waiter.callAction('mergeNewReceipt', order.receiptId, target.id)) {
     return editReceipt(waiter, target.id);

@@ -2,6 +2,7 @@ import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { createStoreServices } from '@tests/support/store-services';
 import { launchApp } from '@tests/support/virtual-app';
 import { createJournalOracle } from './journal-oracle';
+import { watchConflicts } from './kitchen-oracle';
 import { alterMalformedReceipts } from './malformed-records';
 import { createPaymentOracle } from './payment-oracle';
 import { createRandomNetwork } from './random-network';
@@ -42,7 +43,9 @@ export function createPhone(simulation, deviceLabel) {
   async function handleWrite(client, receivedWrite) {
     const write = sentWritesByKey.get(receivedWrite.id);
     const before = operator.getReceipt(write.receiptId);
-    const response = client.sendWrite(receivedWrite);
+    const response = simulation.kitchenOracle.observeWrite(receivedWrite, () =>
+      client.sendWrite(receivedWrite),
+    );
     const after = operator.getReceipt(write.receiptId);
     if (before?.version !== after?.version) {
       simulation.incrementCount('bookedWrites', write.kind);
@@ -88,6 +91,7 @@ export function createPhone(simulation, deviceLabel) {
   function startApp() {
     app = launchApp(services, network);
     watchReplica(app, operator, reportViolation);
+    watchConflicts(app, reportViolation);
     app.subscribe(unitOracle.recordTransition);
     app.subscribe(journalOracle.recordNotices);
     app.subscribe(paymentOracle.recordTransition);

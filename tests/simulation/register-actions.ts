@@ -6,13 +6,25 @@ import { expandWeights } from './random';
 /** Few products, so that the orders of different phones and the sold-out product overlap. */
 export const PRODUCT_IDS = ['lager', 'cola', 'burger', 'schnitzel', 'tap-water', 'deposit-return'];
 
-/** The basic menu, with optional extras on two of PRODUCT_IDS. */
+/** The basic menu with every capability, and with optional extras on two of PRODUCT_IDS. */
 export function createSimulationCatalog() {
   const catalog = createBasicCatalog();
+  const { optionGroups, courses, discounts, voidReasons } = createSampleCatalog('en');
   return {
     ...catalog,
-    capabilities: [...catalog.capabilities, 'options'],
-    optionGroups: createSampleCatalog('en').optionGroups.filter(({ id }) => id === 'extras'),
+    courses,
+    discounts,
+    voidReasons,
+    capabilities: [
+      ...catalog.capabilities,
+      'options',
+      'courses',
+      'seats',
+      'discounts',
+      'prints',
+      'names',
+    ],
+    optionGroups: optionGroups.filter(({ id }) => id === 'extras'),
     products: catalog.products.map((product) =>
       ['burger', 'schnitzel'].includes(product.id)
         ? { ...product, optionGroupIds: ['extras'] }
@@ -48,9 +60,20 @@ function reduceLine({ random, register }, receipt) {
   operator.reduceLine(receipt.id, random.drawItem(receipt.lines).id, 1);
 }
 
-function closeReceipt({ random, register: { operator } }, receipt) {
+function markReady({ register, kitchenOracle }, { id, lines }) {
+  const lineIds = lines.map((line) => line.id);
+  kitchenOracle.observeWrite({ kind: 'kitchen_status', receiptId: id }, () =>
+    register.operator.markLinesReady(id, lineIds),
+  );
+}
+
+function closeReceipt({ random, register: { operator }, kitchenOracle }, receipt) {
   if (receipt.totalCents < 0 || random.drawBoolean(0.5)) operator.cancelReceipt(receipt.id);
-  else operator.payReceipt(receipt.id);
+  else {
+    kitchenOracle.observeWrite({ kind: 'pay', receiptId: receipt.id }, () =>
+      operator.payReceipt(receipt.id),
+    );
+  }
 }
 
 function changePrice({ random, register }) {
@@ -79,6 +102,7 @@ const ACTIONS = expandWeights([
   [2, createReceipt],
   [3, addItems],
   [1, reduceLine],
+  [2, markReady],
   [4, closeReceipt],
   [1, changePrice],
   [1, changeOption],

@@ -4,6 +4,7 @@ import { createBasicRegister } from '@tests/support/basic-register';
 import { createVirtualClock } from '@tests/support/virtual-clock';
 import { injectFault, MAX_FAULT_DURATION_MS } from './faults';
 import { createGuestOracle } from './guest-oracle';
+import { createKitchenOracle } from './kitchen-oracle';
 import { createPhone } from './phone';
 import { createRandom } from './random';
 import { createSimulationCatalog, issueVoucher, performRegisterAction } from './register-actions';
@@ -50,6 +51,7 @@ function createSimulation(seed) {
     incrementCount,
     reportViolation,
     registerOracle: createRegisterOracle(register.operator, reportViolation),
+    kitchenOracle: createKitchenOracle(register.operator, reportViolation),
     guestOracle: createGuestOracle(reportViolation),
     tableIds: ['t-1', 't-2', 't-3', 't-4'],
     sentKeys: new Set(),

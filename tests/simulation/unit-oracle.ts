@@ -2,6 +2,17 @@ import { groupBy, sumBy } from 'es-toolkit';
 import { listChangeLines } from '@/domain/order/order';
 import { selectAlertOrders } from '@/state/selectors/order-selectors';
 
+/** Returns `receipt` with the units that `discounts` moved to a new line back on their own. */
+function rejoinDiscountedLines(receipt, discounts = []) {
+  const getOriginId = (line) =>
+    discounts.find(({ newLineId }) => newLineId === line.id)?.lineId ?? line.id;
+  const lines = Object.values(groupBy(receipt.lines, getOriginId)).map((parts) => ({
+    ...parts[0],
+    qty: sumBy(parts, ({ qty }) => qty),
+  }));
+  return { ...receipt, lines };
+}
+
 /** Returns the additions, and the reductions with a negative qty, between two receipt states. */
 function diffLines(before, after) {
   const getQty = (receipt, id) => receipt?.lines.find((line) => line.id === id)?.qty ?? 0;
@@ -33,8 +44,11 @@ function listObsoleteReductions({ localChanges, receipts }) {
 }
 
 function addCounts(countsByItem, lines, factor) {
-  for (const { name, note, qty, options = [], optionIds = options.map(({ id }) => id) } of lines) {
-    const item = qty < 0 ? `reduction of ${name}` : `${name} (${[note, ...optionIds]})`;
+  for (const line of lines) {
+    const { name, note, qty, courseId, seatNumber } = line;
+    const { options = [], optionIds = options.map(({ id }) => id) } = line;
+    const item =
+      qty < 0 ? `reduction of ${name}` : `${name} (${[note, courseId, seatNumber, ...optionIds]})`;
     const count = (countsByItem.get(item) ?? 0) + Math.abs(qty) * factor;
     if (count === 0) countsByItem.delete(item);
     else countsByItem.set(item, count);
@@ -89,9 +103,10 @@ export function createUnitOracle(reportViolation) {
       unsavedEdits = [];
     },
 
-    recordBooking(write, before, after) {
+    recordBooking(write, before, bookedReceipt) {
       bookedKeys.add(write.id);
       if (write.kind !== 'lines') return;
+      const after = rejoinDiscountedLines(bookedReceipt, write.payload.discounts);
       addCounts(expectedCounts, diffLines(before, after), -1);
       for (const { id, name, expectedUnitCents } of write.payload.additions) {
         const { unitCents } = after.lines.find((line) => line.id === id);
@@ -125,7 +140,7 @@ export function createUnitOracle(reportViolation) {
 
     checkState(state) {
       for (const { id, notice } of state.localChanges.notices) {
-        if (notice.type === 'line_refused') recordRefusalNotice(id, notice);
+        if (notice.type === 'line_refused' && !notice.isDiscount) recordRefusalNotice(id, notice);
         if (notice.type === 'outcome_indeterminate') recordIndeterminateNotice(id, notice);
         if (['write_aborted', 'write_refused'].includes(notice.type) && bookedKeys.has(id)) {
           reportViolation(1, `${notice.type} is shown for the booked ${notice.kind} write ${id}`);

@@ -4,6 +4,7 @@ import { waitForDelay } from '@tests/support/virtual-clock';
 import { mergeReceipts, payReceipt, splitReceipt, transferReceipt } from './checkout-tasks';
 import { editOpenReceipt, mergeUnderDraft, orderOnNewReceipt, resumeDraft } from './order-tasks';
 import { expandWeights } from './random';
+import { fireLines, requestPrint, serveLines, takeOverReceipt } from './service-tasks';
 
 function retryConnection({ app, random, callAction }) {
   const isOffline = app.getState().syncStatus === 'offline';
@@ -26,6 +27,10 @@ const TASKS = expandWeights([
   [1, mergeReceipts],
   [1, mergeUnderDraft],
   [7, payReceipt],
+  [3, fireLines],
+  [1, serveLines],
+  [1, takeOverReceipt],
+  [1, requestPrint],
   [1, retryConnection],
   [1, endShift],
 ]);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
+import { listCorrectionTexts } from '@/components/tasks/correction-text';
 import { hasChanges } from '@/domain/order/draft';
 import { listChangeLines } from '@/domain/order/order';
 import { sumChargeCents } from '@/domain/payment/payment';
@@ -23,7 +24,10 @@ export function useUnsentDataDescriptions(): string[] {
     ...Object.values(drafts)
       .filter(hasChanges)
       .map((draft) => {
-        const items = listChangeLines(draft).map(({ qty, name }) => `${qty}× ${name}`);
+        const items = [
+          ...listChangeLines(draft).map(({ qty, name }) => `${qty}× ${name}`),
+          ...listCorrectionTexts(t, draft),
+        ];
         return addTableTitle(draft, t('settings.unsentData.items', { items: items.join(', ') }));
       }),
     ...operations.map((operation) => addTableTitle(operation, t('settings.unsentData.unknown'))),

@@ -8,10 +8,12 @@ import { match } from 'ts-pattern';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import type { RecordCounts } from '@/domain/catalog/catalog';
+import type { Draft } from '@/domain/order/draft';
 import type { PendingOp } from '@/domain/pending-op';
 import type { Task, TaskOf } from '@/domain/task';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectSendBlocker, type SendBlocker } from '@/state/selectors/write-selectors';
+import { listCorrectionTexts } from './correction-text';
 import {
   describeNotice,
   describePrintFailures,
@@ -26,6 +28,7 @@ function describeUnsent(
   context: TextContext,
   { order, failure }: TaskOf<'unsent'>,
   blocker: SendBlocker | null,
+  draft: Draft | undefined,
 ): TaskText {
   const { t, getTableTitle } = context;
   const { receiptId, tableId } = order;
@@ -44,7 +47,11 @@ function describeUnsent(
     tone: 'unsent',
     icon: CircleAlert,
     title: t('notices.failed.lines', { table: getTableTitle(tableId) }),
-    message: joinLines(formatLines(order.unsentLines), cause),
+    message: joinLines(
+      formatLines(order.unsentLines),
+      listCorrectionTexts(t, draft).join(', '),
+      cause,
+    ),
     action: blocker ? { type: 'open', tableId, receiptId } : { type: 'send', receiptId },
   };
 }
@@ -85,6 +92,9 @@ export function useTaskText(task: Task): TaskText {
   const sendBlocker = useAppState((state) =>
     task.type === 'unsent' ? selectSendBlocker(state, task.order) : null,
   );
+  const draft = useAppState((state) =>
+    task.type === 'unsent' ? state.localChanges.drafts[task.order.receiptId] : undefined,
+  );
   const getTableTitle = (tableId: string) => formatTableTitle(t, tablesById.get(tableId));
   const context = { t, formatMoney, getTableTitle };
 
@@ -92,7 +102,7 @@ export function useTaskText(task: Task): TaskText {
     .returnType<TaskText>()
     .with({ type: 'notice' }, ({ notice }) => describeNotice(context, notice))
     .with({ type: 'not_printed' }, ({ notices }) => describePrintFailures(context, notices))
-    .with({ type: 'unsent' }, (unsent) => describeUnsent(context, unsent, sendBlocker))
+    .with({ type: 'unsent' }, (unsent) => describeUnsent(context, unsent, sendBlocker, draft))
     .with({ type: 'pending' }, ({ operation }) => describePending(context, operation))
     .with({ type: 'unfinished_payment' }, ({ receiptId, tableId }) => ({
       tone: 'warning',

@@ -36,8 +36,9 @@ export function resolveAdditions(
     : [];
   return draft.additions.map((line) => ({
     ...priceLine(line, productsById),
-    // The register would refuse a course that has left the catalog.
-    courseId: courses.find(({ id }) => id === line.courseId)?.id,
+    // The register would refuse a course that has left the catalog. Without a catalog, it stays.
+    courseId:
+      productsById.size === 0 ? line.courseId : courses.find(({ id }) => id === line.courseId)?.id,
     willBeHeld: courseIdsToHold.includes(line.courseId) && holdableLines.includes(line),
   }));
 }

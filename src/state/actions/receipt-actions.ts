@@ -40,6 +40,11 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
       showNotice({ type: 'lines_sold_out', receiptId, tableId, lines });
       return 'refused';
     }
+    // The holds depend on the catalog's courses, which a new pairing has to load first.
+    if (!store.getState().catalog && draft.additions.some(({ courseId }) => courseId)) {
+      disableDraftAutoSend(receiptId);
+      return 'not_sent';
+    }
     const outcome = await submitWrite({
       kind: 'lines',
       receiptId,

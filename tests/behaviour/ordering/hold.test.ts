@@ -1,3 +1,4 @@
+import { REGISTER_HOST } from '@tests/behaviour/store-fixture';
 import { createOrderingFixture } from './ordering-fixture';
 
 const MEAL = ['aperol-spritz', 'beef-broth', 'goulash'];
@@ -99,4 +100,18 @@ test('sends a line without its course once the catalog has dropped that course',
   await sendDraft(receiptId);
 
   expect(listStatuses(operator, receiptId)).toEqual([undefined, undefined, undefined]);
+});
+
+test('sends no course before the catalog of a new pairing has loaded', async () => {
+  const { phone, operator, sendDraft, waitUntil, waitForResult } = await createOrderingFixture();
+  const receiptId = phone.startDraft('t-1', ...MEAL);
+  operator.revokeDevice(phone.getState().pairing.connection.id);
+  await waitUntil(() => phone.getState().pairing.status === 'revoked');
+  phone.requestPlans.getCatalog = { responseDelayMs: 5000 };
+  const target = { host: REGISTER_HOST, port: 8470, code: operator.createPairingCode() };
+  await waitForResult(phone.actions.pairDevice(target));
+  await waitUntil(() => phone.getState().syncStatus === 'live');
+
+  expect(await sendDraft(receiptId)).toBe('not_sent');
+  expect(phone.getOrder(receiptId).unsentLines.at(-1).courseId).toBe('mains');
 });

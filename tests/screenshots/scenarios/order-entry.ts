@@ -114,7 +114,7 @@ export const ORDER_ENTRY_SCENARIOS = [
       await startCounterSale(driver);
       await clickControl(t('order.counter.takeaway'), 'switch');
       await clickControl(t('order.counter.name'));
-      await page.getByRole('textbox', { name: t('order.counter.guestName') }).fill('Mrs Huber');
+      await page.getByRole('textbox', { name: t('table.name.label') }).fill('Mrs Huber');
       await clickControl(t('order.edit.save'));
     },
   },

@@ -3,18 +3,20 @@ import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState } from '@/components/providers/app-context';
+import { NameSheet } from '@/components/receipt-menu/name-sheet';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { useIsTablet } from '@/ui/theme';
 import { ToolButton } from '@/ui/tool-button';
-import { NameSheet } from './name-sheet';
 
 /** Name and To go, beside the search field. The header shows the name. */
 export function CounterTools({ receiptId }: { receiptId: string }) {
   const { t } = useTranslation();
-  const { setReceiptName, setTakeaway } = useActions();
+  const { setTakeaway } = useActions();
   const name = useAppState((state) => selectOrder(state, receiptId)?.name ?? '');
   const isTakeaway = useAppState((state) => selectOrder(state, receiptId)?.isTakeaway ?? false);
   const [isNaming, setIsNaming] = useState(false);
+  // Null while the sheet is closed, so that a product tap does not render these buttons.
+  const namedOrder = useAppState((state) => (isNaming ? selectOrder(state, receiptId) : null));
   const nameLabel = t('order.counter.name');
   return (
     <>
@@ -33,13 +35,7 @@ export function CounterTools({ receiptId }: { receiptId: string }) {
         isOn={isTakeaway}
         onPress={() => setTakeaway(receiptId, !isTakeaway)}
       />
-      {isNaming && (
-        <NameSheet
-          name={name}
-          onSave={(text) => setReceiptName(receiptId, text)}
-          onClose={() => setIsNaming(false)}
-        />
-      )}
+      {namedOrder && <NameSheet order={namedOrder} onClose={() => setIsNaming(false)} />}
     </>
   );
 }
