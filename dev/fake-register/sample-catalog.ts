@@ -77,7 +77,16 @@ export function createSampleCatalog(language: Language): Catalog {
     catalogVersion: 1,
     currency: 'EUR',
     ...EURO_CASH_UNITS,
-    capabilities: ['tips', 'transfer', 'options', 'courses', 'discounts', 'prints', 'names'],
+    capabilities: [
+      'tips',
+      'transfer',
+      'options',
+      'courses',
+      'seats',
+      'discounts',
+      'prints',
+      'names',
+    ],
     rooms: ROOMS.map(({ id, name }, sort) => ({ id, name: name[language], sort })),
     tables: createTables(language),
     categories: CATEGORIES.map((category, sort) => ({

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { listRegisterLines, renderAddItems } from '@tests/support/order-driver';
-import { createServiceCatalog } from '@tests/support/sample-menus';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { countPresses, longPressControl, openTab, pressControl } from '@tests/support/user';
 
-const renderMenu = (options) => renderAddItems({ catalog: createServiceCatalog('en'), ...options });
+const renderMenu = (options) => renderAddItems({ catalog: createSampleCatalog('en'), ...options });
 
 async function addFromCategory(categoryName, productName) {
   await openTab(categoryName);

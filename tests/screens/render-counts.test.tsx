@@ -5,7 +5,6 @@ import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager, renderAddItems } from '@tests/support/order-driver';
 import { enterAmount, renderPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
-import { createServiceCatalog } from '@tests/support/sample-menus';
 import { createTimerlessClock } from '@tests/support/timerless-clock';
 import { openTab, openTable, pressControl } from '@tests/support/user';
 
@@ -67,7 +66,7 @@ test('renders one variant for a tap on a size', async () => {
 });
 
 test('renders one tile, and no seat key, for a dish on a seat', async () => {
-  await renderAddItems({ catalog: createServiceCatalog('en'), services: { clock } });
+  await renderAddItems({ catalog: createSampleCatalog('en'), services: { clock } });
   await pressControl('Seats', 'switch');
   await openTab('Mains');
 

@@ -37,9 +37,3 @@ export function createLargeCatalog(language = 'en') {
   });
   return { ...createSampleCatalog(language), categories, products };
 }
-
-/** The sample catalog with every capability of order entry. */
-export function createServiceCatalog(language) {
-  const catalog = createSampleCatalog(language);
-  return { ...catalog, capabilities: [...catalog.capabilities, 'seats'] };
-}

@@ -184,7 +184,7 @@ describe('a name', () => {
 
   test('of a new receipt waits for the first line', async () => {
     const { phone, operator, sendDraft } = await createOrderingFixture();
-    const receiptId = phone.actions.startReceipt('t-kiosk');
+    const receiptId = phone.actions.startReceipt('t-counter');
     phone.actions.setReceiptName(receiptId, 'Huber');
     phone.actions.setTakeaway(receiptId, true);
     expect(phone.getOrder(receiptId).unsentUnitCount).toBe(0);

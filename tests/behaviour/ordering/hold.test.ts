@@ -77,7 +77,7 @@ test('holds nothing of a take-away', async () => {
 test('holds nothing of a counter sale', async () => {
   const { phone } = await createOrderingFixture();
 
-  expect(listHeldProductIds(phone, phone.startDraft('t-kiosk', ...MEAL))).toEqual([]);
+  expect(listHeldProductIds(phone, phone.startDraft('t-counter', ...MEAL))).toEqual([]);
 });
 
 test('never holds a drink, even one with a course', async () => {

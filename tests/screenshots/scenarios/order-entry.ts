@@ -1,4 +1,4 @@
-import { createServiceCatalog } from '@tests/support/sample-menus';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { openAddItems, openReceipt, showReceipt } from '../order-driver';
 
 const getRecordName = ({ operator }, list, recordId) =>
@@ -120,7 +120,7 @@ export const ORDER_ENTRY_SCENARIOS = [
   },
 ].map((scenario) => ({
   screen: 'order-entry',
-  createCatalog: createServiceCatalog,
+  createCatalog: createSampleCatalog,
   prepareRegister: ({ operator }) =>
     operator.createReceipt('t-12', [{ productId: 'lager', qty: 3 }]),
   ...scenario,
