@@ -97,7 +97,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   );
 
   return (
-    <View style={[layout.fill, payState.status === 'sending' && styles.frozen]}>
+    <View style={[layout.fill, payState.status === 'sending' && styles.disabled]}>
       {isTablet ? (
         <TabletLayout receiptPane={receiptPane} keys={keys} controls={controls} keypad={keypad}>
           <View style={layout.fill}>{overview}</View>
@@ -128,6 +128,6 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
 }
 
 const styles = StyleSheet.create({
-  frozen: { pointerEvents: 'none' },
+  disabled: { pointerEvents: 'none' },
   tabletOptions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
