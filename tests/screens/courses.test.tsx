@@ -41,15 +41,46 @@ test('marks a ready course served from Rooms in 2 presses', async () => {
   expect(pressCount).toBe(2);
 });
 
-test('disables Fire while the outcome of a Fire is unknown', async () => {
-  const { network } = await renderDinner();
+test('a second press at the position of Fire does not mark the course served', async () => {
+  await renderDinner();
   await openTable('2');
-  network.setLinkEnabled(false);
 
   await pressControl('Fire Mains');
 
+  expect(await screen.findByRole('button', { name: 'Served: Mains' })).toBeDisabled();
+});
+
+test('keeps a draft free of conflict when another device fires a course', async () => {
+  const { receipt, connectOtherDevice } = await renderDinner();
+  await openTable('2');
+  await pressControl(/^Receipt 1/);
+  await pressControl(/^One more Lager/);
+
+  const { actions } = await connectOtherDevice();
+  await actions.setKitchenStatus(receipt, [receipt.lines[2].id], 'fired');
+
+  await screen.findByRole('button', { name: 'Served: Mains' });
+  expect(screen.queryByText('Changed on another device')).toBeNull();
+});
+
+test('disables Fire while offline', async () => {
+  const { network } = await renderDinner();
+  await openTable('2');
+
+  network.setLinkEnabled(false);
+
   await screen.findByText('No connection to the register');
   expect(screen.getByRole('button', { name: 'Fire Mains' })).toBeDisabled();
+});
+
+test('says that it checks a Fire whose response is lost', async () => {
+  const { network } = await renderDinner();
+  await openTable('2');
+  network.disableLinkAfter(/kitchen-status$/);
+
+  await pressControl('Fire Mains');
+
+  expect(await screen.findByText('Table 2 · checking the course')).toBeOnTheScreen();
 });
 
 test('asks before it fires a course that a backup has restored', async () => {

@@ -47,6 +47,19 @@ test('sends the draft before it prints the bill from Receipt', async () => {
   await waitFor(() => expect(listPrintKinds(operator)).toEqual(['order', 'order', 'interim_bill']));
 });
 
+test('moves a receipt from Receipt', async () => {
+  const { operator } = await renderTable();
+  await pressControl(/^Receipt 1/);
+
+  await pressMenuItem('Move');
+  await openTable('5');
+  await pressControl('Move here');
+
+  await screen.findByRole('button', { name: 'Repeat' });
+  expect(screen.getByRole('heading', { name: 'Table 5' })).toBeOnTheScreen();
+  expect(operator.listReceipts()).toMatchObject([{ tableId: 't-5' }]);
+});
+
 test('names a receipt and makes it a take-away', async () => {
   const { operator } = await renderTable();
 

@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
+import { useTimedState } from '@/components/tables/use-timed-state';
 import type { CourseGroup } from '@/domain/order/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import {
@@ -14,6 +15,9 @@ import {
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { Tone } from '@/ui/tokens';
 import { RestoredCourseSheet } from './restored-course-sheet';
+
+/** Served takes the position of Fire, so it waits this long: a repeated tap must not reach it. */
+const MIN_KITCHEN_TIME_MS = 30_000;
 
 const COURSE_ACTIONS = {
   held: { name: 'fire', nextStatus: 'fired', icon: Flame, tone: 'primary' },
@@ -47,6 +51,10 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
   const needsQuestion = useAppState(
     (state) => group.status === 'held' && selectHasRestoredLine(state, lineIds),
   );
+  const isJustFired = useTimedState(
+    ({ timeMs }) =>
+      group.status === 'fired' && timeMs - Date.parse(group.timestamp) < MIN_KITCHEN_TIME_MS,
+  );
   const action = COURSE_ACTIONS[group.status];
 
   function submitStatus() {
@@ -64,7 +72,7 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
     icon: isUnknown ? Hourglass : action.icon,
     tone: action.tone,
     isBusy: writeStatus === 'sending',
-    isDisabled: !canWrite || isUnknown,
+    isDisabled: !canWrite || isUnknown || isJustFired,
     onPress: needsQuestion ? () => setIsSheetOpen(true) : submitStatus,
   };
   const sheet = isSheetOpen && needsQuestion && (
@@ -75,5 +83,5 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
       onClose={() => setIsSheetOpen(false)}
     />
   );
-  return { button, sheet, isUnknown };
+  return { button, sheet };
 }

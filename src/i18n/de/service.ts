@@ -18,7 +18,7 @@ export const service: Translations['service'] = {
   serveCourse: 'Serviert: {{course}}',
   hold: 'Auf Abruf',
   holdCourse: '{{course}} auf Abruf',
-  willBeHeld: '{{course}} · geht auf Abruf',
+  willBeHeld: '{{course}} · auf Abruf',
   held: {
     title: 'Noch auf Abruf. Kassieren schickt das in die Küche.',
     void: 'Storno',
