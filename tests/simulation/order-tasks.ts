@@ -95,7 +95,9 @@ function drawDiscount({ app, random }) {
 
 function editSentLine(waiter, { receiptId, sentLines }) {
   const { random, unitOracle, callAction } = waiter;
-  const line = random.drawItem(sentLines.filter(({ hasPendingReduction }) => !hasPendingReduction));
+  const line = random.drawItem(
+    sentLines.filter(({ hasPendingCorrection }) => !hasPendingCorrection),
+  );
   if (!line) return;
   const qty = random.drawInteger(0, line.qty + 1);
   unitOracle.recordRemoval([

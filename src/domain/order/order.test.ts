@@ -84,9 +84,9 @@ test('lists a reduction with the options of its base line if sentLines is omitte
   ]);
 });
 
-test('sets hasPendingReduction on a sent line while its reduction is pending', () => {
+test('sets hasPendingCorrection on a sent line while its reduction is pending', () => {
   const order = createOrder({ receipt: RECEIPT, operation: createOperation(REDUCING_DRAFT) });
-  expect(order?.sentLines).toMatchObject([{ hasPendingReduction: true }]);
+  expect(order?.sentLines).toMatchObject([{ hasPendingCorrection: true }]);
 });
 
 test('counts an addition once if its event precedes its response', () => {

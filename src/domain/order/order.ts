@@ -33,7 +33,7 @@ export type SentLine = ReceiptLine & {
   /** The unsent units that raise the qty of this line. */
   addedQty: number;
   /** A pending operation reduces or discounts this line, so it cannot be edited. */
-  hasPendingReduction: boolean;
+  hasPendingCorrection: boolean;
   /** The draft has a conflict, and its baseReceipt lacks this line. */
   isNew: boolean;
 };
@@ -132,7 +132,7 @@ function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): 
       ...line,
       removedQty: draft?.reductions.find(({ lineId }) => lineId === line.id)?.removedQty ?? 0,
       addedQty: findRaisingLine(draft, line)?.qty ?? 0,
-      hasPendingReduction: corrections.some(({ lineId }) => lineId === line.id),
+      hasPendingCorrection: corrections.some(({ lineId }) => lineId === line.id),
       isNew: baseLineIds !== null && !baseLineIds.has(line.id),
     }));
 }

@@ -35,7 +35,7 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
     ? t('order.seats.seat', { number: seatNumber })
     : t('order.seats.wholeTable');
 
-  function choose(changes: { seatNumber?: number } | { courseId?: string }) {
+  function applyChoice(changes: { seatNumber?: number } | { courseId?: string }) {
     form.changeValues(changes);
     setOpenField(null);
   }
@@ -47,7 +47,7 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
         <SeatRow
           receiptId={receiptId}
           seatNumber={seatNumber}
-          onSelect={(number) => choose({ seatNumber: number })}
+          onSelect={(number) => applyChoice({ seatNumber: number })}
         />
       )}
       {openField === 'course' && (
@@ -62,7 +62,7 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
               role="radio"
               label={name}
               isSelected={id === courseId}
-              onPress={() => choose({ courseId: id })}
+              onPress={() => applyChoice({ courseId: id })}
             />
           ))}
         </ChoiceGrid>

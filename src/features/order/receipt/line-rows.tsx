@@ -43,7 +43,7 @@ export function SentLineRow({ line, isLast, isActive, onEdit, onReorder }: SentL
     <CardSegment isJoined isFirst={false} isLast={isLast}>
       <Touchable
         accessibilityHint={t('order.line.editHint')}
-        disabled={!isActive || line.hasPendingReduction}
+        disabled={!isActive || line.hasPendingCorrection}
         style={[styles.content, !isActive && styles.withoutAccessory]}
         onPress={() => onEdit({ kind: 'sent', line })}
       >
