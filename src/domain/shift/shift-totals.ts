@@ -7,7 +7,7 @@ import {
 import type { ShiftData } from './shift';
 
 /** `amountCents` excludes `tipCents`. */
-export type PartTotals = { amountCents: number; tipCents: number; partCount: number };
+type PartTotals = { amountCents: number; tipCents: number; partCount: number };
 
 export type ShiftTotals = Record<PaymentMethod | 'cards' | 'all', PartTotals> & {
   /** The opening float plus the amounts and tips of the cash parts. */

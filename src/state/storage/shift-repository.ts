@@ -56,8 +56,8 @@ export function createShiftRepository(
   /** The read keeps a document that is unreadable or has a newer version from being overwritten. */
   function saveShift(shift: Shift): boolean {
     if (loadedConnection && !writableDocument) {
-      const document = openShiftDocument(loadedConnection, shift.shiftNumber);
-      if (document.loadData().ok) writableDocument = document;
+      const shiftDocument = openShiftDocument(loadedConnection, shift.shiftNumber);
+      if (shiftDocument.loadData().ok) writableDocument = shiftDocument;
     }
     return writableDocument?.saveData(shift) === null;
   }
