@@ -7,6 +7,8 @@ import { counterSchema, idSchema, qtySchema, timestampSchema } from './primitive
 
 const splitPayloadSchema = z.object({
   newReceiptId: idSchema,
+  /** The table of the new receipt, if it is not that of the source. */
+  tableId: idSchema.optional(),
   lines: z.array(z.object({ lineId: idSchema, qty: qtySchema })),
 });
 

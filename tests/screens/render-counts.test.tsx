@@ -75,7 +75,7 @@ test('renders one tile, and no seat key, for a dish on a seat', async () => {
   expect({ SingleTile, SeatKey, MenuPane }).toEqual({ SingleTile: 1 });
 });
 
-test('renders one row for a split move', async () => {
+test('renders one row in each column for a split move', async () => {
   await renderApp({
     services: { clock },
     prepareRegister: (operator) => operator.createReceipt('t-2', DRINKS),
@@ -86,7 +86,7 @@ test('renders one row for a split move', async () => {
 
   const renderCounts = await countRenders(() => pressControl(/^Espresso/));
 
-  expect(renderCounts.SplitRow).toBe(1);
+  expect(renderCounts.SplitRow).toBe(2);
 });
 
 test('renders no key of the keypad for a key press', async () => {

@@ -1,4 +1,4 @@
-import { moveUnits, summarizeSplit } from './split';
+import { groupLinesBySeat, moveUnits, summarizeSplit, toggleLines } from './split';
 
 const LAGERS = { id: 'lagers', qty: 4, unitCents: 450 };
 
@@ -41,3 +41,31 @@ test('moves no more units than the line has', () => {
 test('caps the selection of a line that another device has reduced', () => {
   expect(summarizeSplit([{ ...LAGERS, qty: 2 }], { lagers: 3 }).movedCents).toBe(900);
 });
+
+test('groups lines by ascending seat number, with the lines without a seat last', () => {
+  const lines = [undefined, 10, 2, 10].map((seatNumber) => ({ ...LAGERS, seatNumber }));
+
+  expect(groupLinesBySeat(lines)).toEqual([
+    { seatNumber: 2, seatLines: [lines[2]] },
+    { seatNumber: 10, seatLines: [lines[1], lines[3]] },
+    { seatNumber: undefined, seatLines: [lines[0]] },
+  ]);
+});
+
+test('returns no seat group if no line has a seat', () => {
+  expect(groupLinesBySeat([LAGERS])).toEqual([]);
+});
+
+test.each([
+  [0, 4],
+  [1, 4],
+  [4, 0],
+])(
+  'toggles a line with %i of four units moved to %i, and keeps other lines',
+  (movedQty, expectedQty) => {
+    expect(toggleLines({ lagers: movedQty, soup: 1 }, [LAGERS])).toEqual({
+      lagers: expectedQty,
+      soup: 1,
+    });
+  },
+);

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { clamp } from 'es-toolkit/math/clamp';
 import { calculateTotalCents, countUnits, type ReceiptLine } from './receipt';
 import type { SplitPayload } from '@/domain/write';
@@ -7,7 +8,7 @@ export type SplitSelection = Record<string, number>;
 
 type SplitError = 'nothing_moved' | 'all_moved' | 'negative_total';
 
-type SplitSummary = {
+export type SplitSummary = {
   movedLines: SplitPayload['lines'];
   movedCents: number;
   keptCents: number;
@@ -27,6 +28,35 @@ export function moveUnits(
   unitCount: number,
 ): SplitSelection {
   return { ...selection, [line.id]: clamp(getMovedQty(selection, line) + unitCount, 0, line.qty) };
+}
+
+export function areAllUnitsMoved(
+  selection: SplitSelection,
+  lines: readonly ReceiptLine[],
+): boolean {
+  return lines.every((line) => getMovedQty(selection, line) === line.qty);
+}
+
+/** Moves every unit of `lines`, or moves them back if all have moved. */
+export function toggleLines(
+  selection: SplitSelection,
+  lines: readonly ReceiptLine[],
+): SplitSelection {
+  const isMoved = areAllUnitsMoved(selection, lines);
+  return {
+    ...selection,
+    ...Object.fromEntries(lines.map(({ id, qty }) => [id, isMoved ? 0 : qty])),
+  };
+}
+
+/** Sorted by `seatNumber`, with the lines without one last. Empty if no line has a seat. */
+export function groupLinesBySeat(lines: readonly ReceiptLine[]) {
+  if (lines.every(({ seatNumber }) => seatNumber === undefined)) return [];
+  const groups = [...new Set(lines.map(({ seatNumber }) => seatNumber))].map((seatNumber) => ({
+    seatNumber,
+    seatLines: lines.filter((line) => line.seatNumber === seatNumber),
+  }));
+  return sortBy(groups, [({ seatNumber }) => seatNumber ?? Infinity]);
 }
 
 export function summarizeSplit(

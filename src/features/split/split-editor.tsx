@@ -1,45 +1,40 @@
-import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReceiptChangeBanner } from '@/components/notices/receipt-change-banner';
-import {
-  useActions,
-  useAppState,
-  useFormatters,
-  useServices,
-} from '@/components/providers/app-context';
+import { useAppState, useServices } from '@/components/providers/app-context';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
-import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { TablePicker } from '@/components/tables/table-picker';
 import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
-import { getMovedQty, moveUnits, summarizeSplit, type SplitSelection } from '@/domain/order/split';
-import { selectCanCheckOut } from '@/state/selectors/status-selectors';
+import { moveUnits, summarizeSplit, toggleLines, type SplitSelection } from '@/domain/order/split';
+import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { Button } from '@/ui/button';
-import { layout, Row } from '@/ui/row';
-import { ScreenFooter } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { SplitRow } from './split-row';
+import { layout } from '@/ui/row';
+import { spacing } from '@/ui/tokens';
+import { SeatKeys } from './seat-keys';
+import { SplitColumns } from './split-columns';
+import { SplitFooter } from './split-footer';
 import { SplitTotals } from './split-totals';
 
-type SplitEditorProps = { receipt: Receipt; isSubmitted: boolean };
+export type SplitStep = 'items' | 'table';
 
-export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
+type SplitEditorProps = {
+  receipt: Receipt;
+  isSubmitted: boolean;
+  step: SplitStep;
+  onChangeStep(step: SplitStep): void;
+};
+
+export function SplitEditor({ receipt, isSubmitted, step, onChangeStep }: SplitEditorProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
   const { playHaptic } = useServices();
-  const { splitReceipt } = useActions();
-  const router = useRouter();
-  const { isFocused, returnToTable, openReceipt } = useAppNavigation();
-  const canCheckOut = useAppState((state) => selectCanCheckOut(state, receipt.id));
+  const hasSeats = useAppState((state) => selectHasCapability(state, 'seats'));
   const [selection, setSelection] = useState<SplitSelection>({});
-  const [nextScreen, setNextScreen] = useState<'table' | 'pay'>('table');
+  const [chosenTableId, setChosenTableId] = useState<string>();
 
-  const { movedLines, movedCents, keptCents, error } = summarizeSplit(receipt.lines, selection);
-  const isValid = error === null;
-  const isOpeningPay = isSubmitted && nextScreen === 'pay';
-  const canSubmit = canCheckOut && !isSubmitted;
+  const summary = summarizeSplit(receipt.lines, selection);
+  const targetTableId = hasSeats && chosenTableId !== receipt.tableId ? chosenTableId : undefined;
 
   function handleMove(line: ReceiptLine, unitCount: number) {
     if (isSubmitted) return;
@@ -47,73 +42,63 @@ export function SplitEditor({ receipt, isSubmitted }: SplitEditorProps) {
     setSelection((current) => moveUnits(current, line, unitCount));
   }
 
-  async function submitSplit(screen: 'table' | 'pay') {
-    setNextScreen(screen);
-    const { outcome, newReceiptId } = await splitReceipt(receipt, movedLines);
-    if (!isFocused() || (outcome !== 'confirmed' && outcome !== 'unknown')) return;
-    // Table shows an unknown outcome, and its result when the register answers.
-    returnToTable(receipt.tableId);
-    if (outcome === 'confirmed' && screen === 'pay') {
-      openReceipt({ receiptId: newReceiptId }, 'pay');
-    }
+  function handleToggleSeat(seatLines: ReceiptLine[]) {
+    if (isSubmitted) return;
+    playHaptic('light');
+    setSelection((current) => toggleLines(current, seatLines));
   }
+
+  function handleChooseTable(tableId: string) {
+    setChosenTableId(tableId);
+    onChangeStep('items');
+  }
+
+  const tableButton =
+    targetTableId === undefined
+      ? { label: t('split.toOtherTable'), onPress: () => onChangeStep('table') }
+      : { label: t('split.keepAtTable'), onPress: () => setChosenTableId(undefined) };
 
   return (
     <>
-      <View style={layout.readableColumn}>
-        <SplitTotals keptCents={keptCents} movedCents={movedCents} />
-        <FlashList
-          data={receipt.lines}
-          keyExtractor={(line) => line.id}
-          renderItem={({ item: line }) => (
-            <SplitRow line={line} movedQty={getMovedQty(selection, line)} onMove={handleMove} />
+      {step === 'table' ? (
+        <TablePicker sourceTableId={receipt.tableId} onChoose={handleChooseTable} />
+      ) : (
+        <View style={layout.readableColumn}>
+          {hasSeats && (
+            <SeatKeys lines={receipt.lines} selection={selection} onToggle={handleToggleSeat} />
           )}
-        />
-      </View>
-      <BannerSlot scope={{ receiptId: receipt.id }}>
+          <SplitTotals summary={summary} targetTableId={targetTableId} />
+          <SplitColumns lines={receipt.lines} selection={selection} onMove={handleMove}>
+            {hasSeats && (
+              <Button
+                key={tableButton.label}
+                {...tableButton}
+                isCompact
+                tone="neutral"
+                isDisabled={isSubmitted}
+                style={styles.tableButton}
+              />
+            )}
+          </SplitColumns>
+        </View>
+      )}
+      {/* Mounted in both steps: ReceiptChangeBanner lists the changes since its mount. */}
+      <BannerSlot isAtBottom={step === 'table'} scope={{ receiptId: receipt.id }}>
         <LockBanner receiptId={receipt.id} />
         <ReceiptChangeBanner receipt={receipt} />
       </BannerSlot>
-      <ScreenFooter>
-        <Text
-          variant="caption"
-          color={error === 'negative_total' ? 'error' : 'textSecondary'}
-          style={styles.hint}
-        >
-          {t(error ? `split.errors.${error}` : 'split.moveAllHint')}
-        </Text>
-        <Row>
-          <Button
-            tone="neutral"
-            label={t('split.confirm')}
-            isDisabled={!isValid || !canSubmit}
-            isBusy={isSubmitted && !isOpeningPay}
-            onPress={() => void submitSplit('table')}
-          />
-          {isValid ? (
-            <Button
-              key="confirm-and-pay"
-              label={t(isOpeningPay ? 'split.busy' : 'split.confirmAndPay')}
-              isDisabled={!canSubmit}
-              isBusy={isOpeningPay}
-              style={layout.fill}
-              onPress={() => void submitSplit('pay')}
-            />
-          ) : (
-            <Button
-              key="pay-all"
-              label={t('split.payAll', { amount: formatMoney(receipt.totalCents) })}
-              isDisabled={!canSubmit}
-              style={layout.fill}
-              onPress={() => router.replace(getReceiptHref({ receiptId: receipt.id }, 'pay'))}
-            />
-          )}
-        </Row>
-      </ScreenFooter>
+      {step === 'items' && (
+        <SplitFooter
+          receipt={receipt}
+          summary={summary}
+          targetTableId={targetTableId}
+          isSubmitted={isSubmitted}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { textAlign: 'center' },
+  tableButton: { marginVertical: spacing.sm },
 });

@@ -1,142 +1,86 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
 import { useFormatters } from '@/components/providers/app-context';
-import { LineNote, LineOptions } from '@/components/lines/line-summary';
+import { LineOptions } from '@/components/lines/line-summary';
 import { useLineText } from '@/components/lines/use-line-text';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { layout, Row } from '@/ui/row';
+import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
+import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { durationsMs, spacing } from '@/ui/tokens';
+import { useIsTablet } from '@/ui/theme';
+import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-const SLIDE_DISTANCE = 28;
+export type SplitSide = 'source' | 'target';
 
-type SplitCardProps = {
+type SplitRowProps = SegmentPosition & {
+  side: SplitSide;
   line: ReceiptLine;
+  /** The units of `line` on `side`. */
   qty: number;
-  isTarget?: boolean;
-  motionStyle: ReturnType<typeof useSlide>['style'];
-  onMove(unitCount: number): void;
-};
-
-function SplitCard({ line, qty, isTarget = false, motionStyle, onMove }: SplitCardProps) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { formatTitle } = useLineText();
-  const isEmpty = qty === 0;
-  const tone = isTarget ? 'success' : 'neutral';
-  return (
-    <Touchable
-      disabled={isEmpty}
-      accessibilityHint={t(isTarget ? 'split.moveOneBack' : 'split.moveOne')}
-      longPress={{ label: t('split.moveAll'), onLongPress: () => onMove(qty) }}
-      style={layout.grow}
-      onPress={() => onMove(1)}
-    >
-      <Animated.View style={[styles.sliding, motionStyle]}>
-        <Card style={[styles.card, isEmpty && styles.emptyCard]}>
-          <View>
-            <Text variant="labelStrong" color={isEmpty ? 'textSecondary' : 'text'}>
-              {formatTitle(line)}
-            </Text>
-            {line.options && <LineOptions line={line} />}
-            <LineNote note={line.note} />
-          </View>
-          <Row style={styles.details}>
-            <QuantityBadge qty={qty} tone={isEmpty ? 'muted' : tone} />
-            <Amount variant="label" color="textSecondary" style={layout.fill}>
-              {formatMoney(calculateTotalCents([{ ...line, qty }]))}
-            </Amount>
-          </Row>
-          {!isEmpty && (
-            <View style={styles.arrow}>
-              <Icon icon={isTarget ? ArrowLeft : ArrowRight} size={16} color="textSecondary" />
-            </View>
-          )}
-        </Card>
-      </Animated.View>
-    </Touchable>
-  );
-}
-
-/** `slideIn` starts the card `offsetX` away from its position. */
-function useSlide(offsetX: number) {
-  const translateX = useSharedValue(0);
-  const style = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
-  const slideIn = () =>
-    translateX.set(
-      withSequence(
-        withTiming(offsetX, { duration: 0 }),
-        withTiming(0, { duration: durationsMs.fast }),
-      ),
-    );
-  return { style, slideIn };
-}
-
-type SplitRowProps = {
-  line: ReceiptLine;
-  movedQty: number;
+  /** A negative `unitCount` moves units back to the source. */
   onMove(line: ReceiptLine, unitCount: number): void;
 };
 
-/** One line on both receipts. Its height does not change when a unit moves. */
-export const SplitRow = memo(function SplitRow({ line, movedQty, onMove }: SplitRowProps) {
-  const sourceSlide = useSlide(SLIDE_DISTANCE);
-  const targetSlide = useSlide(-SLIDE_DISTANCE);
-
-  function moveToTarget(unitCount: number) {
-    targetSlide.slideIn();
-    onMove(line, unitCount);
-  }
-
-  function moveToSource(unitCount: number) {
-    sourceSlide.slideIn();
-    onMove(line, -unitCount);
-  }
-
+/** One line in one column. Its height does not depend on `qty`, so no row shifts between taps. */
+export const SplitRow = memo(function SplitRow({
+  side,
+  line,
+  qty,
+  onMove,
+  ...position
+}: SplitRowProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { formatTitle } = useLineText();
+  const textVariant = useIsTablet() ? 'labelStrong' : 'captionStrong';
+  const isTarget = side === 'target';
+  const direction = isTarget ? -1 : 1;
+  const amount = formatMoney(calculateTotalCents([{ ...line, qty }]));
   return (
-    <Row style={styles.row}>
-      <View style={layout.fill}>
-        <SplitCard
-          line={line}
-          qty={line.qty - movedQty}
-          motionStyle={sourceSlide.style}
-          onMove={moveToTarget}
-        />
-      </View>
-      <View style={layout.fill}>
-        {movedQty > 0 && (
-          <SplitCard
-            isTarget
-            line={line}
-            qty={movedQty}
-            motionStyle={targetSlide.style}
-            onMove={moveToSource}
-          />
-        )}
-      </View>
-    </Row>
+    <CardSegment {...position}>
+      <Touchable
+        disabled={qty === 0}
+        accessibilityHint={t(isTarget ? 'split.moveOneBack' : 'split.moveOne')}
+        longPress={{ label: t('split.moveAll'), onLongPress: () => onMove(line, direction * qty) }}
+        style={[styles.row, qty === 0 && styles.disabled]}
+        onPress={() => onMove(line, direction)}
+      >
+        <View style={layout.fill}>
+          <Text variant={textVariant} android_hyphenationFrequency="normal">
+            {formatTitle(line)}
+          </Text>
+          {line.options && <LineOptions line={line} />}
+          {line.note !== '' && (
+            <Text variant={textVariant} color="note">
+              {line.note}
+            </Text>
+          )}
+          <Amount variant="small" color="textSecondary">
+            {line.seatNumber === undefined
+              ? amount
+              : `${amount} · ${t('split.seat', { number: line.seatNumber })}`}
+          </Amount>
+        </View>
+        <QuantityBadge qty={qty} tone={isTarget ? 'success' : 'neutral'} />
+      </Touchable>
+    </CardSegment>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'stretch', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  // Only the image slides. The touch target stays, so a fast tap never hits the other card.
-  sliding: { flexGrow: 1, pointerEvents: 'none' },
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
-  emptyCard: { backgroundColor: 'transparent', borderStyle: 'dashed' },
-  details: { gap: 6 },
-  arrow: { position: 'absolute', right: spacing.sm, bottom: 20 },
+  row: {
+    flex: 1,
+    // The quantity is drawn first, and a screen reader reads the name first.
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: sizes.touchTarget,
+    paddingLeft: 6,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  disabled: { opacity: 0.4 },
 });

@@ -1,22 +1,41 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
+import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
+import { ConnectionStatus } from '@/components/notices/connection-status';
 import { PaymentGate } from '@/components/payment/payment-gate';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import { Screen } from '@/ui/screen';
-import { SplitEditor } from './split-editor';
+import { ScreenHeader } from '@/ui/screen-header';
+import { SplitEditor, type SplitStep } from './split-editor';
 
 export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const { status, receipt } = useCheckoutReceipt(receiptId, 'split');
+  const [step, setStep] = useState<SplitStep>('items');
+  const isChoosingTable = step === 'table' && receipt !== undefined;
+  const returnToItems = () => setStep('items');
+  useHardwareBack(isChoosingTable, returnToItems);
   return (
     <Screen>
-      <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
+      {isChoosingTable ? (
+        <ScreenHeader title={t('split.chooseTable')} onBack={returnToItems}>
+          <ConnectionStatus />
+        </ScreenHeader>
+      ) : (
+        <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
+      )}
       {receipt ? (
         <PaymentGate receiptId={receiptId}>
-          <SplitEditor receipt={receipt} isSubmitted={status === 'submitted'} />
+          <SplitEditor
+            receipt={receipt}
+            isSubmitted={status === 'submitted'}
+            step={step}
+            onChangeStep={setStep}
+          />
         </PaymentGate>
       ) : (
         <ClosedReceipt receiptId={receiptId} />

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ReceiptChangeBanner } from '@/components/notices/receipt-change-banner';
 import { PaymentGate } from '@/components/payment/payment-gate';
-import { RoomBrowser } from '@/components/tables/room-browser';
 import { TableHeader } from '@/components/tables/table-header';
+import { TablePicker } from '@/components/tables/table-picker';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import { selectTable } from '@/state/selectors/catalog-selectors';
 import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
 import { useTransferSource } from './use-transfer-source';
@@ -19,8 +18,6 @@ export function TransferScreen() {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const source = useTransferSource(receiptId);
-  const sourceRoomId = useAppState((state) => selectTable(state, tableId)?.roomId);
-  const [roomId, setRoomId] = useState(sourceRoomId);
   const [targetTableId, setTargetTableId] = useState<string | null>(null);
 
   if (!source) {
@@ -39,11 +36,7 @@ export function TransferScreen() {
         subtitle={t('table.transfer.subtitle', { amount: formatMoney(source.totalCents) })}
       />
       <PaymentGate receiptId={receiptId}>
-        <RoomBrowser
-          roomId={roomId}
-          onSelectRoom={setRoomId}
-          onPress={({ id }) => setTargetTableId(id)}
-        />
+        <TablePicker sourceTableId={tableId} onChoose={setTargetTableId} />
         <BannerSlot isAtBottom scope={{ receiptId }}>
           <LockBanner receiptId={receiptId} />
           {source.receipt && <ReceiptChangeBanner receipt={source.receipt} />}

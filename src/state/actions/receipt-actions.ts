@@ -122,15 +122,19 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
       });
     },
 
-    /** `version` is the one that the waiter saw. */
-    async splitReceipt({ id, tableId, version }: Receipt, lines: SplitPayload['lines']) {
+    /** `version` is the one that the waiter saw. `targetTableId` needs the capability `seats`. */
+    async splitReceipt(
+      { id, tableId, version }: Receipt,
+      lines: SplitPayload['lines'],
+      targetTableId?: string,
+    ) {
       const newReceiptId = services.createId();
       const outcome = await submitWrite({
         kind: 'split',
         receiptId: id,
         tableId,
         baseVersion: version,
-        payload: { newReceiptId, lines },
+        payload: { newReceiptId, tableId: targetTableId, lines },
       });
       return { outcome, newReceiptId };
     },

@@ -1,4 +1,5 @@
 import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/press-guard';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { findReceiptId, seedOpenReceipts } from '../receipt-fixtures';
 
 async function moveUnits(driver, productIds) {
@@ -13,7 +14,49 @@ async function moveUnits(driver, productIds) {
   }
 }
 
+function seedSeatedTable({ operator }) {
+  operator.createReceipt('t-8', [
+    { productId: 'lager', qty: 3 },
+    { productId: 'veltliner', qty: 1, seatNumber: 2 },
+    { productId: 'soup', qty: 2 },
+    { productId: 'goat-cheese-salad', qty: 1, seatNumber: 2, note: 'Nut allergy' },
+    { productId: 'steak', qty: 1, seatNumber: 1, optionIds: ['side-salad', 'medium-rare'] },
+    { productId: 'schnitzel', qty: 2, seatNumber: 3 },
+    { productId: 'kaesespaetzle', qty: 1, seatNumber: 2 },
+    { productId: 'roast-pork', qty: 1, seatNumber: 4 },
+    { productId: 'espresso', qty: 2, seatNumber: 5 },
+  ]);
+}
+
+async function moveSeat(driver) {
+  await moveUnits(driver, ['lager']);
+  await driver.clickControlStartingWith(driver.t('split.seat', { number: 2 }), 'checkbox');
+}
+
+async function openTablePicker(driver) {
+  await moveSeat(driver);
+  await driver.clickControl(driver.t('split.toOtherTable'));
+}
+
+const SEAT_SCENARIOS = [
+  { state: 'seat-moved', isMain: true, enterState: moveSeat },
+  { state: 'table-picker', enterState: openTablePicker },
+  {
+    state: 'other-table',
+    isMain: true,
+    async enterState(driver) {
+      await openTablePicker(driver);
+      await driver.openTable('5');
+    },
+  },
+].map((scenario) => ({
+  createCatalog: createSampleCatalog,
+  prepareRegister: seedSeatedTable,
+  ...scenario,
+}));
+
 export const SPLIT_SCENARIOS = [
+  ...SEAT_SCENARIOS,
   { state: 'nothing-moved', enterState: (driver) => moveUnits(driver, []) },
   {
     state: 'partly-moved',
