@@ -72,8 +72,12 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     kind: writeKindSchema,
     hasServerError: z.boolean().optional(),
   }),
-  /** `tableId` is the source. After a merge, `receiptId` is the target. */
-  receiptNoticeSchema.extend({ type: z.literal('receipt_moved'), targetTableId: idSchema }),
+  /** `tableId` is the source. After a merge or a split, `receiptId` is the target. */
+  receiptNoticeSchema.extend({
+    type: z.literal('receipt_moved'),
+    targetTableId: idSchema,
+    isSplit: z.boolean().optional(),
+  }),
   z.object({
     type: z.literal('register_reset'),
     /** The lines that this device knew as open, and that the new epoch lacks. */

@@ -51,6 +51,15 @@ test('splits once when the response is lost and the app is killed', async () => 
   expect(listTotals()).toEqual(SPLIT_TOTALS);
 });
 
+test('names the target table once a lost response is resolved', async () => {
+  const { phone, loseResponseAndRestart } = await createSplitFixture();
+  await loseResponseAndRestart();
+
+  expect(phone.getState().localChanges.notices).toMatchObject([
+    { notice: { type: 'receipt_moved', tableId: 't-1', targetTableId: 't-2', isSplit: true } },
+  ]);
+});
+
 test('restores the target table of a pending split after a restart', async () => {
   const { phone, waitUntil, splitToTable } = await createSplitFixture();
   void splitToTable();

@@ -27,7 +27,12 @@ export function formatOperation(context: TextContext, operation: PendingOp): str
       context.t('notices.moveTarget', { table: context.getTableTitle(payload.tableId) }),
     )
     .with({ kind: 'print' }, ({ payload }) => payload.text)
-    .with({ kind: 'split' }, { kind: 'kitchen_status' }, { kind: 'assignment' }, () => undefined)
+    .with(
+      { kind: 'split' },
+      ({ payload: { tableId } }) =>
+        tableId && context.t('notices.moveTarget', { table: context.getTableTitle(tableId) }),
+    )
+    .with({ kind: 'kitchen_status' }, { kind: 'assignment' }, () => undefined)
     .exhaustive();
 }
 
@@ -142,12 +147,14 @@ export function describeNotice(context: TextContext, notice: TaskOf<'notice'>['n
       title: t('notices.stillHeld', { table, lines: formatLines(lines) }),
       message: t('notices.stillHeldMessage'),
     }))
-    .with({ type: 'receipt_moved' }, ({ targetTableId }) => ({
+    .with({ type: 'receipt_moved' }, ({ targetTableId, isSplit }) => ({
       ...WARNING,
       tone: 'neutral',
       icon: ArrowRightLeft,
       title: t('notices.moved', { table }),
-      message: t('notices.movedMessage', { table: getTableTitle(targetTableId) }),
+      message: t(isSplit ? 'split.movedMessage' : 'notices.movedMessage', {
+        table: getTableTitle(targetTableId),
+      }),
     }))
     .with({ type: 'register_reset' }, (reset) => describeReset(context, reset))
     .with({ type: 'storage_write_failed' }, () => ({

@@ -30,7 +30,9 @@ export function SeatKeys({ lines, selection, onToggle }: SeatKeysProps) {
           <ChoiceButton
             role="checkbox"
             label={
-              seatNumber === undefined ? t('split.noSeat') : t('split.seat', { number: seatNumber })
+              seatNumber === undefined
+                ? t('split.noSeat')
+                : t('service.seat', { number: seatNumber })
             }
             detail={formatMoney(calculateTotalCents(seatLines))}
             isSelected={areAllUnitsMoved(selection, seatLines)}

@@ -61,7 +61,7 @@ export const SplitRow = memo(function SplitRow({
           <Amount variant="small" color="textSecondary">
             {line.seatNumber === undefined
               ? amount
-              : `${amount} · ${t('split.seat', { number: line.seatNumber })}`}
+              : `${amount} · ${t('service.seat', { number: line.seatNumber })}`}
           </Amount>
         </View>
         <QuantityBadge qty={qty} tone={isTarget ? 'success' : 'neutral'} />

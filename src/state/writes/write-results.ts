@@ -113,6 +113,21 @@ function recordLateMove(localChanges: LocalChanges, operation: PendingOp) {
   addNotice(localChanges, operation, { type: 'receipt_moved', receiptId, tableId, targetTableId });
 }
 
+/** Like recordLateMove, for the new receipt of a split to another table. */
+function recordLateSplit(localChanges: LocalChanges, operation: PendingOp) {
+  if (operation.kind !== 'split' || operation.status !== 'unknown') return;
+  const { newReceiptId: receiptId, tableId: targetTableId } = operation.payload;
+  if (targetTableId === undefined) return;
+  const { tableId } = operation;
+  addNotice(localChanges, operation, {
+    type: 'receipt_moved',
+    receiptId,
+    tableId,
+    targetTableId,
+    isSplit: true,
+  });
+}
+
 export function applyConfirmation(
   context: StoreContext,
   operation: PendingOp,
@@ -132,6 +147,7 @@ export function applyConfirmation(
     advanceBaseVersions(localChanges, operation, response);
     recordOwnClosure(localChanges, operation, response);
     recordLateMove(localChanges, operation);
+    recordLateSplit(localChanges, operation);
     if (payment) {
       localChanges.journalOutbox.push(createJournalEntry(operation, payment, response.receipts));
       recordPayment(localChanges, operation, payment, printStatus);

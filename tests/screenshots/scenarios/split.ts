@@ -18,7 +18,7 @@ function seedSeatedTable({ operator }) {
   operator.createReceipt('t-8', [
     { productId: 'lager', qty: 3 },
     { productId: 'veltliner', qty: 1, seatNumber: 2 },
-    { productId: 'soup', qty: 2 },
+    { productId: 'beef-broth', qty: 2 },
     { productId: 'goat-cheese-salad', qty: 1, seatNumber: 2, note: 'Nut allergy' },
     { productId: 'steak', qty: 1, seatNumber: 1, optionIds: ['side-salad', 'medium-rare'] },
     { productId: 'schnitzel', qty: 2, seatNumber: 3 },
@@ -30,7 +30,7 @@ function seedSeatedTable({ operator }) {
 
 async function moveSeat(driver) {
   await moveUnits(driver, ['lager']);
-  await driver.clickControlStartingWith(driver.t('split.seat', { number: 2 }), 'checkbox');
+  await driver.clickControlStartingWith(driver.t('service.seat', { number: 2 }), 'checkbox');
 }
 
 async function openTablePicker(driver) {
