@@ -31,10 +31,10 @@ function useCaption({ receipt, status, isActive, isTakeaway }: Order): string {
     .join(' · ');
 }
 
-type CardHeaderProps = { order: Order; receiptNumber: number; isSingle: boolean };
+type CardHeaderProps = { order: Order; receiptNumber: number };
 
 /** Names the receipt, shows its total, and opens it. */
-export function CardHeader({ order, receiptNumber, isSingle }: CardHeaderProps) {
+export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { openOrder } = useAppNavigation();
@@ -49,7 +49,7 @@ export function CardHeader({ order, receiptNumber, isSingle }: CardHeaderProps) 
       onPress={() => openOrder(order)}
     >
       <View style={layout.fill}>
-        <Text variant="strong">{isSingle && order.name === '' ? t('order.receipt') : title}</Text>
+        <Text variant="strong">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>

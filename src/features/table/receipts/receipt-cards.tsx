@@ -20,13 +20,12 @@ import { listTableItems, type TableListItem } from './list-items';
 
 type CardRowProps = {
   item: TableListItem;
-  isSingle: boolean;
   isOffline: boolean;
   onOpenMenu(receiptId: string): void;
 };
 
 // Each change of an order rebuilds every item, so the props are compared by value.
-const CardRow = memo(function CardRow({ item, isSingle, isOffline, onOpenMenu }: CardRowProps) {
+const CardRow = memo(function CardRow({ item, isOffline, onOpenMenu }: CardRowProps) {
   const { t } = useTranslation();
   const segment = {
     isJoined: true,
@@ -38,7 +37,7 @@ const CardRow = memo(function CardRow({ item, isSingle, isOffline, onOpenMenu }:
   return match(item)
     .with({ type: 'header' }, ({ order, receiptNumber }) => (
       <CardSegment {...segment}>
-        <CardHeader order={order} receiptNumber={receiptNumber} isSingle={isSingle} />
+        <CardHeader order={order} receiptNumber={receiptNumber} />
       </CardSegment>
     ))
     .with({ type: 'group' }, ({ receiptId: id, tableId, group }) => (
@@ -74,7 +73,6 @@ type ReceiptCardsProps = { orders: Order[] } & Pick<CardRowProps, 'onOpenMenu'>;
 export function ReceiptCards({ orders, onOpenMenu }: ReceiptCardsProps) {
   const groupLines = useLineGrouping();
   const isOffline = useAppState(selectIsOffline);
-  const isSingle = orders.length === 1;
   return (
     <FlashList
       data={listTableItems(orders, groupLines)}
@@ -82,7 +80,7 @@ export function ReceiptCards({ orders, onOpenMenu }: ReceiptCardsProps) {
       getItemType={(item) => item.type}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
-        <CardRow item={item} isSingle={isSingle} isOffline={isOffline} onOpenMenu={onOpenMenu} />
+        <CardRow item={item} isOffline={isOffline} onOpenMenu={onOpenMenu} />
       )}
     />
   );
