@@ -55,7 +55,10 @@ export async function splitReceipt(waiter) {
   const lines = receipt.lines
     .map(({ id, qty }) => ({ lineId: id, qty: random.drawInteger(0, qty) }))
     .filter(({ qty }) => qty > 0);
-  const result = await waiter.pressButton(() => callAction('splitReceipt', receipt, lines));
+  const tableId = random.drawBoolean(0.3) ? random.drawItem(waiter.simulation.tableIds) : undefined;
+  const result = await waiter.pressButton(() =>
+    callAction('splitReceipt', receipt, lines, tableId),
+  );
   await waiter.waitForNextTap();
   if (result.outcome === 'confirmed') await payReceipt(waiter, result.newReceiptId);
 }
