@@ -17,6 +17,8 @@ const writeKindSchema = z.enum([
   'print',
 ]);
 const lineSummarySchema = z.object({
+  /** Supplies the category if `name` is not unique. */
+  productId: idSchema.optional(),
   name: z.string(),
   /** Negative for a reduction. */
   qty: z.int(),
@@ -26,13 +28,15 @@ const lineSummarySchema = z.object({
 export type LineSummary = z.infer<typeof lineSummarySchema>;
 
 export function summarizeLine(line: LineSummary & Pick<Line, 'options'>): LineSummary {
-  return { name: formatFullName(line), qty: line.qty, note: line.note };
+  const { productId, qty, note } = line;
+  return { productId, name: formatFullName(line), qty, note };
 }
 
 /** A notice about money or an order. It is stored until it is dismissed or its cause is gone. */
 export const persistentNoticeSchema = z.discriminatedUnion('type', [
   receiptNoticeSchema.extend({
     type: z.literal('line_refused'),
+    productId: idSchema.optional(),
     name: z.string(),
     /** Negative for a reduction. */
     qty: z.int(),
@@ -87,7 +91,7 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     type: z.literal('outcome_indeterminate'),
     operation: pendingOpSchema,
   }),
-  /** The receipt was closed elsewhere, so the guest gets back the cash and card parts. */
+  /** The receipt was closed remotely, so the guest gets back the cash and card parts. */
   receiptNoticeSchema.extend({
     type: z.literal('payment_orphaned'),
     parts: z.array(storedPartSchema),

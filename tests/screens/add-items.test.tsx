@@ -66,8 +66,10 @@ describe('a name that two categories have', () => {
       taxRatePct: 7,
       active: true,
     }));
-    await renderAddItems({ catalog: { ...createBasicCatalog('en'), categories, products } });
+    const catalog = { ...createBasicCatalog('en'), categories, products };
+    const app = await renderAddItems({ catalog });
     await typeText('Search the menu', query);
+    return app;
   }
 
   test('carries its category in search', async () => {
@@ -76,6 +78,16 @@ describe('a name that two categories have', () => {
     await waitFor(() =>
       expect(listProductLabels()).toEqual(['Funghi (Pizza), €9.50', 'Funghi (Pasta), €9.50']),
     );
+  });
+
+  test('carries its category in the notice of an unprinted order', async () => {
+    const { operator } = await searchFunghi('pasta funghi');
+    operator.setSwitches({ hasPaper: false });
+
+    await pressControl(/^Funghi/);
+    await pressControl('Send 1 item');
+
+    expect(await screen.findByText('Tell the kitchen: 1× Funghi (Pasta)')).toBeOnTheScreen();
   });
 
   test('carries its category on the receipt', async () => {

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { renderSampleMenu } from '@tests/support/menu-driver';
+import { renderReceipt } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
 import { openTab, longPressControl, pressControl, typeText } from '@tests/support/user';
 
@@ -52,6 +54,31 @@ test('says to remove the device at the register on Disconnect while offline', as
   await pressControl('Disconnect');
 
   expect(await screen.findByText(/Remove this device at the register too/)).toBeOnTheScreen();
+});
+
+test('lists an unprinted receipt on Disconnect', async () => {
+  const { operator } = await renderReceipt([{ productId: 'cola', qty: 1 }]);
+  operator.setSwitches({ hasPaper: false });
+  await pressControl('Pay');
+  await pressControl('Cash');
+  await pressControl(/^Finish/);
+  await screen.findByText('Table 2 is paid');
+
+  await openTab('Settings');
+  await pressControl('Disconnect');
+
+  expect(await screen.findByText(/^Table 2: Receipt R-0001 not printed/)).toBeOnTheScreen();
+});
+
+test('lists an unsent item with its options on Disconnect', async () => {
+  const { restartApp } = await renderSampleMenu('Beer');
+  await pressControl(/^Lager 0.3 L,/);
+  await restartApp();
+
+  await openTab('Settings');
+  await pressControl('Disconnect');
+
+  expect(await screen.findByText('Table 2: 1× Lager · 0.3 L not sent')).toBeOnTheScreen();
 });
 
 test('opens the demo after Back has cancelled a slow pairing', async () => {

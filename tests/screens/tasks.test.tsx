@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import formatVersion1 from '@tests/behaviour/stored-format-1.json';
 import { TAB_ROLE } from '@/ui/chip';
-import { addLager, renderAddItems } from '@tests/support/order-driver';
+import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTab, pressControl } from '@tests/support/user';
 
@@ -114,6 +114,20 @@ test('restores an order that the register may have lost, after asking about the 
 
   expect(await screen.findByText('Not sent yet · €4.50')).toBeOnTheScreen();
   expect(screen.queryByText('Leaving sends them')).toBeNull();
+});
+
+test.each([
+  ['has a new line', 1, /Changed on another device New: 1× Lager 0.5 L$/],
+  ['is malformed', 0.4, /It is still open/],
+])('names the cause of an unsent item whose receipt %s', async (_, qty, expectedText) => {
+  const { operator, receiptId, restartApp } = await renderReceipt([{ productId: 'cola', qty: 1 }]);
+  await pressControl('One more Cola');
+  await restartApp();
+  await openTab(/^To do/);
+
+  operator.addItems(receiptId, [{ productId: 'lager', qty }]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('counts the products that the catalog leaves out', async () => {

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { qualifyName } from '@/domain/catalog/menu';
 import { listVariants } from '@/domain/catalog/options';
+import { summarizeLine, type LineSummary } from '@/domain/notice';
 import type { ChangeLine } from '@/domain/order/order';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 
@@ -37,5 +38,21 @@ export function useLineText() {
       .join(' · ');
   }
 
-  return { formatTitle, formatOptions, formatSurcharge };
+  /** "Funghi (Pasta)": `name` with the category of a product whose name is not unique. */
+  function formatName({ productId = '', name }: Pick<LineSummary, 'productId' | 'name'>): string {
+    return qualifyName(name, productsById.get(productId));
+  }
+
+  /** "2× Burger (no onion), −1× Cola" */
+  function formatLines(lines: readonly LineSummary[]): string {
+    return lines
+      .map(summarizeLine)
+      .map((line) => {
+        const count = line.qty < 0 ? `−${-line.qty}` : line.qty;
+        return `${count}×\u00A0${formatName(line)}${line.note && ` (${line.note})`}`;
+      })
+      .join(', ');
+  }
+
+  return { formatTitle, formatOptions, formatSurcharge, formatName, formatLines };
 }

@@ -73,11 +73,13 @@ export function formatConflictNotice(
 }
 
 /** Says why `receiptId` is inactive. */
+export function formatClosure(t: TFunction, state: AppState, receiptId: string): string {
+  const localCause = selectLocalClosureCause(state, receiptId);
+  if (localCause) return t(`common.receiptClosed.${localCause}`);
+  return formatChange(t, state, selectClosure(state, receiptId));
+}
+
 export function useClosureMessage(receiptId: string): string {
   const { t } = useTranslation();
-  return useAppState((state) => {
-    const localCause = selectLocalClosureCause(state, receiptId);
-    if (localCause) return t(`common.receiptClosed.${localCause}`);
-    return formatChange(t, state, selectClosure(state, receiptId));
-  });
+  return useAppState((state) => formatClosure(t, state, receiptId));
 }

@@ -6,9 +6,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
+import { useLineText } from '@/components/lines/use-line-text';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
-import { formatLines } from '@/components/tasks/task-text';
 import type { NoticeEntry, TransientNotice } from '@/domain/notice';
 import { countDraftUnits } from '@/domain/order/draft';
 import { MAX_QTY } from '@/domain/primitives';
@@ -26,6 +26,7 @@ function createWarning(title: string, message?: string, icon = TriangleAlert): B
 export function useToastContent({ id, notice }: NoticeEntry<TransientNotice>): BannerContent {
   const { t } = useTranslation();
   const { undoDiscard } = useActions();
+  const { formatLines } = useLineText();
   const table = useTableTitle('tableId' in notice ? notice.tableId : '');
   const conflictMessage = useAppState((state) =>
     notice.type === 'conflict' ? formatConflictNotice(t, state, notice) : undefined,

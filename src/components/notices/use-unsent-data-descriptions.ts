@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLineText } from '@/components/lines/use-line-text';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import { listCorrectionTexts } from '@/components/tasks/correction-text';
@@ -11,6 +12,7 @@ import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 export function useUnsentDataDescriptions(): string[] {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { formatLines } = useLineText();
   const { drafts, operations, paymentDrafts, notices } = useAppState((state) => state.localChanges);
   const { tablesById } = useAppState(selectCatalogIndex);
 
@@ -20,12 +22,17 @@ export function useUnsentDataDescriptions(): string[] {
     return table ? `${formatTableTitle(t, table)}: ${text}` : text;
   }
 
+  const unprintedReceipts = notices
+    .map(({ notice }) => notice)
+    .filter((notice) => notice.type === 'receipt_not_printed');
+  const count = notices.length - unprintedReceipts.length;
+
   return [
     ...Object.values(drafts)
       .filter(hasChanges)
       .map((draft) => {
         const items = [
-          ...listChangeLines(draft).map(({ qty, name }) => `${qty}× ${name}`),
+          ...listChangeLines(draft).map((line) => formatLines([line])),
           ...listCorrectionTexts(t, draft),
         ];
         return addTableTitle(draft, t('settings.unsentData.items', { items: items.join(', ') }));
@@ -37,6 +44,12 @@ export function useUnsentDataDescriptions(): string[] {
         const amount = formatMoney(sumChargeCents(draft.parts));
         return addTableTitle(draft, t('settings.unsentData.parts', { amount }));
       }),
-    ...(notices.length > 0 ? [t('settings.unsentData.notices', { count: notices.length })] : []),
+    ...unprintedReceipts.map((notice) =>
+      addTableTitle(
+        notice,
+        t('settings.unsentData.unprintedReceipt', { number: notice.registerReceiptNo }),
+      ),
+    ),
+    ...(count > 0 ? [t('settings.unsentData.notices', { count })] : []),
   ];
 }

@@ -9,7 +9,7 @@ import { listChangeLines } from '@/domain/order/order';
 import { sumChargeCents, type PaymentPart } from '@/domain/payment/payment';
 import type { PendingOp } from '@/domain/pending-op';
 import type { PrintNotice, TaskOf, WriteFailure } from '@/domain/task';
-import { formatLines, joinLines, type TaskText, type TextContext } from './task-text';
+import { joinLines, type TaskText, type TextContext } from './task-text';
 
 const WARNING = { tone: 'warning', icon: TriangleAlert, action: { type: 'dismiss' } } as const;
 const ERROR = { tone: 'error', icon: CircleAlert, action: { type: 'dismiss' } } as const;
@@ -21,7 +21,7 @@ function formatParts({ t, formatMoney }: TextContext, parts: PaymentPart[]): str
 /** The lines, the parts or the target table of `operation`. */
 export function formatOperation(context: TextContext, operation: PendingOp): string | undefined {
   return match(operation)
-    .with({ kind: 'lines' }, ({ payload }) => formatLines(listChangeLines(payload)))
+    .with({ kind: 'lines' }, ({ payload }) => context.formatLines(listChangeLines(payload)))
     .with({ kind: 'pay' }, ({ payload }) => formatParts(context, payload.parts))
     .with({ kind: 'transfer' }, ({ payload }) =>
       context.t('notices.moveTarget', { table: context.getTableTitle(payload.tableId) }),
@@ -42,7 +42,8 @@ export function formatFailureCause({ t }: TextContext, failure: WriteFailure): s
   return `${cause} ${t(failure.kind === 'pay' ? 'notices.finishAgain' : 'notices.nothingBooked')}`;
 }
 
-function formatPrintStep({ t, getTableTitle }: TextContext, notice: PrintNotice): string {
+function formatPrintStep(context: TextContext, notice: PrintNotice): string {
+  const { t, getTableTitle, formatLines } = context;
   if (notice.type === 'receipt_not_printed') {
     return t('notices.notPrinted.receipt', { number: notice.registerReceiptNo });
   }
@@ -77,7 +78,7 @@ export function describePrintFailures(context: TextContext, notices: PrintNotice
 }
 
 function describeReset(context: TextContext, { lostReceipts }: NoticeOf<'register_reset'>) {
-  const { t, getTableTitle } = context;
+  const { t, getTableTitle, formatLines } = context;
   return {
     ...WARNING,
     title: t('notices.reset.title'),
@@ -98,7 +99,7 @@ function describeRefund(context: TextContext, parts: PaymentPart[]): string {
 }
 
 export function describeNotice(context: TextContext, notice: TaskOf<'notice'>['notice']): TaskText {
-  const { t, getTableTitle } = context;
+  const { t, getTableTitle, formatName, formatLines } = context;
   const table = 'tableId' in notice ? getTableTitle(notice.tableId) : '';
   return match(notice)
     .returnType<TaskText>()
@@ -107,12 +108,12 @@ export function describeNotice(context: TextContext, notice: TaskOf<'notice'>['n
       title: t('notices.discountRefused', { table, qty, name }),
       message,
     }))
-    .with({ type: 'line_refused' }, ({ qty, name, message }) => ({
+    .with({ type: 'line_refused' }, ({ qty, message, ...item }) => ({
       ...ERROR,
       title: t(qty > 0 ? 'notices.additionRefused' : 'notices.reductionRefused', {
         table,
         qty: Math.abs(qty),
-        name,
+        name: formatName(item),
       }),
       message,
     }))

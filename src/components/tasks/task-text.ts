@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
-import { summarizeLine, type LineSummary } from '@/domain/notice';
+import type { useLineText } from '@/components/lines/use-line-text';
 import type { Formatters } from '@/i18n/formatters';
 import type { Tone } from '@/ui/tokens';
 
@@ -22,21 +22,11 @@ export type TaskText = {
   action?: TaskAction;
 };
 
-export type TextContext = Pick<Formatters, 'formatMoney'> & {
-  t: TFunction;
-  getTableTitle(tableId: string): string;
-};
-
-/** "2× Burger (no onion), −1× Cola" */
-export function formatLines(lines: readonly LineSummary[]): string {
-  return lines
-    .map(summarizeLine)
-    .map(({ qty, name, note }) => {
-      const count = qty < 0 ? `−${-qty}` : qty;
-      return `${count}×\u00A0${name}${note && ` (${note})`}`;
-    })
-    .join(', ');
-}
+export type TextContext = Pick<Formatters, 'formatMoney'> &
+  Pick<ReturnType<typeof useLineText>, 'formatName' | 'formatLines'> & {
+    t: TFunction;
+    getTableTitle(tableId: string): string;
+  };
 
 export function joinLines(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join('\n');

@@ -5,12 +5,15 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
+import { useLineText } from '@/components/lines/use-line-text';
+import { formatClosure, formatRemoteChanges } from '@/components/notices/change-message';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import type { RecordCounts } from '@/domain/catalog/catalog';
 import type { Draft } from '@/domain/order/draft';
 import type { PendingOp } from '@/domain/pending-op';
 import type { Task, TaskOf } from '@/domain/task';
+import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectSendBlocker, type SendBlocker } from '@/state/selectors/write-selectors';
 import { listCorrectionTexts } from './correction-text';
@@ -20,29 +23,44 @@ import {
   formatFailureCause,
   formatOperation,
 } from './describe-notice';
-import { formatLines, joinLines, type TaskText, type TextContext } from './task-text';
+import { joinLines, type TaskText, type TextContext } from './task-text';
 
 const RECORD_KINDS = ['rooms', 'tables', 'categories', 'products'] as const;
 
+/** Returns why the draft of `order` is not sent, or undefined if it only waits for Send. */
+function formatUnsentCause(
+  context: TextContext,
+  state: AppState,
+  { order, failure }: TaskOf<'unsent'>,
+): string | undefined {
+  const { t, formatLines } = context;
+  const { receiptId, status, receipt, soldOutLines } = order;
+  return match(selectSendBlocker(state, order))
+    .with(null, () => failure && formatFailureCause(context, failure))
+    .with('pending', () => t('tasks.waitsForResult'))
+    .when(
+      () => status === 'malformed',
+      () => t('connection.malformedReceipt.message'),
+    )
+    .with('conflict', () =>
+      joinLines(t('common.conflictTitle'), formatRemoteChanges(t, state, receiptId)),
+    )
+    .with('closed', () => formatClosure(t, state, receiptId))
+    .with('locked', () => t('common.lock.foreignTitle', { label: receipt?.lock?.deviceLabel }))
+    .with('repriced', () => t('order.repriced.title'))
+    .with('sold_out', () => t('notices.soldOutLines', { lines: formatLines(soldOutLines) }))
+    .exhaustive();
+}
+
 function describeUnsent(
   context: TextContext,
-  { order, failure }: TaskOf<'unsent'>,
+  { order }: TaskOf<'unsent'>,
   blocker: SendBlocker | null,
+  cause: string | undefined,
   draft: Draft | undefined,
 ): TaskText {
-  const { t, getTableTitle } = context;
+  const { t, getTableTitle, formatLines } = context;
   const { receiptId, tableId } = order;
-  const cause = match(blocker)
-    .with(null, () => failure && formatFailureCause(context, failure))
-    .with('conflict', () => t('common.conflictTitle'))
-    .with('closed', () => t('common.receiptClosed.missing'))
-    .with('pending', () => t('tasks.waitsForResult'))
-    .with('locked', () =>
-      t('common.lock.foreignTitle', { label: order.receipt?.lock?.deviceLabel }),
-    )
-    .with('repriced', () => t('order.repriced.title'))
-    .with('sold_out', () => t('notices.soldOutLines', { lines: formatLines(order.soldOutLines) }))
-    .exhaustive();
   return {
     tone: 'unsent',
     icon: CircleAlert,
@@ -88,6 +106,7 @@ function describeOmittedRecords({ t }: TextContext, counts: RecordCounts): TaskT
 export function useTaskText(task: Task): TaskText {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { formatName, formatLines } = useLineText();
   const { tablesById } = useAppState(selectCatalogIndex);
   const sendBlocker = useAppState((state) =>
     task.type === 'unsent' ? selectSendBlocker(state, task.order) : null,
@@ -96,13 +115,18 @@ export function useTaskText(task: Task): TaskText {
     task.type === 'unsent' ? state.localChanges.drafts[task.order.receiptId] : undefined,
   );
   const getTableTitle = (tableId: string) => formatTableTitle(t, tablesById.get(tableId));
-  const context = { t, formatMoney, getTableTitle };
+  const context = { t, formatMoney, formatName, formatLines, getTableTitle };
+  const unsentCause = useAppState((state) =>
+    task.type === 'unsent' ? formatUnsentCause(context, state, task) : undefined,
+  );
 
   return match(task)
     .returnType<TaskText>()
     .with({ type: 'notice' }, ({ notice }) => describeNotice(context, notice))
     .with({ type: 'not_printed' }, ({ notices }) => describePrintFailures(context, notices))
-    .with({ type: 'unsent' }, (unsent) => describeUnsent(context, unsent, sendBlocker, draft))
+    .with({ type: 'unsent' }, (unsent) =>
+      describeUnsent(context, unsent, sendBlocker, unsentCause, draft),
+    )
     .with({ type: 'pending' }, ({ operation }) => describePending(context, operation))
     .with({ type: 'unfinished_payment' }, ({ receiptId, tableId }) => ({
       tone: 'warning',

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useLineText } from '@/components/lines/use-line-text';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useFormatters } from '@/components/providers/app-context';
-import { formatLines, joinLines } from '@/components/tasks/task-text';
+import { joinLines } from '@/components/tasks/task-text';
 import type { ChangeLine, Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 
 export function SoldOutBanner({ order: { soldOutLines, unsentUnitCount } }: { order: Order }) {
   const { t } = useTranslation();
+  const { formatLines } = useLineText();
   const optionProblems = soldOutLines.flatMap(({ problem }) =>
     problem?.type === 'options' ? [problem] : [],
   );

@@ -8,12 +8,12 @@ import Repeat from 'lucide-react-native/icons/repeat-2';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
+import { useLineText } from '@/components/lines/use-line-text';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useCourseAction } from '@/components/service/use-course-action';
 import { useServiceTitle } from '@/components/service/use-service-title';
 import { useAge } from '@/components/tables/use-age';
-import { formatLines } from '@/components/tasks/task-text';
 import type { CourseGroup } from '@/domain/order/line-groups';
 import { isOwnReceipt } from '@/domain/order/receipt';
 import type { CourseTask, ServiceTask } from '@/domain/service/service-task';
@@ -41,6 +41,7 @@ function describePreviousCourse(t: TFunction, group: CourseGroup | undefined, ag
 function useRowProps(task: ServiceTask) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { formatLines } = useLineText();
   const { openTable } = useAppNavigation();
   const { receipt } = task;
   const isOwn = useAppState((state) => isOwnReceipt(receipt, state.pairing.connection?.id));

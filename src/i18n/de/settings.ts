@@ -34,6 +34,7 @@ export const settings: Translations['settings'] = {
     items: '{{items}} nicht gesendet',
     unknown: 'Eine Buchung, die vielleicht angekommen ist',
     parts: '{{amount}} als Zahlung eingegeben',
+    unprintedReceipt: 'Bon {{number}} nicht gedruckt',
     notices_one: '{{count}} ungelesene Warnung',
     notices_other: '{{count}} ungelesene Warnungen',
     notLoaded: 'Gespeicherte Daten, die sich nicht öffnen ließen',

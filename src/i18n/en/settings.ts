@@ -32,6 +32,7 @@ export const settings = {
     items: '{{items}} not sent',
     unknown: 'A change that may have arrived',
     parts: '{{amount}} entered as payment',
+    unprintedReceipt: 'Receipt {{number}} not printed',
     notices_one: '{{count}} unread warning',
     notices_other: '{{count}} unread warnings',
     notLoaded: 'Saved data that could not be opened',

@@ -222,6 +222,7 @@ function rollBackOperation(
         type: 'line_refused',
         receiptId,
         tableId,
+        productId: line.productId,
         name: formatFullName(line),
         qty: line.qty,
         message,
