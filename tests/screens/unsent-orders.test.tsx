@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { renderReceipt } from '@tests/support/order-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
-/** A restart holds the draft, and ends on Rooms. */
+/** A restart disables auto-send for the draft, and ends on Rooms. */
 async function renderBlockedDraft() {
   const app = await renderReceipt([{ productId: 'cola', qty: 1 }]);
   await pressControl('One more Cola');
