@@ -16,6 +16,11 @@ import { createTestNetwork } from './test-network';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
 
+// Jest transforms a module when it is first required. During a test, that would block the event
+// loop for longer than the connection's timeouts.
+const routeContext = getMockContext('src/app');
+for (const routePath of routeContext.keys()) routeContext(routePath);
+
 const cleanups = [];
 
 afterEach(async () => {
@@ -67,7 +72,7 @@ export async function renderApp({
   function launchApp() {
     return render(
       <AppProviders services={services}>
-        <ExpoRoot context={getMockContext('src/app')} location="/" />
+        <ExpoRoot context={routeContext} location="/" />
       </AppProviders>,
     );
   }
