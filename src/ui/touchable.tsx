@@ -34,8 +34,9 @@ export function Touchable({
   const controlId = useId();
   const acceptPress = use(PressGuardContext);
 
-  function handlePress({ nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-    if (acceptPress({ controlId, isRepeatable, timeMs: Date.now(), x: pageX, y: pageY })) onPress();
+  // `timeStamp` is the time of the touch. A slow render can delay this handler beyond the interval.
+  function handlePress({ timeStamp, nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
+    if (acceptPress({ controlId, isRepeatable, timeMs: timeStamp, x: pageX, y: pageY })) onPress();
   }
 
   return (
