@@ -38,7 +38,7 @@ async function enterPairingCode(host) {
 
 async function addDarkBeer() {
   await longPressControl('Table 1, Free');
-  await pressControl(/^Dark beer/);
+  await pressControl(/^Dark beer 0.3 L,/);
 }
 
 test('takes an order in the demo', async () => {

@@ -1,7 +1,7 @@
 import './native-modules';
 import { render } from '@testing-library/react-native';
-import { getMockContext } from 'expo-router/testing-library';
 import { AppRegistry, Dimensions } from 'react-native';
+import { loadRouteContext } from '@tests/support/route-context';
 
 /** Runs index.tsx, and returns the root component that it registers. */
 function loadEntryPoint() {
@@ -9,7 +9,7 @@ function loadEntryPoint() {
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   // Metro provides require.context, and Jest does not. Every module's `require` has this prototype.
   const requirePrototype = Object.getPrototypeOf(require);
-  requirePrototype.context = () => getMockContext('src/app');
+  requirePrototype.context = loadRouteContext;
   jest.requireActual('../../index');
   delete requirePrototype.context;
   const [, getRootComponent] = registerComponent.mock.lastCall;

@@ -1,7 +1,6 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { AppProviders } from '@/components/providers/app-providers';
 import { systemClock } from '@/platform/clock';
@@ -11,16 +10,13 @@ import { createFakePermission } from '@dev/fakes/fake-permission';
 import { startSimulator } from '@dev/simulator/simulator';
 import { createBasicCatalog, createBasicRegister } from './basic-register';
 import { createNodeClient } from './node-client';
+import { loadRouteContext } from './route-context';
 import { connectStore, createStoreServices, pairStore } from './store-services';
 import { createTestNetwork } from './test-network';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
 
-// Jest transforms a module when it is first required. During a test, that would block the event
-// loop for longer than the connection's timeouts.
-const routeContext = getMockContext('src/app');
-for (const routePath of routeContext.keys()) routeContext(routePath);
-
+const routeContext = loadRouteContext();
 const cleanups = [];
 
 afterEach(async () => {

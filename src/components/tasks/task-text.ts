@@ -5,7 +5,7 @@ import type { Formatters } from '@/i18n/formatters';
 import type { Tone } from '@/ui/tokens';
 
 /** `open` leads to a screen of the receipt, or to Table if `receiptId` is absent. */
-export type TaskAction =
+type TaskAction =
   | { type: 'dismiss' }
   | { type: 'send'; receiptId: string }
   | { type: 'enter_again' }

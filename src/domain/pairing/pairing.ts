@@ -31,7 +31,7 @@ export type PairingAction =
 
 export const UNPAIRED: Pairing = { status: 'unpaired', connection: null };
 
-export function hasSession({ status }: Pairing): boolean {
+function hasSession({ status }: Pairing): boolean {
   return status === 'paired' || status === 'pairing_again';
 }
 

@@ -4,7 +4,7 @@ import { useColors } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
 
 /** Fixed, so that the controls beside the count never move. A long count scales down. */
-export const UNSENT_COUNT_WIDTH = 36;
+const UNSENT_COUNT_WIDTH = 36;
 
 export function UnsentCount({ text }: { text: string }) {
   const colors = useColors();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Converts the data of one format version to the next. It is pure, and imports no current schema. */
-export type Migration = (data: unknown) => unknown;
+type Migration = (data: unknown) => unknown;
 
 export type DocumentFormat<Data> = {
   schema: z.ZodType<Data>;
