@@ -14,7 +14,7 @@ describe('options', () => {
   test('a tap adds a product whose defaults satisfy every group', async () => {
     const { operator } = await renderSampleMenu('Mains');
 
-    await pressControl('Wiener Schnitzel, €18.90');
+    await pressControl(/^Wiener Schnitzel, €18.90, #/);
     await pressControl('Send 1 item');
 
     await waitFor(() =>
@@ -149,7 +149,7 @@ describe('the allergen filter', () => {
     await renderSampleMenu('Coffee');
     await filterAllergen('Nuts');
 
-    await longPressControl('Cappuccino, €4.10');
+    await longPressControl(/^Cappuccino, €4.10, #/);
 
     expect(
       await screen.findByRole('radio', { name: 'Almond milk, +€0.50, Contains Nuts' }),
@@ -195,7 +195,7 @@ describe('stock', () => {
       prepareRegister: (operator) => operator.setStockCount('goulash', 10),
     });
 
-    await pressControl('Beef goulash, €16.40');
+    await pressControl(/^Beef goulash, €16.40, #/);
 
     expect(await findTile('Beef goulash, €16.40, 9 left, 1 not sent')).toBeEnabled();
   });

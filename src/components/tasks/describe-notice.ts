@@ -9,6 +9,7 @@ import { listChangeLines } from '@/domain/order/order';
 import { sumChargeCents, type PaymentPart } from '@/domain/payment/payment';
 import type { PendingOp } from '@/domain/pending-op';
 import type { PrintNotice, TaskOf, WriteFailure } from '@/domain/task';
+import { listCorrectionTexts } from './correction-text';
 import { joinLines, type TaskText, type TextContext } from './task-text';
 
 const WARNING = { tone: 'warning', icon: TriangleAlert, action: { type: 'dismiss' } } as const;
@@ -21,7 +22,7 @@ function formatParts({ t, formatMoney }: TextContext, parts: PaymentPart[]): str
 /** The lines, the parts or the target table of `operation`. */
 export function formatOperation(context: TextContext, operation: PendingOp): string | undefined {
   return match(operation)
-    .with({ kind: 'lines' }, ({ payload }) => context.formatLines(listChangeLines(payload)))
+    .with({ kind: 'lines' }, ({ payload }) => joinLines(context.formatLines(listChangeLines(payload)), listCorrectionTexts(context.t, payload).join(', ')))
     .with({ kind: 'pay' }, ({ payload }) => formatParts(context, payload.parts))
     .with({ kind: 'transfer' }, ({ payload }) =>
       context.t('notices.moveTarget', { table: context.getTableTitle(payload.tableId) }),

@@ -24,9 +24,11 @@ export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }
   const line = createLine(product.id, product);
   const price = product.hasOpenPrice ? t('order.menu.openPrice') : formatMoney(line.unitCents);
   const hasChoice = !product.hasOpenPrice && needsEditing(line, product);
+  const number = marks.length === 0 && product.productNumber !== undefined && `#${product.productNumber}`;
   const labelParts = [
     name,
     price,
+    number,
     ...marks.map(({ text, label }) => label ?? text),
     qty > 0 && t('order.menu.unsentCount', { count: qty }),
   ];
@@ -60,9 +62,9 @@ export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }
         {marks.map((mark) => (
           <MarkBadge key={mark.text} mark={mark} />
         ))}
-        {marks.length === 0 && product.productNumber !== undefined && (
+        {number && (
           <Text variant="small" color={foreground} style={styles.number}>
-            {`#${product.productNumber}`}
+            {number}
           </Text>
         )}
       </View>
