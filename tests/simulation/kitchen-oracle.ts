@@ -1,4 +1,4 @@
-import { calculateDiscountedCents } from '@/domain/order/discount';
+import { calculateDiscountedCents } from '@/domain/service/discount';
 
 const ORDER_ROW_PATTERN = /^(\d+) x (.+)$/gm;
 

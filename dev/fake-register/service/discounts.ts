@@ -1,4 +1,4 @@
-import { calculateDiscountedCents } from '@/domain/order/discount';
+import { calculateDiscountedCents } from '@/domain/service/discount';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import type { LinesPayload } from '@/domain/write';
 import { MESSAGES } from '@dev/fake-register/messages';

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import type { Catalog } from '@/domain/catalog/catalog';
 import { formatFullName } from '@/domain/order/line';
-import { listCourseGroups, type CourseGroup } from '@/domain/order/line-groups';
+import { listCourseGroups, type CourseGroup } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import { renderButton, renderList, type Html } from './controls';
 

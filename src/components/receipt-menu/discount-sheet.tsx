@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LineSummary } from '@/components/lines/line-summary';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
-import { previewDiscount, type DiscountEdit } from '@/domain/order/discount';
+import { previewDiscount, type DiscountEdit } from '@/domain/service/discount';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents } from '@/domain/order/receipt';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { HeadingBand } from '@/components/lines/heading-band';
 import { useFormatters } from '@/components/providers/app-context';
 import { useAge } from '@/components/tables/use-age';
-import type { CourseGroup, LineGroup } from '@/domain/order/line-groups';
+import type { CourseGroup, LineGroup } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import { Button } from '@/ui/button';
 import { CardSegment } from '@/ui/card-segment';

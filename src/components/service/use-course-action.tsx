@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import { useTimedState } from '@/components/tables/use-timed-state';
-import type { CourseGroup } from '@/domain/order/line-groups';
+import type { CourseGroup } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import {
   selectHasRestoredLine,

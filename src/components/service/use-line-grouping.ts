@@ -1,5 +1,5 @@
 import { useAppState } from '@/components/providers/app-context';
-import { groupLines } from '@/domain/order/line-groups';
+import { groupLines } from '@/domain/service/line-groups';
 import type { SentLine } from '@/domain/order/order';
 import { selectCatalogIndex, selectHasCapability } from '@/state/selectors/catalog-selectors';
 

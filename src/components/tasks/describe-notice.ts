@@ -22,7 +22,12 @@ function formatParts({ t, formatMoney }: TextContext, parts: PaymentPart[]): str
 /** The lines, the parts or the target table of `operation`. */
 export function formatOperation(context: TextContext, operation: PendingOp): string | undefined {
   return match(operation)
-    .with({ kind: 'lines' }, ({ payload }) => joinLines(context.formatLines(listChangeLines(payload)), listCorrectionTexts(context.t, payload).join(', ')))
+    .with({ kind: 'lines' }, ({ payload }) =>
+      joinLines(
+        context.formatLines(listChangeLines(payload)),
+        listCorrectionTexts(context.t, payload).join(', '),
+      ),
+    )
     .with({ kind: 'pay' }, ({ payload }) => formatParts(context, payload.parts))
     .with({ kind: 'transfer' }, ({ payload }) =>
       context.t('notices.moveTarget', { table: context.getTableTitle(payload.tableId) }),

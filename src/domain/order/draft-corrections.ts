@@ -1,4 +1,4 @@
-import { capDiscounts, type DiscountChange, type DiscountEdit } from './discount';
+import { capDiscounts, type DiscountChange, type DiscountEdit } from '@/domain/service/discount';
 import {
   addLines,
   createRaisingLine,

@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { capDiscounts, type DiscountChange } from './discount';
+import { capDiscounts, type DiscountChange } from '@/domain/service/discount';
 import { omitBookedLabel, subtractReductions } from './draft-corrections';
 import { hasChanges, mergeDrafts, type Draft } from './draft';
 import { countUnits, isReceiptActive, type Receipt } from './receipt';

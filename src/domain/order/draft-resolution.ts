@@ -1,8 +1,8 @@
 import type { Catalog, Table } from '@/domain/catalog/catalog';
 import type { Menu } from '@/domain/catalog/menu';
-import { calculateDifferenceCents, type DiscountChange } from './discount';
+import { calculateDifferenceCents, type DiscountChange } from '@/domain/service/discount';
 import type { Draft, DraftLine } from './draft';
-import { listCoursesToHold } from './hold';
+import { listCoursesToHold } from '@/domain/service/hold';
 import { priceLine, type Line } from './line';
 import type { ReceiptLine } from './receipt';
 

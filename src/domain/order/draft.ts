@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
-import { discountChangeSchema } from './discount';
+import { discountChangeSchema } from '@/domain/service/discount';
 import { normalizeNote } from './line-input';
 import { counterSchema, idSchema, MAX_QTY, qtySchema, timestampSchema } from '@/domain/primitives';
 import { copyLine, isSameItem, lineSchema, type Item, type Line } from './line';

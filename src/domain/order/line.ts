@@ -9,7 +9,7 @@ import {
   type ProductWithOptions,
 } from '@/domain/catalog/options';
 import { idSchema, qtySchema, seatNumberSchema } from '@/domain/primitives';
-import { getOriginalUnitCents } from './discount';
+import { getOriginalUnitCents } from '@/domain/service/discount';
 import type { ReceiptLine } from './receipt';
 
 /** With the option ids and an open price, these fields identify what is ordered. */

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Catalog } from '@/domain/catalog/catalog';
-import { listCourseGroups, type CourseGroup } from '@/domain/order/line-groups';
+import { listCourseGroups, type CourseGroup } from './line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 
 const QUIET_AFTER_MS = 30 * 60_000;

@@ -14,7 +14,7 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useCourseAction } from '@/components/service/use-course-action';
 import { useServiceTitle } from '@/components/service/use-service-title';
 import { useAge } from '@/components/tables/use-age';
-import type { CourseGroup } from '@/domain/order/line-groups';
+import type { CourseGroup } from '@/domain/service/line-groups';
 import { isOwnReceipt } from '@/domain/order/receipt';
 import type { CourseTask, ServiceTask } from '@/domain/service/service-task';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';

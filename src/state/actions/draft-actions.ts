@@ -16,7 +16,7 @@ import {
   type LineEdit,
   type ReceiptLabel,
 } from '@/domain/order/draft';
-import type { DiscountEdit } from '@/domain/order/discount';
+import type { DiscountEdit } from '@/domain/service/discount';
 import {
   editSentLine,
   omitBookedLabel,

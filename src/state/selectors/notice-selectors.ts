@@ -1,6 +1,6 @@
 import { isStorageEntry, type LastingNotice, type NoticeEntry } from '@/domain/notice';
 import { hasChanges } from '@/domain/order/draft';
-import { listHeldLines } from '@/domain/order/line-groups';
+import { listHeldLines } from '@/domain/service/line-groups';
 import { isWriteFailure } from '@/domain/task';
 import { EMPTY_REPLICA, type AppState } from '@/state/app-state';
 import { selectIsReceiptMalformed } from './table-selectors';

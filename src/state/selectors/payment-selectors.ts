@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { weakMapMemoize } from 'reselect';
 import type { Catalog } from '@/domain/catalog/catalog';
-import { listHeldLines } from '@/domain/order/line-groups';
+import { listHeldLines } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import { EURO_CASH_UNITS } from '@/domain/payment/cash-units';
 import { calculateLastChangeCents } from '@/domain/payment/figures';

@@ -1,6 +1,6 @@
 import { rebaseDraft } from '@/domain/order/draft';
 import { capCorrections } from '@/domain/order/draft-rebase';
-import { listHeldLines } from '@/domain/order/line-groups';
+import { listHeldLines } from '@/domain/service/line-groups';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { summarizeLine } from '@/domain/notice';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';

@@ -5,7 +5,7 @@ import {
   calculateDifferenceCents,
   getOriginalUnitCents,
   isDiscountable,
-} from '@/domain/order/discount';
+} from '@/domain/service/discount';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';

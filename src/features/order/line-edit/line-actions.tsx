@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
-import { calculateDifferenceCents } from '@/domain/order/discount';
+import { calculateDifferenceCents } from '@/domain/service/discount';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { spacing } from '@/ui/tokens';

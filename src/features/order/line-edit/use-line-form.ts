@@ -3,7 +3,7 @@ import { useFormik, type FormikErrors } from 'formik';
 import { useTranslation } from 'react-i18next';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { isGroupSatisfied } from '@/domain/catalog/options';
-import type { DiscountEdit } from '@/domain/order/discount';
+import type { DiscountEdit } from '@/domain/service/discount';
 import type { LineEdit } from '@/domain/order/draft';
 import type { SentLineEdit } from '@/domain/order/draft-corrections';
 import { calculateBaseCents, chooseOptions, listOptionIds, type Line } from '@/domain/order/line';

@@ -6,7 +6,7 @@ import { useAppStore, useServices } from '@/components/providers/app-context';
 import { GroupHeading } from '@/components/service/group-heading';
 import { useLineGrouping } from '@/components/service/use-line-grouping';
 import { copyLine } from '@/domain/order/line';
-import type { LineGroup } from '@/domain/order/line-groups';
+import type { LineGroup } from '@/domain/service/line-groups';
 import type { Order, SentLine } from '@/domain/order/order';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { selectAvailableQty, selectHasValidOptions } from '@/state/selectors/menu-selectors';

@@ -24,7 +24,8 @@ export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }
   const line = createLine(product.id, product);
   const price = product.hasOpenPrice ? t('order.menu.openPrice') : formatMoney(line.unitCents);
   const hasChoice = !product.hasOpenPrice && needsEditing(line, product);
-  const number = marks.length === 0 && product.productNumber !== undefined && `#${product.productNumber}`;
+  const number =
+    marks.length === 0 && product.productNumber !== undefined && `#${product.productNumber}`;
   const labelParts = [
     name,
     price,

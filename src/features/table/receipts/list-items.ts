@@ -1,4 +1,4 @@
-import type { LineGroup } from '@/domain/order/line-groups';
+import type { LineGroup } from '@/domain/service/line-groups';
 import type { ChangeLine, Order, SentLine } from '@/domain/order/order';
 
 type ItemContent =

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, qtySchema } from '@/domain/primitives';
-import type { ReceiptLine } from './receipt';
+import type { ReceiptLine } from '@/domain/order/receipt';
 
 /** Changes the discount of `qty` units of the sent line `lineId`. This is a stored format. */
 export const discountChangeSchema = z.object({

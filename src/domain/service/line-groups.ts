@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { minBy } from 'es-toolkit/array/minBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Catalog } from '@/domain/catalog/catalog';
-import { KITCHEN_STATUSES, type KitchenStatus, type ReceiptLine } from './receipt';
+import { KITCHEN_STATUSES, type KitchenStatus, type ReceiptLine } from '@/domain/order/receipt';
 
 type Course = Catalog['courses'][number];
 

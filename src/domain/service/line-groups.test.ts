@@ -1,5 +1,5 @@
 import { groupLines, listCourseGroups } from './line-groups';
-import { createSentLine } from './order.fixtures';
+import { createSentLine } from '@/domain/order/order.fixtures';
 
 const COURSES = [
   { id: 'mains', name: 'Mains', sort: 1 },

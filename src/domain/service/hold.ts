@@ -1,4 +1,4 @@
-import type { Line } from './line';
+import type { Line } from '@/domain/order/line';
 
 type HoldContext = {
   /** The catalog's course ids, in serving order. */
