@@ -2,10 +2,19 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createPressGuard, PressGuardContext } from './press-guard';
 import { Touchable } from './touchable';
 
+const POSITION = { pageX: 0, pageY: 0 };
+
+const EVENT_FACTORIES = {
+  touches: (timeMs) => ({ timeStamp: 0, nativeEvent: { ...POSITION, timestamp: timeMs } }),
+  clicks: (timeMs) => ({ timeStamp: timeMs, nativeEvent: { ...POSITION, timestamp: undefined } }),
+};
+
 test.each([
-  [150, 1],
-  [400, 2],
-])('two touches %i ms apart call onPress %i times', async (intervalMs, expectedCallCount) => {
+  ['touches', 150, 1],
+  ['touches', 400, 2],
+  ['clicks', 150, 1],
+  ['clicks', 400, 2],
+])('two %s %i ms apart call onPress %i times', async (inputType, intervalMs, expectedCallCount) => {
   const onPress = jest.fn();
   await render(
     <PressGuardContext value={createPressGuard()}>
@@ -13,9 +22,8 @@ test.each([
     </PressGuardContext>,
   );
 
-  for (const timeStamp of [1000, 1000 + intervalMs]) {
-    const event = { timeStamp, nativeEvent: { pageX: 0, pageY: 0 } };
-    await fireEvent.press(screen.getByRole('button'), event);
+  for (const timeMs of [1000, 1000 + intervalMs]) {
+    await fireEvent.press(screen.getByRole('button'), EVENT_FACTORIES[inputType](timeMs));
   }
 
   expect(onPress).toHaveBeenCalledTimes(expectedCallCount);

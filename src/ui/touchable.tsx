@@ -21,6 +21,15 @@ type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> 
 };
 
 /**
+ * Returns the time of the input, because a slow render can delay its handler beyond the double-tap
+ * interval. A touch has it in `nativeEvent.timestamp`: its `timeStamp` is the time of the dispatch.
+ * A click has it in `timeStamp` only.
+ */
+function getPressTimeMs(event: { nativeEvent: { timestamp?: number }; timeStamp: number }): number {
+  return event.nativeEvent.timestamp ?? event.timeStamp;
+}
+
+/**
  * The base of every control. If a press replaces the control's `onPress` action, give each action
  * its own `key`, so that the press guard gets a new `controlId`.
  */
@@ -34,9 +43,9 @@ export function Touchable({
   const controlId = useId();
   const acceptPress = use(PressGuardContext);
 
-  // `timeStamp` is the time of the touch. A slow render can delay this handler beyond the interval.
-  function handlePress({ timeStamp, nativeEvent: { pageX, pageY } }: GestureResponderEvent) {
-    if (acceptPress({ controlId, isRepeatable, timeMs: timeStamp, x: pageX, y: pageY })) onPress();
+  function handlePress(event: GestureResponderEvent) {
+    const { pageX: x, pageY: y } = event.nativeEvent;
+    if (acceptPress({ controlId, isRepeatable, timeMs: getPressTimeMs(event), x, y })) onPress();
   }
 
   return (
