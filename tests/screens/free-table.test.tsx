@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addLager, findTotal, performSystemBack } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl } from '@tests/support/user';
 
-async function renderStartedTable() {
-  const app = await renderApp();
+async function renderStartedTable(options = {}) {
+  const app = await renderApp(options);
   await openTable('2');
   await addLager();
   return app;
@@ -36,4 +36,42 @@ test('Back shows the unsent items on Receipt before it sends them', async () => 
 
   expect(await findTotal()).toHaveTextContent('Total€4.50');
   expect(operator.listReceipts()).toEqual([]);
+});
+
+describe('beside Rooms on a tablet', () => {
+  async function renderSentTable() {
+    const app = await renderStartedTable({ window: { width: 1180, height: 820 } });
+    await pressControl('Send 1 item');
+    await screen.findByRole('button', { name: 'Cash' });
+    return { ...app, receipt: app.operator.listReceipts()[0] };
+  }
+
+  async function sendNextOrder() {
+    await screen.findByText('This table is free');
+    await addLager();
+    await pressControl('Send 1 item');
+    await screen.findByRole('button', { name: 'Cash' });
+  }
+
+  test('the order after a payment starts a new receipt', async () => {
+    const { operator, receipt } = await renderSentTable();
+    await act(() => operator.payReceipt(receipt.id));
+
+    await sendNextOrder();
+
+    expect(operator.listReceipts()).toMatchObject([{ tableId: 't-2', totalCents: 450 }]);
+  });
+
+  test('the order after a move is not added to the moved receipt', async () => {
+    const { operator, receipt, connectOtherDevice } = await renderSentTable();
+    const { actions } = await connectOtherDevice();
+    await act(() => actions.transferReceipt(receipt, 't-8'));
+
+    await sendNextOrder();
+
+    expect(operator.listReceipts()).toMatchObject([
+      { tableId: 't-8', totalCents: 450 },
+      { tableId: 't-2', totalCents: 450 },
+    ]);
+  });
 });

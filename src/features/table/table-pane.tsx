@@ -7,7 +7,7 @@ import { useAppState } from '@/components/providers/app-context';
 import { TablePaneHeader, type TableHeaderProps } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { selectRoom } from '@/state/selectors/catalog-selectors';
-import { selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { OccupiedTable } from './occupied-table';
@@ -33,9 +33,13 @@ export function TablePane({ tableId, FreeTable, Header = TablePaneHeader }: Tabl
   const hasMalformedReceipt = useAppState((state) => selectHasMalformedReceipt(state, tableId));
   const isFree = orders.length === 0 && !hasMalformedReceipt;
   const [startedReceiptId, setStartedReceiptId] = useState<string | null>(null);
-  const isStarting = orders.some(
-    ({ receiptId, status }) => receiptId === startedReceiptId && status === 'new',
+  // Beside Rooms the pane stays mounted after Send, and that receipt can then be paid or moved.
+  const newReceiptId = useAppState((state) =>
+    startedReceiptId && selectOrder(state, startedReceiptId)?.status === 'new'
+      ? startedReceiptId
+      : null,
   );
+  const isStarting = orders.some(({ receiptId }) => receiptId === newReceiptId);
 
   if (isFree && !isListed) {
     return (
@@ -56,7 +60,7 @@ export function TablePane({ tableId, FreeTable, Header = TablePaneHeader }: Tabl
       <Header tableId={tableId} subtitle={room} />
       <FreeTable
         tableId={tableId}
-        receiptId={startedReceiptId}
+        receiptId={newReceiptId}
         onReceiptIdChange={setStartedReceiptId}
       />
     </>
