@@ -8,6 +8,7 @@ import { countPresses, openTab, openTable, pressControl } from '@tests/support/u
 
 const LAGER = { productId: 'lager', qty: 2 };
 const SCHNITZEL = { productId: 'schnitzel', qty: 2 };
+const HELD_SORBET = { productId: 'sorbet', qty: 1, isHeld: true };
 
 /** Table 3 has one receipt with `items`. Ends on Rooms. */
 async function renderReceipt(items, options = {}) {
@@ -70,6 +71,32 @@ describe('To do', () => {
     await openTab('To do');
 
     expect(await screen.findByRole('heading', { name: 'In the kitchen' })).toBeOnTheScreen();
+  });
+
+  test('disables Fire for the next course directly after Fire', async () => {
+    await renderReceipt([{ ...SCHNITZEL, isHeld: true }, HELD_SORBET]);
+    await openTab('To do, 1 open');
+
+    await pressControl('Fire: Table 3 · Mains held');
+
+    const name = 'Fire: Table 3 · Desserts held';
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
+  });
+
+  test('enables Fire for a course whose previous course was fired a minute ago', async () => {
+    let offsetMs = -60_000;
+    await renderReceipt([], {
+      registerClock: { ...systemClock, getTimeMs: () => Date.now() + offsetMs },
+      prepareRegister(operator) {
+        operator.createReceipt('t-3', [SCHNITZEL, HELD_SORBET]);
+        offsetMs = 0;
+      },
+    });
+
+    await openTab('To do, 1 open');
+
+    const name = 'Fire: Table 3 · Desserts held';
+    expect(await screen.findByRole('button', { name })).toBeEnabled();
   });
 
   test('opens Pay for a printed bill', async () => {

@@ -5,7 +5,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
-import { useTimedState } from '@/components/tables/use-timed-state';
 import type { CourseGroup } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
 import {
@@ -15,9 +14,7 @@ import {
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { Tone } from '@/ui/tokens';
 import { RestoredCourseSheet } from './restored-course-sheet';
-
-/** Served takes the position of Fire, so it waits this long: a repeated tap must not reach it. */
-const MIN_KITCHEN_TIME_MS = 30_000;
+import { useIsJustFired } from './use-is-just-fired';
 
 const COURSE_ACTIONS = {
   held: { name: 'fire', nextStatus: 'fired', icon: Flame, tone: 'primary' },
@@ -51,10 +48,7 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
   const needsQuestion = useAppState(
     (state) => group.status === 'held' && selectHasRestoredLine(state, lineIds),
   );
-  const isJustFired = useTimedState(
-    ({ timeMs }) =>
-      group.status === 'fired' && timeMs - Date.parse(group.timestamp) < MIN_KITCHEN_TIME_MS,
-  );
+  const isJustFired = useIsJustFired(group);
   const action = COURSE_ACTIONS[group.status];
 
   function submitStatus() {

@@ -12,6 +12,7 @@ import { useLineText } from '@/components/lines/use-line-text';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useCourseAction } from '@/components/service/use-course-action';
+import { useIsJustFired } from '@/components/service/use-is-just-fired';
 import { useServiceTitle } from '@/components/service/use-service-title';
 import { useAge } from '@/components/tables/use-age';
 import type { CourseGroup } from '@/domain/service/line-groups';
@@ -69,8 +70,14 @@ type RowProps<RowTask = ServiceTask> = SegmentPosition & { task: RowTask };
 function CourseRow({ task, ...position }: RowProps<CourseTask>) {
   const rowProps = useRowProps(task);
   const { button, sheet } = useCourseAction(task.receipt, task.group);
+  const isPreviousJustFired = useIsJustFired(task.type === 'held' ? task.previousGroup : undefined);
+  const isDisabled = button?.isDisabled || isPreviousJustFired;
   return (
-    <RowLayout {...position} {...rowProps} button={button && { ...button, tone: 'success' }}>
+    <RowLayout
+      {...position}
+      {...rowProps}
+      button={button && { ...button, tone: 'success', isDisabled }}
+    >
       {sheet}
     </RowLayout>
   );
