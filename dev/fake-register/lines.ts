@@ -51,11 +51,13 @@ function voidUnits(state: RegisterState, receipt: Receipt, reductions: LineChang
   const { voidReasons } = state.catalog;
   const reasonsByLineId = new Map<string, string | undefined>();
   for (const { lineId, reasonId } of reductions) {
-    if (!state.switches.allowsReductions)
+    if (!state.switches.allowsReductions) {
       throw createRefusal('reduction_refused', MESSAGES.reductionsDisabled, { lineId });
+    }
     const reason = voidReasons.find(({ id }) => id === reasonId);
-    if (!reason && voidReasons.length > 0)
+    if (!reason && voidReasons.length > 0) {
       throw createRefusal('reduction_refused', SERVICE_MESSAGES.reasonMissing, { lineId });
+    }
     reasonsByLineId.set(lineId, reason?.name);
   }
   const units = reductions.map(({ lineId, removedQty }) => ({ lineId, qty: removedQty }));

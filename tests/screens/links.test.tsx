@@ -33,5 +33,5 @@ test('shows no table for a link with the table id constructor', async () => {
 
   await openLink('/table/constructor');
 
-  expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
+  expect(await screen.findByText('This table is gone')).toBeOnTheScreen();
 });

@@ -14,8 +14,9 @@ function retryConnection({ app, random, callAction }) {
 /** Stops before the first shift would be deleted, because the journal oracle reads them all. */
 function endShift({ app, random, callAction }) {
   const { shiftNumber } = app.getState().shift;
-  if (shiftNumber <= MAX_PAST_SHIFT_COUNT && random.drawBoolean(0.3))
+  if (shiftNumber <= MAX_PAST_SHIFT_COUNT && random.drawBoolean(0.3)) {
     callAction('endShift', shiftNumber);
+  }
 }
 
 const TASKS = expandWeights([

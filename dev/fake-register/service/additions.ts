@@ -40,8 +40,9 @@ function resolveOptions(
 function resolveUnitCents(product: Product, surchargeCents: number, addition: Addition): number {
   const { id: lineId, expectedUnitCents } = addition;
   const unitCents = product.hasOpenPrice ? addition.unitCents : product.priceCents + surchargeCents;
-  if (unitCents === undefined)
+  if (unitCents === undefined) {
     throw createRefusal('price_changed', SERVICE_MESSAGES.priceMissing, { lineId });
+  }
   if ((expectedUnitCents ?? addition.unitCents ?? unitCents) !== unitCents) {
     throw createRefusal('price_changed', SERVICE_MESSAGES.priceChanged, { lineId });
   }

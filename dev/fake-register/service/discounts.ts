@@ -36,8 +36,9 @@ function applyDiscount(
 ): ReceiptLine[] {
   const { lineId, qty, discountId, newLineId } = change;
   const line = lines.find(({ id }) => id === lineId);
-  if (!line || qty > line.qty)
+  if (!line || qty > line.qty) {
     throw createRefusal('discount_refused', MESSAGES.unitsMissing, { lineId });
+  }
   if (line.unitCents < 0) return lines;
   const repricedLine = repriceLine(state, line, discountId);
   if (qty === line.qty) return lines.map((other) => (other === line ? repricedLine : other));

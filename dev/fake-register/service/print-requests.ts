@@ -27,7 +27,8 @@ export function printDocument(
   }
   const receipt = getReceipt(state, receiptId);
   const payment = state.payments.findLast((candidate) => candidate.receiptId === receiptId);
-  if (!payment || receipt.state !== 'closed')
+  if (!payment || receipt.state !== 'closed') {
     throw createRefusal('print_invalid', SERVICE_MESSAGES.printInvalid);
+  }
   return { receipts: [receipt], printStatus: printReceipt(state, receipt, payment, kind) };
 }

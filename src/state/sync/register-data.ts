@@ -42,9 +42,9 @@ function applyStockCounts(
 ): void {
   const state = store.getState();
   if (sequenceNumber <= state.stockSequenceNumber) return;
-  if (isEqual(stockCounts, state.stockCounts))
+  if (isEqual(stockCounts, state.stockCounts)) {
     store.setState({ stockSequenceNumber: sequenceNumber });
-  else store.setState({ stockCounts, stockSequenceNumber: sequenceNumber });
+  } else store.setState({ stockCounts, stockSequenceNumber: sequenceNumber });
 }
 
 function applyServerTime({ store, services }: StoreContext, serverTime: string): void {
