@@ -6,7 +6,7 @@ import { createSampleCatalog, SAMPLE_STOCK_COUNTS } from './sample-catalog';
 import { createRegisterState, type RegisterOptions, type RegisterState } from './register-state';
 import { addSampleEvening } from './sample/evening';
 import { setKitchenStatus } from './service/kitchen';
-import { issueVoucher } from './vouchers';
+import { issueVoucher } from './payment/vouchers';
 
 export const DEMO_VOUCHERS: SampleVoucher[] = [
   { code: 'GS-2041-7730', kind: 'multi' },

@@ -3,7 +3,7 @@ import {
   type ClientOptions,
   type InProcessClient,
 } from './in-process-client';
-import { createKeyStore, type KeyStore } from './key-store';
+import { createKeyStore, type KeyStore } from './pairing/key-store';
 import { createOperator, type Operator } from './operator';
 import { createRegisterState, type RegisterOptions } from './register-state';
 

@@ -1,6 +1,6 @@
 import type { Snapshot } from '@/domain/snapshot';
 import type { RegisterEvent } from '@/register/events';
-import { expireLocks } from './locks';
+import { expireLocks } from './payment/locks';
 import { getTimestamp, type EventStream, type RegisterState } from './register-state';
 
 const HEARTBEAT_INTERVAL_MS = 1000;

@@ -15,17 +15,17 @@ import {
   type WriteResponse,
 } from '@/domain/write';
 import { applyRequestOnce } from './idempotency';
-import { changeLines, mergeReceipts, splitReceipt } from './lines';
+import { changeLines, mergeReceipts, splitReceipt } from './receipts/lines';
 import { MESSAGES } from './messages';
-import { payReceipt } from './payments';
-import { printTableChange } from './printer';
+import { payReceipt } from './payment/payments';
+import { printTableChange } from './receipts/printer';
 import {
   createEmptyReceipt,
   getActiveReceipt,
   saveReceipt,
   getWritableReceipt,
   updateReceipt,
-} from './receipts';
+} from './receipts/receipts';
 import type { Device, RegisterState } from './register-state';
 import { captureResult, createRefusal, parseRequest, unwrapResult } from './rejection';
 import { assertCapability, hasCapability } from './service/capabilities';

@@ -2,8 +2,8 @@ import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppState } from '@/components/providers/app-context';
-import { NoticeToasts } from '@/components/notices/notice-toasts';
-import { Toasters } from '@/components/notices/toast';
+import { NoticeToasts } from '@/components/toasts/notice-toasts';
+import { Toasters } from '@/components/toasts/toast';
 import { ReadyAlerts } from '@/components/service/ready-alerts';
 import { useColors } from '@/ui/theme';
 

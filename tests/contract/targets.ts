@@ -2,7 +2,7 @@ import ky from 'ky';
 import type { Language } from '@/domain/language';
 import type { DeviceCredentials, RegisterClient } from '@/register/register-client';
 import type { PrintJob } from '@dev/fake-register/register-state';
-import type { VoucherOptions } from '@dev/fake-register/vouchers';
+import type { VoucherOptions } from '@dev/fake-register/payment/vouchers';
 import { startSimulator } from '@dev/simulator/simulator';
 import { createBasicRegister } from '@tests/support/basic-register';
 import { createNodeClient } from '@tests/support/node-client';

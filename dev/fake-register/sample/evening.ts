@@ -6,8 +6,8 @@ import {
   type ReceiptLine,
 } from '@/domain/order/receipt';
 import type { SampleDeviceData } from '@/register/demo-client';
-import { lockReceipt } from '@dev/fake-register/locks';
-import { createEmptyReceipt, saveReceipt } from '@dev/fake-register/receipts';
+import { lockReceipt } from '@dev/fake-register/payment/locks';
+import { createEmptyReceipt, saveReceipt } from '@dev/fake-register/receipts/receipts';
 import { getTimestamp, type Device, type RegisterState } from '@dev/fake-register/register-state';
 import { createLine, getDefaultChoices } from '@dev/fake-register/service/additions';
 

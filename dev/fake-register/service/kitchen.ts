@@ -5,8 +5,8 @@ import {
   type ReceiptLine,
 } from '@/domain/order/receipt';
 import type { PrintStatus } from '@/domain/write';
-import { printOrder } from '@dev/fake-register/printer';
-import { saveReceipt } from '@dev/fake-register/receipts';
+import { printOrder } from '@dev/fake-register/receipts/printer';
+import { saveReceipt } from '@dev/fake-register/receipts/receipts';
 import { getTimestamp, type RegisterState } from '@dev/fake-register/register-state';
 
 /** A status only advances, and a held line advances only to `fired`. */

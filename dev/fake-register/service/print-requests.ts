@@ -1,7 +1,11 @@
 import type { PrintPayload, WriteResponse } from '@/domain/write';
 import { MESSAGES } from '@dev/fake-register/messages';
-import { printInterimBill, printKitchenMessage, printReceipt } from '@dev/fake-register/printer';
-import { getActiveReceipt, getReceipt, saveReceipt } from '@dev/fake-register/receipts';
+import {
+  printInterimBill,
+  printKitchenMessage,
+  printReceipt,
+} from '@dev/fake-register/receipts/printer';
+import { getActiveReceipt, getReceipt, saveReceipt } from '@dev/fake-register/receipts/receipts';
 import { getTimestamp, type RegisterState } from '@dev/fake-register/register-state';
 import { createRefusal } from '@dev/fake-register/rejection';
 import { SERVICE_MESSAGES } from './messages';

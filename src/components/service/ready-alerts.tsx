@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { Toast, ToastPill } from '@/components/notices/toast';
+import { Toast, ToastPill } from '@/components/toasts/toast';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import type { CourseTask } from '@/domain/service/service-task';
 import { selectOwnReadyTasks } from '@/state/selectors/service-selectors';

@@ -13,7 +13,7 @@ import type { NoticeEntry, TransientNotice } from '@/domain/notice';
 import { countDraftUnits } from '@/domain/order/draft';
 import { MAX_QTY } from '@/domain/primitives';
 import type { BannerContent } from '@/ui/banner';
-import { formatConflictNotice } from './change-message';
+import { formatConflictNotice } from '@/components/notices/change-message';
 
 function createError(title: string, message?: string): BannerContent {
   return { tone: 'error', icon: CircleAlert, title, message };

@@ -3,11 +3,11 @@ import { normalizeCode } from '@/domain/code';
 import type { Language } from '@/domain/language';
 import { calculateTotalCents, type Receipt } from '@/domain/order/receipt';
 import type { VoucherCheck } from '@/domain/payment/voucher';
-import { deriveDigits } from './digit-code';
-import { FOOD_TAX_RATE_PCT } from './sample/menu';
-import { MESSAGES, type LocalizedText } from './messages';
-import type { RegisterState, Voucher } from './register-state';
-import { createRefusal } from './rejection';
+import { deriveDigits } from '@dev/fake-register/digit-code';
+import { FOOD_TAX_RATE_PCT } from '@dev/fake-register/sample/menu';
+import { MESSAGES, type LocalizedText } from '@dev/fake-register/messages';
+import type { RegisterState, Voucher } from '@dev/fake-register/register-state';
+import { createRefusal } from '@dev/fake-register/rejection';
 
 export type VoucherOptions = Omit<Voucher, 'code'> & { code?: string };
 

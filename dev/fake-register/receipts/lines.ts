@@ -3,17 +3,17 @@ import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/order/receipt';
 import type { LinesPayload, PrintStatus, SplitPayload, WriteResponse } from '@/domain/write';
-import { MESSAGES } from './messages';
+import { MESSAGES } from '@dev/fake-register/messages';
 import { printOrder, printTableChange, type VoidedLine } from './printer';
 import { cancelReceipt, createEmptyReceipt, updateReceipt } from './receipts';
-import type { RegisterState } from './register-state';
-import { createRefusal } from './rejection';
-import { createLine } from './service/additions';
-import { hasCapability } from './service/capabilities';
-import { applyDiscounts } from './service/discounts';
-import { SERVICE_MESSAGES } from './service/messages';
-import { calculateStockCounts, saveStockCounts } from './service/stock';
-import { mergeUnbookedPayments } from './unbooked-payments';
+import type { RegisterState } from '@dev/fake-register/register-state';
+import { createRefusal } from '@dev/fake-register/rejection';
+import { createLine } from '@dev/fake-register/service/additions';
+import { hasCapability } from '@dev/fake-register/service/capabilities';
+import { applyDiscounts } from '@dev/fake-register/service/discounts';
+import { SERVICE_MESSAGES } from '@dev/fake-register/service/messages';
+import { calculateStockCounts, saveStockCounts } from '@dev/fake-register/service/stock';
+import { mergeUnbookedPayments } from '@dev/fake-register/payment/unbooked-payments';
 
 /** Separates `units` from `lines`. Refuses with refusalCode if a line lacks the units. */
 function removeUnits(lines: ReceiptLine[], units: SplitPayload['lines'], refusalCode: string) {

@@ -1,7 +1,7 @@
 import type { Receipt } from '@/domain/order/receipt';
 import type { LockReference } from '@/register/register-client';
-import { getReceipt, getWritableReceipt, saveReceipt } from './receipts';
-import { getTimestamp, type Device, type RegisterState } from './register-state';
+import { getReceipt, getWritableReceipt, saveReceipt } from '@dev/fake-register/receipts/receipts';
+import { getTimestamp, type Device, type RegisterState } from '@dev/fake-register/register-state';
 
 const LOCK_DURATION_MS = 120_000;
 

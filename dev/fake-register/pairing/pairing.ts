@@ -2,13 +2,13 @@ import type { Language } from '@/domain/language';
 import { ENDPOINTS } from '@/register/http/endpoints';
 import { deviceLabelSchema } from '@/register/http/wire-schemas';
 import type { Pairing, PairingRequest } from '@/register/register-client';
-import { closeStreams } from './events';
-import { applyRequestOnce } from './idempotency';
+import { closeStreams } from '@dev/fake-register/events';
+import { applyRequestOnce } from '@dev/fake-register/idempotency';
 import { generateDeviceKey, generatePairingCode } from './key-store';
-import { releaseDeviceLocks } from './locks';
-import { MESSAGES } from './messages';
-import type { Device, RegisterState } from './register-state';
-import { captureResult, createRefusal, parseRequest } from './rejection';
+import { releaseDeviceLocks } from '@dev/fake-register/payment/locks';
+import { MESSAGES } from '@dev/fake-register/messages';
+import type { Device, RegisterState } from '@dev/fake-register/register-state';
+import { captureResult, createRefusal, parseRequest } from '@dev/fake-register/rejection';
 
 const CODE_LIFETIME_MS = 5 * 60_000;
 

@@ -1,7 +1,7 @@
 import type { Receipt } from '@/domain/order/receipt';
 import type { UnbookedPayment, UnbookedReport } from '@/domain/payment/unbooked-payment';
-import { getActiveReceipt, saveReceipt } from './receipts';
-import type { Device, RegisterState } from './register-state';
+import { getActiveReceipt, saveReceipt } from '@dev/fake-register/receipts/receipts';
+import type { Device, RegisterState } from '@dev/fake-register/register-state';
 
 /** Replaces the entry of `device`, unless it has already reported a higher revision. */
 export function reportUnbookedPayment(

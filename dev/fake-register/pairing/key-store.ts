@@ -1,6 +1,6 @@
 import { PAIRING_CODE_ALPHABET, PAIRING_CODE_LENGTH } from '@/domain/pairing/pairing-code';
 import { convertToBase64Url } from '@/register/http/jwe';
-import type { RegisterState } from './register-state';
+import type { RegisterState } from '@dev/fake-register/register-state';
 
 const DEVICE_KEY_BYTE_COUNT = 32;
 const CODE_RETENTION_MS = 60 * 60_000;

@@ -7,10 +7,10 @@ import {
   NEW_RECEIPT_VERSION,
   type Receipt,
 } from '@/domain/order/receipt';
-import { publishEvent } from './events';
-import { MESSAGES } from './messages';
-import { getTimestamp, type Device, type RegisterState } from './register-state';
-import { createConflict, createRefusal } from './rejection';
+import { publishEvent } from '@dev/fake-register/events';
+import { MESSAGES } from '@dev/fake-register/messages';
+import { getTimestamp, type Device, type RegisterState } from '@dev/fake-register/register-state';
+import { createConflict, createRefusal } from '@dev/fake-register/rejection';
 
 export function getReceipt(state: RegisterState, receiptId: string): Receipt {
   const receipt = state.receiptsById.get(receiptId);

@@ -8,7 +8,7 @@ import {
 import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/order/receipt';
 import type { PrintStatus } from '@/domain/write';
 import { getTable } from './receipts';
-import type { PrintJob, RegisterState } from './register-state';
+import type { PrintJob, RegisterState } from '@dev/fake-register/register-state';
 
 const COLUMN_COUNT = 36;
 const SEPARATOR = '-'.repeat(COLUMN_COUNT);

@@ -8,12 +8,12 @@ import {
 } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
 import type { WriteResponse } from '@/domain/write';
-import { MESSAGES } from './messages';
-import { printReceipt } from './printer';
-import { endReceipt } from './receipts';
-import type { RegisterState } from './register-state';
-import { createRefusal } from './rejection';
-import { setKitchenStatus } from './service/kitchen';
+import { MESSAGES } from '@dev/fake-register/messages';
+import { printReceipt } from '@dev/fake-register/receipts/printer';
+import { endReceipt } from '@dev/fake-register/receipts/receipts';
+import type { RegisterState } from '@dev/fake-register/register-state';
+import { createRefusal } from '@dev/fake-register/rejection';
+import { setKitchenStatus } from '@dev/fake-register/service/kitchen';
 import { debitVouchers } from './vouchers';
 
 function isValidPart(part: PaymentPart): boolean {
