@@ -214,7 +214,7 @@ describe('stock', () => {
 
 test('an open price is entered on the keypad', async () => {
   const { operator } = await renderSampleMenu('Mains');
-  await pressControl('Dish of the day, Open price');
+  await pressControl(/^Dish of the day, Open price, #/);
   expect(await screen.findByRole('button', { name: 'Add' })).toBeDisabled();
 
   for (const key of '14.5') await pressControl(key);
