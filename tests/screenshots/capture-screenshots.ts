@@ -12,9 +12,9 @@ const CONTACT_SHEET_WIDTH = 2480;
 
 /** The captures on the sheet `overview`, which the README shows, with their captions. */
 const OVERVIEW_CAPTIONS = {
-  'phone/rooms/live': 'Rooms',
-  'phone/add-items/frequent': 'Add items',
-  'phone/split/partly-moved': 'Split',
+  'phone/rooms/busy-evening': 'Rooms',
+  'phone/order-entry/seats': 'Add items',
+  'phone/table/busy-evening': 'Table',
   'dark/pay/cash-with-tip': 'Pay',
 };
 
