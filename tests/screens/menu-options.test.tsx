@@ -142,7 +142,7 @@ describe('the allergen filter', () => {
 
     await filterAllergen('Milk');
 
-    expect(await findTile('Cappuccino, €4.10, Contains Milk')).toBeOnTheScreen();
+    expect(await findTile('Cappuccino, €4.10, Milk contained')).toBeOnTheScreen();
   });
 
   test('marks an option', async () => {
@@ -152,7 +152,7 @@ describe('the allergen filter', () => {
     await longPressControl(/^Cappuccino, €4.10, #/);
 
     expect(
-      await screen.findByRole('radio', { name: 'Almond milk, +€0.50, Contains Nuts' }),
+      await screen.findByRole('radio', { name: 'Almond milk, +€0.50, Nuts contained' }),
     ).toBeOnTheScreen();
   });
 
@@ -162,7 +162,7 @@ describe('the allergen filter', () => {
 
     operator.setStockCount('risotto', 0);
 
-    expect(await findTile('Pumpkin risotto, €15.20, Sold out, Contains Nuts')).toBeDisabled();
+    expect(await findTile('Pumpkin risotto, €15.20, Sold out, Nuts contained')).toBeDisabled();
   });
 
   test('notes the allergy on food and not on drinks', async () => {

@@ -59,8 +59,8 @@ test('marks the dishes with nuts in 2 presses', async () => {
 
   const pressCount = await countPresses(() => filterAllergen('Nuts'));
 
-  await findTile('Trout with almond butter, €21.50, Contains Nuts');
-  expect(screen.getAllByRole('button', { name: /Contains Nuts/ })).toHaveLength(2);
+  await findTile('Trout with almond butter, €21.50, Nuts contained');
+  expect(screen.getAllByRole('button', { name: /Nuts contained/ })).toHaveLength(2);
   expect(pressCount).toBe(2);
 });
 

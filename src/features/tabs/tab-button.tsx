@@ -50,10 +50,6 @@ export function TabButton({ icon, title, badge, isSelected, style, onPress }: Ta
       style={[styles.button, style]}
       onPress={onPress}
     >
-      <View style={[styles.indicator, { backgroundColor }]}>
-        <Icon icon={icon} color={isSelected ? 'onPrimaryContainer' : 'textSecondary'} />
-        {badge && <Badge {...badge} />}
-      </View>
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={isSelected ? 'text' : 'textSecondary'}
@@ -63,12 +59,23 @@ export function TabButton({ icon, title, badge, isSelected, style, onPress }: Ta
       >
         {title}
       </Text>
+      <View style={[styles.indicator, { backgroundColor }]}>
+        <Icon icon={icon} color={isSelected ? 'onPrimaryContainer' : 'textSecondary'} />
+        {badge && <Badge {...badge} />}
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', gap: 2, minHeight: sizes.touchTarget },
+  // The title precedes the count, as in the label, so that voice control finds the tab by its text.
+  button: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: sizes.touchTarget,
+  },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -105,7 +105,7 @@ export const order: Translations['order'] = {
     title: 'Allergene',
     hint: 'Markiert Artikel und vermerkt die Allergie bei jeder Speise.',
     turnOff: 'Ausschalten',
-    contains: 'Enthält {{names}}',
+    contains: '{{names}} enthalten',
     noData: 'Keine Angabe',
     none: 'Keine Allergene',
     unknown: 'Keine Allergenangaben',

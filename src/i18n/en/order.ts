@@ -100,7 +100,7 @@ export const order = {
     title: 'Allergens',
     hint: 'Marks what contains one, and notes it on each dish you add.',
     turnOff: 'Turn off',
-    contains: 'Contains {{names}}',
+    contains: '{{names}} contained',
     noData: 'No data',
     none: 'No allergens',
     unknown: 'No allergen data',
