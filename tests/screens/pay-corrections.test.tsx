@@ -47,7 +47,7 @@ describe('leaving Pay', () => {
 
     await pressControl('Continue the payment');
 
-    expect(await screen.findByLabelText('Debit, Collected, + €2.00 tip')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Debit, + €2.00 tip, Collected')).toBeOnTheScreen();
     expect(screen.getByLabelText('Remaining €18.90')).toBeOnTheScreen();
   });
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeUpdater } from '@dev/fakes/fake-updater';
 import { renderApp } from '@tests/support/render-app';
-import { pressControl } from '@tests/support/user';
+import { openTab, pressControl } from '@tests/support/user';
 
 const UPDATE_BANNER = 'New version available – load now';
 const FAILURE_TITLE = 'The new version was not loaded';
@@ -14,7 +14,7 @@ async function renderOffer({ uiRelease = { version: '1.4.0' }, failure, isDeferr
   const loadRelease = (options) => download.promise.then(() => fakeUpdater.loadRelease(options));
   if (!isDeferred) download.resolve();
   const app = await renderApp({ services: { updater: { ...fakeUpdater, loadRelease } } });
-  await pressControl('Settings');
+  await openTab('Settings');
   app.operator.offerUiRelease(uiRelease);
   return { ...app, onReload, finishDownload: download.resolve };
 }

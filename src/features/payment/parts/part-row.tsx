@@ -83,7 +83,7 @@ export function PartRow({ part, isShared, editor, onChangeMethod }: PartRowProps
         </Touchable>
       )}
       <Touchable
-        aria-label={[title, status, detail].filter(Boolean).join(', ')}
+        aria-label={[title, detail, status].filter(Boolean).join(', ')}
         style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
         // A tap on a collected part shows its keys, and a second tap hides them.
         onPress={() => editor.closeField(isSelected ? {} : { partId })}

@@ -28,7 +28,7 @@ export function MoneyRow(props: MoneyRowProps) {
   const colors = useColors();
   const amount = formatMoney(amountCents);
   const tip = tipCents > 0 && t('payment.addedTip', { amount: formatMoney(tipCents) });
-  const label = [title, detail, iconLabel, amount, tip].filter(Boolean).join(', ');
+  const label = [title, detail, amount, tip, iconLabel].filter(Boolean).join(', ');
   const content = (
     <>
       <View style={[styles.icon, { backgroundColor: colors.surfaceMuted }]}>
