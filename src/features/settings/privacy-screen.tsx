@@ -32,7 +32,8 @@ export function PrivacyScreen() {
     <Screen>
       <ScreenHeader title={t('privacy.title')} onBack={goBack} />
       <ScreenContent>
-        <View style={[styles.summary, { backgroundColor: colors.primaryContainer }]}>
+        {/* A hardware keyboard can scroll only content that has a focusable view. */}
+        <View tabIndex={0} style={[styles.summary, { backgroundColor: colors.primaryContainer }]}>
           <Text role="heading" variant="heading" color="onPrimaryContainer">
             {t('privacy.headline')}
           </Text>
