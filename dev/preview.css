@@ -19,3 +19,9 @@ div[inert][style*='display: none'] {
   display: flex !important;
   visibility: hidden;
 }
+
+/* font-scale.ts sets the attribute and both properties. */
+[data-font-scale] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

@@ -7,6 +7,8 @@ import { runScenario, VARIANTS } from './run-scenario';
 import { SCENARIOS } from './scenarios';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+/** The other variants have only the main states, unless --all-variants is set. */
+const COMPLETE_VARIANTS = ['phone', 'small-german'];
 const CONCURRENT_PAGE_COUNT = 3;
 const CONTACT_SHEET_WIDTH = 2480;
 
@@ -37,7 +39,9 @@ const { values: options } = parseArgs({
 
 function listCaptures() {
   return Object.keys(VARIANTS).flatMap((variant) =>
-    SCENARIOS.filter(({ isMain }) => isMain || variant === 'phone' || options['all-variants'])
+    SCENARIOS.filter(
+      ({ isMain }) => isMain || COMPLETE_VARIANTS.includes(variant) || options['all-variants'],
+    )
       .map((scenario) => ({
         scenario,
         variant,

@@ -15,6 +15,7 @@ const TABLET = { ...PHONE, insets: { top: 24, bottom: 20 } };
 export const VARIANTS = {
   phone: PHONE,
   dark: { ...PHONE, colorScheme: 'dark' },
+  'large-text': { ...PHONE, storage: { 'preview.fontScale': '2' } },
   'small-german': {
     ...PHONE,
     viewport: { width: 360, height: 640 },
@@ -89,7 +90,7 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
 
   const page = await openPreview(browser, {
     ...contextOptions,
-    storage,
+    storage: { ...contextOptions.storage, ...storage },
     simulator: isPaired && simulator,
   });
   page.setDefaultTimeout(20_000);
