@@ -1,7 +1,6 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
-import type { Language } from '@/domain/language';
 import { german } from './de/translations';
 import { english, type Translations } from './en/translations';
 
@@ -11,11 +10,19 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n(language: Language): i18n {
+/** Only the texts that differ from `german`. */
+const austrianGerman = { common: { methods: { debit: 'Bankomat' } } };
+
+/** `languageTag` is a BCP 47 tag. A text that its region does not override comes from its language. */
+export function createI18n(languageTag: string): i18n {
   const instance = createInstance();
   void instance.init({
-    lng: language,
-    resources: { en: { translation: english }, de: { translation: german } },
+    lng: languageTag,
+    resources: {
+      en: { translation: english },
+      de: { translation: german },
+      'de-AT': { translation: austrianGerman },
+    },
     initAsync: false,
     // React Native renders strings as text, so HTML escaping would only corrupt names.
     interpolation: { escapeValue: false },

@@ -16,7 +16,7 @@ const DEFAULT_CURRENCY = 'EUR';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
   const [store] = useState(() => createAppStore(services));
-  const [i18n] = useState(() => createI18n(services.locale.language));
+  const [i18n] = useState(() => createI18n(services.locale.formatTag));
   const [pressGuard] = useState(createPressGuard);
   const currency = useStore(store, (state) => state.catalog?.currency ?? DEFAULT_CURRENCY);
   const cashIncrementCents = useStore(store, (state) => state.catalog?.cashIncrementCents);

@@ -6,7 +6,7 @@ export const connection: Translations['connection'] = {
   lastUpdate: 'Stand {{time}}',
   unsent_one: '{{count}} nicht gesendet',
   unsent_other: '{{count}} nicht gesendet',
-  tryNow: 'Erneut',
+  tryNow: 'Verbinden',
   pairAgain: 'Neu koppeln',
   causes: {
     unreachable: 'Keine Verbindung zur Kasse',
@@ -21,12 +21,12 @@ export const connection: Translations['connection'] = {
   steps: {
     invalid_response:
       'Ist dieses Gerät im WLAN der Kasse? Wenn ja, die Kasse neu starten oder neu koppeln.',
-    response_too_large: 'Alte Belege an der Kasse abschließen.',
+    response_too_large: 'Alte Bons an der Kasse abschließen.',
     server_error: 'Bitte dort nachsehen.',
     plugin_disabled: 'Bitte an der Kasse einschalten.',
     unknown_device: 'Ist dieses Gerät im richtigen WLAN? Wenn ja, neu koppeln.',
     protocol_unsupported: 'Bitte die App aktualisieren.',
-    register_outdated: 'Bitte den Hersteller nach dem Update fragen.',
+    register_outdated: 'Bitte beim Hersteller das Update anfordern.',
   },
   unreachableHelp: {
     ios: 'WLAN prüfen und in den Systemeinstellungen „Lokales Netzwerk“ für diese App erlauben. Hat die Kasse eine neue Adresse, neu koppeln.',
@@ -34,10 +34,10 @@ export const connection: Translations['connection'] = {
       'WLAN prüfen und mobile Daten ausschalten. Hat die Kasse eine neue Adresse, neu koppeln.',
   },
   catalog: {
-    missingTitle: 'Die Karte wurde nicht geladen',
-    outdatedTitle: 'Die Karte ist nicht aktuell',
+    missingTitle: 'Die Speisekarte wurde nicht geladen',
+    outdatedTitle: 'Die Speisekarte ist nicht aktuell',
     causes: {
-      unreachable: 'Das Laden wurde abgebrochen. Bitte näher zum WLAN gehen.',
+      unreachable: 'Das Laden ist abgebrochen. Bitte näher zum WLAN-Router gehen.',
       invalid_response: 'Diese App kann sie nicht lesen. Bitte an der Kasse prüfen.',
       response_too_large: 'Sie ist zu groß für diese App. Bitte an der Kasse kürzen.',
       server_error: 'Die Kasse meldet einen Fehler. Bitte dort nachsehen.',
@@ -46,9 +46,9 @@ export const connection: Translations['connection'] = {
   malformedReceipt: {
     title: 'An der Kasse prüfen',
     message:
-      'Diese App kann den Beleg nicht lesen. Er ist noch offen: Bitte an der Kasse ändern oder kassieren.',
+      'Diese App kann den Bon nicht lesen. Er ist noch offen: Bitte an der Kasse ändern oder kassieren.',
     tableMessage:
-      'Diese App kann einen Beleg dieses Tischs nicht lesen. Bitte an der Kasse ändern oder kassieren.',
+      'Diese App kann einen Bon dieses Tischs nicht lesen. Bitte an der Kasse ändern oder kassieren.',
   },
   otherRoom: 'Sonstige',
   unlistedTable: {

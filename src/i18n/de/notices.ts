@@ -39,7 +39,7 @@ export const notices: Translations['notices'] = {
     business_receipt: 'Bewirtungsbeleg gedruckt',
   },
   stillHeld: '{{table}} · noch auf Abruf: {{lines}}',
-  stillHeldMessage: 'Sie lagen nicht mehr auf diesem Bon. Dort abrufen, wo sie jetzt liegen.',
+  stillHeldMessage: 'Die Artikel liegen inzwischen auf einem anderen Bon. Bitte dort abrufen.',
   failed: {
     lines: '{{table}} · nicht gesendet',
     split: '{{table}} · nicht gesplittet',
@@ -50,7 +50,7 @@ export const notices: Translations['notices'] = {
     pay: '{{table}} · nicht bezahlt',
   },
   notReceived: 'Bei der Kasse ist nichts angekommen.',
-  serverError: 'Die Kasse meldet eine Störung.',
+  serverError: 'Die Kasse meldet einen Fehler.',
   nothingBooked: 'Es wurde nichts gebucht.',
   finishAgain: 'Erneut abschließen, die Karte nicht noch einmal belasten.',
   moveTarget: 'Auf {{table}}',
@@ -78,7 +78,7 @@ export const notices: Translations['notices'] = {
   },
   storageWriteFailed: 'Dieses Gerät kann nicht speichern',
   storageWriteFailedMessage:
-    'Speicher freigeben und die App offen lassen: Gesendet wird erst, wenn gespeichert werden kann.',
+    'Speicher freigeben und die App offen lassen: Bis dahin wird nichts gesendet.',
   changeInvalid: 'Diese Eingabe wurde nicht angenommen',
   changeInvalidMessage: 'Es hat sich nichts geändert. Bitte noch einmal eingeben.',
   quarantined: 'Gespeicherte Daten waren teilweise beschädigt',

@@ -73,9 +73,9 @@ export const payment: Translations['payment'] = {
     guests_one: '{{count}} Gast',
     guests_other: '{{count}} Gäste',
     questionAfterPayments_one:
-      '{{amount}} sind offen. Wie viele Gäste, samt dem einen, der bezahlt hat?',
+      '{{amount}} sind offen. Wie viele Gäste, mit dem, der schon bezahlt hat?',
     questionAfterPayments_other:
-      '{{amount}} sind offen. Wie viele Gäste, samt den {{count}}, die bezahlt haben?',
+      '{{amount}} sind offen. Wie viele Gäste, mit den {{count}}, die schon bezahlt haben?',
     current: 'Gast {{number}} von {{count}}',
   },
   exit: {
@@ -114,7 +114,7 @@ export const payment: Translations['payment'] = {
   unfinished: {
     title: 'Erst die Zahlung abschließen',
     message:
-      'Noch nicht gebucht: {{parts}}. Abschließen oder entfernen, dann den Bon teilen oder umbuchen.',
+      'Noch nicht gebucht: {{parts}}. Abschließen oder entfernen, dann den Bon splitten oder umbuchen.',
     continue: 'Weiter kassieren',
   },
   paid: { title: 'Bezahlt', message: 'Die Kasse hat die Zahlung gebucht.' },
@@ -128,7 +128,7 @@ export const payment: Translations['payment'] = {
     title: 'An der Kasse auszahlen',
     message: 'Der Gast bekommt {{amount}} zurück. Das kann nur die Kasse buchen.',
   },
-  guest: { title: 'Gast zeigen', toPay: 'Zu zahlen', disclaimer: 'Dies ist keine Rechnung' },
+  guest: { title: 'Dem Gast zeigen', toPay: 'Zu zahlen', disclaimer: 'Dies ist keine Rechnung' },
   voucher: {
     subtitle: 'Gutschein · {{amount}} offen',
     guestSubtitle: 'Gutschein · Gast {{number}} · {{amount}}',

@@ -27,7 +27,7 @@ export const rooms: Translations['rooms'] = {
     unfinished: 'Zahlung nicht beendet',
     askDevice: '{{label}} fragen',
     addItems: 'Bestellen',
-    markers: { ready: 'Fertig', bill: 'Zahlt', held: 'Abruf' },
+    markers: { ready: 'Fertig', bill: 'Zahlen', held: 'Abruf' },
   },
   unfinishedPayment: 'Zahlung nicht abgeschlossen',
   age: {

@@ -23,8 +23,8 @@ export const service: Translations['service'] = {
     title: 'Noch auf Abruf. Kassieren schickt das in die Küche.',
     void: 'Storno',
     voidTitle: 'Artikel auf Abruf stornieren?',
-    voidMessage: 'Sie gehen vom Bon, und die Küche erhält keinen Ausdruck.',
-    chooseReason: 'Sie gehen vom Bon. Bitte den Grund wählen.',
+    voidMessage: 'Die Artikel kommen vom Bon, und die Küche erhält keinen Ausdruck.',
+    chooseReason: 'Die Artikel kommen vom Bon. Bitte den Grund wählen.',
   },
   restored: {
     title: 'Hat die Küche das schon?',

@@ -20,7 +20,7 @@ export const split: Translations['split'] = {
   confirm: 'Splitten',
   confirmAndPay: 'Splitten und kassieren',
   busy: 'Wird gesplittet …',
-  payAll: 'Alles zahlen · {{amount}}',
+  payAll: 'Alles kassieren · {{amount}}',
   moveAllHint: 'Gedrückt halten verschiebt die ganze Position.',
   errors: {
     nothing_moved: 'Antippen, was auf den neuen Bon soll.',
