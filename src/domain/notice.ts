@@ -125,7 +125,7 @@ type StorageNotice = { type: 'storage_write_failed' } | { type: 'records_quarant
 export type SessionNotice = TransientNotice | StorageNotice;
 
 /** A notice that needs action, and is a task of To do. */
-export type LastingNotice = PersistentNotice | StorageNotice;
+export type TaskNotice = PersistentNotice | StorageNotice;
 
 type Notice = PersistentNotice | SessionNotice;
 

@@ -8,12 +8,12 @@ import {
   isConfirmation,
   isStorageEntry,
   isTransientEntry,
-  type LastingNotice,
+  type TaskNotice,
   type NoticeEntry,
   type TransientNotice,
 } from '@/domain/notice';
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
-import { selectLastingEntries } from '@/state/selectors/notice-selectors';
+import { selectTaskEntries } from '@/state/selectors/notice-selectors';
 import { Toast, ToastCard, ToastPill } from './toast';
 import { useToastContent } from './use-toast-content';
 
@@ -62,7 +62,7 @@ function TaskToast({ task, onDismiss }: { task: Task; onDismiss(): void }) {
 }
 
 /** Vibrates once. A refusal or a fault of the storage also gets a toast, whose end keeps the notice. */
-function LastingNoticeAlert({ entry }: { entry: NoticeEntry<LastingNotice> }) {
+function TaskNoticeAlert({ entry }: { entry: NoticeEntry<TaskNotice> }) {
   const { playHaptic } = useServices();
   const { notice } = entry;
   const hasBanner = useHasBanner(entry);
@@ -76,12 +76,12 @@ function LastingNoticeAlert({ entry }: { entry: NoticeEntry<LastingNotice> }) {
 }
 
 /** Alerts to each lasting notice that was not stored before the launch. */
-function LastingNoticeAlerts() {
-  const entries = useAppState(useShallow(selectLastingEntries));
+function TaskNoticeAlerts() {
+  const entries = useAppState(useShallow(selectTaskEntries));
   const [storedEntries] = useState(() => entries.filter((entry) => !isStorageEntry(entry)));
   return entries
     .filter((entry) => !storedEntries.includes(entry))
-    .map((entry) => <LastingNoticeAlert key={entry.id} entry={entry} />);
+    .map((entry) => <TaskNoticeAlert key={entry.id} entry={entry} />);
 }
 
 /** Of the transient notices, it shows the newest pill and the newest card. No toast stays. */
@@ -93,7 +93,7 @@ export function NoticeToasts() {
       {[...pills.slice(-1), ...cards.slice(-1)].map((entry) => (
         <TransientToast key={entry.id} entry={entry} />
       ))}
-      <LastingNoticeAlerts />
+      <TaskNoticeAlerts />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isStorageEntry, type LastingNotice, type NoticeEntry } from '@/domain/notice';
+import { isStorageEntry, type TaskNotice, type NoticeEntry } from '@/domain/notice';
 import { hasChanges } from '@/domain/order/draft';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { isWriteFailure } from '@/domain/task';
@@ -26,14 +26,14 @@ function selectAreLinesFired({ receipts }: AppState, lineIds: string[]): boolean
 }
 
 /** A copy and a business receipt are printed for a closed receipt, and a message outlasts it. */
-function needsOpenReceipt(notice: LastingNotice): notice is LastingNotice & { receiptId: string } {
+function needsOpenReceipt(notice: TaskNotice): notice is TaskNotice & { receiptId: string } {
   if (isWriteFailure(notice)) return notice.kind !== 'print';
   if (notice.type === 'request_not_printed') return notice.printKind === 'interim_bill';
   return notice.type === 'receipt_moved';
 }
 
 /** True if the cause of `notice` is gone. Any other notice stays until it is dismissed. */
-export function selectIsNoticeObsolete(state: AppState, notice: LastingNotice): boolean {
+export function selectIsNoticeObsolete(state: AppState, notice: TaskNotice): boolean {
   if (isWriteFailure(notice) && notice.kind === 'lines') {
     const draft = state.localChanges.drafts[notice.receiptId];
     return !draft || !hasChanges(draft);
@@ -43,13 +43,13 @@ export function selectIsNoticeObsolete(state: AppState, notice: LastingNotice): 
 }
 
 /** The notices that need action, oldest first. Compare the result shallowly. */
-export function selectLastingEntries(state: AppState): NoticeEntry<LastingNotice>[] {
+export function selectTaskEntries(state: AppState): NoticeEntry<TaskNotice>[] {
   return [...state.sessionNotices.filter(isStorageEntry), ...state.localChanges.notices].filter(
     ({ notice }) => !selectIsNoticeObsolete(state, notice),
   );
 }
 
-export function isNoticeInScope(notice: LastingNotice, scope: NoticeScope): boolean {
+export function isNoticeInScope(notice: TaskNotice, scope: NoticeScope): boolean {
   if (!('receiptId' in notice)) return false;
   return notice.receiptId === scope.receiptId || notice.tableId === scope.tableId;
 }

@@ -1,20 +1,20 @@
 import { partition } from 'es-toolkit/array/partition';
 import { weakMapMemoize } from 'reselect';
 import type { RecordCounts } from '@/domain/catalog/catalog';
-import type { LastingNotice, NoticeEntry } from '@/domain/notice';
+import type { TaskNotice, NoticeEntry } from '@/domain/notice';
 import type { Order } from '@/domain/order/order';
 import { isVersioned, type PendingOp } from '@/domain/pending-op';
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
 import type { AppState } from '@/state/app-state';
 import { selectOmittedRecordCounts } from './catalog-selectors';
-import { isNoticeInScope, selectLastingEntries, type NoticeScope } from './notice-selectors';
+import { isNoticeInScope, selectTaskEntries, type NoticeScope } from './notice-selectors';
 import { selectAlertOrders, selectOrder, selectOrderStatus } from './order-selectors';
 import { selectIsOffline } from './status-selectors';
 import { selectMalformedTableIds } from './table-selectors';
 
 // Each task keeps its identity until its source changes. Compare the lists shallowly.
 
-type Entry = NoticeEntry<LastingNotice>;
+type Entry = NoticeEntry<TaskNotice>;
 
 const createNoticeTasks = weakMapMemoize((...entries: Entry[]) => mergeNotices(entries));
 
@@ -101,7 +101,7 @@ function selectLocalTasks(state: AppState, entries: Entry[]): Task[] {
 export function selectTasks(state: AppState): Task[] {
   const omittedCounts = selectOmittedRecordCounts(state);
   return [
-    ...selectLocalTasks(state, selectLastingEntries(state)),
+    ...selectLocalTasks(state, selectTaskEntries(state)),
     ...selectMalformedTableIds(state).map((tableId) => createMalformedTask(tableId)),
     ...(omittedCounts ? [createOmittedTask(omittedCounts)] : []),
   ];
@@ -117,7 +117,7 @@ function selectNeedsBanner(state: AppState, operation: PendingOp, scope: NoticeS
 
 /** The notices that a screen of `scope` shows as banners. */
 export function selectBannerTasks(state: AppState, scope: NoticeScope): Task[] {
-  const entries = selectLastingEntries(state);
+  const entries = selectTaskEntries(state);
   return [
     ...createNoticeTasks(...entries.filter(({ notice }) => isNoticeInScope(notice, scope))),
     ...state.localChanges.operations
@@ -129,7 +129,7 @@ export function selectBannerTasks(state: AppState, scope: NoticeScope): Task[] {
 
 /** The tasks behind the bar that opens To do. While serving a `scope`, only notices interrupt. */
 export function selectBarTasks(state: AppState, scope?: NoticeScope): Task[] {
-  const entries = selectLastingEntries(state);
+  const entries = selectTaskEntries(state);
   if (scope) {
     return createNoticeTasks(...entries.filter(({ notice }) => !isNoticeInScope(notice, scope)));
   }
