@@ -1,4 +1,6 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { calculateRemainingCents, sumAmountCents } from './payment';
 import {
   findUncollectedPart,
@@ -22,8 +24,10 @@ export function divideEvenly(totalCents: number, count: number, incrementCents: 
   });
 }
 
-function sumGuestCents(parts: readonly DraftPart[], guestIndex: number): number {
-  return sumAmountCents(parts.filter((part) => part.guestIndex === guestIndex));
+/** Returns the sum of the amounts in `parts` for each guest. */
+function listGuestSums(parts: readonly DraftPart[], guestCount: number): number[] {
+  const partsByGuest = groupBy(parts, (part) => part.guestIndex ?? 'table');
+  return range(guestCount).map((guestIndex) => sumAmountCents(partsByGuest[guestIndex] ?? []));
 }
 
 /**
@@ -32,17 +36,18 @@ function sumGuestCents(parts: readonly DraftPart[], guestIndex: number): number 
  */
 export function listShareCents(draft: PaymentDraft, terms: PaymentTerms): number[] {
   const guestIndexes = range(draft.guestCount);
+  const guestSums = listGuestSums(draft.parts, draft.guestCount);
+  const getGuestSum = (guestIndex: number) => guestSums[guestIndex] ?? 0;
+  const remainingCents = calculateRemainingCents(terms.totalCents, draft.parts);
 
   function divideAmong(indexes: number[]): number[] {
-    const otherParts = draft.parts.filter((part) => !indexes.some((i) => i === part.guestIndex));
-    const restCents = Math.max(calculateRemainingCents(terms.totalCents, otherParts), 0);
+    const restCents = Math.max(remainingCents + sumBy(indexes, getGuestSum), 0);
     const evenCents = divideEvenly(restCents, indexes.length, terms.cashIncrementCents);
     const isWithinShare = (guestIndex: number, index: number) =>
-      sumGuestCents(draft.parts, guestIndex) <= (evenCents[index] ?? 0);
+      getGuestSum(guestIndex) <= (evenCents[index] ?? 0);
     if (!indexes.every(isWithinShare)) return divideAmong(indexes.filter(isWithinShare));
-    return guestIndexes.map(
-      (guestIndex) =>
-        evenCents[indexes.indexOf(guestIndex)] ?? sumGuestCents(draft.parts, guestIndex),
+    return guestSums.map(
+      (sumCents, guestIndex) => evenCents[indexes.indexOf(guestIndex)] ?? sumCents,
     );
   }
 
@@ -51,20 +56,25 @@ export function listShareCents(draft: PaymentDraft, terms: PaymentTerms): number
   return divideAmong(unpaidIndexes.length > 0 ? unpaidIndexes : guestIndexes.slice(-1));
 }
 
-/** Returns the amount of a guest's share for which no part exists. */
+/** Returns for each guest the amount of the share for which no part exists. */
+function listGuestRestCents(draft: PaymentDraft, terms: PaymentTerms): number[] {
+  const guestSums = listGuestSums(draft.parts, draft.guestCount);
+  return listShareCents(draft, terms).map((cents, index) => cents - (guestSums[index] ?? 0));
+}
+
 export function calculateGuestRestCents(
   draft: PaymentDraft,
   terms: PaymentTerms,
   guestIndex: number,
 ): number {
-  const shareCents = listShareCents(draft, terms)[guestIndex] ?? 0;
-  return shareCents - sumGuestCents(draft.parts, guestIndex);
+  return listGuestRestCents(draft, terms)[guestIndex] ?? 0;
 }
 
 /** Returns the guest of a new part: that of the last part, unless only other guests have a rest. */
 export function findNextGuestIndex(draft: PaymentDraft, terms: PaymentTerms): number {
   const lastIndex = draft.parts.at(-1)?.guestIndex ?? 0;
-  const hasRest = (guestIndex: number) => calculateGuestRestCents(draft, terms, guestIndex) > 0;
+  const restCents = listGuestRestCents(draft, terms);
+  const hasRest = (guestIndex: number) => (restCents[guestIndex] ?? 0) > 0;
   return [lastIndex, ...range(draft.guestCount)].find(hasRest) ?? lastIndex;
 }
 
@@ -75,8 +85,9 @@ export function findCurrentGuestIndex(draft: PaymentDraft, terms: PaymentTerms):
 
 /** Returns the guests whose collected parts cover their share. */
 export function listPaidGuestIndexes(draft: PaymentDraft, terms: PaymentTerms): number[] {
+  const collectedSums = listGuestSums(listCollectedParts(draft), draft.guestCount);
   return listShareCents(draft, terms).flatMap((shareCents, guestIndex) => {
-    const collectedCents = sumGuestCents(listCollectedParts(draft), guestIndex);
+    const collectedCents = collectedSums[guestIndex] ?? 0;
     return collectedCents > 0 && collectedCents >= shareCents ? [guestIndex] : [];
   });
 }

@@ -8,7 +8,9 @@ import { calculateLastChangeCents } from '@/domain/payment/figures';
 import { findPaymentError, type PaymentPart } from '@/domain/payment/payment';
 import {
   createPaymentDraft,
+  findUncollectedPart,
   listNonEmptyParts,
+  type DraftPart,
   type PaymentDraft,
   type PaymentTerms,
 } from '@/domain/payment/payment-draft';
@@ -59,6 +61,11 @@ export function selectOpenPayment(state: AppState, receiptId: string): OpenPayme
 /** The held lines that Pay names before the first part, because the payment will fire them. */
 export function listLinesToFire({ receipt, draft }: OpenPayment) {
   return draft.parts.length === 0 ? listHeldLines(receipt.lines) : [];
+}
+
+export function selectUncollectedPart(state: AppState, receiptId: string): DraftPart | undefined {
+  const draft = state.localChanges.paymentDrafts[receiptId];
+  return draft && findUncollectedPart(draft);
 }
 
 export function selectHasPaymentParts(state: AppState, receiptId: string): boolean {

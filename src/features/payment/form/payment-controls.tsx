@@ -17,13 +17,14 @@ type PaymentControlsProps = { payState: PayFormState; editor: PartEditor };
 
 /** The methods and Finish, which have the same position in every state. */
 export function PaymentControls({ payState, editor }: PaymentControlsProps) {
-  const { previewDraft: draft } = editor;
+  const { previewDraft: draft, commands } = editor;
   const { receiptId, parts } = draft;
   const { totalCents } = payState.payment.terms;
   const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
   const { openReceipt } = useAppNavigation();
   const blocker = payState.status === 'editing' ? payState.blocker : null;
+  const currentMethod = findUncollectedPart(draft)?.method;
   const hasError = editor.input.error !== null || findPaymentError(totalCents, parts) !== null;
 
   function openVoucher() {
@@ -35,7 +36,7 @@ export function PaymentControls({ payState, editor }: PaymentControlsProps) {
   }
 
   function handleMethod(method: PaymentMethod) {
-    if (!editor.closeField()) return;
+    if (!commands.closeField()) return;
     if (method === 'voucher') return openVoucher();
     playHaptic('light');
     actions.addPaymentPart(receiptId, method);
@@ -44,7 +45,7 @@ export function PaymentControls({ payState, editor }: PaymentControlsProps) {
   return (
     <>
       <MethodButtons
-        currentMethod={findUncollectedPart(draft)?.method}
+        currentMethod={currentMethod}
         isDisabled={payState.status === 'sending' || blocker === 'locked'}
         onSelect={handleMethod}
       />
@@ -53,7 +54,7 @@ export function PaymentControls({ payState, editor }: PaymentControlsProps) {
         chargeCents={sumChargeCents(parts)}
         isDisabled={hasError || blocker !== null}
         isSending={payState.status === 'sending'}
-        onFinish={() => editor.closeField() && void actions.finishPayment(receiptId)}
+        onFinish={() => commands.closeField() && void actions.finishPayment(receiptId)}
       />
     </>
   );

@@ -4,6 +4,7 @@ import { LockBanner } from '@/components/notices/lock-banner';
 import { TableHeader } from '@/components/tables/table-header';
 import { useFormatters } from '@/components/providers/app-context';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
+import { findCurrentGuestIndex } from '@/domain/payment/shares';
 import { HeldLines } from '@/features/payment/held/held-lines';
 import { FieldBar } from '@/features/payment/parts/field-bar';
 import { PartKeys } from '@/features/payment/parts/part-keys';
@@ -41,11 +42,11 @@ function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {
 
 export function PaymentForm({ payState }: { payState: PayFormState }) {
   const { payment } = payState;
-  const { receipt, terms } = payment;
+  const { receipt, draft, terms } = payment;
   const isTablet = useIsTablet();
   const isShortWindow = useIsShortWindow();
   const editor = usePartEditor(payment);
-  const { part, field, question } = editor;
+  const { part, field, question, commands } = editor;
   const preview = { ...payment, draft: editor.previewDraft };
   const blocker = payState.status === 'editing' ? payState.blocker : null;
 
@@ -57,7 +58,13 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
       ) : (
         <FigureCards payment={preview} />
       )}
-      {preview.draft.guestCount > 1 && !isShortWindow && <ShareProgress payment={preview} />}
+      {draft.guestCount > 1 && !isShortWindow && (
+        <ShareProgress
+          guestCount={draft.guestCount}
+          paidGuestIndexes={draft.paidGuestIndexes}
+          currentIndex={findCurrentGuestIndex(draft, terms)}
+        />
+      )}
       <PartList editor={editor}>
         {!field && payState.status === 'editing' && (
           <PaymentHint payment={payment} hasPendingWrite={blocker === 'pending'} />
@@ -69,9 +76,9 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   const keys = field ? (
     <FieldBar field={field} editor={editor} />
   ) : (
-    part && <PartKeys part={part} terms={terms} editor={editor} />
+    part && <PartKeys part={part} terms={terms} commands={commands} />
   );
-  const keypad = <AmountKeypad isDisabled={!part} onKey={editor.handleKey} />;
+  const keypad = <AmountKeypad isDisabled={!part} onKey={commands.typeKey} />;
   const controls = <PaymentControls payState={payState} editor={editor} />;
   const heldLines = listLinesToFire(payment);
   const lines =
@@ -121,8 +128,8 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
           </ScreenFooter>
         </>
       )}
-      {question && <ConfirmationSheet question={question} onAnswer={editor.answerQuestion} />}
-      <NavigationGuard receiptId={receipt.id} closeField={field && (() => editor.closeField())} />
+      {question && <ConfirmationSheet question={question} onAnswer={commands.answerQuestion} />}
+      <NavigationGuard receiptId={receipt.id} closeField={field && commands.closeField} />
     </View>
   );
 }

@@ -8,10 +8,10 @@ import type { PartEditor } from './use-part-editor';
 
 /** Says what `field` accepts. Done and the Android back button close it. */
 export function FieldBar({ field, editor }: { field: PartField; editor: PartEditor }) {
-  const { input, minCents, maxCents, isLimitedByVoucher } = editor;
+  const { input, minCents, maxCents, isLimitedByVoucher, commands } = editor;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const closeField = () => void editor.closeField();
+  const closeField = () => void commands.closeField();
   useHardwareBack(true, closeField);
 
   const { hint, errorMessage } = match(field)

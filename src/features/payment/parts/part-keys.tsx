@@ -12,7 +12,7 @@ import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import type { PartEditor } from './use-part-editor';
+import type { PartCommands } from './use-part-editor';
 
 /** Longer amounts omit the currency, so that four keys fit at 360 dp. */
 const MAX_MONEY_LENGTH = 8;
@@ -25,11 +25,11 @@ type KeyGroupProps = {
   suggestions: number[];
   /** Appears beside the heading. */
   action?: ReactNode;
-  editor: PartEditor;
+  commands: PartCommands;
 };
 
 /** The lowest value of `field`, round amounts with the tip or change that they give, and Other. */
-function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGroupProps) {
+function KeyGroup({ part, field, baseCents, suggestions, action, commands }: KeyGroupProps) {
   const { t } = useTranslation();
   const { formatShortMoney, formatShortNumber } = useFormatters();
   const isLong = formatShortMoney(baseCents).length > MAX_MONEY_LENGTH;
@@ -38,7 +38,7 @@ function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGr
   const title = t(isTip ? 'payment.keys.tipHeading' : 'payment.fields.tendered');
   const currentCents = getFieldCents(part, field);
   const setCents = (cents: number | null) =>
-    editor.requestAction(createFieldAction(part, field, cents));
+    commands.requestAction(createFieldAction(part, field, cents));
   return (
     <View role="group" aria-label={title} style={styles.group}>
       <Row style={styles.heading}>
@@ -69,17 +69,17 @@ function KeyGroup({ part, field, baseCents, suggestions, action, editor }: KeyGr
           label={t('payment.keys.other')}
           detail={t('payment.keys.typeIt')}
           isSelected={![baseCents, ...suggestions].includes(currentCents)}
-          onPress={() => editor.closeField({ partId: part.id, field })}
+          onPress={() => commands.closeField({ partId: part.id, field })}
         />
       </KeyRow>
     </View>
   );
 }
 
-type PartKeysProps = { part: DraftPart; terms: PaymentTerms; editor: PartEditor };
+type PartKeysProps = { part: DraftPart; terms: PaymentTerms; commands: PartCommands };
 
 /** The tip and banknote keys of a cash or card part. */
-export function PartKeys({ part, terms, editor }: PartKeysProps) {
+export function PartKeys({ part, terms, commands }: PartKeysProps) {
   const { t } = useTranslation();
   const banknotesCents = useAppState(
     (state) => (state.catalog ?? EURO_CASH_UNITS).banknoteDenominationsCents,
@@ -92,7 +92,7 @@ export function PartKeys({ part, terms, editor }: PartKeysProps) {
   const keepChangeAction = canKeepChange(part) && (
     <Touchable
       style={styles.action}
-      onPress={() => editor.requestAction(createFieldAction(part, 'charge', tenderedCents))}
+      onPress={() => commands.requestAction(createFieldAction(part, 'charge', tenderedCents))}
     >
       <Text variant="labelStrong" color="primary">
         {t('payment.keys.keepChange')}
@@ -108,7 +108,7 @@ export function PartKeys({ part, terms, editor }: PartKeysProps) {
           baseCents={amountCents}
           suggestions={tips.map((tipCents) => amountCents + tipCents)}
           action={keepChangeAction}
-          editor={editor}
+          commands={commands}
         />
       )}
       {part.method === 'cash' && (
@@ -117,7 +117,7 @@ export function PartKeys({ part, terms, editor }: PartKeysProps) {
           field="tendered"
           baseCents={chargeCents}
           suggestions={suggestTenderedCents(chargeCents, banknotesCents)}
-          editor={editor}
+          commands={commands}
         />
       )}
     </>

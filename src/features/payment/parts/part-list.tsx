@@ -1,8 +1,5 @@
 import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import { findUncollectedPart } from '@/domain/payment/payment-draft';
-import { MethodSheet } from '@/features/payment/sheets/method-sheet';
-import { ListCard } from '@/ui/card';
 import { spacing } from '@/ui/tokens';
 import { PartRow } from './part-row';
 import type { PartEditor } from './use-part-editor';
@@ -12,15 +9,14 @@ const HINT_HEIGHT = 34;
 
 /** Keeps the selected part, or else the last one, in view. `children` follow the parts. */
 export function PartList({ editor, children }: PropsWithChildren<{ editor: PartEditor }>) {
-  const { previewDraft: draft } = editor;
+  const { previewDraft: draft, field, input, commands } = editor;
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [layoutsByPartId, setLayoutsByPartId] = useState<Record<string, LayoutRectangle>>({});
-  const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false);
 
-  const uncollectedPart = findUncollectedPart(draft);
-  const currentPart = editor.part ?? draft.parts.at(-1);
-  const rowLayout = currentPart && layoutsByPartId[currentPart.id];
+  const selectedPartId = editor.part?.id;
+  const currentPartId = selectedPartId ?? draft.parts.at(-1)?.id;
+  const rowLayout = currentPartId === undefined ? undefined : layoutsByPartId[currentPartId];
   // If freeHeight is negative, the bottom of the row stays in view, because its fields are there.
   const freeHeight = viewportHeight - (rowLayout?.height ?? 0);
   const spaceAbove = Math.max(freeHeight - HINT_HEIGHT, Math.min(freeHeight, 0));
@@ -29,6 +25,10 @@ export function PartList({ editor, children }: PropsWithChildren<{ editor: PartE
   useEffect(() => {
     if (scrollY !== undefined && viewportHeight > 0) scrollView.current?.scrollTo({ y: scrollY });
   }, [scrollY, viewportHeight]);
+
+  function storeRowLayout(partId: string, layout: LayoutRectangle) {
+    setLayoutsByPartId((layouts) => ({ ...layouts, [partId]: layout }));
+  }
 
   return (
     <ScrollView
@@ -39,32 +39,28 @@ export function PartList({ editor, children }: PropsWithChildren<{ editor: PartE
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       {draft.parts.length > 0 && (
-        <ListCard>
-          {draft.parts.map((part) => (
-            <View
-              key={part.id}
-              onLayout={({ nativeEvent }) =>
-                setLayoutsByPartId((layouts) => ({ ...layouts, [part.id]: nativeEvent.layout }))
-              }
-            >
+        <View>
+          {draft.parts.map((part, index) => {
+            const isSelected = part.id === selectedPartId;
+            return (
               <PartRow
+                key={part.id}
+                receiptId={draft.receiptId}
                 part={part}
+                isFirst={index === 0}
+                isLast={index === draft.parts.length - 1}
                 isShared={draft.guestCount > 1}
-                editor={editor}
-                onChangeMethod={() => setIsMethodSheetOpen(true)}
+                isSelected={isSelected}
+                editedField={isSelected ? field : undefined}
+                input={isSelected ? input : undefined}
+                commands={commands}
+                onLayout={storeRowLayout}
               />
-            </View>
-          ))}
-        </ListCard>
+            );
+          })}
+        </View>
       )}
       {children}
-      {isMethodSheetOpen && uncollectedPart && (
-        <MethodSheet
-          receiptId={draft.receiptId}
-          part={uncollectedPart}
-          onClose={() => setIsMethodSheetOpen(false)}
-        />
-      )}
     </ScrollView>
   );
 }

@@ -1,133 +1,181 @@
-import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { METHOD_ICONS } from '@/components/payment/method-icons';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
 import { AmountField } from '@/features/payment/keypad/amount-field';
-import { Icon } from '@/ui/icon';
+import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { radii, sizes, spacing, tones } from '@/ui/tokens';
+import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import type { PartEditor } from './use-part-editor';
+import { PartIcon } from './part-icon';
+import type { PartCommands } from './use-part-editor';
 
 const MIN_TITLE_WIDTH = 64;
 const FIELD_GAP = 6;
 
-type PartRowProps = {
-  part: DraftPart;
+type PartControlProps = { partId: string; commands: PartCommands };
+
+type PartTitleProps = PartControlProps & {
+  title: string;
+  /** Replaces `status` on the screen. */
+  detail: string | undefined;
+  status: DraftPart['status'];
   isShared: boolean;
-  editor: PartEditor;
-  onChangeMethod(): void;
+  isSelected: boolean;
 };
 
-export function PartRow({ part, isShared, editor, onChangeMethod }: PartRowProps) {
-  const { id: partId, guestIndex, tipCents, amountCents } = part;
+/** A tap on a collected part shows its keys, and a second tap hides them. */
+function PartTitle(props: PartTitleProps) {
+  const { partId, title, detail, status, isShared, isSelected, commands } = props;
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const isCollected = part.status === 'collected';
-  const isSelected = editor.part?.id === partId;
-  const editedField = isSelected ? editor.field : undefined;
-
-  const method = t(`common.methods.${part.method}`);
-  const title =
-    isShared && guestIndex !== null
-      ? t('payment.part.guestTitle', { number: guestIndex + 1, method })
-      : method;
-  const status = t(`payment.part.${part.status}`);
-  const leftoverCents = (part.voucherBalanceCents ?? 0) - amountCents;
-  const detail =
-    (tipCents && t('payment.addedTip', { amount: formatMoney(tipCents) })) ||
-    (leftoverCents > 0 && t('payment.part.leftover', { amount: formatMoney(leftoverCents) }));
-  const { background, foreground } = tones[isCollected ? 'primary' : 'neutral'];
-
-  function renderField(field: PartField) {
-    return (
-      <AmountField
-        label={t(`payment.fields.${field}`)}
-        cents={getFieldCents(part, field)}
-        input={field === editedField ? editor.input : undefined}
-        onPress={() => field !== editedField && editor.closeField({ partId, field })}
-      />
-    );
-  }
-
-  const icon = (
-    <View style={[styles.icon, { backgroundColor: colors[background] }]}>
-      <Icon icon={isCollected ? Check : METHOD_ICONS[part.method]} size={18} color={foreground} />
-    </View>
-  );
+  const statusLabel = t(`payment.part.${status}`);
   return (
-    <Row
-      style={[
-        styles.row,
-        isSelected && isCollected && { backgroundColor: colors.primaryContainer },
-      ]}
+    <Touchable
+      aria-label={[title, detail, statusLabel].filter(Boolean).join(', ')}
+      style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+      onPress={() => commands.closeField(isSelected ? {} : { partId })}
     >
-      {isCollected ? (
-        <View style={styles.iconCell}>{icon}</View>
-      ) : (
-        <Touchable
-          aria-label={t('payment.part.changeMethod')}
-          style={styles.iconCell}
-          onPress={() => editor.closeField() && onChangeMethod()}
-        >
-          {icon}
-        </Touchable>
-      )}
-      <Touchable
-        aria-label={[title, detail, status].filter(Boolean).join(', ')}
-        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
-        // A tap on a collected part shows its keys, and a second tap hides them.
-        onPress={() => editor.closeField(isSelected ? {} : { partId })}
-      >
-        <Text variant={isShared ? 'labelStrong' : 'item'}>{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {detail || status}
-        </Text>
-      </Touchable>
-      <Row style={styles.fields}>
-        {editedField === 'charge'
-          ? renderField('charge')
-          : part.method === 'cash' && renderField('tendered')}
-        {renderField('amount')}
-        <IconButton
-          icon={X}
-          label={t('payment.part.remove', { method, amount: formatMoney(amountCents) })}
-          color="textSecondary"
-          style={styles.remove}
-          onPress={() =>
-            editor.closeField() && editor.requestAction({ type: 'remove_part', partId })
-          }
-        />
-      </Row>
-    </Row>
+      <Text variant={isShared ? 'labelStrong' : 'item'}>{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {detail ?? statusLabel}
+      </Text>
+    </Touchable>
   );
 }
 
+type FieldProps = PartControlProps & {
+  field: PartField;
+  cents: number;
+  /** Present while the keypad edits `field`. */
+  input: AmountInput | undefined;
+};
+
+function Field({ partId, field, cents, input, commands }: FieldProps) {
+  const { t } = useTranslation();
+  return (
+    <AmountField
+      label={t(`payment.fields.${field}`)}
+      cents={cents}
+      input={input}
+      onPress={() => !input && commands.closeField({ partId, field })}
+    />
+  );
+}
+
+function RemoveButton({ partId, label, commands }: PartControlProps & { label: string }) {
+  return (
+    <IconButton
+      icon={X}
+      label={label}
+      color="textSecondary"
+      style={styles.remove}
+      onPress={() =>
+        commands.closeField() && commands.requestAction({ type: 'remove_part', partId })
+      }
+    />
+  );
+}
+
+type PartRowProps = SegmentPosition & {
+  receiptId: string;
+  part: DraftPart;
+  isShared: boolean;
+  isSelected: boolean;
+  editedField: PartField | undefined;
+  /** The input of editedField. */
+  input: AmountInput | undefined;
+  commands: PartCommands;
+  onLayout(partId: string, layout: LayoutRectangle): void;
+};
+
+export const PartRow = memo(function PartRow(props: PartRowProps) {
+  const { receiptId, part, isShared, isSelected, editedField, input, commands, onLayout } = props;
+  const { id: partId, method, status, guestIndex, amountCents, tipCents } = part;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isCollected = status === 'collected';
+  const methodName = t(`common.methods.${method}`);
+  const title =
+    isShared && guestIndex !== null
+      ? t('payment.part.guestTitle', { number: guestIndex + 1, method: methodName })
+      : methodName;
+  const leftoverCents = (part.voucherBalanceCents ?? 0) - amountCents;
+  const leftover =
+    leftoverCents > 0
+      ? t('payment.part.leftover', { amount: formatMoney(leftoverCents) })
+      : undefined;
+  const detail = tipCents ? t('payment.addedTip', { amount: formatMoney(tipCents) }) : leftover;
+  const firstField = editedField === 'charge' ? 'charge' : method === 'cash' && 'tendered';
+
+  return (
+    <View onLayout={({ nativeEvent }) => onLayout(partId, nativeEvent.layout)}>
+      <CardSegment
+        isFirst={props.isFirst}
+        isLast={props.isLast}
+        background={isSelected && isCollected ? 'primaryContainer' : 'surface'}
+        style={styles.row}
+      >
+        <PartIcon
+          receiptId={receiptId}
+          method={method}
+          isCollected={isCollected}
+          commands={commands}
+        />
+        <PartTitle
+          partId={partId}
+          title={title}
+          detail={detail}
+          status={status}
+          isShared={isShared}
+          isSelected={isSelected}
+          commands={commands}
+        />
+        <View style={styles.fields}>
+          {firstField && (
+            <Field
+              partId={partId}
+              field={firstField}
+              cents={getFieldCents(part, firstField)}
+              input={editedField === firstField ? input : undefined}
+              commands={commands}
+            />
+          )}
+          <Field
+            partId={partId}
+            field="amount"
+            cents={amountCents}
+            input={editedField === 'amount' ? input : undefined}
+            commands={commands}
+          />
+          <RemoveButton
+            partId={partId}
+            label={t('payment.part.remove', {
+              method: methodName,
+              amount: formatMoney(amountCents),
+            })}
+            commands={commands}
+          />
+        </View>
+      </CardSegment>
+    </View>
+  );
+});
+
 const styles = StyleSheet.create({
   // If the fields need more width, they move below the title.
-  row: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0, paddingVertical: 5 },
-  iconCell: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-  },
-  icon: { padding: 7, borderRadius: radii.pill },
+  row: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', paddingVertical: 5 },
   title: {
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingRight: spacing.xs,
   },
-  fields: { gap: FIELD_GAP },
+  fields: { flexDirection: 'row', alignItems: 'center', gap: FIELD_GAP },
   remove: { marginLeft: -FIELD_GAP - spacing.xs, marginRight: -spacing.xs },
 });

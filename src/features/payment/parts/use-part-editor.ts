@@ -17,6 +17,7 @@ import {
 import type { PartAction } from '@/domain/payment/payment-reducer';
 import { useAmountInput } from '@/components/payment/use-amount-input';
 import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
+import { useStableCallback } from './use-stable-callback';
 import { useVoucherLimit } from './use-voucher-limit';
 
 type Selection = { partId?: string; field?: PartField };
@@ -25,6 +26,9 @@ type Selection = { partId?: string; field?: PartField };
 export type Question = { action: PartAction; confirmation: Confirmation; part: DraftPart };
 
 export type PartEditor = ReturnType<typeof usePartEditor>;
+
+/** The object and its functions keep their identity, so a key renders only what displays it. */
+export type PartCommands = PartEditor['commands'];
 
 /**
  * Tracks the part that the keys apply to, by default the uncollected one, and the field on the
@@ -58,7 +62,7 @@ export function usePartEditor({ draft, terms }: OpenPayment) {
   const previewedAction = error === 'too_high' ? removal : typedAction;
 
   /** Applies `action` and returns true, or asks for its confirmation and returns false. */
-  function requestAction(action: PartAction): boolean {
+  const requestAction = useStableCallback((action: PartAction): boolean => {
     // closeField may have changed the draft earlier in the same event handler.
     const currentDraft = selectOpenPayment(getState(), receiptId)?.draft ?? draft;
     const namedPart = currentDraft.parts.find(({ id }) => id === action.partId);
@@ -66,25 +70,30 @@ export function usePartEditor({ draft, terms }: OpenPayment) {
     if (namedPart && confirmation) setQuestion({ action, confirmation, part: namedPart });
     else actions.editPayment(receiptId, action);
     return confirmation === null;
-  }
+  });
 
   /**
-   * Stores valid text and discards other text, then applies nextSelection, if any. Returns false if the
-   * text needs a confirmation, in which case the caller must not continue.
+   * Stores valid text and discards other text, then applies nextSelection, if any. Returns false
+   * if the text needs a confirmation, in which case the caller must not continue.
    */
-  function closeField(nextSelection?: Selection): boolean {
+  const closeField = useStableCallback((nextSelection?: Selection): boolean => {
     const isAbandoned = error === 'too_high' && part && isPartPrefilled(draft, terms, part);
     const action = isAbandoned ? removal : typedAction;
     const isClosed = !action || requestAction(action);
     resetText();
     setSelection((isClosed && nextSelection) || {});
     return isClosed;
-  }
+  });
 
-  function handleKey(key: KeypadKey) {
+  const typeKey = useStableCallback((key: KeypadKey) => {
     pressKey(key);
     actions.renewPaymentLock(receiptId);
-  }
+  });
+
+  const answerQuestion = useStableCallback((isConfirmed: boolean) => {
+    if (question && isConfirmed) actions.editPayment(receiptId, question.action);
+    setQuestion(null);
+  });
 
   return {
     part,
@@ -95,12 +104,6 @@ export function usePartEditor({ draft, terms }: OpenPayment) {
     maxCents,
     isLimitedByVoucher: voucherLimitCents < restCents,
     question,
-    handleKey,
-    closeField,
-    requestAction,
-    answerQuestion(isConfirmed: boolean) {
-      if (question && isConfirmed) actions.editPayment(receiptId, question.action);
-      setQuestion(null);
-    },
+    commands: { typeKey, closeField, requestAction, answerQuestion },
   };
 }

@@ -1,23 +1,33 @@
 import { useTranslation } from 'react-i18next';
 import { METHOD_ICONS } from '@/components/payment/method-icons';
-import { useActions, useFormatters } from '@/components/providers/app-context';
+import {
+  useActions,
+  useAppState,
+  useFormatters,
+  useServices,
+} from '@/components/providers/app-context';
 import { calculateChargeCents } from '@/domain/payment/payment';
-import { DIRECT_METHODS, type DirectMethod, type DraftPart } from '@/domain/payment/payment-draft';
+import { DIRECT_METHODS, type DirectMethod } from '@/domain/payment/payment-draft';
+import { selectUncollectedPart } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
-type MethodSheetProps = { receiptId: string; part: DraftPart; onClose(): void };
+type MethodSheetProps = { receiptId: string; onClose(): void };
 
 /** Changes the method of the uncollected part, as after a declined card. */
-export function MethodSheet({ receiptId, part, onClose }: MethodSheetProps) {
+export function MethodSheet({ receiptId, onClose }: MethodSheetProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { editPayment } = useActions();
+  const { playHaptic } = useServices();
+  const part = useAppState((state) => selectUncollectedPart(state, receiptId));
+  if (!part) return null;
 
-  function handleSelect(method: DirectMethod) {
+  const handleSelect = (method: DirectMethod) => {
+    playHaptic('light');
     editPayment(receiptId, { type: 'change_method', partId: part.id, method });
     onClose();
-  }
+  };
 
   return (
     <Sheet

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatPart } from '@/components/payment/payment-labels';
 import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
 import { calculateChargeCents } from '@/domain/payment/payment';
-import { capPartAtTendered, listNonEmptyParts } from '@/domain/payment/payment-draft';
+import { capPartAtTendered, isPartEmpty } from '@/domain/payment/payment-draft';
 import type { AppState } from '@/state/app-state';
+import { selectUncollectedPart } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
@@ -17,9 +18,10 @@ type NavigationGuardProps = {
   closeField?(): boolean;
 };
 
-function selectUncollectedPart(state: AppState, receiptId: string) {
-  const parts = listNonEmptyParts(state.localChanges.paymentDrafts[receiptId]);
-  return parts.find((part) => part.status === 'uncollected');
+/** An empty part needs no question. */
+function selectPartToConfirm(state: AppState, receiptId: string) {
+  const part = selectUncollectedPart(state, receiptId);
+  return part && !isPartEmpty(part) ? part : undefined;
 }
 
 /** Before Pay is left with an uncollected part, asks whether the guest has paid that part. */
@@ -27,12 +29,12 @@ export function NavigationGuard({ receiptId, closeField }: NavigationGuardProps)
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { getState, actions } = useAppStore();
-  const part = useAppState((state) => selectUncollectedPart(state, receiptId));
+  const part = useAppState((state) => selectPartToConfirm(state, receiptId));
   const [blockedNavigation, setBlockedNavigation] = useState<BlockedNavigation | null>(null);
 
   usePreventRemove(part !== undefined || closeField !== undefined, (navigation) => {
     if (closeField?.() === false) return;
-    if (selectUncollectedPart(getState(), receiptId)) setBlockedNavigation(navigation);
+    if (selectPartToConfirm(getState(), receiptId)) setBlockedNavigation(navigation);
     else navigation.repeat();
   });
 
