@@ -63,6 +63,17 @@ test('Send books a repriced option at the displayed price', async () => {
   expect(operator.listReceipts()).toMatchObject([{ totalCents: 3190 }]);
 });
 
+test('reports a product that is deleted under a draft', async () => {
+  const { phone, operator, startMenuDraft, waitForCatalog } = await createMenuFixture();
+  const receiptId = startMenuDraft({ productId: 'espresso', qty: 2 });
+  const { products } = operator.getCatalog();
+
+  operator.replaceCatalog({ products: products.filter(({ id }) => id !== 'espresso') });
+  await waitForCatalog();
+
+  expect(phone.getOrder(receiptId).soldOutLines).toMatchObject([{ name: 'Espresso', qty: 2 }]);
+});
+
 test('one more of a line with an older price reports no price change', async () => {
   const { phone, operator, createReceipt, waitForCatalog } = await createMenuFixture();
   const receiptId = await createReceipt({ espresso: 1 });

@@ -1,14 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { listRegisterLines } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
+import { updateOption } from '@tests/support/sample-menus';
 import { openTable, pressControl } from '@tests/support/user';
 
-async function renderRepeat() {
-  const app = await renderApp();
-  const { id: receiptId } = app.operator.createReceipt('t-2', [
-    { productId: 'cola', qty: 2, note: 'No ice' },
-    { productId: 'lager', qty: 1 },
-  ]);
+const DRINKS = [
+  { productId: 'cola', qty: 2, note: 'No ice' },
+  { productId: 'lager', qty: 1 },
+];
+
+async function renderRepeat(items = DRINKS, options = {}) {
+  const app = await renderApp(options);
+  const { id: receiptId } = app.operator.createReceipt('t-2', items);
   await openTable('2');
   await pressControl('Repeat');
   return { ...app, receiptId };
@@ -42,6 +46,23 @@ test('marks a sold-out item and leaves it out', async () => {
 
   expect((await screen.findByText('Sold out')).parent).toHaveTextContent('Lager 0.5 LSold out');
   expect(screen.getByRole('button', { name: 'Send 2 items · €8.00' })).toBeEnabled();
+});
+
+test('two rows of one product share its stock', async () => {
+  const { operator } = await renderRepeat([...DRINKS, { productId: 'cola', qty: 2 }]);
+
+  operator.setStockCount('cola', 3);
+
+  expect(await screen.findByRole('button', { name: 'Send 4 items · €16.50' })).toBeEnabled();
+});
+
+test('names an option that is no longer available', async () => {
+  const items = [{ productId: 'lager', qty: 1, optionIds: ['beer-large'] }];
+  const { operator } = await renderRepeat(items, { catalog: createSampleCatalog('en') });
+
+  updateOption(operator, 'beer-large', { active: false });
+
+  expect(await screen.findByText('No longer available: 0.5 L')).toBeOnTheScreen();
 });
 
 test('a round that another device sends meanwhile is a conflict', async () => {

@@ -7,19 +7,19 @@ import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
-import { priceLine, type Line } from '@/domain/order/line';
+import { priceLine } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents, countUnits } from '@/domain/order/receipt';
+import { allocateStock, type RoundRow } from '@/domain/order/round';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
-import { selectRepeatableQty, selectRound } from '@/state/selectors/menu-selectors';
+import { selectAvailableQty, selectRound } from '@/state/selectors/menu-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { ItemStepperRow } from './item-stepper-row';
-
-type RepeatRow = { line: Line; maxQty: number; isPreselected: boolean };
+import { useProblemText } from './use-problem-text';
 
 type RepeatSheetProps = {
   order: Order;
@@ -35,16 +35,21 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
   const { formatMoney, formatTime } = useFormatters();
   const { getState, actions } = useAppStore();
   const { openReceipt } = useAppNavigation();
+  const formatProblem = useProblemText();
   const table = useTableTitle(order.tableId);
   // Read once: a round that another device sends meanwhile must become a conflict.
   const [baseOrder] = useState(order);
   const [round] = useState(() => selectRound(getState(), order));
   const [qtysById, setQtysById] = useState<Record<string, number>>({});
-  const [sentRows, setSentRows] = useState<RepeatRow[] | null>(null);
+  const [sentRows, setSentRows] = useState<RoundRow[] | null>(null);
   const canSend = useAppState((state) => selectCanCheckOut(state, receiptId));
   const { productsById } = useAppState(selectCatalogIndex);
-  const availableQtys = useAppState(
-    useShallow((state) => round.items.map((item) => selectRepeatableQty(state, item))),
+  const availableCounts = useAppState(
+    useShallow((state) =>
+      Object.fromEntries(
+        round.items.map(({ productId }) => [productId, selectAvailableQty(state, productId)]),
+      ),
+    ),
   );
 
   const isOpenRef = useRef(false);
@@ -53,14 +58,15 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
     return () => void (isOpenRef.current = false);
   }, []);
 
-  const currentRows = round.items.map((item, index) => {
-    const maxQty = availableQtys[index] ?? 0;
-    const qty = Math.min(qtysById[item.id] ?? item.qty, maxQty);
-    return { line: { ...priceLine(item, productsById), qty }, maxQty, isPreselected: item.qty > 0 };
-  });
+  const requestedLines = round.items.map((item) => ({
+    ...priceLine(item, productsById),
+    qty: qtysById[item.id] ?? item.qty,
+  }));
   // The units in flight lower the stock, which must not change the rows.
-  const rows = sentRows ?? currentRows;
-  const [roundRows, otherRows] = partition(rows, (row) => row.isPreselected);
+  const rows = sentRows ?? allocateStock(requestedLines, productsById, availableCounts);
+  const [roundRows, otherRows] = partition(rows, ({ line }) =>
+    round.items.some(({ id, qty }) => id === line.id && qty > 0),
+  );
   const lines = rows.map((row) => row.line).filter((line) => line.qty > 0);
 
   async function sendLines() {
@@ -73,15 +79,25 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
     else openReceipt({ receiptId, origin: 'shortcut' });
   }
 
-  function renderRow({ line, maxQty }: RepeatRow) {
+  /** Stores each displayed qty, so that the stock that one row returns raises no other. */
+  function changeQty(lineId: string, qty: number) {
+    const displayedQtys = Object.fromEntries(rows.map(({ line }) => [line.id, line.qty]));
+    setQtysById({ ...displayedQtys, [lineId]: qty });
+  }
+
+  function renderRow({ line, maxQty, problem }: RoundRow) {
+    const detailParts = [
+      line.seatNumber && t('order.seats.seat', { number: line.seatNumber }),
+      problem ? formatProblem(problem, 1) : formatMoney(line.unitCents),
+    ];
     return (
       <ItemStepperRow
         key={line.id}
         line={line}
-        detail={maxQty > 0 ? formatMoney(line.unitCents) : t('order.menu.soldOut')}
+        detail={detailParts.filter(Boolean).join(' · ')}
         qty={line.qty}
         maxQty={maxQty}
-        onChange={(qty) => setQtysById({ ...qtysById, [line.id]: qty })}
+        onChange={(qty) => changeQty(line.id, qty)}
       />
     );
   }

@@ -1,12 +1,6 @@
 import { capDiscounts, type DiscountChange, type DiscountEdit } from '@/domain/service/discount';
-import {
-  addLines,
-  createRaisingLine,
-  findRaisingLine,
-  removeChange,
-  type Draft,
-  type ReceiptLabel,
-} from './draft';
+import { removeChange, type Draft, type ReceiptLabel } from './draft';
+import { addLines, createRaisingLine, findRaisingLine } from './draft-additions';
 import type { ReceiptLine } from './receipt';
 
 // A draft's changes to what the register has already: its lines, its name and `isTakeaway`.

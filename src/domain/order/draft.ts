@@ -2,9 +2,8 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 import { discountChangeSchema } from '@/domain/service/discount';
-import { normalizeNote } from './line-input';
-import { counterSchema, idSchema, MAX_QTY, qtySchema, timestampSchema } from '@/domain/primitives';
-import { copyLine, isSameItem, lineSchema, type Item, type Line } from './line';
+import { counterSchema, idSchema, qtySchema, timestampSchema } from '@/domain/primitives';
+import { copyLine, lineSchema } from './line';
 import { countUnits, NEW_RECEIPT_VERSION, type Receipt } from './receipt';
 
 /** `name` and `unitCents` keep a reduction readable after its line leaves the receipt. */
@@ -68,10 +67,6 @@ export type BaseReceipt = z.infer<typeof baseReceiptSchema>;
 export type ReceiptLabel = z.infer<typeof labelSchema>;
 
 export type DraftLine = z.infer<typeof draftLineSchema>;
-
-/** `scope` is the number of units that get the changed fields other than `qty`. */
-export type LineEdit = Partial<Omit<Line, 'id' | 'productId' | 'name'>> &
-  Pick<Line, 'qty' | 'note'> & { scope: 'one' | 'all' };
 
 export function createNewReceiptDraft(receiptId: string, tableId: string): Draft {
   return {
@@ -137,85 +132,6 @@ export function hasChanges(draft: Draft): boolean {
   return countDraftUnits(draft) > 0;
 }
 
-export function exceedsMaxQty(draft: Draft): boolean {
-  return draft.additions.some((line) => line.qty > MAX_QTY);
-}
-
-/** Returns the line into which further units of `item` merge. */
-export function findEqualLine(
-  lines: readonly DraftLine[],
-  item: Item & Pick<DraftLine, 'sourceLineId'>,
-): DraftLine | undefined {
-  return lines.findLast(
-    (line) => isSameItem(line, item) && line.sourceLineId === item.sourceLineId,
-  );
-}
-
-/** Returns the unsent line that raises the qty of `sentLine`. */
-export function findRaisingLine(draft: Draft | undefined, sentLine: Line): DraftLine | undefined {
-  return findEqualLine(draft?.additions ?? [], createRaisingLine(sentLine, sentLine.id, 1));
-}
-
-export function createRaisingLine(sentLine: Line, id: string, qty: number): DraftLine {
-  return { ...copyLine(sentLine, id, qty), sourceLineId: sentLine.id };
-}
-
-/** Merges `line` into its equal line. If `lines` has none, inserts it at `index`. */
-function insertLine(lines: DraftLine[], line: DraftLine, index: number): DraftLine[] {
-  if (line.qty === 0) return lines;
-  const equalLine = findEqualLine(lines, line);
-  if (!equalLine) return [...lines.slice(0, index), line, ...lines.slice(index)];
-  return lines.map((other) =>
-    other === equalLine ? { ...other, qty: other.qty + line.qty } : other,
-  );
-}
-
-export function addLines(draft: Draft, lines: DraftLine[]): Draft {
-  let { additions } = draft;
-  for (const line of lines) additions = insertLine(additions, line, additions.length);
-  return { ...draft, additions };
-}
-
-export function listProductLines(draft: Draft | undefined, productId: string): Line[] {
-  return draft?.additions.filter((line) => line.productId === productId) ?? [];
-}
-
-/** With scope `one`, one unit moves to a line with `newLineId`; the rest stay as they are. */
-export function applyLineEdit(line: Line, edit: LineEdit, newLineId: string): Line[] {
-  const { scope, ...changes } = edit;
-  const edited = { ...line, ...changes, note: normalizeNote(edit.note) };
-  const separatesUnit = scope === 'one' && edit.qty > 1 && !isSameItem(line, edited);
-  return separatesUnit
-    ? [{ ...line, qty: edit.qty - 1 }, copyLine(edited, newLineId, 1)]
-    : [edited];
-}
-
-export function editUnsentLine(
-  draft: Draft,
-  lineId: string,
-  edit: LineEdit,
-  newLineId: string,
-): Draft {
-  const index = draft.additions.findIndex(({ id }) => id === lineId);
-  const line = draft.additions[index];
-  if (!line) return draft;
-  let additions = draft.additions.filter((other) => other !== line);
-  for (const editedLine of applyLineEdit(line, edit, newLineId).toReversed()) {
-    additions = insertLine(additions, editedLine, index);
-  }
-  return { ...draft, additions };
-}
-
-export function removeUnits(draft: Draft, units: Pick<Line, 'id' | 'qty'>[]): Draft {
-  const additions = draft.additions
-    .map((line) => ({
-      ...line,
-      qty: line.qty - countUnits(units.filter(({ id }) => id === line.id)),
-    }))
-    .filter((line) => line.qty > 0);
-  return { ...draft, additions };
-}
-
 /** Removes the addition or discount change with the id `lineId`, or the reduction of that line. */
 export function removeChange(draft: Draft, lineId: string): Draft {
   return {
@@ -224,37 +140,4 @@ export function removeChange(draft: Draft, lineId: string): Draft {
     reductions: draft.reductions.filter((reduction) => reduction.lineId !== lineId),
     discounts: draft.discounts?.filter((change) => change.id !== lineId),
   };
-}
-
-function replaceByLineId<Change extends { lineId: string }>(
-  earlier: Change[] = [],
-  later: Change[] = [],
-): Change[] {
-  const laterLineIds = later.map(({ lineId }) => lineId);
-  return [...earlier.filter(({ lineId }) => !laterLineIds.includes(lineId)), ...later];
-}
-
-/**
- * Appends the changes of `later` to `earlier`, and keeps the base of `earlier`. The lines stay
- * separate if a merged one would exceed MAX_QTY.
- */
-export function mergeDrafts(earlier: Draft, later: Draft | undefined): Draft {
-  if (!later) return earlier;
-  const reductions = replaceByLineId(earlier.reductions, later.reductions);
-  const discounts = replaceByLineId(earlier.discounts, later.discounts).flatMap((change) => {
-    const keptQty = reductions.find(({ lineId }) => lineId === change.lineId)?.keptQty ?? MAX_QTY;
-    return keptQty > 0 ? { ...change, qty: Math.min(change.qty, keptQty) } : [];
-  });
-  const concatenated = {
-    ...earlier,
-    autoSendBlocker: earlier.autoSendBlocker ?? later.autoSendBlocker,
-    additions: [...earlier.additions, ...later.additions],
-    reductions,
-    discounts,
-    holdOverrides: { ...earlier.holdOverrides, ...later.holdOverrides },
-    name: later.name ?? earlier.name,
-    isTakeaway: later.isTakeaway ?? earlier.isTakeaway,
-  };
-  const merged = addLines({ ...concatenated, additions: earlier.additions }, later.additions);
-  return exceedsMaxQty(merged) ? concatenated : merged;
 }

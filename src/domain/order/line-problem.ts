@@ -14,10 +14,10 @@ function findProblem(
   productsById: ProductIndex,
   stockCount: number,
 ): LineProblem | undefined {
+  // productsById is empty until the catalog has loaded.
+  if (productsById.size === 0) return undefined;
   const product = productsById.get(line.productId);
-  // The register decides on a product that this device's catalog lacks.
-  if (!product) return undefined;
-  if (!product.active) return { type: 'sold_out', soldOutQty: line.qty };
+  if (!product?.active) return { type: 'sold_out', soldOutQty: line.qty };
   const optionIds = listOptionIds(line);
   if (!isValidSelection(product, optionIds)) {
     const availableIds = listChosenOptions(product, optionIds).map(({ id }) => id);

@@ -21,6 +21,13 @@ export function createSentLine(overrides = {}) {
   };
 }
 
+/** The lines get the ids a-1, a-2 and so on. */
+export function createDraftWithLines(...lines) {
+  return createDraft({
+    additions: lines.map((line, index) => createDraftLine({ id: `a-${index + 1}`, ...line })),
+  });
+}
+
 export function createDraft(overrides = {}) {
   return { ...createNewReceiptDraft('r-1', 't-2'), ...overrides };
 }

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { pick } from 'es-toolkit/object/pick';
-import { countDraftUnits, findRaisingLine, hasChanges, type Draft, type DraftLine } from './draft';
+import { countDraftUnits, hasChanges, type Draft, type DraftLine } from './draft';
+import { findRaisingLine } from './draft-additions';
 import {
   priceDiscounts,
   resolveAdditions,

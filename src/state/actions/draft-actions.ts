@@ -1,21 +1,23 @@
 import { partition } from 'es-toolkit/array/partition';
 import {
-  addLines,
   clearDraft,
   createNewReceiptDraft,
-  createRaisingLine,
   createSuccessorDraft,
-  editUnsentLine,
-  exceedsMaxQty,
   hasChanges,
-  mergeDrafts,
   rebaseDraft,
   removeChange,
-  removeUnits,
   type Draft,
-  type LineEdit,
   type ReceiptLabel,
 } from '@/domain/order/draft';
+import { mergeDrafts } from '@/domain/order/draft-merge';
+import {
+  addLines,
+  createRaisingLine,
+  editUnsentLine,
+  exceedsMaxQty,
+  removeUnits,
+  type LineEdit,
+} from '@/domain/order/draft-additions';
 import type { DiscountEdit } from '@/domain/service/discount';
 import {
   editSentLine,

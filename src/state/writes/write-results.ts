@@ -1,13 +1,14 @@
 import { compact } from 'es-toolkit/array/compact';
+import { produce } from 'immer';
 import { match } from 'ts-pattern';
 import {
   countCorrections,
   countDraftUnits,
-  mergeDrafts,
   rebaseDraft,
   removeChange,
   type Draft,
 } from '@/domain/order/draft';
+import { capCorrections, mergeDrafts } from '@/domain/order/draft-merge';
 import type { PersistentNotice } from '@/domain/notice';
 import { formatFullName } from '@/domain/order/line';
 import { listChangeLines } from '@/domain/order/order';
@@ -27,6 +28,7 @@ import {
   isSupersededBy,
 } from './print-notices';
 import { applyReceipts } from '@/state/sync/register-data';
+import type { StateStore } from '@/state/app-state';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
 
@@ -66,6 +68,20 @@ function advanceBaseVersions(
       paymentDraft.tableId = receipt.tableId;
     }
   }
+}
+
+/** Likewise for a discarded draft, which Undo can restore after `operation`. */
+function advanceDiscardedDrafts(store: StateStore, operation: PendingOp, response: WriteResponse) {
+  const sessionNotices = produce(store.getState().sessionNotices, (entries) => {
+    for (const { notice } of entries) {
+      if (notice.type !== 'draft_discarded') continue;
+      const receipt = response.receipts.find(({ id }) => id === notice.draft.receiptId);
+      if (receipt && notice.draft.baseVersion === getBaseVersion(operation, receipt.id)) {
+        notice.draft = rebaseDraft(capCorrections(notice.draft, receipt), receipt);
+      }
+    }
+  });
+  if (sessionNotices !== store.getState().sessionNotices) store.setState({ sessionNotices });
 }
 
 function recordPayment(
@@ -160,6 +176,7 @@ export function applyConfirmation(
       localChanges.notices.push({ id: `${operation.id}:${notice.type}`, notice });
     }
   });
+  advanceDiscardedDrafts(context.store, operation, response);
   applyReceipts(context, response.receipts, response.malformedReceipts);
   shiftRepository.flushOutbox();
 

@@ -2,6 +2,7 @@ import { createMenuFixture } from '@tests/behaviour/menu-fixture';
 
 export const TEN_PERCENT = { id: 'ten-percent', name: '10 %', ratePct: 10 };
 export const ON_THE_HOUSE = { id: 'on-the-house', name: 'On the house', ratePct: 100 };
+export const ONE_FREE = { discountEdit: { qty: 1, discount: ON_THE_HOUSE } };
 
 /** A paired fixture whose register has the sample catalog, with helpers for order entry. */
 export async function createOrderingFixture() {
@@ -29,5 +30,14 @@ export async function createOrderingFixture() {
 
     listBookedPrices: (receiptId) =>
       operator.getReceipt(receiptId).lines.map(({ qty, unitCents }) => [qty, unitCents]),
+  };
+}
+
+/** The receipt has 3 × €7.20. */
+export async function createSpritzFixture() {
+  const fixture = await createOrderingFixture();
+  return {
+    ...fixture,
+    receiptId: await fixture.sendOrder('aperol-spritz', 'aperol-spritz', 'aperol-spritz'),
   };
 }

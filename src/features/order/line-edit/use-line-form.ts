@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { isGroupSatisfied } from '@/domain/catalog/options';
 import type { DiscountEdit } from '@/domain/service/discount';
-import type { LineEdit } from '@/domain/order/draft';
+import type { LineEdit } from '@/domain/order/draft-additions';
 import type { SentLineEdit } from '@/domain/order/draft-corrections';
 import { calculateBaseCents, chooseOptions, listOptionIds, type Line } from '@/domain/order/line';
 import { normalizeNote, parseQty } from '@/domain/order/line-input';

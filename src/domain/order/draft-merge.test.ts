@@ -1,5 +1,10 @@
-import { capCorrections, reassignDraft } from './draft-rebase';
-import { createDraft, createDraftLine, createSentLine } from './order.fixtures';
+import { capCorrections, reassignDraft, mergeDrafts } from './draft-merge';
+import {
+  createDraft,
+  createDraftWithLines,
+  createDraftLine,
+  createSentLine,
+} from './order.fixtures';
 
 function createReceipt(qty) {
   const lines = qty > 0 ? [createSentLine({ qty })] : [];
@@ -50,5 +55,35 @@ describe('reassignDraft', () => {
     );
 
     expect(draft.reductions).toMatchObject([{ removedQty: 3, keptQty: 2 }]);
+  });
+});
+
+describe('mergeDrafts', () => {
+  test('merges equal lines', () => {
+    const draft = mergeDrafts(
+      createDraftWithLines({ qty: 2 }),
+      createDraftWithLines({ id: 'b-1' }),
+    );
+    expect(draft.additions).toMatchObject([{ id: 'a-1', qty: 3 }]);
+  });
+
+  test('keeps lines separate if their sum exceeds 999', () => {
+    const draft = mergeDrafts(
+      createDraftWithLines({ qty: 999 }),
+      createDraftWithLines({ id: 'b-1' }),
+    );
+    expect(draft.additions).toMatchObject([{ qty: 999 }, { qty: 1 }]);
+  });
+
+  test('keeps the baseVersion of the earlier draft', () => {
+    expect(
+      mergeDrafts(createDraft({ baseVersion: 3 }), createDraft({ baseVersion: 4 })).baseVersion,
+    ).toBe(3);
+  });
+
+  test('takes the autoSendBlocker of the later draft if the earlier one has none', () => {
+    expect(
+      mergeDrafts(createDraft(), createDraft({ autoSendBlocker: 'outage' })).autoSendBlocker,
+    ).toBe('outage');
   });
 });

@@ -1,9 +1,11 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { MAX_QTY } from '@/domain/primitives';
 import { capDiscounts, type DiscountChange } from '@/domain/service/discount';
 import { omitBookedLabel, subtractReductions } from './draft-corrections';
-import { hasChanges, mergeDrafts, type Draft } from './draft';
+import { hasChanges, type Draft } from './draft';
+import { addLines, exceedsMaxQty } from './draft-additions';
 import { countUnits, isReceiptActive, type Receipt } from './receipt';
 
 /** Drops the part of each correction that `receipt` has already, so that none is applied twice. */
@@ -18,6 +20,39 @@ export function capCorrections(draft: Draft, receipt: Receipt): Draft {
   const keptLines = subtractReductions(receipt.lines, { ...draft, reductions });
   const discounts = draft.discounts && capDiscounts(draft.discounts, keptLines);
   return omitBookedLabel({ ...draft, reductions, ...(discounts && { discounts }) }, receipt);
+}
+
+function replaceByLineId<Change extends { lineId: string }>(
+  earlier: Change[] = [],
+  later: Change[] = [],
+): Change[] {
+  const laterLineIds = later.map(({ lineId }) => lineId);
+  return [...earlier.filter(({ lineId }) => !laterLineIds.includes(lineId)), ...later];
+}
+
+/**
+ * Appends the changes of `later` to `earlier`, and keeps the base of `earlier`. The lines stay
+ * separate if a merged one would exceed MAX_QTY.
+ */
+export function mergeDrafts(earlier: Draft, later: Draft | undefined): Draft {
+  if (!later) return earlier;
+  const reductions = replaceByLineId(earlier.reductions, later.reductions);
+  const discounts = replaceByLineId(earlier.discounts, later.discounts).flatMap((change) => {
+    const keptQty = reductions.find(({ lineId }) => lineId === change.lineId)?.keptQty ?? MAX_QTY;
+    return keptQty > 0 ? { ...change, qty: Math.min(change.qty, keptQty) } : [];
+  });
+  const concatenated = {
+    ...earlier,
+    autoSendBlocker: earlier.autoSendBlocker ?? later.autoSendBlocker,
+    additions: [...earlier.additions, ...later.additions],
+    reductions,
+    discounts,
+    holdOverrides: { ...earlier.holdOverrides, ...later.holdOverrides },
+    name: later.name ?? earlier.name,
+    isTakeaway: later.isTakeaway ?? earlier.isTakeaway,
+  };
+  const merged = addLines({ ...concatenated, additions: earlier.additions }, later.additions);
+  return exceedsMaxQty(merged) ? concatenated : merged;
 }
 
 /** A merge joins the parts of a split line, so the reductions with one lineId add up. */

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
+import { useFormatters } from '@/components/providers/app-context';
+import type { LineProblem } from '@/domain/order/line-problem';
+
+export function useProblemText() {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  /** `qty` is that of the line with `problem`. */
+  return function formatProblem(problem: LineProblem, qty: number): string {
+    return match(problem)
+      .with({ type: 'sold_out' }, ({ soldOutQty: count }) =>
+        count < qty ? t('order.line.soldOutCount', { count }) : t('order.menu.soldOut'),
+      )
+      .with({ type: 'options' }, ({ optionNames }) =>
+        optionNames.length > 0
+          ? t('order.line.optionsUnavailable', { names: optionNames.join(', ') })
+          : t('order.line.optionsChanged'),
+      )
+      .with({ type: 'price' }, ({ previousUnitCents }) =>
+        t('order.line.repriced', { amount: formatMoney(previousUnitCents) }),
+      )
+      .exhaustive();
+  };
+}
