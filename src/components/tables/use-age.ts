@@ -7,11 +7,12 @@ function getAgeUnit(minuteCount: number) {
   return { unit: 'hours', value: Math.floor(minuteCount / 60) } as const;
 }
 
-/** Describes the time since `timestamp` by the register's clock. Returns null without one. */
-export function useAge(timestamp: string | null | undefined) {
+/** Describes the time since `start`, a timestamp or milliseconds of the register's clock. */
+export function useAge(start: string | number | null | undefined) {
   const { t } = useTranslation();
+  const startTimeMs = start ? new Date(start).getTime() : null;
   const minuteCount = useTimedState(({ timeMs }) =>
-    timestamp ? Math.floor((timeMs - Date.parse(timestamp)) / 60_000) : null,
+    startTimeMs === null ? null : Math.floor((timeMs - startTimeMs) / 60_000),
   );
   if (minuteCount === null) return null;
   const { unit, value } = getAgeUnit(minuteCount);

@@ -25,7 +25,7 @@ test('offers only the next held course', () => {
 test('measures the wait for a held course from the previous course', () => {
   const tasks = listTasks([createDish('starters', 'served', '19:20'), createDish('mains', 'held')]);
 
-  expect(tasks).toMatchObject([{ type: 'held', timestamp: toTimestamp('19:20') }]);
+  expect(tasks).toMatchObject([{ type: 'held', startTimeMs: Date.parse(toTimestamp('19:20')) }]);
 });
 
 test.each([
@@ -70,5 +70,5 @@ test('sorts the longest wait first within a type', () => {
     listTasks([createDish('mains', 'ready', time)]),
   );
 
-  expect(sortServiceTasks(tasks)[0].timestamp).toBe(toTimestamp('19:05'));
+  expect(sortServiceTasks(tasks)[0].startTimeMs).toBe(Date.parse(toTimestamp('19:05')));
 });

@@ -1,16 +1,15 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import type { Catalog } from '@/domain/catalog/catalog';
-import { listCourseGroups, type CourseGroup } from './line-groups';
 import type { Receipt } from '@/domain/order/receipt';
+import { listCourseGroups, type CourseGroup } from './line-groups';
 
 const QUIET_AFTER_MS = 30 * 60_000;
 
 /** In the order of the rows of To do. */
 const SERVICE_TASK_TYPES = ['ready', 'bill', 'held', 'quiet', 'in_kitchen'] as const;
 
-/** A row of To do that follows from a receipt. `timestamp` is the start of the guests' wait. */
-export type ServiceTask = { id: string; receipt: Receipt; timestamp: string } & (
+/** A row of To do that follows from a receipt. `startTimeMs` is the start of the guests' wait. */
+export type ServiceTask = { id: string; receipt: Receipt; startTimeMs: number } & (
   | { type: 'ready' | 'in_kitchen'; group: CourseGroup }
   | { type: 'held'; group: CourseGroup; previousGroup: CourseGroup | undefined }
   | { type: 'bill' | 'quiet' }
@@ -22,13 +21,14 @@ export type CourseTask = Extract<ServiceTask, { group: CourseGroup }>;
 function listCourseTasks(receipt: Receipt, groups: CourseGroup[]): CourseTask[] {
   const nextHeldGroup = groups.find(({ status }) => status === 'held');
   return groups.flatMap((group, index): CourseTask[] => {
-    const task = { id: `${receipt.id} ${group.id}`, receipt, timestamp: group.timestamp, group };
+    const startTimeMs = Date.parse(group.timestamp);
+    const task = { id: `${receipt.id} ${group.id}`, receipt, startTimeMs, group };
     if (group.status === 'ready') return [{ ...task, type: 'ready' }];
     if (group.status === 'fired') return [{ ...task, type: 'in_kitchen' }];
     if (group !== nextHeldGroup) return [];
     const previousGroup = groups[index - 1];
     const { timestamp } = previousGroup ?? group;
-    return [{ ...task, type: 'held', timestamp, previousGroup }];
+    return [{ ...task, type: 'held', startTimeMs: Date.parse(timestamp), previousGroup }];
   });
 }
 
@@ -39,7 +39,7 @@ export function listServiceTasks(receipt: Receipt, courses: Catalog['courses']):
     type,
     id: `${receipt.id} ${type}`,
     receipt,
-    timestamp,
+    startTimeMs: Date.parse(timestamp),
   });
   if (receipt.state === 'paying') return courseTasks;
   if (receipt.billPrintedAt) return [...courseTasks, createTask('bill', receipt.billPrintedAt)];
@@ -51,15 +51,16 @@ export function listServiceTasks(receipt: Receipt, courses: Catalog['courses']):
 
 /** Sorts by type, and within a type the longest wait first. */
 export function sortServiceTasks(tasks: ServiceTask[]): ServiceTask[] {
-  return sortBy(tasks, [
-    ({ type }) => SERVICE_TASK_TYPES.indexOf(type),
-    ({ timestamp }) => Date.parse(timestamp),
-  ]);
+  return SERVICE_TASK_TYPES.flatMap((type) =>
+    tasks
+      .filter((task) => task.type === type)
+      .sort((first, second) => first.startTimeMs - second.startTimeMs),
+  );
 }
 
 /** `timeMs` is the current time of the register. */
-export function isTaskDue({ type, timestamp }: ServiceTask, timeMs: number): boolean {
-  return type !== 'quiet' || timeMs - Date.parse(timestamp) >= QUIET_AFTER_MS;
+export function isTaskDue({ type, startTimeMs }: ServiceTask, timeMs: number): boolean {
+  return type !== 'quiet' || timeMs - startTimeMs >= QUIET_AFTER_MS;
 }
 
 export function hasAction({ type }: ServiceTask): boolean {

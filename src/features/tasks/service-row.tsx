@@ -46,7 +46,7 @@ function useRowProps(task: ServiceTask) {
   const { openTable } = useAppNavigation();
   const { receipt } = task;
   const isOwn = useAppState((state) => isOwnReceipt(receipt, state.pairing.connection?.id));
-  const age = useAge(task.timestamp);
+  const age = useAge(task.startTimeMs);
   const description = match(task)
     .with({ type: 'ready' }, { type: 'in_kitchen' }, ({ group }) => formatLines(group.lines))
     .with({ type: 'held' }, ({ previousGroup }) =>
@@ -85,7 +85,7 @@ function CourseRow({ task, ...position }: RowProps<CourseTask>) {
 
 function KitchenRow({ task, ...position }: RowProps) {
   const rowProps = useRowProps(task);
-  const age = useAge(task.timestamp);
+  const age = useAge(task.startTimeMs);
   return (
     <RowLayout {...position} {...rowProps}>
       <Text variant="label" color="textSecondary">

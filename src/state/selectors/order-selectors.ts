@@ -12,6 +12,7 @@ import {
   type DeviceView,
   type TableSummary,
 } from '@/domain/order/table-summary';
+import type { Receipt } from '@/domain/order/receipt';
 import { isVersioned } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex } from './catalog-selectors';
@@ -31,6 +32,18 @@ const groupReceiptsByTableId = weakMapMemoize((receipts: AppState['receipts']) =
   groupBy(Object.values(receipts), (receipt) => receipt.tableId),
 );
 
+const sortByCreationTime = weakMapMemoize((receipts: Receipt[]) =>
+  sortBy(receipts, [({ createdAt }) => Date.parse(createdAt)]),
+);
+
+const summarizeMemoizedTable = weakMapMemoize(
+  (
+    paymentDrafts: DeviceView['paymentDrafts'],
+    pairing: AppState['pairing'],
+    ...orders: Order[]
+  ): TableSummary => summarizeTable(orders, { deviceId: pairing.connection?.id, paymentDrafts }),
+);
+
 /** The result keeps its identity until the receipt, its local changes or the catalog change. */
 export function selectOrder(state: AppState, receiptId: string): Order | null {
   const order = buildMemoizedOrder(
@@ -48,15 +61,15 @@ function selectOrders(state: AppState, receiptIds: string[]): Order[] {
   return uniq(receiptIds).flatMap((receiptId) => selectOrder(state, receiptId) ?? []);
 }
 
-/** The orders with unsent changes or a pending write. */
-function selectLocallyChangedOrders(state: AppState): Order[] {
+/** The orders with unsent changes or a pending write. All tiles share one result for each state. */
+const selectLocallyChangedOrders = weakMapMemoize((state: AppState): Order[] => {
   const { drafts, operations } = state.localChanges;
   const sources = [...operations.filter(isVersioned), ...Object.values(drafts).filter(hasChanges)];
   return selectOrders(
     state,
     sources.map(({ receiptId }) => receiptId),
   );
-}
+});
 
 /** The orders with unsent changes or an unknown outcome. Compare the result shallowly. */
 export function selectAlertOrders(state: AppState): Order[] {
@@ -76,7 +89,7 @@ export function selectTableOrders(state: AppState, tableId: string): Order[] {
     (order) => order.tableId === tableId,
   );
   return selectOrders(state, [
-    ...sortBy(receipts, [({ createdAt }) => Date.parse(createdAt)]).map(({ id }) => id),
+    ...sortByCreationTime(receipts).map(({ id }) => id),
     ...localOrders.map(({ receiptId }) => receiptId),
   ]);
 }
@@ -91,6 +104,8 @@ export function selectOrderStatus(state: AppState, order: Order): OrderStatus {
 
 /** Compare the result shallowly. */
 export function selectTableSummary(state: AppState, tableId: string): TableSummary {
-  const summary = summarizeTable(selectTableOrders(state, tableId), selectDeviceView(state));
+  const { localChanges, pairing } = state;
+  const orders = selectTableOrders(state, tableId);
+  const summary = summarizeMemoizedTable(localChanges.paymentDrafts, pairing, ...orders);
   return selectHasMalformedReceipt(state, tableId) ? { ...summary, status: 'malformed' } : summary;
 }

@@ -26,10 +26,17 @@ const listAllTasks = weakMapMemoize((receipts: AppState['receipts'], catalog: Ca
     : [],
 );
 
+const listOwnTasks = weakMapMemoize((tasks: ServiceTask[], deviceId: string | undefined) =>
+  tasks.filter(({ receipt }) => isOwnReceipt(receipt, deviceId)),
+);
+
+const listReadyTasks = weakMapMemoize((tasks: ServiceTask[]) =>
+  tasks.filter((task): task is CourseTask => task.type === 'ready'),
+);
+
 function selectFilteredTasks(state: AppState, filter: TaskFilter): ServiceTask[] {
   const tasks = listAllTasks(state.receipts, state.catalog);
-  if (filter === 'everyone') return tasks;
-  return tasks.filter(({ receipt }) => isOwnReceipt(receipt, state.pairing.connection?.id));
+  return filter === 'everyone' ? tasks : listOwnTasks(tasks, state.pairing.connection?.id);
 }
 
 /** `timeMs` is the current time of the register. */
@@ -48,7 +55,5 @@ export function selectTaskCount(state: AppState, filter: TaskFilter, timeMs: num
 }
 
 export function selectOwnReadyTasks(state: AppState): CourseTask[] {
-  return selectFilteredTasks(state, 'mine').filter(
-    (task): task is CourseTask => task.type === 'ready',
-  );
+  return listReadyTasks(selectFilteredTasks(state, 'mine'));
 }
