@@ -15,6 +15,7 @@ import { useCourseAction } from '@/components/service/use-course-action';
 import { useIsJustFired } from '@/components/service/use-is-just-fired';
 import { useServiceTitle } from '@/components/service/use-service-title';
 import { useAge } from '@/components/tables/use-age';
+import { countDishes, type DishCount } from '@/domain/service/dish-count';
 import type { CourseGroup } from '@/domain/service/line-groups';
 import { isOwnReceipt } from '@/domain/order/receipt';
 import type { CourseTask, ServiceTask } from '@/domain/service/service-task';
@@ -38,6 +39,13 @@ function describePreviousCourse(t: TFunction, group: CourseGroup | undefined, ag
   return `${course} ${t(`service.statuses.${group.status}`, { age })}`;
 }
 
+/** The note becomes "Nut allergy, Seat 1, 2". */
+function addSeatsToNote(t: TFunction, dish: DishCount): DishCount {
+  if (dish.seatNumbers.length === 0) return dish;
+  const seats = t('service.seat', { number: dish.seatNumbers.join(', ') });
+  return { ...dish, note: [dish.note, seats].filter(Boolean).join(', ') };
+}
+
 /** The props of RowLayout that every service row has. A colleague's row names the colleague. */
 function useRowProps(task: ServiceTask) {
   const { t } = useTranslation();
@@ -48,7 +56,9 @@ function useRowProps(task: ServiceTask) {
   const isOwn = useAppState((state) => isOwnReceipt(receipt, state.pairing.connection?.id));
   const age = useAge(task.startTimeMs);
   const description = match(task)
-    .with({ type: 'ready' }, { type: 'in_kitchen' }, ({ group }) => formatLines(group.lines))
+    .with({ type: 'ready' }, { type: 'in_kitchen' }, ({ group }) =>
+      formatLines(countDishes(group.lines).map((dish) => addSeatsToNote(t, dish))),
+    )
     .with({ type: 'held' }, ({ previousGroup }) =>
       describePreviousCourse(t, previousGroup, age?.long),
     )
