@@ -11,6 +11,8 @@ import { TableTile, type TileHandlers } from './table-tile';
 import { useScrollReset } from '@/components/use-scroll-reset';
 
 const MIN_CELL_WIDTH = { phone: 110, tablet: 150 };
+/** About two rows. */
+const DRAW_DISTANCE = 220;
 
 export function useGridColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
@@ -54,6 +56,7 @@ export function TableGrid({
       data={tables}
       numColumns={columnCount}
       keyExtractor={(table) => table.id}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

@@ -18,6 +18,9 @@ import { CardActions } from './card-actions';
 import { CardHeader } from './card-header';
 import { listTableItems, type TableListItem } from './list-items';
 
+/** About three lines. */
+const DRAW_DISTANCE = 140;
+
 type CardRowProps = {
   item: TableListItem;
   isOffline: boolean;
@@ -77,6 +80,7 @@ export function ReceiptCards({ orders, onOpenMenu }: ReceiptCardsProps) {
     <FlashList
       data={listTableItems(orders, groupLines)}
       keyExtractor={(item) => item.key}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(item) => item.type}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
