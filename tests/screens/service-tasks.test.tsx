@@ -4,6 +4,7 @@ import { systemClock } from '@/platform/clock';
 import { TAB_ROLE } from '@/ui/chip';
 import { waitForPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
+import { createTimerlessClock } from '@tests/support/timerless-clock';
 import { countPresses, openTab, openTable, pressControl } from '@tests/support/user';
 
 const LAGER = { productId: 'lager', qty: 2 };
@@ -97,6 +98,55 @@ describe('To do', () => {
 
     const name = 'Fire: Table 3 · Desserts held';
     expect(await screen.findByRole('button', { name })).toBeEnabled();
+  });
+
+  test('sums the equal dishes of a ready course, and names their seats', async () => {
+    const { markReady } = await renderReceipt([
+      { productId: 'kaesespaetzle', qty: 1, seatNumber: 3 },
+      { productId: 'kaesespaetzle', qty: 2, seatNumber: 1 },
+    ]);
+    await markReady();
+
+    await openTab('To do, 1 open');
+
+    expect(await screen.findByText('3× Käsespätzle (Seat 1, 3)')).toBeOnTheScreen();
+  });
+
+  describe('after Served on the first of two rows', () => {
+    const listServedLabels = () =>
+      screen
+        .getAllByLabelText(/^Served: /, { includeHiddenElements: true })
+        .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+
+    async function serveFirstRow(options) {
+      await renderReceipt([], {
+        prepareRegister(operator) {
+          for (const tableId of ['t-3', 't-4']) {
+            const { id, lines } = operator.createReceipt(tableId, [SCHNITZEL]);
+            operator.markLinesReady(id, [lines[0].id]);
+          }
+        },
+        ...options,
+      });
+      await openTab('To do, 2 open');
+      await pressControl('Served: Table 3 · Mains ready');
+      await screen.findByRole(TAB_ROLE, { name: 'To do, 1 open' });
+    }
+
+    test('keeps the second row in its position', async () => {
+      await serveFirstRow({ services: { clock: createTimerlessClock() } });
+
+      expect(listServedLabels()).toEqual([
+        'Served: Table 3 · Mains ready',
+        'Served: Table 4 · Mains ready',
+      ]);
+    });
+
+    test('removes the first row after a delay', async () => {
+      await serveFirstRow();
+
+      await waitFor(() => expect(listServedLabels()).toEqual(['Served: Table 4 · Mains ready']));
+    });
   });
 
   test('opens Pay for a printed bill', async () => {

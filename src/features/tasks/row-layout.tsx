@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ComponentProps, ReactNode } from 'react';
+import { use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
@@ -8,6 +8,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing, type ColorName } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { PinItemsContext } from './use-pinned-items';
 
 const MIN_TEXT_WIDTH = 120;
 
@@ -28,6 +29,7 @@ export function RowLayout(props: RowLayoutProps) {
   const { icon, iconColors, title, message, details, button, onPress, children, ...position } =
     props;
   const colors = useColors();
+  const pinItems = use(PinItemsContext);
   const { fontScale } = useWindowDimensions();
   const textStyle = [styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }];
   const text = (
@@ -60,6 +62,10 @@ export function RowLayout(props: RowLayoutProps) {
           {...button}
           accessibleLabel={`${button.label}: ${title}`}
           style={styles.button}
+          onPress={() => {
+            pinItems();
+            button.onPress();
+          }}
         />
       )}
       {children}
