@@ -13,20 +13,19 @@ import { createDemoClient, DEMO_VOUCHERS } from '@dev/fake-register/demo-client'
 
 const deviceServices = createExpoServices();
 const { clock, createId } = deviceServices;
-const { language } = deviceServices.locale;
 
 const services: Services = {
   ...deviceServices,
-  createHttpClient: (address, credentials) =>
-    createHttpClient({ address, credentials, language, cipher: expoCipher, createId, fetch }),
-  createDemoClient: () => createDemoClient({ clock, createId, language }),
+  createHttpClient: (address, credentials, { getLanguage }) =>
+    createHttpClient({ address, credentials, getLanguage, cipher: expoCipher, createId, fetch }),
+  createDemoClient: (language) => createDemoClient({ clock, createId, language }),
   demoVouchers: DEMO_VOUCHERS,
   isHostAllowed: isPrivateHost,
 };
 
 function App() {
   return (
-    <LaunchGate decision={launchDecision} language={language}>
+    <LaunchGate decision={launchDecision} language={deviceServices.locale.language}>
       <Root services={services} />
     </LaunchGate>
   );

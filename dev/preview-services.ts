@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import type { Services } from '@/components/providers/services';
 import { systemClock } from '@/platform/clock';
 import { expoCipher } from '@/platform/expo/cipher';
+import { selectLocale } from '@/platform/expo/locale';
 import { createHttpClient } from '@/register/http/http-client';
 import { createDemoClient, DEMO_VOUCHERS } from './fake-register/demo-client';
 import { isDevelopmentHost } from './fakes/development-hosts';
@@ -22,7 +23,7 @@ function createPreviewPermission(key: string) {
 
 /** The services of the browser preview. Pasted text counts as a scanned code. */
 export function createPreviewServices(): Services {
-  const language = navigator.language.startsWith('de') ? 'de' : 'en';
+  const { language: languageCode, region: regionCode = null } = new Intl.Locale(navigator.language);
   const createId = () => crypto.randomUUID();
   const { CameraPreview, scanCode } = createFakeCamera();
   addEventListener('paste', (event) => scanCode(event.clipboardData?.getData('text') ?? ''));
@@ -38,7 +39,7 @@ export function createPreviewServices(): Services {
     secureStorage: localStorage,
     clock: systemClock,
     createId,
-    locale: { language, formatTag: navigator.language },
+    locale: selectLocale([{ languageCode, regionCode }]),
     appVersion: APP_VERSION,
     defaultDeviceLabel: 'Preview',
     cameraPermission: createPreviewPermission('preview.cameraPermission'),
@@ -47,6 +48,8 @@ export function createPreviewServices(): Services {
     openSystemSettings: noop,
     playHaptic: noop,
     setKeepScreenOn: noop,
+    setAppearance: noop,
+    setBackgroundColor: noop,
     subscribeToForeground(onChange) {
       const handleChange = () => onChange(document.visibilityState === 'visible');
       document.addEventListener('visibilitychange', handleChange);
@@ -62,9 +65,9 @@ export function createPreviewServices(): Services {
       },
     }),
     // In a browser, expo-crypto calls WebCrypto.
-    createHttpClient: (address, credentials) =>
-      createHttpClient({ address, credentials, language, cipher: expoCipher, createId, fetch }),
-    createDemoClient: () => createDemoClient({ clock: systemClock, createId, language }),
+    createHttpClient: (address, credentials, { getLanguage }) =>
+      createHttpClient({ address, credentials, getLanguage, cipher: expoCipher, createId, fetch }),
+    createDemoClient: (language) => createDemoClient({ clock: systemClock, createId, language }),
     demoVouchers: DEMO_VOUCHERS,
     isHostAllowed: isDevelopmentHost,
   };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
-import type { Language } from '@/domain/language';
+import type { Appearance } from '@/domain/appearance';
+import type { Locale } from '@/domain/language';
 import type { Clock } from './clock';
 import type { KeyValueStorage, ListableStorage } from './storage';
 import type { Updater } from './updater';
@@ -25,12 +26,6 @@ export type CameraPreviewProps = {
 /** `alert` is long enough to be felt in a pocket. */
 export type HapticKind = 'light' | 'success' | 'error' | 'alert';
 
-export type Locale = {
-  language: Language;
-  /** The BCP 47 tag that formats amounts and times, such as `de-AT`. */
-  formatTag: string;
-};
-
 /** The device APIs. index.tsx injects the Expo implementations, and dev/index.tsx injects fakes. */
 export type DeviceServices = {
   storage: ListableStorage;
@@ -39,6 +34,7 @@ export type DeviceServices = {
   secureStorage: KeyValueStorage;
   clock: Clock;
   createId(): string;
+  /** The system's locale, before the language preference is applied. */
   locale: Locale;
   appVersion: string;
   defaultDeviceLabel: string;
@@ -49,6 +45,10 @@ export type DeviceServices = {
   openSystemSettings(): void;
   playHaptic(kind: HapticKind): void;
   setKeepScreenOn(isEnabled: boolean): void;
+  /** Applies `appearance` to the native views: the status bar, the keyboard and system dialogs. */
+  setAppearance(appearance: Appearance): void;
+  /** Sets the color of the native root view, which shows during a rotation or a transition. */
+  setBackgroundColor(color: string): void;
   /** Calls `onChange` whenever `isForeground` changes. Returns the unsubscribe function. */
   subscribeToForeground(onChange: (isForeground: boolean) => void): () => void;
   updater: Updater;

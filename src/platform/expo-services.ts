@@ -2,8 +2,9 @@ import { noop } from 'es-toolkit/function/noop';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import * as Updates from 'expo-updates';
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import { appVersionsSchema } from './app-versions';
 import { systemClock } from './clock';
 import type { DeviceServices } from './device-services';
@@ -41,6 +42,9 @@ export function createExpoServices(): DeviceServices {
     openSystemSettings: () => ignoreRejection(Linking.openSettings()),
     playHaptic: (kind) => ignoreRejection(playHaptic(kind)),
     setKeepScreenOn: (isEnabled) => ignoreRejection(setKeepScreenOn(isEnabled)),
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    setBackgroundColor: (color) => ignoreRejection(setBackgroundColorAsync(color)),
     subscribeToForeground,
     updater: createExpoUpdater({
       updates: Updates,

@@ -44,6 +44,7 @@ export function createAppStore(services: StoreServices) {
     ...createDemoActions(context, sessionManager.getSession),
     ...createNoticeActions(context),
     ...createUpdateActions(context, deviceRepository),
+    savePreferences: deviceRepository.savePreferences,
   };
   const { getState, getInitialState, subscribe } = store;
   return { getState, getInitialState, subscribe, actions };

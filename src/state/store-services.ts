@@ -1,3 +1,4 @@
+import type { Language } from '@/domain/language';
 import type { Address } from '@/domain/pairing/address';
 import type { DeviceServices } from '@/platform/device-services';
 import type { DemoClient } from '@/register/demo-client';
@@ -11,11 +12,16 @@ export type StoreServices = Pick<
   | 'secureStorage'
   | 'clock'
   | 'createId'
+  | 'locale'
   | 'defaultDeviceLabel'
   | 'localNetworkPermission'
   | 'updater'
 > & {
-  createHttpClient(address: Address, credentials: DeviceCredentials | null): RegisterClient;
-  createDemoClient(): DemoClient;
+  createHttpClient(
+    address: Address,
+    credentials: DeviceCredentials | null,
+    options: { getLanguage(): Language },
+  ): RegisterClient;
+  createDemoClient(language: Language): DemoClient;
   isHostAllowed(host: string): boolean;
 };

@@ -1,11 +1,17 @@
 import { createContext, use, type PropsWithChildren } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import type { Appearance } from '@/domain/appearance';
 import { darkColors, lightColors, sizes, type Colors } from './tokens';
 
 const ColorsContext = createContext(lightColors);
 
-export function ThemeProvider({ children }: PropsWithChildren) {
-  const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+export function ThemeProvider({
+  appearance,
+  children,
+}: PropsWithChildren<{ appearance: Appearance }>) {
+  const systemScheme = useColorScheme();
+  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const colors = scheme === 'dark' ? darkColors : lightColors;
   return <ColorsContext value={colors}>{children}</ColorsContext>;
 }
 

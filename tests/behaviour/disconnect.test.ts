@@ -42,11 +42,15 @@ test('is unpaired after Disconnect and a restart', async () => {
 
 test('keeps the preferences on Disconnect', async () => {
   const { phone } = await createPairedFixture();
-  phone.actions.setKeepScreenOn(true);
+  phone.actions.savePreferences({ keepScreenOn: true, appearance: 'dark', language: 'de' });
   phone.actions.disconnectDevice();
   phone.restartApp();
 
-  expect(phone.getState().preferences.keepScreenOn).toBe(true);
+  expect(phone.getState().preferences).toMatchObject({
+    keepScreenOn: true,
+    appearance: 'dark',
+    language: 'de',
+  });
 });
 
 test('deletes the data of earlier registers and the quarantine on Disconnect', async () => {

@@ -86,7 +86,7 @@ test('does not save over a pairing that it could not read', async () => {
   const storedText = storage.values.get('device');
   failReads(storage, 'device');
   phone.restartApp();
-  phone.actions.setKeepScreenOn(true);
+  phone.actions.savePreferences({ keepScreenOn: true });
 
   expect(storage.values.get('device')).toBe(storedText);
 });
@@ -111,7 +111,7 @@ describe.each([CHANGES_KEY, 'device'])('with a newer format in %s', (key) => {
   test('leaves the document unchanged', async () => {
     const { phone } = await createNewerFormatFixture();
     phone.actions.startReceipt('t-1');
-    phone.actions.setKeepScreenOn(true);
+    phone.actions.savePreferences({ keepScreenOn: true });
 
     expect(phone.services.storage.getItem(key)).toBe(NEWER_TEXT);
   });

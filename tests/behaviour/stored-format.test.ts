@@ -33,6 +33,8 @@ test('migrates the preferences', () => {
   expect(restoreStoredPhone().getState().preferences).toEqual({
     keepScreenOn: true,
     dismissedVersion: '1.1.0',
+    appearance: 'system',
+    language: 'system',
   });
 });
 

@@ -35,7 +35,7 @@ function createHttpTarget(url: string): ContractTarget {
   return {
     origin,
     createClient: (credentials, language = 'en') =>
-      createNodeClient(address, credentials, { language }),
+      createNodeClient(address, credentials, { getLanguage: () => language }),
     operator: {
       createPairingCode: () => requestCode('pairing-codes'),
       issueVoucher: (options) => requestCode('vouchers', options),

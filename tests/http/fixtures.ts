@@ -59,7 +59,10 @@ export function createClient(fetch: TransportOptions['fetch'], port = 8470): Reg
     deviceToken: 'token-1',
     deviceKey: DEVICE_KEY.secret,
   };
-  return createNodeClient({ host: '127.0.0.1', port }, credentials, { language: 'de', fetch });
+  return createNodeClient({ host: '127.0.0.1', port }, credentials, {
+    getLanguage: () => 'de',
+    fetch,
+  });
 }
 
 export async function decryptRequest(jwe: string, key = DEVICE_KEY) {

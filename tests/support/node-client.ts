@@ -4,6 +4,6 @@ import { nodeCipher } from './node-cipher';
 
 /** The production HTTP client on Node's fetch and cipher. */
 export function createNodeClient(address, credentials, overrides = {}) {
-  const defaults = { language: 'en', cipher: nodeCipher, createId: randomUUID, fetch };
+  const defaults = { getLanguage: () => 'en', cipher: nodeCipher, createId: randomUUID, fetch };
   return createHttpClient({ address, credentials, ...defaults, ...overrides });
 }

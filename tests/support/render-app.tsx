@@ -45,7 +45,6 @@ export async function renderApp({
   const camera = createFakeCamera();
   const foregroundListeners = new Set();
   const services = createStoreServices(register, {
-    locale: { language: 'en', formatTag: 'en-US' },
     appVersion: '1.0.0',
     demoVouchers: DEMO_VOUCHERS,
     cameraPermission: createFakePermission('granted'),
@@ -53,15 +52,14 @@ export async function renderApp({
     openSystemSettings: jest.fn(),
     playHaptic: jest.fn(),
     setKeepScreenOn: jest.fn(),
+    setAppearance: jest.fn(),
+    setBackgroundColor: jest.fn(),
     subscribeToForeground(onChange) {
       foregroundListeners.add(onChange);
       return () => foregroundListeners.delete(onChange);
     },
-    createHttpClient: (address, credentials) =>
-      createNodeClient(address, credentials, {
-        language: services.locale.language,
-        fetch: network.fetch,
-      }),
+    createHttpClient: (address, credentials, { getLanguage }) =>
+      createNodeClient(address, credentials, { getLanguage, fetch: network.fetch }),
     ...serviceOverrides,
   });
 

@@ -17,12 +17,13 @@ export function createStoreServices(register, overrides = {}) {
     secureStorage: createMemoryStorage(),
     clock,
     createId,
+    locale: { language: 'en', formatTag: 'en-US' },
     defaultDeviceLabel: 'Garden phone',
     localNetworkPermission: createFakePermission('granted'),
     updater: createFakeUpdater({ currentVersion: '1.0.0', onReload: noop }),
     createHttpClient: (_address, credentials) =>
       register.createClient({ deviceToken: credentials?.deviceToken ?? null, language: 'en' }),
-    createDemoClient: () => createDemoClient({ clock, createId, language: 'en' }),
+    createDemoClient: (language) => createDemoClient({ clock, createId, language }),
     isHostAllowed: isDevelopmentHost,
     ...overrides,
   };

@@ -50,8 +50,8 @@ export function launchApp(services, network) {
     storage: guardStorage(services.storage),
     cacheStorage: guardStorage(services.cacheStorage),
     secureStorage: guardStorage(services.secureStorage),
-    createHttpClient: (address, credentials) =>
-      createVirtualClient(appClock, createNodeClient(address, credentials, { fetch })),
+    createHttpClient: (address, credentials, { getLanguage }) =>
+      createVirtualClient(appClock, createNodeClient(address, credentials, { getLanguage, fetch })),
   });
   store.actions.setForeground(true);
 

@@ -7,13 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { ListCard } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
 import { Screen, ScreenContent } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
+import { TopicRow } from '@/ui/topic-row';
 
 const TOPICS = [
   { key: 'sent', icon: Lock },
@@ -43,19 +42,12 @@ export function PrivacyScreen() {
         </View>
         <ListCard>
           {TOPICS.map(({ key, icon }) => (
-            <Row key={key} style={styles.topic}>
-              <View style={[styles.iconBox, { backgroundColor: colors.surfaceMuted }]}>
-                <Icon icon={icon} size={20} color="text" />
-              </View>
-              <View style={styles.topicText}>
-                <Text role="heading" variant="strong">
-                  {t(`privacy.topics.${key}.title`)}
-                </Text>
-                <Text variant="label" color="textSecondary">
-                  {t(`privacy.topics.${key}.text`)}
-                </Text>
-              </View>
-            </Row>
+            <TopicRow
+              key={key}
+              icon={icon}
+              title={t(`privacy.topics.${key}.title`)}
+              text={t(`privacy.topics.${key}.text`)}
+            />
           ))}
         </ListCard>
       </ScreenContent>
@@ -65,7 +57,4 @@ export function PrivacyScreen() {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card },
-  topic: { alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
-  iconBox: { padding: 10, borderRadius: radii.field },
-  topicText: { flex: 1, gap: 2 },
 });

@@ -1,5 +1,5 @@
 import type { Locale as SystemLocale } from 'expo-localization';
-import type { Locale } from '@/platform/device-services';
+import type { Locale } from '@/domain/language';
 
 /** Combines the first supported language in `systemLocales` with the device's region. */
 export function selectLocale(

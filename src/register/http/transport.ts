@@ -35,7 +35,8 @@ export type TransportOptions = {
   address: Address;
   /** If null, only `getStatus` and `pairDevice` can succeed. */
   credentials: DeviceCredentials | null;
-  language: Language;
+  /** Called for each request, so a change of the language needs no new client. */
+  getLanguage: () => Language;
   cipher: Cipher;
   /** Returns a random UUID. */
   createId: () => string;
@@ -81,12 +82,12 @@ function classifyException(exception: unknown): TransportErrorType {
 }
 
 export function createTransport(transportOptions: TransportOptions): SendRequest {
-  const { address, credentials, language, cipher, createId, fetch } = transportOptions;
+  const { address, credentials, getLanguage, cipher, createId, fetch } = transportOptions;
   const origin = `http://${formatAddress(address)}`;
   const codec = createJweCodec(cipher);
   const api = ky.create({
     prefix: origin,
-    headers: { accept: 'application/json', 'accept-language': language },
+    headers: { accept: 'application/json' },
     throwHttpErrors: false,
     timeout: false,
     totalTimeout: REQUEST_TIMEOUT_MS,
@@ -155,7 +156,7 @@ export function createTransport(transportOptions: TransportOptions): SendRequest
           : createExchange(codec, await getKey(options.pairingCode), createId);
       const response = await api(path, {
         method: endpoint.method,
-        headers,
+        headers: { 'accept-language': getLanguage(), ...headers },
         // Parsing removes the app's own fields. The register refuses an invalid body with a message.
         json: endpoint.body?.safeParse(body).data ?? body,
         retry: { limit: options.retryLimit ?? RETRY_LIMITS.short },

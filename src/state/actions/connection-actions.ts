@@ -36,9 +36,5 @@ export function createConnectionActions(
       deviceRepository.updatePairing({ type: 'renamed', deviceLabel });
       void sessionManager.getSession()?.sendLabel();
     },
-
-    setKeepScreenOn(keepScreenOn: boolean) {
-      deviceRepository.savePreferences({ keepScreenOn });
-    },
   };
 }

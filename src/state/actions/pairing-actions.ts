@@ -10,11 +10,12 @@ import type { StoreContext } from '@/state/store-context';
 type PairingOutcome = PairingFailure | 'ignored' | null;
 
 export function createPairingActions(
-  { store, services }: StoreContext,
+  context: StoreContext,
   sessionManager: SessionManager,
   deviceRepository: DeviceRepository,
 ) {
-  const requestPairing = createPairingRequester(services, deviceRepository);
+  const { store } = context;
+  const requestPairing = createPairingRequester(context, deviceRepository);
   let attemptController: AbortController | undefined;
 
   const isRunning = () => store.getState().pairingAttempt.status === 'running';

@@ -6,9 +6,10 @@ import type { PairingTarget } from '@/domain/pairing/pairing-input';
 import type { RegisterError } from '@/register/errors';
 import { REQUEST_TIMEOUT_MS, type RegisterClient } from '@/register/register-client';
 import type { PairingFailure } from '@/state/app-state';
+import type { BaseContext } from '@/state/base-context';
 import type { Credentials, DeviceRepository } from '@/state/storage/device-repository';
-import type { StoreServices } from '@/state/store-services';
 import { getSyncError } from '@/state/sync/sync-error';
+import { createClientFactory } from './client-factory';
 import { verifyRegister } from './verify-register';
 
 const STATUS_RETRY_DELAY_MS = 500;
@@ -36,11 +37,10 @@ function getPairingFailure(error: RegisterError): PairingFailure {
 }
 
 /** Returns a function that exchanges a pairing code for credentials. */
-export function createPairingRequester(
-  services: StoreServices,
-  deviceRepository: DeviceRepository,
-) {
+export function createPairingRequester(context: BaseContext, deviceRepository: DeviceRepository) {
+  const { services } = context;
   const { clock } = services;
+  const clientFactory = createClientFactory(context);
   // A code is single-use. After a lost response, only the same idempotency key obtains the secrets.
   const getIdempotencyKey = memoize<(request: string) => string>(() => services.createId());
 
@@ -73,8 +73,8 @@ export function createPairingRequester(
     const accessFailure = demo ? null : await findAccessFailure(host);
     if (accessFailure) return { ok: false, failure: accessFailure };
     const client = demo
-      ? services.createDemoClient()
-      : services.createHttpClient({ host, port }, null);
+      ? clientFactory.createDemoClient()
+      : clientFactory.createHttpClient({ host, port }, null);
 
     // The status call comes first, so that a failure does not spend the single-use code.
     const requiredRegisterId = (requiresSameRegister && previousConnection?.registerId) || null;

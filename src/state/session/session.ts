@@ -3,6 +3,7 @@ import type { Credentials, DeviceRepository } from '@/state/storage/device-repos
 import { openSnapshotCache } from '@/state/storage/snapshot-cache';
 import type { StoreContext } from '@/state/store-context';
 import { createSyncLoop } from '@/state/sync/sync-loop';
+import { createClientFactory } from './client-factory';
 import { createLabelSync } from './label-sync';
 import { disableAutoSend } from '@/state/storage/local-changes-repository';
 import { createWriter } from '@/state/writes/writer';
@@ -19,12 +20,16 @@ export function openSession(
   { connection, secrets }: Credentials,
   onUnauthorized: () => void,
 ) {
-  const { store, services, localChangesRepository, shiftRepository } = context;
+  const { store, localChangesRepository, shiftRepository } = context;
   const { host, port, registerId, demo } = connection;
-  const demoClient = demo ? services.createDemoClient() : null;
+  const clientFactory = createClientFactory(context);
+  const demoClient = demo ? clientFactory.createDemoClient() : null;
   const client =
     demoClient ??
-    services.createHttpClient({ host, port }, secrets && { deviceId: connection.id, ...secrets });
+    clientFactory.createHttpClient(
+      { host, port },
+      secrets && { deviceId: connection.id, ...secrets },
+    );
 
   const cache = demo ? null : openSnapshotCache(context, registerId);
   const writer = createWriter(context, client, onUnauthorized);

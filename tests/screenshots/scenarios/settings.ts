@@ -14,7 +14,23 @@ function offerUpdate({ operator }) {
 }
 
 export const SETTINGS_SCENARIOS = [
-  { state: 'paired', enterState: openSettings },
+  { state: 'paired', isMain: true, enterState: openSettings },
+  {
+    state: 'chosen-dark-german',
+    async enterState(driver) {
+      await openSettings(driver);
+      await driver.clickControl(driver.t('settings.appearances.dark'), 'radio');
+      await driver.clickControl('Deutsch', 'radio');
+    },
+  },
+  {
+    state: 'offline',
+    async enterState(driver) {
+      await openSettings(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
+    },
+  },
   {
     state: 'demo',
     isPaired: false,
@@ -62,7 +78,7 @@ export const SETTINGS_SCENARIOS = [
     isMain: true,
     async enterState(driver) {
       await openSettings(driver);
-      await driver.clickControl(driver.t('privacy.title'));
+      await driver.clickControlStartingWith(driver.t('privacy.title'));
     },
   },
   {
@@ -70,6 +86,15 @@ export const SETTINGS_SCENARIOS = [
     async enterState(driver) {
       await openSettings(driver);
       await driver.clickControlStartingWith(driver.t('settings.label'));
+    },
+  },
+  {
+    state: 'rename-refused',
+    async enterState(driver) {
+      await openSettings(driver);
+      await driver.clickControlStartingWith(driver.t('settings.label'));
+      await driver.page.getByRole('textbox').fill(' ');
+      await driver.waitForText(driver.t('settings.rename.missing'));
     },
   },
   {

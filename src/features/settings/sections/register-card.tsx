@@ -1,0 +1,59 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useActions } from '@/components/providers/app-context';
+import { formatAddress } from '@/domain/pairing/address';
+import type { Connection } from '@/domain/pairing/connection';
+import { DisconnectSheet } from '@/features/settings/disconnect-sheet';
+import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
+
+export function RegisterCard({ connection }: { connection: Connection }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { startPairingAgain } = useActions();
+  const [isDisconnecting, setIsDisconnecting] = useState(false);
+  return (
+    <View style={[styles.card, { backgroundColor: colors.occupied }]}>
+      <View accessible>
+        <Text variant="label" color="onOccupiedSecondary">
+          {t('settings.register')}
+        </Text>
+        <Text variant="title" color="onOccupied">
+          {connection.registerName}
+        </Text>
+        <Text variant="label" color="onOccupiedSecondary">
+          {connection.demo ? t('settings.demoAddress') : formatAddress(connection)}
+        </Text>
+      </View>
+      <ButtonRow>
+        {!connection.demo && (
+          <Button
+            isCompact
+            tone="occupiedRaised"
+            icon={QrCode}
+            label={t('settings.pairAgain')}
+            onPress={startPairingAgain}
+          />
+        )}
+        <Button
+          isCompact
+          tone="occupiedRaised"
+          icon={Unplug}
+          label={t('settings.disconnect.action')}
+          onPress={() => setIsDisconnecting(true)}
+        />
+      </ButtonRow>
+      {isDisconnecting && <DisconnectSheet onClose={() => setIsDisconnecting(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+});
