@@ -6,8 +6,9 @@ type Fiber = { return: Fiber | null; memoizedProps: { maxFontSizeMultiplier?: nu
 function findMaxFontScale(element: HTMLElement): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
   for (let fiber: Fiber | null | undefined = fiberEntry?.[1]; fiber; fiber = fiber.return) {
-    if (fiber.memoizedProps?.maxFontSizeMultiplier)
+    if (fiber.memoizedProps?.maxFontSizeMultiplier) {
       return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
   }
   return Infinity;
 }

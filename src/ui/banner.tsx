@@ -1,13 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -59,7 +54,7 @@ export function Banner({
 }: BannerProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { background, foreground } = tones[tone];
   const isActionInline = isCompact && !secondaryAction && fontScale <= MAX_INLINE_FONT_SCALE;
   useAnnouncement(title);

@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useFontScale } from './font-scale';
 import { Text } from './text';
 import { sizes, spacing } from './tokens';
 
@@ -14,7 +15,7 @@ export function Row({ style, ...props }: ViewProps) {
  * `fontScale` exceeds MAX_SINGLE_ROW_FONT_SCALE.
  */
 export function ButtonRow({ weights, children }: PropsWithChildren<{ weights?: number[] }>) {
-  const flexBasis = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0;
+  const flexBasis = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0;
   return (
     <Row style={styles.buttonRow}>
       {Children.map(

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { FontScaleLimit } from './font-scale';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
@@ -24,36 +25,47 @@ function HeaderTitle({ title, subtitle }: HeaderProps) {
   );
 }
 
+function HeaderBar({
+  hasBackButton = false,
+  children,
+}: PropsWithChildren<{ hasBackButton?: boolean }>) {
+  return (
+    <FontScaleLimit kind="bar">
+      <Row style={[styles.header, !hasBackButton && styles.indented]}>{children}</Row>
+    </FontScaleLimit>
+  );
+}
+
 export function ScreenHeader({ onBack, children, ...texts }: HeaderProps & { onBack(): void }) {
   const { t } = useTranslation();
   return (
-    <Row style={styles.header}>
+    <HeaderBar hasBackButton>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />
       <HeaderTitle {...texts} />
       {children}
-    </Row>
+    </HeaderBar>
   );
 }
 
 /** The header of a tablet's second pane, which has no Back button. */
 export function PaneHeader({ children, ...texts }: HeaderProps) {
   return (
-    <Row style={[styles.header, styles.tabHeader]}>
+    <HeaderBar>
       <HeaderTitle {...texts} />
       {children}
-    </Row>
+    </HeaderBar>
   );
 }
 
 /** The header of a tab, which has no Back button. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <Row style={[styles.header, styles.tabHeader]}>
+    <HeaderBar>
       <Text role="heading" variant="title" style={layout.fill}>
         {title}
       </Text>
       {children}
-    </Row>
+    </HeaderBar>
   );
 }
 
@@ -66,5 +78,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
-  tabHeader: { paddingLeft: spacing.lg + spacing.xs },
+  indented: { paddingLeft: spacing.lg + spacing.xs },
 });

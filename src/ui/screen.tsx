@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './font-scale';
 import { layout } from './row';
 import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
@@ -64,7 +65,9 @@ export function ScreenFooter({ children }: PropsWithChildren) {
         },
       ]}
     >
-      <View style={[styles.column, styles.actions]}>{children}</View>
+      <View style={[styles.column, styles.actions]}>
+        <FontScaleLimit kind="bar">{children}</FontScaleLimit>
+      </View>
     </View>
   );
 }

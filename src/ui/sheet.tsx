@@ -6,6 +6,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from './font-scale';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
@@ -51,7 +52,9 @@ export function Sheet(props: SheetProps) {
             style={StyleSheet.absoluteFill}
             onPress={props.onClose}
           />
-          <SheetPanel {...props} />
+          <FontScaleLimit kind="bar">
+            <SheetPanel {...props} />
+          </FontScaleLimit>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -100,7 +103,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) 
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
       >
-        {children}
+        <FontScaleLimit kind="text">{children}</FontScaleLimit>
       </KeyboardAwareScrollView>
       <View style={styles.footer}>{footer}</View>
     </Animated.View>

@@ -1,4 +1,5 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useMaxFontScale } from './font-scale';
 import { useColors } from './theme';
 import { maxFontScales, textStyles, type ColorName, type TextVariant } from './tokens';
 
@@ -6,10 +7,13 @@ type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   const isHeading = textStyles[variant].fontSize >= textStyles.heading.fontSize;
   return (
     <NativeText
-      maxFontSizeMultiplier={isHeading ? maxFontScales.heading : maxFontScales.text}
+      maxFontSizeMultiplier={
+        isHeading ? Math.min(maxFontScale, maxFontScales.heading) : maxFontScale
+      }
       style={[textStyles[variant], { color: colors[color] }, style]}
       {...props}
     />
