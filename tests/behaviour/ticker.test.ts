@@ -1,5 +1,5 @@
 import { createVirtualClock } from '@tests/support/virtual-clock';
-import { createTicker } from '@/components/tables/ticker';
+import { createTicker } from '@/components/providers/ticker';
 
 function createTickerFixture() {
   const clock = createVirtualClock();

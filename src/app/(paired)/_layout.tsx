@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { SessionEffects } from '@/components/providers/session-effects';
+import { renderScreenLayout } from '@/components/providers/subscriptions';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -7,7 +8,10 @@ export default function PairedLayout() {
   return (
     <>
       {/* Leaving a receipt sends its draft, so only the edge swipe may go back on iOS. */}
-      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
+      <Stack
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      />
       <SessionEffects />
     </>
   );

@@ -12,6 +12,7 @@ import { ThemeProvider } from '@/ui/theme';
 import { AppStoreContext, FormattersContext, ServicesContext } from './app-context';
 import { PreferenceEffects } from './preference-effects';
 import type { Services } from './services';
+import { SubscriptionProvider } from './subscriptions';
 
 /** Used only until the first catalog has loaded. */
 const DEFAULT_CURRENCY = 'EUR';
@@ -47,7 +48,9 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
               <PreferenceEffects />
               <PressGuardContext value={pressGuard}>
                 <GestureHandlerRootView>
-                  <KeyboardProvider>{children}</KeyboardProvider>
+                  <KeyboardProvider>
+                    <SubscriptionProvider>{children}</SubscriptionProvider>
+                  </KeyboardProvider>
                 </GestureHandlerRootView>
               </PressGuardContext>
             </ThemeProvider>

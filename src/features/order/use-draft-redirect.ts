@@ -1,12 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
-import { useAppState } from '@/components/providers/app-context';
+import { useUndeferredAppState } from '@/components/providers/app-context';
 import { selectReassignedReceiptId } from '@/state/selectors/conflict-selectors';
 
 /** Replaces the route's `receiptId` when its draft is reassigned, also on a screen without focus. */
 export function useDraftRedirect(receiptId: string): void {
   const navigation = useNavigation<{ setParams(params: { receiptId: string }): void }>();
-  const targetId = useAppState((state) => selectReassignedReceiptId(state, receiptId));
+  const targetId = useUndeferredAppState((state) => selectReassignedReceiptId(state, receiptId));
   useEffect(() => {
     if (targetId) navigation.setParams({ receiptId: targetId });
   }, [navigation, targetId]);

@@ -1,6 +1,6 @@
 import { usePreventRemove, useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { useAppState, useAppStore } from '@/components/providers/app-context';
+import { useUndeferredAppState, useAppStore } from '@/components/providers/app-context';
 import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { ReceiptParams } from '@/components/navigation/route-params';
 import type { AppState } from '@/state/app-state';
@@ -28,7 +28,7 @@ export function useOrderNavigation({
   const { getState, actions } = useAppStore();
   const { isFocused, beginCheckout, openReceipt, openAfterSending, returnToRooms } =
     useAppNavigation();
-  const hasDraft = useAppState((state) => selectHasDraft(state, receiptId));
+  const hasDraft = useUndeferredAppState((state) => selectHasDraft(state, receiptId));
   const [isExiting, setIsExiting] = useState(false);
 
   // With origin `receipt`, Receipt is the previous screen, so Back needs no redirection.

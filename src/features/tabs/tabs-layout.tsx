@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { renderScreenLayout } from '@/components/providers/subscriptions';
 import { useIsTablet } from '@/ui/theme';
 import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
@@ -8,6 +9,7 @@ export function TabsLayout() {
   return (
     <Tabs
       backBehavior="firstRoute"
+      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar isRail={isRail} {...props} />}
     >

@@ -2,7 +2,11 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPart } from '@/components/payment/payment-labels';
-import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
+import {
+  useUndeferredAppState,
+  useAppStore,
+  useFormatters,
+} from '@/components/providers/app-context';
 import { calculateChargeCents } from '@/domain/payment/payment';
 import { capPartAtTendered, isPartEmpty } from '@/domain/payment/payment-draft';
 import type { AppState } from '@/state/app-state';
@@ -29,7 +33,7 @@ export function NavigationGuard({ receiptId, closeField }: NavigationGuardProps)
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { getState, actions } = useAppStore();
-  const part = useAppState((state) => selectPartToConfirm(state, receiptId));
+  const part = useUndeferredAppState((state) => selectPartToConfirm(state, receiptId));
   const [blockedNavigation, setBlockedNavigation] = useState<BlockedNavigation | null>(null);
 
   usePreventRemove(part !== undefined || closeField !== undefined, (navigation) => {
