@@ -15,10 +15,17 @@ export function getLaunchOptions() {
 
 /**
  * Opens the preview as a phone of its own, paired with `simulator` if one is given. `storage` holds
- * localStorage items and `insets` the safe-area insets; the rest are Playwright's context options.
+ * localStorage items, `insets` the safe-area insets, and `initScriptPath` a script that runs before the
+ * app; the rest are Playwright's context options.
  */
 export async function openPreview(browser, options) {
-  const { simulator, storage = {}, insets, ...contextOptions } = { ...PHONE_DISPLAY, ...options };
+  const {
+    simulator,
+    storage = {},
+    insets,
+    initScriptPath,
+    ...contextOptions
+  } = { ...PHONE_DISPLAY, ...options };
   const values = new Map(Object.entries(storage));
   if (simulator) {
     const sharedStorage = createMemoryStorage(values);
@@ -36,6 +43,7 @@ export async function openPreview(browser, options) {
     ...contextOptions,
   });
   const page = await context.newPage();
+  if (initScriptPath) await page.addInitScript({ path: initScriptPath });
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.goto('/');
