@@ -32,7 +32,7 @@ export function summarizeLine(line: LineSummary & Pick<Line, 'options'>): LineSu
   return { productId, name: formatFullName(line), qty, note };
 }
 
-/** A notice about money or an order. It is stored until it is dismissed or its cause is gone. */
+/** A notice about money or an order. It is stored until it is dismissed or obsolete. */
 export const persistentNoticeSchema = z.discriminatedUnion('type', [
   receiptNoticeSchema.extend({
     type: z.literal('line_refused'),
@@ -84,14 +84,14 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('register_reset'),
-    /** The lines that this device knew as open, and that the new epoch lacks. */
+    /** The open lines of the previous epoch that the new epoch lacks. */
     lostReceipts: z.array(receiptNoticeSchema.extend({ lines: z.array(lineSummarySchema) })),
   }),
   receiptNoticeSchema.extend({
     type: z.literal('outcome_indeterminate'),
     operation: pendingOpSchema,
   }),
-  /** The receipt was closed remotely, so the guest gets back the cash and card parts. */
+  /** The receipt was closed remotely, so the cash and card `parts` need a refund. */
   receiptNoticeSchema.extend({
     type: z.literal('payment_orphaned'),
     parts: z.array(storedPartSchema),
@@ -144,7 +144,7 @@ export function isTransientEntry(
   return !isStorageEntry(entry);
 }
 
-/** True if `notice` only confirms a write, and needs no attention. */
+/** True if `notice` only confirms a write, and needs no action. */
 export function isConfirmation({ type }: Notice): boolean {
   return type === 'order_sent' || type === 'request_confirmed';
 }

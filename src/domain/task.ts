@@ -28,6 +28,10 @@ export function isWriteFailure(notice: TaskNotice): notice is WriteFailure {
   return notice.type === 'write_refused' || notice.type === 'write_aborted';
 }
 
+export function isFailureOf(notice: TaskNotice, kind: PendingOp['kind'], receiptId: string) {
+  return isWriteFailure(notice) && notice.kind === kind && notice.receiptId === receiptId;
+}
+
 /** Equal refunds and refused lines add up, so each keeps its own task. */
 function getMergeKey({ id, notice }: NoticeEntry<TaskNotice>): string {
   if (isPrintNotice(notice)) return 'not_printed';

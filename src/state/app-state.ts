@@ -55,7 +55,7 @@ export type Replica = {
   receipts: Record<string, Receipt>;
   /** Receipts whose latest version is unreadable. `receipts` holds no earlier version of them. */
   malformedReceipts: MalformedReceipt[];
-  /** Recently closed or cancelled receipts by id, which a late response must not revive. */
+  /** Recently closed or cancelled receipts by id, which a late response must not reopen. */
   closedReceipts: Record<string, Receipt>;
 };
 

@@ -1,3 +1,4 @@
+import { createMenuFixture } from './menu-fixture';
 import { createPairedFixture } from './store-fixture';
 
 test('starts one receipt when New receipt is tapped twice', async () => {
@@ -57,4 +58,15 @@ test('starts a second receipt on an occupied table', async () => {
   await waitForResult(phone.actions.sendDraft(phone.startDraft('t-1', 'lager')));
 
   expect(operator.listReceipts()).toMatchObject([{ totalCents: 300 }, { totalCents: 450 }]);
+});
+
+test('reports no conflict for another counter sale after a new receipt has moved there', async () => {
+  const { phone, clock, operator } = await createMenuFixture();
+  const receiptId = phone.startDraft('t-1', 'espresso');
+  phone.actions.transferNewReceipt(receiptId, 't-counter');
+
+  operator.createReceipt('t-counter', [{ productId: 'espresso', qty: 1 }]);
+  await clock.advanceTime(100);
+
+  expect(phone.getOrder(receiptId).hasConflict).toBe(false);
 });

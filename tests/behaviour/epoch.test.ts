@@ -1,3 +1,4 @@
+import { selectPayState } from '@/state/selectors/payment-selectors';
 import { createPairedFixture } from './store-fixture';
 
 test('replaces all receipts after a reset, although their sequence numbers are lower', async () => {
@@ -118,6 +119,15 @@ describe('after a restore from a backup', () => {
     await restoreBackup();
 
     expect(phone.getTable('t-1')).toMatchObject({ status: 'occupied', openTotalCents: 450 });
+  });
+
+  test('offers Pay for a receipt that this phone paid after the backup', async () => {
+    const { phone, receiptId, waitForResult, restoreBackup } = await createBackupFixture();
+    phone.actions.addPaymentPart(receiptId, 'cash');
+    await waitForResult(phone.actions.finishPayment(receiptId));
+    await restoreBackup();
+
+    expect(selectPayState(phone.getState(), receiptId).status).toBe('editing');
   });
 
   test('loads a catalog that reuses a catalogVersion', async () => {

@@ -126,3 +126,43 @@ describe('a Fire after another device has split the course off', () => {
     expect(listNotices()).toEqual([]);
   });
 });
+
+describe('a kitchen message whose outcome was unknown', () => {
+  const MESSAGE = { kind: 'kitchen_message', text: 'Nut allergy' };
+  const EXPECTED_NOTICE = { type: 'request_not_printed', text: 'Nut allergy' };
+
+  async function createAbortedMessageFixture() {
+    const fixture = await createDinnerFixture();
+    const { phone, receipt, waitUntilSynced } = fixture;
+    phone.requestPlans.sendWrite = { fault: 'request_dropped' };
+    void phone.actions.requestPrint(receipt, MESSAGE);
+    await waitUntilSynced(phone);
+    phone.requestPlans = {};
+    return fixture;
+  }
+
+  test('keeps its text if the request was lost', async () => {
+    const { listNotices } = await createAbortedMessageFixture();
+
+    expect(listNotices()).toMatchObject([EXPECTED_NOTICE]);
+  });
+
+  test('keeps its notice when the bill of its receipt prints', async () => {
+    const { phone, receipt, waitForResult, listNotices } = await createAbortedMessageFixture();
+
+    await waitForResult(phone.actions.requestPrint(receipt, BILL));
+
+    expect(listNotices()).toMatchObject([EXPECTED_NOTICE]);
+  });
+
+  test('keeps its text if the register has rejected it for a closed receipt', async () => {
+    const { phone, operator, receipt, waitUntilSynced, listNotices } = await createDinnerFixture();
+    operator.payReceipt(receipt.id);
+    phone.requestPlans.sendWrite = { fault: 'response_dropped' };
+
+    void phone.actions.requestPrint(receipt, MESSAGE);
+    await waitUntilSynced(phone);
+
+    expect(listNotices()).toMatchObject([EXPECTED_NOTICE]);
+  });
+});

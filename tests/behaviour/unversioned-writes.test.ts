@@ -1,3 +1,4 @@
+import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { createPairedFixture } from './store-fixture';
 
 const BILL = { kind: 'interim_bill' };
@@ -38,4 +39,14 @@ test('sends a draft while a print request of its receipt is in flight', async ()
   void phone.actions.requestPrint(receipt, BILL);
 
   expect(await waitForResult(phone.actions.sendDraft(receipt.id))).toBe('confirmed');
+});
+
+test('does not report a print request as the cause of a closed receipt', async () => {
+  const { phone, operator, receipt, waitForResult } = await createPrintFixture();
+  phone.addUnits(receipt.id, 'cola');
+  operator.payReceipt(receipt.id);
+
+  await waitForResult(phone.actions.requestPrint(receipt, { kind: 'receipt_copy' }));
+
+  expect(selectIsClosedRemotely(phone.getState(), receipt.id)).toBe(true);
 });

@@ -55,7 +55,9 @@ export const draftSchema = labelSchema.extend({
   /** By courseId: whether the next Send holds that course, in place of the automatic rule. */
   holdOverrides: z.record(idSchema, z.boolean()).optional(),
   /** Unless null, only an explicit Send sends the draft: the register may have its lines already. */
-  autoSendBlocker: z.enum(['outage', 'refusal', 'conflict', 'transfer']).nullable(),
+  autoSendBlocker: z
+    .enum(['outage', 'refusal', 'conflict', 'transfer', 'closure', 'register_reset'])
+    .nullable(),
   /** Why the receipt is gone, if no other device is the cause. */
   closureCause: z.enum(['own_payment', 'own_removal', 'own_merge', 'register_reset']).optional(),
 });

@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '@/domain/primitives';
 
 export const MAX_DEVICE_LABEL_LENGTH = 40;
 
-/** The pairing with one register. Its device token is kept apart, in the secure store. */
+/** The pairing with one register. Its device token and key are in the secure store. */
 export const connectionSchema = z.object({
   /** The id that the register assigned to this device. */
   id: idSchema,

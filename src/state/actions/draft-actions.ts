@@ -32,9 +32,9 @@ import { copyLine, formatFullName, priceLine, type Line } from '@/domain/order/l
 import type { Order } from '@/domain/order/order';
 import { findOperation } from '@/domain/pending-op';
 import { NEW_RECEIPT_VERSION, type ReceiptLine } from '@/domain/order/receipt';
-import { selectCatalogIndex, selectIsCounter } from '@/state/selectors/catalog-selectors';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectRepeatableQty } from '@/state/selectors/menu-selectors';
-import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectIsFreeTable, selectOrder } from '@/state/selectors/order-selectors';
 import { detectConflicts } from '@/state/writes/conflict-detection';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import type { StoreContext } from '@/state/store-context';
@@ -111,7 +111,7 @@ export function createDraftActions(context: StoreContext) {
   }
 
   return {
-    /** Returns the id of a new receipt, which the register learns of at the first Send. */
+    /** Returns the id of a new receipt, which the first Send creates on the register. */
     startReceipt(tableId: string): string {
       const state = store.getState();
       const { drafts, operations } = state.localChanges;
@@ -124,9 +124,7 @@ export function createDraftActions(context: StoreContext) {
           !findOperation(operations, draft.receiptId),
       );
       const receiptId = unusedDraft?.receiptId ?? createId();
-      // Sales at the counter are independent, so another one is no conflict.
-      const wasTableFree =
-        !selectIsCounter(state, tableId) && selectTableOrders(state, tableId).length === 0;
+      const wasTableFree = selectIsFreeTable(state, tableId);
       saveDraft({ ...createNewReceiptDraft(receiptId, tableId), wasTableFree });
       return receiptId;
     },
@@ -143,7 +141,7 @@ export function createDraftActions(context: StoreContext) {
         baseOrder,
       ),
 
-    /** Returns false if the line has left the draft, so that a note never looks saved. */
+    /** Returns false if the draft no longer has `lineId`, so that the caller reports the failure. */
     editUnsentLine(receiptId: string, lineId: string, edit: LineEdit): boolean {
       const additions = store.getState().localChanges.drafts[receiptId]?.additions;
       if (!additions?.some(({ id }) => id === lineId)) return false;
@@ -225,8 +223,8 @@ export function createDraftActions(context: StoreContext) {
       const newDraft: Draft = {
         ...createSuccessorDraft(draft, createId()),
         additions: draft.additions,
-        // The closed receipt may already include these lines, so leaving must not send them.
-        autoSendBlocker: 'refusal',
+        // The closed receipt may already include these lines, so only an explicit Send sends them.
+        autoSendBlocker: 'closure',
       };
       localChangesRepository.updateChanges((localChanges) => {
         delete localChanges.drafts[receiptId];

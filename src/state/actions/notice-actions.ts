@@ -44,7 +44,7 @@ export function createNoticeActions({ store, services, localChangesRepository }:
       localChangesRepository.updateChanges((nextChanges) => {
         nextChanges.notices = localChanges.notices.filter(({ id }) => id !== noticeId);
         nextChanges.drafts[draft.receiptId] = mergeDrafts(
-          { ...draft, autoSendBlocker: 'refusal' },
+          { ...draft, autoSendBlocker: 'register_reset' },
           localChanges.drafts[draft.receiptId],
         );
       });

@@ -2,21 +2,20 @@ import { summarizeLine } from '@/domain/notice';
 import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
-import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
+import { selectIsFreeTable, selectOrder } from '@/state/selectors/order-selectors';
 import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
-import type { GetSession } from '@/state/session/session';
+import type { SessionManager } from '@/state/session/session-manager';
 import type { StoreContext } from '@/state/store-context';
 import { moveDraftToReceipt } from '@/state/writes/draft-conflicts';
-import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
+import type { WriteOutcome } from '@/state/writes/writer';
 
 /** The writes that change a receipt's content: lines, split and transfer. */
-export function createReceiptActions(context: StoreContext, getSession: GetSession) {
+export function createReceiptActions(
+  context: StoreContext,
+  { getSession, submitWrite }: SessionManager,
+) {
   const { store, services, localChangesRepository, showNotice } = context;
-
-  async function submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
-    return getSession()?.writer.submitWrite(intent) ?? 'not_sent';
-  }
 
   function getUnsentDraft(receiptId: string): Draft | undefined {
     const draft = store.getState().localChanges.drafts[receiptId];
@@ -36,7 +35,7 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
     // The register would name only the first of these lines.
     const lines = order?.soldOutLines.map(summarizeLine) ?? [];
     if (lines.length > 0) {
-      disableDraftAutoSend(receiptId);
+      disableDraftAutoSend(receiptId, 'refusal');
       showNotice({ type: 'lines_sold_out', receiptId, tableId, lines });
       return 'refused';
     }
@@ -151,7 +150,7 @@ export function createReceiptActions(context: StoreContext, getSession: GetSessi
     transferNewReceipt(receiptId: string, tableId: string): boolean {
       const draft = getNewReceiptDraft(receiptId);
       if (!draft) return false;
-      const wasTableFree = selectTableOrders(store.getState(), tableId).length === 0;
+      const wasTableFree = selectIsFreeTable(store.getState(), tableId);
       localChangesRepository.updateChanges(({ drafts }) => {
         drafts[receiptId] = { ...draft, tableId, wasTableFree, autoSendBlocker: 'transfer' };
       });

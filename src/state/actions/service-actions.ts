@@ -1,16 +1,11 @@
 import type { Receipt } from '@/domain/order/receipt';
 import type { PrintPayload } from '@/domain/write';
-import type { GetSession } from '@/state/session/session';
-import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
+import type { SessionManager } from '@/state/session/session-manager';
 
 type ReceiptReference = Pick<Receipt, 'id' | 'tableId'>;
 
 /** The unversioned writes. They cause no conflict with a draft or a payment. */
-export function createServiceActions(getSession: GetSession) {
-  async function submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
-    return getSession()?.writer.submitWrite(intent) ?? 'not_sent';
-  }
-
+export function createServiceActions({ submitWrite }: SessionManager) {
   return {
     setKitchenStatus: (
       { id, tableId }: ReceiptReference,

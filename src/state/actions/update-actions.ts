@@ -1,6 +1,7 @@
 import type { AppState } from '@/state/app-state';
 import type { DeviceRepository } from '@/state/storage/device-repository';
 import type { StoreContext } from '@/state/store-context';
+import { waitForDelay } from '@/state/time';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -29,9 +30,7 @@ export function createUpdateActions(
     while (isOffered(version)) {
       if (!isSending(store.getState()) && localChangesRepository.flushChanges()) return true;
       store.setState({ update: { status: 'waiting_for_writes', version } });
-      await new Promise<void>((resolve) => {
-        services.clock.startTimer(IDLE_CHECK_INTERVAL_MS, resolve);
-      });
+      await waitForDelay(services.clock, IDLE_CHECK_INTERVAL_MS);
     }
     return false;
   }

@@ -9,7 +9,7 @@ import { selectIsReceiptMalformed } from './table-selectors';
 export type NoticeScope = { receiptId?: string; tableId?: string };
 
 /** False until the first snapshot, before which `receipts` is empty or cached. */
-function selectIsReceiptGone(state: AppState, receiptId: string): boolean {
+function selectIsReceiptInactive(state: AppState, receiptId: string): boolean {
   return (
     state.snapshotSequenceNumber !== EMPTY_REPLICA.snapshotSequenceNumber &&
     !state.receipts[receiptId] &&
@@ -17,7 +17,7 @@ function selectIsReceiptGone(state: AppState, receiptId: string): boolean {
   );
 }
 
-/** False if no open receipt has one of `lineIds`: the event of their split may still be on its way. */
+/** False if no open receipt has one of `lineIds`: the event of their split may not have arrived. */
 function selectAreLinesFired({ receipts }: AppState, lineIds: string[]): boolean {
   const lines = Object.values(receipts).flatMap((receipt) =>
     receipt.lines.filter(({ id }) => lineIds.includes(id)),
@@ -25,21 +25,21 @@ function selectAreLinesFired({ receipts }: AppState, lineIds: string[]): boolean
   return lines.length > 0 && listHeldLines(lines).length === 0;
 }
 
-/** A copy and a business receipt are printed for a closed receipt, and a message outlasts it. */
+/** A copy and a business receipt are printed for a closed receipt, and a message stays valid after it. */
 function needsOpenReceipt(notice: TaskNotice): notice is TaskNotice & { receiptId: string } {
   if (isWriteFailure(notice)) return notice.kind !== 'print';
   if (notice.type === 'request_not_printed') return notice.printKind === 'interim_bill';
   return notice.type === 'receipt_moved';
 }
 
-/** True if the cause of `notice` is gone. Any other notice stays until it is dismissed. */
+/** True if `notice` no longer applies. Any other notice stays until it is dismissed. */
 export function selectIsNoticeObsolete(state: AppState, notice: TaskNotice): boolean {
   if (isWriteFailure(notice) && notice.kind === 'lines') {
     const draft = state.localChanges.drafts[notice.receiptId];
     return !draft || !hasChanges(draft);
   }
   if (notice.type === 'lines_still_held') return selectAreLinesFired(state, notice.lineIds);
-  return needsOpenReceipt(notice) && selectIsReceiptGone(state, notice.receiptId);
+  return needsOpenReceipt(notice) && selectIsReceiptInactive(state, notice.receiptId);
 }
 
 /** The notices that need action, oldest first. Compare the result shallowly. */
@@ -54,7 +54,7 @@ export function isNoticeInScope(notice: TaskNotice, scope: NoticeScope): boolean
   return notice.receiptId === scope.receiptId || notice.tableId === scope.tableId;
 }
 
-/** Returns the table of a receipt that only a notice still knows. */
+/** Returns the tableId that the latest notice about `receiptId` has stored. */
 export function selectNoticeTableId({ localChanges }: AppState, receiptId: string) {
   return localChanges.notices
     .flatMap<NoticeScope>(({ notice }) =>

@@ -3,7 +3,6 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { weakMapMemoize } from 'reselect';
-import { hasChanges } from '@/domain/order/draft';
 import { buildOrder, type Order } from '@/domain/order/order';
 import {
   getOrderStatus,
@@ -13,11 +12,11 @@ import {
   type TableSummary,
 } from '@/domain/order/table-summary';
 import type { Receipt } from '@/domain/order/receipt';
-import { isVersioned } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
-import { selectCatalogIndex } from './catalog-selectors';
+import { selectCatalogIndex, selectIsCounter } from './catalog-selectors';
 import { selectOperation } from './status-selectors';
 import { selectHasMalformedReceipt, selectIsReceiptMalformed } from './table-selectors';
+import { listReceiptEdits } from './unsent-data';
 
 // Every argument is an object or undefined, so the caches hold no key strongly.
 const buildMemoizedOrder = weakMapMemoize(buildOrder);
@@ -63,12 +62,8 @@ function selectOrders(state: AppState, receiptIds: string[]): Order[] {
 
 /** The orders with unsent changes or a pending write. All tiles share one result for each state. */
 const selectLocallyChangedOrders = weakMapMemoize((state: AppState): Order[] => {
-  const { drafts, operations } = state.localChanges;
-  const sources = [...operations.filter(isVersioned), ...Object.values(drafts).filter(hasChanges)];
-  return selectOrders(
-    state,
-    sources.map(({ receiptId }) => receiptId),
-  );
+  const receiptIds = listReceiptEdits(state.localChanges).map(({ receiptId }) => receiptId);
+  return selectOrders(state, receiptIds);
 });
 
 /** The orders with unsent changes or an unknown outcome. Compare the result shallowly. */
@@ -92,6 +87,11 @@ export function selectTableOrders(state: AppState, tableId: string): Order[] {
     ...sortByCreationTime(receipts).map(({ id }) => id),
     ...localOrders.map(({ receiptId }) => receiptId),
   ]);
+}
+
+/** False for a counter: its sales are independent, so a second receipt there is no conflict. */
+export function selectIsFreeTable(state: AppState, tableId: string): boolean {
+  return !selectIsCounter(state, tableId) && selectTableOrders(state, tableId).length === 0;
 }
 
 function selectDeviceView({ pairing, localChanges }: AppState): DeviceView {

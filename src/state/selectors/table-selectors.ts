@@ -1,13 +1,12 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { weakMapMemoize } from 'reselect';
 import type { Table } from '@/domain/catalog/catalog';
-import { hasChanges } from '@/domain/order/draft';
 import type { MalformedReceipt } from '@/domain/snapshot';
-import { isVersioned } from '@/domain/pending-op';
 import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex, selectRoom, selectTable } from './catalog-selectors';
+import { listReceiptEdits } from './unsent-data';
 
-/** Stands for the table of a malformed receipt whose tableId is unreadable. */
+/** The placeholder tableId of a malformed receipt whose tableId is unreadable. */
 const UNKNOWN_TABLE_ID = 'tableside:unknown-table';
 
 function getTableId({ tableId }: MalformedReceipt): string {
@@ -45,14 +44,9 @@ export function selectOccupiedTableCount(state: AppState, roomId: string): numbe
 
 /** The tables with an open receipt, unsent changes or a pending write. */
 export function selectUsedTableIds(state: AppState): string[] {
-  const { drafts, operations } = state.localChanges;
-  const localSources = [
-    ...operations.filter(isVersioned),
-    ...Object.values(drafts).filter(hasChanges),
-  ];
   return uniq([
     ...listReceiptTableIds(state.receipts, state.malformedReceipts),
-    ...localSources.map(({ tableId }) => tableId),
+    ...listReceiptEdits(state.localChanges).map(({ tableId }) => tableId),
   ]);
 }
 
@@ -60,7 +54,7 @@ const createUnknownTable = weakMapMemoize((id: string): Table => ({ id, roomId: 
 
 /**
  * The used tables that no room shows, because the table or its room is deleted or malformed. `name`
- * is empty if this device never knew it. Compare the result shallowly.
+ * is empty if no catalog on this device has had it. Compare the result shallowly.
  */
 export function selectOtherTables(state: AppState): Table[] {
   return selectUsedTableIds(state)

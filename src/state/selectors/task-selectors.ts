@@ -4,7 +4,7 @@ import type { RecordCounts } from '@/domain/catalog/catalog';
 import type { TaskNotice, NoticeEntry } from '@/domain/notice';
 import type { Order } from '@/domain/order/order';
 import { isVersioned, type PendingOp } from '@/domain/pending-op';
-import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
+import { isFailureOf, isWriteFailure, mergeNotices, type Task } from '@/domain/task';
 import type { AppState } from '@/state/app-state';
 import { selectOmittedRecordCounts } from './catalog-selectors';
 import { isNoticeInScope, selectTaskEntries, type NoticeScope } from './notice-selectors';
@@ -55,11 +55,6 @@ const createOmittedTask = weakMapMemoize((counts: RecordCounts): Task => ({
   counts,
 }));
 
-function isFailureOf({ notice }: Entry, kind: PendingOp['kind'], receiptId?: string): boolean {
-  if (!isWriteFailure(notice) || notice.kind !== kind) return false;
-  return receiptId === undefined || notice.receiptId === receiptId;
-}
-
 function selectPendingTasks({ localChanges }: AppState): Task[] {
   return localChanges.operations
     .filter(({ status }) => status === 'unknown')
@@ -69,7 +64,7 @@ function selectPendingTasks({ localChanges }: AppState): Task[] {
 /** Omits a payment whose failure is one of `entries`. */
 function selectPaymentTasks(state: AppState, entries: Entry[]): Task[] {
   return Object.keys(state.localChanges.paymentDrafts)
-    .filter((receiptId) => !entries.some((entry) => isFailureOf(entry, 'pay', receiptId)))
+    .filter((receiptId) => !entries.some(({ notice }) => isFailureOf(notice, 'pay', receiptId)))
     .flatMap((receiptId) => selectOrder(state, receiptId) ?? [])
     .filter((order) => !order.operation && selectOrderStatus(state, order) === 'unfinished')
     .map((order) => createPaymentTask(order));
@@ -81,14 +76,17 @@ function selectUnsentTasks(state: AppState, failures: Entry[]): Task[] {
     .map((order) =>
       createUnsentTask(
         order,
-        failures.findLast((entry) => isFailureOf(entry, 'lines', order.receiptId)),
+        failures.findLast(({ notice }) => isFailureOf(notice, 'lines', order.receiptId)),
       ),
     );
 }
 
-/** The tasks that the waiter can finish on this device. The failure of a Send joins its draft. */
+/** The tasks that the waiter can finish on this device. A failed Send shares its draft's task. */
 function selectLocalTasks(state: AppState, entries: Entry[]): Task[] {
-  const [sendFailures, otherEntries] = partition(entries, (entry) => isFailureOf(entry, 'lines'));
+  const [sendFailures, otherEntries] = partition(
+    entries,
+    ({ notice }) => isWriteFailure(notice) && notice.kind === 'lines',
+  );
   return [
     ...createNoticeTasks(...otherEntries),
     ...selectPendingTasks(state),
@@ -127,7 +125,7 @@ export function selectBannerTasks(state: AppState, scope: NoticeScope): Task[] {
   ];
 }
 
-/** The tasks behind the bar that opens To do. While serving a `scope`, only notices interrupt. */
+/** The tasks of the bar that opens To do. With a `scope`, only the notices outside that scope. */
 export function selectBarTasks(state: AppState, scope?: NoticeScope): Task[] {
   const entries = selectTaskEntries(state);
   if (scope) {

@@ -27,7 +27,7 @@ export function selectCheckoutReceipt(
   return receipt ? { status: 'editable', receipt } : { status: 'closed' };
 }
 
-/** Returns why the receipt is gone, or undefined if another device or the register has closed it. */
+/** Returns why the receipt is inactive, or undefined if another device or the register has closed it. */
 export function selectLocalClosureCause(state: AppState, receiptId: string) {
   const { drafts, notices } = state.localChanges;
   if (drafts[receiptId]?.closureCause) return drafts[receiptId].closureCause;
@@ -52,7 +52,7 @@ export function selectIsClosedRemotely(state: AppState, receiptId: string): bool
 
 export type SendBlocker = 'closed' | 'pending' | 'conflict' | 'locked' | 'sold_out' | 'repriced';
 
-/** Returns why the draft of `order` needs a look at the receipt before Send, or null. */
+/** Returns why the draft of `order` needs a review on Receipt before Send, or null. */
 export function selectSendBlocker(state: AppState, order: Order): SendBlocker | null {
   if (order.operation?.status === 'unknown') return 'pending';
   if (order.hasConflict) return 'conflict';

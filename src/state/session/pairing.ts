@@ -9,6 +9,7 @@ import type { PairingFailure } from '@/state/app-state';
 import type { BaseContext } from '@/state/base-context';
 import type { Credentials, DeviceRepository } from '@/state/storage/device-repository';
 import { getSyncError } from '@/state/sync/sync-error';
+import { getTimestamp, waitForDelay } from '@/state/time';
 import { createClientFactory } from './client-factory';
 import { verifyRegister } from './verify-register';
 
@@ -59,7 +60,7 @@ export function createPairingRequester(context: BaseContext, deviceRepository: D
     const endTimeMs = clock.getTimeMs() + REQUEST_TIMEOUT_MS;
     let error = await verifyRegister(client, registerId, signal);
     while (error === 'unreachable' && !signal.aborted && clock.getTimeMs() < endTimeMs) {
-      await new Promise<void>((resolve) => clock.startTimer(STATUS_RETRY_DELAY_MS, resolve));
+      await waitForDelay(clock, STATUS_RETRY_DELAY_MS);
       error = await verifyRegister(client, registerId, signal);
     }
     return error;
@@ -76,7 +77,7 @@ export function createPairingRequester(context: BaseContext, deviceRepository: D
       ? clientFactory.createDemoClient()
       : clientFactory.createHttpClient({ host, port }, null);
 
-    // The status call comes first, so that a failure does not spend the single-use code.
+    // The status call comes first, so that a failure does not redeem the single-use code.
     const requiredRegisterId = (requiresSameRegister && previousConnection?.registerId) || null;
     const statusError = await verifyUntilTimeout(client, requiredRegisterId, signal);
     if (statusError) return { ok: false, failure: statusError };
@@ -101,7 +102,7 @@ export function createPairingRequester(context: BaseContext, deviceRepository: D
       port,
       deviceLabel: isLabelConfirmed ? pairing.value.deviceLabel : deviceLabel,
       isLabelConfirmed,
-      pairedAt: new Date(clock.getTimeMs()).toISOString(),
+      pairedAt: getTimestamp(clock),
       demo,
     };
     const secrets = demo ? null : { deviceToken, deviceKey };

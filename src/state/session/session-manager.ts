@@ -4,6 +4,7 @@ import { deleteSnapshotCache } from '@/state/storage/snapshot-cache';
 import type { LoadError } from '@/state/storage/storage-result';
 import type { StoreContext } from '@/state/store-context';
 import { detectConflicts } from '@/state/writes/conflict-detection';
+import type { WriteIntent, WriteOutcome } from '@/state/writes/writer';
 import { openSession, type Session } from './session';
 
 const READ_RETRY_DELAY_MS = 1000;
@@ -42,7 +43,7 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
   /** Sets `state.loadError`, and calls `loadData` again for as long as a read fails. */
   function loadWithRetry(loadData: () => LoadError | null) {
     cancelReadRetry?.();
-    // The immediate second attempt hides a single failed read from the waiter.
+    // Retry immediately, so that a single failed read does not set loadError.
     const loadError = loadData() && loadData();
     store.setState({ loadError });
     if (loadError?.type !== 'read_failed') return;
@@ -72,6 +73,10 @@ export function createSessionManager(context: StoreContext, deviceRepository: De
     getSession: () => session,
     resetBackoff,
     restoreSession: () => loadWithRetry(loadStoredData),
+
+    async submitWrite(intent: WriteIntent): Promise<WriteOutcome> {
+      return session?.writer.submitWrite(intent) ?? 'not_sent';
+    },
 
     replaceSession(credentials: Credentials) {
       const previousRegisterId = store.getState().pairing.connection?.registerId;

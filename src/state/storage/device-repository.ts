@@ -62,7 +62,7 @@ export function createDeviceRepository(context: BaseContext) {
     updatePairing,
     deleteSecrets,
 
-    /** The value is null unless the device is paired. The iOS Keychain outlives a reinstall. */
+    /** The value is null unless the device is paired. The iOS Keychain persists across a reinstall. */
     loadCredentials(): LoadResult<Credentials | null> {
       const data = deviceDocument.loadData();
       if (!data.ok) return data;

@@ -100,9 +100,9 @@ export function createLocalChangesRepository(context: BaseContext): LocalChanges
     },
 
     flushChanges() {
-      if (!isPersisted && !documents?.localChanges.saveData(store.getState().localChanges)) {
-        markPersisted();
-      }
+      if (isPersisted) return true;
+      const error = documents?.localChanges.saveData(store.getState().localChanges);
+      if (error === null) markPersisted();
       return isPersisted;
     },
 

@@ -39,7 +39,7 @@ export function moveDraftToReceipt(
   replaceDraft(context, draft, next);
 }
 
-function followMerge(context: StoreContext, draft: Draft, target: Receipt) {
+function moveDraftToMergeTarget(context: StoreContext, draft: Draft, target: Receipt) {
   const ownTarget = selectOwnTransfer(context.store.getState(), draft.receiptId)?.mergeTarget;
   const isOwnMerge =
     ownTarget?.receiptId === target.id && ownTarget.baseVersion + 1 === target.version;
@@ -73,7 +73,7 @@ export function detectDraftConflict(context: StoreContext, receiptId: string): v
     detectCompetingReceipt(context, draft);
   } else if (!draft.closureCause) {
     const mergeTarget = selectMergeTarget(state, receiptId);
-    if (mergeTarget) followMerge(context, draft, mergeTarget);
+    if (mergeTarget) moveDraftToMergeTarget(context, draft, mergeTarget);
     else replaceDraft(context, draft, { ...draft, autoSendBlocker: 'conflict' });
   }
 }

@@ -1,7 +1,7 @@
 import { selectIsNoticeObsolete } from '@/state/selectors/notice-selectors';
 import type { StoreContext } from '@/state/store-context';
 
-/** Deletes each stored notice as soon as its cause is gone, so that a later draft cannot revive it. */
+/** Deletes each stored notice once it is obsolete, so that a later draft cannot make it apply again. */
 export function watchObsoleteNotices({ store, localChangesRepository }: StoreContext): void {
   store.subscribe(() => {
     const state = store.getState();

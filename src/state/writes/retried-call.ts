@@ -6,6 +6,7 @@ import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
 import { applyReceipts } from '@/state/sync/register-data';
+import { waitForDelay } from '@/state/time';
 
 const RETRY_DELAY_MS = 2000;
 
@@ -50,6 +51,6 @@ export async function callUntilAnswered(
     if (result.ok) return applyReceipts(context, result.value);
     if (result.error.type === 'conflict') return applyReceipts(context, [result.error.receipt]);
     if (result.error.type === 'refused') return;
-    await new Promise<void>((resolve) => services.clock.startTimer(RETRY_DELAY_MS, resolve));
+    await waitForDelay(services.clock, RETRY_DELAY_MS);
   }
 }

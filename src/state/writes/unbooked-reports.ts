@@ -6,14 +6,14 @@ import { callUntilAnswered, subscribeToReconnect } from './retried-call';
 export type UnbookedReports = ReturnType<typeof createUnbookedReports>;
 
 /**
- * Tells the register the sum of this device's cash and card parts for each receipt. Only a receipt
- * with a payment draft is reported, so a draft that failed to load never erases its warning.
+ * Reports the sum of this device's cash and card parts for each receipt. Only a receipt with a
+ * payment draft is reported, so a draft that failed to load never resets its sum to 0.
  */
 export function createUnbookedReports(context: StoreContext, getSession: GetSession) {
   const { store, services, localChangesRepository } = context;
   const latestReportsByReceiptId = new Map<string, { answered: Promise<void> }>();
 
-  /** The stored revision outlasts a restart. The time keeps it rising if storing has failed. */
+  /** unbookedRevision is persisted. The time keeps the revision increasing if that write has failed. */
   function createRevision(): number {
     const previousRevision = store.getState().localChanges.unbookedRevision;
     const revision = Math.max(previousRevision + 1, services.clock.getTimeMs());

@@ -1,16 +1,19 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { match } from 'ts-pattern';
 import { findOperation, type PendingOp } from '@/domain/pending-op';
+import { isFailureOf } from '@/domain/task';
 import type { WriteResponse } from '@/domain/write';
 import { createWriteRequest } from '@/domain/write-request';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterClient } from '@/register/register-client';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
-import { recordConfirmation, recordRejection, recordSubmission } from './own-writes';
 import { createBackoff } from '@/state/sync/backoff';
-import { applyConfirmation, applyConflict, applyRefusal } from './write-results';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
+import { getTimestamp } from '@/state/time';
+import { recordConfirmation, recordRejection, recordSubmission } from './own-writes';
+import { applyConfirmation } from './results/confirmation';
+import { applyConflict, applyRefusal } from './results/rejection';
 
 /** `not_sent`: the device is offline, the receipt has a pending write, or the storage failed. */
 export type WriteOutcome = 'confirmed' | 'conflict' | 'refused' | 'unknown' | 'not_sent';
@@ -33,16 +36,12 @@ function isBlocked(intent: WriteIntent, operations: PendingOp[]): boolean {
 }
 
 function addOperation(localChanges: LocalChanges, operation: PendingOp) {
+  const { kind, receiptId } = operation;
   localChanges.operations.push(operation);
-  if (operation.kind === 'lines') delete localChanges.drafts[operation.receiptId];
+  if (kind === 'lines') delete localChanges.drafts[receiptId];
   // This attempt supersedes the failure notice of the previous one.
   localChanges.notices = localChanges.notices.filter(
-    ({ notice }) =>
-      !(
-        'kind' in notice &&
-        notice.kind === operation.kind &&
-        notice.receiptId === operation.receiptId
-      ),
+    ({ notice }) => !isFailureOf(notice, kind, receiptId),
   );
 }
 
@@ -125,7 +124,7 @@ export function createWriter(
         ...intent,
         id: services.createId(),
         epoch: state.epoch,
-        createdAt: new Date(services.clock.getTimeMs()).toISOString(),
+        createdAt: getTimestamp(services.clock),
         status: 'sending',
       };
       const isPersisted = localChangesRepository.commitChanges((localChanges) =>
@@ -144,7 +143,7 @@ export function createWriter(
       return request ? request.outcome : Promise.resolve('unknown');
     },
 
-    /** Asks for the result of each operation that has no request in flight. Sends none again. */
+    /** Calls resolveWrite for each operation that has no request in flight, never sendWrite. */
     resolvePendingOperations() {
       if (!resolveBackoff.canRetry()) return;
       for (const operation of store.getState().localChanges.operations) {

@@ -40,7 +40,7 @@ const localChangesSchema = z.object({
 
 export type PaymentResult = z.infer<typeof paymentResultSchema>;
 
-/** Everything that only this device knows about one register. It is saved in one write. */
+/** The data for one register that exists only on this device. It is saved in one write. */
 export type LocalChanges = z.infer<typeof localChangesSchema>;
 
 export const EMPTY_LOCAL_CHANGES = localChangesSchema.parse({});

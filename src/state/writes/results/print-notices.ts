@@ -8,7 +8,7 @@ import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
 import type { PendingOp } from '@/domain/pending-op';
 import type { WriteResponse } from '@/domain/write';
 
-// The notices about what a confirmed write has printed, or has left unprinted.
+// The notices about what a write has printed, or has left unprinted.
 
 /** A held line prints no ticket, and neither does its void. */
 function listTicketChanges(draft: Draft, knownLines: ReceiptLine[]) {
@@ -37,6 +37,20 @@ function createTableChangeNotice({ tableId }: PendingOp, receipts: Receipt[]) {
       .filter(({ kitchenStatus }) => kitchenStatus === 'fired' || kitchenStatus === 'ready')
       .map(summarizeLine),
   } as const;
+}
+
+function createRequestNotice({
+  receiptId,
+  tableId,
+  payload: { kind: printKind, text },
+}: Extract<PendingOp, { kind: 'print' }>): PersistentNotice {
+  return { type: 'request_not_printed', receiptId, tableId, printKind, text };
+}
+
+/** For a rejected `operation`. With status `unknown`, no form holds the text of its message. */
+export function findUnprintedMessage(operation: PendingOp): PersistentNotice | undefined {
+  if (operation.kind !== 'print' || operation.status !== 'unknown') return undefined;
+  return operation.payload.kind === 'kitchen_message' ? createRequestNotice(operation) : undefined;
 }
 
 /** Returns the notice of a kitchen ticket or a print request that `response` reports as failed. */
@@ -68,13 +82,7 @@ export function findPrintFailure(
     .with({ kind: 'split' }, { kind: 'transfer' }, () =>
       createTableChangeNotice(operation, receipts),
     )
-    .with({ kind: 'print' }, ({ payload: { kind: printKind, text } }) => ({
-      type: 'request_not_printed',
-      receiptId,
-      tableId,
-      printKind,
-      text,
-    }))
+    .with({ kind: 'print' }, createRequestNotice)
     .with({ kind: 'assignment' }, () => undefined)
     .exhaustive();
 }
@@ -104,7 +112,7 @@ export function findStillHeldLines(
   return { type: 'lines_still_held', receiptId, tableId, lineIds, lines: lines.map(summarizeLine) };
 }
 
-/** True if `operation`, which has printed, repeats the request that `notice` reports as failed. */
+/** True if the confirmed `operation` repeats the request that `notice` reports as failed. */
 export function isSupersededBy(notice: PersistentNotice, operation: PendingOp): boolean {
   return (
     notice.type === 'request_not_printed' &&
@@ -115,7 +123,7 @@ export function isSupersededBy(notice: PersistentNotice, operation: PendingOp): 
   );
 }
 
-/** Returns what the brief confirmation of `operation` names, if it has one. */
+/** Returns the `request` of the notice `request_confirmed`, or undefined if `operation` has none. */
 export function getConfirmedRequest(operation: PendingOp) {
   if (operation.kind === 'print') return operation.payload.kind;
   if (operation.kind === 'kitchen_status' && operation.payload.status === 'fired') return 'fire';
