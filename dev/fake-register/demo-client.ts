@@ -61,11 +61,15 @@ export function createDemoClient({ clock, createId, language }: DemoOptions): De
     ...client,
     addSampleEvening: () => addSampleEvening(state, device),
     // The heartbeat drives the kitchen, so that the demo holds no timer in the background.
-    streamEvents: (onEvent, signal) =>
-      client.streamEvents((event) => {
-        onEvent(event);
-        if (event.type === 'heartbeat') advanceKitchen(state);
-      }, signal),
+    streamEvents: (onEvent, signal, options) =>
+      client.streamEvents(
+        (event) => {
+          onEvent(event);
+          if (event.type === 'heartbeat') advanceKitchen(state);
+        },
+        signal,
+        options,
+      ),
     pairDevice: async ({ deviceLabel }) => ({
       ok: true,
       value: { ...IDENTITY, deviceLabel, registerName },

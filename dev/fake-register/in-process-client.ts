@@ -66,11 +66,11 @@ export function createInProcessClient(
         return null;
       }),
     getCatalog: () => runAuthenticatedCall(() => state.catalog),
-    getSnapshot: (etag, signal) =>
-      runAuthenticatedCall(() => getChangedSnapshot(state, etag), signal),
-    async streamEvents(onEvent, signal) {
+    getSnapshot: (etag, signal, { resumePoint } = {}) =>
+      runAuthenticatedCall(() => getChangedSnapshot(state, etag, resumePoint), signal),
+    async streamEvents(onEvent, signal, { resumePoint } = {}) {
       const result = await runAuthenticatedCall(
-        (device) => streamEvents(state, device.deviceId, onEvent, signal),
+        (device) => streamEvents(state, device.deviceId, onEvent, signal, resumePoint),
         signal,
       );
       if (!result.ok) return result.error;

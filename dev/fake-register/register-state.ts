@@ -33,7 +33,13 @@ export type PrintJob = {
   receiptId: string;
   text: string;
 };
-export type Switches = { isPluginEnabled: boolean; hasPaper: boolean; allowsReductions: boolean };
+export type Switches = {
+  isPluginEnabled: boolean;
+  hasPaper: boolean;
+  allowsReductions: boolean;
+  /** If false, the register ignores each resume point. */
+  canResume: boolean;
+};
 
 export type EventStream = {
   deviceId: string;
@@ -111,7 +117,7 @@ export function createRegisterState(options: RegisterOptions): RegisterState {
     vouchersByKey: new Map(),
     payments: [],
     printJobs: [],
-    switches: { isPluginEnabled: true, hasPaper: true, allowsReductions: true },
+    switches: { isPluginEnabled: true, hasPaper: true, allowsReductions: true, canResume: true },
     uiRelease: null,
     streams: new Set(),
     publishedEventCount: 0,

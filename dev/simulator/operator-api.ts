@@ -23,7 +23,12 @@ const newVoucherSchema = z.object({
 });
 
 const switchChangesSchema = z
-  .object({ isPluginEnabled: z.boolean(), hasPaper: z.boolean(), allowsReductions: z.boolean() })
+  .object({
+    isPluginEnabled: z.boolean(),
+    hasPaper: z.boolean(),
+    allowsReductions: z.boolean(),
+    canResume: z.boolean(),
+  })
   .partial();
 
 export function createOperatorApi(operator: Operator, pairingDisplay: PairingDisplay): Hono {

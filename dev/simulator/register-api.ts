@@ -1,8 +1,10 @@
 import { Hono, type Context } from 'hono';
 import { languageDetector } from 'hono/language';
 import { idSchema } from '@/domain/primitives';
+import type { ResumePoint } from '@/domain/snapshot';
 import type { WriteRequest, WriteResponse } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
+import type { RegisterEvent } from '@/register/events';
 import { ENDPOINTS, EVENT_MEDIA_TYPE, type Endpoint } from '@/register/http/endpoints';
 import { ENDPOINTS_BY_KIND } from '@/register/http/writes';
 import type { FakeRegister } from '@dev/fake-register/fake-register';
@@ -31,6 +33,14 @@ function getId(context: Context, parameterName: string): string {
 
 function getLockReference(context: Context) {
   return { receiptId: getId(context, 'receiptId'), lockId: getId(context, 'lockId') };
+}
+
+/** Returns undefined unless both headers are valid: a whole snapshot answers every request. */
+function findResumePoint(context: Context): ResumePoint | undefined {
+  const { data: headers } = ENDPOINTS.streamEvents.headers.safeParse(context.req.header());
+  const epoch = headers?.['resume-epoch'];
+  const sequenceNumber = headers?.['resume-sequence-number'];
+  return epoch && sequenceNumber ? { epoch, sequenceNumber: Number(sequenceNumber) } : undefined;
 }
 
 async function parseWrite(context: Context, kind: string, endpoint: WriteEndpoint) {
@@ -72,14 +82,18 @@ function streamEvents(context: Context<ApiEnvironment>, client: InProcessClient)
     async start(stream) {
       let eventCount = 0;
       let lastWrite = Promise.resolve();
-      await client.streamEvents((event) => {
+
+      function sendEvent(event: RegisterEvent) {
         const encryption = context.env.encryptEvent(eventCount, JSON.stringify(event));
         eventCount += 1;
         // Encryptions can finish out of order, so each write waits for the previous one.
         lastWrite = Promise.all([encryption, lastWrite]).then(([jwe]) => {
           if (!controller.signal.aborted) stream.enqueue(Buffer.from(`data: ${jwe}\n\n`));
         });
-      }, controller.signal);
+      }
+
+      const resumePoint = findResumePoint(context);
+      await client.streamEvents(sendEvent, controller.signal, { resumePoint });
       await lastWrite;
       if (!controller.signal.aborted) stream.close();
     },
@@ -146,7 +160,8 @@ export function createRegisterApi(register: FakeRegister): Hono<ApiEnvironment> 
   addJsonRoute(ENDPOINTS.getCatalog, (_, client) => client.getCatalog());
   addRoute(ENDPOINTS.getSnapshot, async (context, client) => {
     const knownEtag = context.req.header('if-none-match') ?? null;
-    const value = unwrapResult(await client.getSnapshot(knownEtag));
+    const resumePoint = findResumePoint(context);
+    const value = unwrapResult(await client.getSnapshot(knownEtag, undefined, { resumePoint }));
     context.header('etag', value?.etag ?? knownEtag ?? undefined);
     return value ? context.json(value.snapshot) : context.body(null, 304);
   });

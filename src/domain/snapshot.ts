@@ -14,6 +14,8 @@ export type StockCounts = z.infer<typeof stockCountsSchema>;
 export const snapshotSchema = z.object({
   epoch: epochSchema,
   sequenceNumber: counterSchema,
+  /** Marks a delta: `receipts` holds those that changed after it, closed and cancelled included. */
+  baseSequenceNumber: counterSchema.optional(),
   serverTime: timestampSchema,
   catalogVersion: counterSchema,
   uiRelease: uiReleaseSchema.nullable(),
@@ -30,6 +32,9 @@ export const malformedReceiptSchema = z.object({
   /** False only if the receipt's state is `closed` or `cancelled`. */
   isActive: z.boolean(),
 });
+
+/** A device has every change of `epoch` up to and including `sequenceNumber`. */
+export type ResumePoint = { epoch: string; sequenceNumber: number };
 
 export type MalformedReceipt = z.infer<typeof malformedReceiptSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema> & { malformedReceipts?: MalformedReceipt[] };

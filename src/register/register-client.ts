@@ -1,7 +1,7 @@
 import type { Catalog } from '@/domain/catalog/catalog';
 import type { PaymentPart } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
-import type { Snapshot } from '@/domain/snapshot';
+import type { ResumePoint, Snapshot } from '@/domain/snapshot';
 import type { UnbookedReport } from '@/domain/payment/unbooked-payment';
 import type { VoucherCheck } from '@/domain/payment/voucher';
 import type { WriteRequest, WriteResponse } from '@/domain/write';
@@ -37,12 +37,18 @@ export type LockReference = { receiptId: string; lockId: string };
 
 type VoucherCheckRequest = { receiptId: string; code: string; parts: PaymentPart[] };
 
+export type SyncOptions = {
+  /** If set, the snapshot may be a delta whose `baseSequenceNumber` is that of `resumePoint`. */
+  resumePoint?: ResumePoint;
+  /** Called whenever bytes of a 200 response arrive, before they are authenticated. */
+  onProgress?: () => void;
+};
+
 type AsyncResult<Value> = Promise<RegisterResult<Value>>;
 
 /**
  * The app's only access to a register. No method rejects. Each except `streamEvents` settles within
  * REQUEST_TIMEOUT_MS. Aborting `signal` settles a call at once with the error `unreachable`.
- * `onProgress` is called whenever bytes of a 200 response arrive, before they are authenticated.
  */
 export type RegisterClient = {
   /** The only unencrypted call, so anyone on the network can forge its result. */
@@ -56,13 +62,13 @@ export type RegisterClient = {
   getSnapshot(
     etag: string | null,
     signal?: AbortSignal,
-    onProgress?: () => void,
+    options?: SyncOptions,
   ): AsyncResult<{ snapshot: Snapshot; etag: string | null } | null>;
   /** Calls `onEvent` in order until the stream ends, then resolves with the cause. Never retries. */
   streamEvents(
     onEvent: (event: RegisterEvent) => void,
     signal: AbortSignal,
-    onProgress?: () => void,
+    options?: SyncOptions,
   ): Promise<RegisterError>;
   /** Retries transport failures under the same idempotency key. */
   sendWrite(request: WriteRequest, signal?: AbortSignal): AsyncResult<WriteResponse>;

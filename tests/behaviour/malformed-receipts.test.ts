@@ -24,21 +24,23 @@ async function createMalformedFixture() {
     return lines.at(-1);
   }
 
-  async function reconnectPhone() {
+  async function loadWholeSnapshot() {
+    operator.setSwitches({ canResume: false });
     phone.actions.resetBackoff();
     await clock.advanceTime(100);
+    operator.setSwitches({ canResume: true });
   }
 
-  return { ...fixture, receiptId, addMalformedLine, reconnectPhone };
+  return { ...fixture, receiptId, addMalformedLine, loadWholeSnapshot };
 }
 
 test('marks only the table of one malformed line among 300 receipts', async () => {
-  const { phone, operator, addMalformedLine, reconnectPhone } = await createMalformedFixture();
+  const { phone, operator, addMalformedLine, loadWholeSnapshot } = await createMalformedFixture();
   for (let index = 0; index < 299; index += 1) {
     operator.createReceipt('t-2', [{ productId: 'lager', qty: 1 }]);
   }
   await addMalformedLine();
-  await reconnectPhone();
+  await loadWholeSnapshot();
 
   expect([phone.getState().syncStatus, phone.getTable('t-1'), phone.getTable('t-2')]).toMatchObject(
     ['live', { status: 'malformed' }, { status: 'occupied', openTotalCents: 134_550 }],
@@ -165,18 +167,18 @@ describe('under a payment', () => {
 
 describe('with an unreadable reference', () => {
   test('a receipt without its id is not mistaken for closed', async () => {
-    const { phone, receiptId, reconnectPhone } = await createMalformedFixture();
+    const { phone, receiptId, loadWholeSnapshot } = await createMalformedFixture();
     phone.addUnits(receiptId, 'lager');
     phone.jsonReplacer = createReceiptReplacer(receiptId, { id: null });
-    await reconnectPhone();
+    await loadWholeSnapshot();
 
     expect([phone.getOrder(receiptId).status, phone.listNoticeTypes()]).toEqual(['malformed', []]);
   });
 
   test('a receipt without its id frees its table when it is paid', async () => {
-    const { phone, clock, operator, receiptId, reconnectPhone } = await createMalformedFixture();
+    const { phone, clock, operator, receiptId, loadWholeSnapshot } = await createMalformedFixture();
     phone.jsonReplacer = createReceiptReplacer(receiptId, { id: null });
-    await reconnectPhone();
+    await loadWholeSnapshot();
     operator.payReceipt(receiptId);
     await clock.advanceTime(3000);
 
@@ -184,9 +186,9 @@ describe('with an unreadable reference', () => {
   });
 
   test('a receipt without its id is shown again once the register has repaired it', async () => {
-    const { phone, clock, operator, receiptId, reconnectPhone } = await createMalformedFixture();
+    const { phone, clock, operator, receiptId, loadWholeSnapshot } = await createMalformedFixture();
     phone.jsonReplacer = createReceiptReplacer(receiptId, { id: null });
-    await reconnectPhone();
+    await loadWholeSnapshot();
     phone.jsonReplacer = undefined;
     operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
     await clock.advanceTime(3000);
@@ -195,9 +197,9 @@ describe('with an unreadable reference', () => {
   });
 
   test('a record without any field does not mark a table that is paid later', async () => {
-    const { phone, clock, operator, receiptId, reconnectPhone } = await createMalformedFixture();
+    const { phone, clock, operator, receiptId, loadWholeSnapshot } = await createMalformedFixture();
     phone.jsonReplacer = (key, value) => (key === 'receipts' ? [...value, null] : value);
-    await reconnectPhone();
+    await loadWholeSnapshot();
     operator.payReceipt(receiptId);
     await clock.advanceTime(3000);
 
@@ -224,9 +226,9 @@ describe('with an unreadable reference', () => {
   });
 
   test('a receipt without its tableId stays on its last known table', async () => {
-    const { phone, receiptId, reconnectPhone } = await createMalformedFixture();
+    const { phone, receiptId, loadWholeSnapshot } = await createMalformedFixture();
     phone.jsonReplacer = createReceiptReplacer(receiptId, { tableId: null });
-    await reconnectPhone();
+    await loadWholeSnapshot();
 
     expect(phone.getTable('t-1').status).toBe('malformed');
   });

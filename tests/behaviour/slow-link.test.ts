@@ -7,10 +7,14 @@ const ITEMS = ['lager', 'tea', 'cola', 'schnitzel', 'burger', 'espresso'].map((p
   qty: 1,
 }));
 
-/** A phone whose register has a snapshot of about 375 kB, or 500 kB in the envelope. `statuses` lists each later syncStatus. */
+/**
+ * A phone whose register sends only whole snapshots of about 375 kB, or 500 kB in the envelope.
+ * `statuses` lists each later syncStatus.
+ */
 async function createLargeFixture(bytesPerSecond) {
   const fixture = await createPairedFixture();
   const { phone, clock, operator } = fixture;
+  operator.setSwitches({ canResume: false });
   for (let index = 0; index < RECEIPT_COUNT; index += 1) operator.createReceipt('t-1', ITEMS);
   await clock.advanceTime(10);
   phone.bytesPerSecond = bytesPerSecond;

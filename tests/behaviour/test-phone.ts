@@ -68,8 +68,8 @@ export function createTestPhone({ clock, createId, register, registersByHost }, 
       receivedCalls.push({ method, parameters });
       if (phone.fixedResults[method]) return phone.fixedResults[method];
       if (method !== 'streamEvents') return replaceJson(await client[method](...parameters));
-      const [onEvent, signal] = parameters;
-      return client.streamEvents((event) => onEvent(replaceJson(event)), signal);
+      const [onEvent, ...otherParameters] = parameters;
+      return client.streamEvents((event) => onEvent(replaceJson(event)), ...otherParameters);
     },
   };
 

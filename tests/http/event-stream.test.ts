@@ -65,7 +65,7 @@ test('reports each chunk of an incomplete event as progress', async () => {
   const onProgress = jest.fn();
   const client = createStreamingClient([], () => ['data: eyJh', 'bGci']);
 
-  await client.streamEvents(jest.fn(), new AbortController().signal, onProgress);
+  await client.streamEvents(jest.fn(), new AbortController().signal, { onProgress });
 
   expect(onProgress).toHaveBeenCalledTimes(2);
 });

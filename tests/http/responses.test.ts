@@ -154,11 +154,9 @@ test.each([
 ])('reports the body of a snapshot with status %i as progress %i times', async (status, count) => {
   const onProgress = jest.fn();
 
-  await createClient(async () => new Response('{}', { status })).getSnapshot(
-    null,
-    undefined,
+  await createClient(async () => new Response('{}', { status })).getSnapshot(null, undefined, {
     onProgress,
-  );
+  });
 
   expect(onProgress).toHaveBeenCalledTimes(count);
 });

@@ -70,6 +70,10 @@ const FAULTS = {
     2,
     ({ simulation, durationMs }) => disableSwitch(simulation, 'allowsReductions', durationMs),
   ],
+  resume_off: [
+    2,
+    ({ simulation, durationMs }) => disableSwitch(simulation, 'canResume', durationMs),
+  ],
   plugin_off: [1, ({ simulation }) => disableSwitch(simulation, 'isPluginEnabled', 1000)],
   register_reset: [1, resetRegister],
   backup_restored: [2, restoreBackup],

@@ -76,8 +76,11 @@ export function createPhone(simulation, deviceLabel) {
     findRegister: () => register,
     async handleCall(client, method, parameters) {
       if (method === 'streamEvents') {
-        const [onEvent, signal] = parameters;
-        return client.streamEvents((event) => onEvent(alterMalformedReceipts(event)), signal);
+        const [onEvent, ...otherParameters] = parameters;
+        return client.streamEvents(
+          (event) => onEvent(alterMalformedReceipts(event)),
+          ...otherParameters,
+        );
       }
       const result =
         method === 'sendWrite' ? handleWrite(client, ...parameters) : client[method](...parameters);

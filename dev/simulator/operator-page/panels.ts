@@ -74,6 +74,7 @@ function renderFaults(switches: Switches): Html {
     renderFault('Plugin off', 'isPluginEnabled'),
     renderFault('Paper out', 'hasPaper'),
     renderFault('Reductions refused', 'allowsReductions'),
+    renderFault('Whole snapshots only', 'canResume'),
   ]}`;
 }
 

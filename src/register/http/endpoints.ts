@@ -37,6 +37,13 @@ export type Endpoint = {
 const keyHeader = { 'idempotency-key': idSchema };
 const epochHeader = { 'register-epoch': epochSchema };
 const writeHeadersSchema = z.object({ ...keyHeader, ...epochHeader });
+const resumeHeadersSchema = z.object({
+  'resume-epoch': epochSchema.optional(),
+  'resume-sequence-number': z
+    .string()
+    .regex(/^\d{1,16}$/)
+    .optional(),
+});
 const baseVersionField = { baseVersion: counterSchema };
 const identitySchema = z.object({ registerId: idSchema, registerName: z.string() });
 const receiptsSchema = z.object({ receipts: z.array(receiptSchema).min(1) });
@@ -74,10 +81,15 @@ export const ENDPOINTS = {
   getSnapshot: {
     method: 'GET',
     path: '/snapshot',
-    headers: z.object({ 'if-none-match': z.string().optional() }),
+    headers: resumeHeadersSchema.extend({ 'if-none-match': z.string().optional() }),
     response: snapshotSchema,
   },
-  streamEvents: { method: 'GET', path: '/events', response: eventSchema },
+  streamEvents: {
+    method: 'GET',
+    path: '/events',
+    headers: resumeHeadersSchema,
+    response: eventSchema,
+  },
   changeLines: {
     method: 'POST',
     path: '/receipts/:receiptId/lines',

@@ -3,11 +3,13 @@ import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 import type { RegisterError } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
+import type { SyncOptions } from '@/register/register-client';
 import { decodeResponse } from './decode-response';
 import { ENDPOINTS, EVENT_MEDIA_TYPE } from './endpoints';
 import type { Exchange } from './envelope';
 import { tolerantEventSchema } from './record-schemas';
 import { MAX_RESPONSE_BYTES, ProtocolError, readChunks } from './response-body';
+import { canApplySnapshot, formatResumeHeaders } from './resume';
 import { isEventStream, RETRY_LIMITS, type SendRequest } from './transport';
 import { eventSchema } from './wire-schemas';
 
@@ -31,7 +33,7 @@ function readEvents(
   exchange: Exchange,
   onEvent: (event: RegisterEvent) => void,
   signal: AbortSignal,
-  onProgress?: () => void,
+  { resumePoint, onProgress }: SyncOptions,
 ): Promise<void> {
   const pendingJwes: string[] = [];
   const parser = createParser({
@@ -49,6 +51,9 @@ function readEvents(
       const event = parseEvent(await exchange.decryptEvent(jwe));
       // `signal` can abort during the decryption, or in the handler of the previous event.
       signal.throwIfAborted();
+      if (event?.type === 'snapshot' && !canApplySnapshot(event.snapshot, resumePoint)) {
+        throw new ProtocolError('invalid_response');
+      }
       if (event) onEvent(event);
     }
   });
@@ -58,15 +63,15 @@ export async function streamEvents(
   sendRequest: SendRequest,
   onEvent: (event: RegisterEvent) => void,
   signal: AbortSignal,
-  onProgress?: () => void,
+  options: SyncOptions,
 ): Promise<RegisterError> {
-  const headers = { accept: EVENT_MEDIA_TYPE };
+  const headers = { accept: EVENT_MEDIA_TYPE, ...formatResumeHeaders(options.resumePoint) };
   const result = await sendRequest<null>(
     ENDPOINTS.streamEvents,
     { headers, retryLimit: RETRY_LIMITS.none, isStream: true, signal },
     async (response, exchange) => {
       if (!exchange || !isEventStream(response)) return decodeResponse(z.never(), response);
-      await readEvents(response, exchange, onEvent, signal, onProgress);
+      await readEvents(response, exchange, onEvent, signal, options);
       return { ok: true, value: null };
     },
   );

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import type { Receipt } from '@/domain/order/receipt';
 import type { RegisterResult } from '@/register/errors';
 import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
-import { decodeResponse } from './decode-response';
+import { decodeResponse, INVALID_RESPONSE } from './decode-response';
 import { ENDPOINTS, type Endpoint } from './endpoints';
 import { streamEvents } from './event-stream';
 import { tolerantCatalogSchema, tolerantSnapshotSchema } from './record-schemas';
+import { canApplySnapshot, formatResumeHeaders } from './resume';
 import {
   createTransport,
   RETRY_LIMITS,
@@ -61,18 +62,20 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
     renameDevice: (deviceLabel) => callEndpoint(ENDPOINTS.renameDevice, { body: { deviceLabel } }),
     unpairDevice: () => callEndpoint(ENDPOINTS.unpairDevice),
     getCatalog: () => callEndpoint({ ...ENDPOINTS.getCatalog, response: tolerantCatalogSchema }),
-    getSnapshot(etag, signal, onProgress) {
-      const headers = etag === null ? undefined : { 'if-none-match': etag };
+    getSnapshot(etag, signal, { resumePoint, onProgress } = {}) {
+      const headers = formatResumeHeaders(resumePoint);
+      if (etag !== null) headers['if-none-match'] = etag;
       const options = { headers, retryLimit: RETRY_LIMITS.none, signal, onProgress };
       return sendRequest(ENDPOINTS.getSnapshot, options, async (response) => {
         if (etag !== null && response.status === 304) return { ok: true, value: null };
         const result = await decodeResponse(tolerantSnapshotSchema, response);
         if (!result.ok) return result;
+        if (!canApplySnapshot(result.value, resumePoint)) return INVALID_RESPONSE;
         return { ok: true, value: { snapshot: result.value, etag: response.headers.get('etag') } };
       });
     },
-    streamEvents: (onEvent, signal, onProgress) =>
-      streamEvents(sendRequest, onEvent, signal, onProgress),
+    streamEvents: (onEvent, signal, options = {}) =>
+      streamEvents(sendRequest, onEvent, signal, options),
     sendWrite: (request, signal) => sendWrite(sendRequest, request, signal),
     resolveWrite: (request, signal) => resolveWrite(sendRequest, request, signal),
     lockReceipt: (lock, baseVersion) =>

@@ -91,11 +91,15 @@ export const malformedConflictSchema = conflictBodySchema.extend({
   receipt: z.object({}),
 });
 
-/** Without `id` and `sequenceNumber` the change has no order, and only a snapshot can repair that. */
+/** Without `id` and `sequenceNumber` a change has no order, and only a whole snapshot repairs that. */
+export function isOrderable({ id, sequenceNumber }: MalformedReceipt): boolean {
+  return id !== null && sequenceNumber > 0;
+}
+
 const malformedReceiptEventSchema = z
   .object({
     type: z.literal('receipt.updated'),
-    receipt: readableFieldsSchema.refine(({ id, sequenceNumber }) => id && sequenceNumber > 0),
+    receipt: readableFieldsSchema.refine(isOrderable),
   })
   .transform(({ receipt }) => ({ type: 'receipt.malformed', receipt }) as const);
 

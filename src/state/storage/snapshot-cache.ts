@@ -1,11 +1,11 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
 import type { CancelTimer } from '@/platform/clock';
 import type { BaseContext } from '@/state/base-context';
-import { decodeDocument, encodeDocument, type DocumentFormat } from './document-format';
-import { CATALOG_CACHE, SNAPSHOT_CACHE } from './documents/cache';
-import { attemptRead, attemptWrite } from './storage-result';
-
-type CacheDefinition<Data> = DocumentFormat<Data> & { key: string };
+import { loadCacheDocument } from './cache-document';
+import { encodeDocument } from './document-format';
+import { CATALOG_CACHE } from './documents/cache';
+import { createSnapshotWriter, deleteSegments, loadSnapshot } from './snapshot-log';
+import { attemptWrite } from './storage-result';
 
 const SAVE_DELAY_MS = 5000;
 
@@ -15,26 +15,12 @@ const SAVE_DELAY_MS = 5000;
  */
 export function openSnapshotCache({ store, services }: BaseContext, registerId: string) {
   const { clock, cacheStorage } = services;
+  const { writeSnapshot } = createSnapshotWriter(services);
   let cancelSave: CancelTimer | null = null;
 
-  /** Returns null unless the whole document is valid: an omitted receipt would free its table. */
-  function loadData<Data>(definition: CacheDefinition<Data>): Data | null {
-    const result = attemptRead(() => {
-      const text = cacheStorage.getItem(definition.key);
-      const decoded = text === null ? null : decodeDocument(definition, text);
-      return decoded?.status === 'migrated' ? definition.schema.parse(decoded.data) : null;
-    });
-    return result.ok ? result.value : null;
-  }
-
-  /** Does not validate `data`, which the client has validated with the same schemas. */
-  function saveData<Data>(definition: CacheDefinition<Data>, data: Data) {
-    attemptWrite(() => cacheStorage.setItem(definition.key, encodeDocument(definition, data)));
-  }
-
   function restoreState() {
-    const cachedCatalog = loadData(CATALOG_CACHE);
-    const snapshot = loadData(SNAPSHOT_CACHE);
+    const cachedCatalog = loadCacheDocument(cacheStorage, CATALOG_CACHE);
+    const snapshot = loadSnapshot(services);
     // A catalog without its receipts would show every table as free.
     if (cachedCatalog?.registerId !== registerId || snapshot?.registerId !== registerId) return;
     store.setState({
@@ -54,7 +40,7 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
       store.getState();
     const timeMs = syncStatus === 'live' ? clock.getTimeMs() : lastResponseTimeMs;
     if (epoch === null || timeMs === null) return;
-    saveData(SNAPSHOT_CACHE, {
+    writeSnapshot({
       registerId,
       epoch,
       receipts: Object.values(receipts),
@@ -67,7 +53,8 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
   restoreState();
   const unsubscribe = store.subscribe(({ catalog, receipts, syncStatus }, previous) => {
     if (catalog && catalog !== previous.catalog) {
-      saveData(CATALOG_CACHE, { registerId, catalog });
+      const text = encodeDocument(CATALOG_CACHE, { registerId, catalog });
+      attemptWrite(() => cacheStorage.setItem(CATALOG_CACHE.key, text));
       saveSnapshot();
     } else if (previous.syncStatus === 'live' && syncStatus !== 'live') {
       // This includes the move to the background, where timers stop.
@@ -86,7 +73,6 @@ export function openSnapshotCache({ store, services }: BaseContext, registerId: 
 }
 
 export function deleteSnapshotCache({ services }: BaseContext): void {
-  for (const { key } of [CATALOG_CACHE, SNAPSHOT_CACHE]) {
-    attemptWrite(() => services.cacheStorage.removeItem(key));
-  }
+  attemptWrite(() => services.cacheStorage.removeItem(CATALOG_CACHE.key));
+  deleteSegments(services);
 }

@@ -2,12 +2,13 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { match } from 'ts-pattern';
 import type { RegisterEvent } from '@/register/events';
 import type { Receipt } from '@/domain/order/receipt';
-import type { MalformedReceipt, Snapshot, StockCounts } from '@/domain/snapshot';
+import type { MalformedReceipt, ResumePoint, Snapshot, StockCounts } from '@/domain/snapshot';
 import type { UiRelease } from '@/domain/ui-release';
+import { EMPTY_REPLICA } from '@/state/app-state';
 import { detectConflicts } from '@/state/writes/conflict-detection';
-import { mergeMalformedReceipt, mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
 import type { StoreContext } from '@/state/store-context';
 import { recordRegisterReset } from '@/state/writes/register-reset';
+import { mergeMalformedReceipt, mergeReceipt, mergeSnapshot, pruneClosedReceipts } from './replica';
 
 /** Far above REQUEST_TIMEOUT_MS, after which no response to an earlier request is accepted. */
 const CLOSED_RECEIPT_RETENTION_MS = 60_000;
@@ -66,28 +67,34 @@ function applyServerTime({ store, services }: StoreContext, serverTime: string):
   if (closedReceipts) store.setState({ closedReceipts });
 }
 
-function applySnapshot(context: StoreContext, snapshot: Snapshot): void {
+function applySnapshot(context: StoreContext, snapshot: Snapshot, resumePoint?: ResumePoint): void {
   const { store } = context;
   const previous = store.getState();
-  const replica = mergeSnapshot(previous, snapshot);
-  if (!replica) return;
-  store.setState(replica);
-  if (previous.epoch !== snapshot.epoch) store.setState({ stockSequenceNumber: -1 });
+  // Snapshots and events arrive in order. A lower sequenceNumber means that the register was restored
+  // without a new epoch.
+  const isReset =
+    (previous.epoch !== null && previous.epoch !== snapshot.epoch) ||
+    snapshot.sequenceNumber < (resumePoint?.sequenceNumber ?? 0);
+  store.setState(mergeSnapshot(isReset ? EMPTY_REPLICA : previous, snapshot));
+  if (isReset) store.setState({ stockSequenceNumber: -1 });
   applyStockCounts(context, snapshot.stockCounts ?? {}, snapshot.sequenceNumber);
-  if (previous.epoch !== null && previous.epoch !== snapshot.epoch) {
-    recordRegisterReset(context, Object.values(previous.receipts));
-  }
+  if (isReset) recordRegisterReset(context, Object.values(previous.receipts));
   detectConflicts(context);
   applyUiRelease(context, snapshot.uiRelease);
   applyServerTime(context, snapshot.serverTime);
 }
 
-export function applyRegisterEvent(context: StoreContext, event: RegisterEvent): void {
+/** `resumePoint` is the one before `event`. */
+export function applyRegisterEvent(
+  context: StoreContext,
+  event: RegisterEvent,
+  resumePoint?: ResumePoint,
+): void {
   match(event)
     .with({ type: 'heartbeat' }, ({ serverTime }) => applyServerTime(context, serverTime))
     .with({ type: 'receipt.updated' }, ({ receipt }) => applyReceipts(context, [receipt]))
     .with({ type: 'receipt.malformed' }, ({ receipt }) => applyReceipts(context, [], [receipt]))
-    .with({ type: 'snapshot' }, ({ snapshot }) => applySnapshot(context, snapshot))
+    .with({ type: 'snapshot' }, ({ snapshot }) => applySnapshot(context, snapshot, resumePoint))
     .with({ type: 'stock.updated' }, ({ stockCounts, sequenceNumber }) =>
       applyStockCounts(context, stockCounts, sequenceNumber),
     )

@@ -1,8 +1,9 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isReceiptActive, type Receipt } from '@/domain/order/receipt';
 import type { MalformedReceipt, Snapshot } from '@/domain/snapshot';
-import { EMPTY_REPLICA, type Replica } from '@/state/app-state';
+import type { Replica } from '@/state/app-state';
 
 // Responses, polls and events race. For one receipt, the higher sequenceNumber wins.
 
@@ -76,17 +77,13 @@ function listUnidentifiedReceipts(replica: Replica, snapshot: Snapshot): Malform
     .map(({ id, tableId, sequenceNumber }) => ({ id, tableId, sequenceNumber, isActive: true }));
 }
 
-/** Returns `current` updated by `snapshot`, or null if the snapshot is outdated. */
-export function mergeSnapshot(current: Replica, snapshot: Snapshot): Replica | null {
-  const replica = current.epoch === snapshot.epoch ? current : EMPTY_REPLICA;
-  if (snapshot.sequenceNumber < replica.snapshotSequenceNumber) return null;
-
+function mergeWholeSnapshot(replica: Replica, snapshot: Snapshot): Replica {
   const isNewerLocally = ({ id }: Pick<MalformedReceipt, 'id'>) =>
     getKnownSequenceNumber(replica, id) > snapshot.sequenceNumber;
   // An unchanged receipt keeps its identity, so its subscribers do not render again.
   const reuseReceipt = (receipt: Receipt) => {
     const known = replica.receipts[receipt.id];
-    return known?.sequenceNumber === receipt.sequenceNumber ? known : receipt;
+    return known && isEqual(known, receipt) ? known : receipt;
   };
   const receipts = [
     ...snapshot.receipts.filter((receipt) => !isNewerLocally(receipt)).map(reuseReceipt),
@@ -106,6 +103,22 @@ export function mergeSnapshot(current: Replica, snapshot: Snapshot): Replica | n
     malformedReceipts,
     closedReceipts: replica.closedReceipts,
   };
+}
+
+/** A delta stands for the events that the device has missed, so its receipts merge as theirs do. */
+function mergeDelta(replica: Replica, delta: Snapshot): Replica {
+  const merged = { ...replica };
+  for (const receipt of delta.receipts) Object.assign(merged, mergeReceipt(merged, receipt));
+  for (const receipt of delta.malformedReceipts ?? []) {
+    Object.assign(merged, mergeMalformedReceipt(merged, receipt));
+  }
+  return { ...merged, snapshotSequenceNumber: delta.sequenceNumber };
+}
+
+/** `replica` must be empty or of the epoch of `snapshot`. */
+export function mergeSnapshot(replica: Replica, snapshot: Snapshot): Replica {
+  const isDelta = snapshot.baseSequenceNumber !== undefined;
+  return isDelta ? mergeDelta(replica, snapshot) : mergeWholeSnapshot(replica, snapshot);
 }
 
 /** Returns `closedReceipts` without the expired ones, or null if none has expired. */

@@ -1,3 +1,4 @@
+import type { ResumePoint } from '@/domain/snapshot';
 import type { Clock } from '@/platform/clock';
 import type { RegisterEvent } from '@/register/events';
 import type { RegisterClient } from '@/register/register-client';
@@ -6,6 +7,7 @@ import { createProgressTimeout, IDLE_TIMEOUT_MS } from './progress-timeout';
 type StreamOptions = {
   clock: Clock;
   signal: AbortSignal;
+  resumePoint: ResumePoint | undefined;
   onEvent(event: RegisterEvent): void;
   onProgress(): void;
   /** Checked after each event. False closes the stream. */
@@ -15,7 +17,7 @@ type StreamOptions = {
 /** Resolves with the number of events when the stream ends or times out, or `signal` aborts. */
 export async function consumeEventStream(
   client: RegisterClient,
-  { clock, signal, onEvent, onProgress, canContinue }: StreamOptions,
+  { clock, signal, resumePoint, onEvent, onProgress, canContinue }: StreamOptions,
 ): Promise<number> {
   const controller = new AbortController();
   const closeStream = () => controller.abort();
@@ -36,7 +38,10 @@ export async function consumeEventStream(
 
   signal.addEventListener('abort', closeStream);
   idleTimeout.restartTimeout();
-  await client.streamEvents(handleEvent, controller.signal, handleProgress);
+  await client.streamEvents(handleEvent, controller.signal, {
+    resumePoint,
+    onProgress: handleProgress,
+  });
   idleTimeout.cancelTimeout();
   signal.removeEventListener('abort', closeStream);
   return eventCount;

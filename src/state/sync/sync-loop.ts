@@ -1,5 +1,7 @@
 import { match } from 'ts-pattern';
+import type { ResumePoint } from '@/domain/snapshot';
 import type { CancelTimer } from '@/platform/clock';
+import type { RegisterError } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
 import type { RegisterClient } from '@/register/register-client';
 import type { SyncError } from '@/state/app-state';
@@ -8,10 +10,14 @@ import { createBackoff } from './backoff';
 import { createCatalogLoader } from './catalog-loader';
 import { createConnectionMonitor } from './connection-monitor';
 import { applyRegisterEvent } from './register-data';
+import { advanceResumePoint } from './resume-point';
 import { consumeEventStream } from './stream-consumer';
 import { diagnoseError } from './sync-error';
 
 const POLL_INTERVAL_MS = 2000;
+
+/** A delta can cause these errors, so a whole snapshot may succeed. */
+const DELTA_ERROR_TYPES: RegisterError['type'][] = ['invalid_response', 'response_too_large'];
 
 /**
  * Each state makes one request or waits, so a poll never competes with the stream.
@@ -19,7 +25,8 @@ const POLL_INTERVAL_MS = 2000;
  * streaming   -> waiting, once the stream has ended
  * waiting     -> polling, POLL_INTERVAL_MS after the previous poll
  * polling     -> streaming if its backoff and hasAllReceiptIds allow it, else waiting;
- *                backing_off after an error
+ *                reloading if a delta may have caused its error, else backing_off
+ * reloading   -> as polling, which it repeats without a resume point
  * backing_off -> streaming
  * any state   -> stopped, by stopSync or by a 401 to a poll
  */
@@ -27,6 +34,7 @@ type RunningState =
   | { name: 'streaming' }
   | { name: 'waiting' }
   | { name: 'polling' }
+  | { name: 'reloading' }
   | { name: 'backing_off'; error: SyncError };
 
 type SyncState = RunningState | { name: 'stopped' };
@@ -52,6 +60,8 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
   /** Resolves when the next poll may start. */
   let pollDelay = Promise.resolve();
   let etag: string | null = null;
+  /** Not cached, so a launch gets a whole snapshot: another UI version may have parsed the cache. */
+  let resumePoint: ResumePoint | undefined;
 
   /** Cancels the previous delay. A cancelled delay never resolves. */
   function startDelay(delayMs: number) {
@@ -66,8 +76,14 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     return context.store.getState().malformedReceipts.every(({ id }) => id !== null);
   }
 
+  /** A register can repair a malformed receipt without a change, which a delta would omit. */
+  function findUsableResumePoint() {
+    return context.store.getState().malformedReceipts.length === 0 ? resumePoint : undefined;
+  }
+
   function applyEvent(event: RegisterEvent) {
-    applyRegisterEvent(context, event);
+    applyRegisterEvent(context, event, resumePoint);
+    resumePoint = advanceResumePoint(resumePoint, event);
     catalogLoader.trackRemoteVersion(event);
   }
 
@@ -83,6 +99,7 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     const eventCount = await consumeEventStream(client, {
       clock,
       signal,
+      resumePoint: findUsableResumePoint(),
       onProgress: monitor.reportProgress,
       canContinue: hasAllReceiptIds,
       onEvent(event) {
@@ -104,16 +121,27 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     return { name: 'polling' };
   }
 
-  async function pollSnapshot(signal: AbortSignal): Promise<SyncState> {
-    pollDelay = startDelay(POLL_INTERVAL_MS);
-    const result = await client.getSnapshot(etag, signal, monitor.reportProgress);
-    if (signal.aborted) return { name: 'stopped' };
-    if (!result.ok && result.error.type === 'unauthorized') {
-      options.onUnauthorized();
-      return { name: 'stopped' };
+  async function handlePollError(error: RegisterError, signal: AbortSignal): Promise<SyncState> {
+    if (error.type !== 'unauthorized') {
+      return { name: 'backing_off', error: await diagnoseError(client, error, signal) };
     }
+    options.onUnauthorized();
+    return { name: 'stopped' };
+  }
+
+  async function pollSnapshot(
+    signal: AbortSignal,
+    requestedPoint?: ResumePoint,
+  ): Promise<SyncState> {
+    pollDelay = startDelay(POLL_INTERVAL_MS);
+    const result = await client.getSnapshot(etag, signal, {
+      resumePoint: requestedPoint,
+      onProgress: monitor.reportProgress,
+    });
+    if (signal.aborted) return { name: 'stopped' };
     if (!result.ok) {
-      return { name: 'backing_off', error: await diagnoseError(client, result.error, signal) };
+      const isDeltaError = requestedPoint && DELTA_ERROR_TYPES.includes(result.error.type);
+      return isDeltaError ? { name: 'reloading' } : handlePollError(result.error, signal);
     }
     if (result.value) {
       etag = result.value.etag;
@@ -138,7 +166,8 @@ export function createSyncLoop(context: StoreContext, options: SyncLoopOptions) 
     return match(state)
       .with({ name: 'streaming' }, () => consumeStream(signal))
       .with({ name: 'waiting' }, waitForPollInterval)
-      .with({ name: 'polling' }, () => pollSnapshot(signal))
+      .with({ name: 'polling' }, () => pollSnapshot(signal, findUsableResumePoint()))
+      .with({ name: 'reloading' }, () => pollSnapshot(signal))
       .with({ name: 'backing_off' }, ({ error }) => waitForBackoff(error))
       .exhaustive();
   }
