@@ -52,6 +52,20 @@ test('prints the lines, tip, parts and change of a payment', async () => {
   ]);
 });
 
+test('marks a take-away on its ticket', async () => {
+  const { operator, receipt, sendWrite } = await createRegisterFixture();
+  operator.replaceCatalog({ capabilities: ['names'] });
+
+  await sendWrite('lines', {
+    tableId: receipt.tableId,
+    additions: [{ id: 'cola-line', productId: 'cola', qty: 1, note: '' }],
+    reductions: [],
+    isTakeaway: true,
+  });
+
+  expect(operator.listPrintJobs().at(-1)?.text).toContain('TAKE-AWAY');
+});
+
 test('books a payment when the printer has no paper', async () => {
   const { operator, sendWrite } = await createRegisterFixture();
   operator.setSwitches({ hasPaper: false });

@@ -20,33 +20,34 @@ test('backs off from a stream that ends after each snapshot', async () => {
   ]);
 });
 
-test('backs off from resolve calls that fail', async () => {
-  const { phone, clock } = await createPairedFixture();
-  phone.requestPlans = {
-    sendWrite: { fault: 'server_error' },
-    resolveWrite: { fault: 'server_error' },
-  };
-  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
-  await clock.advanceTime(60_000);
+describe('while each resolve call fails', () => {
+  async function createUnresolvedFixture() {
+    const { phone, clock } = await createPairedFixture();
+    phone.requestPlans = {
+      sendWrite: { fault: 'server_error' },
+      resolveWrite: { fault: 'server_error' },
+    };
+    void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
+    await clock.advanceTime(60_000);
+    return { phone, clock };
+  }
 
-  expect(listIntervalsMs(phone.listRequests('resolveWrite'))).toEqual([
-    2000, 3000, 5000, 9000, 16_000, 16_000,
-  ]);
-});
+  test('backs off', async () => {
+    const { phone } = await createUnresolvedFixture();
 
-test('resolves at once on Check now', async () => {
-  const { phone, clock } = await createPairedFixture();
-  phone.requestPlans = {
-    sendWrite: { fault: 'server_error' },
-    resolveWrite: { fault: 'server_error' },
-  };
-  void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));
-  await clock.advanceTime(60_000);
-  phone.requestPlans = {};
-  phone.actions.resetBackoff();
-  await clock.advanceTime(100);
+    expect(listIntervalsMs(phone.listRequests('resolveWrite'))).toEqual([
+      2000, 3000, 5000, 9000, 16_000, 16_000,
+    ]);
+  });
 
-  expect(phone.getState().localChanges.operations).toEqual([]);
+  test('resolves at once on Check now', async () => {
+    const { phone, clock } = await createUnresolvedFixture();
+    phone.requestPlans = {};
+    phone.actions.resetBackoff();
+    await clock.advanceTime(100);
+
+    expect(phone.getState().localChanges.operations).toEqual([]);
+  });
 });
 
 test('marks an outage as prolonged 20 s after the last valid response', async () => {

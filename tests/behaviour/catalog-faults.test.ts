@@ -24,7 +24,7 @@ async function deleteTable({ clock, operator }, tableId) {
 }
 
 describe('a malformed record', () => {
-  test('is left out, and the other products stay', async () => {
+  test('is omitted, and the other products stay', async () => {
     const fixture = await createPairedFixture();
     await alterCatalogRecord(fixture, 'lager', { taxRatePct: null });
     const state = fixture.phone.getState();
@@ -132,7 +132,7 @@ describe('Other', () => {
     expect(listOtherTableNames(phone)).toEqual(['1']);
   });
 
-  test('lists the table without a name on a device that never knew it', async () => {
+  test('lists the table without a name on a device that paired after the deletion', async () => {
     const { pairPhone } = await createDeletedTableFixture();
 
     expect(listOtherTableNames(await pairPhone())).toEqual(['']);
@@ -182,7 +182,7 @@ describe('Other', () => {
   });
 });
 
-test('forgets a deleted table that was free', async () => {
+test('drops a deleted table that was free', async () => {
   const fixture = await createPairedFixture();
   await deleteTable(fixture, 't-1');
 

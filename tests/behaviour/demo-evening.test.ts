@@ -1,4 +1,6 @@
 import { DEMO_TARGET } from '@/domain/pairing/pairing-input';
+import { selectServiceTasks } from '@/state/selectors/service-selectors';
+import { selectTasks } from '@/state/selectors/task-selectors';
 import { createUnpairedFixture } from './store-fixture';
 
 async function createFilledDemoFixture() {
@@ -25,13 +27,23 @@ test('adds the evening once for a double tap', async () => {
   expect(Object.keys(phone.getState().receipts)).toHaveLength(12);
 });
 
-test('has a locked and an unsent table', async () => {
+test('has a table with each status that needs no fault, and with each marker', async () => {
   const { phone } = await createFilledDemoFixture();
+  const summaries = phone.getState().catalog.tables.map(({ id }) => phone.getTable(id));
 
-  expect(['t-4', 't-6'].map((tableId) => phone.getTable(tableId).status)).toEqual([
-    'locked',
-    'unsent',
-  ]);
+  expect(new Set(summaries.flatMap(({ status, marker }) => [status, marker ?? status]))).toEqual(
+    new Set(['free', 'occupied', 'unsent', 'locked', 'unbooked', 'ready', 'bill', 'held']),
+  );
+});
+
+test('has a task of each service type, a notice and an unsent order', async () => {
+  const { phone, clock } = await createFilledDemoFixture();
+  const state = phone.getState();
+  const tasks = [...selectTasks(state), ...selectServiceTasks(state, 'mine', clock.getTimeMs())];
+
+  expect(new Set(tasks.map(({ type }) => type))).toEqual(
+    new Set(['not_printed', 'unsent', 'ready', 'bill', 'held', 'quiet', 'in_kitchen']),
+  );
 });
 
 test.each([

@@ -1,18 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { createEntries, createShiftFixture, SHIFT_KEY } from './shift-fixture';
+import { killBeforeWrite } from './storage-faults';
 import { REGISTER_HOST } from './store-fixture';
-
-/** Lets `writeCount` more storage writes succeed. Returns the function that ends the fault. */
-function limitWrites({ services: { storage } }, writeCount) {
-  const { setItem } = storage;
-  let remainingCount = writeCount;
-  storage.setItem = (key, value) => {
-    remainingCount -= 1;
-    if (remainingCount < 0) throw new Error(`No space left to write ${key}`);
-    setItem(key, value);
-  };
-  return () => (storage.setItem = setItem);
-}
 
 async function recordWrites(phone, runAction) {
   const { storage } = phone.services;
@@ -58,13 +47,16 @@ test('has no entry for a payment whose request is lost', async () => {
   expect(listReceiptNumbers()).toEqual([]);
 });
 
-test.each([0, 1, 2, 3])('has one entry after a kill that follows %i writes', async (writeCount) => {
-  const { phone, enterPayment, waitForResult, waitUntilSynced, listReceiptNumbers } =
+test.each([
+  ['the response is stored', 0],
+  ['the shift is stored', 1],
+  ['the outbox is emptied', 2],
+])('has one entry after a kill before %s', async (_step, writeIndex) => {
+  const { phone, enterPayment, waitUntil, waitUntilSynced, listReceiptNumbers } =
     await createShiftFixture();
-  const outcome = phone.actions.finishPayment(await enterPayment());
-  const endFault = limitWrites(phone, writeCount);
-  await waitForResult(outcome);
-  endFault();
+  void phone.actions.finishPayment(await enterPayment());
+  killBeforeWrite(phone, writeIndex);
+  await waitUntil(() => !phone.isActive());
   phone.restartApp();
   await waitUntilSynced(phone);
 
@@ -107,11 +99,10 @@ test('does not end a shift whose payment is still in the stored outbox', async (
 });
 
 test('keeps the shift across a revocation and a new pairing', async () => {
-  const { phone, operator, takePayment, waitUntil, pairPhone, listReceiptNumbers } =
+  const { phone, takePayment, revokePhone, pairPhone, listReceiptNumbers } =
     await createShiftFixture();
   await takePayment();
-  operator.revokeDevice(phone.getState().pairing.connection.id);
-  await waitUntil(() => phone.getState().pairing.status === 'revoked');
+  await revokePhone(phone);
   await pairPhone(phone);
   await takePayment();
 

@@ -79,7 +79,7 @@ test('holds the lock through a tip key every 9 s for 130 s, with one request in 
   expect(phone.listRequests('lockReceipt')).toHaveLength(8);
 });
 
-test('takes the lock after an outage during which the waiter entered Pay', async () => {
+test('acquires the lock after an outage during which the waiter entered Pay', async () => {
   const { phone, clock, operator, createReceipt, startOutage, endOutage } =
     await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
@@ -131,7 +131,7 @@ test('keeps the lock on leaving Pay while the payment is pending', async () => {
   expect(otherPhone.getTable('t-1').status).toBe('locked');
 });
 
-test('keeps the lock of a second visit when the release of the first arrives late', async () => {
+test('keeps a new lock when the release of the previous one arrives late', async () => {
   const { phone, clock, otherPhone, receiptId } = await createLockFixture();
   phone.requestPlans.unlockReceipt = { requestDelayMs: 500 };
   phone.actions.closePayment(receiptId);
@@ -153,7 +153,7 @@ test('leaves no lock when a renewal arrives after the release', async () => {
   expect(otherPhone.getTable('t-1').status).toBe('occupied');
 });
 
-test('takes the lock when the receipt changes while the request is in flight', async () => {
+test('acquires the lock when the receipt changes while the request is in flight', async () => {
   const { phone, clock, operator, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.actions.openPayment(receiptId);

@@ -126,7 +126,7 @@ describe('under a draft', () => {
     expect(phone.listNoticeTypes()).toEqual([]);
   });
 
-  test('does not send the draft by itself', async () => {
+  test('does not auto-send the draft', async () => {
     const { phone, receiptId, waitForResult } = await createDraftFixture();
 
     expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');

@@ -43,3 +43,16 @@ test('ignores option groups without the capability options', () => {
   const menu = buildMenu({ ...createSampleCatalog('en'), capabilities: [] });
   expect(menu.productsById.get('steak').optionGroups).toEqual([]);
 });
+
+test('finds the product of the category that the query names', () => {
+  const catalog = createSampleCatalog('en');
+  const categories = ['Pizza', 'Pasta'].map((name, sort) => ({ id: name, name, sort }));
+  const products = categories.map(({ id }) => ({
+    ...catalog.products[0],
+    id: `funghi-${id}`,
+    categoryId: id,
+    name: 'Funghi',
+  }));
+
+  expect(searchIds('pasta funghi', { ...catalog, categories, products })).toEqual(['funghi-Pasta']);
+});

@@ -33,7 +33,7 @@ test('ignores an event that is older than a response', async () => {
   expect(phone.getTable('t-1').openTotalCents).toBe(750);
 });
 
-test('does not revive a closed receipt from a late response', async () => {
+test('does not reopen a closed receipt from a late response', async () => {
   const { phone, clock, operator, createReceipt } = await createPairedFixture();
   const receiptId = await createReceipt({ lager: 1 });
   phone.requestPlans.lockReceipt = { responseDelayMs: 7000 };
@@ -45,7 +45,7 @@ test('does not revive a closed receipt from a late response', async () => {
   expect(phone.getTable('t-1').status).toBe('free');
 });
 
-test('does not revive a receipt from a stored result that is older than the snapshot', async () => {
+test('does not reopen a receipt from a stored result that is older than the snapshot', async () => {
   const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   const receiptId = phone.startDraft('t-1', 'lager');
   void phone.actions.sendDraft(receiptId);
@@ -77,7 +77,7 @@ test('keeps a new receipt that a late snapshot lacks', async () => {
   expect(phone.getTable('t-1').openTotalCents).toBe(450);
 });
 
-test('does not revive a paid receipt from a late snapshot', async () => {
+test('does not reopen a paid receipt from a late snapshot', async () => {
   const fixture = await createPairedFixture();
   const { phone, clock, createReceipt } = fixture;
   const receiptId = await createReceipt({ lager: 1 });

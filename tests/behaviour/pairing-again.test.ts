@@ -34,9 +34,8 @@ test('still owns its lock after pairing again', async () => {
 });
 
 test('keeps the reason, address and label of a revocation across a restart', async () => {
-  const { phone, operator, waitUntil } = await createPairedFixture();
-  operator.revokeDevice(phone.getState().pairing.connection.id);
-  await waitUntil(() => phone.getState().pairing.status === 'revoked');
+  const { phone, revokePhone } = await createPairedFixture();
+  await revokePhone(phone);
   phone.restartApp();
 
   expect(phone.getState().pairing).toMatchObject({

@@ -28,7 +28,7 @@ test('pairs once when the waiter retries after a lost response', async () => {
   expect(operator.listDevices()).toHaveLength(1);
 });
 
-test('pairs with the correct code after a wrong one', async () => {
+test('pairs with a valid code after an invalid one', async () => {
   const { phone, waitForResult, target } = createUnpairedFixture();
   const failure = await waitForResult(phone.actions.pairDevice({ ...target, code: '000000' }));
   expect(failure).toBe('pairing_code_invalid');
@@ -36,7 +36,7 @@ test('pairs with the correct code after a wrong one', async () => {
   expect(await waitForResult(phone.actions.pairDevice(target))).toBeNull();
 });
 
-test('sends one pairing request for 30 reports of one code', async () => {
+test('sends one pairing request for 30 scans of one code', async () => {
   const { phone, waitForResult, target } = createUnpairedFixture();
   await waitForResult(Promise.all(range(30).map(() => phone.actions.pairDevice({ ...target }))));
 

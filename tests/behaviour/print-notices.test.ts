@@ -23,14 +23,14 @@ async function createDinnerFixture() {
   };
 }
 
-async function createPaperlessFixture() {
+async function createPaperOutFixture() {
   const fixture = await createDinnerFixture();
   fixture.operator.setSwitches({ hasPaper: false });
   return fixture;
 }
 
 test('lists the lines of a Fire that did not print', async () => {
-  const { fireMains, listNotices } = await createPaperlessFixture();
+  const { fireMains, listNotices } = await createPaperOutFixture();
 
   await fireMains();
 
@@ -38,7 +38,7 @@ test('lists the lines of a Fire that did not print', async () => {
 });
 
 test('lists the held lines of a payment whose ticket did not print', async () => {
-  const { phone, receipt, clock, waitForResult, listNotices } = await createPaperlessFixture();
+  const { phone, receipt, clock, waitForResult, listNotices } = await createPaperOutFixture();
   phone.actions.openPayment(receipt.id);
   await clock.advanceTime(100);
   phone.actions.addPaymentPart(receipt.id, 'debit');
@@ -52,7 +52,7 @@ test('lists the held lines of a payment whose ticket did not print', async () =>
 });
 
 test('lists the fired lines of a table change that did not print', async () => {
-  const { phone, receipt, waitForResult, listNotices } = await createPaperlessFixture();
+  const { phone, receipt, waitForResult, listNotices } = await createPaperOutFixture();
 
   await waitForResult(phone.actions.transferReceipt(receipt, 't-5'));
 
@@ -61,8 +61,8 @@ test('lists the fired lines of a table change that did not print', async () => {
   ]);
 });
 
-test('leaves held lines out of an order that did not print', async () => {
-  const { phone, receipt, waitForResult, listNotices } = await createPaperlessFixture();
+test('omits held lines from an order that did not print', async () => {
+  const { phone, receipt, waitForResult, listNotices } = await createPaperOutFixture();
   phone.actions.reorderOneUnit(receipt.id, receipt.lines[1]);
   phone.actions.reorderOneUnit(receipt.id, receipt.lines[2]);
 
@@ -72,7 +72,7 @@ test('leaves held lines out of an order that did not print', async () => {
 });
 
 test('keeps the text of a message that did not print', async () => {
-  const { phone, receipt, waitForResult, listNotices } = await createPaperlessFixture();
+  const { phone, receipt, waitForResult, listNotices } = await createPaperOutFixture();
 
   await waitForResult(phone.actions.requestPrint(receipt, { kind: 'kitchen_message', text: 'Go' }));
 
@@ -80,7 +80,7 @@ test('keeps the text of a message that did not print', async () => {
 });
 
 test('removes the notice of a failed bill once the bill prints', async () => {
-  const { phone, operator, receipt, waitForResult, listNotices } = await createPaperlessFixture();
+  const { phone, operator, receipt, waitForResult, listNotices } = await createPaperOutFixture();
   await waitForResult(phone.actions.requestPrint(receipt, BILL));
   expect(listNotices()).toMatchObject([{ printKind: 'interim_bill' }]);
   operator.setSwitches({ hasPaper: true });
@@ -91,7 +91,7 @@ test('removes the notice of a failed bill once the bill prints', async () => {
 });
 
 test('keeps the notice of a copy of a paid receipt', async () => {
-  const { phone, operator, receipt, waitForResult, listNotices } = await createPaperlessFixture();
+  const { phone, operator, receipt, waitForResult, listNotices } = await createPaperOutFixture();
   operator.payReceipt(receipt.id);
 
   await waitForResult(phone.actions.requestPrint(receipt, { kind: 'receipt_copy' }));

@@ -2,15 +2,10 @@ import { createPairedFixture, REGISTER_HOST } from './store-fixture';
 
 const NEW_HOST = '192.168.1.21';
 
-async function revokePhone({ phone, operator, waitUntil }) {
-  operator.revokeDevice(phone.getState().pairing.connection.id);
-  await waitUntil(() => phone.getState().pairing.status === 'revoked');
-}
-
 test('deletes the token, the key and the cached receipts when the device is revoked', async () => {
   const fixture = await createPairedFixture();
   const { phone } = fixture;
-  await revokePhone(fixture);
+  await fixture.revokePhone(phone);
 
   expect([...phone.services.secureStorage.values.keys()]).toEqual(['installation-id']);
   expect(phone.services.cacheStorage.values.size).toBe(0);
@@ -32,7 +27,7 @@ test('keeps a draft unsent across a revocation and a new pairing', async () => {
   const fixture = await createPairedFixture();
   const { phone, pairPhone, waitForResult } = fixture;
   const receiptId = phone.startDraft('t-1', 'lager');
-  await revokePhone(fixture);
+  await fixture.revokePhone(phone);
   await pairPhone(phone);
 
   expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
@@ -47,7 +42,7 @@ test('resolves an unknown payment after a revocation, a restart and a new pairin
   phone.requestPlans.sendWrite = { fault: 'response_dropped' };
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(100);
-  await revokePhone(fixture);
+  await fixture.revokePhone(phone);
   phone.restartApp();
   await pairPhone(phone);
 
@@ -107,8 +102,8 @@ test.each([
   ['register_outdated', { registerId: 'register-1', registerName: 'Linde', protocolVersion: 1 }],
 ])('reports %s when the register has no envelope route', async (syncError, status) => {
   const { phone, clock } = await createPairedFixture();
-  const answerNotFound = () => new Response('Not Found', { status: 404 });
-  phone.proxies = { streamEvents: answerNotFound, getSnapshot: answerNotFound };
+  const createNotFoundResponse = () => new Response('Not Found', { status: 404 });
+  phone.proxies = { streamEvents: createNotFoundResponse, getSnapshot: createNotFoundResponse };
   phone.fixedResults.getStatus = { ok: true, value: status };
   phone.actions.resetBackoff();
   await clock.advanceTime(5000);

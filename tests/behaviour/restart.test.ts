@@ -1,17 +1,6 @@
 import { selectCanWrite } from '@/state/selectors/status-selectors';
+import { killBeforeWrite } from './storage-faults';
 import { createPairedFixture } from './store-fixture';
-
-/** Kills the app just before its storage write with index `writeIndex`, counted from this call. */
-function killBeforeWrite(phone, writeIndex) {
-  const { storage } = phone.services;
-  const { setItem } = storage;
-  let writeCount = 0;
-  storage.setItem = (key, value) => {
-    if (writeCount === writeIndex) phone.killApp();
-    else setItem(key, value);
-    writeCount += 1;
-  };
-}
 
 test.each([
   ['the operation is stored', 0, { bookedCount: 0, unsentUnitCount: 1 }],
@@ -37,7 +26,7 @@ test.each([
 );
 
 test.each([
-  ['the parts are marked as paid', 0, { paymentCount: 0, partCount: 1 }],
+  ['the part is stored as collected', 0, { paymentCount: 0, partCount: 1 }],
   ['the operation is stored', 1, { paymentCount: 0, partCount: 1 }],
   ['the response is stored', 2, { paymentCount: 1, partCount: 0 }],
 ])(

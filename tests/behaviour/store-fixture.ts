@@ -73,6 +73,11 @@ export function createStoreFixture() {
       return id;
     },
 
+    async revokePhone(phone) {
+      operator.revokeDevice(phone.getState().pairing.connection.id);
+      await waitUntil(() => phone.getState().pairing.status === 'revoked');
+    },
+
     async startOutage(phone) {
       phone.isLinkUp = false;
       await waitUntil(() => phone.getState().syncStatus === 'offline');

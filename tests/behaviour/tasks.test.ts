@@ -32,7 +32,7 @@ describe('notices', () => {
     expect(tasks[0].notices).toHaveLength(300);
   });
 
-  test('joins the failure of a Send to the task of its draft', async () => {
+  test('adds the failure of a Send to the task of its draft', async () => {
     const { phone } = await createAbortedSendFixture();
 
     expect(listTasks(phone)).toMatchObject([
@@ -40,7 +40,7 @@ describe('notices', () => {
     ]);
   });
 
-  test('does not revive the failure of a discarded draft', async () => {
+  test('does not show the failure of a discarded draft on a later one', async () => {
     const { phone, receiptId } = await createAbortedSendFixture();
     phone.actions.discardDraft(receiptId);
 
@@ -49,7 +49,7 @@ describe('notices', () => {
     expect(listTasks(phone)).toMatchObject([{ type: 'unsent', failure: undefined }]);
   });
 
-  test('removes the notice of a lost Finish once the register has been paid', async () => {
+  test('removes the notice of a lost Finish once the receipt is paid at the register', async () => {
     const { phone, clock, operator, createReceipt, waitUntilSynced } = await createPairedFixture();
     const receiptId = await createReceipt({ lager: 1 });
     phone.actions.addPaymentPart(receiptId, 'credit');
@@ -107,15 +107,15 @@ describe('sold-out lines', () => {
     ]);
   });
 
-  test('does not promise that leaving sends the draft', async () => {
+  test('does not announce an auto-send', async () => {
     const { phone, receiptId } = await createSoldOutFixture();
 
     expect(selectIsAutoSendReady(phone.getState(), receiptId)).toBe(false);
   });
 });
 
-describe('true causes', () => {
-  test('reports a lock as a lock', async () => {
+describe('the cause in a notice', () => {
+  test('reports a lock as receipt_locked, not as a conflict', async () => {
     const { phone, clock, createReceipt, pairPhone, waitForResult } = await createPairedFixture();
     const otherPhone = await pairPhone();
     const receiptId = await createReceipt({ lager: 1 });

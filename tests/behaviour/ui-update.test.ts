@@ -85,7 +85,7 @@ test('loads once when the offer is dismissed and tapped again during the load', 
   expect(reloadApp).toHaveBeenCalledTimes(1);
 });
 
-test('remembers a dismissed version across a restart', async () => {
+test('keeps a dismissed version across a restart', async () => {
   const { phone } = await createReleaseFixture();
   phone.actions.dismissUpdate('1.1.0');
   phone.restartApp();

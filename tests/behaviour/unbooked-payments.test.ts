@@ -71,7 +71,7 @@ test('sends no payment from the other phone before its waiter has accepted the w
   expect(await waitForResult(otherPhone.actions.finishPayment(receiptId))).toBe('not_sent');
 });
 
-test('names the refund on the first phone when the other one goes on', async () => {
+test('names the refund on the first phone when the other one books a payment', async () => {
   const { phone, otherPhone, receiptId, waitForResult } = await createUnfinishedFixture();
   otherPhone.actions.acceptWarning(receiptId, WARNING);
   otherPhone.actions.addPaymentPart(receiptId, 'cash');
@@ -82,7 +82,7 @@ test('names the refund on the first phone when the other one goes on', async () 
   ]);
 });
 
-test('keeps the warning of an expired lock with a card part after the other phone has visited Pay', async () => {
+test('keeps the warning of an expired lock with a card part after the other phone has opened and closed Pay', async () => {
   const { phone, otherPhone, clock, receiptId } = await createPayFixture();
   phone.actions.addPaymentPart(receiptId, 'debit');
   await clock.advanceTime(100);
@@ -146,7 +146,7 @@ test('reports a part from an outage after a restart, and releases the lock', asy
   expect(getWarning()).toEqual(WARNING);
 });
 
-test('withdraws the sum of a part that was removed before a restart', async () => {
+test('reports 0 for a part that was removed before a restart', async () => {
   const { phone, clock, receiptId, startOutage, endOutage, editLastPart, listUnbookedCents } =
     await createUnfinishedFixture();
   await startOutage(phone);
@@ -170,7 +170,7 @@ test('reports again after the register has restored an earlier backup', async ()
   expect(listUnbookedCents()).toEqual([2340]);
 });
 
-test('ignores a report that a later one has overtaken', async () => {
+test('ignores a report that arrives after a later one', async () => {
   const { phone, clock, receiptId, editLastPart, listUnbookedCents } = await createPayFixture();
   phone.requestPlans.reportUnbookedPayment = { requestDelayMs: 500 };
   phone.actions.addPaymentPart(receiptId, 'debit');
@@ -182,7 +182,7 @@ test('ignores a report that a later one has overtaken', async () => {
   expect(listUnbookedCents()).toEqual([1000]);
 });
 
-test('keeps the revision rising after a restart with an earlier clock', async () => {
+test('keeps the revision increasing after a restart with an earlier clock', async () => {
   const { phone, clock, waitUntilSynced, editLastPart, listUnbookedCents } =
     await createUnfinishedFixture();
   phone.services.clock = { ...clock, getTimeMs: () => clock.getTimeMs() - 3_600_000 };
@@ -204,7 +204,7 @@ test('leaves the sum on the target of a merge', async () => {
   expect(listUnbookedCents(target.id)).toEqual([2340]);
 });
 
-test('releases the lock on a register that does not know the report', async () => {
+test('releases the lock on a register without the report endpoint', async () => {
   const { phone, otherPhone, clock, receiptId } = await createPayFixture();
   const error = { type: 'refused', code: 'not_found', message: 'Unknown path' };
   phone.fixedResults.reportUnbookedPayment = { ok: false, error };

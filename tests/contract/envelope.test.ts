@@ -6,6 +6,7 @@ import { createLock, testOverHttp } from './session';
 
 const INVALID_REQUEST = { isEncrypted: false, status: 400, body: { code: 'invalid_request' } };
 const UNAUTHORIZED = { isEncrypted: true, status: 401, body: { code: 'unauthorized' } };
+const PAIRING_CODE_INVALID = { status: 422, body: { code: 'pairing_code_invalid' } };
 
 /** A valid call that locks a new receipt. Its `lock` shows whether the call had an effect. */
 async function prepareLockCall(session) {
@@ -22,6 +23,15 @@ async function prepareLockCall(session) {
   };
   const getLock = async () => (await session.findActiveReceipt(receipt.id)).lock;
   return { call, receipt, getLock, key: getDeviceKey(session.pairing) };
+}
+
+function createPairingCall() {
+  return {
+    method: 'POST',
+    path: '/pairings',
+    headers: { 'idempotency-key': randomUUID(), 'content-type': 'application/json' },
+    body: JSON.stringify({ installationId: randomUUID(), deviceLabel: 'Ben' }),
+  };
 }
 
 function derivePairingKey(code) {
@@ -97,14 +107,30 @@ testOverHttp('refuses a token inside an envelope with a pairing key', async (ses
 });
 
 testOverHttp('pairs no device for an envelope with a device key', async (session) => {
-  const response = await sendCall(session, getDeviceKey(session.pairing), {
-    method: 'POST',
-    path: '/pairings',
-    headers: { 'idempotency-key': randomUUID(), 'content-type': 'application/json' },
-    body: JSON.stringify({ installationId: randomUUID(), deviceLabel: 'Ben' }),
-  });
+  const response = await sendCall(session, getDeviceKey(session.pairing), createPairingCall());
 
-  expect(response).toMatchObject({ status: 422, body: { code: 'pairing_code_invalid' } });
+  expect(response).toMatchObject(PAIRING_CODE_INVALID);
+});
+
+testOverHttp('refuses a used pairing code inside the envelope', async (session) => {
+  const key = derivePairingKey(session.pairingRequest.code);
+
+  const response = await sendCall(session, key, createPairingCall());
+
+  expect(response).toMatchObject({ ...PAIRING_CODE_INVALID, isEncrypted: true });
+});
+
+testOverHttp('refuses an unknown pairing code without an envelope', async (session) => {
+  const response = await sendCall(session, derivePairingKey('0'.repeat(16)), createPairingCall());
+
+  expect(response).toMatchObject({ ...PAIRING_CODE_INVALID, isEncrypted: false });
+});
+
+testOverHttp('answers a revoked device inside the envelope', async (session) => {
+  const { call, key } = await prepareLockCall(session);
+  await session.operator.revokeDevice(session.pairing.deviceId);
+
+  expect(await sendCall(session, key, call)).toMatchObject(UNAUTHORIZED);
 });
 
 for (const prefix of ['/api/v1', '/api/v2']) {

@@ -19,6 +19,12 @@ testContract('returns the same pairing for a retry with the same key', async (se
   expect(result).toEqual({ ok: true, value: session.pairing });
 });
 
+testContract('keeps the credentials valid after a retry of their pairing', async (session) => {
+  await session.anonymousClient.pairDevice(session.pairingRequest);
+
+  expect(await session.client.getCatalog()).toMatchObject({ ok: true });
+});
+
 testContract('refuses an unknown pairing code', async (session) => {
   const request = { ...session.pairingRequest, code: '0'.repeat(16), idempotencyKey: randomUUID() };
 
@@ -56,10 +62,11 @@ testContract('requires the token for every other call', async (session) => {
     client.resolveWrite(session.createLinesWrite(receipt)),
     client.lockReceipt(createLock(receipt), 1),
     client.unlockReceipt(createLock(receipt)),
+    client.reportUnbookedPayment(receipt.id, { amountCents: 100, revision: 1 }),
     client.checkVoucher({ receiptId: receipt.id, code: 'A', parts: [] }),
   ]);
 
-  expect(results).toEqual(Array(9).fill({ ok: false, error: { type: 'unauthorized' } }));
+  expect(results).toEqual(Array(10).fill({ ok: false, error: { type: 'unauthorized' } }));
 });
 
 testContract('requires the token for the event stream', async (session) => {

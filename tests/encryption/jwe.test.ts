@@ -1,3 +1,4 @@
+import { createCipheriv } from 'node:crypto';
 import { CompactEncrypt } from 'jose';
 import { createJweCodec } from '@/register/http/jwe';
 import { joseCodec } from '@dev/simulator/jose-codec';
@@ -9,6 +10,18 @@ const KEY = { keyId: 'device-1', secret: SECRET_BYTES.toString('base64url') };
 const HEADER = { alg: 'dir', enc: 'A256GCM', kid: 'device-1' };
 
 const appCodec = createJweCodec(nodeCipher);
+
+/** Returns a JWE with a valid tag. jose generates no IV of another length than 12 bytes. */
+function encryptWithIv(ivByteCount) {
+  const header = Buffer.from(JSON.stringify(HEADER)).toString('base64url');
+  const iv = Buffer.alloc(ivByteCount, 1);
+  const cipher = createCipheriv('aes-256-gcm', SECRET_BYTES, iv).setAAD(Buffer.from(header));
+  const ciphertext = Buffer.concat([cipher.update('text'), cipher.final()]);
+  const segments = [iv, ciphertext, cipher.getAuthTag()].map((bytes) =>
+    bytes.toString('base64url'),
+  );
+  return [header, '', ...segments].join('.');
+}
 
 // One text for each length of base64 padding.
 describe.each(['Käsespätzle €', 'Käsespätzle €1', 'Käsespätzle €12'])('the text "%s"', (text) => {
@@ -56,6 +69,14 @@ describe.each([
     const jwe = replaceSegment(await encryptJwe(KEY, 'text'), 'tag', editTag);
 
     await expect(decryptJwe(KEY, jwe)).rejects.toBeDefined();
+  });
+
+  test('accepts an IV of 12 bytes', async () => {
+    expect(await decryptJwe(KEY, encryptWithIv(12))).toBe('text');
+  });
+
+  test.each([8, 16])('rejects an IV of %i bytes', async (ivByteCount) => {
+    await expect(decryptJwe(KEY, encryptWithIv(ivByteCount))).rejects.toBeDefined();
   });
 
   test('rejects an encrypted key', async () => {

@@ -31,7 +31,7 @@ async function startRecordingProxy(targetPort) {
 }
 
 /** Pairs, orders, checks a voucher and pays with it. Returns the values that must stay secret. */
-async function serveTable(operator, address) {
+async function runProtocolCalls(operator, address) {
   const code = operator.createPairingCode();
   const voucherCode = operator.issueVoucher({ kind: 'multi', balanceCents: 5000 });
   const anonymousClient = createNodeClient(address, null);
@@ -99,7 +99,7 @@ beforeAll(async () => {
   const simulator = await startSimulator({ host, port: 0 });
   const proxy = await startRecordingProxy(simulator.port);
   try {
-    session = await serveTable(simulator.register.operator, { host, port: proxy.port });
+    session = await runProtocolCalls(simulator.register.operator, { host, port: proxy.port });
     recordedBytes = proxy.getBytes();
   } finally {
     proxy.close();

@@ -1,7 +1,7 @@
 import { createPairedFixture } from '@tests/behaviour/store-fixture';
 import { flipBit } from './jwe-edits';
 
-/** A paired phone that sends no `resolveWrite`, so that only the write's response can settle it. */
+/** A paired phone that sends no `resolveWrite`, so that only the write's response can complete it. */
 async function createOrderFixture() {
   const fixture = await createPairedFixture();
   const { phone, waitForResult } = fixture;
@@ -168,7 +168,7 @@ describe('a phone without an event stream', () => {
 describe('an event stream', () => {
   /**
    * Reconnects without polls, and passes the first three events to `editEvents`: the snapshot, a
-   * receipt on t-1 and a receipt on t-2. Returns the ids of the tables that the phone then shows as occupied.
+   * receipt on t-1 and a receipt on t-2. Returns the tableId of each receipt that the phone then has.
    */
   async function listOccupiedTableIds(editEvents) {
     const { phone, clock, operator } = await createPairedFixture();

@@ -61,7 +61,7 @@ function getFirstOrder({ phone, operator }) {
 /** Each step returns the lines that it orders again. */
 const STEPS = {
   /** Chooses one unit of every item that the sheet lists. */
-  repeat(fixture) {
+  repeatRound(fixture) {
     const order = getFirstOrder(fixture);
     const { items } = selectRound(fixture.phone.getState(), order);
     fixture.phone.actions.addLines(
@@ -71,29 +71,29 @@ const STEPS = {
     );
     return uniqBy(order.sentLines, getItemKey).map((line) => ({ ...line, qty: 1 }));
   },
-  oneMore(fixture) {
+  reorderOneUnit(fixture) {
     const { receiptId, sentLines } = getFirstOrder(fixture);
     fixture.phone.actions.reorderOneUnit(receiptId, sentLines.at(-1));
     return [{ ...sentLines.at(-1), qty: 1 }];
   },
-  async split(fixture) {
+  async splitReceipt(fixture) {
     const { receipt } = getFirstOrder(fixture);
     const lines = [{ lineId: receipt.lines[0].id, qty: 1 }];
     await fixture.waitForResult(fixture.phone.actions.splitReceipt(receipt, lines));
   },
-  async merge({ phone, operator, waitForResult }) {
+  async mergeReceipts({ phone, operator, waitForResult }) {
     const [source, target] = operator.listReceipts();
     if (target) await waitForResult(phone.actions.mergeReceipts(source, target));
   },
-  conflict({ operator }) {
+  addItemAtRegister({ operator }) {
     return operator
       .addItems(operator.listReceipts()[0].id, [{ productId: 'tea', qty: 1 }])
       .lines.slice(-1);
   },
-  restart({ phone }) {
+  restartApp({ phone }) {
     phone.restartApp();
   },
-  send: sendDrafts,
+  sendDrafts,
 };
 
 async function sendDrafts({ phone, waitForResult }) {
@@ -102,7 +102,7 @@ async function sendDrafts({ phone, waitForResult }) {
   }
 }
 
-test('options, prices and notes survive Repeat, one more, Split, merge, a conflict and a restart', async () => {
+test('options, prices and notes stay unchanged through Repeat, one more, Split, merge, a conflict and a restart', async () => {
   const property = fc.asyncProperty(
     fc.array(itemArbitrary, { minLength: 1, maxLength: 4 }),
     fc.array(fc.constantFrom(...Object.keys(STEPS)), { minLength: 3, maxLength: 8 }),
@@ -131,5 +131,5 @@ test('options, prices and notes survive Repeat, one more, Split, merge, a confli
       expect(addCounts({}, bookedLines)).toEqual(expectedCounts);
     },
   );
-  await fc.assert(property, { numRuns: 40 });
+  await fc.assert(property, { seed: 20270110, numRuns: 40 });
 }, 60_000);

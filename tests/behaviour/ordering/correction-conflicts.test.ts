@@ -26,12 +26,19 @@ describe('a conflict', () => {
     ]);
   });
 
-  test('names the name that a colleague has set, and keeps the draft', async () => {
-    const { changes, order } = await createConflict((colleague, { receiptId }) =>
+  test('lists the name that a colleague has set', async () => {
+    const { changes } = await createConflict((colleague, { receiptId }) =>
       colleague.actions.setReceiptName(receiptId, 'Huber'),
     );
 
     expect(changes).toEqual([{ type: 'named', name: 'Huber' }]);
+  });
+
+  test('keeps a discount when a colleague has set the name', async () => {
+    const { order } = await createConflict((colleague, { receiptId }) =>
+      colleague.actions.setReceiptName(receiptId, 'Huber'),
+    );
+
     expect(order.totalCents).toBe(1440);
   });
 

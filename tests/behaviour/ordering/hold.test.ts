@@ -103,10 +103,10 @@ test('sends a line without its course once the catalog has dropped that course',
 });
 
 test('sends no course before the catalog of a new pairing has loaded', async () => {
-  const { phone, operator, sendDraft, waitUntil, waitForResult } = await createOrderingFixture();
+  const { phone, operator, sendDraft, revokePhone, waitUntil, waitForResult } =
+    await createOrderingFixture();
   const receiptId = phone.startDraft('t-1', ...MEAL);
-  operator.revokeDevice(phone.getState().pairing.connection.id);
-  await waitUntil(() => phone.getState().pairing.status === 'revoked');
+  await revokePhone(phone);
   phone.requestPlans.getCatalog = { responseDelayMs: 5000 };
   const target = { host: REGISTER_HOST, port: 8470, code: operator.createPairingCode() };
   await waitForResult(phone.actions.pairDevice(target));

@@ -22,7 +22,7 @@ describe('a draft with every kind of change', () => {
     return fixture;
   }
 
-  test('survives a restart', async () => {
+  test('is restored after a restart', async () => {
     const { phone, receiptId, waitUntilSynced } = await createDraftFixture();
 
     phone.restartApp();
@@ -45,7 +45,7 @@ describe('a draft with every kind of change', () => {
     expect(phone.getOrder(receiptId)).toMatchObject(EXPECTED_ORDER);
   });
 
-  test('returns from a request that never arrived', async () => {
+  test('is restored after a lost request', async () => {
     const { phone, receiptId, sendDraft, waitUntilSynced } = await createDraftFixture();
     phone.requestPlans.sendWrite = { fault: 'request_dropped' };
 
@@ -55,7 +55,7 @@ describe('a draft with every kind of change', () => {
     expect(phone.getOrder(receiptId)).toMatchObject(EXPECTED_ORDER);
   });
 
-  test('follows a merge', async () => {
+  test('moves to the target of a merge', async () => {
     const { phone, receiptId, pairPhone, createReceipt, waitForResult, waitUntil } =
       await createDraftFixture();
     const colleague = await pairPhone();

@@ -32,6 +32,40 @@ testService(['discounts'], 'moves fewer discounted units to newLineId', async (s
   ]);
 });
 
+testService(
+  ['discounts', 'courses', 'seats'],
+  'copies the status, course and seat to newLineId',
+  async (session) => {
+    const fields = { courseId: 'mains', seatNumber: 3 };
+    const item = createItem('soup', { id: 'soup-line', qty: 2, isHeld: true, ...fields });
+    const change = { qty: 1, discountId: 'house', newLineId: 'free-line' };
+
+    const { lines } = await applyDiscount(session, await session.orderItems(item), change);
+
+    expect(lines[1]).toMatchObject({ id: 'free-line', kitchenStatus: 'held', ...fields });
+  },
+);
+
+testService(
+  ['discounts', 'transfer'],
+  'does not rejoin a discounted and an undiscounted part of a line',
+  async (session) => {
+    const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+    const [target, part] = await session.applyWrite('split', receipt, {
+      newReceiptId: `${receipt.id}.2`,
+      lines: [{ lineId: 'soup-line', qty: 1 }],
+    });
+    const source = await applyDiscount(session, part, { qty: 1, discountId: 'house' });
+
+    const [, merged] = await session.applyWrite('transfer', source, {
+      tableId: target.tableId,
+      mergeTarget: { receiptId: target.id, baseVersion: target.version },
+    });
+
+    expect(merged.lines.map(({ unitCents }) => unitCents)).toEqual([595, 0]);
+  },
+);
+
 testService(['discounts'], 'replaces an earlier discount', async (session) => {
   const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
   const discounted = await applyDiscount(session, receipt, { discountId: 'house' });

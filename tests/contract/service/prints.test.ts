@@ -41,6 +41,21 @@ testService(['prints'], 'refuses a copy of an unpaid receipt', async (session) =
   ).toMatchObject({ error: { code: 'print_invalid' } });
 });
 
+for (const payload of [{ kind: 'interim_bill' }, { kind: 'kitchen_message', text: 'Hurry' }]) {
+  testService(
+    ['prints'],
+    `refuses the kind ${payload.kind} for a paid receipt`,
+    async (session) => {
+      const receipt = await session.orderItems(createItem('soup'));
+      getValue(await session.payReceipt(receipt, [{ method: 'cash', amountCents: 595 }]));
+
+      const result = await session.sendWrite('print', { id: receipt.id }, payload);
+
+      expect(result).toMatchObject({ error: { code: 'receipt_closed' } });
+    },
+  );
+}
+
 for (const kind of ['receipt_copy', 'business_receipt']) {
   testService(['prints'], `prints a ${kind} with the receipt number`, async (session) => {
     const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));

@@ -1,3 +1,4 @@
+import { openStream } from '../stream-reader';
 import { createItem, testService } from './service-session';
 
 testService(['courses'], 'deducts an order from the stock', async (session) => {
@@ -5,6 +6,17 @@ testService(['courses'], 'deducts an order from the stock', async (session) => {
   await session.orderItems(createItem('soup', { qty: 2 }));
 
   expect((await session.getSnapshot()).stockCounts.soup).toBe(1);
+});
+
+testService(['courses'], 'streams the stock counts with a new sequenceNumber', async (session) => {
+  const { sequenceNumber } = await session.getSnapshot();
+  const stream = await openStream(session.client);
+
+  await session.operator.setStockCount('soup', 3);
+
+  const event = await stream.readEventOfType('stock.updated');
+  expect(event.stockCounts).toMatchObject({ soup: 3 });
+  expect(event.sequenceNumber).toBeGreaterThan(sequenceNumber);
 });
 
 testService(['courses'], 'refuses the line that exceeds the stock', async (session) => {

@@ -1,4 +1,4 @@
-import { createPairedFixture } from './store-fixture';
+import { createPairedFixture } from '../store-fixture';
 
 describe('when two phones send at once', () => {
   async function createRaceFixture() {
