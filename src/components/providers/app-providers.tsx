@@ -45,11 +45,13 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
         <FormattersContext value={formatters}>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider appearance={appearance}>
-              <PreferenceEffects />
               <PressGuardContext value={pressGuard}>
                 <GestureHandlerRootView>
                   <KeyboardProvider>
-                    <SubscriptionProvider>{children}</SubscriptionProvider>
+                    <SubscriptionProvider>
+                      <PreferenceEffects />
+                      {children}
+                    </SubscriptionProvider>
                   </KeyboardProvider>
                 </GestureHandlerRootView>
               </PressGuardContext>
