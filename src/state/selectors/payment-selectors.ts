@@ -22,10 +22,10 @@ import { selectCanWrite, selectLockStatus, selectOperation } from './status-sele
 export type OpenPayment = { receipt: Receipt; draft: PaymentDraft; terms: PaymentTerms };
 
 /** Why the payment cannot be sent now, whatever its parts are. */
-type SendBlocker = 'pending' | 'offline' | 'locked';
+type FinishBlocker = 'pending' | 'offline' | 'locked';
 
 export type PayFormState =
-  | { status: 'editing'; payment: OpenPayment; blocker: SendBlocker | null }
+  | { status: 'editing'; payment: OpenPayment; blocker: FinishBlocker | null }
   | { status: 'sending'; payment: OpenPayment };
 
 export type PayState =
@@ -92,7 +92,7 @@ export function selectUnacceptedWarning(
   return isEqual(warning, state.acceptedWarnings[receiptId]) ? null : warning;
 }
 
-function selectSendBlocker(state: AppState, receiptId: string): SendBlocker | null {
+function selectFinishBlocker(state: AppState, receiptId: string): SendBlocker | null {
   if (selectOperation(state, receiptId)) return 'pending';
   if (!selectCanWrite(state)) return 'offline';
   return selectLockStatus(state, receiptId) === 'foreign' ? 'locked' : null;
@@ -121,7 +121,7 @@ export function selectPayState(state: AppState, receiptId: string): PayState {
   if (totalCents < 0 && !selectHasPaymentParts(state, receiptId)) {
     return { status: 'negative_total', totalCents };
   }
-  return { status: 'editing', payment, blocker: selectSendBlocker(state, receiptId) };
+  return { status: 'editing', payment, blocker: selectFinishBlocker(state, receiptId) };
 }
 
 export function selectCanFinish(state: AppState, receiptId: string): boolean {
