@@ -92,7 +92,7 @@ export function selectUnacceptedWarning(
   return isEqual(warning, state.acceptedWarnings[receiptId]) ? null : warning;
 }
 
-function selectFinishBlocker(state: AppState, receiptId: string): SendBlocker | null {
+function selectFinishBlocker(state: AppState, receiptId: string): FinishBlocker | null {
   if (selectOperation(state, receiptId)) return 'pending';
   if (!selectCanWrite(state)) return 'offline';
   return selectLockStatus(state, receiptId) === 'foreign' ? 'locked' : null;
