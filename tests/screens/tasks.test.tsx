@@ -100,6 +100,9 @@ test('opens To do from the bar on the screen of another table', async () => {
 test('restores an order that the register may have lost, after asking about the kitchen', async () => {
   const { operator, network } = await renderAddItems();
   await addLager();
+  // A Send from Add items navigates to Receipt, which would race with the press on "Back to tables".
+  await pressControl(/^Show receipt/);
+  await screen.findByText('Leaving sends them');
   const releaseRequests = network.deferRequests(/lines/);
   await pressControl('Send 1 item');
   operator.resetState();

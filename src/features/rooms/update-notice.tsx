@@ -7,21 +7,20 @@ import { useOfferedVersion } from '@/components/notices/use-offered-version';
 
 const DURATION_MS = 4000;
 
-/** Announces a version once, without covering a table. The dot on Settings remains. */
-export function UpdateNotice() {
+function UpdateToast({ version, onDismiss }: { version: string; onDismiss(): void }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
-  const version = useOfferedVersion();
-  const [announcedVersion, setAnnouncedVersion] = useState<string | null>(null);
-  if (!isFocused || version === null || version === announcedVersion) return null;
+  if (!useIsFocused()) return null;
   return (
-    <Toast
-      isPill
-      id={`update-${version}`}
-      durationMs={DURATION_MS}
-      onDismiss={() => setAnnouncedVersion(version)}
-    >
+    <Toast isPill id={`update-${version}`} durationMs={DURATION_MS} onDismiss={onDismiss}>
       <ToastPill icon={CircleArrowDown} title={t('settings.update.shortNotice')} />
     </Toast>
   );
+}
+
+/** Announces a version once, without covering a table. The dot on Settings remains. */
+export function UpdateNotice() {
+  const version = useOfferedVersion();
+  const [announcedVersion, setAnnouncedVersion] = useState<string | null>(null);
+  if (version === null || version === announcedVersion) return null;
+  return <UpdateToast version={version} onDismiss={() => setAnnouncedVersion(version)} />;
 }

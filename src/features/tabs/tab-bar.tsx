@@ -1,6 +1,8 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
 import { useTimedState } from '@/components/tables/use-timed-state';
 import { selectTaskCount } from '@/state/selectors/service-selectors';
@@ -19,9 +21,12 @@ function useTabBadges(): Partial<Record<Tab['name'], TabBadge>> {
   };
 }
 
-type TabBarProps = BottomTabBarProps & { isRail: boolean };
+type TabBarProps = { isRail: boolean; selectedName: string | undefined };
 
-export function TabBar({ isRail, state, insets, navigateToTab }: TabBarProps) {
+/** Memoized, because the navigator renders its bar on every navigation, even while it is covered. */
+export const TabBar = memo(function TabBar({ isRail, selectedName }: TabBarProps) {
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const colors = useColors();
   const badges = useTabBadges();
@@ -41,25 +46,20 @@ export function TabBar({ isRail, state, insets, navigateToTab }: TabBarProps) {
 
   return (
     <View role="tablist" style={[isRail ? railStyle : barStyle, { borderColor: colors.border }]}>
-      {state.routes.map((route, index) => {
-        const tab = TABS.find(({ name }) => name === route.name);
-        return (
-          tab && (
-            <TabButton
-              key={tab.name}
-              icon={tab.icon}
-              title={t(tab.titleKey)}
-              badge={badges[tab.name]}
-              isSelected={index === state.index}
-              style={isRail ? styles.railButton : styles.barButton}
-              onPress={() => navigateToTab(route.key)}
-            />
-          )
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          icon={tab.icon}
+          title={t(tab.titleKey)}
+          badge={badges[tab.name]}
+          isSelected={tab.name === selectedName}
+          style={isRail ? styles.railButton : styles.barButton}
+          onPress={() => router.navigate(tab.href)}
+        />
+      ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },

@@ -11,7 +11,9 @@ export function TabsLayout() {
       backBehavior="firstRoute"
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar isRail={isRail} {...props} />}
+      tabBar={({ state }) => (
+        <TabBar isRail={isRail} selectedName={state.routes[state.index]?.name} />
+      )}
     >
       {TABS.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

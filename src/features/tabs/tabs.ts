@@ -6,10 +6,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 
 /** `name` is a route in src/app/(paired)/(tabs). Android Back returns to the first tab. */
 export const TABS = [
-  { name: 'index', icon: LayoutGrid, titleKey: 'rooms.title' },
-  { name: 'tasks', icon: Bell, titleKey: 'tasks.title' },
-  { name: 'shift', icon: Wallet, titleKey: 'shift.title' },
-  { name: 'settings', icon: Settings, titleKey: 'settings.title' },
-] as const satisfies { name: string; icon: LucideIcon; titleKey: string }[];
+  { name: 'index', href: '/', icon: LayoutGrid, titleKey: 'rooms.title' },
+  { name: 'tasks', href: '/tasks', icon: Bell, titleKey: 'tasks.title' },
+  { name: 'shift', href: '/shift', icon: Wallet, titleKey: 'shift.title' },
+  { name: 'settings', href: '/settings', icon: Settings, titleKey: 'settings.title' },
+] as const satisfies { name: string; href: string; icon: LucideIcon; titleKey: string }[];
 
 export type Tab = (typeof TABS)[number];
