@@ -16,7 +16,7 @@ export function getLaunchOptions() {
 /**
  * Opens the preview as a phone of its own, paired with `simulator` if one is given. `storage` holds
  * localStorage items, `insets` the safe-area insets, and `initScriptPath` a script that runs before the
- * app; the rest are Playwright's context options.
+ * app. `prepareStore(store)` edits the paired device's data first. The rest are Playwright's options.
  */
 export async function openPreview(browser, options) {
   const {
@@ -30,11 +30,12 @@ export async function openPreview(browser, options) {
   if (simulator) {
     const sharedStorage = createMemoryStorage(values);
     const overrides = { storage: sharedStorage, secureStorage: sharedStorage };
-    await pairStore(
+    const store = await pairStore(
       simulator.register,
       createStoreServices(simulator.register, overrides),
       simulator.port,
     );
+    await prepareStore?.(store);
   }
   const localStorage = [...values].map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
