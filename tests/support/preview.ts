@@ -24,6 +24,7 @@ export async function openPreview(browser, options) {
     storage = {},
     insets,
     initScriptPath,
+    prepareStore,
     ...contextOptions
   } = { ...PHONE_DISPLAY, ...options };
   const values = new Map(Object.entries(storage));
