@@ -1,3 +1,4 @@
+import { File, Paths } from 'expo-file-system';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { cacheStorage } from '@/platform/expo/cache-storage';
 import { subscribeToForeground } from '@/platform/expo/foreground';
@@ -28,6 +29,14 @@ describe.each([
     storage.removeItem('missing');
     expect(storage.getItem('missing')).toBeNull();
   });
+});
+
+test('cacheStorage removes the temporary file of an interrupted write', () => {
+  new File(Paths.cache, 'key.tmp').writeSync('receipts');
+
+  cacheStorage.removeItem('key');
+
+  expect(new File(Paths.cache, 'key.tmp').exists).toBe(false);
 });
 
 test.each([
