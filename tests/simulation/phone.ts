@@ -6,7 +6,7 @@ import { watchConflicts } from './kitchen-oracle';
 import { alterMalformedReceipts } from './malformed-records';
 import { createPaymentOracle } from './payment-oracle';
 import { createRandomNetwork } from './random-network';
-import { checkReplica, watchReplica } from './register-oracle';
+import { checkReplica, checkResumePoint, watchReplica } from './register-oracle';
 import { createUnitOracle } from './unit-oracle';
 import { runWaiter } from './waiter';
 
@@ -64,7 +64,10 @@ export function createPhone(simulation, deviceLabel) {
   const network = {
     planEvent: randomNetwork.planEvent,
     planRequest(request) {
-      const [write] = request.parameters;
+      const [write, , syncOptions] = request.parameters;
+      if (syncOptions?.resumePoint) {
+        checkResumePoint(app.getState(), syncOptions.resumePoint, operator, reportViolation);
+      }
       if (request.method === 'sendWrite') {
         simulation.sentKeys.add(write.id);
         sentWritesByKey.set(write.id, write);

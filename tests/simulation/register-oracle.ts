@@ -78,6 +78,25 @@ export function watchReplica(app, operator, reportViolation) {
   });
 }
 
+/** Invariant 12: the phone has each receipt whose last change is at or before `resumePoint`. */
+export function checkResumePoint(state, resumePoint, operator, reportViolation) {
+  if (resumePoint.epoch !== operator.getEpoch() || resumePoint.epoch !== state.epoch) return;
+  const receiptIds = [
+    ...operator.listReceipts().map(({ id }) => id),
+    ...Object.keys(state.receipts),
+  ];
+  for (const id of receiptIds) {
+    const { sequenceNumber } = operator.getReceipt(id);
+    if (sequenceNumber > resumePoint.sequenceNumber) continue;
+    if (state.receipts[id]?.sequenceNumber !== sequenceNumber) {
+      reportViolation(
+        12,
+        `resuming at ${resumePoint.sequenceNumber} skips ${sequenceNumber} of receipt ${id}`,
+      );
+    }
+  }
+}
+
 /** Invariants 5 and 7, after the faults have stopped. */
 export function checkReplica(state, operator, reportViolation) {
   const [malformedReceipts, validReceipts] = partition(operator.listReceipts(), findMalformedLine);
