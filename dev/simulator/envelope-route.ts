@@ -13,8 +13,8 @@ import { limitBodySize } from './wire-format';
 /** The largest request body as base64url, with space for its head. */
 const MAX_ENVELOPE_BYTES = 384 * 1024;
 
-/** A repeat of these changes nothing, and remembering each poll would fill the memory. */
-function isRepeatable({ method, path }: Head<'request'>): boolean {
+/** A replay of these reads changes no state, and storing each poll's requestId would fill the memory. */
+function isReplayAllowed({ method, path }: Head<'request'>): boolean {
   return [ENDPOINTS.getSnapshot, ENDPOINTS.getCatalog].some(
     (endpoint) => endpoint.method === method && endpoint.path === path,
   );
@@ -24,7 +24,7 @@ function isRepeatable({ method, path }: Head<'request'>): boolean {
 export function createEnvelopeRoute(register: FakeRegister, codec: JweCodec): Hono {
   const api = createRegisterApi(register);
 
-  // A rejection that this function throws is answered without an envelope.
+  // A rejection that this function throws becomes an unencrypted response.
   async function handleEnvelope(context: Context): Promise<Response> {
     const jwe = await context.req.text();
     if (!register.operator.getSwitches().isPluginEnabled) {
@@ -33,7 +33,7 @@ export function createEnvelopeRoute(register: FakeRegister, codec: JweCodec): Ho
     const { head, body, key, sender } = await decryptRequest(register, codec, jwe);
     const { requestId, method, path } = head;
     const headers = { ...head.headers, 'content-length': String(Buffer.byteLength(body)) };
-    if (!isRepeatable(head) && !register.keyStore.recordRequestId(key.keyId, requestId)) {
+    if (!isReplayAllowed(head) && !register.keyStore.recordRequestId(key.keyId, requestId)) {
       throw createRefusal('invalid_request', MESSAGES.invalidRequest);
     }
 

@@ -80,12 +80,12 @@ function streamEvents(context: Context<ApiEnvironment>, client: InProcessClient)
   const controller = new AbortController();
   const body = new ReadableStream({
     async start(stream) {
-      let eventCount = 0;
+      let eventIndex = 0;
       let lastWrite = Promise.resolve();
 
       function sendEvent(event: RegisterEvent) {
-        const encryption = context.env.encryptEvent(eventCount, JSON.stringify(event));
-        eventCount += 1;
+        const encryption = context.env.encryptEvent(eventIndex, JSON.stringify(event));
+        eventIndex += 1;
         // Encryptions can finish out of order, so each write waits for the previous one.
         lastWrite = Promise.all([encryption, lastWrite]).then(([jwe]) => {
           if (!controller.signal.aborted) stream.enqueue(Buffer.from(`data: ${jwe}\n\n`));

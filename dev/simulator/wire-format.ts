@@ -1,6 +1,6 @@
 import type { Context, MiddlewareHandler } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
-import { match } from 'ts-pattern';
+import { match, P } from 'ts-pattern';
 import type { z } from 'zod';
 import type { Language } from '@/domain/language';
 import type { RegisterError } from '@/register/errors';
@@ -38,11 +38,7 @@ export function encodeError(error: RegisterError, language: Language): EncodedEr
     .with({ code: 'invalid_request' }, () => ({ httpStatus: 400, body }))
     .with({ code: 'not_found' }, () => ({ httpStatus: 404, body }))
     .with({ type: 'refused' }, () => ({ httpStatus: 422, body }))
-    .with({ type: 'unauthorized' }, () => ({
-      httpStatus: 401,
-      body: createBody(MESSAGES.unauthorized),
-    }))
-    .with({ type: 'unknown_device' }, () => ({
+    .with({ type: P.union('unauthorized', 'unknown_device') }, () => ({
       httpStatus: 401,
       body: createBody(MESSAGES.unauthorized),
     }))

@@ -25,7 +25,7 @@ export type TransportErrorType =
   | 'response_too_large'
   | 'server_error'
   | 'unauthorized'
-  /** An unencrypted answer claims that the register lacks the key of the request. */
+  /** An unencrypted response claims that the register lacks the key of the request. */
   | 'unknown_device'
   | 'plugin_disabled';
 

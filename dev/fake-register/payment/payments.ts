@@ -13,6 +13,7 @@ import { printReceipt } from '@dev/fake-register/receipts/printer';
 import { endReceipt } from '@dev/fake-register/receipts/receipts';
 import type { RegisterState } from '@dev/fake-register/register-state';
 import { createRefusal } from '@dev/fake-register/rejection';
+import { hasCapability } from '@dev/fake-register/service/capabilities';
 import { setKitchenStatus } from '@dev/fake-register/service/kitchen';
 import { debitVouchers } from './vouchers';
 
@@ -35,7 +36,7 @@ export function payReceipt(
   if (paymentError || !parts.every(isValidPart)) {
     throw createRefusal('payment_invalid', MESSAGES.paymentInvalid);
   }
-  if (sumTipCents(parts) > 0 && !state.catalog.capabilities.includes('tips')) {
+  if (sumTipCents(parts) > 0 && !hasCapability(state, 'tips')) {
     throw createRefusal('payment_invalid', MESSAGES.unsupported);
   }
   debitVouchers(state, receipt, parts);

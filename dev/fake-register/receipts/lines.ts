@@ -17,19 +17,21 @@ import { mergeUnbookedPayments } from '@dev/fake-register/payment/unbooked-payme
 
 /** Separates `units` from `lines`. Refuses with refusalCode if a line lacks the units. */
 function removeUnits(lines: ReceiptLine[], units: SplitPayload['lines'], refusalCode: string) {
-  const keptQtyById = new Map(lines.map((line) => [line.id, line.qty]));
-  const getKeptQty = (lineId: string) => keptQtyById.get(lineId) ?? 0;
+  const remainingQtyById = new Map(lines.map((line) => [line.id, line.qty]));
+  const getRemainingQty = (lineId: string) => remainingQtyById.get(lineId) ?? 0;
   for (const { lineId, qty } of units) {
-    if (qty > getKeptQty(lineId)) {
+    if (qty > getRemainingQty(lineId)) {
       throw createRefusal(refusalCode, MESSAGES.unitsMissing, { lineId });
     }
-    keptQtyById.set(lineId, getKeptQty(lineId) - qty);
+    remainingQtyById.set(lineId, getRemainingQty(lineId) - qty);
   }
   const hasUnits = (line: ReceiptLine) => line.qty > 0;
   return {
-    keptLines: lines.map((line) => ({ ...line, qty: getKeptQty(line.id) })).filter(hasUnits),
+    remainingLines: lines
+      .map((line) => ({ ...line, qty: getRemainingQty(line.id) }))
+      .filter(hasUnits),
     removedLines: lines
-      .map((line) => ({ ...line, qty: line.qty - getKeptQty(line.id) }))
+      .map((line) => ({ ...line, qty: line.qty - getRemainingQty(line.id) }))
       .filter(hasUnits),
   };
 }
@@ -40,9 +42,10 @@ function assertValidChanges(receipt: Receipt, changes: LineChanges): void {
   const { additions, reductions, discounts = [], name, isTakeaway } = changes;
   const newLineIds = discounts.flatMap(({ newLineId }) => newLineId ?? []);
   const lineIds = [...[...receipt.lines, ...additions].map((line) => line.id), ...newLineIds];
-  const changesLines = additions.length + reductions.length + discounts.length > 0;
-  const changesLabel = receipt.lines.length > 0 && (name !== undefined || isTakeaway !== undefined);
-  if (new Set(lineIds).size < lineIds.length || !(changesLines || changesLabel)) {
+  const hasLineChanges = additions.length + reductions.length + discounts.length > 0;
+  const hasLabelChanges =
+    receipt.lines.length > 0 && (name !== undefined || isTakeaway !== undefined);
+  if (new Set(lineIds).size < lineIds.length || !(hasLineChanges || hasLabelChanges)) {
     throw createRefusal('invalid_request', MESSAGES.invalidRequest);
   }
 }
@@ -61,12 +64,12 @@ function voidUnits(state: RegisterState, receipt: Receipt, reductions: LineChang
     reasonsByLineId.set(lineId, reason?.name);
   }
   const units = reductions.map(({ lineId, removedQty }) => ({ lineId, qty: removedQty }));
-  const { keptLines, removedLines } = removeUnits(receipt.lines, units, 'reduction_refused');
+  const { remainingLines, removedLines } = removeUnits(receipt.lines, units, 'reduction_refused');
   const voidedLines: VoidedLine[] = removedLines.map((line) => ({
     ...line,
     reason: reasonsByLineId.get(line.id),
   }));
-  return { keptLines, voidedLines };
+  return { remainingLines, voidedLines };
 }
 
 function applyLabel(state: RegisterState, receipt: Receipt, changes: LineChanges): Receipt {
@@ -88,12 +91,12 @@ export function changeLines(
   const { additions, reductions, discounts = [] } = changes;
   assertValidChanges(source, changes);
   const receipt = applyLabel(state, source, changes);
-  const { keptLines, voidedLines } = voidUnits(state, receipt, reductions);
+  const { remainingLines, voidedLines } = voidUnits(state, receipt, reductions);
   // orderedAt identifies a round, so two orders within one millisecond must differ.
   const orderedAtMs = Math.max(state.clock.getTimeMs(), state.lastOrderedAtMs + 1);
   const orderedAt = new Date(orderedAtMs).toISOString();
   const addedLines = additions.map((addition) => createLine(state, addition, orderedAt));
-  const lines = [...applyDiscounts(state, keptLines, discounts), ...addedLines];
+  const lines = [...applyDiscounts(state, remainingLines, discounts), ...addedLines];
   const stockCounts = calculateStockCounts(state, addedLines, voidedLines);
 
   state.lastOrderedAtMs = orderedAtMs;
@@ -121,11 +124,15 @@ export function splitReceipt(
   if (state.receiptsById.has(payload.newReceiptId)) {
     throw createRefusal('split_invalid', MESSAGES.invalidRequest);
   }
-  const { keptLines, removedLines } = removeUnits(source.lines, payload.lines, 'split_invalid');
-  if (keptLines.length === 0 || removedLines.length === 0) {
+  const { remainingLines, removedLines } = removeUnits(
+    source.lines,
+    payload.lines,
+    'split_invalid',
+  );
+  if (remainingLines.length === 0 || removedLines.length === 0) {
     throw createRefusal('split_invalid', MESSAGES.splitInvalid);
   }
-  if (calculateTotalCents(keptLines) < 0 || calculateTotalCents(removedLines) < 0) {
+  if (calculateTotalCents(remainingLines) < 0 || calculateTotalCents(removedLines) < 0) {
     throw createRefusal('split_invalid', MESSAGES.splitNegative);
   }
   const target = createEmptyReceipt(state, {
@@ -136,7 +143,7 @@ export function splitReceipt(
   const inheritedFields = pick(source, ['assignedDevice', 'isTakeaway']);
   return {
     receipts: [
-      updateReceipt(state, source, { lines: keptLines }),
+      updateReceipt(state, source, { lines: remainingLines }),
       updateReceipt(state, { ...target, ...inheritedFields }, { lines: removedLines }),
     ],
     ...printTableChange(state, source, target, removedLines),

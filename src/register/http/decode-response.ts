@@ -12,7 +12,7 @@ function classifyStatus(status: number) {
   return status >= 500 ? 'server_error' : 'invalid_response';
 }
 
-/** A status without its error body decides nothing. */
+/** A `status` without its error `body` yields a transport error, so it settles no write. */
 function decodeError(status: number, body: unknown): RegisterError {
   const error = errorBodySchema.safeParse(body).data;
   const conflict = conflictBodySchema.safeParse(body).data;
@@ -37,8 +37,8 @@ function decodeError(status: number, body: unknown): RegisterError {
     .otherwise(() => ({ type: classifyStatus(status) }));
 }
 
-/** Anyone can forge an unencrypted answer, so it only selects one of the app's own messages. */
-export function classifyUnencryptedAnswer(status: number, text: string): ProtocolError['type'] {
+/** Anyone can forge an unencrypted response, so it only selects one of the app's own messages. */
+export function classifyUnencryptedResponse(status: number, text: string): ProtocolError['type'] {
   const [, code] = attempt(() => errorBodySchema.parse(JSON.parse(text)).code);
   return match({ status, code })
     .returnType<ProtocolError['type']>()

@@ -63,7 +63,9 @@ export function createExchange(codec: JweCodec, key: JweKey, createId: () => str
       parseMessage(headSchema, await codec.decryptJwe(key, jwe)),
     );
     if (message?.head.requestId !== requestId) {
-      throw new ProtocolError('invalid_response', { cause });
+      throw new ProtocolError('invalid_response', {
+        cause: cause ?? `requestId must be ${requestId}, received ${message?.head.requestId}`,
+      });
     }
     if (message.body.length > MAX_PLAINTEXT_LENGTH) throw new ProtocolError('response_too_large');
     return message;
@@ -85,7 +87,10 @@ export function createExchange(codec: JweCodec, key: JweKey, createId: () => str
     /** Call it for each event in order, and only after the previous call has resolved. */
     async decryptEvent(jwe: string): Promise<string> {
       const { head, body } = await decryptMessage(HEAD_SCHEMAS.event, jwe);
-      if (head.eventIndex !== expectedEventIndex) throw new ProtocolError('invalid_response');
+      if (head.eventIndex !== expectedEventIndex) {
+        const cause = `eventIndex must be ${expectedEventIndex}, received ${head.eventIndex}`;
+        throw new ProtocolError('invalid_response', { cause });
+      }
       expectedEventIndex += 1;
       return body;
     },

@@ -4,7 +4,7 @@ import { formatAddress, type Address } from '@/domain/pairing/address';
 import type { Language } from '@/domain/language';
 import type { RegisterResult, TransportErrorType } from '@/register/errors';
 import { REQUEST_TIMEOUT_MS, type DeviceCredentials } from '@/register/register-client';
-import { classifyUnencryptedAnswer } from './decode-response';
+import { classifyUnencryptedResponse } from './decode-response';
 import { EVENT_MEDIA_TYPE, formatPath, type Endpoint } from './endpoints';
 import {
   createExchange,
@@ -69,10 +69,10 @@ export function isEventStream({ status, headers }: Response): boolean {
   return status === 200 && headers.get('content-type')?.startsWith(EVENT_MEDIA_TYPE) === true;
 }
 
-/** Returns the body of a 200 response. Any other status is an unencrypted answer, and throws. */
+/** Returns the body of a 200 response. Any other status is an unencrypted response, and throws. */
 async function readSuccessBody(response: Response, onProgress?: () => void): Promise<string> {
   if (response.status === 200) return readBody(response, onProgress);
-  throw new ProtocolError(classifyUnencryptedAnswer(response.status, await readBody(response)));
+  throw new ProtocolError(classifyUnencryptedResponse(response.status, await readBody(response)));
 }
 
 /** ky does not recognise the network errors of expo/fetch, so every other exception counts as one. */

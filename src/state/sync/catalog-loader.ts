@@ -19,7 +19,7 @@ function retainDeletedTables(state: AppState, catalog: Catalog): Catalog {
   return deletedTables.length > 0 ? { ...catalog, deletedTables } : catalog;
 }
 
-/** Keeps `state.catalog` at the version that the register last announced. */
+/** Keeps `state.catalog` at the latest `catalogVersion` that the register has sent. */
 export function createCatalogLoader({ store, services }: BaseContext, client: RegisterClient) {
   const backoff = createBackoff(services.clock);
   // A revision includes the epoch, because a restored register can reuse a catalogVersion.

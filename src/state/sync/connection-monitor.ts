@@ -11,10 +11,10 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
   const { clock } = services;
   const offlineTimeout = createProgressTimeout(clock, OFFLINE_TIMEOUT_MS, enterOffline);
   let cancelOutageTimer: CancelTimer | undefined;
-  // Held outside the store, so that a heartbeat notifies no subscriber.
+  // Kept outside the store, so that a heartbeat notifies no subscriber.
   let { lastResponseTimeMs } = store.getState();
   /** The time of the last valid response, or of a later start while the device was not offline. */
-  let silenceStartTimeMs = clock.getTimeMs();
+  let idleStartTimeMs = clock.getTimeMs();
 
   function setStatus(syncStatus: SyncStatus) {
     store.setState({ syncStatus, lastResponseTimeMs });
@@ -22,7 +22,7 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
 
   function startOutageTimer() {
     cancelOutageTimer?.();
-    const delayMs = Math.max(silenceStartTimeMs + PROLONGED_OUTAGE_MS - clock.getTimeMs(), 0);
+    const delayMs = Math.max(idleStartTimeMs + PROLONGED_OUTAGE_MS - clock.getTimeMs(), 0);
     cancelOutageTimer = clock.startTimer(delayMs, () =>
       store.setState({ isOutageProlonged: true }),
     );
@@ -39,7 +39,7 @@ export function createConnectionMonitor({ store, services }: BaseContext, onOffl
   }
 
   function restartOfflineTimeout() {
-    silenceStartTimeMs = clock.getTimeMs();
+    idleStartTimeMs = clock.getTimeMs();
     offlineTimeout.restartTimeout();
   }
 
