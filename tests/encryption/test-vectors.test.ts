@@ -11,7 +11,7 @@ import { joseCodec } from '@dev/simulator/jose-codec';
 import { nodeCipher } from '@tests/support/node-cipher';
 
 const page = readFileSync('docs/protocol.md', 'utf8');
-const vectors = JSON.parse(page.match(/### Test vectors.*?```json(.*?)```/s)[1]);
+const vectors = JSON.parse(page.match(/## Envelope test vectors.*?```json(.*?)```/s)[1]);
 
 test('derives the documented pairing key', async () => {
   const key = await derivePairingKey(nodeCipher, parsePairingCode(vectors.pairingCode));

@@ -1,6 +1,6 @@
-import { getValue } from './results';
-import { createAddition, createLock, testContract, testOverHttp } from './session';
-import { openStream } from './stream-reader';
+import { getValue } from '../results';
+import { createAddition, createLock, testContract, testOverHttp } from '../session';
+import { openStream } from '../stream-reader';
 
 async function getResumePoint(session) {
   const { epoch, sequenceNumber } = await session.getSnapshot();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Receipt } from '@/domain/order/receipt';
-import { getValue } from './results';
-import { createAddition, createLock, testContract, type ContractSession } from './session';
+import { getValue } from '../results';
+import { createAddition, createLock, testContract, type ContractSession } from '../session';
 
 function mergeReceipts(session: ContractSession, source: Receipt, target: Receipt) {
   const mergeTarget = { receiptId: target.id, baseVersion: target.version };

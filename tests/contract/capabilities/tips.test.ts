@@ -1,5 +1,5 @@
-import { getValue } from './results';
-import { testContract } from './session';
+import { getValue } from '../results';
+import { testContract } from '../session';
 
 testContract('deducts a tip from the change', async (session) => {
   const receipt = await session.createReceipt();
