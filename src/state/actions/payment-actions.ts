@@ -95,7 +95,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       resetWarning(receiptId);
     },
 
-    /** The waiter goes on although `warning`, as displayed, names money that may be collected. */
+    /** Allows Pay, Split or Move for as long as the receipt's warning equals `warning`. */
     acceptWarning(receiptId: string, warning: UnbookedWarning) {
       const acceptedWarnings = { ...store.getState().acceptedWarnings, [receiptId]: warning };
       store.setState({ acceptedWarnings });

@@ -48,7 +48,7 @@ export function selectIsCounter(state: AppState, tableId: string): boolean {
   return selectTable(state, tableId)?.kind === 'counter';
 }
 
-/** Returns the room that shows the table, or undefined if the table or its room is gone. */
+/** Returns the room that shows the table, or undefined if the table or its room is deleted. */
 export function selectRoom(state: AppState, tableId: string): Room | undefined {
   return selectCatalogIndex(state).roomsByTableId.get(tableId);
 }

@@ -18,7 +18,7 @@ import { findUnbookedWarning, type UnbookedWarning } from '@/domain/payment/unbo
 import type { AppState } from '@/state/app-state';
 import { selectCanWrite, selectLockStatus, selectOperation } from './status-selectors';
 
-/** Everything that the payment rules need to know about an open receipt. */
+/** The input of the payment rules for an open receipt. */
 export type OpenPayment = { receipt: Receipt; draft: PaymentDraft; terms: PaymentTerms };
 
 /** Why the payment cannot be sent now, whatever its parts are. */

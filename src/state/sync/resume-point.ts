@@ -8,7 +8,7 @@ function findSequenceNumber(event: RegisterEvent): number | undefined {
 
 /**
  * Returns the resume point after `event`. Only a snapshot, or the event with the next
- * sequenceNumber, advances it. A write's response never does, because it can overtake events.
+ * sequenceNumber, advances it. A write's response never does, because it can precede older events.
  */
 export function advanceResumePoint(
   resumePoint: ResumePoint | undefined,

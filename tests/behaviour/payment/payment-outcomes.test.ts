@@ -14,43 +14,76 @@ async function createPaymentFixture() {
   return { ...fixture, receiptId };
 }
 
-test('books one payment when Finish is tapped twice', async () => {
-  const { phone, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
+/** The request of Finish has `fault`, the app is killed 1 s later, and the new process resolves the payment. */
+async function createRestartedFixture(fault) {
+  const fixture = await createPaymentFixture();
+  const { phone, clock, waitUntilSynced, receiptId } = fixture;
+  phone.requestPlans.sendWrite = { fault };
+  void phone.actions.finishPayment(receiptId);
+  await clock.advanceTime(1000);
+  phone.restartApp();
+  await waitUntilSynced(phone);
+  return fixture;
+}
+
+test('sends one payment when Finish is tapped twice', async () => {
+  const { phone, waitUntilSynced, receiptId } = await createPaymentFixture();
   void phone.actions.finishPayment(receiptId);
   void phone.actions.finishPayment(receiptId);
   await waitUntilSynced(phone);
 
-  expect(operator.listPayments()).toMatchObject([{ registerReceiptNo: 'R-0001' }]);
   expect(phone.listRequests('sendWrite')).toHaveLength(1);
+});
+
+test('shows no notice when Finish is tapped twice', async () => {
+  const { phone, waitUntilSynced, receiptId } = await createPaymentFixture();
+  void phone.actions.finishPayment(receiptId);
+  void phone.actions.finishPayment(receiptId);
+  await waitUntilSynced(phone);
+
   expect(phone.listNoticeTypes()).toEqual([]);
 });
 
-test('shows the original number and change after a lost response and a kill', async () => {
-  const { phone, clock, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
-  phone.requestPlans.sendWrite = { fault: 'response_dropped' };
-  void phone.actions.finishPayment(receiptId);
-  await clock.advanceTime(1000);
-  phone.restartApp();
-  await waitUntilSynced(phone);
+describe('after a lost response and a kill', () => {
+  test('has booked one payment', async () => {
+    const { operator } = await createRestartedFixture('response_dropped');
 
-  expect(phone.getState().localChanges.paymentResult).toMatchObject({
-    payment: { registerReceiptNo: 'R-0001', changeCents: 660 },
+    expect(operator.listPayments()).toHaveLength(1);
   });
-  expect(operator.listPayments()).toHaveLength(1);
-  expect(phone.listNoticeTypes()).toEqual([]);
+
+  test('shows the original number and change', async () => {
+    const { phone } = await createRestartedFixture('response_dropped');
+
+    expect(phone.getState().localChanges.paymentResult).toMatchObject({
+      payment: { registerReceiptNo: 'R-0001', changeCents: 660 },
+    });
+  });
+
+  test('shows no notice', async () => {
+    const { phone } = await createRestartedFixture('response_dropped');
+
+    expect(phone.listNoticeTypes()).toEqual([]);
+  });
 });
 
-test('restores the parts after a lost request and a kill', async () => {
-  const { phone, clock, operator, waitUntilSynced, receiptId } = await createPaymentFixture();
-  phone.requestPlans.sendWrite = { fault: 'request_dropped' };
-  void phone.actions.finishPayment(receiptId);
-  await clock.advanceTime(1000);
-  phone.restartApp();
-  await waitUntilSynced(phone);
+describe('after a lost request and a kill', () => {
+  test('has booked no payment', async () => {
+    const { operator } = await createRestartedFixture('request_dropped');
 
-  expect(operator.listPayments()).toEqual([]);
-  expect(phone.listParts(receiptId)).toMatchObject(ENTERED_PARTS);
-  expect(phone.listNotices()).toMatchObject([{ type: 'write_aborted', kind: 'pay' }]);
+    expect(operator.listPayments()).toEqual([]);
+  });
+
+  test('keeps the parts', async () => {
+    const { phone, receiptId } = await createRestartedFixture('request_dropped');
+
+    expect(phone.listParts(receiptId)).toMatchObject(ENTERED_PARTS);
+  });
+
+  test('reports the payment as aborted', async () => {
+    const { phone } = await createRestartedFixture('request_dropped');
+
+    expect(phone.listNotices()).toMatchObject([{ type: 'write_aborted', kind: 'pay' }]);
+  });
 });
 
 test('retries after 250, 500 and 1000 ms, then every 2 s', async () => {

@@ -57,7 +57,7 @@ test.each([
   expect(getReceiptNumber(phone)).toBe('R-0001');
 });
 
-test('reports a lasting read failure with its cause', async () => {
+test('reports a repeated read failure with its cause', async () => {
   const { phone } = await createPairedFixture();
   failReads(phone.services.storage, 'device');
   phone.restartApp();

@@ -83,16 +83,26 @@ test('disables auto-send for a restored draft', async () => {
   expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
 });
 
-test('shows the cached snapshot, with writes disabled, on a cold start without Wi-Fi', async () => {
-  const { phone, clock, createReceipt } = await createPairedFixture();
-  await createReceipt({ lager: 2 });
-  await clock.advanceTime(5000);
-  phone.isLinkUp = false;
-  phone.restartApp();
+describe('on a cold start without Wi-Fi', () => {
+  async function restartOffline() {
+    const { phone, clock, createReceipt } = await createPairedFixture();
+    await createReceipt({ lager: 2 });
+    await clock.advanceTime(5000);
+    phone.isLinkUp = false;
+    phone.restartApp();
+    return phone;
+  }
 
-  expect(phone.getState().catalog.rooms).toHaveLength(3);
-  expect(phone.getTable('t-1').openTotalCents).toBe(900);
-  expect(selectCanWrite(phone.getState())).toBe(false);
+  test('shows the cached catalog and receipts', async () => {
+    const phone = await restartOffline();
+
+    expect(phone.getState().catalog.rooms).toHaveLength(3);
+    expect(phone.getTable('t-1').openTotalCents).toBe(900);
+  });
+
+  test('disables writes', async () => {
+    expect(selectCanWrite((await restartOffline()).getState())).toBe(false);
+  });
 });
 
 test('caches the latest receipts at the move to the background', async () => {

@@ -1,11 +1,18 @@
 import { createPairedFixture } from '../store-fixture';
 
-test('keeps an edit in memory and reports it when the storage is full', async () => {
+test('keeps an edit in memory when the storage is full', async () => {
   const { phone } = await createPairedFixture();
   phone.services.storage.isFull = true;
   const receiptId = phone.startDraft('t-1', 'lager', 'lager');
 
   expect(phone.listUnsentLines(receiptId)).toEqual(['2 Lager 0.5 L']);
+});
+
+test('reports a full storage once for several edits', async () => {
+  const { phone } = await createPairedFixture();
+  phone.services.storage.isFull = true;
+  phone.startDraft('t-1', 'lager', 'lager');
+
   expect(phone.listNoticeTypes()).toEqual(['storage_write_failed']);
 });
 

@@ -34,7 +34,7 @@ test('ignores a lock response from before the reset', async () => {
   expect(phone.getTable('t-1').status).toBe('free');
 });
 
-test('reports an order whose response is from before the reset, and does not offer it again', async () => {
+test('reports an order whose response is from before the reset as indeterminate, not as a draft', async () => {
   const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   phone.requestPlans.sendWrite = { responseDelayMs: 5000 };
   void phone.actions.sendDraft(phone.startDraft('t-1', 'lager'));

@@ -37,7 +37,7 @@ test('shows a change within 3 s when the stream is half-open', async () => {
   expect(phone.getTable('t-1').openTotalCents).toBe(450);
 });
 
-test('polls after 2 s of silence, then reopens the stream', async () => {
+test('polls after 2 s without an event, then reopens the stream', async () => {
   const { phone, clock, createReceipt } = await createPairedFixture();
   await createReceipt({ lager: 1 });
   phone.eventPlan = { fault: 'stream_stalled' };
@@ -49,7 +49,7 @@ test('polls after 2 s of silence, then reopens the stream', async () => {
   expect(phone.requests.map(({ method }) => method)).toEqual(['getSnapshot', 'streamEvents']);
 });
 
-test('polls at once when the first stream stays silent for 2 s', async () => {
+test('polls at once when the first stream delivers nothing for 2 s', async () => {
   const { phone, clock } = await createPairedFixture();
   phone.requestPlans.streamEvents = { fault: 'response_dropped' };
   phone.restartApp();

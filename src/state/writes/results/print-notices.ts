@@ -57,7 +57,7 @@ export function findUnprintedMessage(operation: PendingOp): PersistentNotice | u
 export function findPrintFailure(
   operation: PendingOp,
   { receipts, printStatus, kitchenPrintStatus }: WriteResponse,
-  /** The receipt's lines when `operation` was submitted, if this device still knows them. */
+  /** The receipt's lines when `operation` was submitted, if `ownWrites` still has them. */
   baseLines: ReceiptLine[] = [],
 ): PersistentNotice | undefined {
   if ((operation.kind === 'pay' ? kitchenPrintStatus : printStatus) !== 'failed') return undefined;
