@@ -59,6 +59,16 @@ export function InputBox({
   );
 }
 
+export function FieldError({ error }: { error?: string }) {
+  useAnnouncement(error ?? null);
+  if (error === undefined) return null;
+  return (
+    <Text role="alert" variant="label" color="error" style={styles.inset}>
+      {error}
+    </Text>
+  );
+}
+
 type TextFieldProps = InputProps & {
   error?: string;
   /** If true, renders the error border even without `error`. */
@@ -68,7 +78,6 @@ type TextFieldProps = InputProps & {
 };
 
 export function TextField({ error, isInvalid, detail, style, ...inputProps }: TextFieldProps) {
-  useAnnouncement(error ?? null);
   return (
     <View style={[styles.field, style]}>
       <Row style={styles.inset}>
@@ -86,11 +95,7 @@ export function TextField({ error, isInvalid, detail, style, ...inputProps }: Te
         style={styles.largeBox}
         {...inputProps}
       />
-      {error !== undefined && (
-        <Text role="alert" variant="label" color="error" style={styles.inset}>
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
     </View>
   );
 }

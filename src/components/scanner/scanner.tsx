@@ -11,10 +11,10 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { DarkTheme } from '@/ui/theme';
-import { darkColors, sizes, spacing } from '@/ui/tokens';
+import { darkColors, lightColors, sizes, spacing } from '@/ui/tokens';
 import { useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from './camera-denied-notice';
-import type { usePermission } from './use-permission';
+import type { PermissionControls } from './use-permission';
 
 /** A code is reported again only after it has been out of view for this long. */
 const RESCAN_DELAY_MS = 2000;
@@ -22,10 +22,12 @@ const RESCAN_DELAY_MS = 2000;
 const CORNERS_PATH =
   'M3 55V31A28 28 0 0 1 31 3H55M185 3h24a28 28 0 0 1 28 28V55M237 185v24a28 28 0 0 1-28 28H185M55 237H31a28 28 0 0 1-28-28V185';
 
+const CORNER_RADIUS_RATIO = 31 / 240;
+
 type ScannerProps = {
   /** Shown below the frame, on top of the camera image. */
   children?: ReactNode;
-  permission: ReturnType<typeof usePermission>;
+  permission: PermissionControls;
   barcodeTypes: BarcodeType[];
   frameSize: number;
   /** Padding moves the controls, but not the camera image. */
@@ -72,15 +74,17 @@ export function Scanner({
         <View style={styles.overlay}>
           {isGranted && (
             <>
-              <Svg width={frameSize} height={frameSize} viewBox="0 0 240 240">
-                <Path
-                  d={CORNERS_PATH}
-                  fill="none"
-                  stroke={darkColors.text}
-                  strokeWidth={6}
-                  strokeLinecap="round"
-                />
-              </Svg>
+              <View style={[styles.frame, { borderRadius: frameSize * CORNER_RADIUS_RATIO }]}>
+                <Svg width={frameSize} height={frameSize} viewBox="0 0 240 240">
+                  <Path
+                    d={CORNERS_PATH}
+                    fill="none"
+                    stroke={darkColors.text}
+                    strokeWidth={6}
+                    strokeLinecap="round"
+                  />
+                </Svg>
+              </View>
               <IconButton
                 icon={Flashlight}
                 label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
@@ -117,6 +121,8 @@ export function Scanner({
 const styles = StyleSheet.create({
   scanner: { overflow: 'hidden', backgroundColor: darkColors.surface },
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  // The shadow dims the image outside the frame, which keeps the status bar readable in sunlight.
+  frame: { boxShadow: `0 0 0 1500px ${lightColors.scrim}` },
   notice: { width: '100%', maxWidth: sizes.readableWidth, padding: spacing.lg },
   torch: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

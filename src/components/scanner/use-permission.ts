@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 import type { Permission, PermissionStatus } from '@/platform/device-services';
 import { useServices } from '@/components/providers/app-context';
 
+export type PermissionControls = ReturnType<typeof usePermission>;
+
 /** `status` is null until it is known, and is read again on return from the system settings. */
 export function usePermission(permission: Permission) {
   const { subscribeToForeground } = useServices();

@@ -8,9 +8,11 @@ import { Scanner } from '@/components/scanner/scanner';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { usePermission } from '@/components/scanner/use-permission';
 import { layout } from '@/ui/row';
+import { Screen } from '@/ui/screen';
 import { ConnectPanel } from './connect-panel';
 import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
+import { WelcomeBackdrop } from './welcome-backdrop';
 
 const MANUAL_ROUTE = '/connect/manual';
 const FRAME_TO_WINDOW_HEIGHT_RATIO = 0.28;
@@ -37,6 +39,22 @@ export function ConnectScreen() {
     if (pairing.failure !== 'wrong_register') void pairing.startPairingByQr(text);
   }
 
+  // Until the status is known, either backdrop could be the wrong one.
+  if (permission.status === null) return <Screen />;
+
+  const content = (
+    <>
+      {isFocused && <StatusBar style="light" />}
+      <ConnectPanel
+        pairing={pairing}
+        permission={permission}
+        onOpenManual={() => router.navigate(MANUAL_ROUTE)}
+      />
+      <SwitchRegisterSheet pairing={pairing} />
+    </>
+  );
+
+  if (permission.status !== 'granted') return <WelcomeBackdrop>{content}</WelcomeBackdrop>;
   return (
     <Scanner
       permission={permission}
@@ -45,9 +63,7 @@ export function ConnectScreen() {
       style={[layout.fill, { paddingTop: top }]}
       onScan={handleScan}
     >
-      {isFocused && <StatusBar style="light" />}
-      <ConnectPanel pairing={pairing} onOpenManual={() => router.navigate(MANUAL_ROUTE)} />
-      <SwitchRegisterSheet pairing={pairing} />
+      {content}
     </Scanner>
   );
 }

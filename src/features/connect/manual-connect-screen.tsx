@@ -2,7 +2,14 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, type TextInput } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -15,17 +22,22 @@ import {
   type ManualInput,
 } from '@/domain/pairing/pairing-input';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/row';
+import { layout, Row } from '@/ui/row';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
-import { Text } from '@/ui/text';
-import { TextField } from '@/ui/text-field';
+import { FieldError, TextField } from '@/ui/text-field';
 import { spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
+import { PairingHelp } from './pairing-help';
 import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
 
+const HOST_PLACEHOLDER = '192.168.…';
 const CODE_PLACEHOLDER = 'XXXX-XXXX-XXXX-XXXX';
+
+/** The widths of the longest values at a `fontScale` of 1. The port wraps if both do not fit. */
+const HOST_MIN_WIDTH = 160;
+const PORT_MIN_WIDTH = 80;
 
 /** Latin letters and digits without word suggestions, which on Android repeat a reformatted text. */
 const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
@@ -33,6 +45,7 @@ const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'asc
 export function ManualConnectScreen() {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const { cameraPermission, isHostAllowed } = useServices();
   const isCameraDenied = usePermission(cameraPermission).status === 'denied';
   const previous = useAppState((state) => state.pairing.connection);
@@ -58,11 +71,13 @@ export function ManualConnectScreen() {
     },
   });
 
+  const errors = form.submitCount > 0 ? form.errors : {};
+
   function getFieldProps(name: keyof ManualInput) {
     return {
       label: t(`connect.${name}`),
       value: form.values[name],
-      error: form.submitCount > 0 ? form.errors[name] : undefined,
+      isInvalid: errors[name] !== undefined,
       onChangeText: form.handleChange(name),
     };
   }
@@ -74,19 +89,29 @@ export function ManualConnectScreen() {
       <ScreenHeader title={t('connect.manualTitle')} onBack={goBack} />
       <ScreenContent>
         {isCameraDenied && <CameraDeniedNotice />}
-        <Row style={styles.address}>
-          <TextField
-            {...getFieldProps('host')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            keyboardType="numbers-and-punctuation"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            style={styles.host}
-            onSubmitEditing={() => codeInput.current?.focus()}
-          />
-          <TextField {...getFieldProps('port')} inputMode="numeric" style={styles.port} />
-        </Row>
+        <View style={styles.address}>
+          <Row style={layout.wrap}>
+            <TextField
+              {...getFieldProps('host')}
+              placeholder={HOST_PLACEHOLDER}
+              autoCapitalize="none"
+              autoCorrect={false}
+              keyboardType="numbers-and-punctuation"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              style={[styles.host, { flexBasis: HOST_MIN_WIDTH * fontScale }]}
+              onSubmitEditing={() => codeInput.current?.focus()}
+            />
+            <TextField
+              {...getFieldProps('port')}
+              inputMode="numeric"
+              style={[styles.port, { flexBasis: PORT_MIN_WIDTH * fontScale }]}
+            />
+          </Row>
+          {/* Below both fields, because the port's column is too narrow for a sentence. */}
+          <FieldError error={errors.host} />
+          <FieldError error={errors.port} />
+        </View>
         <TextField
           {...getFieldProps('code')}
           ref={codeInput}
@@ -100,13 +125,14 @@ export function ManualConnectScreen() {
           onChangeText={(text) =>
             void form.setFieldValue('code', formatCodeEdit(form.values.code, text))
           }
+          error={errors.code}
           isInvalid={isCodeFailure(failure)}
           onSubmitEditing={() => form.handleSubmit()}
         />
         <FailureBanner failure={failure} />
-        <Text variant="label" color="textSecondary" style={styles.hint}>
-          {t('connect.demoHint')}
-        </Text>
+        <View style={styles.help}>
+          <PairingHelp />
+        </View>
       </ScreenContent>
       <ScreenFooter>
         <Button
@@ -121,8 +147,8 @@ export function ManualConnectScreen() {
 }
 
 const styles = StyleSheet.create({
-  address: { alignItems: 'flex-start' },
-  host: { flex: 7 },
-  port: { flex: 3 },
-  hint: { padding: spacing.xs },
+  address: { gap: 6 },
+  host: { flexGrow: 7 },
+  port: { flexGrow: 3 },
+  help: { marginTop: spacing.sm },
 });

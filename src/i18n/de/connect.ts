@@ -1,6 +1,7 @@
 import type { Translations } from '@/i18n/en/translations';
 
 export const connect: Translations['connect'] = {
+  appName: 'Tableside',
   title: 'Mit der Kasse koppeln',
   message: 'Den QR-Code an der Kasse scannen. Dieses Gerät muss im selben WLAN sein.',
   manual: 'Manuell',
@@ -9,9 +10,19 @@ export const connect: Translations['connect'] = {
   host: 'Adresse',
   port: 'Port',
   code: 'Kopplungscode',
-  demoHint: 'Noch keine Kasse? DEMO als Adresse eingeben.',
-  submit: 'Verbinden',
-  pairing: 'Verbindet …',
+  help: {
+    code: {
+      title: 'An der Kasse ablesen',
+      text: 'Das Mobil-Plugin zeigt Adresse, Port und Code neben dem QR-Code.',
+    },
+    network: {
+      title: 'Dasselbe WLAN nutzen',
+      text: 'Aus dem Gäste-WLAN ist die Kasse meist nicht erreichbar.',
+    },
+    demo: { title: 'Noch keine Kasse?', text: 'DEMO als Adresse eingeben.' },
+  },
+  submit: 'Koppeln',
+  pairing: 'Wird gekoppelt …',
   revoked: {
     title: 'Dieses Gerät wurde an der Kasse entfernt',
     message: 'Bitte neu koppeln. Nicht gesendete Artikel bleiben erhalten.',
@@ -23,7 +34,7 @@ export const connect: Translations['connect'] = {
   switchRegister: {
     title: 'Zu einer anderen Kasse wechseln?',
     message:
-      'Auf diesem Gerät liegen noch Daten für {{name}}. Sie sind wieder da, sobald es mit dieser Kasse gekoppelt ist. Trennen löscht sie.',
+      'Auf diesem Gerät liegen noch Daten für {{name}}. Sie sind wieder da, sobald es erneut mit jener Kasse gekoppelt wird. „Trennen“ löscht sie.',
     listTitle: 'Noch nicht an der Kasse',
     confirm: 'Trotzdem wechseln',
   },
@@ -75,7 +86,7 @@ export const connect: Translations['connect'] = {
     },
     register_outdated: {
       title: 'Das Plugin der Kasse ist zu alt',
-      message: 'Es kann nicht verschlüsseln. Den Hersteller um das Update bitten.',
+      message: 'Es kann nicht verschlüsseln. Bitte beim Hersteller das Update anfordern.',
     },
     server_error: {
       title: 'Die Kasse meldet einen Fehler',

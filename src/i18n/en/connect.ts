@@ -1,4 +1,5 @@
 export const connect = {
+  appName: 'Tableside',
   title: 'Connect to your register',
   message: 'Scan the QR code on the register. This device must be on the same Wi-Fi.',
   manual: 'Manual',
@@ -7,7 +8,17 @@ export const connect = {
   host: 'Host',
   port: 'Port',
   code: 'Pairing code',
-  demoHint: 'No register yet? Enter DEMO as the host.',
+  help: {
+    code: {
+      title: 'Read them off the register',
+      text: 'Its mobile plugin shows the host, the port and the code beside the QR code.',
+    },
+    network: {
+      title: 'Use the same Wi-Fi',
+      text: 'A guest network usually cannot reach the register.',
+    },
+    demo: { title: 'No register yet?', text: 'Enter DEMO as the host.' },
+  },
   submit: 'Connect',
   pairing: 'Connecting…',
   revoked: {

@@ -12,6 +12,11 @@ async function submitForm({ page, t, clickControl, simulator, operator }, overri
   await clickControl(t('connect.submit'));
 }
 
+function scanPairingCode({ scanText, simulator, operator }) {
+  const code = operator.createPairingCode();
+  return scanText(JSON.stringify({ host: '127.0.0.1', port: simulator.port, code }));
+}
+
 function waitForFailure({ t, waitForText }, failure) {
   return waitForText(t(`connect.failures.${failure}.title`));
 }
@@ -19,6 +24,7 @@ function waitForFailure({ t, waitForText }, failure) {
 export const CONNECT_SCENARIOS = [
   {
     state: 'before-camera-prompt',
+    isMain: true,
     enterState: ({ t, waitForText }) => waitForText(t('scanner.allowCamera')),
   },
   {
@@ -38,6 +44,19 @@ export const CONNECT_SCENARIOS = [
     state: 'camera-denied',
     storage: { 'preview.cameraPermission': 'denied' },
     enterState: ({ t, waitForText }) => waitForText(t('connect.manualTitle')),
+  },
+  {
+    state: 'camera-denied-start',
+    storage: { 'preview.cameraPermission': 'denied' },
+    enterState: ({ t, clickControl }) => clickControl(t('common.back')),
+  },
+  {
+    state: 'pairing-by-qr',
+    storage: CAMERA_GRANTED,
+    async enterState(driver) {
+      await driver.deferRequests(/pairings/);
+      await scanPairingCode(driver);
+    },
   },
   { state: 'manual', enterState: ({ t, clickControl }) => clickControl(t('connect.manual')) },
   {
@@ -69,13 +88,7 @@ export const CONNECT_SCENARIOS = [
     storage: CAMERA_GRANTED,
     async enterState(driver) {
       await driver.abortRequests(/status/);
-      await driver.scanText(
-        JSON.stringify({
-          host: '127.0.0.1',
-          port: driver.simulator.port,
-          code: '7KQ4M2XD9HTBW3RC',
-        }),
-      );
+      await scanPairingCode(driver);
       await waitForFailure(driver, 'unreachable');
     },
   },
