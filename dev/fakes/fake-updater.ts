@@ -19,15 +19,17 @@ export function createFakeUpdater(options: FakeUpdaterOptions): Updater {
   return {
     currentVersion,
     async loadRelease({ release, onProgress, confirmReload }) {
-      if (!isRuntimeCompatible(release, RUNTIME_VERSION)) return 'runtime_mismatch';
+      if (!isRuntimeCompatible(release, RUNTIME_VERSION)) {
+        return { status: 'failed', failure: 'runtime_mismatch' };
+      }
       for (const fraction of PROGRESS_FRACTIONS) {
         await delay(stepDelayMs);
         onProgress(fraction);
       }
-      if (failure) return failure;
-      if (!(await confirmReload())) return 'cancelled';
+      if (failure) return { status: 'failed', failure };
+      if (!(await confirmReload())) return { status: 'cancelled' };
       onReload(release.version);
-      return 'reloading';
+      return { status: 'reloading' };
     },
   };
 }

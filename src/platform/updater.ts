@@ -12,8 +12,12 @@ export type UpdateFailure =
   /** `reloadAsync` rejected. The release is installed and launches at the next cold start. */
   | 'reopen_required';
 
-/** `cancelled`: `confirmReload` resolved with false, and the download will not launch. */
-export type LoadResult = 'reloading' | 'cancelled' | UpdateFailure;
+export type LoadResult =
+  | { status: 'reloading' }
+  /** `confirmReload` resolved with false, and the download will not launch. */
+  | { status: 'cancelled' }
+  /** `cause` is the exception, if one was thrown. */
+  | { status: 'failed'; failure: UpdateFailure; cause?: unknown };
 
 export type LoadReleaseOptions = {
   address: Address;

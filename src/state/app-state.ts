@@ -44,7 +44,7 @@ type UpdateState =
   | { status: 'downloading'; version: string; progress: number }
   | { status: 'waiting_for_writes'; version: string }
   | { status: 'withdrawn'; version: string }
-  | { status: 'failed'; version: string; failure: UpdateFailure };
+  | { status: 'failed'; version: string; failure: UpdateFailure; cause?: unknown };
 
 /** This device's copy of the register's receipts. */
 export type Replica = {

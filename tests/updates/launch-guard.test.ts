@@ -62,15 +62,15 @@ test.each([
 });
 
 test.each([
-  ['resolves', () => Promise.resolve(), true],
-  ['rejects', () => Promise.reject(new Error('failed')), false],
+  ['resolves', () => Promise.resolve(), { ok: true }],
+  ['rejects', () => Promise.reject(new Error('failed')), { ok: false, cause: new Error('failed') }],
 ])(
   'reports whether the rollback reloads if reloadAsync %s',
   async (_verb, reloadAsync, expected) => {
     const { runLaunches, launchApp } = createFixture({ reloadAsync });
     runLaunches(0, 0);
 
-    expect(await launchApp().hasReloadStarted).toBe(expected);
+    expect(await launchApp().reloadResult).toEqual(expected);
   },
 );
 
@@ -132,4 +132,10 @@ test.each(['getItem', 'setItem', 'removeItem'])('starts the app if storage.%s th
   const { storage, runLaunches } = createFixture();
   storage[method] = throwDiskError;
   expect(runLaunches(10_000)).toEqual(['start']);
+});
+
+test('returns the storage error that interrupted it', () => {
+  const { storage, launchApp } = createFixture();
+  storage.getItem = throwDiskError;
+  expect(launchApp().cause.message).toBe('database or disk is full');
 });

@@ -70,7 +70,7 @@ test("serves a release at the URL and in the form that the app's updater expects
     confirmReload: async () => true,
   });
 
-  expect(result).toBe('reloading');
+  expect(result).toEqual({ status: 'reloading' });
 });
 
 test.each([

@@ -12,8 +12,8 @@ export function LaunchGate({ decision, language, children }: LaunchGateProps) {
 
   useEffect(() => {
     if (decision.action !== 'rollback') return;
-    void decision.hasReloadStarted.then((hasStarted) => {
-      if (hasStarted) return;
+    void decision.reloadResult.then(({ ok }) => {
+      if (ok) return;
       setHasReloadFailed(true);
       // A native alert stays readable even if this release cannot render its screens.
       const { t } = createI18n(language);

@@ -4,7 +4,7 @@ import { formatAddress } from '@/domain/pairing/address';
 import { isRuntimeCompatible, isValidUiVersion, UI_RELEASES_PATH } from '@/domain/ui-release';
 import { appVersionsSchema } from '@/platform/app-versions';
 import type { KeyValueStorage } from '@/platform/storage';
-import type { LoadReleaseOptions, LoadResult, Updater } from '@/platform/updater';
+import type { LoadReleaseOptions, LoadResult, UpdateFailure, Updater } from '@/platform/updater';
 import { getOverrideUrl, setOverrideUrl } from './update-override';
 import { isRunningEmergencyBundle, type UpdatesModule } from './updates-module';
 
@@ -20,6 +20,10 @@ type ExpoUpdaterOptions = {
   platform: string;
   currentVersion: string;
 };
+
+function createFailure(failure: UpdateFailure, cause?: unknown): LoadResult {
+  return { status: 'failed', failure, cause };
+}
 
 export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
   const { updates, storage, platform, currentVersion } = options;
@@ -41,10 +45,11 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
   async function reloadApp(): Promise<LoadResult> {
     try {
       await updates.reloadAsync();
-      return 'reloading';
-    } catch {
+      return { status: 'reloading' };
+    } catch (cause) {
       // reloadAsync rejects after an emergency launch on Android, or if the download is not launchable.
-      return isRunningEmergencyBundle(updates) ? 'reopen_required' : 'download_failed';
+      const failure = isRunningEmergencyBundle(updates) ? 'reopen_required' : 'download_failed';
+      return createFailure(failure, cause);
     }
   }
 
@@ -55,19 +60,28 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
 
     const manifest = await downloadRelease(onProgress);
     // `release` is unsigned and fetchUpdateAsync accepts any signed manifest, so compare the versions.
-    if (manifest.runtimeVersion !== updates.runtimeVersion) return 'runtime_mismatch';
-    if (manifest.extra.expoClient.uiVersion !== release.version) return 'download_failed';
+    if (manifest.runtimeVersion !== updates.runtimeVersion)
+      return createFailure('runtime_mismatch');
+    const { uiVersion } = manifest.extra.expoClient;
+    if (uiVersion !== release.version) {
+      throw new Error(`The manifest's uiVersion must be ${release.version}, received ${uiVersion}`);
+    }
     onProgress(1);
 
-    return (await confirmReload()) ? reloadApp() : 'cancelled';
+    return (await confirmReload()) ? reloadApp() : { status: 'cancelled' };
   }
 
   async function installReleaseWithRollback(request: LoadReleaseOptions): Promise<LoadResult> {
     const [storageError, previousUrl] = attempt(() => getOverrideUrl(storage));
-    if (storageError) return 'download_failed';
+    if (storageError) return createFailure('download_failed', storageError);
 
-    const result = await installRelease(request).catch(() => 'download_failed' as const);
-    if (result !== 'reloading' && result !== 'reopen_required') {
+    const result = await installRelease(request).catch((cause: unknown) =>
+      createFailure('download_failed', cause),
+    );
+    const willLaunch =
+      result.status === 'reloading' ||
+      (result.status === 'failed' && result.failure === 'reopen_required');
+    if (!willLaunch) {
       // expo-updates launches the running release only while the override equals previousUrl.
       attempt(() => setOverrideUrl(updates, storage, previousUrl));
     }
@@ -77,9 +91,11 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
   return {
     currentVersion,
     async loadRelease(request) {
-      if (!updates.isEnabled) return 'updates_disabled';
-      if (!isRuntimeCompatible(request.release, updates.runtimeVersion)) return 'runtime_mismatch';
-      if (!isValidUiVersion(request.release.version)) return 'download_failed';
+      if (!updates.isEnabled) return createFailure('updates_disabled');
+      if (!isRuntimeCompatible(request.release, updates.runtimeVersion)) {
+        return createFailure('runtime_mismatch');
+      }
+      if (!isValidUiVersion(request.release.version)) return createFailure('download_failed');
 
       // A concurrent load would read the first load's URL as its previousUrl.
       activeLoad ??= installReleaseWithRollback(request).finally(() => {

@@ -13,9 +13,10 @@ type LaunchGuardOptions = Pick<DeviceServices, 'clock' | 'subscribeToForeground'
 };
 
 export type LaunchDecision =
-  | { action: 'start' }
-  /** The caller renders the app only if `hasReloadStarted` resolves with false. */
-  | { action: 'rollback'; hasReloadStarted: Promise<boolean> };
+  /** `cause` is the exception that interrupted the guard, if there was one. */
+  | { action: 'start'; cause?: unknown }
+  /** The caller renders the app only if `reloadResult.ok` is false. */
+  | { action: 'rollback'; reloadResult: Promise<{ ok: true } | { ok: false; cause: unknown }> };
 
 const START: LaunchDecision = { action: 'start' };
 
@@ -26,9 +27,9 @@ const START: LaunchDecision = { action: 'start' };
 export function runLaunchGuard(options: LaunchGuardOptions): LaunchDecision {
   try {
     return decideLaunch(options);
-  } catch {
+  } catch (cause) {
     // A storage error, such as SQLITE_FULL, must not prevent the launch.
-    return START;
+    return { action: 'start', cause };
   }
 }
 
@@ -67,9 +68,9 @@ function decideLaunch(options: LaunchGuardOptions): LaunchDecision {
   // until isEmbeddedLaunch is true, so that an interrupted rollback is repeated.
   updates.setUpdateURLAndRequestHeadersOverride(null);
   // If reloadAsync rejects, the next cold start launches the embedded bundle.
-  const hasReloadStarted = updates.reloadAsync().then(
-    () => true,
-    () => false,
+  const reloadResult = updates.reloadAsync().then(
+    () => ({ ok: true }) as const,
+    (cause: unknown) => ({ ok: false, cause }) as const,
   );
-  return { action: 'rollback', hasReloadStarted };
+  return { action: 'rollback', reloadResult };
 }

@@ -51,10 +51,10 @@ export function createUpdateActions(
         onProgress: setProgress,
         confirmReload: () => confirmReload(version),
       });
-      if (result === 'reloading') store.setState({ update: { status: 'idle' } });
-      else if (result === 'cancelled' || !isOffered(version)) {
+      if (result.status === 'reloading') store.setState({ update: { status: 'idle' } });
+      else if (result.status === 'cancelled' || !isOffered(version)) {
         store.setState({ update: { status: 'withdrawn', version } });
-      } else store.setState({ update: { status: 'failed', version, failure: result } });
+      } else store.setState({ update: { ...result, version } });
     },
 
     /** Hides the banner of `version`. `loadUpdate` can still load it. */

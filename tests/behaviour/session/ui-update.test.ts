@@ -6,9 +6,9 @@ async function createReleaseFixture() {
   const updater = {
     currentVersion: '1.0.0',
     async loadRelease({ confirmReload }) {
-      if (!(await confirmReload())) return 'cancelled';
+      if (!(await confirmReload())) return { status: 'cancelled' };
       reloadApp();
-      return 'reloading';
+      return { status: 'reloading' };
     },
   };
   const fixture = await createPairedFixture({ updater });
