@@ -20,3 +20,15 @@ test('the operator page copies its pairing code', async ({ browser }) => {
   const copiedText = await page.evaluate(() => navigator.clipboard.readText());
   expect(simulator.register.operator.isPairingCodeValid(parsePairingCode(copiedText))).toBe(true);
 });
+
+test('the operator page sets the stock count of a product', async ({ page }) => {
+  await page.goto(`http://127.0.0.1:${simulator.port}/`);
+  const stock = page.getByRole('region', { name: 'Stock' });
+
+  await stock.getByLabel('Product').selectOption('goulash');
+  await stock.getByLabel('Count').fill('7');
+  await stock.getByRole('button', { name: 'Set stock' }).click();
+
+  await expect(stock.getByText('7 × Beef goulash')).toBeVisible();
+  expect(simulator.register.operator.getStockCounts().goulash).toBe(7);
+});

@@ -1,4 +1,5 @@
 import { capitalize } from 'es-toolkit/string/capitalize';
+import { isTableNumber } from '@/domain/catalog/table-name';
 import {
   calculateChargeCents,
   sumTipCents,
@@ -12,6 +13,10 @@ import type { PrintJob, RegisterState } from '@dev/fake-register/register-state'
 
 const COLUMN_COUNT = 36;
 const SEPARATOR = '-'.repeat(COLUMN_COUNT);
+
+export function formatTableName(name: string): string {
+  return isTableNumber(name) ? `Table ${name}` : name;
+}
 
 function formatAmountRow(label: string, amountCents: number): string {
   const amount = (amountCents / 100).toFixed(2);
@@ -70,7 +75,7 @@ function printRows(
   rows: string[],
 ): PrintStatus {
   if (!state.switches.hasPaper) return 'failed';
-  const table = `Table ${getTable(state, receipt.tableId).name}`;
+  const table = formatTableName(getTable(state, receipt.tableId).name);
   const header = [title, table, receipt.name, receipt.isTakeaway && 'TAKE-AWAY', SEPARATOR].filter(
     Boolean,
   );
@@ -104,7 +109,7 @@ export function printTableChange(
   );
   if (source.tableId === target.tableId || kitchenLines.length === 0) return {};
   const rows = [
-    `From table ${getTable(state, source.tableId).name}`,
+    `From ${formatTableName(getTable(state, source.tableId).name)}`,
     ...kitchenLines.map((line) => formatOrderRow(state, line)),
   ];
   return { printStatus: printRows(state, 'table_change', target, 'TABLE CHANGE', rows) };

@@ -2,7 +2,6 @@ import { html } from 'hono/html';
 import { formatAddress } from '@/domain/pairing/address';
 import { formatPairingCode } from '@/domain/pairing/pairing-code';
 import type { Catalog } from '@/domain/catalog/catalog';
-import { formatFullName } from '@/domain/order/line';
 import type { Receipt } from '@/domain/order/receipt';
 import type { UiRelease } from '@/domain/ui-release';
 import type { Operator } from '@dev/fake-register/operator';
@@ -10,6 +9,7 @@ import type { Device, Switches, Voucher } from '@dev/fake-register/register-stat
 import type { PairingOffer } from '@dev/simulator/pairing-display';
 import { renderButton, renderCheckbox, renderList, renderQrCode, type Html } from './controls';
 import { renderKitchen } from './kitchen-panel';
+import { formatReceiptTable, renderLines } from './receipt-parts';
 
 const VISIBLE_PRINT_JOB_COUNT = 30;
 
@@ -36,18 +36,15 @@ function renderDevice({ deviceId, deviceLabel }: Device): Html {
 }
 
 function renderReceipt(receipt: Receipt, catalog: Catalog): Html {
-  const table = catalog.tables.find(({ id }) => id === receipt.tableId);
   const path = `/receipts/${receipt.id}`;
   return html`<article>
     <div class="row">
-      <h3>Table ${table?.name}</h3>
+      <h3>${formatReceiptTable(receipt, catalog)}</h3>
       <strong>${formatCents(receipt.totalCents, catalog)}</strong>
     </div>
     ${receipt.state === 'paying' ? html`<p class="notice">Paying on ${receipt.lock?.deviceLabel}</p>` : ''}
     ${receipt.unbookedPayments.map(({ deviceLabel, amountCents }) => html`<p class="notice">${deviceLabel} may have collected ${formatCents(amountCents, catalog)}</p>`)}
-    <ul>
-      ${receipt.lines.map((line) => html`<li>${line.qty} × ${formatFullName(line)} <span class="muted">${line.note}</span></li>`)}
-    </ul>
+    ${renderLines(receipt.lines)}
     <div class="actions">
       <button form="item-form" formaction="/operator${path}/items">Add selected item</button>
       ${renderButton('Pay cash', { method: 'POST', path: `${path}/payment` })}
