@@ -138,6 +138,10 @@ describe('Android manifest', () => {
     });
   });
 
+  test('keeps its activity when the appearance changes', () => {
+    expect(application.activity[0].$['android:configChanges']).toContain('uiMode');
+  });
+
   test('starts in portrait', () => {
     expect(application.activity[0].$['android:screenOrientation']).toBe('portrait');
   });

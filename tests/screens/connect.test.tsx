@@ -47,9 +47,7 @@ test('rechecks a denied camera permission on return from the system settings', a
   cameraPermission.getStatus.mockResolvedValue('granted');
   await setForeground(true);
 
-  await waitFor(() =>
-    expect(screen.queryByText('The camera is switched off for this app.')).toBeNull(),
-  );
+  await waitFor(() => expect(screen.queryByText('Camera access is off')).toBeNull());
 });
 
 test('keeps scanning after a QR code that is not from a register', async () => {
@@ -149,6 +147,16 @@ test('refuses an incomplete code without a request', async () => {
 
   expect(await screen.findByText(/^The code has 16 characters/)).toBeOnTheScreen();
   expect(network.requests).toEqual([]);
+});
+
+test('plays the error haptic for an invalid form', async () => {
+  const { services } = await renderScanner();
+
+  await pressControl('Manual');
+  await pressControl('Connect');
+
+  await screen.findByText('Enter the address that the register shows.');
+  expect(services.playHaptic).toHaveBeenCalledWith('error');
 });
 
 test('opens Rooms after a restart without pairing again', async () => {

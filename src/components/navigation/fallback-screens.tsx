@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
@@ -44,18 +45,21 @@ export function NotFoundScreen() {
   );
 }
 
+/** Replaces the root layout, and with it that layout's SafeAreaProvider. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <FallbackContent onExit={() => void retry()}>
-        <EmptyState
-          tone="error"
-          icon={TriangleAlert}
-          title={t('common.crash.title')}
-          message={t('common.crash.message')}
-        />
-      </FallbackContent>
-    </Screen>
+    <SafeAreaProvider>
+      <Screen>
+        <FallbackContent onExit={() => void retry()}>
+          <EmptyState
+            tone="error"
+            icon={TriangleAlert}
+            title={t('common.crash.title')}
+            message={t('common.crash.message')}
+          />
+        </FallbackContent>
+      </Screen>
+    </SafeAreaProvider>
   );
 }

@@ -11,9 +11,8 @@ import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { DarkTheme } from '@/ui/theme';
-import { darkColors, lightColors, sizes, spacing } from '@/ui/tokens';
+import { darkColors, spacing } from '@/ui/tokens';
 import { useServices } from '@/components/providers/app-context';
-import { CameraDeniedNotice } from './camera-denied-notice';
 import type { PermissionControls } from './use-permission';
 
 /** A code is reported again only after it has been out of view for this long. */
@@ -21,8 +20,6 @@ const RESCAN_DELAY_MS = 2000;
 
 const CORNERS_PATH =
   'M3 55V31A28 28 0 0 1 31 3H55M185 3h24a28 28 0 0 1 28 28V55M237 185v24a28 28 0 0 1-28 28H185M55 237H31a28 28 0 0 1-28-28V185';
-
-const CORNER_RADIUS_RATIO = 31 / 240;
 
 type ScannerProps = {
   /** Shown below the frame, on top of the camera image. */
@@ -35,7 +32,10 @@ type ScannerProps = {
   onScan(text: string): void;
 };
 
-/** A viewfinder with a torch. The camera runs only while its screen has focus. */
+/**
+ * A viewfinder with a torch. The camera runs only while its screen has focus. If `permission` is
+ * denied, the caller shows CameraDeniedNotice instead.
+ */
 export function Scanner({
   permission,
   barcodeTypes,
@@ -69,22 +69,21 @@ export function Scanner({
             style={StyleSheet.absoluteFill}
           >
             <CameraPreview barcodeTypes={barcodeTypes} isTorchOn={isTorchOn} onScan={handleScan} />
+            <View style={[StyleSheet.absoluteFill, styles.dimmer]} />
           </View>
         )}
         <View style={styles.overlay}>
           {isGranted && (
             <>
-              <View style={[styles.frame, { borderRadius: frameSize * CORNER_RADIUS_RATIO }]}>
-                <Svg width={frameSize} height={frameSize} viewBox="0 0 240 240">
-                  <Path
-                    d={CORNERS_PATH}
-                    fill="none"
-                    stroke={darkColors.text}
-                    strokeWidth={6}
-                    strokeLinecap="round"
-                  />
-                </Svg>
-              </View>
+              <Svg width={frameSize} height={frameSize} viewBox="0 0 240 240">
+                <Path
+                  d={CORNERS_PATH}
+                  fill="none"
+                  stroke={darkColors.text}
+                  strokeWidth={6}
+                  strokeLinecap="round"
+                />
+              </Svg>
               <IconButton
                 icon={Flashlight}
                 label={t(isTorchOn ? 'scanner.torchOff' : 'scanner.torchOn')}
@@ -106,11 +105,6 @@ export function Scanner({
               />
             </>
           )}
-          {permission.status === 'denied' && (
-            <View style={styles.notice}>
-              <CameraDeniedNotice />
-            </View>
-          )}
         </View>
       </DarkTheme>
       {children}
@@ -121,8 +115,7 @@ export function Scanner({
 const styles = StyleSheet.create({
   scanner: { overflow: 'hidden', backgroundColor: darkColors.surface },
   overlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-  // The shadow dims the image outside the frame, which keeps the status bar readable in sunlight.
-  frame: { boxShadow: `0 0 0 1500px ${lightColors.scrim}` },
-  notice: { width: '100%', maxWidth: sizes.readableWidth, padding: spacing.lg },
+  // Keeps the frame and the status bar readable on a bright image.
+  dimmer: { backgroundColor: darkColors.scrim, opacity: 0.4 },
   torch: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

@@ -43,6 +43,7 @@ export function ConnectButtons(props: ConnectButtonsProps) {
   const { t } = useTranslation();
   const { cancelPairingAgain } = useActions();
   const isPairingAgain = useAppState((state) => state.pairing.status === 'pairing_again');
+  const isCameraDenied = props.permission.status === 'denied';
   const manualProps = { icon: Keyboard, label: t('connect.manual'), onPress: props.onOpenManual };
   const exitProps = isPairingAgain
     ? { label: t('common.cancel'), onPress: cancelPairingAgain }
@@ -54,7 +55,11 @@ export function ConnectButtons(props: ConnectButtonsProps) {
         <Button tone="neutral" label={t('common.cancel')} onPress={cancelPairing} />
       ) : (
         <Row style={layout.wrap}>
-          <Button tone="neutral" style={layout.grow} {...manualProps} />
+          <Button
+            tone={isCameraDenied ? 'primary' : 'neutral'}
+            style={layout.grow}
+            {...manualProps}
+          />
           <Button tone="neutral" style={layout.grow} {...exitProps} />
         </Row>
       )}

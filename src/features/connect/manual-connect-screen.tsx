@@ -2,14 +2,7 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type TextInput,
-} from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -22,6 +15,7 @@ import {
   type ManualInput,
 } from '@/domain/pairing/pairing-input';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -32,7 +26,7 @@ import { PairingHelp } from './pairing-help';
 import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
 
-const HOST_PLACEHOLDER = '192.168.…';
+const HOST_PLACEHOLDER = '192.168.x.x';
 const CODE_PLACEHOLDER = 'XXXX-XXXX-XXXX-XXXX';
 
 /** The widths of the longest values at a `fontScale` of 1. The port wraps if both do not fit. */
@@ -45,8 +39,8 @@ const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'asc
 export function ManualConnectScreen() {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
-  const { fontScale } = useWindowDimensions();
-  const { cameraPermission, isHostAllowed } = useServices();
+  const fontScale = useFontScale();
+  const { cameraPermission, isHostAllowed, playHaptic } = useServices();
   const isCameraDenied = usePermission(cameraPermission).status === 'denied';
   const previous = useAppState((state) => state.pairing.connection);
   const pairing = usePairing();
@@ -72,6 +66,12 @@ export function ManualConnectScreen() {
   });
 
   const errors = form.submitCount > 0 ? form.errors : {};
+
+  function submitForm() {
+    const inputErrors = validateManualInput(form.values, isHostAllowed);
+    if (Object.values(inputErrors).some(Boolean)) playHaptic('error');
+    form.handleSubmit();
+  }
 
   function getFieldProps(name: keyof ManualInput) {
     return {
@@ -127,7 +127,7 @@ export function ManualConnectScreen() {
           }
           error={errors.code}
           isInvalid={isCodeFailure(failure)}
-          onSubmitEditing={() => form.handleSubmit()}
+          onSubmitEditing={submitForm}
         />
         <FailureBanner failure={failure} />
         <View style={styles.help}>
@@ -138,7 +138,7 @@ export function ManualConnectScreen() {
         <Button
           label={isPairing ? t('connect.pairing') : submitLabel}
           isBusy={isPairing}
-          onPress={() => form.handleSubmit()}
+          onPress={submitForm}
         />
       </ScreenFooter>
       <SwitchRegisterSheet pairing={pairing} />

@@ -1,16 +1,12 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DataLossSheet } from '@/components/notices/data-loss-sheet';
 import { useUnsentDataDescriptions } from '@/components/notices/use-unsent-data-descriptions';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import type { AppState } from '@/state/app-state';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { hasUnsentData } from '@/state/selectors/unsent-data';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
 
 function selectMessageKey(state: AppState) {
   if (state.pairing.connection?.demo) return 'demoMessage';
@@ -51,29 +47,14 @@ export function DisconnectSheet({ onClose }: { onClose(): void }) {
   const messageKey = useAppState(selectMessageKey);
   const warnings = useDeletionWarnings();
   return (
-    <Sheet
+    <DataLossSheet
       title={t('settings.disconnect.title')}
+      message={t(`settings.disconnect.${messageKey}`)}
+      warningTitle={t('settings.disconnect.deletionTitle')}
+      warnings={warnings}
+      confirmLabel={t('settings.disconnect.confirm')}
+      onConfirm={disconnectDevice}
       onClose={onClose}
-      footer={
-        <>
-          <Button
-            tone="error"
-            label={t('settings.disconnect.confirm')}
-            onPress={disconnectDevice}
-          />
-          <Button tone="neutral" label={t('common.cancel')} onPress={onClose} />
-        </>
-      }
-    >
-      <Text color="textSecondary">{t(`settings.disconnect.${messageKey}`)}</Text>
-      {warnings.length > 0 && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title={t('settings.disconnect.deletionTitle')}
-          message={warnings.join('\n')}
-        />
-      )}
-    </Sheet>
+    />
   );
 }

@@ -1,4 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
+import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -6,6 +7,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { MAX_PAST_SHIFT_COUNT } from '@/domain/shift/shift';
 import { ListCard } from '@/ui/card';
 import { Screen, ScreenContent } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -17,6 +19,7 @@ import { TopicRow } from '@/ui/topic-row';
 const TOPICS = [
   { key: 'sent', icon: Lock },
   { key: 'stored', icon: Smartphone },
+  { key: 'retention', icon: Clock },
   { key: 'camera', icon: Camera },
   { key: 'guests', icon: CreditCard },
   { key: 'deletion', icon: Unplug },
@@ -46,7 +49,7 @@ export function PrivacyScreen() {
               key={key}
               icon={icon}
               title={t(`privacy.topics.${key}.title`)}
-              text={t(`privacy.topics.${key}.text`)}
+              text={t(`privacy.topics.${key}.text`, { shiftCount: MAX_PAST_SHIFT_COUNT })}
             />
           ))}
         </ListCard>

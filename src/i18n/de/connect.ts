@@ -3,7 +3,7 @@ import type { Translations } from '@/i18n/en/translations';
 export const connect: Translations['connect'] = {
   appName: 'Tableside',
   title: 'Mit der Kasse koppeln',
-  message: 'Den QR-Code an der Kasse scannen. Dieses Gerät muss im selben WLAN sein.',
+  message: 'Den QR-Code an der Kasse scannen.\nDas Gerät muss im selben WLAN sein.',
   manual: 'Manuell',
   tryDemo: 'Demo testen',
   manualTitle: 'Manuell koppeln',
@@ -13,7 +13,7 @@ export const connect: Translations['connect'] = {
   help: {
     code: {
       title: 'An der Kasse ablesen',
-      text: 'Das Mobil-Plugin zeigt Adresse, Port und Code neben dem QR-Code.',
+      text: 'Adresse, Port und Code stehen im Mobil-Plugin beim QR-Code.',
     },
     network: {
       title: 'Dasselbe WLAN nutzen',
@@ -34,7 +34,7 @@ export const connect: Translations['connect'] = {
   switchRegister: {
     title: 'Zu einer anderen Kasse wechseln?',
     message:
-      'Auf diesem Gerät liegen noch Daten für {{name}}. Sie sind wieder da, sobald es erneut mit jener Kasse gekoppelt wird. „Trennen“ löscht sie.',
+      'Auf diesem Gerät liegen noch Daten für {{name}}. Wer es wieder damit koppelt, bekommt sie zurück. „Trennen“ löscht sie.',
     listTitle: 'Noch nicht an der Kasse',
     confirm: 'Trotzdem wechseln',
   },

@@ -6,7 +6,7 @@ export const connection: Translations['connection'] = {
   lastUpdate: 'Stand {{time}}',
   unsent_one: '{{count}} nicht gesendet',
   unsent_other: '{{count}} nicht gesendet',
-  tryNow: 'Verbinden',
+  tryNow: 'Erneut',
   pairAgain: 'Neu koppeln',
   causes: {
     unreachable: 'Keine Verbindung zur Kasse',

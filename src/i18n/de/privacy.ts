@@ -8,11 +8,15 @@ export const privacy: Translations['privacy'] = {
   topics: {
     sent: {
       title: 'Geht an die Kasse',
-      text: 'Bestellungen, Zahlungen, Gutscheincodes sowie Name, Sprache und Zufallskennung dieses Geräts. Sie gehen verschlüsselt über das WLAN, nie ins Internet.',
+      text: 'Bestellungen, Bonnamen, Zahlungen, Gutscheincodes sowie Name, Sprache und Zufallskennung dieses Geräts. Alles geht verschlüsselt über das WLAN, nie ins Internet.',
     },
     stored: {
       title: 'Bleibt auf diesem Gerät',
-      text: 'Kopplung, Einstellungen, Speisekarte, offene Bons, häufige Artikel und Wünsche, die Zahlungen dieser und der letzten 14 Schichten (mit Bonnamen, ohne Gutscheincodes) und alles, was die Kasse noch nicht gebucht hat. Nichts davon kommt in ein Backup.',
+      text: 'Kopplung, Einstellungen, Speisekarte, offene Bons, häufige Artikel, die letzten Sonderwünsche, Schichten und alles, was die Kasse noch nicht gebucht hat. Nichts davon kommt in ein Backup.',
+    },
+    retention: {
+      title: 'Wie lange',
+      text: 'Nicht Gebuchtes bleibt, bis es gesendet oder verworfen wird. Eine Schicht bleibt, bis {{shiftCount}} spätere beendet sind; sie enthält Bonnamen, aber keine Gutscheincodes. Häufige Artikel und Sonderwünsche bleiben bis zum Trennen.',
     },
     camera: {
       title: 'Kamera',
@@ -20,11 +24,11 @@ export const privacy: Translations['privacy'] = {
     },
     guests: {
       title: 'Gäste und Karten',
-      text: 'Die App sieht nie Kartendaten. Die Kasse speichert Sonderwünsche, deshalb dort bitte keine Namen von Gästen eintragen.',
+      text: 'Die App sieht nie Kartendaten. Die Kasse speichert Sonderwünsche und Bonnamen, deshalb bitte über Gäste nur das Nötigste eintragen.',
     },
     deletion: {
       title: 'Daten löschen',
-      text: '„Trennen“ löscht die Kopplung, die Schichten und alle Daten der Kasse von diesem Gerät. Was die Kasse speichert, weiß die Leitung des Lokals.',
+      text: '„Trennen“ löscht all das vom Gerät, bis auf die Einstellungen. Was die Kasse speichert, weiß die Leitung des Lokals.',
     },
   },
 };

@@ -5,5 +5,5 @@ export const scanner: Translations['scanner'] = {
   torchOn: 'Licht einschalten',
   torchOff: 'Licht ausschalten',
   allowCamera: 'Mit der Kamera scannen',
-  cameraDenied: 'Die Kamera ist für diese App ausgeschaltet.',
+  cameraDenied: 'Kein Zugriff auf die Kamera',
 };

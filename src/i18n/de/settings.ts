@@ -17,7 +17,7 @@ export const settings: Translations['settings'] = {
   versions: 'Oberfläche {{uiVersion}} · App {{appVersion}}',
   rename: {
     title: 'Gerät umbenennen',
-    subtitle: 'Das Team sieht den Namen, während hier kassiert wird.',
+    subtitle: 'Das Team sieht diesen Namen.',
     save: 'Speichern',
     missing: 'Bitte einen Namen eingeben.',
     tooLong: 'Höchstens {{max}} Zeichen.',
@@ -56,7 +56,7 @@ export const settings: Translations['settings'] = {
     },
   },
   update: {
-    available: 'Neue Version verfügbar – jetzt laden',
+    available: 'Neue Version – jetzt laden',
     shortNotice: 'Neue Version',
     notice: 'Neue Version verfügbar',
     load: 'Neue Version laden',
@@ -68,7 +68,7 @@ export const settings: Translations['settings'] = {
     rollbackMessage:
       'Die App beenden und neu öffnen, dann läuft wieder die ursprüngliche Version. Nichts wird gelöscht.',
     failures: {
-      updates_disabled: 'Diese Ausgabe der App kann keine Versionen von der Kasse laden.',
+      updates_disabled: 'Diese App kann keine Versionen von der Kasse laden.',
       runtime_mismatch: 'Sie braucht eine neuere App. Bitte zuerst die App selbst aktualisieren.',
       download_failed:
         'Der Download ist fehlgeschlagen oder die Signatur ist falsch. Die aktuelle Version bleibt.',

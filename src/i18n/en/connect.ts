@@ -1,7 +1,7 @@
 export const connect = {
   appName: 'Tableside',
   title: 'Connect to your register',
-  message: 'Scan the QR code on the register. This device must be on the same Wi-Fi.',
+  message: 'Scan the QR code on the register.\nThis device must be on the same Wi-Fi.',
   manual: 'Manual',
   tryDemo: 'Try the demo',
   manualTitle: 'Connect manually',

@@ -6,11 +6,15 @@ export const privacy = {
   topics: {
     sent: {
       title: 'Sent to the register',
-      text: 'Orders, payments, voucher codes, and this device’s label, language and random ID. They travel encrypted over your Wi-Fi, never to the internet.',
+      text: 'Orders, receipt names, payments, voucher codes, and this device’s label, language and random ID. They travel encrypted over your Wi-Fi, never to the internet.',
     },
     stored: {
       title: 'Kept on this device',
-      text: 'The pairing, your settings, the menu, open receipts, frequent items and requests, the payments of this shift and the last 14 (with receipt names, without voucher codes), and whatever the register has not booked yet. None of it goes into backups.',
+      text: 'The pairing, your settings, the menu, open receipts, frequent items, recent requests, your shifts, and whatever the register has not booked yet. None of it goes into backups.',
+    },
+    retention: {
+      title: 'For how long',
+      text: 'Unbooked items and payments stay until you send or discard them. A shift stays until {{shiftCount}} later ones have ended; it holds receipt names, but no voucher codes. Frequent items and requests stay until you disconnect.',
     },
     camera: {
       title: 'Camera',
@@ -18,11 +22,11 @@ export const privacy = {
     },
     guests: {
       title: 'Guests and cards',
-      text: 'The app never sees card details. The register keeps special requests, so leave guests’ names out of them.',
+      text: 'The app never sees card details. The register keeps special requests and receipt names, so enter no more about a guest than you need.',
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Disconnect deletes the pairing, your shifts and all of the register’s data from this device. For what the register keeps, ask the restaurant’s management.',
+      text: 'Disconnect deletes all of this from the device, except your settings. For what the register keeps, ask the restaurant’s management.',
     },
   },
 };

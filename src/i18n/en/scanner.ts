@@ -3,5 +3,5 @@ export const scanner = {
   torchOn: 'Switch the light on',
   torchOff: 'Switch the light off',
   allowCamera: 'Scan with the camera',
-  cameraDenied: 'The camera is switched off for this app.',
+  cameraDenied: 'Camera access is off',
 };

@@ -15,7 +15,7 @@ export const settings = {
   versions: 'Interface {{uiVersion}} · App {{appVersion}}',
   rename: {
     title: 'Device label',
-    subtitle: 'Colleagues see it while you take a payment.',
+    subtitle: 'Colleagues see it on their devices.',
     save: 'Save',
     missing: 'Enter a label.',
     tooLong: 'Use at most {{max}} characters.',

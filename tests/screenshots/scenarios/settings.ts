@@ -107,6 +107,20 @@ export const SETTINGS_SCENARIOS = [
     },
   },
   {
+    state: 'read-failed',
+    async enterState({ page, t, waitForText }) {
+      await page.addInitScript(() => {
+        const { getItem } = Storage.prototype;
+        Storage.prototype.getItem = function (key) {
+          if (key === 'device') throw new Error(`Cannot read ${key}`);
+          return getItem.call(this, key);
+        };
+      });
+      await page.reload();
+      await waitForText(t('settings.storage.read_failed.title'));
+    },
+  },
+  {
     state: 'newer-format',
     isPaired: false,
     storage: { device: '{"formatVersion":999,"data":{}}' },
