@@ -96,9 +96,9 @@ test('does not install a version that is withdrawn during its download', async (
   const { operator, onReload, finishDownload } = await renderOffer({ isDeferred: true });
   await pressControl(UPDATE_BANNER);
   operator.offerUiRelease(null);
-  // The receipt's event follows the withdrawal on the stream.
-  operator.createReceipt('t-1', [{ productId: 'lager', qty: 1 }]);
-  await screen.findByLabelText(/^Table 1, €4.50/, { includeHiddenElements: true });
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Settings, New version available')).toBeNull(),
+  );
 
   finishDownload();
 
