@@ -1,8 +1,9 @@
-import { attempt, mergeWith, sum } from 'es-toolkit';
-import { parseSeedRange } from './seed-range';
-import { runSimulation } from './simulation';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { attempt, mergeWith, range, sum } from 'es-toolkit';
+import { parseOptions } from './options';
 
-const PROGRESS_INTERVAL_SEEDS = 100;
+const PROGRESS_INTERVAL_SEEDS = 20;
 
 /** Adds each number in the nested record `counts` to the same key of `totals`. */
 function addCounts(totals, counts) {
@@ -23,18 +24,30 @@ function exitWithFailure(seed, cause) {
   process.exit(1);
 }
 
-async function runSeeds({ firstSeed, seedCount }) {
+async function runSeeds({ firstSeed, seedCount, workerCount }) {
   const lastSeed = firstSeed + seedCount - 1;
   const totals = {};
-  let seed = firstSeed;
-  process.on('uncaughtException', (error) => exitWithFailure(seed, error));
+  let nextSeed = firstSeed;
 
-  for (; seed <= lastSeed; seed += 1) {
-    const { violation, ...counts } = await runSimulation(seed);
-    if (violation) exitWithFailure(seed, violation);
-    addCounts(totals, counts);
-    if (seed % PROGRESS_INTERVAL_SEEDS === 0) console.log(`Seed ${seed} passed`);
+  /** Passes the next seed to one worker thread whenever it is idle. */
+  async function runWorker() {
+    const worker = new Worker(require.resolve('./worker'));
+    while (nextSeed <= lastSeed) {
+      const seed = nextSeed;
+      nextSeed += 1;
+      worker.postMessage(seed);
+      // `once` rejects with an uncaught exception of the worker.
+      const [{ violation, ...counts }] = await once(worker, 'message').catch((error) =>
+        exitWithFailure(seed, error),
+      );
+      if (violation) exitWithFailure(seed, violation);
+      addCounts(totals, counts);
+      if (seed % PROGRESS_INTERVAL_SEEDS === 0) console.log(`Seed ${seed} passed`);
+    }
+    await worker.terminate();
   }
+
+  await Promise.all(range(Math.min(workerCount, seedCount)).map(runWorker));
 
   printCounts('Operations', totals.operations);
   console.log(`Keyed writes sent: ${totals.keyedWriteCount}`);
@@ -44,10 +57,10 @@ async function runSeeds({ firstSeed, seedCount }) {
   console.log(`Seeds ${firstSeed} to ${lastSeed} passed in ${Math.round(process.uptime())} s`);
 }
 
-const [error, seedRange] = attempt(() => parseSeedRange(process.argv.slice(2)));
+const [error, options] = attempt(() => parseOptions(process.argv.slice(2)));
 if (error) {
   console.error(error.message);
-  console.error('Usage: npm run test:simulation -- --first-seed N --seed-count M');
+  console.error('Usage: npm run test:simulation -- --first-seed N --seed-count M --worker-count W');
   process.exit(2);
 }
-void runSeeds(seedRange);
+void runSeeds(options);

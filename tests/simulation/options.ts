@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
 const MAX_VALUE = 2 ** 32;
@@ -11,16 +12,18 @@ function parseInteger(values, optionName, min) {
 }
 
 /** Throws if `args` has an unknown option or an invalid value. */
-export function parseSeedRange(args) {
+export function parseOptions(args) {
   const { values } = parseArgs({
     args,
     options: {
       'first-seed': { type: 'string', default: '1' },
       'seed-count': { type: 'string', default: '100' },
+      'worker-count': { type: 'string', default: String(availableParallelism()) },
     },
   });
   return {
     firstSeed: parseInteger(values, 'first-seed', 0),
     seedCount: parseInteger(values, 'seed-count', 1),
+    workerCount: parseInteger(values, 'worker-count', 1),
   };
 }
