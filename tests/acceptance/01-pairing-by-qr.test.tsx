@@ -15,5 +15,5 @@ test('check 1: scanning the register’s QR code opens Rooms with a live status'
 
   expect(await screen.findByRole(TAB_ROLE, { name: 'Dining room, 0 occupied' })).toBeOnTheScreen();
   expect(screen.getByRole(TAB_ROLE, { name: 'Garden, 0 occupied' })).toBeOnTheScreen();
-  expect(screen.getByLabelText('Connection: Live')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Connection: Live')).toBeOnTheScreen();
 });

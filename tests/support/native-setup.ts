@@ -15,6 +15,9 @@ jest.mock(
 // The simulator passes a stream to Node's Response, which cannot cancel the preset's polyfill.
 globalThis.ReadableStream = ReadableStream;
 
+// React reads the time for each fiber, and the preset's mock would record every call.
+performance.now = () => Date.now();
+
 configure({ asyncUtilTimeout: 15_000 });
 
 let consoleMessages = [];

@@ -5,8 +5,14 @@ import { longPressControl, openTable, pressControl } from './user';
 
 /** Renders the Receipt screen of a receipt with `items` on table 2. */
 export async function renderReceipt(items, options = {}) {
-  const app = await renderApp(options);
-  const { id: receiptId } = app.operator.createReceipt('t-2', items);
+  let receiptId;
+  const app = await renderApp({
+    ...options,
+    prepareRegister(operator) {
+      options.prepareRegister?.(operator);
+      receiptId = operator.createReceipt('t-2', items).id;
+    },
+  });
   await openTable('2');
   await pressControl(/^Receipt 1/);
   await screen.findAllByText(/^(Sent|Drinks)/i);

@@ -13,8 +13,12 @@ import { createNodeClient } from './node-client';
 import { loadRouteContext } from './route-context';
 import { connectStore, createStoreServices, pairStore } from './store-services';
 import { createTestNetwork } from './test-network';
+import { startTickClock } from './tick-clock';
 
 const PHONE_WINDOW = { width: 390, height: 844 };
+
+/** While the link is disabled, the app's timers run this much faster, which shortens the wait for Offline. */
+const OUTAGE_SPEED_FACTOR = 5;
 
 const routeContext = loadRouteContext();
 const cleanups = [];
@@ -42,9 +46,12 @@ export async function renderApp({
   prepareRegister(register.operator);
 
   const network = createTestNetwork(globalThis.nodeFetch, register);
+  const clock = startTickClock(() => (network.isLinkEnabled() ? 1 : OUTAGE_SPEED_FACTOR));
+  cleanups.push(network.closeNetwork, clock.stopTicks);
   const camera = createFakeCamera();
   const foregroundListeners = new Set();
   const services = createStoreServices(register, {
+    clock,
     appVersion: '1.0.0',
     demoVouchers: DEMO_VOUCHERS,
     cameraPermission: createFakePermission('granted'),
@@ -95,7 +102,7 @@ export async function renderApp({
 
     /** Returns the store of a second device, labelled "Bar phone". */
     async connectOtherDevice() {
-      const store = await connectStore(register);
+      const store = await connectStore(register, { clock, defaultDeviceLabel: 'Bar phone' });
       cleanups.push(() => store.actions.setForeground(false));
       return store;
     },

@@ -9,15 +9,20 @@ function createPressEvent() {
   return { nativeEvent: { pageX: 0, pageY: pressCount * 100 } };
 }
 
-/** Waits for an enabled control with the accessible name `name`, and presses it. */
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await fireEvent.press(control, createPressEvent());
+/** Waits for an enabled control with the accessible name `name`, and passes it to `fireControlEvent`. */
+async function operateControl(name, role, fireControlEvent) {
+  const options = { name, disabled: false };
+  await screen.findByRole(role, options);
+  // A network event can replace the element before findByRole returns it.
+  await fireControlEvent(screen.getByRole(role, options), createPressEvent());
 }
 
-export async function longPressControl(name) {
-  const control = await screen.findByRole('button', { name, disabled: false });
-  await fireEvent(control, 'longPress', createPressEvent());
+export function pressControl(name, role = 'button') {
+  return operateControl(name, role, fireEvent.press);
+}
+
+export function longPressControl(name) {
+  return operateControl(name, 'button', (control, event) => fireEvent(control, 'longPress', event));
 }
 
 export async function typeText(label, text) {
