@@ -10,8 +10,12 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+test.describe.configure({ mode: 'parallel' });
+
 for (const scenario of SCENARIOS.filter(({ isMain }) => isMain)) {
   test.describe(`${scenario.screen}/${scenario.state}`, () => {
+    // Both tests run in one worker, so the scenario runs once.
+    test.describe.configure({ mode: 'default' });
     let violations;
     let logMessages;
 

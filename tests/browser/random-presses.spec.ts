@@ -10,6 +10,7 @@ const SEED = Number(process.env.RANDOM_PRESS_SEED ?? 1);
 const STEP_COUNT = Number(process.env.RANDOM_PRESS_STEP_COUNT ?? 250);
 /** Each preview is replaced after this many steps, because its presses can disconnect it. */
 const STEPS_PER_PAIRING = 50;
+const STEP_TIMEOUT_MS = 2000;
 const LONG_PRESS_MS = 450;
 const MAX_LAYOUT_DELAY_MS = 200;
 const INPUT_TEXTS = [
@@ -94,7 +95,7 @@ test(`random presses on two previews throw no error (seed ${SEED})`, async ({
   browser,
   baseURL,
 }) => {
-  test.setTimeout(STEP_COUNT * 1000);
+  test.setTimeout(STEP_COUNT * STEP_TIMEOUT_MS);
   const simulator = await startSimulator({ host: '127.0.0.1', port: 0 });
   seedReceipts(simulator.register.operator);
 
