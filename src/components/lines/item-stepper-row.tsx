@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Line } from '@/domain/order/line';
-import { layout, Row } from '@/ui/row';
+import { layout } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
@@ -38,7 +38,7 @@ export function ItemStepperRow({
   const fullName = [name, options].filter(Boolean).join(', ');
   const lineCount = isCompact ? 1 : undefined;
   return (
-    <Row style={styles.row}>
+    <View style={styles.row}>
       <View style={layout.fill}>
         <Text
           variant={isCompact && name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'item'}
@@ -68,10 +68,16 @@ export function ItemStepperRow({
         }}
         onChange={onChange}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.xs, minHeight: sizes.touchTarget, paddingLeft: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.xs,
+  },
 });

@@ -9,7 +9,11 @@ import { joinLines } from '@/components/tasks/task-text';
 import type { ChangeLine, Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 
-export function SoldOutBanner({ order: { soldOutLines, unsentUnitCount } }: { order: Order }) {
+/** If `areLinesVisible`, each line names its unavailable options itself. */
+type SoldOutBannerProps = { order: Order; areLinesVisible: boolean };
+
+export function SoldOutBanner({ order, areLinesVisible }: SoldOutBannerProps) {
+  const { soldOutLines, unsentUnitCount } = order;
   const { t } = useTranslation();
   const { formatLines } = useLineText();
   const optionProblems = soldOutLines.flatMap(({ problem }) =>
@@ -18,7 +22,7 @@ export function SoldOutBanner({ order: { soldOutLines, unsentUnitCount } }: { or
   const names = uniq(optionProblems.flatMap(({ optionNames }) => optionNames)).join(', ');
   const titleKey = optionProblems.length > 0 ? 'order.unavailable' : 'notices.soldOutLines';
   const message = joinLines(
-    names !== '' && t('order.line.optionsUnavailable', { names }),
+    names !== '' && !areLinesVisible && t('order.line.optionsUnavailable', { names }),
     countUnits(soldOutLines) < unsentUnitCount && t('notices.soldOutMessage'),
   );
   return (

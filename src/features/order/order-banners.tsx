@@ -8,11 +8,12 @@ import { LockBanner } from '@/components/notices/lock-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { listRepricedLines, type Order } from '@/domain/order/order';
 import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { RepricedBanner, SoldOutBanner } from './menu-change-banners';
 
 /** Without `areLinesVisible`, the banners also say what the receipt's lines would. */
-type OrderBannersProps = { order: Order; areLinesVisible: boolean };
+type DraftBannersProps = { order: Order; areLinesVisible: boolean };
 
 function DraftConflictBanner({ receiptId }: { receiptId: string }) {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ function DraftConflictBanner({ receiptId }: { receiptId: string }) {
   return <ConflictBanner message={message} action={action} />;
 }
 
-function UnknownOutcomeBanner({ order, areLinesVisible }: OrderBannersProps) {
+function UnknownOutcomeBanner({ order, areLinesVisible }: DraftBannersProps) {
   const { t } = useTranslation();
   const { resetBackoff } = useActions();
   const isOffline = useAppState(selectIsOffline);
@@ -45,19 +46,43 @@ function UnknownOutcomeBanner({ order, areLinesVisible }: OrderBannersProps) {
   return <ScreenBanner tone="warning" icon={Hourglass} title={title} {...details} />;
 }
 
+function needsBanner({ hasConflict, operation, soldOutLines, unsentLines }: Order): boolean {
+  return (
+    hasConflict ||
+    operation?.status === 'unknown' ||
+    soldOutLines.length > 0 ||
+    listRepricedLines(unsentLines).length > 0
+  );
+}
+
+function DraftBanners({ order, areLinesVisible }: DraftBannersProps) {
+  const { receiptId, hasConflict, operation, soldOutLines, unsentLines } = order;
+  const repricedLines = listRepricedLines(unsentLines);
+  return (
+    <>
+      {hasConflict && <DraftConflictBanner receiptId={receiptId} />}
+      {operation?.status === 'unknown' && (
+        <UnknownOutcomeBanner order={order} areLinesVisible={areLinesVisible} />
+      )}
+      {soldOutLines.length > 0 && <SoldOutBanner order={order} areLinesVisible={areLinesVisible} />}
+      {repricedLines.length > 0 && !areLinesVisible && <RepricedBanner lines={repricedLines} />}
+    </>
+  );
+}
+
+type OrderBannersProps = { receiptId: string; areLinesVisible: boolean };
+
 /** The reasons why an active order cannot simply be sent or paid. */
-export function OrderBanners(props: OrderBannersProps) {
-  const { receiptId, hasConflict, operation, soldOutLines } = props.order;
-  const repricedLines = listRepricedLines(props.order.unsentLines);
+export function OrderBanners({ receiptId, areLinesVisible }: OrderBannersProps) {
+  // Null without a reason, so that a product tap does not render the slot.
+  const order = useAppState((state) => {
+    const currentOrder = selectOrder(state, receiptId);
+    return currentOrder && needsBanner(currentOrder) ? currentOrder : null;
+  });
   return (
     <BannerSlot scope={{ receiptId }}>
       <LockBanner receiptId={receiptId} />
-      {hasConflict && <DraftConflictBanner receiptId={receiptId} />}
-      {operation?.status === 'unknown' && <UnknownOutcomeBanner {...props} />}
-      {soldOutLines.length > 0 && <SoldOutBanner order={props.order} />}
-      {repricedLines.length > 0 && !props.areLinesVisible && (
-        <RepricedBanner lines={repricedLines} />
-      )}
+      {order && <DraftBanners order={order} areLinesVisible={areLinesVisible} />}
     </BannerSlot>
   );
 }

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
@@ -9,7 +10,6 @@ import type { Line } from '@/domain/order/line';
 import { selectIsCounter } from '@/state/selectors/catalog-selectors';
 import { selectHighestSeatNumber } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
-import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { Screen, ScreenFooter } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
 import { CounterMethods } from './counter/counter-methods';
@@ -28,11 +28,15 @@ import { useOrderNavigation } from './use-order-navigation';
 export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const { t } = useTranslation();
   const { receiptId, tableId, origin } = useReceiptRoute();
-  const order = useAppState((state) => selectOrder(state, receiptId));
-  const isClosedRemotely = useAppState((state) => selectIsClosedRemotely(state, receiptId));
+  const isActive = useAppState((state) => selectOrder(state, receiptId)?.isActive ?? false);
+  const name = useAppState((state) => selectOrder(state, receiptId)?.name);
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
-  const [lastLine, setLastLine] = useState<Line | null>(null);
+  // Not React state, so that a product tap does not render this screen.
+  const [lastLineStore] = useState(() =>
+    createStore<{ line: Line | null }>(() => ({ line: null })),
+  );
+  const setLastLine = (line: Line) => lastLineStore.setState({ line });
   const [allergenFilter, setAllergenFilter] = useState(NO_ALLERGENS);
   const isCounter = useAppState((state) => selectIsCounter(state, tableId));
   const { getState } = useAppStore();
@@ -40,7 +44,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
     isOn: !isCounter && selectHighestSeatNumber(getState(), receiptId) > 0,
   }));
   const activePane = useIsTablet() ? 'both' : phonePane;
-  const pane = order?.isActive ? activePane : 'receipt';
+  const pane = isActive ? activePane : 'receipt';
   const navigation = useOrderNavigation({
     receiptId,
     origin,
@@ -50,13 +54,13 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   useDraftRedirect(receiptId);
 
   function formatSubtitle(): string {
-    if (isCounter && pane !== 'receipt') return order?.name || t('order.counter.newSale');
-    if (pane !== 'menu') return compact([order?.name, roomName]).join(' · ');
+    if (isCounter && pane !== 'receipt') return name || t('order.counter.newSale');
+    if (pane !== 'menu') return compact([name, roomName]).join(' · ');
     const { seatNumber: number } = seats;
     return number ? t('order.seats.addItems', { number }) : t('order.addItems');
   }
 
-  const orderMenu = order?.isActive && <OrderMenu key={receiptId} order={order} />;
+  const orderMenu = isActive && <OrderMenu key={receiptId} receiptId={receiptId} />;
   const header = (
     <TableHeader tableId={tableId} subtitle={formatSubtitle()}>
       {pane === 'receipt' && orderMenu}
@@ -74,17 +78,15 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
       onEdit={setEditTarget}
     />
   );
-  const counterFooter = isCounter && order && (
+  const counterFooter = isCounter && (
     <ScreenFooter>
-      <CounterMethods order={order} navigation={navigation} />
+      <CounterMethods receiptId={receiptId} navigation={navigation} />
     </ScreenFooter>
   );
   const receipt = (
     <ReceiptPane
       key={receiptId}
       receiptId={receiptId}
-      order={order}
-      isClosedRemotely={isClosedRemotely}
       navigation={navigation}
       onEdit={setEditTarget}
     />
@@ -104,15 +106,17 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
         header
       )}
       {pane === 'receipt' && receipt}
-      {pane === 'menu' && menu}
-      {pane === 'menu' && order && (
-        <MenuFooter
-          order={order}
-          isCounter={isCounter}
-          lastLine={lastLine}
-          navigation={navigation}
-          onEdit={setEditTarget}
-        />
+      {pane === 'menu' && (
+        <>
+          {menu}
+          <MenuFooter
+            receiptId={receiptId}
+            isCounter={isCounter}
+            lastLineStore={lastLineStore}
+            navigation={navigation}
+            onEdit={setEditTarget}
+          />
+        </>
       )}
       {editTarget && (
         <LineEditor

@@ -1,9 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { listRepricedLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 
@@ -18,33 +20,37 @@ function getVariant({ operation, additions, unsentUnitCount, soldOutLines, hasCo
 }
 
 type SendButtonProps = {
-  order: Order;
+  receiptId: string;
   /** The payment methods beside this button are the main action. */
   isPayingLater?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 };
 
-export function SendButton({ order, isPayingLater, style, onPress }: SendButtonProps) {
+export function SendButton({ receiptId, isPayingLater, style, onPress }: SendButtonProps) {
   const { t } = useTranslation();
-  const isWritable = useAppState((state) => selectCanCheckOut(state, order.receiptId));
+  const isWritable = useAppState((state) => selectCanCheckOut(state, receiptId));
+  const order = useAppState((state) => selectOrder(state, receiptId));
   const { removeUnits } = useActions();
+  if (!order) return null;
+
+  const { soldOutLines, unsentLines } = order;
   const variant = getVariant(order);
   const isSecondary = isPayingLater && (variant === 'items' || variant === 'empty');
   const conflictVersion = order.hasConflict ? order.receipt?.version : null;
 
   /** Removes only the units that the banner has named. */
-  function handlePress() {
-    if (order.soldOutLines.length > 0) removeUnits(order.receiptId, order.soldOutLines);
+  const handlePress = () => {
+    if (soldOutLines.length > 0) removeUnits(receiptId, soldOutLines);
     if (variant !== 'removeSoldOut') onPress();
-  }
+  };
 
   return (
     <Button
       // A press that began before a conflict, a sold-out line or a new price was shown must not accept it.
-      key={`${conflictVersion} ${countUnits(order.soldOutLines)} ${listRepricedLines(order.unsentLines).length}`}
+      key={`${conflictVersion} ${countUnits(soldOutLines)} ${listRepricedLines(unsentLines).length}`}
       tone={isSecondary ? 'neutral' : 'unsent'}
-      icon={Send}
+      icon={variant === 'removeSoldOut' ? Trash : Send}
       label={t(`order.send.${isSecondary ? 'payLater' : variant}`, {
         count: order.unsentUnitCount,
       })}

@@ -2,13 +2,14 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { isValidSelection } from '@/domain/catalog/options';
 import { listProductLines } from '@/domain/order/draft-additions';
 import { copyLine, listOptionIds, priceLine, type Line } from '@/domain/order/line';
-import { getHighestSeatNumber, type Order } from '@/domain/order/order';
+import { getHighestSeatNumber, hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 import { buildRound, type Round } from '@/domain/order/round';
 import { MAX_QTY } from '@/domain/primitives';
 import type { AppState } from '@/state/app-state';
 import { selectCatalogIndex, selectHasCapability, selectProduct } from './catalog-selectors';
 import { selectOrder } from './order-selectors';
+import { selectCanCheckOut } from './status-selectors';
 
 /** Counts the units of all drafts and pending writes that the stock count does not include yet. */
 function selectUnbookedQty({ localChanges, receipts }: AppState, productId: string): number {
@@ -62,4 +63,11 @@ export function selectRound(state: AppState, order: Order): Round {
 export function selectHighestSeatNumber(state: AppState, receiptId: string): number {
   const order = selectOrder(state, receiptId);
   return order && selectHasCapability(state, 'seats') ? getHighestSeatNumber(order) : 0;
+}
+
+/** True if Split and Pay can start, and can send the draft first without an explicit Send. */
+export function selectCanSendAndCheckOut(state: AppState, receiptId: string): boolean {
+  const order = selectOrder(state, receiptId);
+  if (!order || !hasLines(order) || order.isAutoSendDisabled) return false;
+  return selectCanCheckOut(state, receiptId);
 }

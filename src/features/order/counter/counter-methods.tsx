@@ -1,21 +1,16 @@
 import { MethodButtons } from '@/components/payment/method-buttons';
 import { useAppState } from '@/components/providers/app-context';
-import { hasLines, type Order } from '@/domain/order/order';
 import type { OrderNavigation } from '@/features/order/use-order-navigation';
-import { selectCanCheckOut } from '@/state/selectors/status-selectors';
+import { selectCanSendAndCheckOut } from '@/state/selectors/menu-selectors';
+
+type CounterMethodsProps = { receiptId: string; navigation: OrderNavigation };
 
 /** Each method sends the counter sale, and opens Pay with that method. */
-export function CounterMethods({
-  order,
-  navigation,
-}: {
-  order: Order;
-  navigation: OrderNavigation;
-}) {
-  const isWritable = useAppState((state) => selectCanCheckOut(state, order.receiptId));
+export function CounterMethods({ receiptId, navigation }: CounterMethodsProps) {
+  const canCheckOut = useAppState((state) => selectCanSendAndCheckOut(state, receiptId));
   return (
     <MethodButtons
-      isDisabled={!isWritable || !hasLines(order) || order.isAutoSendDisabled}
+      isDisabled={!canCheckOut}
       onSelect={(method) => void navigation.openCheckout('pay', method)}
     />
   );

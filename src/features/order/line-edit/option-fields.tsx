@@ -4,7 +4,7 @@ import { useLineText } from '@/components/lines/use-line-text';
 import type { Allergen } from '@/domain/catalog/allergens';
 import type { OptionGroup } from '@/domain/catalog/catalog';
 import { isGroupSatisfied, toggleOption } from '@/domain/catalog/options';
-import { MarkBadge } from '@/features/order/tiles/tile-parts';
+import { MarkBadge } from '@/features/order/tiles/mark-badge';
 import { useAllergenMark } from '@/features/order/tiles/use-allergen-mark';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';
 import { layout, Row } from '@/ui/row';

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { TAB_ROLE } from '@/ui/chip';
 import { Text } from '@/ui/text';
@@ -12,10 +13,10 @@ type CategoryTabProps = {
   tab: MenuTab;
   isSelected: boolean;
   onSelect(id: string): void;
-  onLayout?(id: string, event: LayoutChangeEvent): void;
+  onLayout?(event: LayoutChangeEvent): void;
 };
 
-export function CategoryTab({
+export const CategoryTab = memo(function CategoryTab({
   tab: { id, name, index },
   isSelected,
   onSelect,
@@ -32,7 +33,7 @@ export function CategoryTab({
       aria-selected={isSelected}
       hitSlop={TAB_GAP / 2}
       style={[styles.tab, { backgroundColor: colors[background], borderColor }]}
-      onLayout={onLayout && ((event) => onLayout(id, event))}
+      onLayout={onLayout}
       onPress={() => onSelect(id)}
     >
       <Text variant="labelStrong" color={foreground}>
@@ -40,7 +41,7 @@ export function CategoryTab({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: {

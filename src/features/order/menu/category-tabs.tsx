@@ -1,6 +1,6 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -20,9 +20,18 @@ const MIN_TWO_ROW_HEIGHT = 700;
 const AVERAGE_CHARACTER_WIDTH = 8;
 /** Rows that are longer, in widths of the menu, get a sheet with all categories. */
 const MAX_SCROLL_WIDTH_RATIO = 2.5;
+/** The rows mount at most this many tabs. The sheet leads to the others. */
+const MAX_PAGE_SIZE = 26;
 
-function useTabLayout(tabs: MenuTab[]) {
+/** Divides `tabs` into pages of equal size, and returns the one with `selectedId`. */
+function findPage(tabs: MenuTab[], selectedId: string): MenuTab[] {
+  const pageSize = Math.ceil(tabs.length / Math.ceil(tabs.length / MAX_PAGE_SIZE));
+  return chunk(tabs, pageSize).find((page) => page.some(({ id }) => id === selectedId)) ?? tabs;
+}
+
+function useTabLayout(allTabs: MenuTab[], selectedId: string) {
   const { height, fontScale } = useWindowDimensions();
+  const tabs = findPage(allTabs, selectedId);
   const estimatedWidth = sumBy(
     tabs,
     ({ name }) => name.length * AVERAGE_CHARACTER_WIDTH * fontScale + 2 * spacing.md + TAB_GAP,
@@ -31,7 +40,7 @@ function useTabLayout(tabs: MenuTab[]) {
   const rowCount = widthRatio <= 1 || height / fontScale < MIN_TWO_ROW_HEIGHT ? 1 : 2;
   return {
     rows: chunk(tabs, Math.ceil(tabs.length / rowCount)),
-    hasSheet: widthRatio / rowCount > MAX_SCROLL_WIDTH_RATIO,
+    hasSheet: tabs.length < allTabs.length || widthRatio / rowCount > MAX_SCROLL_WIDTH_RATIO,
   };
 }
 
@@ -45,16 +54,17 @@ type CategoryTabsProps = {
 
 /** One or two rows that read left to right, and scroll sideways together. */
 export function CategoryTabs({ tabs, selectedId, isHidden, onSelect }: CategoryTabsProps) {
-  const { rows, hasSheet } = useTabLayout(tabs);
+  const { rows, hasSheet } = useTabLayout(tabs, selectedId);
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const offsetsRef = useRef(new Map<string, number>());
+  // A choice in the sheet remounts the tabs, whose layout then scrolls to the selected one.
+  const [sheetChoice, setSheetChoice] = useState({ id: '', count: 0 });
 
-  function recordOffset(id: string, event: LayoutChangeEvent) {
-    offsetsRef.current.set(id, event.nativeEvent.layout.x);
+  function scrollToChoice({ nativeEvent }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({ x: nativeEvent.layout.x, animated: false });
   }
 
   function selectFromSheet(id: string) {
-    scrollRef.current?.scrollTo({ x: offsetsRef.current.get(id), animated: false });
+    setSheetChoice({ id, count: sheetChoice.count + 1 });
     onSelect(id);
   }
 
@@ -69,14 +79,14 @@ export function CategoryTabs({ tabs, selectedId, isHidden, onSelect }: CategoryT
           contentContainerStyle={styles.rows}
         >
           {rows.map((row, rowIndex) => (
-            <View key={rowIndex} style={styles.row}>
+            <View key={`${sheetChoice.count} ${rowIndex}`} style={styles.row}>
               {row.map((tab) => (
                 <CategoryTab
                   key={tab.id}
                   tab={tab}
                   isSelected={tab.id === selectedId}
                   onSelect={onSelect}
-                  onLayout={hasSheet ? recordOffset : undefined}
+                  onLayout={tab.id === sheetChoice.id ? scrollToChoice : undefined}
                 />
               ))}
             </View>

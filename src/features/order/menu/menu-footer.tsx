@@ -1,9 +1,11 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '@/components/providers/app-context';
+import { useStore, type StoreApi } from 'zustand';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Line } from '@/domain/order/line';
-import type { Order } from '@/domain/order/order';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
@@ -16,44 +18,70 @@ import { SendButton } from '@/features/order/send-button';
 import type { OrderNavigation } from '@/features/order/use-order-navigation';
 import { LineStrip } from './line-strip';
 
-type MenuFooterProps = {
-  order: Order;
-  isCounter: boolean;
-  /** The line that was last added or edited on this screen. */
-  lastLine: Line | null;
-  navigation: OrderNavigation;
+type LastLineProps = {
+  receiptId: string;
+  /** Holds the line that was last added or edited on this screen. */
+  lastLineStore: StoreApi<{ line: Line | null }>;
   onEdit(target: EditTarget): void;
 };
 
-/** The banners are below the products, so that no tile moves when one appears. */
-export function MenuFooter({ order, isCounter, lastLine, navigation, onEdit }: MenuFooterProps) {
+function MenuHint() {
   const { t } = useTranslation();
-  const amount = useFormatters().formatMoney(order.totalCents);
+  const hasProducts = useAppState((state) => selectCatalogIndex(state).products.length > 0);
+  if (!hasProducts) return null;
+  return (
+    <Row style={styles.hint}>
+      <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.hintText}>
+        {t('order.menu.hint')}
+      </Text>
+    </Row>
+  );
+}
+
+function LastLine({ receiptId, lastLineStore, onEdit }: LastLineProps) {
+  const { line } = useStore(lastLineStore);
+  return line ? <LineStrip receiptId={receiptId} item={line} onEdit={onEdit} /> : <MenuHint />;
+}
+
+function TotalButton({ receiptId, onPress }: { receiptId: string; onPress(): void }) {
+  const { t } = useTranslation();
+  const totalCents = useAppState((state) => selectOrder(state, receiptId)?.totalCents ?? 0);
+  const amount = useFormatters().formatMoney(totalCents);
+  return (
+    <Button
+      tone="neutral"
+      icon={ReceiptText}
+      label={amount}
+      accessibleLabel={t('order.showReceipt', { amount })}
+      style={styles.total}
+      onPress={onPress}
+    />
+  );
+}
+
+type MenuFooterProps = LastLineProps & { isCounter: boolean; navigation: OrderNavigation };
+
+/**
+ * The banners are below the products, so that no tile moves when one appears. Each part subscribes
+ * to what it shows, so that a product tap renders none of their containers.
+ */
+export function MenuFooter({
+  receiptId,
+  isCounter,
+  lastLineStore,
+  navigation,
+  onEdit,
+}: MenuFooterProps) {
   return (
     <>
-      <OrderBanners order={order} areLinesVisible={false} />
+      <OrderBanners receiptId={receiptId} areLinesVisible={false} />
       <ScreenFooter>
-        {lastLine ? (
-          <LineStrip receiptId={order.receiptId} item={lastLine} onEdit={onEdit} />
-        ) : (
-          <Row style={styles.hint}>
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {t('order.menu.hint')}
-            </Text>
-          </Row>
-        )}
-        {isCounter && <CounterMethods order={order} navigation={navigation} />}
+        <LastLine receiptId={receiptId} lastLineStore={lastLineStore} onEdit={onEdit} />
+        {isCounter && <CounterMethods receiptId={receiptId} navigation={navigation} />}
         <Row>
-          <Button
-            tone="neutral"
-            icon={ReceiptText}
-            label={amount}
-            accessibleLabel={t('order.showReceipt', { amount })}
-            style={styles.total}
-            onPress={navigation.showReceipt}
-          />
+          <TotalButton receiptId={receiptId} onPress={navigation.showReceipt} />
           <SendButton
-            order={order}
+            receiptId={receiptId}
             isPayingLater={isCounter}
             style={styles.send}
             onPress={navigation.sendDraft}
@@ -67,6 +95,7 @@ export function MenuFooter({ order, isCounter, lastLine, navigation, onEdit }: M
 const styles = StyleSheet.create({
   // As high as the strip, so that the first tap covers no tile.
   hint: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  hintText: { textAlign: 'center' },
   total: { paddingHorizontal: spacing.md },
   send: { flex: 1, paddingHorizontal: spacing.xs },
 });

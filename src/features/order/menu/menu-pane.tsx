@@ -12,6 +12,7 @@ import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { SeatRow } from '@/features/order/seats/seat-row';
 import { SeatToggle, type SeatSelection } from '@/features/order/seats/seat-toggle';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
+import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/row';
@@ -57,6 +58,7 @@ export function MenuPane({
     onAdded,
     onEdit,
   });
+  const tileSettings = useTileSettings(receiptId, allergenFilter, tileHandlers);
   const query = searchText.trim();
   const isSearching = query !== '';
   const tab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
@@ -106,9 +108,7 @@ export function MenuPane({
         <ProductGrid
           products={products}
           filterKey={`${tab.id} ${query}`}
-          receiptId={receiptId}
-          allergenFilter={allergenFilter}
-          {...tileHandlers}
+          tileSettings={tileSettings}
         />
       ) : (
         <ScreenContent>

@@ -1,59 +1,53 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScrollReset } from '@/components/use-scroll-reset';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { listTileVariants } from '@/domain/catalog/options';
-import { ProductTile } from '@/features/order/tiles/product-tile';
+import { renderTile } from '@/features/order/tiles/render-tile';
 import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
-import type { TileProps } from '@/features/order/tiles/use-tile';
+import type { TileSettings } from '@/features/order/tiles/use-tile-settings';
 import { spacing } from '@/ui/tokens';
 import { useMenuWidth } from './use-menu-width';
 
-/** One row of tiles. FlashList's default mounts three times as many beyond the screen. */
-const DRAW_DISTANCE = 80;
+/** Until the waiter scrolls, the grid mounts no tile beyond the viewport. */
+const SCROLLING_DRAW_DISTANCE = 250;
 
-type ProductGridProps = Omit<TileProps, 'product'> & {
+type ProductGridProps = {
+  tileSettings: TileSettings;
   products: MenuProduct[];
   /** The grid scrolls to its start when this value changes. */
   filterKey: string;
 };
 
-export function ProductGrid({
-  products,
-  filterKey,
-  receiptId,
-  allergenFilter,
-  onAdd,
-  onEdit,
-}: ProductGridProps) {
+export function ProductGrid({ products, filterKey, tileSettings }: ProductGridProps) {
   const { bottom } = useSafeAreaInsets();
   const listRef = useScrollReset<MenuProduct>(filterKey);
   const columnCount = useColumnCount(useMenuWidth());
+  const [scrolledFilterKey, setScrolledFilterKey] = useState<string | null>(null);
+
+  function handleScrollStart() {
+    Keyboard.dismiss();
+    setScrolledFilterKey(filterKey);
+  }
+
   return (
     <FlashList
       ref={listRef}
       data={products}
       numColumns={columnCount}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scrolledFilterKey === filterKey ? SCROLLING_DRAW_DISTANCE : 0}
       keyExtractor={(product) => product.id}
       getItemType={(product) => listTileVariants(product).length}
       keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={() => Keyboard.dismiss()}
+      onScrollBeginDrag={handleScrollStart}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg - TILE_MARGIN,
         paddingBottom: bottom + spacing.sm,
       }}
-      renderItem={({ item }) => (
-        <ProductTile
-          product={item}
-          receiptId={receiptId}
-          allergenFilter={allergenFilter}
-          onAdd={onAdd}
-          onEdit={onEdit}
-        />
-      )}
+      renderItem={({ item }) => renderTile(item, tileSettings)}
     />
   );
 }

@@ -23,7 +23,7 @@ import { Text } from '@/ui/text';
 import { sizes, spacing, tones } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
-import { UnsentCount } from '@/features/order/unsent-count';
+import { UnsentCount } from './unsent-count';
 
 type SentLineRowProps = {
   line: SentLine;

@@ -7,7 +7,7 @@ import { match } from 'ts-pattern';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
-import { selectCanCheckOut } from '@/state/selectors/status-selectors';
+import { selectCanSendAndCheckOut } from '@/state/selectors/menu-selectors';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
@@ -34,8 +34,7 @@ export function ReceiptFooter({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const isMenuVisible = useIsTablet();
-  const isWritable = useAppState((state) => selectCanCheckOut(state, order.receiptId));
-  const canCheckOut = isWritable && hasLines(order) && !order.isAutoSendDisabled;
+  const canCheckOut = useAppState((state) => selectCanSendAndCheckOut(state, order.receiptId));
   const primaryAction = getPrimaryAction(order, isMenuVisible);
   const addProps = { icon: Plus, onPress: navigation.openAddItems };
   const payProps = {
@@ -51,7 +50,7 @@ export function ReceiptFooter({
   // Each action has its own key, so that the second tap of a double tap cannot reach the next one.
   const primaryButton = match(primaryAction)
     .with('add', () => <Button key="add" {...addProps} label={t('order.addItems')} />)
-    .with('send', () => <SendButton order={order} onPress={navigation.sendDraft} />)
+    .with('send', () => <SendButton receiptId={order.receiptId} onPress={navigation.sendDraft} />)
     .with('pay', () => <Button key="pay" icon={Wallet} {...payProps} />)
     .exhaustive();
 

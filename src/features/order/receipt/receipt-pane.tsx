@@ -1,5 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useClosureMessage } from '@/components/notices/change-message';
@@ -8,7 +9,9 @@ import { BannerSlot } from '@/components/notices/banner-slot';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
+import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { layout } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
@@ -22,54 +25,65 @@ type ContentProps = {
   receiptId: string;
   /** Null if the receipt has left the register and this device has no changes to it. */
   order: Order | null;
-  isClosedRemotely: boolean;
   onEdit(target: EditTarget): void;
 };
 
-function ActiveContent({ order, onEdit }: { order: Order } & Pick<ContentProps, 'onEdit'>) {
+/** Shows `notice` instead of the list if the order has nothing to list. */
+function ListOrNotice({
+  order,
+  notice,
+  onEdit,
+}: ContentProps & { notice: ComponentProps<typeof EmptyState> }) {
+  if (hasList(order)) return <ReceiptList order={order} onEdit={onEdit} />;
+  return (
+    <ScreenContent>
+      <EmptyState {...notice} />
+    </ScreenContent>
+  );
+}
+
+function hasList(order: Order | null): order is Order {
+  return order !== null && (hasLines(order) || order.unsentUnitCount > 0);
+}
+
+function ActiveContent(props: ContentProps) {
   const { t } = useTranslation();
+  const notice = {
+    icon: ReceiptText,
+    title: t('order.empty.title'),
+    message: t('order.empty.message'),
+  };
   return (
     <>
-      {hasLines(order) || order.unsentUnitCount > 0 ? (
-        <ReceiptList order={order} onEdit={onEdit} />
-      ) : (
-        <ScreenContent>
-          <EmptyState
-            icon={ReceiptText}
-            title={t('order.empty.title')}
-            message={t('order.empty.message')}
-          />
-        </ScreenContent>
-      )}
-      <OrderBanners order={order} areLinesVisible />
+      <ListOrNotice {...props} notice={notice} />
+      <OrderBanners receiptId={props.receiptId} areLinesVisible />
     </>
   );
 }
 
-function InactiveContent({ receiptId, order, isClosedRemotely, onEdit }: ContentProps) {
+function InactiveContent(props: ContentProps) {
+  const { receiptId, order } = props;
   const { t } = useTranslation();
-  const text = useClosureMessage(receiptId);
-  const hasList = order !== null && hasLines(order);
+  const message = useClosureMessage(receiptId);
+  const isClosedRemotely = useAppState((state) => selectIsClosedRemotely(state, receiptId));
   return (
     <>
-      {hasList ? (
-        <ReceiptList order={order} onEdit={onEdit} />
-      ) : (
-        <ScreenContent>
-          <EmptyState icon={ReceiptText} title={t('order.inactive.title')} message={text} />
-        </ScreenContent>
-      )}
+      <ListOrNotice
+        {...props}
+        notice={{ icon: ReceiptText, title: t('order.inactive.title'), message }}
+      />
       <BannerSlot scope={{ receiptId }}>
-        {isClosedRemotely && <ConflictBanner message={hasList ? text : undefined} />}
-        {!isClosedRemotely && hasList && (
-          <ScreenBanner tone="neutral" icon={ReceiptText} title={text} />
+        {isClosedRemotely && <ConflictBanner message={hasList(order) ? message : undefined} />}
+        {!isClosedRemotely && hasList(order) && (
+          <ScreenBanner tone="neutral" icon={ReceiptText} title={message} />
         )}
       </BannerSlot>
     </>
   );
 }
 
-function MalformedContent({ receiptId, order, onEdit }: ContentProps) {
+function MalformedContent(props: ContentProps) {
+  const { receiptId, order } = props;
   const { t } = useTranslation();
   const notice = {
     tone: 'error',
@@ -77,36 +91,27 @@ function MalformedContent({ receiptId, order, onEdit }: ContentProps) {
     title: t('connection.malformedReceipt.title'),
     message: t('connection.malformedReceipt.message'),
   } as const;
-  const hasList = order !== null && hasLines(order);
   return (
     <>
-      {hasList ? (
-        <ReceiptList order={order} onEdit={onEdit} />
-      ) : (
-        <ScreenContent>
-          <EmptyState {...notice} />
-        </ScreenContent>
-      )}
-      <BannerSlot scope={{ receiptId }}>{hasList && <ScreenBanner {...notice} />}</BannerSlot>
+      <ListOrNotice {...props} notice={notice} />
+      <BannerSlot scope={{ receiptId }}>
+        {hasList(order) && <ScreenBanner {...notice} />}
+      </BannerSlot>
     </>
   );
 }
 
-export function ReceiptPane({
-  navigation,
-  ...contentProps
-}: ContentProps & { navigation: OrderNavigation }) {
-  const { receiptId, order, onEdit } = contentProps;
+type ReceiptPaneProps = Omit<ContentProps, 'order'> & { navigation: OrderNavigation };
+
+export function ReceiptPane({ receiptId, navigation, onEdit }: ReceiptPaneProps) {
+  const order = useAppState((state) => selectOrder(state, receiptId));
   const isMalformed = useAppState((state) => selectIsReceiptMalformed(state, receiptId));
-  const Content = isMalformed ? MalformedContent : InactiveContent;
+  const ReadOnlyContent = isMalformed ? MalformedContent : InactiveContent;
+  const Content = order?.isActive ? ActiveContent : ReadOnlyContent;
   return (
     <>
       <View style={layout.readableColumn}>
-        {order?.isActive ? (
-          <ActiveContent order={order} onEdit={onEdit} />
-        ) : (
-          <Content {...contentProps} />
-        )}
+        <Content receiptId={receiptId} order={order} onEdit={onEdit} />
       </View>
       {order?.isActive ? (
         <ReceiptFooter order={order} navigation={navigation} />

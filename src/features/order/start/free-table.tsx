@@ -12,9 +12,10 @@ import { hasLines } from '@/domain/order/order';
 import { LineEditor, type EditTarget } from '@/features/order/line-edit/line-editor';
 import { NO_ALLERGENS } from '@/features/order/menu/allergen-filter';
 import { OrderBanners } from '@/features/order/order-banners';
-import { ProductTile } from '@/features/order/tiles/product-tile';
+import { renderTile } from '@/features/order/tiles/render-tile';
 import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
+import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { Button } from '@/ui/button';
@@ -63,6 +64,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
     allergenFilter: NO_ALLERGENS,
     onEdit: setEditTarget,
   });
+  const tileSettings = useTileSettings(receiptId, NO_ALLERGENS, tileHandlers);
 
   /** Add items takes the draft over, and Table then lists it as a receipt. */
   function openAddItems(origin: 'table' | 'shortcut') {
@@ -81,7 +83,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
       </ScreenContent>
       {/* Above the tiles, which keep their distance from the footer. */}
       {isStarted ? (
-        <OrderBanners order={order} areLinesVisible={false} />
+        <OrderBanners receiptId={order.receiptId} areLinesVisible={false} />
       ) : (
         <BannerSlot scope={{ tableId }} />
       )}
@@ -95,12 +97,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
           <View key={rowIndex} style={styles.row}>
             {row.map((product) => (
               <View key={product.id} style={layout.fill}>
-                <ProductTile
-                  product={product}
-                  receiptId={receiptId ?? undefined}
-                  allergenFilter={NO_ALLERGENS}
-                  {...tileHandlers}
-                />
+                {renderTile(product, tileSettings)}
               </View>
             ))}
           </View>
@@ -109,7 +106,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
       <ScreenFooter>
         {isStarted ? (
           <StartedFooter
-            order={order}
+            receiptId={order.receiptId}
             isEditingLine={editTarget !== null}
             onMoreItems={() => openAddItems('shortcut')}
           />

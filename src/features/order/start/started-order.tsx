@@ -34,12 +34,12 @@ export function StartedLines({
   );
 }
 
-type StartedFooterProps = { order: Order; isEditingLine: boolean; onMoreItems(): void };
+type StartedFooterProps = { receiptId: string; isEditingLine: boolean; onMoreItems(): void };
 
-export function StartedFooter({ order, isEditingLine, onMoreItems }: StartedFooterProps) {
+export function StartedFooter({ receiptId, isEditingLine, onMoreItems }: StartedFooterProps) {
   const { t } = useTranslation();
   const { sendDraft } = useOrderNavigation({
-    receiptId: order.receiptId,
+    receiptId,
     origin: 'shortcut',
     isReceiptVisible: false,
     isEditingLine,
@@ -52,7 +52,7 @@ export function StartedFooter({ order, isEditingLine, onMoreItems }: StartedFoot
         style={styles.more}
         onPress={onMoreItems}
       />
-      <SendButton order={order} style={styles.send} onPress={sendDraft} />
+      <SendButton receiptId={receiptId} style={styles.send} onPress={sendDraft} />
     </Row>
   );
 }

@@ -1,25 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { createLine, needsEditing } from '@/domain/order/line';
-import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { radii, spacing, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { TILE_MARGIN, useMinTileHeight } from './tile-layout';
-import { COUNT_SIZE, MarkBadge, TileCount, TileName } from './tile-parts';
+import { MarkBadge } from './mark-badge';
+import { TILE_MARGIN } from './tile-layout';
+import { COUNT_SIZE, getNameStyle, NAME_PROPS, TEXT_PROPS, TileCount } from './tile-text';
 import { useTile, useUnsentQty, type TileProps } from './use-tile';
 
 /** A product without variants on its tile. The whole tile is one button. */
-export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }: TileProps) {
-  const { t } = useTranslation();
+export function SingleTile({ product, settings }: TileProps) {
+  const { t, receiptId, minHeight, onAdd, onEdit } = settings;
   const { formatMoney } = useFormatters();
   const colors = useColors();
-  const minHeight = useMinTileHeight();
-  const { name, marks, background, foreground, isSoldOut, canAdd } = useTile(
-    product,
-    allergenFilter,
-  );
+  const { name, marks, background, foreground, isSoldOut, canAdd } = useTile(product, settings);
   const qty = useUnsentQty(receiptId, product.id);
   const line = createLine(product.id, product);
   const price = product.hasOpenPrice ? t('order.menu.openPrice') : formatMoney(line.unitCents);
@@ -34,6 +29,7 @@ export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }
     qty > 0 && t('order.menu.unsentCount', { count: qty }),
   ];
   const idleBorder = isSoldOut ? 'border' : background;
+  const textColor = { color: colors[foreground] };
 
   return (
     <Touchable
@@ -53,22 +49,20 @@ export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }
         canAdd ? { label: t('order.menu.edit'), onLongPress: () => onEdit(product) } : undefined
       }
     >
-      <View style={styles.name}>
-        <TileName name={name} color={foreground} />
-      </View>
-      <View style={styles.details}>
-        <Text variant="caption" color={foreground} style={styles.price}>
-          {hasChoice ? `${price} ›` : price}
+      <Text {...NAME_PROPS} style={[getNameStyle(name), styles.name, textColor]}>
+        {name}
+      </Text>
+      <Text {...TEXT_PROPS} style={[styles.price, textColor]}>
+        {hasChoice ? `${price} ›` : price}
+      </Text>
+      {marks.map((mark) => (
+        <MarkBadge key={mark.text} mark={mark} />
+      ))}
+      {number && (
+        <Text {...TEXT_PROPS} style={[styles.number, textColor]}>
+          {number}
         </Text>
-        {marks.map((mark) => (
-          <MarkBadge key={mark.text} mark={mark} />
-        ))}
-        {number && (
-          <Text variant="small" color={foreground} style={styles.number}>
-            {number}
-          </Text>
-        )}
-      </View>
+      )}
       {qty > 0 && <TileCount qty={qty} style={styles.count} />}
     </Touchable>
   );
@@ -77,7 +71,11 @@ export function SingleTile({ product, receiptId, allergenFilter, onAdd, onEdit }
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'space-between',
+    alignItems: 'center',
+    columnGap: spacing.xs,
     margin: TILE_MARGIN,
     padding: 6,
     paddingLeft: spacing.sm,
@@ -85,15 +83,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   soldOut: { borderStyle: 'dashed' },
-  name: { paddingRight: COUNT_SIZE - spacing.xs },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-    rowGap: 2,
-  },
-  price: { flexGrow: 1, fontVariant: ['tabular-nums'] },
-  number: { paddingRight: 2 },
+  name: { width: '100%', paddingRight: COUNT_SIZE - spacing.xs },
+  price: { ...textStyles.caption, flexGrow: 1, fontVariant: ['tabular-nums'] },
+  number: { ...textStyles.small, paddingRight: 2 },
   count: { top: 3, right: 3 },
 });

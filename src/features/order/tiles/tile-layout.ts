@@ -12,8 +12,4 @@ export function useColumnCount(gridWidth: number): number {
   return Math.max(Math.floor(gridWidth / minWidth), 1);
 }
 
-export function useMinTileHeight(): number {
-  return useIsTablet() ? 104 : 74;
-}
-
 export const MAX_VISIBLE_STOCK_COUNT = 9;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { findAllergens, type Allergen } from '@/domain/catalog/allergens';
 import type { Product } from '@/domain/catalog/catalog';
-import type { Mark } from './tile-parts';
+import type { Mark } from './mark-badge';
 
 /** Returns the function that marks a product with its options, or one option, for `filter`. */
 export function useAllergenMark(filter: readonly Allergen[]) {

@@ -6,7 +6,12 @@ import { listDefaultOptionIds } from '@/domain/catalog/options';
 import { findEqualLine } from '@/domain/order/draft-additions';
 import { createLine, needsEditing, type Line } from '@/domain/order/line';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
-import type { TileHandlers } from './use-tile';
+
+/** `variantId` is the option whose share of the tile was pressed. */
+export type TileHandlers = {
+  onAdd(product: MenuProduct, variantId?: string): void;
+  onEdit(product: MenuProduct, variantId?: string): void;
+};
 
 type Options = {
   /** Called at each press, so that a free table can start its receipt then. */

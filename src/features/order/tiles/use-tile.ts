@@ -1,6 +1,4 @@
-import { useTranslation } from 'react-i18next';
 import { useAppState } from '@/components/providers/app-context';
-import type { Allergen } from '@/domain/catalog/allergens';
 import { qualifyName, type MenuProduct } from '@/domain/catalog/menu';
 import {
   listChosenOptions,
@@ -13,29 +11,22 @@ import { countUnits } from '@/domain/order/receipt';
 import { selectAvailableQty } from '@/state/selectors/menu-selectors';
 import { getCategoryTone } from '@/ui/tokens';
 import { MAX_VISIBLE_STOCK_COUNT } from './tile-layout';
-import type { Mark } from './tile-parts';
-import { useAllergenMark } from './use-allergen-mark';
+import type { Mark } from './mark-badge';
+import type { TileSettings } from './use-tile-settings';
 
-/** `variantId` is the option whose share of the tile was pressed. */
-export type TileHandlers = {
-  onAdd(product: MenuProduct, variantId?: string): void;
-  onEdit(product: MenuProduct, variantId?: string): void;
-};
-
-export type TileProps = TileHandlers & {
-  product: MenuProduct;
-  /** Undefined on a free table before the first press. */
-  receiptId: string | undefined;
-  allergenFilter: readonly Allergen[];
-};
+export type TileProps = { product: MenuProduct; settings: TileSettings };
 
 const SOLD_OUT_TONE = { background: 'transparent', foreground: 'textSecondary' } as const;
 
 /** Subscribes to the unsent units of one tile or variant, so that a tap renders no other. */
-export function useUnsentQty(receiptId = '', productId: string, variantId?: string): number {
+export function useUnsentQty(
+  receiptId: string | null,
+  productId: string,
+  variantId?: string,
+): number {
   return useAppState((state) =>
     countUnits(
-      listProductLines(state.localChanges.drafts[receiptId], productId).filter(
+      listProductLines(state.localChanges.drafts[receiptId ?? ''], productId).filter(
         (line) => variantId === undefined || listOptionIds(line).includes(variantId),
       ),
     ),
@@ -43,9 +34,7 @@ export function useUnsentQty(receiptId = '', productId: string, variantId?: stri
 }
 
 /** What both kinds of tile show of `product`. */
-export function useTile(product: MenuProduct, allergenFilter: readonly Allergen[]) {
-  const { t } = useTranslation();
-  const getAllergenMark = useAllergenMark(allergenFilter);
+export function useTile(product: MenuProduct, { t, getAllergenMark }: TileSettings) {
   const count = useAppState((state) =>
     Math.min(selectAvailableQty(state, product.id), MAX_VISIBLE_STOCK_COUNT + 1),
   );

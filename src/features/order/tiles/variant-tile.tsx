@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
-import { findAllergens } from '@/domain/catalog/allergens';
 import type { ProductOption } from '@/domain/catalog/catalog';
 import {
   listChosenOptions,
@@ -9,46 +7,31 @@ import {
   listTileVariants,
 } from '@/domain/catalog/options';
 import { createLine } from '@/domain/order/line';
-import { Amount, Text } from '@/ui/text';
-import { useColors, useIsTablet } from '@/ui/theme';
-import { maxFontScales, radii, spacing } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { radii, spacing, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { TILE_MARGIN, useMinTileHeight } from './tile-layout';
-import { MarkBadge, TileCount, TileName } from './tile-parts';
-import { useAllergenMark } from './use-allergen-mark';
+import { MarkBadge } from './mark-badge';
+import { TILE_MARGIN } from './tile-layout';
+import { getNameStyle, NAME_PROPS, TEXT_PROPS, TileCount } from './tile-text';
 import { useTile, useUnsentQty, type TileProps } from './use-tile';
 
 const PANEL_INSET = 3;
-const PANEL_TEXT_HEIGHT = 32;
+const PANEL_TEXT_PROPS = { ...TEXT_PROPS, numberOfLines: 1, adjustsFontSizeToFit: true };
 
 type VariantButtonProps = TileProps & {
   tile: ReturnType<typeof useTile>;
   variant: ProductOption;
-  panelHeight: number;
   isNarrow: boolean;
 };
 
-function VariantButton({
-  product,
-  receiptId,
-  allergenFilter,
-  tile,
-  variant,
-  panelHeight,
-  isNarrow,
-  onAdd,
-  onEdit,
-}: VariantButtonProps) {
-  const { t } = useTranslation();
+function VariantButton({ product, settings, tile, variant, isNarrow }: VariantButtonProps) {
+  const { t, receiptId, variantHeight, getAllergenMark, onAdd, onEdit } = settings;
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const qty = useUnsentQty(receiptId, product.id, variant.id);
   const optionIds = listDefaultOptionIds(product, variant.id);
-  const allergenMark = useAllergenMark(allergenFilter)([
-    product,
-    ...listChosenOptions(product, optionIds),
-  ]);
-  const hasOwnAllergen = findAllergens([variant], allergenFilter).allergens.length > 0;
+  const allergenMark = getAllergenMark([product, ...listChosenOptions(product, optionIds)]);
+  const hasOwnAllergen = getAllergenMark([variant])?.tone === 'alert';
   const isSoldOut = tile.isSoldOut || !variant.active;
   const canAdd = tile.canAdd && variant.active;
   const price = product.hasOpenPrice
@@ -61,7 +44,7 @@ function VariantButton({
     allergenMark?.label ?? allergenMark?.text,
     qty > 0 && t('order.menu.unsentCount', { count: qty }),
   ];
-  const idleColor = isSoldOut ? 'textSecondary' : tile.foreground;
+  const idleColor = colors[isSoldOut ? 'textSecondary' : tile.foreground];
 
   return (
     <Touchable
@@ -80,22 +63,24 @@ function VariantButton({
           styles.panel,
           isNarrow && styles.narrowPanel,
           {
-            height: panelHeight,
+            height: variantHeight,
             backgroundColor: colors[isSoldOut ? 'transparent' : 'tileInset'],
             borderColor: colors[qty > 0 ? 'info' : 'transparent'],
           },
         ]}
       >
-        <Amount
-          variant={isNarrow ? 'smallStrong' : 'captionStrong'}
-          color={hasOwnAllergen ? 'error' : idleColor}
-          style={styles.panelText}
+        <Text
+          {...PANEL_TEXT_PROPS}
+          style={[
+            isNarrow ? styles.narrowVariantName : styles.variantName,
+            { color: hasOwnAllergen ? colors.error : idleColor },
+          ]}
         >
           {hasOwnAllergen ? `! ${variant.name}` : variant.name}
-        </Amount>
-        <Amount variant="small" color={idleColor}>
+        </Text>
+        <Text {...PANEL_TEXT_PROPS} style={[styles.detail, { color: idleColor }]}>
           {variant.active ? price : t('order.menu.soldOutShort')}
-        </Amount>
+        </Text>
         {qty > 0 && <TileCount qty={qty} style={isNarrow ? styles.narrowCount : styles.count} />}
       </View>
     </Touchable>
@@ -103,13 +88,11 @@ function VariantButton({
 }
 
 /** Each variant takes its share of the whole tile as its touch target. */
-export function VariantTile(props: TileProps) {
-  const { product, allergenFilter } = props;
+export function VariantTile({ product, settings }: TileProps) {
+  const { minHeight, variantHeight } = settings;
   const colors = useColors();
-  const minHeight = useMinTileHeight();
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScales.text);
-  const panelHeight = PANEL_TEXT_HEIGHT * fontScale + (useIsTablet() ? 22 : 8);
-  const tile = useTile(product, allergenFilter);
+  const tile = useTile(product, settings);
+  const textColor = { color: colors[tile.foreground] };
   const variants = listTileVariants(product);
   return (
     <View
@@ -118,18 +101,23 @@ export function VariantTile(props: TileProps) {
         tile.isSoldOut && [styles.soldOut, { borderColor: colors.border }],
         {
           minHeight,
-          paddingBottom: panelHeight + 2 * PANEL_INSET,
+          paddingBottom: variantHeight + 2 * PANEL_INSET,
           backgroundColor: colors[tile.background],
         },
       ]}
     >
       <View aria-hidden style={[styles.header, tile.marks.length > 0 && styles.wrapping]}>
-        <TileName name={tile.name} color={tile.foreground} />
+        <Text {...NAME_PROPS} style={[getNameStyle(tile.name), styles.name, textColor]}>
+          {tile.name}
+        </Text>
         {tile.marks.map((mark) => (
           <MarkBadge key={mark.text} mark={mark} />
         ))}
         {tile.marks.length === 0 && product.productNumber !== undefined && (
-          <Text variant="small" color={tile.foreground}>{`#${product.productNumber}`}</Text>
+          <Text
+            {...TEXT_PROPS}
+            style={[styles.detail, textColor]}
+          >{`#${product.productNumber}`}</Text>
         )}
       </View>
       <View style={[StyleSheet.absoluteFill, styles.buttons]}>
@@ -137,10 +125,10 @@ export function VariantTile(props: TileProps) {
           // The index as the key lets a recycled tile keep its buttons.
           <VariantButton
             key={index}
-            {...props}
+            product={product}
+            settings={settings}
             tile={tile}
             variant={variant}
-            panelHeight={panelHeight}
             isNarrow={variants.length > 2}
           />
         ))}
@@ -174,7 +162,10 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   narrowPanel: { paddingLeft: 2 },
-  panelText: { lineHeight: 16 },
+  name: { flexGrow: 1, flexShrink: 1 },
+  variantName: { ...textStyles.captionStrong, lineHeight: 16 },
+  narrowVariantName: textStyles.smallStrong,
+  detail: { ...textStyles.small, fontVariant: ['tabular-nums'] },
   count: { right: 3 },
   narrowCount: { top: -14, right: -4 },
 });

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import type { Allergen } from '@/domain/catalog/allergens';
+import { useWindowDimensions } from 'react-native';
+import { useIsTablet } from '@/ui/theme';
+import { useAllergenMark } from './use-allergen-mark';
+import type { TileHandlers } from './use-tile-handlers';
+
+const VARIANT_TEXT_HEIGHT = 32;
+
+export type TileSettings = ReturnType<typeof useTileSettings>;
+
+/**
+ * What all tiles of a grid share, so that no tile subscribes to the language or the window itself.
+ * `receiptId` is null on a free table before the first press.
+ */
+export function useTileSettings(
+  receiptId: string | null,
+  allergenFilter: readonly Allergen[],
+  { onAdd, onEdit }: TileHandlers,
+) {
+  const { t } = useTranslation();
+  const isTablet = useIsTablet();
+  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const getAllergenMark = useAllergenMark(allergenFilter);
+  return {
+    receiptId,
+    t,
+    getAllergenMark,
+    onAdd,
+    onEdit,
+    minHeight: isTablet ? 104 : 74,
+    variantHeight: VARIANT_TEXT_HEIGHT * fontScale + (isTablet ? 22 : 8),
+  };
+}
