@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderReceipt } from '@tests/support/order-driver';
+import { findUnsentHeading, renderReceipt } from '@tests/support/order-driver';
 import { pressControl } from '@tests/support/user';
 
 test('check 9: a receipt that another device pays during an edit shows the notice and its paid state', async () => {
@@ -12,6 +12,6 @@ test('check 9: a receipt that another device pays during an edit shows the notic
 
   expect(await screen.findByText('Changed on another device')).toBeOnTheScreen();
   expect(screen.getByText('This receipt has already been paid.')).toBeOnTheScreen();
-  expect(screen.getByText('Not sent yet · €4.00')).toBeOnTheScreen();
+  expect(await findUnsentHeading()).toHaveTextContent(/€4.00/);
   expect(screen.queryByRole('button', { name: 'Pay' })).not.toBeOnTheScreen();
 });

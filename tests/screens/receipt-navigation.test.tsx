@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  findUnsentHeading,
   addLager,
   listRegisterLines,
   performSystemBack,
@@ -26,7 +27,7 @@ describe.each([
 
     await goBack();
 
-    expect(await screen.findByText('Not sent yet · €4.50')).toBeOnTheScreen();
+    expect(await findUnsentHeading()).toHaveTextContent(/€4.50/);
     expect(network.requests).not.toContainEqual(LINES_REQUEST);
   });
 
@@ -82,7 +83,7 @@ test('a refused Send after a shortcut shows Receipt with the other lines unsent'
 
   await pressControl('Send 2 items');
 
-  expect(await screen.findByText('Not sent yet · €3.80')).toBeOnTheScreen();
+  expect(await findUnsentHeading()).toHaveTextContent(/€3.80/);
 });
 
 test('a product tapped during a Send keeps Add items open and goes with the next Send', async () => {
@@ -114,7 +115,7 @@ test('a revoked device leaves Add items although it has a draft', async () => {
 test('a tablet shows the receipt beside the menu, so Back leaves and sends', async () => {
   const { operator } = await renderAddItems({ window: TABLET_WINDOW });
   await addLager();
-  await screen.findByText('Not sent yet · €4.50');
+  await findUnsentHeading();
 
   await pressControl('Back');
 

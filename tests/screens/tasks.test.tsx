@@ -2,7 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import formatVersion1 from '@tests/behaviour/stored-format-1.json';
 import { TAB_ROLE } from '@/ui/chip';
-import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
+import {
+  findUnsentHeading,
+  addLager,
+  renderAddItems,
+  renderReceipt,
+} from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTab, pressControl } from '@tests/support/user';
 
@@ -115,7 +120,7 @@ test('restores an order that the register may have lost, after asking about the 
   await screen.findByText('Does the kitchen have these?');
   await pressControl('No, enter again');
 
-  expect(await screen.findByText('Not sent yet · €4.50')).toBeOnTheScreen();
+  expect(await findUnsentHeading()).toHaveTextContent(/€4.50/);
   expect(screen.queryByText('Leaving sends them')).toBeNull();
 });
 

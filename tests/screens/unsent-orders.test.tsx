@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderReceipt } from '@tests/support/order-driver';
+import { findUnsentHeading, renderReceipt } from '@tests/support/order-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
 /** A restart disables auto-send for the draft, and ends on Rooms. */
@@ -27,7 +27,7 @@ test.each(['Cash', 'Split'])(
 
     await pressControl(label);
 
-    expect(await screen.findByText('Not sent yet · €4.00')).toBeOnTheScreen();
+    expect(await findUnsentHeading()).toHaveTextContent(/€4.00/);
   },
 );
 

@@ -1,4 +1,8 @@
+import { compact, escapeRegExp } from 'es-toolkit';
 import { sizes } from '@/ui/tokens';
+
+const RENDER_DELAY_MS = 200;
+const MAX_SCROLL_STEP_COUNT = 20;
 
 export async function openReceipt({ t, openTable, clickControlStartingWith }, tableName = '12') {
   await openTable(tableName);
@@ -8,6 +12,43 @@ export async function openReceipt({ t, openTable, clickControlStartingWith }, ta
 export async function openAddItems({ t, openTable, clickControl }) {
   await openTable('12');
   await clickControl(t('table.add'));
+}
+
+export function getRecordName({ operator }, list, recordId) {
+  return operator.getCatalog()[list].find(({ id }) => id === recordId).name;
+}
+
+export function getOptionName({ operator }, optionId) {
+  const options = operator.getCatalog().optionGroups.flatMap((group) => group.options);
+  return options.find(({ id }) => id === optionId).name;
+}
+
+export function selectCategory(driver, categoryId) {
+  return driver.clickControl(getRecordName(driver, 'categories', categoryId), 'tab');
+}
+
+/** The grid mounts only the tiles in view, so this scrolls it from its start to the tile. */
+export async function tapProduct(driver, productId, variantId) {
+  const { page } = driver;
+  const nameParts = [
+    driver.getProductName(productId),
+    variantId && getOptionName(driver, variantId),
+  ];
+  const name = new RegExp(`^${escapeRegExp(compact(nameParts).join(' '))},`);
+  const tile = page.getByRole('button', { name });
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  for (let stepIndex = 0; stepIndex < MAX_SCROLL_STEP_COUNT; stepIndex += 1) {
+    if (await tile.isVisible()) break;
+    await page.mouse.move(100, page.viewportSize().height / 2);
+    await page.mouse.wheel(0, stepIndex === 0 ? -10_000 : 150);
+    await page.waitForTimeout(RENDER_DELAY_MS);
+  }
+  await driver.clickControl(name);
+}
+
+export async function filterAllergen(driver, code) {
+  await driver.clickControlStartingWith(driver.t('order.allergens.title'));
+  await driver.clickControl(driver.t(`order.allergens.names.${code}`), 'checkbox');
 }
 
 async function searchProduct({ page, t, getProductName }, productId) {

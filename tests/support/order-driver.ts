@@ -45,6 +45,11 @@ export async function findTotal() {
   return (await screen.findByText('Total')).parent;
 }
 
+/** The band above the unsent lines on Receipt, with their amount. */
+export async function findUnsentHeading() {
+  return (await screen.findByRole('heading', { name: 'Not sent yet' })).parent.parent;
+}
+
 export function listRegisterLines(operator) {
   return operator.listReceipts().flatMap((receipt) => receipt.lines);
 }

@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/components/providers/app-context';
 import type { Line } from '@/domain/order/line';
 import { layout } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
+import { useIsStacked } from './use-is-stacked';
 import { useLineText } from './use-line-text';
-
-const MAX_LARGE_NAME_LENGTH = 16;
 
 type ItemStepperRowProps = PropsWithChildren<{
   line: Line;
@@ -33,15 +33,23 @@ export function ItemStepperRow({
 }: ItemStepperRowProps) {
   const { t } = useTranslation();
   const { formatTitle, formatOptions } = useLineText();
+  const { playHaptic } = useServices();
+  const isStacked = useIsStacked();
   const name = formatTitle(line);
   const options = formatOptions(line);
   const fullName = [name, options].filter(Boolean).join(', ');
   const lineCount = isCompact ? 1 : undefined;
+
+  function handleChange(nextQty: number) {
+    playHaptic('light');
+    onChange(nextQty);
+  }
+
   return (
-    <View style={styles.row}>
-      <View style={layout.fill}>
+    <View style={[styles.row, isStacked && layout.wrap]}>
+      <View style={isStacked ? styles.fullWidth : layout.fill}>
         <Text
-          variant={isCompact && name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'item'}
+          variant={isCompact ? 'label' : 'item'}
           color={qty > 0 ? 'text' : 'textSecondary'}
           numberOfLines={lineCount}
           // The end of a name holds its variant.
@@ -66,16 +74,18 @@ export function ItemStepperRow({
           decrease: t('order.menu.removeOne', { name: fullName }),
           increase: t('order.line.oneMore', { name: fullName }),
         }}
-        onChange={onChange}
+        onChange={handleChange}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,

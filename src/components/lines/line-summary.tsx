@@ -11,6 +11,7 @@ import { Amount, Text } from '@/ui/text';
 import { spacing, type Tone } from '@/ui/tokens';
 import { useFormatters } from '@/components/providers/app-context';
 import { SeatMark } from './seat-mark';
+import { useIsStacked } from './use-is-stacked';
 import { useLineText } from './use-line-text';
 
 export function LineNote({ note }: { note: string }) {
@@ -57,6 +58,12 @@ export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
   const color = tone === 'muted' ? 'textSecondary' : 'text';
+  const isStacked = useIsStacked();
+  const amount = (
+    <Amount variant="label" color={color}>
+      {formatMoney(calculateTotalCents([line]))}
+    </Amount>
+  );
   return (
     <Row style={[styles.row, style]}>
       <QuantityBadge qty={line.qty} tone={tone} />
@@ -76,10 +83,9 @@ export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
         {line.discount && <LineDiscount discount={line.discount} />}
         <LineNote note={line.note} />
         {children}
+        {isStacked && amount}
       </View>
-      <Amount variant="label" color={color}>
-        {formatMoney(calculateTotalCents([line]))}
-      </Amount>
+      {!isStacked && amount}
     </Row>
   );
 }
@@ -89,7 +95,7 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: 44,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },

@@ -55,7 +55,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
 
   function formatSubtitle(): string {
     if (isCounter && pane !== 'receipt') return name || t('order.counter.newSale');
-    if (pane !== 'menu') return compact([name, roomName]).join(' · ');
+    if (pane !== 'menu') return compact([name, tableId && roomName]).join(' · ');
     const { seatNumber: number } = seats;
     return number ? t('order.seats.addItems', { number }) : t('order.addItems');
   }

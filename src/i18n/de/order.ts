@@ -26,10 +26,9 @@ export const order: Translations['order'] = {
     sending: 'Unterwegs zur Kasse',
     unknown: 'Evtl. gebucht, nicht neu bonieren',
     unknownHint: 'Senden und Kassieren gehen wieder, sobald die Kasse antwortet.',
-    unsent: 'Nicht gesendet · {{amount}}',
-    autoSendHint: 'Wird beim Verlassen gesendet',
-    manualSendHint:
-      'Wird nicht automatisch gesendet. Vor dem Splitten oder Kassieren senden oder verwerfen.',
+    unsent: 'Nicht gesendet',
+    autoSendHint: 'Verlassen sendet',
+    manualSendHint: 'Wartet auf Senden',
   },
   line: {
     new: 'Neu',
@@ -86,6 +85,7 @@ export const order: Translations['order'] = {
     edit: 'Menge und Sonderwunsch',
     editLine: '{{name}} bearbeiten',
     hint: 'Tippen fügt hinzu. Gedrückt halten für Menge oder Sonderwunsch.',
+    loading: { title: 'Karte wird geladen', message: 'Sie erscheint, sobald die Kasse antwortet.' },
     noMatch: { title: 'Kein Treffer', message: 'Nichts auf der Karte passt zu „{{query}}“.' },
     empty: {
       title: 'Die Speisekarte ist leer',
@@ -131,6 +131,7 @@ export const order: Translations['order'] = {
   seats: {
     title: 'Plätze',
     table: 'Tisch',
+    label: 'Platz',
     wholeTable: 'Ganzer Tisch',
     seat: 'Platz\u00A0{{number}}',
     add: 'Platz hinzufügen',

@@ -24,10 +24,9 @@ export const order = {
     sending: 'On its way to the register',
     unknown: 'May have arrived, don’t enter again',
     unknownHint: 'You can send and pay again as soon as the register answers.',
-    unsent: 'Not sent yet · {{amount}}',
+    unsent: 'Not sent yet',
     autoSendHint: 'Leaving sends them',
-    manualSendHint:
-      'Send or discard these before you split or pay. They are not sent automatically.',
+    manualSendHint: 'Waits for your Send',
   },
   line: {
     new: 'New',
@@ -81,6 +80,7 @@ export const order = {
     edit: 'Quantity and special request',
     editLine: 'Edit {{name}}',
     hint: 'Tap to add. Hold for a quantity or a special request.',
+    loading: { title: 'Loading the menu', message: 'It appears as soon as the register answers.' },
     noMatch: { title: 'No match', message: 'Nothing on the menu matches “{{query}}”.' },
     empty: {
       title: 'The menu is empty',
@@ -125,6 +125,7 @@ export const order = {
   },
   seats: {
     title: 'Seats',
+    label: 'Seat',
     table: 'Table',
     wholeTable: 'Whole table',
     seat: 'Seat {{number}}',

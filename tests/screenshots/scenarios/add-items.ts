@@ -1,3 +1,4 @@
+import { sizes } from '@/ui/tokens';
 import { findReceiptId } from '../receipt-fixtures';
 import { addProducts, openAddItems, sendItems } from '../order-driver';
 
@@ -55,6 +56,35 @@ export const ADD_ITEMS_SCENARIOS = [
     async enterState({ t, openTable, clickControl }) {
       await openTable('2');
       await clickControl(t('table.newReceipt'));
+    },
+  },
+  {
+    state: 'loading',
+    async enterState(driver) {
+      const { page } = driver;
+      await openAddItems(driver);
+      await addProducts(driver, ['lager']);
+      await driver.deferRequests(/\/catalog/);
+      await page.addInitScript(() =>
+        Object.keys(localStorage)
+          .filter((key) => /cache|catalog/.test(key))
+          .forEach((key) => localStorage.removeItem(key)),
+      );
+      await page.reload();
+      await driver.waitForText(driver.t('order.menu.loading.title'));
+    },
+  },
+  {
+    state: 'outcome-unknown',
+    async enterState(driver) {
+      await openAddItems(driver);
+      await addProducts(driver, ['lager']);
+      await driver.abortRequests(/\/(lines|resolve)$/);
+      await sendItems(driver, 1);
+      await driver.waitForText(driver.t('order.sections.unknownHint'));
+      if (driver.page.viewportSize().width < sizes.tabletWidth) {
+        await driver.clickControl(driver.t('order.addItems'));
+      }
     },
   },
   {

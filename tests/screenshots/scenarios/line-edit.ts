@@ -1,3 +1,4 @@
+import { findReceiptId } from '../receipt-fixtures';
 import {
   addProducts,
   openAddItems,
@@ -55,6 +56,16 @@ export const LINE_EDIT_SCENARIOS = [
     async enterState(driver) {
       await enterNote(driver, `${MAX_LENGTH_NOTE} Thanks!`);
       await driver.page.getByLabel(driver.t('order.edit.qty'), { exact: true }).fill('1000');
+    },
+  },
+  {
+    state: 'not-saved',
+    async enterState(driver) {
+      await openSentLine(driver);
+      await driver.clickControl(driver.t('common.decrease'));
+      driver.operator.payReceipt(findReceiptId(driver.operator, 't-2'));
+      await driver.waitForText(driver.t('order.edit.receiptClosed'));
+      await driver.clickControlStartingWith(driver.t('order.edit.save'));
     },
   },
   {

@@ -1,12 +1,15 @@
 import { sizes } from '@/ui/tokens';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createLargeCatalog, updateOption } from '@tests/support/sample-menus';
-import { openAddItems, showReceipt } from '../order-driver';
-
-function getOptionName({ operator }, optionId) {
-  const options = operator.getCatalog().optionGroups.flatMap((group) => group.options);
-  return options.find(({ id }) => id === optionId).name;
-}
+import {
+  filterAllergen,
+  getOptionName,
+  openAddItems,
+  selectCategory,
+  sendItems,
+  showReceipt,
+  tapProduct,
+} from '../order-driver';
 
 function seedMeal({ operator, advanceMinutes }) {
   const { id } = operator.createReceipt('t-12', [
@@ -25,18 +28,7 @@ function seedMeal({ operator, advanceMinutes }) {
 
 async function openCategory(driver, categoryId) {
   await openAddItems(driver);
-  const { name } = driver.operator.getCatalog().categories.find(({ id }) => id === categoryId);
-  await driver.clickControl(name, 'tab');
-}
-
-function tapProduct(driver, productId, variantId) {
-  const name = [driver.getProductName(productId), variantId && getOptionName(driver, variantId)];
-  return driver.clickControlStartingWith(`${name.filter(Boolean).join(' ')},`);
-}
-
-async function filterAllergen(driver, code) {
-  await driver.clickControlStartingWith(driver.t('order.allergens.title'));
-  await driver.clickControl(driver.t(`order.allergens.names.${code}`), 'checkbox');
+  await selectCategory(driver, categoryId);
 }
 
 async function chooseSteakWithSalad(driver) {
@@ -54,6 +46,18 @@ async function enterChangedDraft(driver) {
   updateOption(driver.operator, 'side-salad', { active: false });
   updateOption(driver.operator, 'side-fries', { surchargeCents: 100 });
   driver.operator.setStockCount('kaesespaetzle', 1);
+}
+
+async function openRepeat({ t, openTable, clickControl }) {
+  await openTable('12');
+  await clickControl(t('table.repeat'));
+}
+
+async function startTable(driver) {
+  await driver.openTable('2');
+  await tapProduct(driver, 'lager', 'beer-large');
+  await tapProduct(driver, 'lager', 'beer-large');
+  await tapProduct(driver, 'veltliner', 'wine-small');
 }
 
 const LARGE_MENU = { createCatalog: createLargeCatalog, prepareRegister: undefined };
@@ -129,23 +133,40 @@ export const MENU_SCENARIOS = [
       await showReceipt(driver);
     },
   },
+  { state: 'repeat', isMain: true, enterState: openRepeat },
   {
-    state: 'repeat',
-    isMain: true,
-    async enterState({ t, openTable, clickControl }) {
-      await openTable('12');
-      await clickControl(t('table.repeat'));
+    state: 'repeat-unavailable',
+    async enterState(driver) {
+      await openRepeat(driver);
+      updateOption(driver.operator, 'side-salad', { active: false });
+      driver.operator.setStockCount('veltliner', 0);
+      await driver.waitForText(driver.t('order.menu.soldOut'));
     },
   },
-  { state: 'free-table', enterState: ({ openTable }) => openTable('2') },
   {
-    state: 'started-table',
-    isMain: true,
+    state: 'repeat-offline',
     async enterState(driver) {
-      await driver.openTable('2');
-      await tapProduct(driver, 'lager', 'beer-large');
-      await tapProduct(driver, 'lager', 'beer-large');
-      await tapProduct(driver, 'veltliner', 'wine-small');
+      await openRepeat(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('order.repeat.add', { count: 4 }));
+    },
+  },
+  { state: 'free-table', isMain: true, enterState: ({ openTable }) => openTable('2') },
+  { state: 'started-table', isMain: true, enterState: startTable },
+  {
+    state: 'started-table-offline',
+    async enterState(driver) {
+      await startTable(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
+    },
+  },
+  {
+    state: 'started-table-sending',
+    async enterState(driver) {
+      await startTable(driver);
+      await driver.deferRequests(/\/lines$/);
+      await sendItems(driver, 3);
     },
   },
   { state: 'large-menu', ...LARGE_MENU, enterState: openLargeMenu },

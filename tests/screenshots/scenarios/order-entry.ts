@@ -1,14 +1,13 @@
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
-import { openAddItems, openReceipt, showReceipt } from '../order-driver';
-
-const getRecordName = ({ operator }, list, recordId) =>
-  operator.getCatalog()[list].find(({ id }) => id === recordId).name;
-
-const openCategory = (driver, categoryId) =>
-  driver.clickControl(getRecordName(driver, 'categories', categoryId), 'tab');
-
-const tapProduct = (driver, productId) =>
-  driver.clickControlStartingWith(`${driver.getProductName(productId)},`);
+import {
+  filterAllergen,
+  getRecordName,
+  openAddItems,
+  openReceipt,
+  selectCategory,
+  showReceipt,
+  tapProduct,
+} from '../order-driver';
 
 const selectSeat = ({ t, clickControl }, number) =>
   clickControl(t('order.seats.seat', { number }), 'radio');
@@ -18,21 +17,20 @@ async function orderForSix(driver) {
   const { t, clickControl } = driver;
   await openAddItems(driver);
   await clickControl(t('order.seats.title'), 'switch');
-  await openCategory(driver, 'starters');
+  await selectCategory(driver, 'starters');
   await tapProduct(driver, 'beef-broth');
   await selectSeat(driver, 2);
   await tapProduct(driver, 'goat-cheese-salad');
-  await openCategory(driver, 'desserts');
+  await selectCategory(driver, 'desserts');
   await selectSeat(driver, 3);
   await tapProduct(driver, 'sorbet');
-  await openCategory(driver, 'mains');
+  await selectCategory(driver, 'mains');
   await selectSeat(driver, 4);
   await tapProduct(driver, 'goulash');
   await clickControl(t('order.seats.add'));
   await tapProduct(driver, 'duck');
   await clickControl(t('order.seats.add'));
-  await driver.clickControlStartingWith(t('order.allergens.title'));
-  await clickControl(t('order.allergens.names.nuts'), 'checkbox');
+  await filterAllergen(driver, 'nuts');
   await tapProduct(driver, 'kaesespaetzle');
 }
 
@@ -48,10 +46,7 @@ async function chooseOnTheHouse(driver) {
 
 async function startCounterSale(driver) {
   await driver.clickControl(driver.t('order.counter.start'));
-  await driver.page
-    .getByRole('button', { name: driver.getProductName('lager') })
-    .nth(1)
-    .click();
+  await tapProduct(driver, 'lager', 'beer-large');
 }
 
 export const ORDER_ENTRY_SCENARIOS = [
@@ -69,7 +64,7 @@ export const ORDER_ENTRY_SCENARIOS = [
     async enterState(driver) {
       await openAddItems(driver);
       await driver.clickControl(driver.t('order.seats.title'), 'switch');
-      await openCategory(driver, 'mains');
+      await selectCategory(driver, 'mains');
       await tapProduct(driver, 'steak');
     },
   },

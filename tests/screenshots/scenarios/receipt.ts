@@ -40,6 +40,17 @@ export const RECEIPT_SCENARIOS = [
   },
   { state: 'sent', isMain: true, enterState: (driver) => openReceipt(driver, '3') },
   {
+    state: 'notes',
+    async enterState(driver) {
+      driver.operator.createReceipt('t-2', [
+        { productId: 'schnitzel', qty: 1, note: 'Fries instead of potatoes' },
+        { productId: 'lager', qty: 2 },
+        { productId: 'kaesespaetzle', qty: 12, note: 'Nut allergy' },
+      ]);
+      await openReceipt(driver, '2');
+    },
+  },
+  {
     state: 'pending-reduction',
     async enterState(driver) {
       await openReceipt(driver, '8');

@@ -9,8 +9,9 @@ import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectHighestSeatNumber } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';
-import { Row } from '@/ui/row';
-import { spacing } from '@/ui/tokens';
+import { layout, Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
 import { ToolButton } from '@/ui/tool-button';
 import type { EditedLine, LineForm } from './use-line-form';
 
@@ -34,6 +35,7 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
   const seatName = seatNumber
     ? t('order.seats.seat', { number: seatNumber })
     : t('order.seats.wholeTable');
+  const buttonStyle = hasSeat && hasCourse ? layout.fill : styles.singleButton;
 
   function applyChoice(changes: { seatNumber?: number } | { courseId?: string }) {
     form.changeValues(changes);
@@ -68,27 +70,42 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
         </ChoiceGrid>
       )}
       <Row style={styles.buttons}>
+        {hasSeat !== hasCourse && (
+          <Text variant="item" style={styles.label}>
+            {t(hasSeat ? 'order.seats.label' : 'order.courses.title')}
+          </Text>
+        )}
         {hasSeat && (
-          <ToolButton
-            icon={Armchair}
-            label={t('order.seats.change', { name: seatName })}
-            text={seatName}
-            isOn={openField === 'seat'}
-            onPress={() => setOpenField(openField === 'seat' ? null : 'seat')}
-          />
+          <View style={buttonStyle}>
+            <ToolButton
+              icon={Armchair}
+              label={t('order.seats.change', { name: seatName })}
+              text={seatName}
+              isOn={openField === 'seat'}
+              onPress={() => setOpenField(openField === 'seat' ? null : 'seat')}
+            />
+          </View>
         )}
         {hasCourse && (
-          <ToolButton
-            icon={Utensils}
-            label={t('order.courses.change', { name: courseName })}
-            text={courseName}
-            isOn={openField === 'course'}
-            onPress={() => setOpenField(openField === 'course' ? null : 'course')}
-          />
+          <View style={buttonStyle}>
+            <ToolButton
+              icon={Utensils}
+              label={t('order.courses.change', { name: courseName })}
+              text={courseName}
+              isOn={openField === 'course'}
+              onPress={() => setOpenField(openField === 'course' ? null : 'course')}
+            />
+          </View>
         )}
       </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.sm }, buttons: { gap: 6 } });
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  buttons: { gap: 6 },
+  label: { flexGrow: 1, paddingLeft: spacing.xs },
+  // As wide as the quantity's stepper above it.
+  singleButton: { flexShrink: 1, minWidth: 3 * sizes.touchTarget },
+});

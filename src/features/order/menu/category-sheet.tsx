@@ -1,12 +1,14 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/ui/icon-button';
 import { Sheet } from '@/ui/sheet';
 import { radii, spacing } from '@/ui/tokens';
 import { CategoryTab, TAB_GAP } from './category-tab';
 import type { MenuTab } from './use-menu';
+
+const MIN_TAB_WIDTH = 150;
 
 type CategorySheetProps = { tabs: MenuTab[]; selectedId: string; onSelect(id: string): void };
 
@@ -14,6 +16,8 @@ type CategorySheetProps = { tabs: MenuTab[]; selectedId: string; onSelect(id: st
 export function CategorySheetButton({ tabs, selectedId, onSelect }: CategorySheetProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  // Not useFontScale: the button is in a bar, but the content of its sheet scales fully.
+  const { fontScale } = useWindowDimensions();
   const title = t('order.menu.allCategories');
 
   function handleSelect(id: string) {
@@ -38,6 +42,7 @@ export function CategorySheetButton({ tabs, selectedId, onSelect }: CategoryShee
                 key={tab.id}
                 tab={tab}
                 isSelected={tab.id === selectedId}
+                style={{ flexBasis: 0, minWidth: MIN_TAB_WIDTH * fontScale }}
                 onSelect={handleSelect}
               />
             ))}

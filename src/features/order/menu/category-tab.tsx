@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 import { TAB_ROLE } from '@/ui/chip';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -12,6 +12,7 @@ export const TAB_GAP = 6;
 type CategoryTabProps = {
   tab: MenuTab;
   isSelected: boolean;
+  style?: StyleProp<ViewStyle>;
   onSelect(id: string): void;
   onLayout?(event: LayoutChangeEvent): void;
 };
@@ -19,6 +20,7 @@ type CategoryTabProps = {
 export const CategoryTab = memo(function CategoryTab({
   tab: { id, name, index },
   isSelected,
+  style,
   onSelect,
   onLayout,
 }: CategoryTabProps) {
@@ -32,11 +34,11 @@ export const CategoryTab = memo(function CategoryTab({
       aria-label={name}
       aria-selected={isSelected}
       hitSlop={TAB_GAP / 2}
-      style={[styles.tab, { backgroundColor: colors[background], borderColor }]}
+      style={[styles.tab, { backgroundColor: colors[background], borderColor }, style]}
       onLayout={onLayout}
       onPress={() => onSelect(id)}
     >
-      <Text variant="labelStrong" color={foreground}>
+      <Text variant="labelStrong" color={foreground} style={styles.name}>
         {name}
       </Text>
     </Touchable>
@@ -55,4 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  name: { textAlign: 'center' },
 });

@@ -9,6 +9,7 @@ import {
   type LayoutChangeEvent,
   type ScrollViewInstance,
 } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { layout } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
 import { CategorySheetButton } from './category-sheet';
@@ -30,7 +31,8 @@ function findPage(tabs: MenuTab[], selectedId: string): MenuTab[] {
 }
 
 function useTabLayout(allTabs: MenuTab[], selectedId: string) {
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tabs = findPage(allTabs, selectedId);
   const estimatedWidth = sumBy(
     tabs,

@@ -15,6 +15,7 @@ import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
 import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { SearchField } from '@/ui/text-field';
@@ -47,6 +48,7 @@ export function MenuPane({
 }: MenuPaneProps) {
   const { t } = useTranslation();
   const { tabs, hasAllergens, searchProducts } = useMenu();
+  const hasCatalog = useAppState((state) => state.catalog !== null);
   const offersSeats = useAppState((state) => selectHasCapability(state, 'seats')) && !isCounter;
   const offersNames = useAppState((state) => selectHasCapability(state, 'names')) && isCounter;
   const [tabId, setTabId] = useState<string>();
@@ -66,12 +68,13 @@ export function MenuPane({
   useHardwareBack(isSearching, () => setSearchText(''));
 
   if (!tab) {
+    const status = hasCatalog ? 'empty' : 'loading';
     return (
       <ScreenContent>
         <EmptyState
           icon={BookOpen}
-          title={t('order.menu.empty.title')}
-          message={t('order.menu.empty.message')}
+          title={t(`order.menu.${status}.title`)}
+          message={t(`order.menu.${status}.message`)}
         />
       </ScreenContent>
     );
@@ -80,30 +83,32 @@ export function MenuPane({
   const products = isSearching ? searchProducts(query) : tab.products;
   return (
     <>
-      <Row style={styles.toolbar}>
-        <SearchField
-          label={t('order.menu.search')}
-          placeholder={t('order.menu.searchShort')}
-          value={searchText}
-          style={styles.search}
-          onChangeText={setSearchText}
-        />
-        {offersSeats && <SeatToggle isOn={seats.isOn} onChange={onSeatsChange} />}
-        {offersNames && <CounterTools receiptId={receiptId} />}
-        {(hasAllergens || allergenFilter.length > 0) && (
-          <AllergenFilter value={allergenFilter} onChange={onAllergenFilterChange} />
-        )}
-      </Row>
-      {seats.isOn && (
-        <View style={styles.seats}>
-          <SeatRow
-            receiptId={receiptId}
-            seatNumber={seats.seatNumber}
-            onSelect={(seatNumber) => onSeatsChange({ isOn: true, seatNumber })}
+      <FontScaleLimit kind="bar">
+        <Row style={styles.toolbar}>
+          <SearchField
+            label={t('order.menu.search')}
+            placeholder={t('order.menu.searchShort')}
+            value={searchText}
+            style={styles.search}
+            onChangeText={setSearchText}
           />
-        </View>
-      )}
-      <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
+          {offersSeats && <SeatToggle isOn={seats.isOn} onChange={onSeatsChange} />}
+          {offersNames && <CounterTools receiptId={receiptId} />}
+          {(hasAllergens || allergenFilter.length > 0) && (
+            <AllergenFilter value={allergenFilter} onChange={onAllergenFilterChange} />
+          )}
+        </Row>
+        {seats.isOn && (
+          <View style={styles.seats}>
+            <SeatRow
+              receiptId={receiptId}
+              seatNumber={seats.seatNumber}
+              onSelect={(seatNumber) => onSeatsChange({ isOn: true, seatNumber })}
+            />
+          </View>
+        )}
+        <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
+      </FontScaleLimit>
       {products.length > 0 ? (
         <ProductGrid
           products={products}

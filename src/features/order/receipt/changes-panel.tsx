@@ -5,6 +5,7 @@ import { useAppState } from '@/components/providers/app-context';
 import type { Order } from '@/domain/order/order';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { Card } from '@/ui/card';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { spacing, tones } from '@/ui/tokens';
@@ -37,7 +38,9 @@ function ChangesCard({ tone, heading, rowCount, footer, children }: ChangesCardP
 
   return (
     <Card style={[styles.shrinking, { borderColor: colors[foreground] }]}>
-      <View style={[styles.heading, { backgroundColor: colors[background] }]}>{heading}</View>
+      <View style={[styles.heading, { backgroundColor: colors[background] }]}>
+        <FontScaleLimit kind="bar">{heading}</FontScaleLimit>
+      </View>
       <ScrollView
         ref={scrollRef}
         alwaysBounceVertical={false}
@@ -47,16 +50,18 @@ function ChangesCard({ tone, heading, rowCount, footer, children }: ChangesCardP
       >
         {children}
       </ScrollView>
-      {footer}
+      <FontScaleLimit kind="bar">{footer}</FontScaleLimit>
     </Card>
   );
 }
 
 function Hint({ text }: { text: string }) {
   return (
-    <Text variant="caption" color="textSecondary" style={styles.hint}>
-      {text}
-    </Text>
+    <FontScaleLimit kind="bar">
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        {text}
+      </Text>
+    </FontScaleLimit>
   );
 }
 
@@ -86,47 +91,47 @@ function PendingChanges({ order }: { order: Order }) {
   );
 }
 
-type ChangesPanelProps = { order: Order; onEdit(target: EditTarget): void };
+type UnsentChangesProps = { order: Order; onEdit(target: EditTarget): void };
 
-function UnsentChanges({ order, onEdit }: ChangesPanelProps) {
+function UnsentChanges({ order, onEdit }: UnsentChangesProps) {
   const { receiptId, unsentLines, unsentDiscounts } = order;
-  const { t } = useTranslation();
   const name = useAppState((state) => state.localChanges.drafts[receiptId]?.name);
   const isTakeaway = useAppState((state) => state.localChanges.drafts[receiptId]?.isTakeaway);
   return (
-    <>
-      <ChangesCard
-        tone="info"
-        heading={<UnsentHeading order={order} />}
-        rowCount={unsentLines.length}
-        footer={order.isActive && <HoldChips order={order} />}
-      >
-        <LabelRow label={{ name, isTakeaway }} />
-        {unsentDiscounts.map((change) => (
-          <DiscountRow
-            key={change.id}
-            change={change}
-            sentLines={order.sentLines}
-            receiptId={receiptId}
-          />
-        ))}
-        {unsentLines.map((line) => (
-          <UnsentLineRow key={line.id} line={line} receiptId={receiptId} onEdit={onEdit} />
-        ))}
-      </ChangesCard>
-      {order.isAutoSendDisabled && order.isActive && (
-        <Hint text={t('order.sections.manualSendHint')} />
-      )}
-    </>
+    <ChangesCard
+      tone="info"
+      heading={<UnsentHeading order={order} />}
+      rowCount={unsentLines.length}
+      footer={order.isActive && <HoldChips order={order} />}
+    >
+      <LabelRow label={{ name, isTakeaway }} />
+      {unsentDiscounts.map((change) => (
+        <DiscountRow
+          key={change.id}
+          change={change}
+          sentLines={order.sentLines}
+          receiptId={receiptId}
+        />
+      ))}
+      {unsentLines.map((line) => (
+        <UnsentLineRow key={line.id} line={line} receiptId={receiptId} onEdit={onEdit} />
+      ))}
+    </ChangesCard>
   );
 }
 
-/** This device's changes. Below sent lines, they take at most MAX_HEIGHT_RATIO of the window. */
-export function ChangesPanel({ order, onEdit }: ChangesPanelProps) {
+type ChangesPanelProps = UnsentChangesProps & {
+  /** The height that the sent lines leave unused. */
+  freeHeight: number;
+};
+
+/** This device's changes. They displace sent lines only up to MAX_HEIGHT_RATIO of the window. */
+export function ChangesPanel({ order, freeHeight, onEdit }: ChangesPanelProps) {
   const { height } = useWindowDimensions();
   const hasUnsentChanges = order.unsentUnitCount > 0;
   if (!hasUnsentChanges && order.operation?.kind !== 'lines') return null;
-  const maxHeight = order.sentLines.length > 0 ? height * MAX_HEIGHT_RATIO : undefined;
+  const maxHeight =
+    order.sentLines.length > 0 ? Math.max(height * MAX_HEIGHT_RATIO, freeHeight) : undefined;
   return (
     <View style={[styles.panel, { maxHeight }]}>
       <PendingChanges order={order} />

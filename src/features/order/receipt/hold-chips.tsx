@@ -1,4 +1,3 @@
-import Pause from 'lucide-react-native/icons/pause';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
@@ -39,7 +38,6 @@ export function HoldChips({ order: { receiptId, additions, canHold } }: { order:
           <Chip
             key={id}
             role="checkbox"
-            icon={Pause}
             label={name}
             accessibleLabel={t('service.holdCourse', { course: name })}
             isSelected={isHeld}

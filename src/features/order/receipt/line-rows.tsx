@@ -14,11 +14,9 @@ import { useLineText } from '@/components/lines/use-line-text';
 import type { ChangeLine, SentLine } from '@/domain/order/order';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
-import { Badge } from '@/ui/badge';
 import { CardSegment } from '@/ui/card-segment';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing, tones } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -58,9 +56,9 @@ export function SentLineRow({ line, isLast, isActive, onEdit, onReorder }: SentL
             </Text>
           )}
           {line.isNew && (
-            <Row>
-              <Badge tone="warning" label={t('order.line.new')} />
-            </Row>
+            <Text variant="captionStrong" color="onWarningContainer">
+              {t('order.line.new')}
+            </Text>
           )}
         </LineSummary>
       </Touchable>

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Split from 'lucide-react-native/icons/split';
 import Wallet from 'lucide-react-native/icons/wallet';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
@@ -17,7 +18,11 @@ import { spacing } from '@/ui/tokens';
 import { SendButton } from '@/features/order/send-button';
 import type { OrderNavigation } from '@/features/order/use-order-navigation';
 
-const SECONDARY_PROPS = { isCompact: true, tone: 'neutral', style: layout.grow } as const;
+const SECONDARY_PROPS = {
+  isCompact: true,
+  tone: 'neutral',
+  style: [layout.grow, { minWidth: '30%' }],
+} satisfies Partial<ComponentProps<typeof Button>>;
 
 function getPrimaryAction(order: Order, isMenuVisible: boolean) {
   if (!hasLines(order)) return isMenuVisible ? 'send' : 'add';

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore, useServices } from '@/components/providers/app-context';
 import { GroupHeading } from '@/components/service/group-heading';
@@ -61,6 +61,8 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
   const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
   const groupLines = useLineGrouping();
+  const [height, setHeight] = useState(0);
+  const [sentLinesHeight, setSentLinesHeight] = useState(Infinity);
 
   /** Line edit replaces an option that is no longer available. */
   function handleReorder(line: SentLine) {
@@ -72,7 +74,10 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
   }
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {sentLines.length > 0 && (
         <View style={styles.sentLines}>
           <FlashList
@@ -82,6 +87,7 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.content}
+            onContentSizeChange={(_width, contentHeight) => setSentLinesHeight(contentHeight)}
             renderItem={({ item }) => (
               <ListRow
                 item={item}
@@ -94,7 +100,7 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
           />
         </View>
       )}
-      <ChangesPanel order={order} onEdit={onEdit} />
+      <ChangesPanel order={order} freeHeight={height - sentLinesHeight} onEdit={onEdit} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { calculateTotalCents } from '@/domain/order/receipt';
 import type { PendingOp } from '@/domain/pending-op';
 import { selectIsAutoSendReady } from '@/state/selectors/write-selectors';
 import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
+import { Amount, Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
@@ -29,10 +29,11 @@ export function UnsentHeading({ order }: { order: Order }) {
     calculateTotalCents(unsentLines) + sumBy(unsentDiscounts, (change) => change.differenceCents),
   );
   const isAutoSendReady = useAppState((state) => selectIsAutoSendReady(state, receiptId));
+  const hintKey = isAutoSendReady ? 'autoSendHint' : 'manualSendHint';
   return (
     <HeadingBand
-      title={t('order.sections.unsent', { amount })}
-      detail={isAutoSendReady ? t('order.sections.autoSendHint') : undefined}
+      title={t('order.sections.unsent')}
+      detail={order.isActive ? t(`order.sections.${hintKey}`) : undefined}
       color="info"
     >
       <Touchable style={styles.discard} onPress={() => discardDraft(receiptId)}>
@@ -41,6 +42,9 @@ export function UnsentHeading({ order }: { order: Order }) {
           {t('order.discard')}
         </Text>
       </Touchable>
+      <Amount variant="labelStrong" color="info" style={styles.amount}>
+        {amount}
+      </Amount>
     </HeadingBand>
   );
 }
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingRight: spacing.sm,
   },
+  // The panel rises under a tap on "+", so this heading has no control in that column.
+  amount: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.xs, textAlign: 'right' },
 });

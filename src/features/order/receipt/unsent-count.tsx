@@ -10,7 +10,11 @@ export function UnsentCount({ text }: { text: string }) {
   const colors = useColors();
   return (
     <View style={[styles.count, { backgroundColor: colors.info }]}>
-      <Amount variant={text.length > 3 ? 'small' : 'labelStrong'} color="onInfo">
+      <Amount
+        variant={text.length > 3 ? 'small' : 'labelStrong'}
+        color="onInfo"
+        maxFontSizeMultiplier={1.2}
+      >
         {text}
       </Amount>
     </View>

@@ -40,11 +40,7 @@ function SeatKey({ text, label, isSelected, onPress }: SeatKeyProps) {
       ]}
       onPress={onPress}
     >
-      <Text
-        variant={isRadio ? 'labelStrong' : 'heading'}
-        color={foreground}
-        maxFontSizeMultiplier={1.2}
-      >
+      <Text variant={isRadio ? 'labelStrong' : 'heading'} color={foreground}>
         {text}
       </Text>
     </Touchable>

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
 
 export const TILE_MARGIN = 3;
@@ -7,7 +7,7 @@ const MIN_WIDTHS = { phone: 150, tablet: 165 };
 
 /** Returns how many tiles fit into `gridWidth` at the system's font size. */
 export function useColumnCount(gridWidth: number): number {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const minWidth = MIN_WIDTHS[useIsTablet() ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
   return Math.max(Math.floor(gridWidth / minWidth), 1);
 }

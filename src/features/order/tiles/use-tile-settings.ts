@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Allergen } from '@/domain/catalog/allergens';
-import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
 import { useAllergenMark } from './use-allergen-mark';
 import type { TileHandlers } from './use-tile-handlers';
@@ -20,7 +20,7 @@ export function useTileSettings(
 ) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const fontScale = useFontScale();
   const getAllergenMark = useAllergenMark(allergenFilter);
   return {
     receiptId,
