@@ -1,9 +1,6 @@
 import { compact, escapeRegExp } from 'es-toolkit';
 import { sizes } from '@/ui/tokens';
 
-const RENDER_DELAY_MS = 200;
-const MAX_SCROLL_STEP_COUNT = 20;
-
 export async function openReceipt({ t, openTable, clickControlStartingWith }, tableName = '12') {
   await openTable(tableName);
   await clickControlStartingWith(t('table.receiptTitle', { number: 1 }));
@@ -27,23 +24,12 @@ export function selectCategory(driver, categoryId) {
   return driver.clickControl(getRecordName(driver, 'categories', categoryId), 'tab');
 }
 
-/** The grid mounts only the tiles in view, so this scrolls it from its start to the tile. */
-export async function tapProduct(driver, productId, variantId) {
-  const { page } = driver;
+export function tapProduct(driver, productId, variantId) {
   const nameParts = [
     driver.getProductName(productId),
     variantId && getOptionName(driver, variantId),
   ];
-  const name = new RegExp(`^${escapeRegExp(compact(nameParts).join(' '))},`);
-  const tile = page.getByRole('button', { name });
-  await page.waitForTimeout(RENDER_DELAY_MS);
-  for (let stepIndex = 0; stepIndex < MAX_SCROLL_STEP_COUNT; stepIndex += 1) {
-    if (await tile.isVisible()) break;
-    await page.mouse.move(100, page.viewportSize().height / 2);
-    await page.mouse.wheel(0, stepIndex === 0 ? -10_000 : 150);
-    await page.waitForTimeout(RENDER_DELAY_MS);
-  }
-  await driver.clickControl(name);
+  return driver.clickTile(new RegExp(`^${escapeRegExp(compact(nameParts).join(' '))},`));
 }
 
 export async function filterAllergen(driver, code) {

@@ -27,6 +27,20 @@ export const VARIANTS = {
 };
 
 const ANIMATION_SETTLE_MS = 600;
+const MAX_SCROLL_STEP_COUNT = 20;
+
+/** A grid mounts only the tiles in view, so this scrolls it from its start until `name` appears. */
+async function clickTile(page, name) {
+  const tile = page.getByRole('button', { name });
+  await page.getByRole('button').first().waitFor();
+  for (let stepIndex = 0; stepIndex < MAX_SCROLL_STEP_COUNT; stepIndex += 1) {
+    if (await tile.isVisible()) break;
+    await page.mouse.move(100, page.viewportSize().height / 2);
+    await page.mouse.wheel(0, stepIndex === 0 ? -10_000 : 150);
+    await page.waitForTimeout(200);
+  }
+  await clickControl(page, name);
+}
 
 /** Calls `handleRoute` for each request whose decrypted "METHOD path" matches the regular expression `pattern`. */
 function routeRequests(page, register, pattern, handleRoute) {
@@ -46,7 +60,8 @@ function createPageDriver(page, register, locale) {
     clickControl: (name, role) => clickControl(page, name, role),
     clickControlStartingWith: (text, role) =>
       clickControl(page, new RegExp(`^${escapeRegExp(text)}`), role),
-    openTable: (name) => clickControl(page, getTileName(name)),
+    clickTile: (name) => clickTile(page, name),
+    openTable: (name) => clickTile(page, getTileName(name)),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     async scanText(text) {
       await page.getByRole('img', { name: t('scanner.viewfinder') }).waitFor();

@@ -63,6 +63,7 @@ export const RECEIPT_SCENARIOS = [
     state: 'refused-line',
     async enterState(driver) {
       await enterDraft(driver);
+      await driver.deferRequests(/\/catalog/);
       driver.operator.updateProduct('schnitzel', { active: false });
       await sendItems(driver, 3);
       await driver.waitForText(driver.t('order.sections.manualSendHint'));

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallow } from 'zustand/shallow';
 import { useScrollReset } from '@/components/use-scroll-reset';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { listTileVariants } from '@/domain/catalog/options';
@@ -21,7 +22,16 @@ type ProductGridProps = {
   filterKey: string;
 };
 
-export function ProductGrid({ products, filterKey, tileSettings }: ProductGridProps) {
+/** Most keystrokes of a word leave the results as they are, and so render no grid. */
+function haveEqualTiles(previous: ProductGridProps, next: ProductGridProps): boolean {
+  return previous.tileSettings === next.tileSettings && shallow(previous.products, next.products);
+}
+
+export const ProductGrid = memo(function ProductGrid({
+  products,
+  filterKey,
+  tileSettings,
+}: ProductGridProps) {
   const { bottom } = useSafeAreaInsets();
   const listRef = useScrollReset<MenuProduct>(filterKey);
   const columnCount = useColumnCount(useMenuWidth());
@@ -50,4 +60,4 @@ export function ProductGrid({ products, filterKey, tileSettings }: ProductGridPr
       renderItem={({ item }) => renderTile(item, tileSettings)}
     />
   );
-}
+}, haveEqualTiles);
