@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { findUnsentHeading, renderReceipt } from '@tests/support/order-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
@@ -17,6 +17,15 @@ test('the bar on Rooms opens To do', async () => {
   await pressControl(/^Table 2 · not sent/);
 
   expect(await screen.findByRole('button', { name: 'Send: Table 2 · not sent' })).toBeOnTheScreen();
+});
+
+test('the banner on Table sends the draft', async () => {
+  const { operator } = await renderBlockedDraft();
+  await openTable('2');
+
+  await pressControl('Send');
+
+  await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 800 }]));
 });
 
 test.each(['Cash', 'Split'])(

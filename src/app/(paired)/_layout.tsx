@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { TableSelectionProvider } from '@/components/navigation/table-selection';
 import { SessionEffects } from '@/components/providers/session-effects';
 import { renderScreenLayout } from '@/components/providers/subscriptions';
 
@@ -6,13 +7,13 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function PairedLayout() {
   return (
-    <>
+    <TableSelectionProvider>
       {/* Leaving a receipt sends its draft, so only the edge swipe may go back on iOS. */}
       <Stack
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       />
       <SessionEffects />
-    </>
+    </TableSelectionProvider>
   );
 }

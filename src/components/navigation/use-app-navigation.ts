@@ -1,16 +1,13 @@
 import { useNavigation, useRouter } from 'expo-router';
+import { useActions } from '@/components/providers/app-context';
 import type { Order } from '@/domain/order/order';
 import type { ReceiptParams } from './route-params';
-import { useActions } from '@/components/providers/app-context';
+import { useTableSelection } from './table-selection';
 
 type ReceiptScreen = 'add' | 'split' | 'pay' | 'voucher' | 'guest' | 'transfer';
 
 export function getReceiptHref(params: ReceiptParams, screen?: ReceiptScreen) {
   return { pathname: screen ? `/receipt/[receiptId]/${screen}` : '/receipt/[receiptId]', params };
-}
-
-function getTableHref(tableId: string) {
-  return { pathname: '/table/[tableId]', params: { tableId } };
 }
 
 /** The latest checkout that was pressed on each screen, which is the key. */
@@ -21,6 +18,14 @@ export function useAppNavigation() {
   const router = useRouter();
   const navigation = useNavigation();
   const { flushDraft } = useActions();
+  const selection = useTableSelection();
+
+  /** In a wide window, shows `tableId` beside Rooms instead of calling `router[method]`. */
+  function showTable(tableId: string, method: 'navigate' | 'dismissTo') {
+    if (!selection) return router[method]({ pathname: '/table/[tableId]', params: { tableId } });
+    selection.selectTable(tableId);
+    router.dismissTo('/');
+  }
 
   /** Returns a check for after an await: no later checkout was pressed, and the screen is focused. */
   function beginCheckout(): () => boolean {
@@ -41,8 +46,8 @@ export function useAppNavigation() {
     replaceWithPastShift: (shiftNumber: number) => router.replace(`/shifts/${shiftNumber}`),
     returnToRooms: () => router.dismissTo('/'),
     openTasks: () => router.dismissTo('/tasks'),
-    openTable: (tableId: string) => router.navigate(getTableHref(tableId)),
-    returnToTable: (tableId: string) => router.dismissTo(getTableHref(tableId)),
+    openTable: (tableId: string) => showTable(tableId, 'navigate'),
+    returnToTable: (tableId: string) => showTable(tableId, 'dismissTo'),
     openReceipt: (params: ReceiptParams, screen?: ReceiptScreen) =>
       router.navigate(getReceiptHref(params, screen)),
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { RoomBrowser } from '@/components/tables/room-browser';
+import { useTableSelection } from '@/components/navigation/table-selection';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import type { Table } from '@/domain/catalog/catalog';
@@ -10,7 +11,6 @@ import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { useHasTablePane } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { DemoOffer } from './demo-offer';
 import { PaymentResultCard } from './payment-result-card';
@@ -28,9 +28,8 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
   const [resultHeight, setResultHeight] = useState(0);
-  const hasPane = useHasTablePane();
-  const [paneTableId, setPaneTableId] = useState<string>();
-  const selectedTableId = hasPane ? paneTableId : undefined;
+  const selection = useTableSelection();
+  const selectedTableId = selection?.tableId;
   const isSearching = query !== null;
 
   useHardwareBack(isSearching, () => setQuery(null));
@@ -42,7 +41,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
 
   function handlePress(table: Table) {
     resetTransientState();
-    if (hasPane) setPaneTableId(table.id);
+    if (selection) selection.selectTable(table.id);
     else openTable(table.id);
   }
 
@@ -51,6 +50,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
     const isMalformed = selectHasMalformedReceipt(getState(), table.id);
     if (secondOrder || order?.isActive === false || isMalformed) return handlePress(table);
     resetTransientState();
+    selection?.selectTable(table.id);
     const receiptId = order?.receiptId ?? actions.startReceipt(table.id);
     openReceipt({ receiptId, origin: 'shortcut' }, 'add');
   }
@@ -97,7 +97,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
           {selectedTableId === undefined && <TabBannerSlot />}
           <UpdateNotice />
         </View>
-        {hasPane && <SidePane tableId={selectedTableId} TableContent={TableContent} />}
+        {selection && <SidePane tableId={selectedTableId} TableContent={TableContent} />}
       </View>
     </Screen>
   );

@@ -1,0 +1,46 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addLager } from '@tests/support/order-driver';
+import { renderApp } from '@tests/support/render-app';
+import { openTable, pressControl, pressMenuItem } from '@tests/support/user';
+
+/** Table 8 has one receipt with a cola. */
+function renderWideWindow() {
+  return renderApp({
+    window: { width: 1180, height: 820 },
+    prepareRegister: (operator) => operator.createReceipt('t-8', [{ productId: 'cola', qty: 1 }]),
+  });
+}
+
+const listHeadings = () => screen.getAllByRole('heading').map(({ props }) => props.children);
+
+test('shows the table beside Rooms', async () => {
+  await renderWideWindow();
+
+  await openTable('8');
+
+  await screen.findByText('Cola');
+  expect(listHeadings()).toEqual(['Tables', 'Table 8']);
+});
+
+test('sends the started items when another table is selected', async () => {
+  const { operator } = await renderWideWindow();
+  await openTable('2');
+  await addLager();
+
+  await openTable('8');
+
+  await waitFor(() =>
+    expect(operator.listReceipts().at(-1)).toMatchObject({ tableId: 't-2', totalCents: 450 }),
+  );
+});
+
+test('shows the target of a move beside Rooms', async () => {
+  await renderWideWindow();
+  await openTable('8');
+  await pressMenuItem('Move');
+  await openTable('2');
+
+  await pressControl('Move here');
+
+  await waitFor(() => expect(listHeadings()).toEqual(['Tables', 'Table 2']));
+});
