@@ -14,7 +14,8 @@ import {
 } from '@/domain/notice';
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
 import { selectTaskEntries } from '@/state/selectors/notice-selectors';
-import { Toast, ToastCard, ToastPill } from './toast';
+import { Toast } from './toast';
+import { ToastCard, ToastPill } from './toast-views';
 import { useToastContent } from './use-toast-content';
 
 const PILL_DURATION_MS = 1800;

@@ -1,21 +1,9 @@
-import {
-  useEffect,
-  useEffectEvent,
-  type ComponentProps,
-  type PropsWithChildren,
-  type ReactElement,
-} from 'react';
+import { useEffect, useEffectEvent, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
-import { Banner, type BannerContent } from '@/ui/banner';
-import { Icon } from '@/ui/icon';
-import { Row } from '@/ui/row';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { durationsMs, radii, sizes, spacing } from '@/ui/tokens';
-import { useAnnouncement } from '@/ui/use-announcement';
+import { durationsMs, sizes, spacing } from '@/ui/tokens';
 
 const PILL_TOASTER_ID = 'pill';
 const ANIMATION = {
@@ -48,7 +36,7 @@ export function Toasters() {
       <Toaster
         {...TOASTER_PROPS}
         id={PILL_TOASTER_ID}
-        offset={top + spacing.sm}
+        offset={top + spacing.xs}
         ToastWrapper={PassiveWrapper}
       />
     </>
@@ -90,46 +78,8 @@ export function Toast({ id, isPill = false, durationMs, onDismiss, children }: T
   return null;
 }
 
-export function ToastCard(props: ComponentProps<typeof Banner>) {
-  return (
-    <View style={styles.cardContainer}>
-      <Banner style={styles.shadow} {...props} />
-    </View>
-  );
-}
-
-export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>) {
-  const colors = useColors();
-  useAnnouncement(title);
-  return (
-    <Row style={[styles.pill, styles.shadow, { backgroundColor: colors.inverse }]}>
-      <Icon icon={icon} size={18} color="onInverse" />
-      <Text variant="labelStrong" color="onInverse" style={styles.pillText}>
-        {title}
-      </Text>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   passive: { width: '100%', pointerEvents: 'none' },
   // Android delivers a touch reliably only inside the bounds of the parent.
   cardPositioner: { bottom: 0 },
-  cardContainer: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    paddingHorizontal: spacing.sm,
-  },
-  pill: {
-    alignSelf: 'flex-end',
-    // Ends left of the search button in the header of Rooms.
-    marginRight: sizes.touchTarget + spacing.xs,
-    marginLeft: spacing.sm,
-    minHeight: 44,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-  },
-  pillText: { flexShrink: 1 },
-  shadow: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
 });

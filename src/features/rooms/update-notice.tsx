@@ -2,7 +2,8 @@ import { useIsFocused } from 'expo-router';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toast, ToastPill } from '@/components/toasts/toast';
+import { Toast } from '@/components/toasts/toast';
+import { ToastPill } from '@/components/toasts/toast-views';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
 
 const DURATION_MS = 4000;

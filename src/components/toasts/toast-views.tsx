@@ -1,0 +1,65 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner, type BannerContent } from '@/ui/banner';
+import { FontScaleLimit } from '@/ui/font-scale';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { radii, sizes, spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+/** The width of the connection status and two buttons, which end a header. */
+const HEADER_CONTROLS_WIDTH = 208;
+/** The width of Back and a title such as "Table 12". */
+const HEADER_TITLE_WIDTH = 144;
+
+export function ToastCard(props: ComponentProps<typeof Banner>) {
+  return (
+    <View style={styles.cardContainer}>
+      <FontScaleLimit kind="bar">
+        <Banner style={styles.shadow} {...props} />
+      </FontScaleLimit>
+    </View>
+  );
+}
+
+/** Covers all the controls at the end of a header, and leaves its title readable. */
+export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>) {
+  const colors = useColors();
+  useAnnouncement(title);
+  return (
+    <Row style={[styles.pill, { backgroundColor: colors.inverse, borderColor: colors.background }]}>
+      <Icon icon={icon} size={18} color="onInverse" />
+      <FontScaleLimit kind="bar">
+        <Text variant="labelStrong" color="onInverse" style={styles.pillText}>
+          {title}
+        </Text>
+      </FontScaleLimit>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cardContainer: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingHorizontal: spacing.sm,
+  },
+  shadow: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+  pill: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minWidth: HEADER_CONTROLS_WIDTH,
+    minHeight: sizes.header - 2 * spacing.xs,
+    marginLeft: HEADER_TITLE_WIDTH,
+    marginRight: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    // The border separates a second pill from the selected chip, which has the same color.
+    borderWidth: 2,
+    borderRadius: radii.sheet,
+  },
+  pillText: { flexShrink: 1 },
+});
