@@ -10,12 +10,14 @@ export function Row({ style, ...props }: ViewProps) {
   return <View style={[styles.row, style]} {...props} />;
 }
 
+type ButtonRowProps = PropsWithChildren<{ weights?: number[]; isSingleLine?: boolean }>;
+
 /**
- * Divides the width among `children` by `weights`, which default to 1. It has two per line if
- * `fontScale` exceeds MAX_SINGLE_ROW_FONT_SCALE.
+ * Divides the width among `children` by `weights`, which default to 1. Unless `isSingleLine`, it
+ * has two per line if `fontScale` exceeds MAX_SINGLE_ROW_FONT_SCALE.
  */
-export function ButtonRow({ weights, children }: PropsWithChildren<{ weights?: number[] }>) {
-  const flexBasis = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : 0;
+export function ButtonRow({ weights, isSingleLine = false, children }: ButtonRowProps) {
+  const flexBasis = useFontScale() > MAX_SINGLE_ROW_FONT_SCALE && !isSingleLine ? '40%' : 0;
   return (
     <Row style={styles.buttonRow}>
       {Children.map(

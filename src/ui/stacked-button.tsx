@@ -44,7 +44,7 @@ export function StackedButton({
       ) : (
         <Icon icon={icon} size={20} color={foreground} />
       )}
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>

@@ -8,6 +8,7 @@ import { TaskBanner } from '@/components/tasks/task-banner';
 import { TaskBar } from '@/components/tasks/task-bar';
 import type { NoticeScope } from '@/state/selectors/notice-selectors';
 import { selectBannerTasks, selectBarTasks } from '@/state/selectors/task-selectors';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
 import { sizes } from '@/ui/tokens';
 import { ConnectionBanner } from './connection-banner';
@@ -55,10 +56,12 @@ export function BannerSlot({
         { maxHeight: height * MAX_HEIGHT_RATIO, marginBottom: isAtBottom ? bottom : 0 },
       ]}
     >
-      {!isKeyboardVisible && <ConnectionBanner />}
-      {children}
-      {scope && <ScopeBanners scope={scope} />}
-      {hasTaskBar && !isKeyboardVisible && <OtherTasksBar scope={scope} />}
+      <FontScaleLimit kind="bar">
+        {!isKeyboardVisible && <ConnectionBanner />}
+        {children}
+        {scope && <ScopeBanners scope={scope} />}
+        {hasTaskBar && !isKeyboardVisible && <OtherTasksBar scope={scope} />}
+      </FontScaleLimit>
     </ScrollView>
   );
 }

@@ -14,7 +14,7 @@ type MethodButtonsProps = {
 export function MethodButtons({ currentMethod, isDisabled, onSelect }: MethodButtonsProps) {
   const { t } = useTranslation();
   return (
-    <ButtonRow>
+    <ButtonRow isSingleLine>
       {PAYMENT_METHODS.map((method) => (
         <StackedButton
           key={method}

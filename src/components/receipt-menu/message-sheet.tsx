@@ -51,7 +51,7 @@ export function MessageSheet({ order, onClose }: { order: Order; onClose(): void
   ) : (
     <Button
       icon={Send}
-      label={t(canWrite ? 'table.message.send' : 'table.message.offline')}
+      label={t(canWrite ? 'table.message.send' : 'connection.causes.unreachable')}
       isBusy={form.isSubmitting}
       isDisabled={!canWrite}
       onPress={() => form.handleSubmit()}

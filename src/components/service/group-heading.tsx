@@ -8,6 +8,7 @@ import type { Receipt } from '@/domain/order/receipt';
 import { Button } from '@/ui/button';
 import { CardSegment } from '@/ui/card-segment';
 import { spacing } from '@/ui/tokens';
+import { getCourseName } from './course-name';
 import { useCourseAction } from './use-course-action';
 
 type HeadingProps<Group> = {
@@ -23,7 +24,7 @@ function CourseHeading({ receipt, group, isActive }: HeadingProps<CourseGroup>) 
   const age = useAge(group.timestamp);
   return (
     <HeadingBand
-      title={group.course?.name ?? t('service.unknownCourse')}
+      title={getCourseName(t, group)}
       detail={t(`service.statuses.${group.status}`, { age: age?.long })}
       detailColor={group.status === 'ready' ? 'primary' : 'textSecondary'}
     >

@@ -13,8 +13,9 @@ import {
 } from '@/state/selectors/kitchen-selectors';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { Tone } from '@/ui/tokens';
+import { getCourseName } from './course-name';
 import { RestoredCourseSheet } from './restored-course-sheet';
-import { useIsJustFired } from './use-is-just-fired';
+import { useIsRecentlyFired } from './use-is-recently-fired';
 
 const COURSE_ACTIONS = {
   held: { name: 'fire', nextStatus: 'fired', icon: Flame, tone: 'primary' },
@@ -45,10 +46,10 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
   const lineIds = group.lines.map(({ id }) => id);
   const canWrite = useAppState(selectCanWrite);
   const writeStatus = useAppState((state) => selectKitchenWriteStatus(state, receipt.id, lineIds));
-  const needsQuestion = useAppState(
+  const needsConfirmation = useAppState(
     (state) => group.status === 'held' && selectHasRestoredLine(state, lineIds),
   );
-  const isJustFired = useIsJustFired(group);
+  const isRecentlyFired = useIsRecentlyFired(group);
   const action = COURSE_ACTIONS[group.status];
 
   function submitStatus() {
@@ -58,7 +59,7 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
     void setKitchenStatus(receipt, lineIds, action.nextStatus);
   }
 
-  const course = group.course?.name ?? t('service.unknownCourse');
+  const course = getCourseName(t, group);
   const isUnknown = writeStatus === 'unknown';
   const button: CourseButtonProps | undefined = action && {
     label: t(`service.${action.name}`),
@@ -66,10 +67,10 @@ export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group:
     icon: isUnknown ? Hourglass : action.icon,
     tone: action.tone,
     isBusy: writeStatus === 'sending',
-    isDisabled: !canWrite || isUnknown || isJustFired,
-    onPress: needsQuestion ? () => setIsSheetOpen(true) : submitStatus,
+    isDisabled: !canWrite || isUnknown || isRecentlyFired,
+    onPress: needsConfirmation ? () => setIsSheetOpen(true) : submitStatus,
   };
-  const sheet = isSheetOpen && needsQuestion && (
+  const sheet = isSheetOpen && needsConfirmation && (
     <RestoredCourseSheet
       lines={group.lines}
       canFire={canWrite}

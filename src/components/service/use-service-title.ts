@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { ServiceTask } from '@/domain/service/service-task';
+import { getCourseName } from './course-name';
 
 /** "Table 3 · Mains ready", or "Table 3, Huber · Mains ready" for a receipt with a name. */
 export function useServiceTitle(task: ServiceTask): string {
   const { t } = useTranslation();
   const { tableId, name } = task.receipt;
   const table = [useTableTitle(tableId), name].filter(Boolean).join(', ');
-  const courseName = 'group' in task ? task.group.course?.name : undefined;
-  const course = courseName ?? t('service.unknownCourse');
+  const course = 'group' in task ? getCourseName(t, task.group) : '';
   return t(`tasks.service.titles.${task.type}`, { table, course });
 }

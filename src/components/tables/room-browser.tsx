@@ -3,15 +3,16 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { useAppState } from '@/components/providers/app-context';
 import type { Room } from '@/domain/catalog/catalog';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOccupiedTableCount, selectOtherTables } from '@/state/selectors/table-selectors';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { spacing } from '@/ui/tokens';
-import { useAppState } from '@/components/providers/app-context';
 import { TableGrid, type GridOptions } from './table-grid';
 
 /** Violates idSchema, so no room of a register has this id. */
@@ -84,14 +85,16 @@ export function RoomBrowser({
     <>
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.tabBar}>
         <Row role="tablist" style={styles.tabs}>
-          {rooms.map((room) => (
-            <RoomTab
-              key={room.id}
-              room={room}
-              isSelected={room === selectedRoom}
-              onSelect={onSelectRoom}
-            />
-          ))}
+          <FontScaleLimit kind="bar">
+            {rooms.map((room) => (
+              <RoomTab
+                key={room.id}
+                room={room}
+                isSelected={room === selectedRoom}
+                onSelect={onSelectRoom}
+              />
+            ))}
+          </FontScaleLimit>
         </Row>
       </ScrollView>
       {tables ? (

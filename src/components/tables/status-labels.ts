@@ -45,8 +45,8 @@ export function getStatusLabels(
     }))
     .with('locked', () => ({
       icon: Lock,
-      shortText: label,
-      accessibilityLabel: t('common.lock.foreignTitle', { label }),
+      shortText: t('rooms.tile.paying', { label }),
+      accessibilityLabel: t('rooms.tile.paying', { label }),
       text: t('common.lock.foreignTitle', { label }),
     }))
     .with('unbooked', () => ({

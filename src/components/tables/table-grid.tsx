@@ -2,22 +2,27 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppState } from '@/components/providers/app-context';
+import { useScrollReset } from '@/components/use-scroll-reset';
 import type { Table } from '@/domain/catalog/catalog';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { useFontScale } from '@/ui/font-scale';
 import { useHasTablePane, useIsTablet } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
-import { useAppState } from '@/components/providers/app-context';
 import { TableTile, type TileHandlers } from './table-tile';
-import { useScrollReset } from '@/components/use-scroll-reset';
 
 const MIN_CELL_WIDTH = { phone: 110, tablet: 150 };
+/** A cell grows by this share of the font scale: its padding is fixed, and its captions wrap. */
+const CELL_GROWTH_RATIO = 0.5;
 /** About two rows. */
 const DRAW_DISTANCE = 220;
 
 export function useGridColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isTablet = useIsTablet();
-  const cellWidth = MIN_CELL_WIDTH[isTablet ? 'tablet' : 'phone'] * Math.max(fontScale, 1);
+  const cellScale = 1 + Math.max(fontScale - 1, 0) * CELL_GROWTH_RATIO;
+  const cellWidth = MIN_CELL_WIDTH[isTablet ? 'tablet' : 'phone'] * cellScale;
   const paneWidth = useHasTablePane() ? sizes.tablePane : 0;
   const gridWidth = width - (isTablet ? sizes.rail : 0) - paneWidth - 2 * spacing.md;
   return Math.max(Math.floor(gridWidth / cellWidth), 1);

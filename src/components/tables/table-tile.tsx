@@ -2,41 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Table } from '@/domain/catalog/catalog';
-import type { TableSummary } from '@/domain/order/table-summary';
 import { selectTableSummary } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useColors, useIsTablet } from '@/ui/theme';
-import { durationsMs, radii, spacing, tones, type ColorName, type TextVariant } from '@/ui/tokens';
+import { durationsMs, radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { getStatusLabels } from './status-labels';
 import { formatTableTitle } from './table-title';
+import { getNameVariant, getTileColors } from './tile-appearance';
 import { TileMarker } from './tile-marker';
 import { useAge } from './use-age';
-
-type TileColors = { background: ColorName; foreground: ColorName; secondary?: ColorName };
-
-function getTileColors({ status, colleagueLabel }: TableSummary, isOffline: boolean): TileColors {
-  if (status === 'free') return { ...tones.surface, secondary: 'textSecondary' };
-  // These statuses need the waiter's action even offline, so they keep their color.
-  if (status === 'unsent') return tones.unsent;
-  if (status === 'unknown' || status === 'unfinished') return tones.warning;
-  if (status === 'malformed') return tones.error;
-  if (isOffline) return { background: 'occupiedOffline', foreground: 'onOccupied' };
-  if (status !== 'occupied') return tones.warning;
-  if (colleagueLabel !== null) return { background: 'colleague', foreground: 'onColleague' };
-  return { background: 'occupied', foreground: 'onOccupied', secondary: 'onOccupiedSecondary' };
-}
-
-function getNameVariant(name: string): TextVariant {
-  if (name.length <= 2) return 'title';
-  if (name.length <= 5) return 'heading';
-  return name.length <= 10 ? 'labelStrong' : 'captionStrong';
-}
 
 export type TileHandlers = { onPress(table: Table): void; onLongPress?(table: Table): void };
 
@@ -157,9 +137,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: TILE_MIN_HEIGHT,
     paddingHorizontal: 11,
-    paddingVertical: 10,
+    // With these, a subtitle fits into TILE_MIN_HEIGHT, so a second receipt moves no row.
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
   },
-  tabletTile: { minHeight: 122, paddingHorizontal: 14, paddingVertical: spacing.md },
+  tabletTile: { minHeight: 122, paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
   selection: {
     position: 'absolute',
     inset: 0,
@@ -168,7 +150,7 @@ const styles = StyleSheet.create({
   },
   background: { borderRadius: radii.card, borderWidth: 1 },
   // The marker wraps below a long name.
-  nameRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0 },
+  nameRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0, minHeight: 34 },
   shrink: { flexShrink: 1 },
   captionRow: {
     flexDirection: 'row',

@@ -77,9 +77,10 @@ export function describePrintFailures(context: TextContext, notices: PrintNotice
     icon: Printer,
     title: t('notices.notPrinted.mergedTitle', { count: notices.length }),
     message: t('notices.notPrinted.mergedMessage'),
-    details: notices.map(
-      (other) => `${getTableTitle(other.tableId)} · ${formatPrintStep(context, other)}`,
-    ),
+    details: notices.map((other) => ({
+      label: getTableTitle(other.tableId),
+      text: formatPrintStep(context, other),
+    })),
   };
 }
 
@@ -89,9 +90,10 @@ function describeReset(context: TextContext, { lostReceipts }: NoticeOf<'registe
     ...WARNING,
     title: t('notices.reset.title'),
     message: t(lostReceipts.length > 0 ? 'notices.reset.lostMessage' : 'notices.reset.message'),
-    details: lostReceipts.map(
-      ({ tableId, lines }) => `${getTableTitle(tableId)} · ${formatLines(lines)}`,
-    ),
+    details: lostReceipts.map(({ tableId, lines }) => ({
+      label: getTableTitle(tableId),
+      text: formatLines(lines),
+    })),
   };
 }
 

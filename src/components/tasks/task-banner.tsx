@@ -1,6 +1,6 @@
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import type { Task } from '@/domain/task';
-import { joinLines } from './task-text';
+import { formatDetail, joinLines } from './task-text';
 import { useTaskButton } from './use-task-button';
 import { useTaskText } from './use-task-text';
 
@@ -18,7 +18,7 @@ export function TaskBanner({ task }: { task: Task }) {
         tone={tone}
         icon={icon}
         title={title}
-        message={joinLines(message, ...details.slice(0, VISIBLE_DETAIL_COUNT))}
+        message={joinLines(message, ...details.slice(0, VISIBLE_DETAIL_COUNT).map(formatDetail))}
         action={hasButton ? button : undefined}
         onDismiss={!hasButton && task.noticeIds.length > 0 ? dismissTask : undefined}
       />

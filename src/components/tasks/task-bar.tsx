@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { useSlotEntryStyle } from '@/components/notices/screen-banner';
 import type { Task } from '@/domain/task';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/row';
@@ -18,12 +19,14 @@ export function TaskBar({ task, otherCount }: { task: Task; otherCount: number }
   const colors = useColors();
   const { openTasks } = useAppNavigation();
   const { tone, icon, title, message } = useTaskText(task);
-  const { background, foreground } = tones[tone === 'unsent' ? 'info' : tone];
+  const barTone = tone === 'unsent' ? 'info' : tone;
+  const { background, foreground } = tones[barTone];
+  const entryStyle = useSlotEntryStyle(barTone);
   useAnnouncement(title);
   return (
     <Touchable
       accessibilityHint={t('tasks.barHint')}
-      style={[styles.bar, { backgroundColor: colors[background] }]}
+      style={[styles.bar, entryStyle, { backgroundColor: colors[background] }]}
       onPress={openTasks}
     >
       <Icon icon={icon} size={20} color={foreground} />
@@ -46,8 +49,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    marginHorizontal: spacing.md,
-    marginVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,

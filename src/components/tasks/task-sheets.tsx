@@ -1,8 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
+import { ListCard } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 import type { TaskText } from './task-text';
 
 type TaskSheetProps = { text: TaskText; onDismiss(): void; onClose(): void };
@@ -16,9 +19,16 @@ export function DetailsSheet({ text, onDismiss, onClose }: TaskSheetProps) {
       footer={<Button icon={Check} label={t('tasks.actions.done')} onPress={onDismiss} />}
       onClose={onClose}
     >
-      {text.details?.map((detail, index) => (
-        <Text key={index}>{detail}</Text>
-      ))}
+      <ListCard>
+        {text.details?.map((detail, index) => (
+          <View key={index} accessible style={styles.detail}>
+            <Text variant="strong">{detail.label}</Text>
+            <Text variant="label" color="textSecondary">
+              {detail.text}
+            </Text>
+          </View>
+        ))}
+      </ListCard>
     </Sheet>
   );
 }
@@ -48,3 +58,7 @@ export function EnterAgainSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+});

@@ -12,13 +12,16 @@ type TaskAction =
   | { type: 'open'; tableId: string; receiptId?: string }
   | { type: 'pay'; receiptId: string };
 
+/** `label` names a table. */
+export type TaskDetail = { label: string; text: string };
+
 export type TaskText = {
   tone: Tone;
   icon: LucideIcon;
   title: string;
   message: string;
   /** One entry for each table or receipt that the task concerns. */
-  details?: string[];
+  details?: TaskDetail[];
   action?: TaskAction;
 };
 
@@ -27,6 +30,10 @@ export type TextContext = Pick<Formatters, 'formatMoney'> &
     t: TFunction;
     getTableTitle(tableId: string): string;
   };
+
+export function formatDetail({ label, text }: TaskDetail): string {
+  return `${label} · ${text}`;
+}
 
 export function joinLines(...texts: (string | false | undefined)[]): string {
   return texts.filter(Boolean).join('\n');

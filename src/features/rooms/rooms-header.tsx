@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { Button } from '@/ui/button';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/row';
 import { TabHeader } from '@/ui/screen-header';
@@ -21,22 +22,24 @@ export function RoomsHeader({ query, onChangeQuery }: RoomsHeaderProps) {
 
   if (query !== null) {
     return (
-      <Row style={styles.header}>
-        <SearchField
-          autoFocus
-          label={t('rooms.search')}
-          value={query}
-          onChangeText={onChangeQuery}
-          style={layout.fill}
-        />
-        <Button
-          isCompact
-          tone="neutral"
-          label={t('common.cancel')}
-          style={styles.cancel}
-          onPress={() => onChangeQuery(null)}
-        />
-      </Row>
+      <FontScaleLimit kind="bar">
+        <Row style={styles.header}>
+          <SearchField
+            autoFocus
+            label={t('rooms.search')}
+            value={query}
+            onChangeText={onChangeQuery}
+            style={layout.fill}
+          />
+          <Button
+            isCompact
+            tone="neutral"
+            label={t('common.cancel')}
+            style={styles.cancel}
+            onPress={() => onChangeQuery(null)}
+          />
+        </Row>
+      </FontScaleLimit>
     );
   }
 

@@ -4,7 +4,7 @@ import { Dot, TAB_ROLE } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { maxFontScales, radii, sizes, spacing } from '@/ui/tokens';
+import { radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const MAX_BADGE_COUNT = 99;
@@ -51,11 +51,10 @@ export function TabButton({ icon, title, badge, isSelected, style, onPress }: Ta
       onPress={onPress}
     >
       <Text
-        variant={isSelected ? 'captionStrong' : 'caption'}
+        variant={isSelected ? 'smallStrong' : 'small'}
         color={isSelected ? 'text' : 'textSecondary'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={maxFontScales.heading}
       >
         {title}
       </Text>
@@ -73,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'column-reverse',
     justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: 2,
+    gap: 3,
     minHeight: sizes.touchTarget,
   },
   indicator: {

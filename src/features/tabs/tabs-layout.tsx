@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { renderScreenLayout } from '@/components/providers/subscriptions';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
 import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
@@ -12,7 +13,9 @@ export function TabsLayout() {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       tabBar={({ state }) => (
-        <TabBar isRail={isRail} selectedName={state.routes[state.index]?.name} />
+        <FontScaleLimit kind="bar">
+          <TabBar isRail={isRail} selectedName={state.routes[state.index]?.name} />
+        </FontScaleLimit>
       )}
     >
       {TABS.map(({ name }) => (

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { use, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -11,6 +12,8 @@ import { Touchable } from '@/ui/touchable';
 import { PinItemsContext } from './use-pinned-items';
 
 const MIN_TEXT_WIDTH = 120;
+/** A longer message would take more than three lines beside the button. */
+const MAX_INLINE_MESSAGE_LENGTH = 70;
 
 type RowLayoutProps = SegmentPosition & {
   icon: LucideIcon;
@@ -30,8 +33,12 @@ export function RowLayout(props: RowLayoutProps) {
     props;
   const colors = useColors();
   const pinItems = use(PinItemsContext);
-  const { fontScale } = useWindowDimensions();
-  const textStyle = [styles.text, { minWidth: MIN_TEXT_WIDTH * fontScale }];
+  const fontScale = useFontScale();
+  const isLong = details !== undefined || message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const textStyle = [
+    styles.text,
+    { minWidth: isLong ? '75%' : MIN_TEXT_WIDTH * fontScale } as const,
+  ];
   const text = (
     <>
       <Text variant="labelStrong">{title}</Text>
@@ -74,7 +81,7 @@ export function RowLayout(props: RowLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  // With large text, the button wraps below the text.
+  // With large or long text, the button wraps below the text.
   row: {
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -84,6 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   icon: {
+    alignSelf: 'flex-start',
+    marginTop: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     width: 40,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
+import { formatDetail, type TaskDetail } from '@/components/tasks/task-text';
 import { useTaskButton } from '@/components/tasks/use-task-button';
 import { useTaskText } from '@/components/tasks/use-task-text';
 import type { Task } from '@/domain/task';
@@ -12,7 +13,7 @@ import { RowLayout } from './row-layout';
 
 const VISIBLE_DETAIL_COUNT = 3;
 
-function Details({ details }: { details: string[] }) {
+function Details({ details }: { details: TaskDetail[] }) {
   const { t } = useTranslation();
   const hiddenCount = details.length - VISIBLE_DETAIL_COUNT;
   return (
@@ -24,7 +25,7 @@ function Details({ details }: { details: string[] }) {
           numberOfLines={hiddenCount > 0 ? 1 : undefined}
           style={styles.detail}
         >
-          {detail}
+          {formatDetail(detail)}
         </Text>
       ))}
       {hiddenCount > 0 && (

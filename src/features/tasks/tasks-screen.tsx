@@ -1,6 +1,4 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,35 +16,21 @@ import {
   selectTaskCount,
   type TaskFilter,
 } from '@/state/selectors/service-selectors';
-import { selectCanWrite, selectIsOffline } from '@/state/selectors/status-selectors';
+import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { selectTasks } from '@/state/selectors/task-selectors';
 import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
-import { EmptyState } from '@/ui/empty-state';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
-import { Screen, ScreenContent } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/screen-header';
 import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
+import { EmptyTasks } from './empty-tasks';
 import { TaskList } from './task-list';
 
 const FILTERS = ['mine', 'everyone'] as const;
-
-function EmptyTasks() {
-  const { t } = useTranslation();
-  const variant = useAppState(selectIsOffline) ? 'offline' : 'live';
-  return (
-    <ScreenContent>
-      <EmptyState
-        tone={variant === 'live' ? 'success' : 'muted'}
-        icon={variant === 'live' ? CircleCheck : WifiOff}
-        title={t(`tasks.empty.${variant}.title`)}
-        message={t(`tasks.empty.${variant}.message`)}
-      />
-    </ScreenContent>
-  );
-}
 
 function SendAllButton() {
   const { t } = useTranslation();
@@ -55,14 +39,16 @@ function SendAllButton() {
   const receiptIds = useAppState(useShallow(selectUnblockedDraftIds));
   if (receiptIds.length < 2) return null;
   return (
-    <Button
-      tone="unsent"
-      icon={Send}
-      label={t('tasks.sendAll', { count: receiptIds.length })}
-      isDisabled={!canWrite}
-      style={styles.sendAll}
-      onPress={() => void sendUnblockedDrafts(receiptIds)}
-    />
+    <FontScaleLimit kind="bar">
+      <Button
+        tone="unsent"
+        icon={Send}
+        label={t('tasks.sendAll', { count: receiptIds.length })}
+        isDisabled={!canWrite}
+        style={styles.sendAll}
+        onPress={() => void sendUnblockedDrafts(receiptIds)}
+      />
+    </FontScaleLimit>
   );
 }
 
@@ -103,14 +89,16 @@ export function TasksScreen() {
       <View style={[layout.readableColumn, { marginBottom: isTablet ? bottom : 0 }]}>
         {hasAssignments && (
           <Row role="tablist" style={styles.filters}>
-            {FILTERS.map((filter) => (
-              <FilterTab
-                key={filter}
-                filter={filter}
-                isSelected={filter === selectedFilter}
-                onPress={() => setSelectedFilter(filter)}
-              />
-            ))}
+            <FontScaleLimit kind="bar">
+              {FILTERS.map((filter) => (
+                <FilterTab
+                  key={filter}
+                  filter={filter}
+                  isSelected={filter === selectedFilter}
+                  onPress={() => setSelectedFilter(filter)}
+                />
+              ))}
+            </FontScaleLimit>
           </Row>
         )}
         {tasks.length + serviceTasks.length === 0 ? (

@@ -25,6 +25,7 @@ export const rooms: Translations['rooms'] = {
     unsent: '{{count}} zu senden',
     unknown: 'Wird geprüft',
     unfinished: 'Zahlung nicht beendet',
+    paying: '{{label}} kassiert',
     askDevice: '{{label}} fragen',
     addItems: 'Bestellen',
     markers: { ready: 'Fertig', bill: 'Zahlen', held: 'Abruf' },

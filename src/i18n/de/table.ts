@@ -41,7 +41,6 @@ export const table: Translations['table'] = {
     label: 'Nachricht',
     placeholder: 'Bitte die Kinderteller zuerst',
     send: 'In der Küche drucken',
-    offline: 'Keine Verbindung zur Kasse',
     missing: 'Bitte eine Nachricht eingeben',
     failed: 'Die Nachricht wurde nicht gedruckt. Erneut versuchen oder Küche informieren.',
     discardTitle: 'Nachricht verwerfen?',

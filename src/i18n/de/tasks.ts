@@ -34,6 +34,7 @@ export const tasks: Translations['tasks'] = {
       title: 'Nichts zu tun',
       message: 'Nicht gesendete Artikel, Hinweise und wartende Tische erscheinen hier.',
     },
+    loading: { title: 'Wird geladen', message: 'Aufgaben erscheinen, sobald die Kasse antwortet.' },
     offline: {
       title: 'Nichts offen',
       message: 'Bestellungen einfach weiter aufnehmen. Sie warten hier, bis sie gesendet werden.',

@@ -23,6 +23,7 @@ export const rooms = {
     unsent: '{{count}} not sent',
     unknown: 'Checking',
     unfinished: 'Payment not finished',
+    paying: '{{label}} is paying',
     askDevice: 'Ask {{label}}',
     addItems: 'Add items',
     markers: { ready: 'Ready', bill: 'Bill', held: 'Held' },

@@ -39,7 +39,6 @@ export const table = {
     label: 'Message',
     placeholder: 'The children’s plates first, please',
     send: 'Print in the kitchen',
-    offline: 'No connection to the register',
     missing: 'Enter a message',
     failed: 'The message was not printed. Try again, or tell the kitchen.',
     discardTitle: 'Discard the message?',

@@ -32,6 +32,7 @@ export const tasks = {
       title: 'Nothing to do',
       message: 'Unsent items, notices and tables that need you appear here.',
     },
+    loading: { title: 'Loading', message: 'Tasks appear as soon as the register answers.' },
     offline: {
       title: 'Nothing is waiting',
       message: 'Keep taking orders. They wait here until you send them.',

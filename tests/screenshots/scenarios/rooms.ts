@@ -4,6 +4,19 @@ function waitForTables({ t, waitForText }) {
   return waitForText(t('rooms.tile.free'));
 }
 
+async function searchTables({ page, t, clickControl }, query) {
+  await clickControl(t('rooms.search'));
+  await page.getByRole('textbox').fill(query);
+}
+
+/** Pairs with a register that does not send its catalog. */
+export async function startFirstLoad({ page, t, deferRequests, scanText, simulator, operator }) {
+  await deferRequests(/catalog/);
+  const code = operator.createPairingCode();
+  await scanText(JSON.stringify({ host: '127.0.0.1', port: simulator.port, code }));
+  await page.getByLabel(t('rooms.loading')).waitFor();
+}
+
 async function finishCashPayment({
   t,
   openTable,
@@ -12,10 +25,7 @@ async function finishCashPayment({
   formatShortMoney,
 }) {
   await openTable('12');
-  await page
-    .getByRole('button', { name: t('common.methods.cash'), exact: true })
-    .first()
-    .press('Enter');
+  await page.getByRole('button', { name: t('common.methods.cash'), exact: true }).press('Enter');
   await clickControlStartingWith(formatShortMoney(5000).replace(/\s/g, ' '));
   await clickControlStartingWith(t('payment.finish'));
 }
@@ -25,17 +35,7 @@ export const ROOMS_SCENARIOS = [
     state: 'first-load',
     isPaired: false,
     storage: { 'preview.cameraPermission': 'granted' },
-    async enterState({ page, t, deferRequests, scanText, simulator, operator }) {
-      await deferRequests(/catalog/);
-      await scanText(
-        JSON.stringify({
-          host: '127.0.0.1',
-          port: simulator.port,
-          code: operator.createPairingCode(),
-        }),
-      );
-      await page.getByLabel(t('rooms.loading')).waitFor();
-    },
+    enterState: startFirstLoad,
   },
   {
     state: 'live',
@@ -74,14 +74,12 @@ export const ROOMS_SCENARIOS = [
     editCatalog: (catalog) => ({ ...catalog, tables: [] }),
     enterState: ({ t, waitForText }) => waitForText(t('rooms.emptyRoom.title')),
   },
-  { state: 'long-names', enterState: ({ page }) => page.getByRole('tab').nth(1).click() },
   {
-    state: 'search',
-    async enterState({ page, t, clickControl }) {
-      await clickControl(t('rooms.search'));
-      await page.getByRole('textbox').fill('2');
-    },
+    state: 'long-names',
+    enterState: ({ page }) => page.getByRole('tab', { name: /^(Garden|Biergarten)/ }).click(),
   },
+  { state: 'search', enterState: (driver) => searchTables(driver, '2') },
+  { state: 'search-no-match', enterState: (driver) => searchTables(driver, '99') },
   { state: 'unsent-marker', enterState: createUnsentDraft },
   {
     state: 'lock-expired',
@@ -102,9 +100,11 @@ export const ROOMS_SCENARIOS = [
   },
   {
     state: 'payment-with-remaining-receipt',
+    editCatalog: (catalog) => ({ ...catalog, capabilities: [...catalog.capabilities, 'prints'] }),
     async enterState(driver) {
-      driver.operator.createReceipt('t-12', [{ productId: 'schnitzel', qty: 2 }]);
       await finishCashPayment(driver);
+      driver.operator.createReceipt('t-12', [{ productId: 'schnitzel', qty: 2 }]);
+      await driver.waitForText(driver.t('rooms.result.payRest'));
     },
   },
   {

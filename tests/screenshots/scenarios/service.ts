@@ -32,6 +32,12 @@ function seedDinner({ operator, advanceMinutes }) {
   advanceMinutes(2);
 }
 
+/** The receipt of a colleague has no toast for its ready course, which would cover the header. */
+function seedColleagueDinner(driver) {
+  seedDinner(driver);
+  return driver.otherDevice.actions.takeOverReceipt(driver.operator.listReceipts()[0]);
+}
+
 async function openMenu({ t, openTable, clickControl }, itemKey) {
   await openTable('12');
   await clickControl(t('table.more'));
@@ -46,6 +52,19 @@ async function openPay({ t, openTable, clickControl, waitForText }) {
 
 export const SERVICE_SCENARIOS = [
   { state: 'table', isMain: true, enterState: ({ openTable }) => openTable('12') },
+  {
+    state: 'ready-alert',
+    prepareRegister: seedDinner,
+    enterState: ({ openTable }) => openTable('12'),
+  },
+  {
+    state: 'served',
+    prepareRegister: seedDinner,
+    async enterState({ t, clickControlStartingWith }) {
+      await clickControlStartingWith(t('tasks.title'), 'tab');
+      await clickControlStartingWith(t('service.serve'));
+    },
+  },
   {
     state: 'several',
     async enterState({ operator, openTable }) {
@@ -69,6 +88,14 @@ export const SERVICE_SCENARIOS = [
     },
   },
   { state: 'menu', enterState: (driver) => openMenu(driver) },
+  {
+    state: 'menu-offline',
+    async enterState(driver) {
+      await openMenu(driver);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
+    },
+  },
   { state: 'name', enterState: (driver) => openMenu(driver, 'table.name.menuItem') },
   { state: 'message', enterState: (driver) => openMenu(driver, 'table.message.title') },
   {
@@ -115,6 +142,6 @@ export const SERVICE_SCENARIOS = [
 ].map((scenario) => ({
   screen: 'service',
   createCatalog: createSampleCatalog,
-  prepareRegister: seedDinner,
+  prepareRegister: seedColleagueDinner,
   ...scenario,
 }));

@@ -6,6 +6,11 @@ async function openTransfer({ t, openTable, clickControl }) {
   await clickControl(t('table.move'));
 }
 
+async function sendFromBanner({ t, openTable, clickControl }) {
+  await openTable('12');
+  await clickControl(t('tasks.actions.send'));
+}
+
 export const TABLE_SCENARIOS = [
   { state: 'free', enterState: ({ openTable }) => openTable('2') },
   { state: 'one-receipt', enterState: ({ openTable }) => openTable('3') },
@@ -32,6 +37,46 @@ export const TABLE_SCENARIOS = [
     async enterState(driver) {
       await createUnsentDraft(driver);
       await driver.openTable('12');
+    },
+  },
+  {
+    state: 'offline',
+    async enterState({ t, simulator, openTable, waitForText }) {
+      await openTable('3');
+      await simulator.close();
+      await waitForText(t('connection.causes.unreachable'));
+    },
+  },
+  {
+    state: 'unknown-outcome',
+    async enterState(driver) {
+      await createUnsentDraft(driver);
+      await driver.deferRequests(/\/(lines|resolve)$/);
+      await sendFromBanner(driver);
+      await driver.page.goto('/');
+      await driver.openTable('12');
+    },
+  },
+  {
+    state: 'refused',
+    async enterState(driver) {
+      await createUnsentDraft(driver);
+      const error = {
+        type: 'refused',
+        code: 'register_unavailable',
+        message: 'The end-of-day closing is running.',
+      };
+      driver.setFixedResult('sendWrite', { ok: false, error });
+      await sendFromBanner(driver);
+      await driver.waitForText(error.message);
+    },
+  },
+  {
+    state: 'no-capabilities',
+    editCatalog: (catalog) => ({ ...catalog, capabilities: [] }),
+    async enterState({ t, openTable, clickControl }) {
+      await openTable('3');
+      await clickControl(t('table.more'));
     },
   },
   { state: 'transfer', enterState: openTransfer },

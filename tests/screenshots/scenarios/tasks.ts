@@ -1,5 +1,6 @@
 import { addProducts, openAddItems, openReceipt, sendItems, showReceipt } from '../order-driver';
 import { seedOpenReceipts } from '../receipt-fixtures';
+import { startFirstLoad } from './rooms';
 
 function openTasks({ t, clickControlStartingWith }) {
   return clickControlStartingWith(t('tasks.title'), 'tab');
@@ -40,7 +41,27 @@ async function loseOrder(driver) {
 }
 
 export const TASK_SCENARIOS = [
-  { state: 'empty', enterState: openTasks },
+  { state: 'empty', prepareRegister: undefined, enterState: openTasks },
+  {
+    state: 'loading',
+    isPaired: false,
+    storage: { 'preview.cameraPermission': 'granted' },
+    async enterState(driver) {
+      await startFirstLoad(driver);
+      await openTasks(driver);
+    },
+  },
+  {
+    state: 'unknown-outcome',
+    async enterState(driver) {
+      await openAddItems(driver);
+      await addProducts(driver, ['schnitzel']);
+      await driver.deferRequests(/\/(lines|resolve)$/);
+      await sendItems(driver, 1);
+      await driver.page.goto('/');
+      await openTasks(driver);
+    },
+  },
   {
     state: 'list',
     isMain: true,

@@ -7,7 +7,7 @@ import { useReceiptActions } from './use-receipt-actions';
 
 /** A longer label, such as "Zwischenrechnung", exceeds a quarter of the row at 360 dp. */
 const MAX_NARROW_LABEL_LENGTH = 11;
-const WIDE_BUTTON_WEIGHT = 2.3;
+const WIDE_BUTTON_WEIGHT = 2.4;
 
 /** The footer of a table with one receipt. The methods have the same position as on Pay. */
 export function ActionBar({ order, onRepeat }: { order: Order; onRepeat(): void }) {
@@ -16,7 +16,7 @@ export function ActionBar({ order, onRepeat }: { order: Order; onRepeat(): void 
   return (
     <ScreenFooter>
       <MethodButtons isDisabled={!canCheckOut} onSelect={openPay} />
-      <ButtonRow weights={isBillWide ? [WIDE_BUTTON_WEIGHT] : []}>
+      <ButtonRow isSingleLine weights={isBillWide ? [WIDE_BUTTON_WEIGHT] : []}>
         {printBill && <StackedButton {...printBill} />}
         <StackedButton {...split} />
         <StackedButton {...repeat} onPress={onRepeat} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Order } from '@/domain/order/order';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/row';
 import { radii, spacing } from '@/ui/tokens';
@@ -23,25 +24,27 @@ export function CardActions({ order, onOpenMenu }: { order: Order; onOpenMenu():
       ))}
       {order.isActive && (
         // A press that began before the list recycled this row must not reach another receipt.
-        <Row key={order.receiptId}>
-          <Button isCompact tone="neutral" style={layout.fill} {...add} />
-          <Button
-            isCompact
-            tone="success"
-            icon={Wallet}
-            label={t('order.pay')}
-            isDisabled={!canCheckOut}
-            style={layout.fill}
-            onPress={() => openPay()}
-          />
-          <IconButton
-            icon={Ellipsis}
-            label={t('table.more')}
-            background="surfaceMuted"
-            style={styles.menuButton}
-            onPress={onOpenMenu}
-          />
-        </Row>
+        <FontScaleLimit key={order.receiptId} kind="bar">
+          <Row>
+            <Button isCompact tone="neutral" style={layout.fill} {...add} />
+            <Button
+              isCompact
+              tone="success"
+              icon={Wallet}
+              label={t('order.pay')}
+              isDisabled={!canCheckOut}
+              style={layout.fill}
+              onPress={() => openPay()}
+            />
+            <IconButton
+              icon={Ellipsis}
+              label={t('table.more')}
+              background="surfaceMuted"
+              style={styles.menuButton}
+              onPress={onOpenMenu}
+            />
+          </Row>
+        </FontScaleLimit>
       )}
     </View>
   );

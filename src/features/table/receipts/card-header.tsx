@@ -7,6 +7,7 @@ import { useAge } from '@/components/tables/use-age';
 import type { Order } from '@/domain/order/order';
 import { calculateOpenCents } from '@/domain/order/table-summary';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -14,7 +15,9 @@ import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { formatReceiptTitle } from './receipt-title';
 
-/** "Anna · open 21 min", or the reason why the register lacks the receipt. */
+const MIN_TITLE_WIDTH = 120;
+
+/** "Anna · opened 21 min ago", or the reason why the register lacks the receipt. */
 function useCaption({ receipt, status, isActive, isTakeaway }: Order): string {
   const { t } = useTranslation();
   const age = useAge(receipt?.createdAt);
@@ -39,6 +42,7 @@ export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
   const { formatMoney } = useFormatters();
   const { openOrder } = useAppNavigation();
   const isOffline = useAppState(selectIsOffline);
+  const fontScale = useFontScale();
   const caption = useCaption(order);
   const title = formatReceiptTitle(t, order, receiptNumber);
   const total = order.status !== 'malformed' && formatMoney(calculateOpenCents(order));
@@ -48,7 +52,7 @@ export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
       style={styles.header}
       onPress={() => openOrder(order)}
     >
-      <View style={layout.fill}>
+      <View style={[layout.fill, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>
         <Text variant="strong">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {caption}
@@ -65,9 +69,13 @@ export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  // With large text, the total wraps below the title.
   header: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.header,

@@ -1,0 +1,68 @@
+import type { TFunction } from 'i18next';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useTranslation } from 'react-i18next';
+import { match } from 'ts-pattern';
+import { useLineText } from '@/components/lines/use-line-text';
+import { useAppNavigation } from '@/components/navigation/use-app-navigation';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { getCourseName } from '@/components/service/course-name';
+import { useServiceTitle } from '@/components/service/use-service-title';
+import { useAge } from '@/components/tables/use-age';
+import { isOwnReceipt } from '@/domain/order/receipt';
+import { countDishes, type DishCount } from '@/domain/service/dish-count';
+import type { CourseGroup } from '@/domain/service/line-groups';
+import type { ServiceTask } from '@/domain/service/service-task';
+import { tones } from '@/ui/tokens';
+
+const ROW_ICONS = {
+  ready: { icon: BellRing, iconColors: tones.primary },
+  bill: { icon: ReceiptText, iconColors: tones.success },
+  held: { icon: Flame, iconColors: { background: 'categoryClay', foreground: 'onCategoryClay' } },
+  quiet: { icon: Clock, iconColors: tones.neutral },
+  in_kitchen: { icon: ChefHat, iconColors: tones.neutral },
+} as const;
+
+function describePreviousCourse(t: TFunction, group: CourseGroup | undefined, age = ''): string {
+  if (!group) return t('tasks.service.ordered', { age });
+  return `${getCourseName(t, group)} ${t(`service.statuses.${group.status}`, { age })}`;
+}
+
+/** The note becomes "Nut allergy, Seat 1, 2". */
+function addSeatsToNote(t: TFunction, dish: DishCount): DishCount {
+  if (dish.seatNumbers.length === 0) return dish;
+  const seats = t('service.seat', { number: dish.seatNumbers.join(', ') });
+  return { ...dish, note: [dish.note, seats].filter(Boolean).join(', ') };
+}
+
+/** The props of RowLayout that every service row has. A colleague's row names the colleague. */
+export function useServiceRowProps(task: ServiceTask) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { formatLines } = useLineText();
+  const { openTable } = useAppNavigation();
+  const { receipt } = task;
+  const isOwn = useAppState((state) => isOwnReceipt(receipt, state.pairing.connection?.id));
+  const age = useAge(task.startTimeMs);
+  const description = match(task)
+    .with({ type: 'ready' }, { type: 'in_kitchen' }, ({ group }) =>
+      formatLines(countDishes(group.lines).map((dish) => addSeatsToNote(t, dish))),
+    )
+    .with({ type: 'held' }, ({ previousGroup }) =>
+      describePreviousCourse(t, previousGroup, age?.long),
+    )
+    .with({ type: 'bill' }, () =>
+      t('tasks.service.bill', { amount: formatMoney(receipt.totalCents), age: age?.long }),
+    )
+    .with({ type: 'quiet' }, () => t('tasks.service.quiet', { duration: age?.short }))
+    .exhaustive();
+  return {
+    ...ROW_ICONS[task.type],
+    title: useServiceTitle(task),
+    message: isOwn ? description : `${receipt.assignedDevice?.deviceLabel} · ${description}`,
+    onPress: () => openTable(receipt.tableId),
+  };
+}
