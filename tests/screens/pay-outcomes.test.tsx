@@ -95,7 +95,6 @@ test('shows no old result after a newer one has been dismissed', async () => {
   await pressControl('€50 €26.60 back');
   await pressControl('Finish · €23.40');
   await screen.findByText('Table 2 is paid');
-  // Like the bar of an unsent order, a link leaves Rooms without dismissing the result.
   await act(() => router.navigate('/table/t-3'));
   await pressControl('Debit');
   await pressControl('Finish · €4.50');

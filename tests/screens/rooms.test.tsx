@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import { systemClock } from '@/platform/clock';
@@ -98,8 +98,8 @@ test('leads back from an unknown route', async () => {
 
 test('leads back from a screen that fails to render', async () => {
   jest.mocked(console.error).mockImplementation(noop);
-  // Settings cannot render an object as text.
-  await renderApp({ services: { appVersion: {} } });
+  // Settings throws when it converts this appVersion to a string.
+  await renderApp({ services: { appVersion: Object.create(null) } });
   await openTab('Settings');
   await screen.findByText('Something went wrong');
 
@@ -123,4 +123,28 @@ test('shows the Demo badge in demo mode', async () => {
   await pressControl('Try the demo');
 
   expect(await screen.findByText('Demo')).toBeOnTheScreen();
+});
+
+test('shows the results of two unknown payments one after the other', async () => {
+  const { operator, network, restartApp } = await renderApp({ prepareRegister: orderLager });
+  operator.createReceipt('t-3', [{ productId: 'tea', qty: 1 }]);
+  network.dropResponses(/payment|resolve/);
+  for (const [index, tableName] of ['2', '3'].entries()) {
+    await pressControl(new RegExp(`^Table ${tableName}, €`));
+    await pressControl('Debit');
+    await pressControl(/^Finish/);
+    await waitFor(() => expect(operator.listPayments()).toHaveLength(index + 1));
+    await restartApp();
+  }
+  const releaseRequests = network.deferRequests(/resolve/);
+  await restartApp();
+  releaseRequests();
+  await screen.findByLabelText('Table 2, Free');
+  await screen.findByLabelText('Table 3, Free');
+
+  const firstTitle = screen.getByText(/is paid$/).props.children;
+  await pressControl('Dismiss');
+  const secondTitle = screen.getByText(/is paid$/).props.children;
+
+  expect([firstTitle, secondTitle].sort()).toEqual(['Table 2 is paid', 'Table 3 is paid']);
 });

@@ -85,7 +85,7 @@ test('shows a long list of print failures before it dismisses them together', as
   await openTab('To do, 1 open');
 
   await pressControl('Show: Not printed: 4 tickets');
-  expect(screen.getByText('Table 4 · Tell the kitchen: 1× Lager 0.5 L')).toBeOnTheScreen();
+  expect(screen.getAllByText('Tell the kitchen: 1× Lager 0.5 L')).toHaveLength(4);
   await pressControl('Done');
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();

@@ -43,15 +43,8 @@ export function createPaymentOracle(clock, reportViolation) {
       chargedCentsByReceiptId.set(receiptId, sumCardCents(payload.parts));
     },
 
-    /** A newer result replaces the previous one, possibly before the next tap. */
-    recordTransition({ localChanges: { paymentResult } }, previous) {
-      if (paymentResult && paymentResult !== previous.localChanges.paymentResult) {
-        checkResult(paymentResult.payment);
-      }
-    },
-
     checkState({ localChanges }) {
-      if (localChanges.paymentResult) checkResult(localChanges.paymentResult.payment);
+      for (const { payment } of localChanges.paymentResults) checkResult(payment);
       for (const { id, notice } of localChanges.notices) {
         if (notice.type !== 'payment_orphaned' && notice.operation?.kind !== 'pay') continue;
         unreportedKeys.delete(id);

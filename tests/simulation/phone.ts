@@ -100,7 +100,6 @@ export function createPhone(simulation, deviceLabel) {
     watchConflicts(app, reportViolation);
     app.subscribe(unitOracle.recordTransition);
     app.subscribe(journalOracle.recordNotices);
-    app.subscribe(paymentOracle.recordTransition);
     app.subscribe(({ syncStatus }) => {
       if (['offline', 'connecting'].includes(syncStatus)) paymentOracle.recordInterruption();
     });

@@ -62,11 +62,11 @@ export async function runWaiter({ simulation, app, unitOracle, paymentOracle }) 
     unitOracle.checkState(state);
     paymentOracle.checkState(state);
     simulation.guestOracle.recordRefundNotices(state);
-    const result = state.localChanges.paymentResult;
+    const result = state.localChanges.paymentResults.at(-1);
     const [entry] = [...state.localChanges.notices, ...state.sessionNotices];
     if (random.drawBoolean(0.5)) return;
     if (result) {
-      app.actions.dismissPaymentResult();
+      app.actions.dismissPaymentResult(result.payment.receiptId);
     } else if (entry) {
       simulation.incrementCount('notices', entry.notice.type);
       app.actions.dismissNotice(entry.id);

@@ -32,9 +32,9 @@ const ENTRY_ANIMATION = {
   animationTimingFunction: 'ease-out',
 } as const;
 
-type PaymentResultCardProps = { result: PaymentResult; onContinue(): void; onDismiss(): void };
+type PaymentResultCardProps = { result: PaymentResult; onDismiss(): void };
 
-export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResultCardProps) {
+export function PaymentResultCard({ result, onDismiss }: PaymentResultCardProps) {
   const { tableId, payment, printStatus, lastChangeCents } = result;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -118,7 +118,7 @@ export function PaymentResultCard({ result, onContinue, onDismiss }: PaymentResu
       {remainingOrders.length > 0 && (
         <>
           <View style={[styles.divider, { backgroundColor: colors.onInverse }]} />
-          <RemainingReceipts tableId={tableId} orders={remainingOrders} onContinue={onContinue} />
+          <RemainingReceipts tableId={tableId} orders={remainingOrders} />
         </>
       )}
     </Animated.View>
@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: spacing.lg,
     borderRadius: 24,
-    boxShadow: '0 8px 28px rgba(0, 0, 0, 0.3)',
+    boxShadow: '0 2px 6px rgba(0, 0, 0, 0.3)',
   },
   header: { gap: spacing.md },
   statusCircle: {

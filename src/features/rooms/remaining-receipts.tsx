@@ -10,10 +10,10 @@ import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 
-type RemainingReceiptsProps = { tableId: string; orders: Order[]; onContinue(): void };
+type RemainingReceiptsProps = { tableId: string; orders: Order[] };
 
 /** Leads from one guest's payment straight to the next one at the same table. */
-export function RemainingReceipts({ tableId, orders, onContinue }: RemainingReceiptsProps) {
+export function RemainingReceipts({ tableId, orders }: RemainingReceiptsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { openTable, openAfterSending } = useAppNavigation();
@@ -21,16 +21,6 @@ export function RemainingReceipts({ tableId, orders, onContinue }: RemainingRece
   const canCheckOut = useAppState(
     (state) => singleOrder && selectCanCheckOut(state, singleOrder.receiptId),
   );
-
-  function openCheckout({ receiptId }: Order, screen: 'split' | 'pay') {
-    onContinue();
-    void openAfterSending({ receiptId }, screen);
-  }
-
-  function handleOpenTable() {
-    onContinue();
-    openTable(tableId);
-  }
 
   return (
     <>
@@ -44,7 +34,7 @@ export function RemainingReceipts({ tableId, orders, onContinue }: RemainingRece
             tone="neutral"
             label={t('rooms.result.payRest')}
             style={layout.fill}
-            onPress={() => openCheckout(singleOrder, 'pay')}
+            onPress={() => void openAfterSending({ receiptId: singleOrder.receiptId }, 'pay')}
           />
           {countUnits(singleOrder.sentLines) > 1 && (
             <Button
@@ -52,7 +42,7 @@ export function RemainingReceipts({ tableId, orders, onContinue }: RemainingRece
               tone="success"
               label={t('rooms.result.splitNext')}
               style={layout.fill}
-              onPress={() => openCheckout(singleOrder, 'split')}
+              onPress={() => void openAfterSending({ receiptId: singleOrder.receiptId }, 'split')}
             />
           )}
         </Row>
@@ -61,7 +51,7 @@ export function RemainingReceipts({ tableId, orders, onContinue }: RemainingRece
           isCompact
           tone="success"
           label={t('rooms.result.openTable')}
-          onPress={handleOpenTable}
+          onPress={() => openTable(tableId)}
         />
       )}
     </>

@@ -11,9 +11,8 @@ import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { sizes, spacing } from '@/ui/tokens';
 import { DemoOffer } from './demo-offer';
-import { PaymentResultCard } from './payment-result-card';
+import { PaymentResultOverlay } from './payment-result-overlay';
 import { RoomsHeader } from './rooms-header';
 import { RoomsPlaceholder } from './rooms-placeholder';
 import { SidePane, type SidePaneProps } from './side-pane';
@@ -24,7 +23,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
   const { getState, actions } = useAppStore();
   const { openTable, openReceipt } = useAppNavigation();
   const hasCatalog = useAppState((state) => state.catalog !== null);
-  const result = useAppState((state) => state.localChanges.paymentResult);
+  const result = useAppState((state) => state.localChanges.paymentResults.at(-1));
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
   const [resultHeight, setResultHeight] = useState(0);
@@ -34,22 +33,19 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
 
   useHardwareBack(isSearching, () => setQuery(null));
 
-  function resetTransientState() {
-    setQuery(null);
-    actions.dismissPaymentResult();
-  }
-
   function handlePress(table: Table) {
-    resetTransientState();
-    if (selection) selection.selectTable(table.id);
-    else openTable(table.id);
+    setQuery(null);
+    if (!selection) return openTable(table.id);
+    selection.selectTable(table.id);
+    // Rooms keeps the focus, so the overlay does not dismiss its result.
+    if (result) actions.dismissPaymentResult(result.payment.receiptId);
   }
 
   function handleLongPress(table: Table) {
     const [order, secondOrder] = selectTableOrders(getState(), table.id);
     const isMalformed = selectHasMalformedReceipt(getState(), table.id);
     if (secondOrder || order?.isActive === false || isMalformed) return handlePress(table);
-    resetTransientState();
+    setQuery(null);
     selection?.selectTable(table.id);
     const receiptId = order?.receiptId ?? actions.startReceipt(table.id);
     openReceipt({ receiptId, origin: 'shortcut' }, 'add');
@@ -79,17 +75,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
               />
             )}
             {result && !isSearching && (
-              <View
-                style={styles.overlay}
-                onLayout={({ nativeEvent }) => setResultHeight(nativeEvent.layout.height)}
-              >
-                <PaymentResultCard
-                  key={result.payment.receiptId}
-                  result={result}
-                  onContinue={resetTransientState}
-                  onDismiss={actions.dismissPaymentResult}
-                />
-              </View>
+              <PaymentResultOverlay result={result} onHeightChange={setResultHeight} />
             )}
           </View>
           {!isSearching && !result && <DemoOffer />}
@@ -103,15 +89,4 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
   );
 }
 
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  overlay: {
-    position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.md,
-  },
-});
+const styles = StyleSheet.create({ columns: { flex: 1, flexDirection: 'row' } });

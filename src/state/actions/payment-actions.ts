@@ -140,9 +140,11 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
       });
     },
 
-    dismissPaymentResult() {
+    dismissPaymentResult(receiptId: string) {
       localChangesRepository.updateChanges((localChanges) => {
-        localChanges.paymentResult = null;
+        localChanges.paymentResults = localChanges.paymentResults.filter(
+          ({ payment }) => payment.receiptId !== receiptId,
+        );
       });
     },
   };

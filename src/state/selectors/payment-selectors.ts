@@ -111,7 +111,9 @@ export function selectPayState(state: AppState, receiptId: string): PayState {
     const { parts } = operation.payload;
     return { status: 'unknown', parts, changeCents: calculateLastChangeCents(draft) };
   }
-  if (state.localChanges.paymentResult?.payment.receiptId === receiptId) return { status: 'paid' };
+  const { paymentResults } = state.localChanges;
+  if (paymentResults.some((result) => result.payment.receiptId === receiptId))
+    return { status: 'paid' };
   const payment = selectOpenPayment(state, receiptId);
   if (!payment) return { status: 'closed' };
 

@@ -35,9 +35,10 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
       }
     }
     disableAutoSend(localChanges);
-    // A backup can reopen the paid receipt, and paymentResult would make Pay close at once.
-    const paidReceiptId = localChanges.paymentResult?.payment.receiptId;
-    if (paidReceiptId && state.receipts[paidReceiptId]) localChanges.paymentResult = null;
+    // A backup can reopen the paid receipt, and its result would make Pay close at once.
+    localChanges.paymentResults = localChanges.paymentResults.filter(
+      ({ payment }) => !state.receipts[payment.receiptId],
+    );
     localChanges.restoredHeldLineIds = Object.values(state.receipts)
       .flatMap(({ lines }) => listHeldLines(lines))
       .map(({ id }) => id);

@@ -172,5 +172,5 @@ test('finishes a payment without waiting for the lock call', async () => {
   void phone.actions.finishPayment(receiptId);
   await clock.advanceTime(20);
 
-  expect(phone.getState().localChanges.paymentResult).not.toBeNull();
+  expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
 });

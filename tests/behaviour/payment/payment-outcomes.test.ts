@@ -54,9 +54,11 @@ describe('after a lost response and a kill', () => {
   test('shows the original number and change', async () => {
     const { phone } = await createRestartedFixture('response_dropped');
 
-    expect(phone.getState().localChanges.paymentResult).toMatchObject({
-      payment: { registerReceiptNo: 'R-0001', changeCents: 660 },
-    });
+    expect(phone.getState().localChanges.paymentResults).toMatchObject([
+      {
+        payment: { registerReceiptNo: 'R-0001', changeCents: 660 },
+      },
+    ]);
   });
 
   test('shows no notice', async () => {
@@ -179,7 +181,7 @@ test('calls resolve until the register answers, although the event shows the rec
 
   phone.requestPlans = {};
   await clock.advanceTime(16_000);
-  expect(phone.getState().localChanges.paymentResult).not.toBeNull();
+  expect(phone.getState().localChanges.paymentResults).toHaveLength(1);
 });
 
 test('reports a payment that failed to print as paid', async () => {
@@ -187,29 +189,39 @@ test('reports a payment that failed to print as paid', async () => {
   operator.setSwitches({ hasPaper: false });
   await waitForResult(phone.actions.finishPayment(receiptId));
 
-  expect(phone.getState().localChanges.paymentResult).toMatchObject({
-    payment: { registerReceiptNo: 'R-0001' },
-    printStatus: 'failed',
-  });
+  expect(phone.getState().localChanges.paymentResults).toMatchObject([
+    {
+      payment: { registerReceiptNo: 'R-0001' },
+      printStatus: 'failed',
+    },
+  ]);
 });
 
-test('keeps a notice of a receipt that did not print when a newer result replaces it', async () => {
-  const { phone, operator, createReceipt, waitForResult, receiptId } = await createPaymentFixture();
+test('keeps the notice of a receipt that did not print when its result is dismissed', async () => {
+  const { phone, operator, waitForResult, receiptId } = await createPaymentFixture();
   operator.setSwitches({ hasPaper: false });
   await waitForResult(phone.actions.finishPayment(receiptId));
-  operator.setSwitches({ hasPaper: true });
-  await waitForResult(phone.actions.finishPayment(await createReceipt({ 'tap-water': 1 })));
+  phone.actions.dismissPaymentResult(receiptId);
 
-  expect(phone.getState().localChanges).toMatchObject({
-    paymentResult: { payment: { registerReceiptNo: 'R-0002' } },
-    notices: [{ notice: { type: 'receipt_not_printed', registerReceiptNo: 'R-0001' } }],
-  });
+  expect(phone.listNoticeTypes()).toEqual(['receipt_not_printed']);
+});
+
+test('keeps an earlier result when a newer one is dismissed', async () => {
+  const { phone, createReceipt, waitForResult, receiptId } = await createPaymentFixture();
+  await waitForResult(phone.actions.finishPayment(receiptId));
+  const newerReceiptId = await createReceipt({ 'tap-water': 1 });
+  await waitForResult(phone.actions.finishPayment(newerReceiptId));
+  phone.actions.dismissPaymentResult(newerReceiptId);
+
+  expect(phone.getState().localChanges.paymentResults).toMatchObject([
+    { payment: { registerReceiptNo: 'R-0001' } },
+  ]);
 });
 
 test('deletes the stored record of a payment when its result is dismissed', async () => {
   const { phone, waitForResult, receiptId } = await createPaymentFixture();
   await waitForResult(phone.actions.finishPayment(receiptId));
-  phone.actions.dismissPaymentResult();
+  phone.actions.dismissPaymentResult(receiptId);
 
   expect(phone.services.storage.getItem('local-changes.register-1')).not.toContain('2340');
 });

@@ -67,7 +67,7 @@ test('books one of two simultaneous payments, and reports the parts of the other
 
   expect(operator.listPayments()).toMatchObject([{ parts: [{ method: 'cash' }] }]);
   expect(phone.getState().localChanges).toMatchObject({
-    paymentResult: null,
+    paymentResults: [],
     notices: [{ notice: { type: 'payment_orphaned', parts: CARD_PARTS } }],
   });
 });

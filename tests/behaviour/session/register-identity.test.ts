@@ -46,9 +46,11 @@ test('resolves an unknown payment after a revocation, a restart and a new pairin
   phone.restartApp();
   await pairPhone(phone);
 
-  expect(phone.getState().localChanges.paymentResult).toMatchObject({
-    payment: { registerReceiptNo: 'R-0001' },
-  });
+  expect(phone.getState().localChanges.paymentResults).toMatchObject([
+    {
+      payment: { registerReceiptNo: 'R-0001' },
+    },
+  ]);
 });
 
 test('resolves an unknown order after pairing with the same register at a new address', async () => {

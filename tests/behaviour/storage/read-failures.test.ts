@@ -28,7 +28,7 @@ function failReads(storage, key, failureCount = Infinity) {
 }
 
 function getReceiptNumber(phone) {
-  return phone.getState().localChanges.paymentResult?.payment.registerReceiptNo;
+  return phone.getState().localChanges.paymentResults[0]?.payment.registerReceiptNo;
 }
 
 test('resolves a pending payment after one failed read, a product tap and a restart', async () => {

@@ -43,7 +43,7 @@ test.each([
     await waitUntilSynced(phone);
 
     expect(operator.listPayments()).toHaveLength(expected.paymentCount);
-    expect(phone.getState().localChanges.paymentResult !== null).toBe(expected.paymentCount === 1);
+    expect(phone.getState().localChanges.paymentResults).toHaveLength(expected.paymentCount);
     expect(phone.listParts(receiptId)).toHaveLength(expected.partCount);
   },
 );

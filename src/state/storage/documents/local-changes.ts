@@ -29,8 +29,8 @@ const localChangesSchema = z.object({
   operations: z.array(pendingOpSchema).default([]),
   /** The confirmed payments that the document of the open shift may still lack. */
   journalOutbox: z.array(journalEntrySchema).default([]),
-  /** An invalid result is dropped: the register has the payment. */
-  paymentResult: paymentResultSchema.nullable().catch(null),
+  /** Undismissed results, oldest first. An invalid list is dropped: the register has the payments. */
+  paymentResults: z.array(paymentResultSchema).catch([]),
   /** The revision of the latest report of an unbooked sum. */
   unbookedRevision: counterSchema.catch(0),
   /** The lines that were held when the latest epoch began. Absent before the first reset. */

@@ -14,10 +14,10 @@ function migrateNotice(notice: StoredRecord): StoredRecord {
   return { ...notice, type: 'outcome_indeterminate', operation };
 }
 
-/** Only the newest result remains, so each receipt that did not print becomes a notice. */
-function migrateResults(paymentResults: unknown) {
-  const results: StoredRecord[] = Array.isArray(paymentResults)
-    ? paymentResults.filter(isPlainObject)
+/** Adds lastChangeCents to each result, and returns a notice for each receipt that did not print. */
+function migrateResults(storedResults: unknown) {
+  const results: StoredRecord[] = Array.isArray(storedResults)
+    ? storedResults.filter(isPlainObject)
     : [];
   const getPayment = ({ payment }: StoredRecord): StoredRecord =>
     isPlainObject(payment) ? payment : {};
@@ -31,16 +31,16 @@ function migrateResults(paymentResults: unknown) {
         notice: { type: 'receipt_not_printed', receiptId, tableId, registerReceiptNo },
       };
     });
-  const paymentResult = mapRecord(results.at(-1), (result) => ({
+  const paymentResults = results.map((result) => ({
     ...result,
     lastChangeCents: getPayment(result).changeCents,
   }));
-  return { paymentResult, printNotices };
+  return { paymentResults, printNotices };
 }
 
 export function migrateLocalChangesToVersion2(data: unknown): unknown {
   return mapRecord(data, (changes) => {
-    const { paymentResult, printNotices } = migrateResults(changes.paymentResults);
+    const { paymentResults, printNotices } = migrateResults(changes.paymentResults);
     const notices = mapRecords(changes.notices, (entry) => ({
       ...entry,
       notice: mapRecord(entry.notice, migrateNotice),
@@ -49,7 +49,7 @@ export function migrateLocalChangesToVersion2(data: unknown): unknown {
       drafts: mapRecords(changes.drafts, migrateDraft),
       paymentDrafts: mapRecords(changes.paymentDrafts, migratePaymentDraft),
       operations: mapRecords(changes.operations, migrateOperation),
-      paymentResult,
+      paymentResults,
       notices: Array.isArray(notices) ? [...notices, ...printNotices] : notices,
     };
   });

@@ -39,7 +39,7 @@ test('gives the rest of a short share to the same guest', () => {
   });
 });
 
-test('keeps the newest result, and a notice for an older receipt that did not print', () => {
+test('keeps each result, and adds a notice for a receipt that did not print', () => {
   const paymentResults = [
     {
       tableId: 't-1',
@@ -50,7 +50,7 @@ test('keeps the newest result, and a notice for an older receipt that did not pr
   ];
 
   expect(migrateLocalChangesToVersion2({ paymentResults, notices: [] })).toMatchObject({
-    paymentResult: { tableId: 't-2', lastChangeCents: 550 },
+    paymentResults: [{ tableId: 't-1' }, { tableId: 't-2', lastChangeCents: 550 }],
     notices: [
       { notice: { type: 'receipt_not_printed', tableId: 't-1', registerReceiptNo: 'R-0001' } },
     ],

@@ -65,7 +65,7 @@ function recordPayment(
   const draft = localChanges.paymentDrafts[receiptId];
   const lastChangeCents = draft ? calculateLastChangeCents(draft) : payment.changeCents;
   delete localChanges.paymentDrafts[receiptId];
-  localChanges.paymentResult = { tableId, payment, printStatus, lastChangeCents };
+  localChanges.paymentResults.push({ tableId, payment, printStatus, lastChangeCents });
   if (printStatus === 'printed') return;
   const { registerReceiptNo } = payment;
   addNotice(localChanges, operation, {
