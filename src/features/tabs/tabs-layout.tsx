@@ -1,6 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { renderScreenLayout } from '@/components/providers/subscriptions';
-import { FontScaleLimit } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
 import { TabBar } from './tab-bar';
 import { TABS } from './tabs';
@@ -13,9 +12,7 @@ export function TabsLayout() {
       screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
       tabBar={({ state }) => (
-        <FontScaleLimit kind="bar">
-          <TabBar isRail={isRail} selectedName={state.routes[state.index]?.name} />
-        </FontScaleLimit>
+        <TabBar isRail={isRail} selectedName={state.routes[state.index]?.name} />
       )}
     >
       {TABS.map(({ name }) => (
