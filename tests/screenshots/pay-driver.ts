@@ -1,4 +1,8 @@
-import { findReceiptId } from './receipt-fixtures';
+import { expect } from '@playwright/test';
+import { findReceiptId, seedOpenReceipts } from './receipt-fixtures';
+
+const SCROLL_STEP = 250;
+const SCROLL_TIMEOUT_MS = 20_000;
 
 /** Extends the driver of a scenario with the steps of Pay on table 12. */
 export function createPayDriver(driver) {
@@ -9,18 +13,43 @@ export function createPayDriver(driver) {
     for (const digit of digits) await clickControl(digit);
   }
 
+  /** With large text, the grid mounts a later tile only after a scroll. */
+  async function openTable(name) {
+    const findTile = (tileName) =>
+      page.getByRole('button', { name: `${t('common.tableTitle', { name: tileName })},` });
+    await findTile('1').hover();
+    await expect(async () => {
+      const isMounted = await findTile(name).isVisible();
+      if (!isMounted) await page.mouse.wheel(0, SCROLL_STEP);
+      expect(isMounted).toBe(true);
+    }).toPass({ timeout: SCROLL_TIMEOUT_MS });
+    await driver.openTable(name);
+  }
+
+  async function openPay(method) {
+    await openTable('12');
+    await selectMethod(method);
+  }
+
+  async function typeAmount(field, digits) {
+    await clickControlStartingWith(t(`payment.fields.${field}`));
+    await typeDigits(digits);
+  }
+
   return {
     ...driver,
     receiptId: findReceiptId(operator, 't-12'),
     selectMethod,
     typeDigits,
-    async openPay(method) {
-      await driver.openTable('12');
-      await selectMethod(method);
-    },
-    async typeAmount(field, digits) {
-      await clickControlStartingWith(t(`payment.fields.${field}`));
-      await typeDigits(digits);
+    openTable,
+    openPay,
+    typeAmount,
+    /** Collects €10.00 in cash from €20.00, and starts a credit part for the rest. */
+    async enterMixedParts() {
+      await openPay('cash');
+      await typeAmount('amount', '10');
+      await typeAmount('tendered', '20');
+      await selectMethod('credit');
     },
     async applyVoucher(balanceCents) {
       const code = operator.issueVoucher({ kind: 'multi', balanceCents });
@@ -38,4 +67,15 @@ export function createPayDriver(driver) {
       operator.setSwitches({ isPluginEnabled: false });
     },
   };
+}
+
+/** Completes `scenarios` of `screen`, whose `enterState` receives the pay driver. */
+export function createPayScenarios(screen, scenarios) {
+  return scenarios.map(({ enterState, ...scenario }) => ({
+    screen,
+    storage: { 'preview.cameraPermission': 'granted' },
+    prepareRegister: seedOpenReceipts,
+    enterState: (driver) => enterState(createPayDriver(driver)),
+    ...scenario,
+  }));
 }

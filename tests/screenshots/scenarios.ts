@@ -5,7 +5,9 @@ import { CONNECT_SCENARIOS } from './scenarios/connect';
 import { MENU_SCENARIOS } from './scenarios/menu';
 import { ORDER_ENTRY_SCENARIOS } from './scenarios/order-entry';
 import { ORDER_SCENARIOS } from './scenarios/order';
-import { PAYMENT_SCENARIOS } from './scenarios/payment';
+import { PAY_SCENARIOS } from './scenarios/pay';
+import { PAY_OUTCOME_SCENARIOS } from './scenarios/pay-outcomes';
+import { PAY_QUESTION_SCENARIOS } from './scenarios/pay-questions';
 import { REGISTER_FAULT_SCENARIOS } from './scenarios/register-faults';
 import { ROOMS_SCENARIOS } from './scenarios/rooms';
 import { SERVICE_SCENARIOS } from './scenarios/service';
@@ -14,6 +16,7 @@ import { SHIFT_SCENARIOS } from './scenarios/shift';
 import { SPLIT_SCENARIOS } from './scenarios/split';
 import { TABLE_SCENARIOS } from './scenarios/table';
 import { TASK_SCENARIOS } from './scenarios/tasks';
+import { VOUCHER_SCENARIOS } from './scenarios/voucher';
 
 /**
  * A scenario has `screen`, `state` and `enterState(driver)`. Optional: `isMain` (captured in every
@@ -31,7 +34,10 @@ export const SCENARIOS = [
   ...SERVICE_SCENARIOS,
   ...SPLIT_SCENARIOS,
   ...CONFLICT_SCENARIOS,
-  ...PAYMENT_SCENARIOS,
+  ...PAY_SCENARIOS,
+  ...PAY_QUESTION_SCENARIOS,
+  ...PAY_OUTCOME_SCENARIOS,
+  ...VOUCHER_SCENARIOS,
   ...TASK_SCENARIOS,
   ...SHIFT_SCENARIOS,
   ...SETTINGS_SCENARIOS,

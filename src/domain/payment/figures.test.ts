@@ -2,16 +2,16 @@ import { calculateLastChangeCents, listFigures } from './figures';
 import {
   applySteps,
   applyVoucher,
+  CASH,
   changeTerms,
-  chooseMethod,
   collectPart,
+  DEBIT,
   setAmount,
   setGuestCount,
   setTendered,
   setTip,
 } from './payment.fixtures';
 
-const [CASH, DEBIT] = ['cash', 'debit'].map(chooseMethod);
 const TEN_FROM_TWENTY = [CASH, setAmount(1000), setTendered(2000)];
 
 test.each([

@@ -7,11 +7,12 @@ const createPartStep =
   (fields, index = -1) =>
   (draft) => ({ partId: draft.parts.at(index).id, ...fields });
 
-export const chooseMethod = (method) => (_, newPartId) => ({
+const chooseMethod = (method) => (_, newPartId) => ({
   type: 'choose_method',
   newPartId,
   method,
 });
+export const [CASH, DEBIT, CREDIT] = ['cash', 'debit', 'credit'].map(chooseMethod);
 export const setGuestCount = (guestCount) => () => ({ type: 'set_guest_count', guestCount });
 export const applyVoucher =
   (balanceCents, code = 'GS-1') =>
@@ -42,4 +43,18 @@ export function applySteps(totalCents, ...steps) {
     else terms = { ...terms, ...step };
   }
   return { draft, terms };
+}
+
+/** Returns each part as "guest 1: cash 1000 + 180 ✓". The guest appears with even shares only. */
+function formatParts({ draft }) {
+  return draft.parts.map(({ guestIndex, method, amountCents, tipCents, status }) => {
+    const guest = draft.guestCount > 1 && guestIndex !== null ? `guest ${guestIndex + 1}: ` : '';
+    const tip = tipCents ? ` + ${tipCents}` : '';
+    return `${guest}${method} ${amountCents}${tip}${status === 'collected' ? ' ✓' : ''}`;
+  });
+}
+
+/** Applies `steps` and returns the formatted parts. */
+export function listParts(totalCents, ...steps) {
+  return formatParts(applySteps(totalCents, ...steps));
 }

@@ -71,6 +71,12 @@ const openPastShifts = ({ t, clickControl }) => clickControl(t('shift.past.title
 
 export const SHIFT_SCENARIOS = [
   { state: 'empty', storage: {}, enterState: openShift() },
+  {
+    state: 'no-capabilities',
+    storage: {},
+    editCatalog: (catalog) => ({ ...catalog, capabilities: [] }),
+    enterState: openShift(),
+  },
   { state: 'payments', isMain: true, enterState: openShift() },
   { state: 'payment', enterState: openShift(openPayment) },
   {

@@ -77,6 +77,44 @@ export const SPLIT_SCENARIOS = [
     },
   },
   {
+    state: 'negative-total',
+    prepareRegister: ({ operator }) =>
+      operator.createReceipt('t-8', [
+        { productId: 'lager', qty: 2 },
+        { productId: 'deposit-return', qty: 1 },
+      ]),
+    enterState: (driver) => moveUnits(driver, ['lager', 'lager']),
+  },
+  {
+    state: 'offline',
+    async enterState(driver) {
+      await moveUnits(driver, ['schnitzel']);
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
+    },
+  },
+  {
+    state: 'refused',
+    async enterState(driver) {
+      const message = 'The end-of-day closing is running.';
+      const error = { type: 'refused', code: 'register_unavailable', message };
+      driver.setFixedResult('sendWrite', { ok: false, error });
+      await moveUnits(driver, ['schnitzel']);
+      await driver.clickControl(driver.t('split.confirm'));
+      await driver.waitForText(message);
+    },
+  },
+  {
+    state: 'unknown',
+    async enterState(driver) {
+      await driver.deferRequests(/split$/);
+      await moveUnits(driver, ['schnitzel']);
+      await driver.clickControl(driver.t('split.confirm'));
+      await driver.simulator.close();
+      await driver.waitForText(driver.t('connection.causes.unreachable'));
+    },
+  },
+  {
     state: 'conflict',
     async enterState(driver) {
       await moveUnits(driver, ['schnitzel']);

@@ -1,5 +1,4 @@
-import { seedOpenReceipts } from '../receipt-fixtures';
-import { createPayDriver } from '../pay-driver';
+import { createPayScenarios } from '../pay-driver';
 
 const CODE = 'GS-2041-7730';
 
@@ -10,8 +9,8 @@ async function checkVoucher({ t, page, operator, openPay, clickControl }, vouche
   await clickControl(t('payment.voucher.check'));
 }
 
-export const VOUCHER_SCENARIOS = [
-  { state: 'scanning', enterState: ({ openPay }) => openPay('voucher') },
+export const VOUCHER_SCENARIOS = createPayScenarios('voucher', [
+  { state: 'scanning', isMain: true, enterState: ({ openPay }) => openPay('voucher') },
   {
     state: 'camera-denied',
     storage: { 'preview.cameraPermission': 'denied' },
@@ -50,10 +49,28 @@ export const VOUCHER_SCENARIOS = [
       await clickControl(t('payment.voucher.applyAmount', { amount: formatMoney(1350) }));
     },
   },
-].map(({ enterState, ...scenario }) => ({
-  screen: 'voucher',
-  storage: { 'preview.cameraPermission': 'granted' },
-  prepareRegister: seedOpenReceipts,
-  enterState: (driver) => enterState(createPayDriver(driver)),
-  ...scenario,
-}));
+  {
+    state: 'offline',
+    async enterState({ t, openPay, disconnectRegister, waitForText }) {
+      await openPay('voucher');
+      await disconnectRegister();
+      await waitForText(t('connection.causes.unreachable'));
+    },
+  },
+  {
+    state: 'unanswered',
+    async enterState(driver) {
+      await driver.abortRequests(/voucher-check$/);
+      await checkVoucher(driver, { balanceCents: 1000 });
+      await driver.waitForText(driver.t('payment.voucher.noAnswer'));
+    },
+  },
+  {
+    state: 'code-missing',
+    storage: {},
+    async enterState({ t, openPay, clickControl }) {
+      await openPay('voucher');
+      await clickControl(t('payment.voucher.check'));
+    },
+  },
+]);

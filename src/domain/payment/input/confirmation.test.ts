@@ -1,15 +1,14 @@
 import {
   applySteps,
   applyVoucher,
-  chooseMethod,
   collectPart,
+  DEBIT,
   removePart,
   setAmount,
   setTip,
 } from '@/domain/payment/payment.fixtures';
 import { findConfirmation } from './confirmation';
 
-const DEBIT = chooseMethod('debit');
 const COLLECTED_DEBIT = [DEBIT, setTip(200), collectPart()];
 
 function findStepConfirmation(totalCents, steps, step) {
