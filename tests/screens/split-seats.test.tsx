@@ -1,5 +1,6 @@
 import { screen, waitForElementToBeRemoved, within } from '@testing-library/react-native';
 import { createBasicCatalog } from '@tests/support/basic-register';
+import { performSystemBack } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
 import { countPresses, openTable, pressControl } from '@tests/support/user';
 
@@ -128,6 +129,16 @@ describe('another table', () => {
     expect(await getTargetColumn().findByRole('button')).toHaveTextContent(/^Burger/);
   });
 
+  test('the Android back button and the iOS swipe keep the selection too', async () => {
+    await renderSplit();
+    await pressControl(/^Burger/);
+    await pressControl('To another table');
+
+    await performSystemBack();
+
+    expect(await getTargetColumn().findByRole('button')).toHaveTextContent(/^Burger/);
+  });
+
   test('Keep at this table undoes the choice', async () => {
     const { operator } = await renderSplit();
     await pressControl(/^Burger/);
@@ -161,6 +172,6 @@ describe('another table', () => {
 
     await pressControl('Move the whole receipt');
 
-    expect(await screen.findByText('Move €12.00 to…')).toBeOnTheScreen();
+    expect(await screen.findByText('Move €12.00 · choose a table')).toBeOnTheScreen();
   });
 });

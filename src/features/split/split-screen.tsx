@@ -1,7 +1,7 @@
+import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
-import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { PaymentGate } from '@/components/payment/payment-gate';
@@ -11,6 +11,9 @@ import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { SplitEditor, type SplitStep } from './split-editor';
 
+/** The actions of the Android back button and the iOS swipe. */
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
@@ -18,7 +21,13 @@ export function SplitScreen() {
   const [step, setStep] = useState<SplitStep>('items');
   const isChoosingTable = step === 'table' && receipt !== undefined;
   const returnToItems = () => setStep('items');
-  useHardwareBack(isChoosingTable, returnToItems);
+
+  // The table picker is a step of this route, so popping the route would lose the selection.
+  usePreventRemove(isChoosingTable, ({ data, repeat }) => {
+    returnToItems();
+    if (!BACK_ACTION_TYPES.includes(data.action.type)) repeat();
+  });
+
   return (
     <Screen>
       {isChoosingTable ? (

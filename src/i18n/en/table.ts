@@ -45,7 +45,7 @@ export const table = {
     keep: 'Keep writing',
   },
   transfer: {
-    subtitle: 'Move {{amount}} to…',
+    subtitle: 'Move {{amount}} · choose a table',
     sheetTitle: 'Move to {{table}}',
     sameTableTitle: 'Merge on {{table}}',
     sheetSubtitle: '{{amount}} from {{table}}',
