@@ -71,6 +71,15 @@ describe('totals', () => {
     expect(screen.getByLabelText('Vouchers €10.00, 1 payment')).toBeVisible();
   });
 
+  test('shows no tips on a register without the tips capability', async () => {
+    await renderApp({ catalog: { ...createBasicCatalog(), capabilities: [] } });
+
+    await openTab('Shift');
+
+    expect(await screen.findByText('Start €0.00 + sales €0.00')).toBeVisible();
+    expect(screen.queryByText('Tips')).not.toBeOnTheScreen();
+  });
+
   test('says that it covers this device only', async () => {
     await renderShift();
 

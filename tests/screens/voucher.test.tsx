@@ -191,14 +191,34 @@ test('checks the voucher again when the receipt changes', async () => {
   expect(await screen.findByText('Apply €14.00')).toBeOnTheScreen();
 });
 
-test('clears the result when the code is edited', async () => {
+test('keeps a typed amount when the receipt changes', async () => {
+  const { operator, receipt } = await renderVoucher('€30.00');
+  await checkVoucher('FOOD-20');
+  await enterAmount('Amount to apply €12.00', '4');
+
+  operator.addItems(receipt.id, [{ productId: 'pretzel', qty: 1 }]);
+
+  await screen.findByText('At most €14.00');
+  expect(screen.getByRole('button', { name: 'Apply €4.00' })).toBeEnabled();
+});
+
+test('returns to an empty code for another voucher', async () => {
   await renderVoucher('€15.00');
   await checkVoucher('GS-10');
-  await screen.findByText('Apply €10.00');
 
-  await typeText('Voucher code', 'GS-1');
+  await pressControl('Use another voucher');
 
-  expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
+  expect(await screen.findByLabelText('Voucher code')).toHaveDisplayValue('');
+});
+
+test('clears a refusal when the code is edited', async () => {
+  await renderVoucher('€15.00');
+  await checkVoucher('GS-1');
+  await screen.findByText('Voucher not accepted');
+
+  await typeText('Voucher code', 'GS-10');
+
+  expect(screen.queryByText('Voucher not accepted')).not.toBeOnTheScreen();
 });
 
 test('offers a retry when the register does not answer', async () => {

@@ -1,12 +1,12 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useFormatters } from '@/components/providers/app-context';
+import { useFormatters, useServices } from '@/components/providers/app-context';
 import { KEYPAD_ROWS, type KeypadKey } from '@/domain/payment/input/keypad';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii } from '@/ui/tokens';
+import { radii, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 export const KEY_GAP = 6;
@@ -21,20 +21,29 @@ type AmountKeypadProps = { isDisabled?: boolean; onKey(key: KeypadKey): void };
 function Key({ value, isDisabled, onKey }: AmountKeypadProps & { value: KeypadKey }) {
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatters();
+  const { playHaptic } = useServices();
   const colors = useColors();
   const isBackspace = value === 'backspace';
+
+  function handlePress() {
+    playHaptic('light');
+    onKey(value);
+  }
+
   return (
     <Touchable
       aria-label={isBackspace ? t('payment.keypad.backspace') : undefined}
       disabled={isDisabled}
       hitSlop={KEY_GAP / 2}
       style={[styles.key, { backgroundColor: colors.background }]}
-      onPress={() => onKey(value)}
+      onPress={handlePress}
     >
       {isBackspace ? (
         <Icon icon={Delete} />
       ) : (
-        <Text variant="heading">{value === '.' ? decimalSeparator : value}</Text>
+        <Text variant="heading" style={styles.digit}>
+          {value === '.' ? decimalSeparator : value}
+        </Text>
       )}
     </Touchable>
   );
@@ -60,5 +69,6 @@ const styles = StyleSheet.create({
   keypad: { flexGrow: 1, gap: KEY_GAP },
   row: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
   key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
+  digit: { fontFamily: textStyles.item.fontFamily, fontSize: 24, lineHeight: 30 },
   disabled: { opacity: 0.4 },
 });

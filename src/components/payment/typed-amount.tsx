@@ -21,6 +21,7 @@ type TypedAmountProps = ReturnType<typeof useTypedAmount> & {
   /** The style of the fraction that has not been typed. */
   impliedVariant?: TextVariant;
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 };
 
 /** The fraction that has not been typed is lighter, which shows where the next digit goes. */
@@ -31,11 +32,12 @@ export function TypedAmount({
   variant,
   impliedVariant = variant,
   color,
+  ...scaleProps
 }: TypedAmountProps) {
   return (
-    <Amount variant={variant} color={color}>
+    <Amount variant={variant} color={color} {...scaleProps}>
       {amount.slice(0, typedEndIndex)}
-      <Text variant={impliedVariant} color="textSecondary">
+      <Text variant={impliedVariant} color="textSecondary" {...scaleProps}>
         {amount.slice(typedEndIndex, numberEndIndex)}
       </Text>
       {amount.slice(numberEndIndex)}

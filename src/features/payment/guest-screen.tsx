@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { fitAmount } from '@/components/payment/amount-fit';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import { formatFullName } from '@/domain/order/line';
@@ -16,13 +16,14 @@ import { calculateRemainingCents } from '@/domain/payment/payment';
 import { listCollectedParts } from '@/domain/payment/payment-draft';
 import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
 import { CardSegment } from '@/ui/card-segment';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, spacing, type ColorName } from '@/ui/tokens';
+import { radii, spacing, textStyles, type ColorName } from '@/ui/tokens';
 
 function BillRow({ label, cents, color }: { label: string; cents: number; color?: ColorName }) {
   const { formatMoney } = useFormatters();
@@ -103,10 +104,7 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
           <Text variant="heading" color="textSecondary" style={styles.centered}>
             {t('payment.guest.toPay')}
           </Text>
-          <Amount
-            variant={fitAmountVariant(amount, width - spacing.xxl, 'hero')}
-            style={styles.centered}
-          >
+          <Amount {...fitAmount(amount, width - spacing.xxl, 'hero')} style={styles.centered}>
             {amount}
           </Amount>
         </View>
@@ -133,7 +131,9 @@ export function GuestScreen() {
         style={styles.close}
         onPress={goBack}
       />
-      {payment ? <GuestBill payment={payment} /> : <ClosedReceipt receiptId={receiptId} />}
+      <FontScaleLimit kind="bar">
+        {payment ? <GuestBill payment={payment} /> : <ClosedReceipt receiptId={receiptId} />}
+      </FontScaleLimit>
     </Screen>
   );
 }
@@ -153,7 +153,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: spacing.sm,
   },
-  rowText: { fontFamily: 'Inter_500Medium' },
+  rowText: { fontFamily: textStyles.item.fontFamily },
   footer: { gap: spacing.xs, paddingTop: spacing.lg },
   centered: { textAlign: 'center' },
 });

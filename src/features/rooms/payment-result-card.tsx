@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { fitAmount } from '@/components/payment/amount-fit';
 import { PaidReceiptButtons } from '@/components/payment/paid-receipt-buttons';
 import { formatPart } from '@/components/payment/payment-labels';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
@@ -108,7 +108,7 @@ export function PaymentResultCard({ result, onDismiss }: PaymentResultCardProps)
           {amountLabel}
         </Text>
         <Amount
-          variant={fitAmountVariant(amount, AMOUNT_WIDTH, hasChange ? 'display' : 'title')}
+          {...fitAmount(amount, AMOUNT_WIDTH, hasChange ? 'display' : 'title')}
           color="onInverse"
         >
           {amount}

@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useUnsentDataDescriptions } from '@/components/notices/use-unsent-data-descriptions';
@@ -31,6 +32,7 @@ function UnfinishedBanner() {
   if (descriptions.length === 0) return null;
   return (
     <Banner
+      isCompact
       tone="warning"
       icon={TriangleAlert}
       title={t('shift.end.unfinishedTitle')}
@@ -94,7 +96,11 @@ export function EndShiftScreen() {
       </ScreenContent>
       <ScreenFooter>
         {failureBanner}
-        <Text variant="caption" color={fieldProps.error ? 'error' : 'textSecondary'}>
+        <Text
+          variant="caption"
+          color={fieldProps.error ? 'error' : 'textSecondary'}
+          style={styles.caption}
+        >
           {fieldProps.error ?? t('shift.scope')}
         </Text>
         <Button
@@ -107,3 +113,5 @@ export function EndShiftScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ caption: { textAlign: 'center' } });

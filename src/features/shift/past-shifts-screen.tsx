@@ -51,7 +51,7 @@ export function PastShiftsScreen() {
             ))}
           </ListCard>
         )}
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.limit}>
           {t('shift.past.limit', { max: MAX_PAST_SHIFT_COUNT })}
         </Text>
       </ScreenContent>
@@ -59,4 +59,7 @@ export function PastShiftsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ unreadable: { padding: spacing.lg } });
+const styles = StyleSheet.create({
+  unreadable: { padding: spacing.lg },
+  limit: { textAlign: 'center' },
+});

@@ -6,7 +6,8 @@ import type { ReceiptLine } from '@/domain/order/receipt';
 import { getMovedQty, type SplitSelection } from '@/domain/order/split';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { spacing } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { radii, spacing } from '@/ui/tokens';
 import { SplitRow, type SplitSide } from './split-row';
 
 type SplitColumnsProps = {
@@ -17,12 +18,13 @@ type SplitColumnsProps = {
 
 function EmptyTargetHint() {
   const { t } = useTranslation();
+  const colors = useColors();
   return (
-    <View style={styles.hint}>
-      <Text variant="label" color="textSecondary">
+    <View style={[styles.hint, { borderColor: colors.border }]}>
+      <Text variant="labelStrong" style={styles.hintText}>
         {t('split.errors.nothing_moved')}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.hintText}>
         {t('split.moveAllHint')}
       </Text>
     </View>
@@ -74,5 +76,13 @@ export function SplitColumns({ children, ...props }: PropsWithChildren<SplitColu
 const styles = StyleSheet.create({
   columns: { flex: 1, alignItems: 'stretch', paddingHorizontal: spacing.lg },
   list: { paddingBottom: spacing.sm },
-  hint: { gap: spacing.sm, padding: spacing.md },
+  hint: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+  },
+  hintText: { textAlign: 'center' },
 });

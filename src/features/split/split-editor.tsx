@@ -10,6 +10,7 @@ import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
 import { moveUnits, summarizeSplit, toggleLines, type SplitSelection } from '@/domain/order/split';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { Button } from '@/ui/button';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { layout } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
 import { SeatKeys } from './seat-keys';
@@ -64,22 +65,25 @@ export function SplitEditor({ receipt, isSubmitted, step, onChangeStep }: SplitE
         <TablePicker sourceTableId={receipt.tableId} onChoose={handleChooseTable} />
       ) : (
         <View style={layout.readableColumn}>
-          {hasSeats && (
-            <SeatKeys lines={receipt.lines} selection={selection} onToggle={handleToggleSeat} />
-          )}
-          <SplitTotals summary={summary} targetTableId={targetTableId} />
-          <SplitColumns lines={receipt.lines} selection={selection} onMove={handleMove}>
+          {/* Two columns leave no width for larger text. */}
+          <FontScaleLimit kind="bar">
             {hasSeats && (
-              <Button
-                key={tableButton.label}
-                {...tableButton}
-                isCompact
-                tone="neutral"
-                isDisabled={isSubmitted}
-                style={styles.tableButton}
-              />
+              <SeatKeys lines={receipt.lines} selection={selection} onToggle={handleToggleSeat} />
             )}
-          </SplitColumns>
+            <SplitTotals summary={summary} targetTableId={targetTableId} />
+            <SplitColumns lines={receipt.lines} selection={selection} onMove={handleMove}>
+              {hasSeats && (
+                <Button
+                  key={tableButton.label}
+                  {...tableButton}
+                  isCompact
+                  tone="neutral"
+                  isDisabled={isSubmitted}
+                  style={styles.tableButton}
+                />
+              )}
+            </SplitColumns>
+          </FontScaleLimit>
         </View>
       )}
       {/* Mounted in both steps: ReceiptChangeBanner lists the changes since its mount. */}

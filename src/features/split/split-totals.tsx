@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { fitAmount, type AmountFit } from '@/components/payment/amount-fit';
 import { useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { SplitSummary } from '@/domain/order/split';
@@ -9,7 +10,12 @@ import { useColors } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-function TotalCard({ label, amount, tone }: { label: string; amount: string; tone: Tone }) {
+/** The width inside a card at 360 dp. */
+const AMOUNT_WIDTH = 136;
+
+type TotalProps = { amount: string; fit: AmountFit };
+
+function TotalCard({ label, tone, amount, fit }: TotalProps & { label: string; tone: Tone }) {
   const colors = useColors();
   const { background, foreground } = tones[tone];
   return (
@@ -17,21 +23,17 @@ function TotalCard({ label, amount, tone }: { label: string; amount: string; ton
       <Text variant="caption" color={foreground}>
         {label}
       </Text>
-      <Amount
-        variant={amount.length > 8 ? 'heading' : 'title'}
-        color={foreground}
-        style={styles.amount}
-      >
+      <Amount {...fit} color={foreground} style={styles.amount}>
         {amount}
       </Amount>
     </View>
   );
 }
 
-function OtherTableTotal({ tableId, amount }: { tableId: string; amount: string }) {
+function OtherTableTotal({ tableId, ...total }: TotalProps & { tableId: string }) {
   const { t } = useTranslation();
   const table = useTableTitle(tableId);
-  return <TotalCard label={t('split.targetTable', { table })} amount={amount} tone="success" />;
+  return <TotalCard label={t('split.targetTable', { table })} tone="success" {...total} />;
 }
 
 type SplitTotalsProps = { summary: SplitSummary; targetTableId: string | undefined };
@@ -42,14 +44,18 @@ export function SplitTotals({
 }: SplitTotalsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  useAnnouncement(`${t('split.target')} ${formatMoney(movedCents)}`);
+  const kept = formatMoney(keptCents);
+  const moved = formatMoney(movedCents);
+  // Both cards use the text style of the longer amount.
+  const fit = fitAmount(kept.length > moved.length ? kept : moved, AMOUNT_WIDTH, 'title');
+  useAnnouncement(`${t('split.target')} ${moved}`);
   return (
     <Row style={styles.row}>
-      <TotalCard label={t('split.source')} amount={formatMoney(keptCents)} tone="neutral" />
+      <TotalCard label={t('split.source')} tone="neutral" amount={kept} fit={fit} />
       {targetTableId === undefined ? (
-        <TotalCard label={t('split.target')} amount={formatMoney(movedCents)} tone="success" />
+        <TotalCard label={t('split.target')} tone="success" amount={moved} fit={fit} />
       ) : (
-        <OtherTableTotal tableId={targetTableId} amount={formatMoney(movedCents)} />
+        <OtherTableTotal tableId={targetTableId} amount={moved} fit={fit} />
       )}
     </Row>
   );

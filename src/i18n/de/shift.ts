@@ -14,6 +14,7 @@ export const shift: Translations['shift'] = {
   wallet: {
     title: 'Bargeld in der Geldbörse',
     breakdown: 'Start {{float}} + Umsatz {{sales}} + Trinkgeld {{tips}}',
+    breakdownWithoutTips: 'Start {{float}} + Umsatz {{sales}}',
   },
   float: {
     title: 'Wechselgeld',

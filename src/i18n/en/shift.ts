@@ -12,6 +12,7 @@ export const shift = {
   wallet: {
     title: 'Cash in your wallet',
     breakdown: 'Start {{float}} + sales {{sales}} + tips {{tips}}',
+    breakdownWithoutTips: 'Start {{float}} + sales {{sales}}',
   },
   float: {
     title: 'Starting cash',

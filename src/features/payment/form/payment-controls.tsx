@@ -9,15 +9,16 @@ import {
 } from '@/domain/payment/payment';
 import { findUncollectedPart } from '@/domain/payment/payment-draft';
 import { planVoucher } from '@/domain/payment/payment-reducer';
-import type { PartEditor } from '@/features/payment/parts/use-part-editor';
+import { usePreview } from '@/features/payment/parts/preview-context';
+import type { PartCommands } from '@/features/payment/parts/use-part-editor';
 import { selectOpenPayment, type PayFormState } from '@/state/selectors/payment-selectors';
 import { FinishBar } from './finish-bar';
 
-type PaymentControlsProps = { payState: PayFormState; editor: PartEditor };
+type PaymentControlsProps = { payState: PayFormState; commands: PartCommands };
 
 /** The methods and Finish, which have the same position in every state. */
-export function PaymentControls({ payState, editor }: PaymentControlsProps) {
-  const { previewDraft: draft, commands } = editor;
+export function PaymentControls({ payState, commands }: PaymentControlsProps) {
+  const { draft, input } = usePreview();
   const { receiptId, parts } = draft;
   const { totalCents } = payState.payment.terms;
   const { getState, actions } = useAppStore();
@@ -25,7 +26,7 @@ export function PaymentControls({ payState, editor }: PaymentControlsProps) {
   const { openReceipt } = useAppNavigation();
   const blocker = payState.status === 'editing' ? payState.blocker : null;
   const currentMethod = findUncollectedPart(draft)?.method;
-  const hasError = editor.input.error !== null || findPaymentError(totalCents, parts) !== null;
+  const hasError = input.error !== null || findPaymentError(totalCents, parts) !== null;
 
   function openVoucher() {
     // closeField may have changed the draft earlier in the same event handler.

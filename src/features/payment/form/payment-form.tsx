@@ -1,29 +1,25 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LockBanner } from '@/components/notices/lock-banner';
-import { TableHeader } from '@/components/tables/table-header';
-import { useFormatters } from '@/components/providers/app-context';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { findCurrentGuestIndex } from '@/domain/payment/shares';
 import { HeldLines } from '@/features/payment/held/held-lines';
 import { FieldBar } from '@/features/payment/parts/field-bar';
 import { PartKeys } from '@/features/payment/parts/part-keys';
 import { PartList } from '@/features/payment/parts/part-list';
-import { usePartEditor } from '@/features/payment/parts/use-part-editor';
+import { PreviewContext } from '@/features/payment/parts/preview-context';
+import { usePartEditor, type PartEditor } from '@/features/payment/parts/use-part-editor';
 import { ConfirmationSheet } from '@/features/payment/sheets/confirmation-sheet';
 import { NavigationGuard } from '@/features/payment/sheets/navigation-guard';
-import {
-  listLinesToFire,
-  type OpenPayment,
-  type PayFormState,
-} from '@/state/selectors/payment-selectors';
+import { listLinesToFire, type PayFormState } from '@/state/selectors/payment-selectors';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { layout } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
-import { FigureCards } from './figure-cards';
 import { LineList } from './line-list';
 import { PayBanners } from './pay-banners';
+import { PayFigures } from './pay-figures';
+import { PayHeader } from './pay-header';
 import { PaymentControls } from './payment-controls';
 import { PaymentHint } from './payment-hint';
 import { PaymentOptions } from './payment-options';
@@ -31,32 +27,23 @@ import { ShareProgress } from './share-progress';
 import { TabletLayout } from './tablet-layout';
 import { useIsShortWindow } from './use-is-short-window';
 
-/** Takes over the amount due once the figure shows something else. */
-function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {
-  const { t } = useTranslation();
-  const amount = useFormatters().formatMoney(receipt.totalCents);
-  const isFigureTotal = draft.parts.length === 0 && draft.guestCount === 1;
-  const subtitle = isFigureTotal ? t('payment.title') : t('payment.subtitle', { amount });
-  return <TableHeader tableId={receipt.tableId} subtitle={subtitle} />;
-}
-
-export function PaymentForm({ payState }: { payState: PayFormState }) {
+function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: PartEditor }) {
   const { payment } = payState;
   const { receipt, draft, terms } = payment;
   const isTablet = useIsTablet();
   const isShortWindow = useIsShortWindow();
-  const editor = usePartEditor(payment);
   const { part, field, question, commands } = editor;
-  const preview = { ...payment, draft: editor.previewDraft };
   const blocker = payState.status === 'editing' ? payState.blocker : null;
 
   const overview = (
     <>
       {/* Under another device's lock, no figure may invite the waiter to charge. */}
       {blocker === 'locked' ? (
-        <LockBanner receiptId={receipt.id} />
+        <View style={styles.lock}>
+          <LockBanner receiptId={receipt.id} />
+        </View>
       ) : (
-        <FigureCards payment={preview} />
+        <PayFigures payment={payment} />
       )}
       {draft.guestCount > 1 && !isShortWindow && (
         <ShareProgress
@@ -65,7 +52,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
           currentIndex={findCurrentGuestIndex(draft, terms)}
         />
       )}
-      <PartList editor={editor}>
+      <PartList draft={draft} editor={editor}>
         {!field && payState.status === 'editing' && (
           <PaymentHint payment={payment} hasPendingWrite={blocker === 'pending'} />
         )}
@@ -79,7 +66,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
     part && <PartKeys part={part} terms={terms} commands={commands} />
   );
   const keypad = <AmountKeypad isDisabled={!part} onKey={commands.typeKey} />;
-  const controls = <PaymentControls payState={payState} editor={editor} />;
+  const controls = <PaymentControls payState={payState} commands={commands} />;
   const heldLines = listLinesToFire(payment);
   const lines =
     heldLines.length > 0 ? (
@@ -95,7 +82,6 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
 
   const receiptPane = (
     <>
-      <PayHeader payment={payment} />
       <View style={styles.tabletOptions}>
         <PaymentOptions payment={payment} isDisabled={field !== undefined} />
       </View>
@@ -105,6 +91,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
 
   return (
     <View style={[layout.fill, payState.status === 'sending' && styles.disabled]}>
+      <PayHeader payment={payment} />
       {isTablet ? (
         <TabletLayout receiptPane={receiptPane} keys={keys} controls={controls} keypad={keypad}>
           <View style={layout.fill}>{overview}</View>
@@ -112,7 +99,6 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
         </TabletLayout>
       ) : (
         <>
-          <PayHeader payment={payment} />
           <View style={layout.readableColumn}>
             <View style={layout.fill}>
               {overview}
@@ -134,7 +120,21 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
   );
 }
 
+export function PaymentForm({ payState }: { payState: PayFormState }) {
+  const { editor, preview } = usePartEditor(payState.payment);
+  return (
+    <PreviewContext value={preview}>
+      {/* The figure, the edited part and the keys must be in view together. */}
+      <FontScaleLimit kind="bar">
+        <PaymentLayout payState={payState} editor={editor} />
+      </FontScaleLimit>
+    </PreviewContext>
+  );
+}
+
 const styles = StyleSheet.create({
   disabled: { pointerEvents: 'none' },
+  // Aligns the banner with the cards below it.
+  lock: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   tabletOptions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -2,14 +2,16 @@ import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { listCollectedParts } from '@/domain/payment/payment-draft';
 import { ShareSheet } from '@/features/payment/sheets/share-sheet';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/row';
+import { useFontScale } from '@/ui/font-scale';
+import { layout, Row } from '@/ui/row';
+
+const MIN_BUTTON_WIDTH = 132;
 
 type PaymentOptionsProps = { payment: OpenPayment; isDisabled?: boolean };
 
@@ -19,9 +21,10 @@ export function PaymentOptions({ payment, isDisabled = false }: PaymentOptionsPr
   const { t } = useTranslation();
   const { openReceipt } = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
   const isCollected = calculateRemainingCents(terms.totalCents, listCollectedParts(draft)) <= 0;
   return (
-    <Row style={styles.row}>
+    <Row style={layout.wrap}>
       <Button
         isCompact
         tone="neutral"
@@ -32,7 +35,7 @@ export function PaymentOptions({ payment, isDisabled = false }: PaymentOptionsPr
             : t('payment.shares.title')
         }
         isDisabled={isDisabled || isCollected}
-        style={styles.button}
+        style={buttonStyle}
         onPress={() => setIsSheetOpen(true)}
       />
       <Button
@@ -41,15 +44,10 @@ export function PaymentOptions({ payment, isDisabled = false }: PaymentOptionsPr
         icon={Eye}
         label={t('payment.guest.title')}
         isDisabled={isDisabled}
-        style={styles.button}
+        style={buttonStyle}
         onPress={() => openReceipt({ receiptId }, 'guest')}
       />
       {isSheetOpen && <ShareSheet payment={payment} onClose={() => setIsSheetOpen(false)} />}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, flexBasis: 150 },
-});

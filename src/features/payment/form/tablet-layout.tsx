@@ -37,7 +37,7 @@ export function TabletLayout({ receiptPane, keys, controls, keypad, children }: 
         <View style={[styles.receiptPane, { borderColor }, isWide && { paddingBottom }]}>
           {receiptPane}
         </View>
-        <View style={styles.paymentPane}>
+        <View style={layout.fill}>
           <View style={layout.fill}>{children}</View>
           {isWide && panel}
         </View>
@@ -50,7 +50,6 @@ export function TabletLayout({ receiptPane, keys, controls, keypad, children }: 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   receiptPane: { width: RECEIPT_PANE_WIDTH, borderRightWidth: 1 },
-  paymentPane: { flex: 1, paddingTop: spacing.md },
   panel: { flexDirection: 'row', gap: spacing.xl, padding: spacing.lg, borderTopWidth: 1 },
   controls: { flex: 1.8, gap: spacing.sm },
   // As high as the keys of a cash part, so that the panel keeps its height.

@@ -7,7 +7,7 @@ import { createFieldAction, getFieldCents } from '@/domain/payment/input/part-fi
 import { calculateChargeCents } from '@/domain/payment/payment';
 import type { DraftPart, PaymentTerms } from '@/domain/payment/payment-draft';
 import { canKeepChange, suggestTipCents } from '@/domain/payment/tips';
-import { KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
+import { SuggestionKeys, type Suggestion } from '@/features/payment/keypad/suggestion-keys';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
@@ -22,14 +22,14 @@ type KeyGroupProps = {
   field: 'charge' | 'tendered';
   /** The lowest value of `field`: no tip, or no change. */
   baseCents: number;
-  suggestions: number[];
+  roundCents: number[];
   /** Appears beside the heading. */
   action?: ReactNode;
   commands: PartCommands;
 };
 
 /** The lowest value of `field`, round amounts with the tip or change that they give, and Other. */
-function KeyGroup({ part, field, baseCents, suggestions, action, commands }: KeyGroupProps) {
+function KeyGroup({ part, field, baseCents, roundCents, action, commands }: KeyGroupProps) {
   const { t } = useTranslation();
   const { formatShortMoney, formatShortNumber } = useFormatters();
   const isLong = formatShortMoney(baseCents).length > MAX_MONEY_LENGTH;
@@ -39,6 +39,28 @@ function KeyGroup({ part, field, baseCents, suggestions, action, commands }: Key
   const currentCents = getFieldCents(part, field);
   const setCents = (cents: number | null) =>
     commands.requestAction(createFieldAction(part, field, cents));
+  const suggestions: Suggestion[] = [
+    {
+      label: isTip ? formatAmount(baseCents) : t('payment.keys.exact'),
+      detail: t(isTip ? 'payment.keys.noTip' : 'payment.keys.noChange'),
+      isSelected: currentCents === baseCents,
+      onPress: () => setCents(null),
+    },
+    ...roundCents.map((cents) => ({
+      label: formatAmount(cents),
+      detail: t(isTip ? 'payment.keys.tip' : 'payment.keys.change', {
+        amount: formatAmount(cents - baseCents),
+      }),
+      isSelected: currentCents === cents,
+      onPress: () => setCents(cents),
+    })),
+    {
+      label: t('payment.keys.other'),
+      detail: t('payment.keys.typeIt'),
+      isSelected: ![baseCents, ...roundCents].includes(currentCents),
+      onPress: () => commands.closeField({ partId: part.id, field }),
+    },
+  ];
   return (
     <View role="group" aria-label={title} style={styles.group}>
       <Row style={styles.heading}>
@@ -47,31 +69,7 @@ function KeyGroup({ part, field, baseCents, suggestions, action, commands }: Key
         </Text>
         {action}
       </Row>
-      <KeyRow>
-        <SuggestionKey
-          label={isTip ? formatAmount(baseCents) : t('payment.keys.exact')}
-          detail={t(isTip ? 'payment.keys.noTip' : 'payment.keys.noChange')}
-          isSelected={currentCents === baseCents}
-          onPress={() => setCents(null)}
-        />
-        {suggestions.map((cents) => (
-          <SuggestionKey
-            key={cents}
-            label={formatAmount(cents)}
-            detail={t(isTip ? 'payment.keys.tip' : 'payment.keys.change', {
-              amount: formatAmount(cents - baseCents),
-            })}
-            isSelected={currentCents === cents}
-            onPress={() => setCents(cents)}
-          />
-        ))}
-        <SuggestionKey
-          label={t('payment.keys.other')}
-          detail={t('payment.keys.typeIt')}
-          isSelected={![baseCents, ...suggestions].includes(currentCents)}
-          onPress={() => commands.closeField({ partId: part.id, field })}
-        />
-      </KeyRow>
+      <SuggestionKeys suggestions={suggestions} />
     </View>
   );
 }
@@ -106,7 +104,7 @@ export function PartKeys({ part, terms, commands }: PartKeysProps) {
           part={part}
           field="charge"
           baseCents={amountCents}
-          suggestions={tips.map((tipCents) => amountCents + tipCents)}
+          roundCents={tips.map((tipCents) => amountCents + tipCents)}
           action={keepChangeAction}
           commands={commands}
         />
@@ -116,7 +114,7 @@ export function PartKeys({ part, terms, commands }: PartKeysProps) {
           part={part}
           field="tendered"
           baseCents={chargeCents}
-          suggestions={suggestTenderedCents(chargeCents, banknotesCents)}
+          roundCents={suggestTenderedCents(chargeCents, banknotesCents)}
           commands={commands}
         />
       )}

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import type { PaymentDraft } from '@/domain/payment/payment-draft';
 import { spacing } from '@/ui/tokens';
 import { PartRow } from './part-row';
 import type { PartEditor } from './use-part-editor';
@@ -7,9 +8,11 @@ import type { PartEditor } from './use-part-editor';
 /** The height below the current part that is scrolled into view too, if it fits. */
 const HINT_HEIGHT = 34;
 
+type PartListProps = PropsWithChildren<{ draft: PaymentDraft; editor: PartEditor }>;
+
 /** Keeps the selected part, or else the last one, in view. `children` follow the parts. */
-export function PartList({ editor, children }: PropsWithChildren<{ editor: PartEditor }>) {
-  const { previewDraft: draft, field, input, commands } = editor;
+export function PartList({ draft, editor, children }: PartListProps) {
+  const { field, commands } = editor;
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [layoutsByPartId, setLayoutsByPartId] = useState<Record<string, LayoutRectangle>>({});
@@ -52,7 +55,6 @@ export function PartList({ editor, children }: PropsWithChildren<{ editor: PartE
                 isShared={draft.guestCount > 1}
                 isSelected={isSelected}
                 editedField={isSelected ? field : undefined}
-                input={isSelected ? input : undefined}
                 commands={commands}
                 onLayout={storeRowLayout}
               />

@@ -1,18 +1,20 @@
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
 import { AmountField } from '@/features/payment/keypad/amount-field';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
+import { useFontScale } from '@/ui/font-scale';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { PartIcon } from './part-icon';
+import { PreviewContext } from './preview-context';
 import type { PartCommands } from './use-part-editor';
 
 const MIN_TITLE_WIDTH = 64;
@@ -33,7 +35,7 @@ type PartTitleProps = PartControlProps & {
 function PartTitle(props: PartTitleProps) {
   const { partId, title, detail, status, isShared, isSelected, commands } = props;
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const statusLabel = t(`payment.part.${status}`);
   return (
     <Touchable
@@ -88,14 +90,16 @@ type PartRowProps = SegmentPosition & {
   isShared: boolean;
   isSelected: boolean;
   editedField: PartField | undefined;
-  /** The input of editedField. */
-  input: AmountInput | undefined;
   commands: PartCommands;
   onLayout(partId: string, layout: LayoutRectangle): void;
 };
 
 export const PartRow = memo(function PartRow(props: PartRowProps) {
-  const { receiptId, part, isShared, isSelected, editedField, input, commands, onLayout } = props;
+  const { receiptId, isShared, isSelected, editedField, commands, onLayout } = props;
+  // Only the edited row subscribes, so the cost of a key does not depend on the number of parts.
+  const preview = editedField ? use(PreviewContext) : null;
+  const part = preview?.draft.parts.find(({ id }) => id === props.part.id) ?? props.part;
+  const input = preview?.input;
   const { id: partId, method, status, guestIndex, amountCents, tipCents } = part;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
@@ -169,13 +173,26 @@ export const PartRow = memo(function PartRow(props: PartRowProps) {
 
 const styles = StyleSheet.create({
   // If the fields need more width, they move below the title.
-  row: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', paddingVertical: 5 },
+  row: {
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 2,
+    paddingVertical: 5,
+  },
   title: {
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingRight: spacing.xs,
   },
-  fields: { flexDirection: 'row', alignItems: 'center', gap: FIELD_GAP },
+  fields: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: FIELD_GAP,
+  },
   remove: { marginLeft: -FIELD_GAP - spacing.xs, marginRight: -spacing.xs },
 });

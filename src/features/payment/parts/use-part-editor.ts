@@ -25,14 +25,15 @@ type Selection = { partId?: string; field?: PartField };
 /** An action that waits for the waiter's confirmation. */
 export type Question = { action: PartAction; confirmation: Confirmation; part: DraftPart };
 
-export type PartEditor = ReturnType<typeof usePartEditor>;
-
-/** The object and its functions keep their identity, so a key renders only what displays it. */
+/** The object and its functions keep their identity. */
 export type PartCommands = PartEditor['commands'];
+
+/** Keeps its identity from one keypad key to the next. */
+export type PartEditor = ReturnType<typeof usePartEditor>['editor'];
 
 /**
  * Tracks the part that the keys apply to, by default the uncollected one, and the field on the
- * keypad. Typed text changes only previewDraft until closeField stores it.
+ * keypad. Typed text changes only `preview` until closeField stores it.
  */
 export function usePartEditor({ draft, terms }: OpenPayment) {
   const { receiptId } = draft;
@@ -95,15 +96,15 @@ export function usePartEditor({ draft, terms }: OpenPayment) {
     setQuestion(null);
   });
 
-  return {
+  const editor = {
     part,
     field: text === null ? openedField : keypadField,
-    previewDraft: previewedAction ? previewAction(draft, previewedAction, terms) : draft,
-    input,
     minCents,
     maxCents,
     isLimitedByVoucher: voucherLimitCents < restCents,
     question,
     commands: { typeKey, closeField, requestAction, answerQuestion },
   };
+  const previewDraft = previewedAction ? previewAction(draft, previewedAction, terms) : draft;
+  return { editor, preview: { input, draft: previewDraft } };
 }

@@ -1,7 +1,5 @@
-import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { reducePayment } from '@/domain/payment/payment-reducer';
@@ -12,12 +10,10 @@ import {
   listShareCents,
   MAX_GUEST_COUNT,
 } from '@/domain/payment/shares';
-import { KEY_GAP } from '@/components/payment/amount-keypad';
-import { KeyRow, SuggestionKey } from '@/features/payment/keypad/suggestion-key';
+import { SuggestionKeys } from '@/features/payment/keypad/suggestion-keys';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Sheet } from '@/ui/sheet';
-
-const GUEST_COUNT_ROWS = chunk(range(1, MAX_GUEST_COUNT + 1), 4);
 
 /** One key per number of guests, each with the next share that it results in. */
 export function ShareSheet({ payment, onClose }: { payment: OpenPayment; onClose(): void }) {
@@ -40,6 +36,14 @@ export function ShareSheet({ payment, onClose }: { payment: OpenPayment; onClose
     onClose();
   }
 
+  const suggestions = range(1, MAX_GUEST_COUNT + 1).map((count) => ({
+    label: t('payment.shares.guests', { count }),
+    detail: count < minGuestCount ? '–' : formatNextShare(count),
+    isSelected: count === draft.guestCount && count >= minGuestCount,
+    isDisabled: count < minGuestCount,
+    onPress: () => handleSelect(count),
+  }));
+
   return (
     <Sheet
       title={t('payment.shares.title')}
@@ -50,26 +54,9 @@ export function ShareSheet({ payment, onClose }: { payment: OpenPayment; onClose
       }
       onClose={onClose}
     >
-      <View style={styles.grid}>
-        {GUEST_COUNT_ROWS.map((row) => (
-          <KeyRow key={row[0]}>
-            {row.map((count) => (
-              <SuggestionKey
-                key={count}
-                label={t('payment.shares.guests', { count })}
-                detail={count < minGuestCount ? '–' : formatNextShare(count)}
-                isSelected={count === draft.guestCount && count >= minGuestCount}
-                isDisabled={count < minGuestCount}
-                onPress={() => handleSelect(count)}
-              />
-            ))}
-          </KeyRow>
-        ))}
-      </View>
+      <FontScaleLimit kind="bar">
+        <SuggestionKeys suggestions={suggestions} />
+      </FontScaleLimit>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { gap: KEY_GAP },
-});

@@ -4,10 +4,14 @@ import type { Receipt } from '@/domain/order/receipt';
 import type { VoucherCheck } from '@/domain/payment/voucher';
 import type { RegisterResult } from '@/register/errors';
 
-export type CheckState =
+/** `isStale`: the receipt has changed since, and the register is being asked again. */
+export type AcceptedCheck = { status: 'accepted'; voucher: VoucherCheck; isStale: boolean };
+
+export type UnacceptedCheck =
   | { status: 'idle' | 'checking' | 'unanswered' }
-  | { status: 'accepted'; voucher: VoucherCheck }
   | { status: 'refused'; message: string | undefined };
+
+type CheckState = AcceptedCheck | UnacceptedCheck;
 
 /** Compared by identity, so that the same code can be checked again. */
 type CheckRequest = { code: string };
@@ -15,8 +19,10 @@ type CheckResponse = { request: CheckRequest; version: number; state: CheckState
 
 function convertResult(result: RegisterResult<VoucherCheck>): CheckState {
   if (result.ok) {
-    const { valid, message } = result.value;
-    return valid ? { status: 'accepted', voucher: result.value } : { status: 'refused', message };
+    const voucher = result.value;
+    return voucher.valid
+      ? { status: 'accepted', voucher, isStale: false }
+      : { status: 'refused', message: voucher.message };
   }
   const { error } = result;
   return 'message' in error
@@ -45,11 +51,17 @@ export function useVoucherCheck({ id: receiptId, version }: Receipt) {
     };
   }, [checkVoucher, playHaptic, receiptId, request, version]);
 
-  const isAnswered = response?.request === request && response.version === version;
-  const check: CheckState = isAnswered ? response.state : { status: request ? 'checking' : 'idle' };
+  function getCheck(): CheckState {
+    if (!request) return { status: 'idle' };
+    if (response?.request !== request) return { status: 'checking' };
+    const { state } = response;
+    if (response.version === version) return state;
+    return state.status === 'accepted' ? { ...state, isStale: true } : { status: 'checking' };
+  }
 
   return {
-    check,
+    check: getCheck(),
+    code: request?.code,
     /** A null `code` clears the result. */
     checkCode: (code: string | null) => setRequest(code === null ? null : { code }),
   };

@@ -1,64 +1,69 @@
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AmountRow } from '@/components/payment/amount-row';
+import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import type { VoucherCheck } from '@/domain/payment/voucher';
+import { AmountField } from '@/features/payment/keypad/amount-field';
 import { ListCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
 import { LabeledRow, layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { sizes, spacing } from '@/ui/tokens';
-import { useAnnouncement } from '@/ui/use-announcement';
-import { AmountField } from '@/features/payment/keypad/amount-field';
-import { AmountRow } from '@/components/payment/amount-row';
-import type { AmountInput } from '@/components/payment/use-amount-input';
+import { radii, spacing } from '@/ui/tokens';
+
+function KindRow({ voucher, onDiscard }: { voucher: VoucherCheck; onDiscard(): void }) {
+  const { kind, code, applicableCents } = voucher;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const colors = useColors();
+  return (
+    <Row style={styles.kindRow}>
+      <View style={[styles.icon, { backgroundColor: colors.primary }]}>
+        <Icon icon={TicketCheck} size={18} color="onPrimary" />
+      </View>
+      <View accessible style={layout.fill}>
+        <Text variant="item">{t(`payment.voucher.kinds.${kind}`)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {code}
+        </Text>
+        {kind === 'single' && (
+          <Text variant="captionStrong" color="note">
+            {t('payment.voucher.restriction', { amount: formatMoney(applicableCents) })}
+          </Text>
+        )}
+      </View>
+      <IconButton
+        icon={X}
+        label={t('payment.voucher.discard')}
+        color="textSecondary"
+        onPress={onDiscard}
+      />
+    </Row>
+  );
+}
 
 type VoucherCardProps = {
   voucher: VoucherCheck;
   amountCents: number;
   /** The unpaid amount before this voucher. */
   availableCents: number;
-  /** Present while the keypad edits the amount. */
+  /** Present while the keypad edits the amount, which leaves no room for the kind. */
   input?: AmountInput;
   onEdit(): void;
+  onDiscard(): void;
 };
 
-export function VoucherCard({
-  voucher,
-  amountCents,
-  availableCents,
-  input,
-  onEdit,
-}: VoucherCardProps) {
-  const { kind, balanceCents, applicableCents } = voucher;
+export function VoucherCard(props: VoucherCardProps) {
+  const { voucher, amountCents, availableCents, input, onEdit, onDiscard } = props;
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const colors = useColors();
-  const title = t(`payment.voucher.kinds.${kind}`);
   const amountLabel = t('payment.voucher.amount');
-  const leftoverCents = balanceCents - amountCents;
-  useAnnouncement(`${title}. ${t('payment.voucher.balance')} ${formatMoney(balanceCents)}`);
-
   return (
     <ListCard>
-      <Row style={[styles.header, { backgroundColor: colors.primaryContainer }]}>
-        <Icon icon={TicketCheck} color="onPrimaryContainer" />
-        <View style={layout.fill}>
-          <Text variant="strong" color="onPrimaryContainer">
-            {title}
-          </Text>
-          {kind === 'single' && (
-            <Text variant="caption" color="onPrimaryContainer">
-              {t('payment.voucher.restriction', { amount: formatMoney(applicableCents) })}
-            </Text>
-          )}
-        </View>
-      </Row>
-      <AmountRow label={t('payment.voucher.balance')} cents={balanceCents} />
-      {(leftoverCents > 0 || input) && (
-        <AmountRow label={t('payment.voucher.leftover')} cents={leftoverCents} />
-      )}
+      {!input && <KindRow voucher={voucher} onDiscard={onDiscard} />}
       <LabeledRow label={amountLabel}>
         <AmountField
           isLabelHidden
@@ -68,16 +73,13 @@ export function VoucherCard({
           onPress={onEdit}
         />
       </LabeledRow>
+      <AmountRow label={t('payment.voucher.leftover')} cents={voucher.balanceCents - amountCents} />
       <AmountRow label={t('payment.figures.unpaid')} cents={availableCents - amountCents} />
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.md,
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  kindRow: { gap: spacing.md, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  icon: { padding: 7, borderRadius: radii.pill },
 });

@@ -1,60 +1,50 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
+import { CashCard } from './cash-card';
+import { useHasTips } from './use-has-tips';
 
-/** The width inside the card at 360 dp. */
-const AMOUNT_WIDTH = 296;
+function TermRow({ label, cents }: { label: string; cents: number }) {
+  const { formatMoney } = useFormatters();
+  return (
+    <Row accessible style={styles.term}>
+      <Text variant="label" color="onOccupiedSecondary" style={layout.fill}>
+        {label}
+      </Text>
+      <Amount variant="label" color="onOccupied">
+        {formatMoney(cents)}
+      </Amount>
+    </Row>
+  );
+}
 
 /** The cash sales are handed in. Whether card tips are paid out in cash differs by restaurant. */
 export function HandInCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const colors = useColors();
-  const { expectedCashCents, cash, cards } = calculateShiftTotals(shift);
-  const amount = formatMoney(cash.amountCents);
-  const terms = [
-    ['wallet', expectedCashCents],
-    ['float', -shift.openingFloatCents],
-    ['cashTips', -cash.tipCents],
-  ] as const;
-
+  const totals = calculateShiftTotals(shift);
+  const hasTips = useHasTips(totals);
+  const { expectedCashCents, cash, cards } = totals;
   return (
-    <View style={[styles.card, { backgroundColor: colors.occupied }]}>
-      <View accessible role="group" aria-label={`${t('shift.handIn.title')} ${amount}`}>
-        <Text variant="label" color="onOccupiedSecondary">
-          {t('shift.handIn.title')}
-        </Text>
-        <Amount variant={fitAmountVariant(amount, AMOUNT_WIDTH, 'display')} color="onOccupied">
-          {amount}
-        </Amount>
-      </View>
-      {terms.map(([key, cents]) => (
-        <Row key={key} accessible>
-          <Text variant="label" color="onOccupiedSecondary" style={layout.fill}>
-            {t(`shift.handIn.${key}`)}
-          </Text>
-          <Amount variant="label" color="onOccupied">
-            {formatMoney(cents)}
-          </Amount>
-        </Row>
-      ))}
+    <CashCard label={t('shift.handIn.title')} cents={cash.amountCents} maxVariant="display">
+      <TermRow label={t('shift.handIn.wallet')} cents={expectedCashCents} />
+      <TermRow label={t('shift.handIn.float')} cents={-shift.openingFloatCents} />
+      {hasTips && <TermRow label={t('shift.handIn.cashTips')} cents={-cash.tipCents} />}
       {cards.tipCents > 0 && (
         <Text variant="caption" color="onOccupiedSecondary" style={styles.note}>
           {t('shift.handIn.cardTips', { amount: formatMoney(cards.tipCents) })}
         </Text>
       )}
-    </View>
+    </CashCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card },
-  note: { marginTop: spacing.xs },
+  term: { marginTop: spacing.xs },
+  note: { marginTop: spacing.sm },
 });

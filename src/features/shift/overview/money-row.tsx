@@ -2,12 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
-import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+
+const MIN_TITLE_WIDTH = 96;
 
 type MoneyRowProps = {
   icon: LucideIcon;
@@ -26,6 +28,7 @@ export function MoneyRow(props: MoneyRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const colors = useColors();
+  const fontScale = useFontScale();
   const amount = formatMoney(amountCents);
   const tip = tipCents > 0 && t('payment.addedTip', { amount: formatMoney(tipCents) });
   const label = [title, detail, amount, tip, iconLabel].filter(Boolean).join(', ');
@@ -34,7 +37,7 @@ export function MoneyRow(props: MoneyRowProps) {
       <View style={[styles.icon, { backgroundColor: colors.surfaceMuted }]}>
         <Icon icon={icon} size={20} />
       </View>
-      <View style={layout.fill}>
+      <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <Text variant="item">{title}</Text>
         {detail !== undefined && (
           <Text variant="caption" color="textSecondary">
@@ -64,15 +67,19 @@ export function MoneyRow(props: MoneyRowProps) {
 }
 
 const styles = StyleSheet.create({
+  // If the amounts need more width, they move below the title.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: 10,
+    columnGap: 10,
     width: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
   icon: { padding: 10, borderRadius: radii.field },
-  amounts: { alignItems: 'flex-end', maxWidth: '50%' },
+  title: { flexGrow: 1 },
+  amounts: { alignItems: 'flex-end', maxWidth: '100%' },
   tip: { textAlign: 'right' },
 });

@@ -1,19 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { StyleSheet } from 'react-native';
+import { fitAmount } from '@/components/payment/amount-fit';
 import { useFormatters } from '@/components/providers/app-context';
 import type { ShiftTotals } from '@/domain/shift/shift-totals';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { maxFontScales, radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { MethodTotals } from './method-totals';
+import { useHasTips } from './use-has-tips';
 
 const MIN_TILE_WIDTH = 96;
-const AMOUNT_WIDTH = 96;
 /** In the smallest amount style, with the tile's padding. A longer amount widens its tile. */
 const CHARACTER_WIDTH = 10;
 
@@ -21,7 +22,9 @@ type TileProps = { label: string; cents: number; detail: string; onPress(): void
 
 function Tile({ label, cents, detail, onPress }: TileProps) {
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
+  // A heading scales less than its label.
+  const maxVariant = fontScale > maxFontScales.heading ? 'title' : 'heading';
   const amount = useFormatters().formatMoney(cents);
   return (
     <Touchable
@@ -39,7 +42,7 @@ function Tile({ label, cents, detail, onPress }: TileProps) {
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Amount variant={fitAmountVariant(amount, AMOUNT_WIDTH, 'heading')}>{amount}</Amount>
+      <Amount {...fitAmount(amount, MIN_TILE_WIDTH * fontScale, maxVariant)}>{amount}</Amount>
       <Text variant="small" color="textSecondary">
         {detail}
       </Text>
@@ -51,6 +54,7 @@ function Tile({ label, cents, detail, onPress }: TileProps) {
 export function TotalTiles({ totals }: { totals: ShiftTotals }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const hasTips = useHasTips(totals);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
   return (
@@ -65,12 +69,14 @@ export function TotalTiles({ totals }: { totals: ShiftTotals }) {
             onPress={openSheet}
           />
         ))}
-        <Tile
-          label={t('shift.totals.tips')}
-          cents={totals.all.tipCents}
-          detail={t('shift.totals.cardTips', { amount: formatMoney(totals.cards.tipCents) })}
-          onPress={openSheet}
-        />
+        {hasTips && (
+          <Tile
+            label={t('shift.totals.tips')}
+            cents={totals.all.tipCents}
+            detail={t('shift.totals.cardTips', { amount: formatMoney(totals.cards.tipCents) })}
+            onPress={openSheet}
+          />
+        )}
       </Row>
       {isSheetOpen && (
         <Sheet

@@ -3,51 +3,44 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
 import { useFormatters } from '@/components/providers/app-context';
 import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import { CountCashSheet } from '@/features/shift/sheets/count-cash-sheet';
 import { OpeningFloatSheet } from '@/features/shift/sheets/opening-float-sheet';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
-import { ButtonRow } from '@/ui/row';
-import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { radii, sizes, spacing } from '@/ui/tokens';
+import { layout, Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { CashCard } from './cash-card';
+import { useHasTips } from './use-has-tips';
 
-/** The width inside the card at 360 dp. */
-const AMOUNT_WIDTH = 296;
+const MIN_BUTTON_WIDTH = 140;
 
 export function WalletCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const colors = useColors();
+  const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
   const { openEndShift } = useAppNavigation();
   const [sheet, setSheet] = useState<'count_cash' | 'opening_float' | null>(null);
   const closeSheet = () => setSheet(null);
 
-  const { expectedCashCents, cash } = calculateShiftTotals(shift);
-  const amount = formatMoney(expectedCashCents);
-  const breakdown = t('shift.wallet.breakdown', {
+  const totals = calculateShiftTotals(shift);
+  const { expectedCashCents, cash } = totals;
+  const hasTips = useHasTips(totals);
+  const breakdown = t(hasTips ? 'shift.wallet.breakdown' : 'shift.wallet.breakdownWithoutTips', {
     float: formatMoney(shift.openingFloatCents),
     sales: formatMoney(cash.amountCents),
     tips: formatMoney(cash.tipCents),
   });
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.occupied }]}>
-      <View accessible role="group" aria-label={`${t('shift.wallet.title')} ${amount}`}>
-        <Text variant="label" color="onOccupiedSecondary">
-          {t('shift.wallet.title')}
-        </Text>
-        <Amount variant={fitAmountVariant(amount, AMOUNT_WIDTH, 'hero')} color="onOccupied">
-          {amount}
-        </Amount>
-      </View>
+    <CashCard label={t('shift.wallet.title')} cents={expectedCashCents} maxVariant="hero">
       <Touchable
         aria-label={`${t('shift.float.edit')}: ${breakdown}`}
         style={styles.breakdown}
@@ -58,11 +51,12 @@ export function WalletCard({ shift }: { shift: Shift }) {
         </Text>
         <Icon icon={Pencil} size={16} color="onOccupiedSecondary" />
       </Touchable>
-      <ButtonRow>
+      <Row style={layout.wrap}>
         <Button
           isCompact
           tone="occupiedRaised"
           icon={Calculator}
+          style={buttonStyle}
           label={t('shift.count.title')}
           onPress={() => setSheet('count_cash')}
         />
@@ -70,10 +64,11 @@ export function WalletCard({ shift }: { shift: Shift }) {
           isCompact
           tone="occupiedRaised"
           icon={LogOut}
+          style={buttonStyle}
           label={t('shift.end.title')}
           onPress={openEndShift}
         />
-      </ButtonRow>
+      </Row>
       {sheet === 'count_cash' && (
         <CountCashSheet
           entries={shift.entries}
@@ -84,12 +79,11 @@ export function WalletCard({ shift }: { shift: Shift }) {
       {sheet === 'opening_float' && (
         <OpeningFloatSheet openingFloatCents={shift.openingFloatCents} onClose={closeSheet} />
       )}
-    </View>
+    </CashCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.lg, borderRadius: radii.card },
   breakdown: {
     flexDirection: 'row',
     alignItems: 'center',

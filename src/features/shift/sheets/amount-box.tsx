@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { fitAmount } from '@/components/payment/amount-fit';
 import { TypedAmount, useTypedAmount } from '@/components/payment/typed-amount';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { MAX_INTEGER_DIGIT_COUNT } from '@/domain/payment/input/money';
@@ -46,7 +46,7 @@ export function AmountInputBox({ label, initialCents, input }: InputBoxProps) {
       label={input.isTooLong ? lengthMessage : label}
       amount={amount}
     >
-      <TypedAmount {...typedAmount} variant={fitAmountVariant(amount, BOX_AMOUNT_WIDTH, 'title')} />
+      <TypedAmount {...typedAmount} {...fitAmount(amount, BOX_AMOUNT_WIDTH, 'title')} />
     </AmountBox>
   );
 }

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
-import { fitAmountVariant } from '@/components/payment/amount-variant';
+import { fitAmount } from '@/components/payment/amount-fit';
 import { useAmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { explainCashDifference } from '@/domain/shift/cash-difference';
 import type { JournalEntry } from '@/domain/shift/journal-entry';
 import { EntryRow } from '@/features/shift/overview/entry-row';
 import { ListCard } from '@/ui/card';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Amount, Text } from '@/ui/text';
@@ -44,42 +45,45 @@ export function CountCashSheet({ entries, expectedCashCents, onClose }: CountCas
       footer={<AmountKeypad onKey={input.pressKey} />}
       onClose={onClose}
     >
-      <Row aria-live="polite" style={styles.boxes}>
-        <AmountInputBox label={t('shift.count.counted')} initialCents={0} input={input} />
-        <AmountBox tone={tone} label={t(`shift.count.labels.${status}`)} amount={difference}>
-          <Amount
-            variant={fitAmountVariant(difference, BOX_AMOUNT_WIDTH, 'title')}
-            color={tones[tone].foreground}
-          >
-            {difference}
-          </Amount>
-        </AmountBox>
-      </Row>
-      <View style={styles.explanations}>
-        {explanations.length === 0 && (
-          <Text variant="label" color="textSecondary">
-            {t(`shift.count.hints.${status}`)}
-          </Text>
-        )}
-        {explanations.map(({ cause, entries: matches }) => (
-          <View key={cause} style={styles.explanation}>
-            <Text role="heading" variant="label" color="textSecondary">
-              {t(`shift.count.causes.${cause}`, { count: matches.length })}
+      <FontScaleLimit kind="bar">
+        <Row aria-live="polite" style={styles.boxes}>
+          <AmountInputBox label={t('shift.count.counted')} initialCents={0} input={input} />
+          <AmountBox tone={tone} label={t(`shift.count.labels.${status}`)} amount={difference}>
+            <Amount
+              {...fitAmount(difference, BOX_AMOUNT_WIDTH, 'title')}
+              color={tones[tone].foreground}
+            >
+              {difference}
+            </Amount>
+          </AmountBox>
+        </Row>
+        <View style={styles.explanations}>
+          {explanations.length === 0 && (
+            <Text variant="label" color="textSecondary" style={styles.hint}>
+              {t(`shift.count.hints.${status}`)}
             </Text>
-            <ListCard>
-              {matches.map((entry) => (
-                <EntryRow key={entry.id} entry={entry} />
-              ))}
-            </ListCard>
-          </View>
-        ))}
-      </View>
+          )}
+          {explanations.map(({ cause, entries: matches }) => (
+            <View key={cause} style={styles.explanation}>
+              <Text role="heading" variant="label" color="textSecondary">
+                {t(`shift.count.causes.${cause}`, { count: matches.length })}
+              </Text>
+              <ListCard>
+                {matches.map((entry) => (
+                  <EntryRow key={entry.id} entry={entry} />
+                ))}
+              </ListCard>
+            </View>
+          ))}
+        </View>
+      </FontScaleLimit>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   boxes: { alignItems: 'stretch' },
-  explanations: { gap: spacing.md, minHeight: MIN_EXPLANATION_HEIGHT },
+  hint: { paddingHorizontal: spacing.lg, textAlign: 'center' },
+  explanations: { justifyContent: 'center', gap: spacing.md, minHeight: MIN_EXPLANATION_HEIGHT },
   explanation: { gap: spacing.sm },
 });

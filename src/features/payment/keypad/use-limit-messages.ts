@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/components/providers/app-context';
+
+/** The `hint` and `errorMessage` of a KeypadBar whose amount is at most limitCents. */
+export function useLimitMessages(limitCents: number, isLimitedByVoucher: boolean) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const limit = { amount: formatMoney(limitCents) };
+  const cause = isLimitedByVoucher ? 'aboveVoucher' : 'aboveRemaining';
+  return {
+    hint: t('payment.keypad.limit', limit),
+    errorMessage: t(`payment.keypad.${cause}`, limit),
+  };
+}
