@@ -28,6 +28,11 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= sizes.tabletWidth;
 }
 
+/** True on a phone whose rows have no room for an icon beside a label. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < sizes.regularPhoneWidth;
+}
+
 /** True if Rooms shows the selected table beside its grid. */
 export function useHasTablePane(): boolean {
   return useWindowDimensions().width >= sizes.minTablePaneWindow;

@@ -187,6 +187,7 @@ export const sizes = {
   button: 56,
   header: 60,
   rail: 96,
+  regularPhoneWidth: 380,
   readableWidth: 560,
   tabletWidth: 768,
   tablePane: 400,

@@ -1,13 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
-import { openTable, pressControl, pressMenuItem } from '@tests/support/user';
+import { openTab, openTable, pressControl, pressMenuItem } from '@tests/support/user';
 
 /** Table 8 has one receipt with a cola. */
-function renderWideWindow() {
+function renderWideWindow(options = {}) {
   return renderApp({
     window: { width: 1180, height: 820 },
     prepareRegister: (operator) => operator.createReceipt('t-8', [{ productId: 'cola', qty: 1 }]),
+    ...options,
   });
 }
 
@@ -32,6 +34,16 @@ test('sends the started items when another table is selected', async () => {
   await waitFor(() =>
     expect(operator.listReceipts().at(-1)).toMatchObject({ tableId: 't-2', totalCents: 450 }),
   );
+});
+
+test('shows the table of a task beside Rooms', async () => {
+  const { operator } = await renderWideWindow({ catalog: createSampleCatalog('en') });
+  operator.createReceipt('t-3', [{ productId: 'schnitzel', qty: 1 }]);
+  await openTab(/^To do/);
+
+  await pressControl(/^Table 3 · Mains/);
+
+  await waitFor(() => expect(listHeadings()).toEqual(['Tables', 'Table 3', 'Mains']));
 });
 
 test('shows the target of a move beside Rooms', async () => {

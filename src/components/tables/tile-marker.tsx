@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsNarrow } from '@/ui/theme';
 import { radii } from '@/ui/tokens';
 
 const MARKERS = {
@@ -18,10 +18,11 @@ const MARKERS = {
 export function TileMarker({ marker }: { marker: keyof typeof MARKERS }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   const { icon, background, foreground } = MARKERS[marker];
   return (
     <Row style={[styles.marker, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} size={12} color={foreground} />
+      {!isNarrow && <Icon icon={icon} size={12} color={foreground} />}
       <Text variant="smallStrong" color={foreground}>
         {t(`rooms.tile.markers.${marker}`)}
       </Text>

@@ -6,7 +6,7 @@ import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsNarrow } from '@/ui/theme';
 import { radii, spacing, type ColorName } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { PinItemsContext } from './use-pinned-items';
@@ -34,6 +34,7 @@ export function RowLayout(props: RowLayoutProps) {
   const colors = useColors();
   const pinItems = use(PinItemsContext);
   const fontScale = useFontScale();
+  const isNarrow = useIsNarrow();
   const isLong = details !== undefined || message.length > MAX_INLINE_MESSAGE_LENGTH;
   const textStyle = [
     styles.text,
@@ -67,6 +68,7 @@ export function RowLayout(props: RowLayoutProps) {
           key={button.label}
           isCompact
           {...button}
+          icon={isNarrow ? undefined : button.icon}
           accessibleLabel={`${button.label}: ${title}`}
           style={styles.button}
           onPress={() => {
@@ -100,5 +102,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   text: { flex: 1, justifyContent: 'center', minHeight: 44 },
-  button: { paddingHorizontal: spacing.md },
+  button: { minWidth: 80, paddingHorizontal: spacing.md },
 });

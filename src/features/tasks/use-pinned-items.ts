@@ -1,5 +1,6 @@
 import { createContext, useEffect, useState } from 'react';
 import { useServices } from '@/components/providers/app-context';
+import { useStableCallback } from '@/components/use-stable-callback';
 import { updatePinnedItems, type TaskItem } from './task-items';
 
 const PIN_DURATION_MS = 2000;
@@ -15,10 +16,12 @@ export function usePinnedItems(currentItems: TaskItem[]) {
   const { clock } = useServices();
   const [pinnedItems, setPinnedItems] = useState<TaskItem[] | null>(null);
   const items = pinnedItems ? updatePinnedItems(pinnedItems, currentItems) : currentItems;
+  // A new context value would render every row on each event.
+  const pinItems = useStableCallback(() => setPinnedItems(items));
 
   useEffect(() => {
     if (pinnedItems) return clock.startTimer(PIN_DURATION_MS, () => setPinnedItems(null));
   }, [clock, pinnedItems]);
 
-  return { items, pinItems: () => setPinnedItems(items) };
+  return { items, pinItems };
 }

@@ -54,8 +54,12 @@ export const SERVICE_SCENARIOS = [
   { state: 'table', isMain: true, enterState: ({ openTable }) => openTable('12') },
   {
     state: 'ready-alert',
-    prepareRegister: seedDinner,
-    enterState: ({ openTable }) => openTable('12'),
+    async enterState({ t, operator, openTable, waitForText }) {
+      await openTable('12');
+      const { id, lines } = operator.createReceipt('t-3', [{ productId: 'schnitzel', qty: 1 }]);
+      operator.markLinesReady(id, [lines[0].id]);
+      await waitForText(t('common.tableTitle', { name: '3 ·' }));
+    },
   },
   {
     state: 'served',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useAppStore } from '@/components/providers/app-context';
+import { useStableCallback } from '@/components/use-stable-callback';
 import { findConfirmation, type Confirmation } from '@/domain/payment/input/confirmation';
 import type { KeypadKey } from '@/domain/payment/input/keypad';
 import {
@@ -17,7 +18,6 @@ import {
 import type { PartAction } from '@/domain/payment/payment-reducer';
 import { useAmountInput } from '@/components/payment/use-amount-input';
 import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
-import { useStableCallback } from './use-stable-callback';
 import { useVoucherLimit } from './use-voucher-limit';
 
 type Selection = { partId?: string; field?: PartField };
