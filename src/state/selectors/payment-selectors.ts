@@ -112,8 +112,8 @@ export function selectPayState(state: AppState, receiptId: string): PayState {
     return { status: 'unknown', parts, changeCents: calculateLastChangeCents(draft) };
   }
   const { paymentResults } = state.localChanges;
-  if (paymentResults.some((result) => result.payment.receiptId === receiptId))
-    return { status: 'paid' };
+  const isPaid = paymentResults.some((result) => result.payment.receiptId === receiptId);
+  if (isPaid) return { status: 'paid' };
   const payment = selectOpenPayment(state, receiptId);
   if (!payment) return { status: 'closed' };
 

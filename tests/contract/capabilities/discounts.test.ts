@@ -7,7 +7,7 @@ async function applyDiscount(session, receipt, change) {
 }
 
 testService(['discounts'], 'rounds a discounted price half up', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
 
   expect((await applyDiscount(session, receipt, { discountId: 'ten' })).lines).toMatchObject([
     {
@@ -19,7 +19,7 @@ testService(['discounts'], 'rounds a discounted price half up', async (session) 
 });
 
 testService(['discounts'], 'moves fewer discounted units to newLineId', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   const { lines } = await applyDiscount(session, receipt, {
     qty: 1,
     discountId: 'house',
@@ -50,7 +50,7 @@ testService(
   ['discounts', 'transfer'],
   'does not rejoin a discounted and an undiscounted part of a line',
   async (session) => {
-    const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+    const receipt = await session.orderTwoSoups();
     const [target, part] = await session.applyWrite('split', receipt, {
       newReceiptId: `${receipt.id}.2`,
       lines: [{ lineId: 'soup-line', qty: 1 }],
@@ -67,21 +67,21 @@ testService(
 );
 
 testService(['discounts'], 'replaces an earlier discount', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   const discounted = await applyDiscount(session, receipt, { discountId: 'house' });
 
   expect((await applyDiscount(session, discounted, { discountId: 'ten' })).totalCents).toBe(1072);
 });
 
 testService(['discounts'], 'removes a discount if discountId is omitted', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   const discounted = await applyDiscount(session, receipt, { discountId: 'house' });
 
   expect((await applyDiscount(session, discounted, {})).lines).toEqual(receipt.lines);
 });
 
 testService(['discounts'], 'prints nothing for a discount', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   await applyDiscount(session, receipt, { discountId: 'ten' });
 
   expect(await session.listTexts(receipt)).toHaveLength(1);
@@ -94,7 +94,7 @@ testService(['discounts'], 'does not discount a negative line', async (session) 
 });
 
 testService(['discounts'], 'refuses an unknown discount', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   const discounts = [{ lineId: 'soup-line', qty: 2, discountId: 'unknown' }];
 
   expect(await session.changeLines(receipt, { discounts })).toMatchObject({

@@ -2,7 +2,7 @@ import { getValue } from '../results';
 import { createItem, testService } from './service-session';
 
 testService(['prints'], 'marks a printed bill without changing the version', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
 
   expect(
     await session.applyWrite('print', { id: receipt.id }, { kind: 'interim_bill' }),
@@ -10,7 +10,7 @@ testService(['prints'], 'marks a printed bill without changing the version', asy
 });
 
 testService(['prints'], 'clears billPrintedAt when the lines change', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   await session.applyWrite('print', { id: receipt.id }, { kind: 'interim_bill' });
 
   const result = await session.changeLines(receipt, { additions: [createItem('soup')] });
@@ -19,7 +19,7 @@ testService(['prints'], 'clears billPrintedAt when the lines change', async (ses
 });
 
 testService(['prints'], 'prints once for a retry with the same key', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   const write = session.createWrite(
     'print',
     { id: receipt.id },
@@ -34,7 +34,7 @@ testService(['prints'], 'prints once for a retry with the same key', async (sess
 });
 
 testService(['prints'], 'refuses a copy of an unpaid receipt', async (session) => {
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
 
   expect(
     await session.sendWrite('print', { id: receipt.id }, { kind: 'receipt_copy' }),
@@ -58,7 +58,7 @@ for (const payload of [{ kind: 'interim_bill' }, { kind: 'kitchen_message', text
 
 for (const kind of ['receipt_copy', 'business_receipt']) {
   testService(['prints'], `prints a ${kind} with the receipt number`, async (session) => {
-    const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+    const receipt = await session.orderTwoSoups();
     const { payment } = getValue(
       await session.payReceipt(receipt, [{ method: 'cash', amountCents: 1190 }]),
     );

@@ -48,6 +48,8 @@ function extendSession(session) {
     /** Returns the result of a write that creates a receipt with `additions`. */
     sendItems: (...additions) => session.client.sendWrite(session.createNewReceiptWrite(additions)),
     orderItems: (...additions) => session.createReceipt(additions),
+    /** Returns a new receipt with the line `soup-line` of 2 x 595 cents. */
+    orderTwoSoups: () => session.createReceipt([createItem('soup', { id: 'soup-line', qty: 2 })]),
     /** Returns the receipts that a write changed. */
     applyWrite: async (kind, receipt, payload) =>
       getValue(await sendWrite(kind, receipt, payload)).receipts,

@@ -1,8 +1,8 @@
-import { createItem, testService } from './service-session';
+import { testService } from './service-session';
 
 testService([], 'refuses a reduction without a listed reason', async (session) => {
   await session.operator.replaceCatalog({ voidReasons: [{ id: 'complaint', name: 'Complaint' }] });
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   const reductions = [{ lineId: 'soup-line', removedQty: 1 }];
 
   expect(await session.changeLines(receipt, { reductions })).toMatchObject({
@@ -12,7 +12,7 @@ testService([], 'refuses a reduction without a listed reason', async (session) =
 
 testService([], 'prints the reason of a void', async (session) => {
   await session.operator.replaceCatalog({ voidReasons: [{ id: 'complaint', name: 'Complaint' }] });
-  const receipt = await session.orderItems(createItem('soup', { id: 'soup-line', qty: 2 }));
+  const receipt = await session.orderTwoSoups();
   await session.changeLines(receipt, {
     reductions: [{ lineId: 'soup-line', removedQty: 1, reasonId: 'complaint' }],
   });
