@@ -1,8 +1,9 @@
 import { startApp } from './start-app';
 import { screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { databaseStorage } from '@/platform/expo/database-storage';
 import { startSimulator } from '@dev/simulator/simulator';
-import { longPressControl, pressControl, typeText } from '@tests/support/user';
+import { longPressControl, openTab, pressControl, typeText } from '@tests/support/user';
 
 // The production app accepts only private hosts. Every request goes to loopback instead.
 jest.mock('expo/fetch', () => ({
@@ -47,6 +48,17 @@ test('takes an order in the demo', async () => {
   await pressControl('Send 1 item');
 
   expect(await screen.findByRole('button', { name: /^Table 1, €3.80/ })).toBeOnTheScreen();
+});
+
+test('overrides the native color scheme only after an appearance is chosen', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await restartApp();
+  await pressControl('Try the demo');
+  await openTab('Settings');
+
+  await pressControl('Dark', 'radio');
+
+  expect(setColorScheme.mock.calls).toEqual([['auto'], ['dark']]);
 });
 
 test('refuses a loopback host, which only the preview accepts', async () => {

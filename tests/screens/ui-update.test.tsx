@@ -36,7 +36,7 @@ test('offers the version that follows a dismissed one', async () => {
   expect(await screen.findByText(UPDATE_BANNER)).toBeOnTheScreen();
 });
 
-test('loads a dismissed version from the Version section', async () => {
+test('loads a dismissed version from the About section', async () => {
   const { onReload } = await renderOffer();
   await pressControl('Dismiss');
 
@@ -45,7 +45,7 @@ test('loads a dismissed version from the Version section', async () => {
   await waitFor(() => expect(onReload).toHaveBeenCalledWith('1.4.0'));
 });
 
-test('offers a version only in the Version section after its error is dismissed', async () => {
+test('offers a version only in the About section after its error is dismissed', async () => {
   await renderOffer({ failure: 'download_failed' });
   await pressControl(UPDATE_BANNER);
   await screen.findByText(FAILURE_TITLE);

@@ -60,8 +60,9 @@ export function createExpoUpdater(options: ExpoUpdaterOptions): Updater {
 
     const manifest = await downloadRelease(onProgress);
     // `release` is unsigned and fetchUpdateAsync accepts any signed manifest, so compare the versions.
-    if (manifest.runtimeVersion !== updates.runtimeVersion)
+    if (manifest.runtimeVersion !== updates.runtimeVersion) {
       return createFailure('runtime_mismatch');
+    }
     const { uiVersion } = manifest.extra.expoClient;
     if (uiVersion !== release.version) {
       throw new Error(`The manifest's uiVersion must be ${release.version}, received ${uiVersion}`);
