@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { useColors, useIsTablet } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
@@ -39,7 +40,9 @@ export function ConnectPanel(props: ConnectButtonsProps) {
         <FailureBanner failure={failure} />
         {props.permission.status === 'denied' && <CameraDeniedNotice />}
       </ScrollView>
-      <ConnectButtons {...props} />
+      <FontScaleLimit kind="bar">
+        <ConnectButtons {...props} />
+      </FontScaleLimit>
     </View>
   );
 }

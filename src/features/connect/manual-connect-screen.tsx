@@ -20,7 +20,7 @@ import { layout, Row } from '@/ui/row';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { FieldError, TextField } from '@/ui/text-field';
-import { spacing } from '@/ui/tokens';
+import { maxFontScales, spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
 import { PairingHelp } from './pairing-help';
 import { SwitchRegisterSheet } from './switch-register-sheet';
@@ -116,6 +116,8 @@ export function ManualConnectScreen() {
           {...getFieldProps('code')}
           ref={codeInput}
           placeholder={CODE_PLACEHOLDER}
+          // The whole code must fit, to be compared with the register's.
+          maxFontSizeMultiplier={maxFontScales.bar}
           keyboardType={CODE_KEYBOARD_TYPE}
           autoCapitalize="characters"
           autoComplete="off"

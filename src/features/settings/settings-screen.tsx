@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useAppState } from '@/components/providers/app-context';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/screen-header';
-import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { AboutSection } from './sections/about-section';
 import { DeviceSection } from './sections/device-section';
@@ -14,9 +13,11 @@ import { RegisterCard } from './sections/register-card';
 import { UpdateBanner } from './update-banner';
 import { useUpdateView } from './use-update-view';
 
+const MIN_TWO_COLUMN_WIDTH = 1000;
+
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const isTablet = useIsTablet();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const connection = useAppState((state) => state.pairing.connection);
   const { view: updateView, isDismissed } = useUpdateView();
   // The route guard is already replacing this screen.
@@ -33,7 +34,7 @@ export function SettingsScreen() {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {updateView && !isDismissed && <UpdateBanner view={updateView} />}
         <RegisterCard connection={connection} />
-        {isTablet ? (
+        {hasTwoColumns ? (
           <Row style={styles.columns}>
             <View style={styles.column}>{deviceSection}</View>
             <View style={styles.column}>{aboutSection}</View>

@@ -17,6 +17,7 @@ export const SETTINGS_SCENARIOS = [
   { state: 'paired', isMain: true, enterState: openSettings },
   {
     state: 'chosen-dark-german',
+    isMain: true,
     async enterState(driver) {
       await openSettings(driver);
       await driver.clickControl(driver.t('settings.appearances.dark'), 'radio');
@@ -57,6 +58,7 @@ export const SETTINGS_SCENARIOS = [
   },
   {
     state: 'update-dismissed',
+    isMain: true,
     prepareRegister: offerUpdate,
     async enterState(driver) {
       await openSettings(driver);

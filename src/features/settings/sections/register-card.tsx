@@ -8,7 +8,7 @@ import { formatAddress } from '@/domain/pairing/address';
 import type { Connection } from '@/domain/pairing/connection';
 import { DisconnectSheet } from '@/features/settings/disconnect-sheet';
 import { Button } from '@/ui/button';
-import { ButtonRow } from '@/ui/row';
+import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing } from '@/ui/tokens';
@@ -31,11 +31,12 @@ export function RegisterCard({ connection }: { connection: Connection }) {
           {connection.demo ? t('settings.demoAddress') : formatAddress(connection)}
         </Text>
       </View>
-      <ButtonRow>
+      <Row style={layout.wrap}>
         {!connection.demo && (
           <Button
             isCompact
             tone="occupiedRaised"
+            style={styles.button}
             icon={QrCode}
             label={t('settings.pairAgain')}
             onPress={startPairingAgain}
@@ -44,11 +45,12 @@ export function RegisterCard({ connection }: { connection: Connection }) {
         <Button
           isCompact
           tone="occupiedRaised"
+          style={styles.button}
           icon={Unplug}
           label={t('settings.disconnect.action')}
           onPress={() => setIsDisconnecting(true)}
         />
-      </ButtonRow>
+      </Row>
       {isDisconnecting && <DisconnectSheet onClose={() => setIsDisconnecting(false)} />}
     </View>
   );
@@ -56,4 +58,6 @@ export function RegisterCard({ connection }: { connection: Connection }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.card },
+  // Equal halves, or a line each if large text does not fit in a half.
+  button: { flexGrow: 1, minWidth: '48%' },
 });

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { useFontScale } from '@/ui/font-scale';
-import { Icon } from '@/ui/icon';
+import { IconBox } from '@/ui/icon-box';
 import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const MIN_TITLE_WIDTH = 96;
@@ -27,16 +26,13 @@ export function MoneyRow(props: MoneyRowProps) {
   const { icon, title, detail, iconLabel, amountCents, tipCents, onPress } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const colors = useColors();
   const fontScale = useFontScale();
   const amount = formatMoney(amountCents);
   const tip = tipCents > 0 && t('payment.addedTip', { amount: formatMoney(tipCents) });
   const label = [title, detail, amount, tip, iconLabel].filter(Boolean).join(', ');
   const content = (
     <>
-      <View style={[styles.icon, { backgroundColor: colors.surfaceMuted }]}>
-        <Icon icon={icon} size={20} />
-      </View>
+      <IconBox icon={icon} />
       <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
         <Text variant="item">{title}</Text>
         {detail !== undefined && (
@@ -78,7 +74,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  icon: { padding: 10, borderRadius: radii.field },
   title: { flexGrow: 1 },
   amounts: { alignItems: 'flex-end', maxWidth: '100%' },
   tip: { textAlign: 'right' },
