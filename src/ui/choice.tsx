@@ -9,7 +9,7 @@ const GAP = 6;
 const MAX_THREE_COLUMN_FONT_SCALE = 1.1;
 const MAX_THREE_COLUMN_LABEL_LENGTH = 12;
 /** Such a word would break in a column of a small phone. */
-const LONG_WORD = /\S{11}/;
+const LONG_WORD = /\S{12}/;
 
 type ChoiceGridProps = PropsWithChildren<{
   label: string;

@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   header: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

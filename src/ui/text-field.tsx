@@ -4,12 +4,13 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useMaxFontScale } from './font-scale';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
 import { useColors } from './theme';
-import { maxFontScales, radii, sizes, spacing, textStyles } from './tokens';
+import { radii, sizes, spacing, textStyles } from './tokens';
 import { useAnnouncement } from './use-announcement';
 
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus' | 'onBlur'> & {
@@ -29,6 +30,7 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps) {
   const colors = useColors();
+  const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const accentColor = hasError ? colors.error : colors.primary;
   return (
@@ -47,7 +49,7 @@ export function InputBox({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
-        maxFontSizeMultiplier={maxFontScales.text}
+        maxFontSizeMultiplier={maxFontScale}
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -1,5 +1,4 @@
 import Send from 'lucide-react-native/icons/send';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
@@ -50,7 +49,7 @@ export function SendButton({ receiptId, isPayingLater, style, onPress }: SendBut
       // A press that began before a conflict, a sold-out line or a new price was shown must not accept it.
       key={`${conflictVersion} ${countUnits(soldOutLines)} ${listRepricedLines(unsentLines).length}`}
       tone={isSecondary ? 'neutral' : 'unsent'}
-      icon={variant === 'removeSoldOut' ? Trash : Send}
+      icon={variant === 'removeSoldOut' ? undefined : Send}
       label={t(`order.send.${isSecondary ? 'payLater' : variant}`, {
         count: order.unsentUnitCount,
       })}

@@ -27,7 +27,7 @@ export const order: Translations['order'] = {
     unknown: 'Evtl. gebucht, nicht neu bonieren',
     unknownHint: 'Senden und Kassieren gehen wieder, sobald die Kasse antwortet.',
     unsent: 'Nicht gesendet',
-    autoSendHint: 'Verlassen sendet',
+    autoSendHint: 'Sendet beim Verlassen',
     manualSendHint: 'Wartet auf Senden',
   },
   line: {
@@ -62,7 +62,7 @@ export const order: Translations['order'] = {
     addToReceipt: 'Meine Artikel dazubuchen',
   },
   unknown: {
-    message: 'Senden, Splitten und Kassieren warten auf das Ergebnis.',
+    message: 'Senden und Kassieren warten auf das Ergebnis.',
     checkNow: 'Jetzt prüfen',
   },
   empty: { title: 'Noch nichts bestellt', message: 'Hinzugefügte Artikel erscheinen hier.' },
@@ -84,8 +84,8 @@ export const order: Translations['order'] = {
     removeOne: 'Einmal weniger {{name}}',
     edit: 'Menge und Sonderwunsch',
     editLine: '{{name}} bearbeiten',
-    hint: 'Tippen fügt hinzu. Gedrückt halten für Menge oder Sonderwunsch.',
-    loading: { title: 'Karte wird geladen', message: 'Sie erscheint, sobald die Kasse antwortet.' },
+    hint: 'Tippen fügt hinzu.\nGedrückt halten für Menge oder Sonderwunsch.',
+    loading: { title: 'Speisekarte lädt', message: 'Sie erscheint, sobald die Kasse antwortet.' },
     noMatch: { title: 'Kein Treffer', message: 'Nichts auf der Karte passt zu „{{query}}“.' },
     empty: {
       title: 'Die Speisekarte ist leer',

@@ -10,6 +10,7 @@ import { appendNote, normalizeNote } from '@/domain/order/line-input';
 import { MAX_NOTE_LENGTH } from '@/domain/primitives';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -18,7 +19,8 @@ import { spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { LineForm } from './use-line-form';
 
-const SINGLE_LINE_LENGTH = 28;
+/** The characters that fit one line of the field on a small phone. */
+const LINE_LENGTH = 28;
 const MIN_COUNTED_LENGTH = 80;
 
 export function NoteField({ productId, form }: { productId: string; form: LineForm }) {
@@ -26,6 +28,7 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
   const recentNotes = useAppState((state) => state.history[productId]?.recentNotes) ?? [];
   const { note } = form.values;
   const { length } = normalizeNote(note);
+  const lineCount = Math.max(Math.ceil((note.length * useFontScale()) / LINE_LENGTH), 1);
   const error = form.errors.note;
   useAnnouncement(error ?? null);
   return (
@@ -35,7 +38,7 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
         icon={MessageSquareText}
         label={t('order.edit.note')}
         placeholder={t('order.edit.note')}
-        numberOfLines={note.length > SINGLE_LINE_LENGTH ? 3 : 1}
+        numberOfLines={lineCount}
         value={note}
         hasError={error !== undefined}
         enterKeyHint="done"

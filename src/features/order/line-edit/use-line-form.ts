@@ -138,11 +138,12 @@ export function useLineForm(line: EditedLine, onSubmit: (edit: LineFormEdit) => 
     return Object.keys(validateValues({ ...values, ...changes })).length === 0;
   }
 
+  // Formik would validate only after a change of `values`, but the catalog changes too.
+  const errors = validateValues(values);
   return {
     values,
-    // Formik would validate only after a change of `values`, but the catalog changes too.
-    errors: validateValues(values),
-    isValid: isValidWith({}),
+    errors,
+    isValid: Object.keys(errors).length === 0,
     isValidWith,
     minQty,
     /** Null while the typed text is not a quantity. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { findAllergens } from '@/domain/catalog/allergens';
+import { formatAllergens } from '@/features/order/tiles/allergen-text';
 import { MAX_VISIBLE_STOCK_COUNT } from '@/features/order/tiles/tile-layout';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectAvailableQty } from '@/state/selectors/menu-selectors';
@@ -22,11 +23,11 @@ export function useLineSubtitle(line: EditedLine, form: LineForm): string {
     return t('order.edit.unitPrice', { amount: formatMoney(form.choices.unitCents) });
   }
 
-  function formatAllergens() {
+  function describeAllergens() {
     const options = line.product?.optionGroups.flatMap((group) => group.options) ?? [];
     const chosenOptions = options.filter(({ id }) => form.values.optionIds.includes(id));
     const { allergens, isComplete } = findAllergens([line.product ?? {}, ...chosenOptions]);
-    const names = allergens.map((code) => t(`order.allergens.names.${code}`)).join(', ');
+    const names = formatAllergens(t, allergens);
     if (names === '') return t(isComplete ? 'order.allergens.none' : 'order.allergens.unknown');
     return isComplete ? names : t('order.allergens.incomplete', { names });
   }
@@ -35,7 +36,7 @@ export function useLineSubtitle(line: EditedLine, form: LineForm): string {
   return [
     formatPrice(),
     isLow && t('order.menu.stockCount', { count }),
-    hasAllergens && formatAllergens(),
+    hasAllergens && describeAllergens(),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -2,9 +2,11 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconButton } from '@/ui/icon-button';
+import { Icon } from '@/ui/icon';
 import { Sheet } from '@/ui/sheet';
-import { radii, spacing } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { radii, sizes, spacing } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 import { CategoryTab, TAB_GAP } from './category-tab';
 import type { MenuTab } from './use-menu';
 
@@ -15,6 +17,7 @@ type CategorySheetProps = { tabs: MenuTab[]; selectedId: string; onSelect(id: st
 /** Opens all categories at once, for a menu whose tabs take several screen widths. */
 export function CategorySheetButton({ tabs, selectedId, onSelect }: CategorySheetProps) {
   const { t } = useTranslation();
+  const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   // Not useFontScale: the button is in a bar, but the content of its sheet scales fully.
   const { fontScale } = useWindowDimensions();
@@ -27,13 +30,14 @@ export function CategorySheetButton({ tabs, selectedId, onSelect }: CategoryShee
 
   return (
     <>
-      <IconButton
-        icon={LayoutGrid}
-        label={title}
-        background="surfaceMuted"
-        style={styles.button}
+      <Touchable
+        aria-label={title}
+        hitSlop={TAB_GAP / 2}
+        style={[styles.button, { backgroundColor: colors.surfaceMuted }]}
         onPress={() => setIsOpen(true)}
-      />
+      >
+        <Icon icon={LayoutGrid} />
+      </Touchable>
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
           <View role="tablist" style={styles.tabs}>
@@ -55,6 +59,9 @@ export function CategorySheetButton({ tabs, selectedId, onSelect }: CategoryShee
 
 const styles = StyleSheet.create({
   button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
     marginVertical: TAB_GAP / 2,
     marginLeft: TAB_GAP,
     marginRight: spacing.lg,

@@ -20,6 +20,7 @@ import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { useFontScale } from '@/ui/font-scale';
 import { layout } from '@/ui/row';
 import { ScreenContent, ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -49,7 +50,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
   const { products } = useAppState(selectCatalogIndex);
   const order = useAppState((state) => (receiptId ? selectOrder(state, receiptId) : null));
   const isStarted = order !== null && hasLines(order);
-  const tileCount = columnCount * (height < MIN_THREE_ROW_HEIGHT ? 2 : 3);
+  const tileCount = columnCount * (height / useFontScale() < MIN_THREE_ROW_HEIGHT ? 2 : 3);
   const rows = chunk(listStartProducts(products, history, tileCount), columnCount);
 
   function startReceipt(): string {

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   soldOut: { borderStyle: 'dashed' },
-  name: { width: '100%', paddingRight: COUNT_SIZE - spacing.xs },
+  name: { width: '100%', paddingRight: COUNT_SIZE - 2 },
   price: { ...textStyles.caption, flexGrow: 1, fontVariant: ['tabular-nums'] },
   number: { ...textStyles.small, paddingRight: 2 },
   count: { top: 3, right: 3 },

@@ -1,4 +1,5 @@
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { useColors } from '@/ui/theme';
 import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
@@ -6,8 +7,11 @@ import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
 /** A longer name takes a smaller text style, so that its three lines hold more of it. */
 const MAX_LARGE_NAME_LENGTH = 34;
+/** Such a word would break in the larger style. */
+const LONG_WORD = /\S{16}/;
 
 export const COUNT_SIZE = 24;
+const MAX_COUNT_FONT_SCALE = 1.2;
 
 export const TEXT_PROPS = { maxFontSizeMultiplier: maxFontScales.text };
 
@@ -18,16 +22,23 @@ export const NAME_PROPS = {
 } as const;
 
 export function getNameStyle(name: string) {
-  return name.length > MAX_LARGE_NAME_LENGTH ? styles.longName : styles.name;
+  return name.length > MAX_LARGE_NAME_LENGTH || LONG_WORD.test(name)
+    ? styles.longName
+    : styles.name;
 }
 
 /** The unsent units. It is an overlay, so that a tap changes no tile's height. */
 export function TileCount({ qty, style }: { qty: number; style: StyleProp<TextStyle> }) {
   const colors = useColors();
+  const minWidth = COUNT_SIZE * Math.min(useFontScale(), MAX_COUNT_FONT_SCALE);
   return (
     <Text
-      maxFontSizeMultiplier={1.2}
-      style={[styles.count, { backgroundColor: colors.info, color: colors.onInfo }, style]}
+      maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
+      style={[
+        styles.count,
+        { minWidth, backgroundColor: colors.info, color: colors.onInfo },
+        style,
+      ]}
     >
       {qty}
     </Text>
@@ -40,10 +51,9 @@ const styles = StyleSheet.create({
   count: {
     ...textStyles.labelStrong,
     position: 'absolute',
-    minWidth: COUNT_SIZE,
     paddingHorizontal: spacing.xs,
     paddingVertical: (COUNT_SIZE - textStyles.labelStrong.lineHeight) / 2,
-    borderRadius: radii.field,
+    borderRadius: radii.tile,
     overflow: 'hidden',
     textAlign: 'center',
     pointerEvents: 'none',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { findAllergens, type Allergen } from '@/domain/catalog/allergens';
 import type { Product } from '@/domain/catalog/catalog';
+import { formatAllergens } from './allergen-text';
 import type { Mark } from './mark-badge';
 
 /** Returns the function that marks a product with its options, or one option, for `filter`. */
@@ -12,7 +13,7 @@ export function useAllergenMark(filter: readonly Allergen[]) {
     if (allergens.length === 0) {
       return isComplete ? undefined : { text: t('order.allergens.noData'), tone: 'surface' };
     }
-    const names = allergens.map((code) => t(`order.allergens.names.${code}`)).join(', ');
+    const names = formatAllergens(t, allergens);
     return { text: names, label: t('order.allergens.contains', { names }), tone: 'alert' };
   };
 }

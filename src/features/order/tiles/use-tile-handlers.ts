@@ -5,6 +5,7 @@ import type { MenuProduct } from '@/domain/catalog/menu';
 import { listDefaultOptionIds } from '@/domain/catalog/options';
 import { findEqualLine } from '@/domain/order/draft-additions';
 import { createLine, needsEditing, type Line } from '@/domain/order/line';
+import { formatAllergens } from './allergen-text';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 
 /** `variantId` is the option whose share of the tile was pressed. */
@@ -39,7 +40,7 @@ export function useTileHandlers({
     const optionIds = listDefaultOptionIds(product, variantId);
     const line = { ...createLine(product.id, product, optionIds), seatNumber };
     if (allergenFilter.length === 0 || product.category.kind === 'drink') return line;
-    const names = allergenFilter.map((code) => t(`order.allergens.names.${code}`)).join(', ');
+    const names = formatAllergens(t, allergenFilter);
     return { ...line, note: t('order.allergens.note', { names }) };
   }
 
