@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { TAB_ROLE } from '@/ui/chip';
 import { createBasicCatalog } from '@tests/support/basic-register';
 import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
@@ -18,6 +19,16 @@ test('a product tap plays the light haptic', async () => {
   await addLager();
 
   expect(services.playHaptic).toHaveBeenLastCalledWith('light');
+});
+
+test('a step in the strip plays the light haptic', async () => {
+  const { services } = await renderAddItems();
+  await addLager();
+  services.playHaptic.mockClear();
+
+  await pressControl('Remove one Lager 0.5 L');
+
+  expect(services.playHaptic).toHaveBeenCalledWith('light');
 });
 
 test('minus removes one unit', async () => {
@@ -132,6 +143,19 @@ test('a catalog without products shows the empty state', async () => {
   await renderAddItems({ catalog: { ...createBasicCatalog('en'), products: [] } });
 
   expect(await screen.findByText('The menu is empty')).toBeOnTheScreen();
+});
+
+test('the tabs of 60 categories follow a choice in the sheet', async () => {
+  const catalog = createBasicCatalog('en');
+  const categories = range(60).map((sort) => ({ id: `c-${sort}`, name: `Group ${sort}`, sort }));
+  const products = categories.map(({ id }) => ({ ...catalog.products[0], id, categoryId: id }));
+  await renderAddItems({ catalog: { ...catalog, categories, products } });
+  await pressControl('All categories');
+
+  await pressControl('Group 59', TAB_ROLE);
+
+  expect(screen.getByRole(TAB_ROLE, { name: 'Group 59' })).toBeSelected();
+  expect(screen.getAllByRole(TAB_ROLE, { name: /^Group/ })).toHaveLength(20);
 });
 
 test('opens on Frequent once this device has sent an order', async () => {

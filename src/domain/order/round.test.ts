@@ -1,5 +1,5 @@
-import { createSentLine } from './order.fixtures';
-import { buildRound } from './round';
+import { createDraftLine, createSentLine } from './order.fixtures';
+import { allocateStock, buildRound } from './round';
 
 const EARLY = '2027-01-10T19:00:00.000Z';
 const LATE = '2027-01-10T19:20:00.000Z';
@@ -40,3 +40,30 @@ test('lists equal lines once, with the units of the round', () => {
 test('lists lines with different notes separately', () => {
   expect(listQtys([{}, { note: 'warm' }])).toEqual(['1 lager', '1 lager']);
 });
+
+test.each([
+  [
+    3,
+    [
+      [2, 2],
+      [1, 1],
+    ],
+  ],
+  [
+    5,
+    [
+      [2, 3],
+      [2, 3],
+    ],
+  ],
+])(
+  'gives two lines of 2 units with a stock of %d the qty and maxQty %j',
+  (stockCount, expected) => {
+    const lines = [{ qty: 2 }, { qty: 2, note: 'warm' }].map(createDraftLine);
+    const productsById = new Map([['lager', { active: true, priceCents: 450, optionGroups: [] }]]);
+
+    const rows = allocateStock(lines, productsById, { lager: stockCount });
+
+    expect(rows.map(({ line, maxQty }) => [line.qty, maxQty])).toEqual(expected);
+  },
+);

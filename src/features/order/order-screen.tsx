@@ -60,6 +60,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
     return number ? t('order.seats.addItems', { number }) : t('order.addItems');
   }
 
+  const paneProps = { receiptId, navigation, onEdit: setEditTarget };
   const orderMenu = isActive && <OrderMenu key={receiptId} receiptId={receiptId} />;
   const header = (
     <TableHeader tableId={tableId} subtitle={formatSubtitle()}>
@@ -83,14 +84,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
       <CounterMethods receiptId={receiptId} navigation={navigation} />
     </ScreenFooter>
   );
-  const receipt = (
-    <ReceiptPane
-      key={receiptId}
-      receiptId={receiptId}
-      navigation={navigation}
-      onEdit={setEditTarget}
-    />
-  );
+  const receipt = <ReceiptPane key={receiptId} {...paneProps} />;
 
   return (
     <Screen>
@@ -109,13 +103,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
       {pane === 'menu' && (
         <>
           {menu}
-          <MenuFooter
-            receiptId={receiptId}
-            isCounter={isCounter}
-            lastLineStore={lastLineStore}
-            navigation={navigation}
-            onEdit={setEditTarget}
-          />
+          <MenuFooter {...paneProps} isCounter={isCounter} lastLineStore={lastLineStore} />
         </>
       )}
       {editTarget && (
