@@ -38,7 +38,18 @@ export function ItemStepperRow({
   const name = formatTitle(line);
   const options = formatOptions(line);
   const fullName = [name, options].filter(Boolean).join(', ');
-  const lineCount = isCompact ? 1 : undefined;
+  const title = (
+    <Text
+      variant={isCompact ? 'label' : 'item'}
+      color={qty > 0 ? 'text' : 'textSecondary'}
+      numberOfLines={isCompact ? 1 : undefined}
+      style={isStacked && styles.fullWidth}
+      // The end of a name holds its variant.
+      ellipsizeMode="middle"
+    >
+      {name}
+    </Text>
+  );
 
   function handleChange(nextQty: number) {
     playHaptic('light');
@@ -47,16 +58,9 @@ export function ItemStepperRow({
 
   return (
     <View style={[styles.row, isStacked && layout.wrap]}>
-      <View style={isStacked ? styles.fullWidth : layout.fill}>
-        <Text
-          variant={isCompact ? 'label' : 'item'}
-          color={qty > 0 ? 'text' : 'textSecondary'}
-          numberOfLines={lineCount}
-          // The end of a name holds its variant.
-          ellipsizeMode="middle"
-        >
-          {name}
-        </Text>
+      {isStacked && title}
+      <View style={layout.fill}>
+        {!isStacked && title}
         <Text variant="caption" color="textSecondary" numberOfLines={isCompact ? 2 : undefined}>
           {line.note !== '' && (
             <Text variant="captionStrong" color="note">{`${line.note} · `}</Text>
@@ -85,7 +89,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,

@@ -65,7 +65,7 @@ export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
     </Amount>
   );
   return (
-    <Row style={[styles.row, style]}>
+    <Row style={[styles.row, isStacked && styles.stacked, style]}>
       <QuantityBadge qty={line.qty} tone={tone} />
       <View style={layout.fill}>
         <View style={styles.title}>
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
   },
+  stacked: { alignItems: 'flex-start' },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
   note: { gap: spacing.xs },

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Chip } from '@/ui/chip';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { sizes, spacing, textStyles } from '@/ui/tokens';
+import { maxFontScales, sizes, spacing, textStyles } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { EditedLine, LineForm } from './use-line-form';
+
+const THREE_DIGIT_WIDTH = 34;
 
 /** Chooses the units that get the changes. */
 function ScopeField({ form, count }: { form: LineForm; count: number }) {
@@ -56,6 +59,7 @@ type QuantityFieldProps = { line: EditedLine; form: LineForm; onRemove(): void }
 export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const width = Math.max(sizes.touchTarget, THREE_DIGIT_WIDTH * useFontScale());
   const error = form.errors.qtyText;
   const qty = form.qty ?? line.qty;
   useAnnouncement(error ?? `${t('order.edit.qty')} ${qty}`);
@@ -82,9 +86,9 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
           value={form.values.qtyText}
           inputMode="numeric"
           selectTextOnFocus
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={maxFontScales.text}
           cursorColor={colors.primary}
-          style={[styles.input, { color: error ? colors.error : colors.text }]}
+          style={[styles.input, { width, color: error ? colors.error : colors.text }]}
           onChangeText={(qtyText) => form.changeValues({ qtyText })}
         />
       </Stepper>
@@ -101,7 +105,6 @@ const styles = StyleSheet.create({
     fontFamily,
     fontSize,
     fontVariant: ['tabular-nums'],
-    width: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     padding: 0,
     textAlign: 'center',

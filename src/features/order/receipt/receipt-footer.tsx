@@ -10,6 +10,7 @@ import { hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 import { selectCanSendAndCheckOut } from '@/state/selectors/menu-selectors';
 import { Button } from '@/ui/button';
+import { useFontScale } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
@@ -18,11 +19,21 @@ import { spacing } from '@/ui/tokens';
 import { SendButton } from '@/features/order/send-button';
 import type { OrderNavigation } from '@/features/order/use-order-navigation';
 
-const SECONDARY_PROPS = {
-  isCompact: true,
-  tone: 'neutral',
-  style: [layout.grow, { minWidth: '30%' }],
-} satisfies Partial<ComponentProps<typeof Button>>;
+/** With larger text, three buttons share a row only without their icons. */
+const MAX_ICON_FONT_SCALE = 1.1;
+
+function SecondaryButton({ icon, ...props }: ComponentProps<typeof Button>) {
+  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE;
+  return (
+    <Button
+      isCompact
+      tone="neutral"
+      icon={hasIcon ? icon : undefined}
+      style={styles.secondary}
+      {...props}
+    />
+  );
+}
 
 function getPrimaryAction(order: Order, isMenuVisible: boolean) {
   if (!hasLines(order)) return isMenuVisible ? 'send' : 'add';
@@ -77,15 +88,14 @@ export function ReceiptFooter({
         <>
           <Row style={layout.wrap}>
             {primaryAction !== 'add' && (
-              <Button
-                {...SECONDARY_PROPS}
+              <SecondaryButton
                 {...addProps}
                 label={t('order.addItemsShort')}
                 accessibleLabel={t('order.addItems')}
               />
             )}
-            <Button {...SECONDARY_PROPS} icon={Split} {...splitProps} />
-            {primaryAction !== 'pay' && <Button {...SECONDARY_PROPS} icon={Wallet} {...payProps} />}
+            <SecondaryButton icon={Split} {...splitProps} />
+            {primaryAction !== 'pay' && <SecondaryButton icon={Wallet} {...payProps} />}
           </Row>
           {primaryButton}
         </>
@@ -117,5 +127,6 @@ export function InactiveReceiptFooter({ order, navigation }: InactiveReceiptFoot
 
 const styles = StyleSheet.create({
   total: { paddingHorizontal: spacing.xs },
+  secondary: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   primaryAction: { flexGrow: 1 },
 });
