@@ -105,7 +105,7 @@ function editParts(waiter, actionName, receiptId, ...parameters) {
  * Records that the guest pays the uncollected part. A guest deals with one waiter at a time: the
  * one who holds the lock. A waiter whose phone says that it cannot save takes no money.
  */
-function takeMoney(waiter, receiptId) {
+function recordGuestPayment(waiter, receiptId) {
   const { app, simulation } = waiter;
   const state = app.getState();
   const part = findUncollectedPart(waiter, receiptId);
@@ -119,13 +119,13 @@ function takeMoney(waiter, receiptId) {
     ({ notice }) => notice.type !== 'storage_write_failed',
   );
   if (!part || !payment || !hasLock || !isSaved || !app.isActive()) return;
-  simulation.incrementCount('operations', 'handover');
-  simulation.guestOracle.recordHandover(state.epoch, payment.receipt, part);
+  simulation.incrementCount('guestPayments', part.method);
+  simulation.guestOracle.recordPayment(state.epoch, payment.receipt, part);
 }
 
 async function addPart(waiter, receiptId) {
   editParts(waiter, 'addPaymentPart', receiptId, waiter.random.drawItem(DIRECT_METHODS));
-  takeMoney(waiter, receiptId);
+  recordGuestPayment(waiter, receiptId);
 }
 
 /** A new guestCount would change the uncollected part, which the guest has paid. */

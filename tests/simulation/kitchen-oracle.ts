@@ -12,7 +12,7 @@ function listTicketLines(printJobs) {
 }
 
 /** Returns the units that `write` adds, and with a negative qty those that it voids while held. */
-function listOwedLines({ payload }, before, after) {
+function listExpectedTicketLines({ payload }, before, after) {
   const findLine = (receipt, lineId) => receipt.lines.find(({ id }) => id === lineId);
   return [
     ...payload.additions.map(({ id }) => findLine(after, id)),
@@ -37,7 +37,7 @@ export function createKitchenOracle(operator, reportViolation) {
   }
 
   /** Each unit that is new or no longer held is on a ticket, and no other. Paying holds nothing. */
-  function checkTickets(before, after, owedLines) {
+  function checkTickets(before, after, expectedLines) {
     if (!operator.getSwitches().hasPaper) return;
     const ticketLines = listTicketLines(operator.listPrintJobs().slice(before.printJobCount));
     const missingQtyByName = new Map();
@@ -46,7 +46,7 @@ export function createKitchenOracle(operator, reportViolation) {
         missingQtyByName.set(name, (missingQtyByName.get(name) ?? 0) + qty * factor);
       }
     };
-    addUnits([...owedLines, ...before.heldLines], 1);
+    addUnits([...expectedLines, ...before.heldLines], 1);
     addUnits([...ticketLines, ...after.heldLines], -1);
     for (const [name, qty] of missingQtyByName) {
       if (qty === 0) continue;
@@ -110,7 +110,7 @@ export function createKitchenOracle(operator, reportViolation) {
       checkTickets(
         before,
         after,
-        booksLines ? listOwedLines(write, receiptBefore, receiptAfter) : [],
+        booksLines ? listExpectedTicketLines(write, receiptBefore, receiptAfter) : [],
       );
       if (booksLines) checkDiscounts(write, receiptBefore, receiptAfter);
       if (['kitchen_status', 'assignment', 'print'].includes(write.kind)) {

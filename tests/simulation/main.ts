@@ -52,6 +52,7 @@ async function runSeeds({ firstSeed, seedCount, workerCount }) {
   printCounts('Operations', totals.operations);
   console.log(`Keyed writes sent: ${totals.keyedWriteCount}`);
   printCounts('Keyed writes booked', totals.bookedWrites);
+  printCounts('Payment parts taken from guests', totals.guestPayments);
   printCounts('Faults', totals.faults);
   printCounts('Notices read', totals.notices);
   console.log(`Seeds ${firstSeed} to ${lastSeed} passed in ${Math.round(process.uptime())} s`);

@@ -58,8 +58,8 @@ export function watchReplica(app, operator, reportViolation) {
     if (epoch !== previous.epoch) sequenceNumbersById.clear();
     for (const { id, sequenceNumber } of Object.values(receipts)) {
       const wasOpen = previous.receipts[id] || isMarkedMalformed(previous, id);
-      const isRevived = sequenceNumbersById.has(id) && !wasOpen;
-      if (isRevived || sequenceNumber < sequenceNumbersById.get(id)) {
+      const isReopened = sequenceNumbersById.has(id) && !wasOpen;
+      if (isReopened || sequenceNumber < sequenceNumbersById.get(id)) {
         reportViolation(5, `receipt ${id} returned to sequenceNumber ${sequenceNumber}`);
       }
       sequenceNumbersById.set(id, sequenceNumber);

@@ -30,7 +30,7 @@ function createSimulation(seed) {
   const networkFaultRate = random.drawItem(NETWORK_FAULT_RATES);
   const createId = createIdSequence();
   const register = createBasicRegister({ clock, createId, catalog: createSimulationCatalog() });
-  const counts = { operations: {}, bookedWrites: {}, faults: {}, notices: {} };
+  const counts = { operations: {}, bookedWrites: {}, guestPayments: {}, faults: {}, notices: {} };
   const violations = [];
 
   function incrementCount(group, name) {

@@ -3,7 +3,7 @@ import { listChangeLines } from '@/domain/order/order';
 import { selectAlertOrders } from '@/state/selectors/order-selectors';
 
 /** Returns `receipt` with the units that `discounts` moved to a new line back on their own. */
-function rejoinDiscountedLines(receipt, discounts = []) {
+function mergeDiscountedLines(receipt, discounts = []) {
   const getOriginId = (line) =>
     discounts.find(({ newLineId }) => newLineId === line.id)?.lineId ?? line.id;
   const lines = Object.values(groupBy(receipt.lines, getOriginId)).map((parts) => ({
@@ -106,7 +106,7 @@ export function createUnitOracle(reportViolation) {
     recordBooking(write, before, bookedReceipt) {
       bookedKeys.add(write.id);
       if (write.kind !== 'lines') return;
-      const after = rejoinDiscountedLines(bookedReceipt, write.payload.discounts);
+      const after = mergeDiscountedLines(bookedReceipt, write.payload.discounts);
       addCounts(expectedCounts, diffLines(before, after), -1);
       for (const { id, name, expectedUnitCents } of write.payload.additions) {
         const { unitCents } = after.lines.find((line) => line.id === id);

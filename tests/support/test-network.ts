@@ -5,7 +5,7 @@ export function createTestNetwork(fetch, register) {
   let linkController = new AbortController();
   let interceptRequest = (_request, sendRequest) => sendRequest();
   const requests = [];
-  const closure = Promise.withResolvers();
+  const networkClosed = Promise.withResolvers();
 
   const isLinkEnabled = () => !linkController.signal.aborted;
 
@@ -21,7 +21,7 @@ export function createTestNetwork(fetch, register) {
     setLinkEnabled,
 
     /** Ends each pending and later request with status 503, after which ky keeps no timer. */
-    closeNetwork: () => closure.resolve(),
+    closeNetwork: () => networkClosed.resolve(),
 
     async fetch(url, options) {
       const description = await describeRequest(register, url, options.body);
@@ -29,7 +29,7 @@ export function createTestNetwork(fetch, register) {
       const sendRequest = (signal = AbortSignal.any([options.signal, linkController.signal])) =>
         fetch(url, { ...options, signal });
       return Promise.race([
-        closure.promise.then(() => new Response('', { status: 503 })),
+        networkClosed.promise.then(() => new Response('', { status: 503 })),
         interceptRequest(description, sendRequest),
       ]);
     },
