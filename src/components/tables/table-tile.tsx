@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Table } from '@/domain/catalog/catalog';
@@ -10,7 +9,7 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useColors, useIsTablet } from '@/ui/theme';
-import { durationsMs, radii, spacing } from '@/ui/tokens';
+import { radii, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { getStatusLabels } from './status-labels';
 import { formatTableTitle } from './table-title';
@@ -27,7 +26,6 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const isTablet = useIsTablet();
-  const isMotionReduced = useReducedMotion();
   const summary = useAppState(useShallow((state) => selectTableSummary(state, table.id)));
   const isOffline = useAppState(selectIsOffline);
   const age = useAge(summary.updatedAt);
@@ -73,22 +71,16 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
       style={styles.cell}
     >
       {isSelected && <View style={[styles.selection, { borderColor: colors.text }]} />}
-      <View style={[styles.tile, isTablet && styles.tabletTile]}>
-        <Animated.View
-          // The key prevents a color transition when the list recycles this tile for another table.
-          // The text is a sibling, so that it is not mounted again.
-          key={table.id}
-          style={[
-            StyleSheet.absoluteFill,
-            styles.background,
-            {
-              backgroundColor: colors[background],
-              borderColor: colors[isFree ? 'border' : background],
-              transitionProperty: ['backgroundColor', 'borderColor'],
-              transitionDuration: isMotionReduced ? 0 : durationsMs.regular,
-            },
-          ]}
-        />
+      <View
+        style={[
+          styles.tile,
+          isTablet && styles.tabletTile,
+          {
+            backgroundColor: colors[background],
+            borderColor: colors[isFree ? 'border' : background],
+          },
+        ]}
+      >
         <Row style={styles.nameRow}>
           <Text variant={getNameVariant(name)} color={foreground} style={styles.shrink}>
             {name}
@@ -136,10 +128,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     minHeight: TILE_MIN_HEIGHT,
-    paddingHorizontal: 11,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    paddingHorizontal: 10,
     // With these, a subtitle fits into TILE_MIN_HEIGHT, so a second receipt moves no row.
-    paddingTop: 6,
-    paddingBottom: spacing.sm,
+    paddingTop: 5,
+    paddingBottom: 7,
   },
   tabletTile: { minHeight: 122, paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
   selection: {
@@ -148,7 +142,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card + spacing.xs,
     borderWidth: 2,
   },
-  background: { borderRadius: radii.card, borderWidth: 1 },
   // The marker wraps below a long name.
   nameRow: { flexWrap: 'wrap', justifyContent: 'space-between', gap: 0, minHeight: 34 },
   shrink: { flexShrink: 1 },
