@@ -5,12 +5,12 @@ import { FontScaleLimit } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColors, useIsTablet } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-/** The width of the connection status and two buttons, which end a header. */
-const HEADER_CONTROLS_WIDTH = 208;
+/** The width of the connection status and two buttons. On a tablet, a button has a label. */
+const HEADER_CONTROLS_WIDTH = { phone: 208, tablet: 340 };
 /** The width of Back and a title such as "Table 12". */
 const HEADER_TITLE_WIDTH = 144;
 
@@ -27,9 +27,15 @@ export function ToastCard(props: ComponentProps<typeof Banner>) {
 /** Covers all the controls at the end of a header, and leaves its title readable. */
 export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>) {
   const colors = useColors();
+  const minWidth = HEADER_CONTROLS_WIDTH[useIsTablet() ? 'tablet' : 'phone'];
   useAnnouncement(title);
   return (
-    <Row style={[styles.pill, { backgroundColor: colors.inverse, borderColor: colors.background }]}>
+    <Row
+      style={[
+        styles.pill,
+        { minWidth, backgroundColor: colors.inverse, borderColor: colors.background },
+      ]}
+    >
       <Icon icon={icon} size={18} color="onInverse" />
       <FontScaleLimit kind="bar">
         <Text variant="labelStrong" color="onInverse" style={styles.pillText}>
@@ -51,7 +57,6 @@ const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-end',
     justifyContent: 'center',
-    minWidth: HEADER_CONTROLS_WIDTH,
     minHeight: sizes.header - 2 * spacing.xs,
     marginLeft: HEADER_TITLE_WIDTH,
     marginRight: spacing.sm,

@@ -1,11 +1,13 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { useIsTablet } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
 
 /** Starts a counter sale. It renders nothing unless the register has a counter table. */
 export function CounterButton() {
@@ -22,5 +24,13 @@ export function CounterButton() {
     onPress: () =>
       openReceipt({ receiptId: startReceipt(counterTable.id), origin: 'shortcut' }, 'add'),
   };
-  return isTablet ? <Button isCompact tone="neutral" {...props} /> : <IconButton {...props} />;
+  return isTablet ? (
+    <Button isCompact tone="neutral" style={styles.button} {...props} />
+  ) : (
+    <IconButton {...props} />
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { marginLeft: spacing.sm, paddingHorizontal: spacing.md },
+});

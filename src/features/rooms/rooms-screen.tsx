@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { RoomBrowser } from '@/components/tables/room-browser';
@@ -27,6 +28,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
   const [roomId, setRoomId] = useState<string>();
   const [query, setQuery] = useState<string | null>(null);
   const [resultHeight, setResultHeight] = useState(0);
+  const { bottom } = useSafeAreaInsets();
   const selection = useTableSelection();
   const selectedTableId = selection?.tableId;
   const isSearching = query !== null;
@@ -80,7 +82,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
           </View>
           {!isSearching && !result && <DemoOffer />}
           {/* A selected table has its own banners. */}
-          {selectedTableId === undefined && <TabBannerSlot />}
+          {selectedTableId === undefined ? <TabBannerSlot /> : <View style={{ height: bottom }} />}
           <UpdateNotice />
         </View>
         {selection && <SidePane tableId={selectedTableId} TableContent={TableContent} />}

@@ -48,9 +48,12 @@ export function useServiceRowProps(task: ServiceTask) {
   const isOwn = useAppState((state) => isOwnReceipt(receipt, state.pairing.connection?.id));
   const age = useAge(task.startTimeMs);
   const description = match(task)
-    .with({ type: 'ready' }, { type: 'in_kitchen' }, ({ group }) =>
-      formatLines(countDishes(group.lines).map((dish) => addSeatsToNote(t, dish))),
+    .with({ type: 'ready' }, ({ group }) =>
+      countDishes(group.lines)
+        .map((dish) => formatLines([addSeatsToNote(t, dish)]))
+        .join('\n'),
     )
+    .with({ type: 'in_kitchen' }, ({ group }) => formatLines(countDishes(group.lines)))
     .with({ type: 'held' }, ({ previousGroup }) =>
       describePreviousCourse(t, previousGroup, age?.long),
     )
