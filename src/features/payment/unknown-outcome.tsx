@@ -35,15 +35,15 @@ export function UnknownOutcome({ parts, changeCents }: UnknownOutcomeProps) {
         />
         {parts.length > 0 && (
           <ListCard>
-            {parts.map(({ method, amountCents }, index) => (
-              <AmountRow key={index} label={t(`common.methods.${method}`)} cents={amountCents} />
-            ))}
-            {tipCents > 0 && <AmountRow label={t('payment.tip')} cents={tipCents} />}
             {changeCents > 0 && (
               <LabeledRow label={t('payment.figures.change')}>
                 <Amount variant="heading">{formatMoney(changeCents)}</Amount>
               </LabeledRow>
             )}
+            {parts.map(({ method, amountCents }, index) => (
+              <AmountRow key={index} label={t(`common.methods.${method}`)} cents={amountCents} />
+            ))}
+            {tipCents > 0 && <AmountRow label={t('payment.tip')} cents={tipCents} />}
           </ListCard>
         )}
       </ScreenContent>

@@ -32,7 +32,6 @@ function UnfinishedBanner() {
   if (descriptions.length === 0) return null;
   return (
     <Banner
-      isCompact
       tone="warning"
       icon={TriangleAlert}
       title={t('shift.end.unfinishedTitle')}
@@ -52,7 +51,6 @@ function OpenTablesBanner() {
     .sort((first, second) => first.localeCompare(second, undefined, { numeric: true }));
   return (
     <Banner
-      isCompact
       tone="info"
       icon={LayoutGrid}
       title={t('shift.end.openTables', { count: tableIds.length })}

@@ -4,16 +4,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
-import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import {
+  useActions,
+  useAppState,
+  useFormatters,
+  useServices,
+} from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitSummary } from '@/domain/order/split';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
-import { layout, Row } from '@/ui/row';
+import { Row } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/tokens';
 
 type SplitFooterProps = {
   receipt: Receipt;
@@ -25,6 +31,7 @@ type SplitFooterProps = {
 
 function useSplitSubmission({ receipt, summary, targetTableId, isSubmitted }: SplitFooterProps) {
   const { splitReceipt } = useActions();
+  const { playHaptic } = useServices();
   const router = useRouter();
   const { isFocused, returnToTable, openReceipt } = useAppNavigation();
   const canCheckOut = useAppState((state) => selectCanCheckOut(state, receipt.id));
@@ -41,6 +48,7 @@ function useSplitSubmission({ receipt, summary, targetTableId, isSubmitted }: Sp
     // Table shows an unknown outcome, and its result when the register answers.
     if (outcome === 'unknown') returnToTable(receipt.tableId);
     if (outcome !== 'confirmed') return;
+    playHaptic('success');
     returnToTable(targetTableId ?? receipt.tableId);
     if (screen === 'pay') openReceipt({ receiptId: newReceiptId }, 'pay');
   }
@@ -75,7 +83,7 @@ function SameTableButtons(props: SplitFooterProps) {
           label={t(isOpeningPay ? 'split.busy' : 'split.confirmAndPay')}
           isDisabled={!canSubmit}
           isBusy={isOpeningPay}
-          style={layout.fill}
+          style={styles.primary}
           onPress={() => void submitSplit('pay')}
         />
       ) : (
@@ -83,7 +91,7 @@ function SameTableButtons(props: SplitFooterProps) {
           key="pay-all"
           label={t('split.payAll', { amount: formatMoney(props.receipt.totalCents) })}
           isDisabled={!canSubmit}
-          style={layout.fill}
+          style={styles.primary}
           onPress={() => skipSplit('pay')}
         />
       )}
@@ -142,5 +150,6 @@ export function SplitFooter(props: SplitFooterProps) {
 }
 
 const styles = StyleSheet.create({
+  primary: { flex: 1, paddingHorizontal: spacing.sm },
   error: { textAlign: 'center' },
 });

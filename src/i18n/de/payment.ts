@@ -40,8 +40,8 @@ export const payment: Translations['payment'] = {
     shortTip: 'Mehr Bargeld eingeben oder den Betrag senken.',
     overpaid: 'Die Summe ist gesunken. Einen Betrag senken oder entfernen.',
     pending: 'Die Kasse hat die letzte Änderung noch nicht bestätigt.',
-    collected: 'Nichts mehr offen. Abschließen bucht die Zahlung.',
-    tipOnly: 'Nichts mehr offen. Hier nur Trinkgeld eingeben.',
+    collected: 'Nichts offen. Abschließen bucht alles.',
+    tipOnly: 'Nichts offen. Nur Trinkgeld eingeben.',
     zeroTotal: 'Nichts zu zahlen. Der Bon kann abgeschlossen werden.',
   },
   fields: { amount: 'Betrag', tendered: 'Gegeben', charge: 'Gast zahlt' },
@@ -60,7 +60,7 @@ export const payment: Translations['payment'] = {
     done: 'Fertig',
     backspace: 'Ziffer löschen',
     limit: 'Höchstens {{amount}}',
-    aboveRemaining: 'Zu viel: Nur {{amount}} sind noch offen',
+    aboveRemaining: 'Zu viel: Nur {{amount}} sind offen',
     aboveVoucher: 'Zu viel: Der Gutschein deckt {{amount}}',
     charge: 'Betrag mit Trinkgeld eintippen',
     tendered: 'Gegebenen Betrag eintippen',
@@ -121,7 +121,7 @@ export const payment: Translations['payment'] = {
   unknown: {
     title: 'Zahlung wird geprüft',
     message:
-      'Die Kasse hat noch nicht geantwortet. Nicht noch einmal kassieren. Das Ergebnis kommt, sobald sie erreichbar ist.',
+      'Die Kasse hat noch nicht geantwortet. Nicht noch einmal kassieren. Das Ergebnis folgt von selbst.',
     checkNow: 'Prüfen',
   },
   negative: {

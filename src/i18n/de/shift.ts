@@ -13,7 +13,7 @@ export const shift: Translations['shift'] = {
   },
   wallet: {
     title: 'Bargeld in der Geldbörse',
-    breakdown: 'Start {{float}} + Umsatz {{sales}} + Trinkgeld {{tips}}',
+    breakdown: 'Start {{float}} + Umsatz {{sales}} +\u00A0Trinkgeld\u00A0{{tips}}',
     breakdownWithoutTips: 'Start {{float}} + Umsatz {{sales}}',
   },
   float: {

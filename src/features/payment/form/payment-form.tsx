@@ -134,7 +134,7 @@ export function PaymentForm({ payState }: { payState: PayFormState }) {
 
 const styles = StyleSheet.create({
   disabled: { pointerEvents: 'none' },
-  // Aligns the banner with the cards below it.
-  lock: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  // Gives the banner the margins of the figure that it replaces.
+  lock: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
   tabletOptions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });
