@@ -24,6 +24,7 @@ import { Screen } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing, textStyles, type ColorName } from '@/ui/tokens';
+import { useIsShortWindow } from './form/use-is-short-window';
 
 function BillRow({ label, cents, color }: { label: string; cents: number; color?: ColorName }) {
   const { formatMoney } = useFormatters();
@@ -41,12 +42,15 @@ function BillRow({ label, cents, color }: { label: string; cents: number; color?
 
 function BillHeading({ tableId }: { tableId: string }) {
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const registerName = useAppState((state) => state.pairing.connection?.registerName);
   return (
     <View style={styles.heading}>
-      <View style={[styles.logo, { backgroundColor: colors.primary }]}>
-        <Icon icon={ConciergeBell} size={30} color="onPrimary" />
-      </View>
+      {!isShortWindow && (
+        <View style={[styles.logo, { backgroundColor: colors.primary }]}>
+          <Icon icon={ConciergeBell} size={30} color="onPrimary" />
+        </View>
+      )}
       <Text role="heading" variant="title" style={styles.centered}>
         {registerName}
       </Text>

@@ -74,7 +74,7 @@ export function VoucherAmountForm(props: VoucherAmountFormProps) {
                 <FigureCard
                   label={t('payment.voucher.balance')}
                   cents={balanceCents}
-                  tone="success"
+                  tone="inverse"
                   width={Math.min(width, sizes.readableWidth) - 2 * spacing.lg}
                 />
               </Row>
