@@ -14,7 +14,7 @@ export const settings: Translations['settings'] = {
   keepScreenOn: 'Bildschirm anlassen',
   about: 'Über die App',
   version: 'Version',
-  versions: 'Oberfläche {{uiVersion}} · App {{appVersion}}',
+  versions: 'Oberfläche {{uiVersion}} · App\u00A0{{appVersion}}',
   rename: {
     title: 'Gerät umbenennen',
     subtitle: 'Das Team sieht diesen Namen.',

@@ -12,7 +12,7 @@ export const settings = {
   keepScreenOn: 'Keep screen on',
   about: 'About',
   version: 'Version',
-  versions: 'Interface {{uiVersion}} · App {{appVersion}}',
+  versions: 'Interface {{uiVersion}} · App\u00A0{{appVersion}}',
   rename: {
     title: 'Device label',
     subtitle: 'Colleagues see it on their devices.',
