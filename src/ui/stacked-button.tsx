@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useIsNarrow } from './theme';
 import { radii, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
@@ -26,6 +26,7 @@ export function StackedButton({
   onPress,
 }: StackedButtonProps) {
   const colors = useColors();
+  const labelVariant = useIsNarrow() ? 'smallStrong' : 'captionStrong';
   const { background, foreground } = tones[tone];
   return (
     <Touchable
@@ -44,7 +45,7 @@ export function StackedButton({
       ) : (
         <Icon icon={icon} size={20} color={foreground} />
       )}
-      <Text variant="captionStrong" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={labelVariant} color={foreground} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>

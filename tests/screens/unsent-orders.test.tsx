@@ -28,6 +28,21 @@ test('the banner on Table sends the draft', async () => {
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 800 }]));
 });
 
+test('a refusal on Table is a banner without a toast', async () => {
+  const app = await renderReceipt([{ productId: 'cola', qty: 2 }]);
+  app.operator.setSwitches({ allowsReductions: false });
+  await pressControl(/^2×/);
+  await pressControl('Decrease');
+  await pressControl('Save · €4.00');
+  await app.restartApp();
+  await openTable('2');
+
+  await pressControl('Send');
+
+  await screen.findByRole('button', { name: 'Done' });
+  expect(screen.getAllByText('Table 2 · 1× Cola not removed')).toHaveLength(1);
+});
+
 test.each(['Cash', 'Split'])(
   '%s on Table opens Receipt while auto-send is disabled',
   async (label) => {

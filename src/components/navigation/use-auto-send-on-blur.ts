@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useActions } from '@/components/providers/app-context';
-import { useVisibleReceiptId } from './use-visible-receipt-id';
+import { useVisibleReceiptId } from './use-visible-scope';
 
 /** Watches the route, so the header button, the Android back button and the iOS swipe act alike. */
 export function useAutoSendOnBlur(): void {

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useVisibleReceiptId } from '@/components/navigation/use-visible-receipt-id';
+import { useVisibleReceiptId, useVisibleTableId } from '@/components/navigation/use-visible-scope';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import { useTaskText } from '@/components/tasks/use-task-text';
 import {
@@ -13,7 +13,7 @@ import {
   type TransientNotice,
 } from '@/domain/notice';
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
-import { selectTaskEntries } from '@/state/selectors/notice-selectors';
+import { isNoticeInScope, selectTaskEntries } from '@/state/selectors/notice-selectors';
 import { Toast } from './toast';
 import { ToastCard, ToastPill } from './toast-views';
 import { useToastContent } from './use-toast-content';
@@ -66,7 +66,8 @@ function TaskToast({ task, onDismiss }: { task: Task; onDismiss(): void }) {
 function TaskNoticeAlert({ entry }: { entry: NoticeEntry<TaskNotice> }) {
   const { playHaptic } = useServices();
   const { notice } = entry;
-  const hasBanner = useHasBanner(entry);
+  const scope = { receiptId: useVisibleReceiptId(), tableId: useVisibleTableId() };
+  const hasBanner = isNoticeInScope(notice, scope);
   const isRefusal = isWriteFailure(notice) || notice.type === 'line_refused';
   const [hasToast, setHasToast] = useState((isRefusal || isStorageEntry(entry)) && !hasBanner);
   const [task] = mergeNotices([entry]);

@@ -124,12 +124,4 @@ export const ROOMS_SCENARIOS = [
       await driver.waitForText(driver.t('settings.update.shortNotice'));
     },
   },
-  {
-    state: 'demo',
-    isPaired: false,
-    async enterState(driver) {
-      await driver.clickControl(driver.t('connect.tryDemo'));
-      await waitForTables(driver);
-    },
-  },
 ].map((scenario) => ({ screen: 'rooms', prepareRegister: seedOpenReceipts, ...scenario }));

@@ -7,3 +7,9 @@ export function useVisibleReceiptId(): string | undefined {
   // After a deep link, Rooms inherits the parameters of the linked screen.
   return usePathname().startsWith('/receipt/') ? parseRouteId(receiptId) : undefined;
 }
+
+/** Returns the id of the table if Table is the focused screen. */
+export function useVisibleTableId(): string | undefined {
+  const { tableId } = useGlobalSearchParams();
+  return usePathname().startsWith('/table/') ? parseRouteId(tableId) : undefined;
+}
