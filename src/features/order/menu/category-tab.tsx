@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: 42,
     paddingHorizontal: spacing.md - 1,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
   },

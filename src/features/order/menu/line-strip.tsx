@@ -13,13 +13,19 @@ import { selectRepeatableQty } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { IconButton } from '@/ui/icon-button';
 
-type LineStripProps = { receiptId: string; item: DraftLine; onEdit(target: EditTarget): void };
+type LineStripProps = {
+  receiptId: string;
+  item: DraftLine;
+  /** Truncates the texts, for a footer. */
+  isCompact?: boolean;
+  onEdit(target: EditTarget): void;
+};
 
 /**
  * Edits the draft's units of `item`. It stays at 0 units, so that a tap too many on minus removes
  * no other line, and plus takes it back.
  */
-export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
+export function LineStrip({ receiptId, item, isCompact, onEdit }: LineStripProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { addLines, editUnsentLine } = useActions();
@@ -58,7 +64,7 @@ export function LineStrip({ receiptId, item, onEdit }: LineStripProps) {
 
   return (
     <ItemStepperRow
-      isCompact
+      isCompact={isCompact}
       line={pricedItem}
       detail={formatDetail()}
       qty={qty}

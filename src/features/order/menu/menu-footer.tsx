@@ -40,7 +40,11 @@ function MenuHint() {
 
 function LastLine({ receiptId, lastLineStore, onEdit }: LastLineProps) {
   const { line } = useStore(lastLineStore);
-  return line ? <LineStrip receiptId={receiptId} item={line} onEdit={onEdit} /> : <MenuHint />;
+  return line ? (
+    <LineStrip isCompact receiptId={receiptId} item={line} onEdit={onEdit} />
+  ) : (
+    <MenuHint />
+  );
 }
 
 function TotalButton({ receiptId, onPress }: { receiptId: string; onPress(): void }) {

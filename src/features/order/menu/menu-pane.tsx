@@ -16,14 +16,19 @@ import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { FontScaleLimit } from '@/ui/font-scale';
-import { Row } from '@/ui/row';
+import { layout, Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { SearchField } from '@/ui/text-field';
+import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { AllergenFilter } from './allergen-filter';
 import { CategoryTabs } from './category-tabs';
 import { ProductGrid } from './product-grid';
 import { useMenu } from './use-menu';
+import { useMenuWidth } from './use-menu-width';
+
+/** On a narrower tablet, the counter's labelled tools take a row of their own. */
+const MIN_COUNTER_TOOLBAR_WIDTH = 520;
 
 type MenuPaneProps = {
   receiptId: string;
@@ -51,6 +56,9 @@ export function MenuPane({
   const hasCatalog = useAppState((state) => state.catalog !== null);
   const offersSeats = useAppState((state) => selectHasCapability(state, 'seats')) && !isCounter;
   const offersNames = useAppState((state) => selectHasCapability(state, 'names')) && isCounter;
+  const isTablet = useIsTablet();
+  const menuWidth = useMenuWidth();
+  const hasToolRow = offersNames && isTablet && menuWidth < MIN_COUNTER_TOOLBAR_WIDTH;
   const [tabId, setTabId] = useState<string>();
   const [searchText, setSearchText] = useState('');
   const tileHandlers = useTileHandlers({
@@ -84,12 +92,12 @@ export function MenuPane({
   return (
     <>
       <FontScaleLimit kind="bar">
-        <Row style={styles.toolbar}>
+        <Row style={[styles.toolbar, hasToolRow && layout.wrap]}>
           <SearchField
             label={t('order.menu.search')}
             placeholder={t('order.menu.searchShort')}
             value={searchText}
-            style={styles.search}
+            style={hasToolRow ? styles.fullWidth : styles.search}
             onChangeText={setSearchText}
           />
           {offersSeats && <SeatToggle isOn={seats.isOn} onChange={onSeatsChange} />}
@@ -131,5 +139,6 @@ export function MenuPane({
 const styles = StyleSheet.create({
   toolbar: { gap: 6, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   search: { flex: 1, minWidth: 112 },
+  fullWidth: { width: '100%' },
   seats: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });

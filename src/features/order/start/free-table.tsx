@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit/array/chunk';
+import { clamp } from 'es-toolkit/math/clamp';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
@@ -28,7 +29,8 @@ import { useHasTablePane } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { StartedFooter, StartedLines } from './started-order';
 
-const MIN_THREE_ROW_HEIGHT = 700;
+/** The window has one row of tiles per this height, which leaves room for the lines. */
+const HEIGHT_PER_ROW = 230;
 
 type FreeTableProps = {
   tableId: string;
@@ -50,8 +52,8 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
   const { products } = useAppState(selectCatalogIndex);
   const order = useAppState((state) => (receiptId ? selectOrder(state, receiptId) : null));
   const isStarted = order !== null && hasLines(order);
-  const tileCount = columnCount * (height / useFontScale() < MIN_THREE_ROW_HEIGHT ? 2 : 3);
-  const rows = chunk(listStartProducts(products, history, tileCount), columnCount);
+  const rowCount = clamp(Math.floor(height / useFontScale() / HEIGHT_PER_ROW), 2, 5);
+  const rows = chunk(listStartProducts(products, history, columnCount * rowCount), columnCount);
 
   function startReceipt(): string {
     const isCurrent = receiptId !== null && selectOrder(getState(), receiptId) !== null;

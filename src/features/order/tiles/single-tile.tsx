@@ -11,7 +11,7 @@ import { useTile, useUnsentQty, type TileProps } from './use-tile';
 
 /** A product without variants on its tile. The whole tile is one button. */
 export function SingleTile({ product, settings }: TileProps) {
-  const { t, receiptId, minHeight, onAdd, onEdit } = settings;
+  const { t, receiptId, isTablet, minHeight, onAdd, onEdit } = settings;
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const { name, marks, background, foreground, isSoldOut, canAdd } = useTile(product, settings);
@@ -49,7 +49,7 @@ export function SingleTile({ product, settings }: TileProps) {
         canAdd ? { label: t('order.menu.edit'), onLongPress: () => onEdit(product) } : undefined
       }
     >
-      <Text {...NAME_PROPS} style={[getNameStyle(name), styles.name, textColor]}>
+      <Text {...NAME_PROPS} style={[getNameStyle(name, isTablet), styles.name, textColor]}>
         {name}
       </Text>
       <Text {...TEXT_PROPS} style={[styles.price, textColor]}>

@@ -21,10 +21,10 @@ export const NAME_PROPS = {
   android_hyphenationFrequency: 'normal',
 } as const;
 
-export function getNameStyle(name: string) {
-  return name.length > MAX_LARGE_NAME_LENGTH || LONG_WORD.test(name)
-    ? styles.longName
-    : styles.name;
+export function getNameStyle(name: string, isTablet: boolean) {
+  const isLong = name.length > MAX_LARGE_NAME_LENGTH || LONG_WORD.test(name);
+  if (isTablet) return isLong ? styles.name : styles.largeName;
+  return isLong ? styles.smallName : styles.name;
 }
 
 /** The unsent units. It is an overlay, so that a tap changes no tile's height. */
@@ -47,7 +47,8 @@ export function TileCount({ qty, style }: { qty: number; style: StyleProp<TextSt
 
 const styles = StyleSheet.create({
   name: textStyles.labelStrong,
-  longName: textStyles.captionStrong,
+  largeName: textStyles.strong,
+  smallName: textStyles.captionStrong,
   count: {
     ...textStyles.labelStrong,
     position: 'absolute',

@@ -25,6 +25,7 @@ export function useTileSettings(
   return {
     receiptId,
     t,
+    isTablet,
     getAllergenMark,
     onAdd,
     onEdit,

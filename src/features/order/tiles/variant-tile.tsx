@@ -16,6 +16,8 @@ import { getNameStyle, NAME_PROPS, TEXT_PROPS, TileCount } from './tile-text';
 import { useTile, useUnsentQty, type TileProps } from './use-tile';
 
 const PANEL_INSET = 3;
+/** The count would cover a longer price, so it moves above it. */
+const MAX_SHORT_PRICE_LENGTH = 6;
 const PANEL_TEXT_PROPS = { ...TEXT_PROPS, numberOfLines: 1, adjustsFontSizeToFit: true };
 
 type VariantButtonProps = TileProps & {
@@ -44,6 +46,7 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
     allergenMark?.label ?? allergenMark?.text,
     qty > 0 && t('order.menu.unsentCount', { count: qty }),
   ];
+  const isCountRaised = isNarrow || price.length > MAX_SHORT_PRICE_LENGTH;
   const idleColor = colors[isSoldOut ? 'textSecondary' : tile.foreground];
 
   return (
@@ -81,7 +84,9 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
         <Text {...PANEL_TEXT_PROPS} style={[styles.detail, { color: idleColor }]}>
           {variant.active ? price : t('order.menu.soldOutShort')}
         </Text>
-        {qty > 0 && <TileCount qty={qty} style={isNarrow ? styles.narrowCount : styles.count} />}
+        {qty > 0 && (
+          <TileCount qty={qty} style={isCountRaised ? styles.raisedCount : styles.count} />
+        )}
       </View>
     </Touchable>
   );
@@ -89,7 +94,7 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
 
 /** Each variant takes its share of the whole tile as its touch target. */
 export function VariantTile({ product, settings }: TileProps) {
-  const { minHeight, variantHeight } = settings;
+  const { isTablet, minHeight, variantHeight } = settings;
   const colors = useColors();
   const tile = useTile(product, settings);
   const textColor = { color: colors[tile.foreground] };
@@ -107,7 +112,7 @@ export function VariantTile({ product, settings }: TileProps) {
       ]}
     >
       <View aria-hidden style={[styles.header, tile.marks.length > 0 && styles.wrapping]}>
-        <Text {...NAME_PROPS} style={[getNameStyle(tile.name), styles.name, textColor]}>
+        <Text {...NAME_PROPS} style={[getNameStyle(tile.name, isTablet), styles.name, textColor]}>
           {tile.name}
         </Text>
         {tile.marks.map((mark) => (
@@ -167,5 +172,5 @@ const styles = StyleSheet.create({
   narrowVariantName: textStyles.smallStrong,
   detail: { ...textStyles.small, fontVariant: ['tabular-nums'] },
   count: { right: 3 },
-  narrowCount: { top: -14, right: -4 },
+  raisedCount: { top: -14, right: -4 },
 });
