@@ -26,7 +26,10 @@ export function findEqualLine(
 
 /** Returns the unsent line that raises the qty of `sentLine`. */
 export function findRaisingLine(draft: Draft | undefined, sentLine: Line): DraftLine | undefined {
-  return findEqualLine(draft?.additions ?? [], createRaisingLine(sentLine, sentLine.id, 1));
+  return draft?.additions.findLast(
+    (line) =>
+      line.sourceLineId === sentLine.id && isSameItem(line, copyLine(sentLine, sentLine.id)),
+  );
 }
 
 export function createRaisingLine(sentLine: Line, id: string, qty: number): DraftLine {
