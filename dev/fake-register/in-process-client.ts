@@ -1,4 +1,5 @@
 import type { Language } from '@/domain/language';
+import type { Receipt } from '@/domain/order/receipt';
 import { unbookedReportSchema } from '@/domain/payment/unbooked-payment';
 import { payPayloadSchema, type WriteRequest } from '@/domain/write';
 import type { RegisterResult } from '@/register/errors';
@@ -11,7 +12,7 @@ import { captureResult, createAccessError, parseRequest } from './rejection';
 import { getChangedSnapshot, streamEvents } from './sync';
 import { reportUnbookedPayment } from './payment/unbooked-payments';
 import { checkVoucher } from './payment/vouchers';
-import { handleWrite, resolveWrite } from './writes';
+import { assertEpoch, handleWrite, resolveWrite } from './writes';
 
 export type ClientOptions = { deviceToken: string | null; language: Language };
 
@@ -44,6 +45,13 @@ export function createInProcessClient(
       if (!device) throw createAccessError('unauthorized');
       return action(device);
     }, signal);
+  }
+
+  function runReceiptCall(epoch: string | undefined, action: (device: Device) => Receipt) {
+    return runAuthenticatedCall((device) => {
+      if (epoch !== undefined) assertEpoch(state, epoch);
+      return [action(device)];
+    });
   }
 
   const { registerId, registerName } = state;
@@ -81,13 +89,14 @@ export function createInProcessClient(
       runAuthenticatedCall((device) => handleWrite(state, device, request, language), signal),
     resolveWrite: (request, signal) =>
       runAuthenticatedCall(() => resolveWrite(state, request, language), signal),
-    lockReceipt: (lock, baseVersion) =>
-      runAuthenticatedCall((device) => [lockReceipt(state, device, lock, baseVersion)]),
-    unlockReceipt: (lock) => runAuthenticatedCall((device) => [unlockReceipt(state, device, lock)]),
-    reportUnbookedPayment: (receiptId, report) =>
-      runAuthenticatedCall((device) => [
+    lockReceipt: (lock, baseVersion, epoch) =>
+      runReceiptCall(epoch, (device) => lockReceipt(state, device, lock, baseVersion)),
+    unlockReceipt: (lock, epoch) =>
+      runReceiptCall(epoch, (device) => unlockReceipt(state, device, lock)),
+    reportUnbookedPayment: (receiptId, report, epoch) =>
+      runReceiptCall(epoch, (device) =>
         reportUnbookedPayment(state, device, receiptId, parseRequest(unbookedReportSchema, report)),
-      ]),
+      ),
     checkVoucher: (request) =>
       runAuthenticatedCall(() => {
         const { parts } = parseRequest(payPayloadSchema, request);

@@ -48,7 +48,7 @@ const writeRequestSchema = z.discriminatedUnion('kind', [
   unversionedSchema.extend({ kind: z.literal('print'), payload: printPayloadSchema }),
 ]);
 
-function assertEpoch(state: RegisterState, epoch: string): void {
+export function assertEpoch(state: RegisterState, epoch: string): void {
   if (epoch !== state.epoch) throw createRefusal('epoch_changed', MESSAGES.epochChanged);
 }
 

@@ -35,6 +35,10 @@ function getLockReference(context: Context) {
   return { receiptId: getId(context, 'receiptId'), lockId: getId(context, 'lockId') };
 }
 
+function findEpoch(context: Context): string | undefined {
+  return parseRequest(ENDPOINTS.lockReceipt.headers, context.req.header())['register-epoch'];
+}
+
 /** Returns undefined unless both headers are valid: a whole snapshot answers every request. */
 function findResumePoint(context: Context): ResumePoint | undefined {
   const { data: headers } = ENDPOINTS.streamEvents.headers.safeParse(context.req.header());
@@ -180,16 +184,21 @@ export function createRegisterApi(register: FakeRegister): Hono<ApiEnvironment> 
 
   addRoute(ENDPOINTS.lockReceipt, async (context, client) => {
     const { baseVersion } = await parseBody(context, ENDPOINTS.lockReceipt.body);
-    const result = await client.lockReceipt(getLockReference(context), baseVersion);
+    const result = await client.lockReceipt(
+      getLockReference(context),
+      baseVersion,
+      findEpoch(context),
+    );
     return context.json({ receipts: unwrapResult(result) });
   });
   addRoute(ENDPOINTS.unlockReceipt, async (context, client) => {
-    const result = await client.unlockReceipt(getLockReference(context));
+    const result = await client.unlockReceipt(getLockReference(context), findEpoch(context));
     return context.json({ receipts: unwrapResult(result) });
   });
   addRoute(ENDPOINTS.reportUnbookedPayment, async (context, client) => {
     const report = await parseBody(context, ENDPOINTS.reportUnbookedPayment.body);
-    const result = await client.reportUnbookedPayment(getId(context, 'receiptId'), report);
+    const receiptId = getId(context, 'receiptId');
+    const result = await client.reportUnbookedPayment(receiptId, report, findEpoch(context));
     return context.json({ receipts: unwrapResult(result) });
   });
   addJsonRoute(ENDPOINTS.checkVoucher, async (context, client) => {

@@ -78,8 +78,13 @@ export type RegisterClient = {
    * conflict or refusal is the stored result of the write, never a rejection of this call itself.
    */
   resolveWrite(request: WriteRequest, signal?: AbortSignal): AsyncResult<WriteResponse>;
-  lockReceipt(lock: LockReference, baseVersion: number): AsyncResult<Receipt[]>;
-  unlockReceipt(lock: LockReference): AsyncResult<Receipt[]>;
-  reportUnbookedPayment(receiptId: string, report: UnbookedReport): AsyncResult<Receipt[]>;
+  /** If `epoch` is not the register's, this call and the next two yield `epoch_changed`. */
+  lockReceipt(lock: LockReference, baseVersion: number, epoch?: string): AsyncResult<Receipt[]>;
+  unlockReceipt(lock: LockReference, epoch?: string): AsyncResult<Receipt[]>;
+  reportUnbookedPayment(
+    receiptId: string,
+    report: UnbookedReport,
+    epoch?: string,
+  ): AsyncResult<Receipt[]>;
   checkVoucher(request: VoucherCheckRequest): AsyncResult<VoucherCheck>;
 };

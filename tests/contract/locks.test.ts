@@ -106,3 +106,17 @@ testContract('ignores a lock request that arrives after its release', async (ses
 
   expect(getValue(await session.client.lockReceipt(lock, 1))).toEqual([receipt]);
 });
+
+testContract('refuses a lock, a release and an unbooked sum of another epoch', async (session) => {
+  const { client } = session;
+  const { receipt, lock } = await createLockedReceipt(session);
+  const report = { amountCents: 100, revision: 1 };
+
+  const results = [
+    await client.lockReceipt(lock, 1, 'other-epoch'),
+    await client.unlockReceipt(lock, 'other-epoch'),
+    await client.reportUnbookedPayment(receipt.id, report, 'other-epoch'),
+  ];
+
+  expect(results).toMatchObject(Array(3).fill({ error: { code: 'epoch_changed' } }));
+});

@@ -37,6 +37,7 @@ export type Endpoint = {
 const keyHeader = { 'idempotency-key': idSchema };
 const epochHeader = { 'register-epoch': epochSchema };
 const writeHeadersSchema = z.object({ ...keyHeader, ...epochHeader });
+const optionalEpochHeaderSchema = z.object(epochHeader).partial();
 const resumeHeadersSchema = z.object({
   'resume-epoch': epochSchema.optional(),
   'resume-sequence-number': z
@@ -155,17 +156,20 @@ export const ENDPOINTS = {
   lockReceipt: {
     method: 'PUT',
     path: '/receipts/:receiptId/locks/:lockId',
+    headers: optionalEpochHeaderSchema,
     body: z.object(baseVersionField),
     response: receiptsSchema,
   },
   unlockReceipt: {
     method: 'DELETE',
     path: '/receipts/:receiptId/locks/:lockId',
+    headers: optionalEpochHeaderSchema,
     response: receiptsSchema,
   },
   reportUnbookedPayment: {
     method: 'PUT',
     path: '/receipts/:receiptId/unbooked-payment',
+    headers: optionalEpochHeaderSchema,
     body: unbookedReportSchema,
     response: receiptsSchema,
   },

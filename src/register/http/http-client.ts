@@ -28,12 +28,6 @@ const UNKNOWN_CODE = {
   error: { type: 'refused', code: 'pairing_code_invalid', message: '' },
 } as const;
 
-function extractReceipts(
-  result: RegisterResult<{ receipts: Receipt[] }>,
-): RegisterResult<Receipt[]> {
-  return result.ok ? { ok: true, value: result.value.receipts } : result;
-}
-
 export function createHttpClient(transportOptions: TransportOptions): RegisterClient {
   const sendRequest = createTransport(transportOptions);
 
@@ -44,6 +38,16 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
     return sendRequest(endpoint, options, (response) =>
       decodeResponse(endpoint.response, response),
     );
+  }
+
+  async function callReceiptEndpoint(
+    endpoint: Omit<Endpoint, 'response'> & { response: z.ZodType<{ receipts: Receipt[] }> },
+    epoch: string | undefined,
+    options: RequestOptions,
+  ): Promise<RegisterResult<Receipt[]>> {
+    const headers = epoch === undefined ? undefined : { 'register-epoch': epoch };
+    const result = await callEndpoint(endpoint, { ...options, headers });
+    return result.ok ? { ok: true, value: result.value.receipts } : result;
   }
 
   return {
@@ -78,16 +82,18 @@ export function createHttpClient(transportOptions: TransportOptions): RegisterCl
       streamEvents(sendRequest, onEvent, signal, options),
     sendWrite: (request, signal) => sendWrite(sendRequest, request, signal),
     resolveWrite: (request, signal) => resolveWrite(sendRequest, request, signal),
-    lockReceipt: (lock, baseVersion) =>
-      callEndpoint(ENDPOINTS.lockReceipt, { pathParameters: lock, body: { baseVersion } }).then(
-        extractReceipts,
-      ),
-    unlockReceipt: (lock) =>
-      callEndpoint(ENDPOINTS.unlockReceipt, { pathParameters: lock }).then(extractReceipts),
-    reportUnbookedPayment: (receiptId, body) =>
-      callEndpoint(ENDPOINTS.reportUnbookedPayment, { pathParameters: { receiptId }, body }).then(
-        extractReceipts,
-      ),
+    lockReceipt: (lock, baseVersion, epoch) =>
+      callReceiptEndpoint(ENDPOINTS.lockReceipt, epoch, {
+        pathParameters: lock,
+        body: { baseVersion },
+      }),
+    unlockReceipt: (lock, epoch) =>
+      callReceiptEndpoint(ENDPOINTS.unlockReceipt, epoch, { pathParameters: lock }),
+    reportUnbookedPayment: (receiptId, body, epoch) =>
+      callReceiptEndpoint(ENDPOINTS.reportUnbookedPayment, epoch, {
+        pathParameters: { receiptId },
+        body,
+      }),
     checkVoucher: ({ receiptId, ...body }) =>
       callEndpoint(ENDPOINTS.checkVoucher, { pathParameters: { receiptId }, body }),
   };

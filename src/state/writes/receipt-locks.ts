@@ -39,16 +39,16 @@ export function createReceiptLocks(
   async function sendLock(lock: LockReference, isNeeded: () => boolean): Promise<void> {
     const version = getVersion(lock.receiptId);
     if (version === undefined) return;
-    await callUntilAnswered(context, getSession, (client) =>
-      isNeeded() ? client.lockReceipt(lock, version) : null,
+    await callUntilAnswered(context, getSession, (client, epoch) =>
+      isNeeded() ? client.lockReceipt(lock, version, epoch) : null,
     );
     // The register refuses a lock on an outdated version.
     if (getVersion(lock.receiptId) !== version) await sendLock(lock, isNeeded);
   }
 
   function sendUnlock(lock: LockReference): Promise<void> {
-    return callUntilAnswered(context, getSession, (client) =>
-      getVersion(lock.receiptId) === undefined ? null : client.unlockReceipt(lock),
+    return callUntilAnswered(context, getSession, (client, epoch) =>
+      getVersion(lock.receiptId) === undefined ? null : client.unlockReceipt(lock, epoch),
     );
   }
 

@@ -11,7 +11,10 @@ import { waitForDelay } from '@/state/time';
 const RETRY_DELAY_MS = 2000;
 
 /** Returns null instead of a request once the call is obsolete. */
-type ReceiptCall = (client: RegisterClient) => Promise<RegisterResult<Receipt[]>> | null;
+type ReceiptCall = (
+  client: RegisterClient,
+  epoch?: string,
+) => Promise<RegisterResult<Receipt[]>> | null;
 
 export function waitForState(store: StateStore, isExpected: (state: AppState) => boolean) {
   return new Promise<void>((resolve) => {
@@ -46,11 +49,12 @@ export async function callUntilAnswered(
     while (!selectCanWrite(store.getState())) await waitForState(store, selectCanWrite);
     const { epoch } = store.getState();
     const session = getSession();
-    const result = session && (await callRegister(session.client));
+    // With `epoch`, a restored register refuses the call instead of returning receipts of a later epoch.
+    const result = session && (await callRegister(session.client, epoch ?? undefined));
     if (!result || store.getState().epoch !== epoch) return;
     if (result.ok) return applyReceipts(context, result.value);
     if (result.error.type === 'conflict') return applyReceipts(context, [result.error.receipt]);
-    if (result.error.type === 'refused') return;
+    if (result.error.type === 'refused' && result.error.code !== 'epoch_changed') return;
     await waitForDelay(services.clock, RETRY_DELAY_MS);
   }
 }

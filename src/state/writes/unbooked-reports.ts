@@ -28,11 +28,12 @@ export function createUnbookedReports(context: StoreContext, getSession: GetSess
     const report = { answered: Promise.resolve() };
     const isLatest = () => latestReportsByReceiptId.get(receiptId) === report;
     latestReportsByReceiptId.set(receiptId, report);
-    report.answered = callUntilAnswered(context, getSession, (client) => {
+    report.answered = callUntilAnswered(context, getSession, (client, epoch) => {
       const draft = store.getState().localChanges.paymentDrafts[receiptId];
       if (!draft || !isLatest()) return null;
       const amountCents = calculateUnbookedCents(draft);
-      return client.reportUnbookedPayment(receiptId, { amountCents, revision: createRevision() });
+      const revision = createRevision();
+      return client.reportUnbookedPayment(receiptId, { amountCents, revision }, epoch);
     }).then(() => {
       if (isLatest()) latestReportsByReceiptId.delete(receiptId);
     });

@@ -34,6 +34,34 @@ test('ignores a lock response from before the reset', async () => {
   expect(phone.getTable('t-1').status).toBe('free');
 });
 
+test.each([
+  ['lock', (actions, receiptId) => actions.openPayment(receiptId)],
+  ['unbooked sum', (actions, receiptId) => actions.addPaymentPart(receiptId, 'debit')],
+])('takes no receipt of a later epoch from the response to its %s', async (_, sendCall) => {
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
+  const receiptId = await createReceipt({ lager: 1 });
+  const { epoch, receipts } = phone.getState();
+  operator.restoreBackup(operator.createBackup());
+  operator.cancelReceipt(receiptId);
+  phone.requestPlans.getSnapshot = { fault: 'request_dropped' };
+
+  sendCall(phone.actions, receiptId);
+  await clock.advanceTime(100);
+
+  expect(phone.getState()).toMatchObject({ epoch, receipts });
+});
+
+test('locks a receipt once it has the epoch that refused the lock', async () => {
+  const { phone, clock, operator, createReceipt } = await createPairedFixture();
+  const receiptId = await createReceipt({ lager: 1 });
+  operator.restoreBackup(operator.createBackup());
+
+  phone.actions.openPayment(receiptId);
+  await clock.advanceTime(5000);
+
+  expect(operator.getReceipt(receiptId).state).toBe('paying');
+});
+
 test('reports an order whose response is from before the reset as indeterminate, not as a draft', async () => {
   const { phone, clock, operator, waitUntilSynced } = await createPairedFixture();
   phone.requestPlans.sendWrite = { responseDelayMs: 5000 };
