@@ -104,14 +104,14 @@ export function TextField({ error, isInvalid, detail, style, ...inputProps }: Te
 
 type SearchFieldProps = InputProps & { value: string; onChangeText(text: string): void };
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
   const clearButton = (
     <IconButton
       icon={X}
       label={t('common.clearSearch')}
       color="textSecondary"
-      onPress={() => props.onChangeText('')}
+      onPress={() => onChangeText('')}
     />
   );
   return (
@@ -122,6 +122,7 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
+      onChangeText={onChangeText}
       {...props}
     />
   );

@@ -18,7 +18,6 @@ export type AmountInput = {
   error: AmountError | null;
   /** True if the last key was a digit beyond MAX_INTEGER_DIGIT_COUNT. */
   isTooLong: boolean;
-  /** Keeps its identity, so that a key press does not render the keys. */
   pressKey(key: KeypadKey): void;
   resetText(): void;
 };
@@ -29,24 +28,31 @@ const INITIAL_VALUES: Values = { text: null, isTooLong: false };
 
 /** The form state of the amount that the keypad edits. */
 export function useAmountInput(minCents: number, maxCents: number): AmountInput {
-  const { values, errors, setValues, resetForm, validateForm } = useFormik({
+  function validateValues({ text }: Values) {
+    const cents = parseAmountCents(text ?? '');
+    if (cents === null || (cents >= minCents && cents <= maxCents)) return {};
+    return { text: cents < minCents ? 'too_low' : 'too_high' };
+  }
+
+  const { values, errors, setFormikState, resetForm, validateForm } = useFormik({
     initialValues: INITIAL_VALUES,
-    validate({ text }) {
-      const cents = parseAmountCents(text ?? '');
-      if (cents === null || (cents >= minCents && cents <= maxCents)) return {};
-      return { text: cents < minCents ? 'too_low' : 'too_high' };
-    },
+    validate: validateValues,
     onSubmit: noop,
   });
 
   // The register can change the limit, through the total or the check of a voucher.
   useEffect(() => void validateForm(), [validateForm, minCents, maxCents]);
 
+  /** `setValues` would validate asynchronously, and so render the text and its error separately. */
   function pressKey(key: KeypadKey) {
-    void setValues(({ text }) => ({
-      text: applyKeypadKey(text ?? '', key),
-      isTooLong: exceedsIntegerDigits(text ?? '', key),
-    }));
+    setFormikState((state) => {
+      const text = state.values.text ?? '';
+      const nextValues = {
+        text: applyKeypadKey(text, key),
+        isTooLong: exceedsIntegerDigits(text, key),
+      };
+      return { ...state, values: nextValues, errors: validateValues(nextValues) };
+    });
   }
 
   return {
