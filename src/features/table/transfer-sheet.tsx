@@ -19,6 +19,7 @@ import { selectOrder, selectTableOrders } from '@/state/selectors/order-selector
 import { selectCanCheckOut, selectOperation } from '@/state/selectors/status-selectors';
 import type { WriteOutcome } from '@/state/writes/writer';
 import { Button } from '@/ui/button';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import type { TransferSource } from './use-transfer-source';
@@ -131,16 +132,21 @@ export function TransferSheet({ source, targetTableId, onClose }: TransferSheetP
       {isSameTable && mergeOptions.length === 0 && (
         <Text color="textSecondary">{t('table.transfer.alreadyHere')}</Text>
       )}
-      {mergeOptions.map(({ target, number, isBusy }) => (
-        <Button
-          key={target.id}
-          tone="neutral"
-          icon={Merge}
-          label={t('table.transfer.mergeInto', { number, amount: formatMoney(target.totalCents) })}
-          isDisabled={!canSubmit || isBusy}
-          onPress={() => void handleTransfer(target)}
-        />
-      ))}
+      <FontScaleLimit kind="bar">
+        {mergeOptions.map(({ target, number, isBusy }) => (
+          <Button
+            key={target.id}
+            tone="neutral"
+            icon={Merge}
+            label={t('table.transfer.mergeInto', {
+              number,
+              amount: formatMoney(target.totalCents),
+            })}
+            isDisabled={!canSubmit || isBusy}
+            onPress={() => void handleTransfer(target)}
+          />
+        ))}
+      </FontScaleLimit>
       {mergeOptions.some(({ isBusy }) => isBusy) && (
         <Text variant="label" color="textSecondary">
           {t('table.transfer.targetBusy')}

@@ -48,7 +48,7 @@ export function VoucherScanner({ onScan }: { onScan(text: string): void }) {
 }
 
 const styles = StyleSheet.create({
-  scanner: { flex: 1, borderRadius: radii.card },
+  scanner: { flex: 1, borderRadius: radii.card, borderWidth: 1, borderColor: darkColors.border },
   // The scrim keeps the text readable in front of white paper.
   hint: { padding: spacing.md, backgroundColor: darkColors.scrim, textAlign: 'center' },
 });
