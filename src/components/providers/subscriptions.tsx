@@ -16,12 +16,12 @@ export function SubscriptionProvider({ children }: PropsWithChildren) {
   const { clock } = useServices();
   const [subscribeToTicks] = useState(() => createTicker(clock));
 
-  function subscribe(listener: () => void) {
+  function addListener(listener: () => void) {
     const cleanups = [store.subscribe(listener), subscribeToTicks(listener)];
     return () => cleanups.forEach((unsubscribe) => unsubscribe());
   }
 
-  return <SubscribeContext value={subscribe}>{children}</SubscribeContext>;
+  return <SubscribeContext value={addListener}>{children}</SubscribeContext>;
 }
 
 /**
@@ -46,12 +46,12 @@ function ScreenSubscriptionProvider({ route: { key }, navigation, children }: Sc
     return () => cleanups.forEach((unsubscribe) => unsubscribe());
   }, [key, listeners, navigation, subscribeToParent]);
 
-  function subscribe(listener: () => void) {
+  function addListener(listener: () => void) {
     listeners.add(listener);
     return () => void listeners.delete(listener);
   }
 
-  return <SubscribeContext value={subscribe}>{children}</SubscribeContext>;
+  return <SubscribeContext value={addListener}>{children}</SubscribeContext>;
 }
 
 /** The `screenLayout` of a navigator whose covered screens render nothing. */
