@@ -126,15 +126,20 @@ export function createKitchenOracle(operator, reportViolation) {
 
 /** Invariant 10, for one phone: a draft has no conflict while its receipt keeps the base version. */
 export function watchConflicts(app, reportViolation) {
+  // Undo restores an earlier conflict, even if a backup has returned the receipt to baseVersion.
+  const conflictedBaseReceipts = new Set();
   app.subscribe(({ localChanges, receipts }, previous) => {
     if (localChanges.drafts === previous.localChanges.drafts) return;
     for (const draft of Object.values(localChanges.drafts)) {
       const { receiptId, baseReceipt, baseVersion, autoSendBlocker } = draft;
       const previousDraft = previous.localChanges.drafts[receiptId];
+      if (previousDraft?.autoSendBlocker === 'conflict') {
+        conflictedBaseReceipts.add(previousDraft.baseReceipt);
+      }
       const isNewConflict =
         autoSendBlocker === 'conflict' &&
         previousDraft?.baseReceipt === baseReceipt &&
-        previousDraft.autoSendBlocker !== 'conflict';
+        !conflictedBaseReceipts.has(baseReceipt);
       if (
         isNewConflict &&
         baseReceipt?.id === receiptId &&
