@@ -4,7 +4,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useAppState } from '@/components/providers/app-context';
 import { NoticeToasts } from '@/components/toasts/notice-toasts';
 import { Toasters } from '@/components/toasts/toast';
-import { ReadyAlerts } from '@/components/service/ready-alerts';
 import { useColors } from '@/ui/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/fallback-screens';
@@ -31,8 +30,8 @@ export default function RootLayout() {
           </Stack.Protected>
         </Stack>
         <Toasters />
-        <NoticeToasts />
-        {section === 'paired' && <ReadyAlerts />}
+        {/* PairedLayout renders its own, which can read the table selection. */}
+        {section !== 'paired' && <NoticeToasts />}
       </SafeAreaProvider>
     </ThemeProvider>
   );

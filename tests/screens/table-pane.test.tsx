@@ -36,6 +36,43 @@ test('sends the started items when another table is selected', async () => {
   );
 });
 
+test('sends the started items when another tab opens', async () => {
+  const { operator } = await renderWideWindow();
+  await openTable('2');
+  await addLager();
+
+  await openTab('Shift');
+
+  await waitFor(() =>
+    expect(operator.listReceipts().at(-1)).toMatchObject({ tableId: 't-2', totalCents: 450 }),
+  );
+});
+
+test('keeps the started items unsent for More items', async () => {
+  await renderWideWindow();
+  await openTable('2');
+  await addLager();
+
+  await pressControl('More items');
+
+  expect(await screen.findByText('Leaving sends them')).toBeOnTheScreen();
+});
+
+test('a refusal in the pane is a banner without a toast', async () => {
+  const app = await renderWideWindow();
+  app.operator.setSwitches({ allowsReductions: false });
+  await openTable('8');
+  await pressControl(/^Receipt 1/);
+  await pressControl(/^1×/);
+  await pressControl('Remove');
+  await pressControl('Remove line');
+
+  await pressControl('Back');
+
+  await screen.findByRole('button', { name: 'Done' });
+  expect(screen.getAllByText('Table 8 · 1× Cola not removed')).toHaveLength(1);
+});
+
 test('shows the table of a task beside Rooms', async () => {
   const { operator } = await renderWideWindow({ catalog: createSampleCatalog('en') });
   operator.createReceipt('t-3', [{ productId: 'schnitzel', qty: 1 }]);

@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import { TableSelectionProvider } from '@/components/navigation/table-selection';
 import { SessionEffects } from '@/components/providers/session-effects';
 import { renderScreenLayout } from '@/components/providers/subscriptions';
+import { ReadyAlerts } from '@/components/service/ready-alerts';
+import { NoticeToasts } from '@/components/toasts/notice-toasts';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -14,6 +16,8 @@ export default function PairedLayout() {
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       />
       <SessionEffects />
+      <NoticeToasts />
+      <ReadyAlerts />
     </TableSelectionProvider>
   );
 }
