@@ -83,7 +83,7 @@ describe('a name that two categories have', () => {
     return app;
   }
 
-  test('carries its category in search', async () => {
+  test('includes its category in search', async () => {
     await searchFunghi('funghi');
 
     await waitFor(() =>
@@ -91,7 +91,7 @@ describe('a name that two categories have', () => {
     );
   });
 
-  test('carries its category in the notice of an unprinted order', async () => {
+  test('includes its category in the notice of an unprinted order', async () => {
     const { operator } = await searchFunghi('pasta funghi');
     operator.setSwitches({ hasPaper: false });
 
@@ -101,7 +101,7 @@ describe('a name that two categories have', () => {
     expect(await screen.findByText('Tell the kitchen: 1× Funghi (Pasta)')).toBeOnTheScreen();
   });
 
-  test('carries its category on the receipt', async () => {
+  test('includes its category on the receipt', async () => {
     await searchFunghi('pasta funghi');
 
     await pressControl(/^Funghi/);
@@ -204,5 +204,6 @@ test('one tap sends the draft after a conflict', async () => {
   const { operator } = await renderConflict();
 
   await pressControl('Send my 2 items');
+
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 3400 }]));
 });

@@ -33,7 +33,7 @@ test('gives one sent drink on the house in 4 presses, Send included', async () =
   expect(pressCount).toBe(4);
 });
 
-test('shows an unsent discount again, and takes it back', async () => {
+test('deselecting an unsent discount removes it from the draft', async () => {
   await renderLagers();
   await openLine();
   await pressControl('Discount one more');
@@ -81,7 +81,7 @@ test('names an unsent discount in To do', async () => {
   expect(screen.getAllByText(/1×\sLager \(On the house\)/)).not.toEqual([]);
 });
 
-test('saves no void without a reason', async () => {
+test('disables Save for a void without a reason', async () => {
   await renderLagers();
   await openLine();
 

@@ -40,11 +40,12 @@ test('sends a named take-away that is paid later', async () => {
   ]);
 });
 
-test("takes a colleague's sale at the counter for no conflict", async () => {
+test("reports no conflict for another device's counter sale", async () => {
   const { operator } = await renderRooms();
   await pressControl('Counter sale');
   await addLager();
   operator.createReceipt('t-counter', [{ productId: 'espresso', qty: 1 }]);
+  // The stock event follows the receipt event, so its label shows that both have arrived.
   operator.setStockCount('lager', 5);
   await screen.findAllByLabelText(/4 left/);
 

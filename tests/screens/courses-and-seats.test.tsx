@@ -16,22 +16,27 @@ async function sendItems(operator) {
   return listRegisterLines(operator);
 }
 
-test('holds the mains with no press beyond 3 categories, 3 items and Send', async () => {
+async function sendDrinkStarterAndMain(operator) {
+  await addFromCategory('Beer', 'Lager 0.5 L');
+  await addFromCategory('Starters', 'Beef broth');
+  await addFromCategory('Mains', 'Käsespätzle');
+  return sendItems(operator);
+}
+
+test('sends a drink, a starter and a main in 7 presses', async () => {
   const { operator } = await renderMenu();
 
-  const pressCount = await countPresses(async () => {
-    await addFromCategory('Beer', 'Lager 0.5 L');
-    await addFromCategory('Starters', 'Beef broth');
-    await addFromCategory('Mains', 'Käsespätzle');
-    await sendItems(operator);
-  });
+  const pressCount = await countPresses(() => sendDrinkStarterAndMain(operator));
 
   expect(pressCount).toBe(7);
-  expect(listRegisterLines(operator).map((line) => line.kitchenStatus)).toEqual([
-    undefined,
-    'fired',
-    'held',
-  ]);
+});
+
+test('fires the starter and holds the main', async () => {
+  const { operator } = await renderMenu();
+
+  const lines = await sendDrinkStarterAndMain(operator);
+
+  expect(lines.map((line) => line.kitchenStatus)).toEqual([undefined, 'fired', 'held']);
   expect(operator.listPrintJobs()[0].text).not.toContain('Käsespätzle');
 });
 
@@ -77,7 +82,7 @@ test('keeps the seats on for a receipt that has them', async () => {
   expect(screen.getByRole('radio', { name: 'Whole table' })).toBeChecked();
 });
 
-test('serves the salad with the mains', async () => {
+test('holds a starter whose course was changed to Mains', async () => {
   const { operator } = await renderMenu();
   await addFromCategory('Starters', 'Beef broth');
   await longPressControl(/^Goat cheese salad,/);

@@ -149,13 +149,23 @@ async function raiseSentLager() {
   await pressControl('Increase');
 }
 
-test('a sent 2 that was raised to 3 opens at 3, and 3 are ordered', async () => {
-  const { operator } = await renderReceipt([{ productId: 'lager', qty: 2 }]);
+async function reopenRaisedLine() {
+  const app = await renderReceipt([{ productId: 'lager', qty: 2 }]);
   await raiseSentLager();
   await pressControl('Save · €13.50');
-
   await pressControl(/^2×/);
+  return app;
+}
+
+test('a sent line that was raised from 2 to 3 reopens with quantity 3', async () => {
+  await reopenRaisedLine();
+
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('3');
+});
+
+test('saving a raised line again adds no further unit', async () => {
+  const { operator } = await reopenRaisedLine();
+
   await pressControl('Save · €13.50');
   await pressControl('Send 1 item');
 
@@ -182,9 +192,9 @@ test('a product that sells out while the sheet is open cannot be added', async (
 });
 
 test.each([
-  ['held', 0],
+  ['long-pressed', 0],
   ['tapped', 1],
-])('a note goes to all 3 units of a %s product by default', async (_gesture, tapCount) => {
+])('a note applies to all 3 units of a %s product by default', async (_gesture, tapCount) => {
   const { operator } = await renderAddItems();
   if (tapCount > 0) await addLager();
   await openLagerEdit();

@@ -90,16 +90,24 @@ describe('options', () => {
   });
 });
 
-describe('a change under a draft', () => {
-  test('names a removed option, and sends only the other lines', async () => {
+describe('a catalog change that affects a draft', () => {
+  test('names a removed option', async () => {
     const { operator } = await renderSampleMenu('Mains');
     await addSteakWithSalad();
-    await pressControl(/^Beef goulash,/);
 
     updateOption(operator, 'side-salad', null);
 
     expect(await screen.findByText(/^No longer available: Salad/)).toBeOnTheScreen();
+  });
+
+  test('sends only the lines without a removed option', async () => {
+    const { operator } = await renderSampleMenu('Mains');
+    await addSteakWithSalad();
+    await pressControl(/^Beef goulash,/);
+    updateOption(operator, 'side-salad', null);
+
     await pressControl('Send the rest');
+
     await waitFor(() =>
       expect(listRegisterLines(operator)).toMatchObject([{ productId: 'goulash' }]),
     );
@@ -224,12 +232,20 @@ test('an open price is entered on the keypad', async () => {
   await waitFor(() => expect(listRegisterLines(operator)).toMatchObject([{ unitCents: 1450 }]));
 });
 
-test('orders by number from 300 products, and mounts only the visible tiles', async () => {
-  const { operator } = await renderSampleMenu('Szechuan specials', {
-    catalog: createLargeCatalog(),
-  });
+function renderLargeMenu() {
+  return renderSampleMenu('Szechuan specials', { catalog: createLargeCatalog() });
+}
+
+test('a search in 300 products mounts only the visible tiles', async () => {
+  await renderLargeMenu();
+
   await typeText('Search the menu', 'with');
+
   expect((await screen.findAllByRole('button', { name: /^\d+ / })).length).toBeLessThan(40);
+});
+
+test('orders one of 300 products by its number', async () => {
+  const { operator } = await renderLargeMenu();
 
   await typeText('Search the menu', '287');
   await pressControl(/^287 /);
@@ -239,7 +255,7 @@ test('orders by number from 300 products, and mounts only the visible tiles', as
 });
 
 test('reaches the last of 25 categories in 2 presses', async () => {
-  await renderSampleMenu('Szechuan specials', { catalog: createLargeCatalog() });
+  await renderLargeMenu();
 
   await pressControl('All categories');
   const sheetTab = screen.getAllByRole(TAB_ROLE, { name: 'Black bean hot pots' }).at(-1);

@@ -13,7 +13,7 @@ const ONE_COLA = [{ productId: 'cola', qty: 1 }];
 const LINES_REQUEST = expect.stringMatching(/lines$/);
 const TABLET_WINDOW = { width: 1180, height: 820 };
 
-function findTile() {
+function findTableTile() {
   return screen.findByRole('button', { name: /^Table 2,/ });
 }
 
@@ -46,7 +46,7 @@ test('Back from Add items without a draft creates no receipt', async () => {
 
   await pressControl('Back');
 
-  expect(await findTile()).toHaveAccessibleName('Table 2, Free');
+  expect(await findTableTile()).toHaveAccessibleName('Table 2, Free');
   expect(network.requests).not.toContainEqual(LINES_REQUEST);
 });
 
@@ -72,7 +72,7 @@ test('switching between Add items and Receipt leaves one screen on the stack', a
 
   await pressControl('Back');
 
-  expect(await findTile()).toHaveAccessibleName(/€4.50/);
+  expect(await findTableTile()).toHaveAccessibleName(/€4.50/);
 });
 
 test('a refused Send after a shortcut shows Receipt with the other lines unsent', async () => {
@@ -96,7 +96,7 @@ test('a product tapped during a Send keeps Add items open and goes with the next
 
   await pressControl('Send 1 item');
 
-  await findTile();
+  await findTableTile();
   expect(listRegisterLines(operator)).toMatchObject([
     { productId: 'lager' },
     { productId: 'pils' },
@@ -107,7 +107,7 @@ test('a revoked device leaves Add items although it has a draft', async () => {
   const { operator } = await renderAddItems();
   await addLager();
 
-  operator.revokeDevice(operator.listDevices()[0]!.deviceId);
+  operator.revokeDevice(operator.listDevices()[0].deviceId);
 
   expect(await screen.findByRole('button', { name: 'Manual' })).toBeOnTheScreen();
 });
@@ -119,6 +119,6 @@ test('a tablet shows the receipt beside the menu, so Back leaves and sends', asy
 
   await pressControl('Back');
 
-  await findTile();
+  await findTableTile();
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 450 }]));
 });

@@ -58,6 +58,7 @@ test('one tap sends the draft after a conflict', async () => {
   const { operator } = await renderConflict();
 
   await pressControl('Send my 1 item');
+
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 3200 }]));
 });
 

@@ -39,7 +39,7 @@ test('sends the chosen quantities with their notes', async () => {
   expect(listRegisterLines(operator).slice(2)).toMatchObject([{ qty: 3, note: 'No ice' }]);
 });
 
-test('marks a sold-out item and leaves it out', async () => {
+test('excludes a sold-out item from the round', async () => {
   const { operator } = await renderRepeat();
 
   operator.updateProduct('lager', { active: false });

@@ -55,7 +55,7 @@ test.each(['Cash', 'Split'])(
   },
 );
 
-test('a conflict is a toast away from its receipt', async () => {
+test('a conflict shows a toast on Rooms', async () => {
   const { operator, receiptId } = await renderBlockedDraft();
 
   operator.addItems(receiptId, [{ productId: 'tea', qty: 1 }]);

@@ -50,23 +50,24 @@ function listLineChanges(
   receipt: Receipt,
   splitLineIds: string[],
 ): LineChange[] {
-  const pairs = receipt.lines.map((line) => ({
+  const linePairs = receipt.lines.map((line) => ({
     line,
     baseLine: findBaseLine(base, receipt, line),
   }));
   const countKeptUnits = (id: string) =>
-    sumBy(pairs, ({ line, baseLine }) => (baseLine?.id === id ? line.qty : 0));
-  const differences = [
+    sumBy(linePairs, ({ line, baseLine }) => (baseLine?.id === id ? line.qty : 0));
+  const qtyDifferences = [
+    // A base line of format version 1 has no `qty`.
     ...base.lines
       .filter((line) => 'qty' in line)
       .map((line) => ({ line, qty: countKeptUnits(line.id) - line.qty })),
-    ...pairs.filter(({ baseLine }) => !baseLine).map(({ line }) => ({ line, qty: line.qty })),
+    ...linePairs.filter(({ baseLine }) => !baseLine).map(({ line }) => ({ line, qty: line.qty })),
   ].filter(({ qty }) => qty !== 0);
-  const repricedLines = pairs
+  const repricedLines = linePairs
     .filter(({ line, baseLine }) => baseLine && baseLine.discount?.id !== line.discount?.id)
     .map(({ line }) => line);
 
-  function getChangeType({ line, qty }: (typeof differences)[number]): LineChange['type'] {
+  function getChangeType({ line, qty }: (typeof qtyDifferences)[number]): LineChange['type'] {
     if (qty > 0) return 'added';
     if (splitLineIds.includes(line.id)) return 'split';
     return countKeptUnits(line.id) > 0 ? 'lowered' : 'removed';
@@ -74,7 +75,7 @@ function listLineChanges(
 
   const qtyChanges = (['lowered', 'removed', 'split', 'added'] as const).map((type) => ({
     type,
-    lines: differences
+    lines: qtyDifferences
       .filter((difference) => getChangeType(difference) === type)
       .map(({ line, qty }) => ({ ...line, qty: Math.abs(qty) })),
   }));
@@ -86,7 +87,7 @@ function listLineChanges(
   return changes.filter(({ lines }) => lines.length > 0);
 }
 
-/** After a merge, `receipt` has a label of its own, which is no change. */
+/** After a merge, `receipt` is the target, whose `name` and `isTakeaway` are not compared. */
 function listLabelChanges(base: BaseReceipt, receipt: Receipt): ReceiptChange[] {
   if (receipt.id !== base.id) return [];
   const { name = '', isTakeaway = false } = receipt;

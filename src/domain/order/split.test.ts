@@ -19,7 +19,7 @@ test.each([
 });
 
 test.each([{ lagers: 2 }, { deposit: 1 }])(
-  'refuses to part 900 cents of beer from a return of 200 by moving %j',
+  'has the error negative_total if %j leaves a line of -200 cents alone',
   (selection) => {
     const lines = [
       { ...LAGERS, qty: 2 },

@@ -42,10 +42,10 @@ export function toggleLines(
   selection: SplitSelection,
   lines: readonly ReceiptLine[],
 ): SplitSelection {
-  const isMoved = areAllUnitsMoved(selection, lines);
+  const areAllMoved = areAllUnitsMoved(selection, lines);
   return {
     ...selection,
-    ...Object.fromEntries(lines.map(({ id, qty }) => [id, isMoved ? 0 : qty])),
+    ...Object.fromEntries(lines.map(({ id, qty }) => [id, areAllMoved ? 0 : qty])),
   };
 }
 

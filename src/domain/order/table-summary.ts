@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Order } from './order';
 import { listNonEmptyParts, type PaymentDraft } from '@/domain/payment/payment-draft';
@@ -37,7 +38,7 @@ export type TableSummary = {
   unsentUnitCount: number;
   /** The device that holds the lock or, with status `unbooked`, may have collected money. */
   lockedByDevice: string | null;
-  /** The most urgent step of the service. */
+  /** The first that applies: a ready line, a printed bill, a held line. */
   marker: 'ready' | 'bill' | 'held' | null;
   /** The device that serves the table, or null if one of its receipts belongs to this device. */
   colleagueLabel: string | null;
@@ -67,15 +68,15 @@ function findMarker(receipts: Receipt[]): TableSummary['marker'] {
 }
 
 export function summarizeTable(orders: readonly Order[], device: DeviceView): TableSummary {
-  const statuses = orders.map((order) => getOrderStatus(order, device));
-  const status = ORDER_STATUSES.find((candidate) => statuses.includes(candidate));
-  const highestPriorityOrder = status && orders[statuses.indexOf(status)];
+  const highestPriorityOrder = minBy(orders, (order) =>
+    ORDER_STATUSES.indexOf(getOrderStatus(order, device)),
+  );
   const warning = highestPriorityOrder && findOrderWarning(highestPriorityOrder, device);
   const activeOrders = orders.filter((order) => order.isActive);
   const receipts = activeOrders.flatMap((order) => order.receipt ?? []);
   const isOwn = receipts.some((receipt) => isOwnReceipt(receipt, device.deviceId));
   return {
-    status: status ?? 'free',
+    status: highestPriorityOrder ? getOrderStatus(highestPriorityOrder, device) : 'free',
     openTotalCents: sumBy(orders, calculateOpenCents),
     openReceiptCount: activeOrders.length,
     lineCount: sumBy(activeOrders, (order) => order.sentLines.length + order.pendingLines.length),
@@ -87,7 +88,7 @@ export function summarizeTable(orders: readonly Order[], device: DeviceView): Ta
   };
 }
 
-/** Of a receipt that was closed under a draft, only the unsent additions are still open. */
+/** If `order.isActive` is false, its receipt is closed and only the unsent additions count. */
 export function calculateOpenCents(order: Order): number {
   if (order.isActive) return order.totalCents;
   return calculateTotalCents(order.unsentLines.filter((line) => line.qty > 0));
