@@ -18,11 +18,11 @@ const codec = createJweCodec(expoCipher);
 
 // One text for each length of base64 padding.
 describe.each(['Käsespätzle €', 'Käsespätzle €1', 'Käsespätzle €12'])('the text "%s"', (text) => {
-  test('passes from expo-crypto to jose', async () => {
+  test('is encrypted by expo-crypto and decrypted by jose', async () => {
     expect(await joseCodec.decryptJwe(KEY, await codec.encryptJwe(KEY, text))).toBe(text);
   });
 
-  test('passes from jose to expo-crypto', async () => {
+  test('is encrypted by jose and decrypted by expo-crypto', async () => {
     expect(await codec.decryptJwe(KEY, await joseCodec.encryptJwe(KEY, text))).toBe(text);
   });
 });

@@ -29,7 +29,7 @@ test('keeps the screen on in an activity that Android has recreated', async () =
   expect(mockActivity.isScreenKeptOn).toBe(true);
 });
 
-test('lets the screen sleep once disabled', async () => {
+test('clears the window flag once disabled', async () => {
   await setKeepScreenOn(true);
 
   await setKeepScreenOn(false);

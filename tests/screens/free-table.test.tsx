@@ -3,7 +3,7 @@ import { addLager, findTotal, performSystemBack } from '@tests/support/order-dri
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl } from '@tests/support/user';
 
-async function renderStartedTable(options = {}) {
+async function renderTableWithDraft(options = {}) {
   const app = await renderApp(options);
   await openTable('2');
   await addLager();
@@ -11,7 +11,7 @@ async function renderStartedTable(options = {}) {
 }
 
 test('removing the only unit frees the table again', async () => {
-  await renderStartedTable();
+  await renderTableWithDraft();
 
   await pressControl('Remove one Lager 0.5 L');
 
@@ -19,7 +19,7 @@ test('removing the only unit frees the table again', async () => {
 });
 
 test('More items continues the same draft', async () => {
-  const { operator } = await renderStartedTable();
+  const { operator } = await renderTableWithDraft();
 
   await pressControl('More items');
   await pressControl('Lager 0.5 L, €4.50, 1 not sent');
@@ -30,7 +30,7 @@ test('More items continues the same draft', async () => {
 });
 
 test('Back shows the unsent items on Receipt before it sends them', async () => {
-  const { operator } = await renderStartedTable();
+  const { operator } = await renderTableWithDraft();
 
   await performSystemBack();
 
@@ -40,7 +40,7 @@ test('Back shows the unsent items on Receipt before it sends them', async () => 
 
 describe('beside Rooms on a tablet', () => {
   async function renderSentTable() {
-    const app = await renderStartedTable({ window: { width: 1180, height: 820 } });
+    const app = await renderTableWithDraft({ window: { width: 1180, height: 820 } });
     await pressControl('Send 1 item');
     await screen.findByRole('button', { name: 'Cash' });
     return { ...app, receipt: app.operator.listReceipts()[0] };

@@ -16,11 +16,18 @@ test('announces the change for a banknote key', async () => {
   );
 });
 
-test('gives the rest of short cash to the next method', async () => {
+test('disables Finish while the tendered cash is below the amount', async () => {
   await renderPay('€23.40', 'Cash');
+
   await enterAmount('Given €23.40', '10');
+
   expect(screen.getByLabelText('Short by €13.40')).toBeOnTheScreen();
   expect(getFinishButton()).toBeDisabled();
+});
+
+test('assigns what the tendered cash does not cover to the next method', async () => {
+  await renderPay('€23.40', 'Cash');
+  await enterAmount('Given €23.40', '10');
 
   await pressControl('Credit');
 
@@ -28,7 +35,7 @@ test('gives the rest of short cash to the next method', async () => {
   expect(getFinishButton()).toBeEnabled();
 });
 
-test('books "make it 20" on €18.20 with a €50 note as a €1.80 tip and €30.00 change', async () => {
+test('books a €1.80 tip and €30.00 change for €20 charged on €18.20 and €50 tendered', async () => {
   const { operator } = await renderPay('€18.20', 'Cash');
 
   await pressControl('€20 €1.80 tip');
@@ -41,7 +48,7 @@ test('books "make it 20" on €18.20 with a €50 note as a €1.80 tip and €3
   ]);
 });
 
-test('turns the change into the tip', async () => {
+test('converts the change to the tip', async () => {
   await renderPay('€23.40', 'Cash');
   await pressControl('€30 €6.60 back');
 
@@ -60,7 +67,7 @@ test('shows a typed total as the amount for the card terminal', async () => {
   expect(screen.getByText('+ €4.10 tip')).toBeOnTheScreen();
 });
 
-test('blocks Finish while the typed total is below the amount', async () => {
+test('disables Finish while the typed total is below the amount', async () => {
   await renderPay('€23.40', 'Debit');
 
   await enterAmount('Other type it', '2');
@@ -188,7 +195,7 @@ describe('other currencies', () => {
     expect(screen.getByLabelText('¥10,000 ¥5,700 back')).toBeOnTheScreen();
   });
 
-  test('takes a seventh digit', async () => {
+  test('accepts a seventh digit', async () => {
     await renderCashPayment(115_000_000, RUPIAH);
 
     await enterAmount(/^Given IDR/, '1200000');

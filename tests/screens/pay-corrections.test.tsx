@@ -17,7 +17,7 @@ async function renderCollectedDebit() {
   await pressControl('Continue the payment');
 }
 
-describe('leaving Pay', () => {
+describe('exiting Pay', () => {
   test('can be cancelled', async () => {
     await renderPay('€23.40', 'Debit');
 
@@ -51,7 +51,7 @@ describe('leaving Pay', () => {
     expect(screen.getByLabelText('Remaining €18.90')).toBeOnTheScreen();
   });
 
-  test('asks about a wrong tap on Cash alone', async () => {
+  test('asks only about the uncollected part', async () => {
     await renderCollectedDebit();
     await pressControl('Cash');
 
@@ -60,7 +60,7 @@ describe('leaving Pay', () => {
     expect(await screen.findByText('Has the guest paid €16.50?')).toBeOnTheScreen();
   });
 
-  test('asks about cash with a tip', async () => {
+  test('includes the tip of a cash part in the question', async () => {
     await renderPay('€60.00', 'Cash');
     await pressControl('€65 €5 tip');
 
@@ -69,7 +69,7 @@ describe('leaving Pay', () => {
     expect(await screen.findByText('Has the guest paid €65.00?')).toBeOnTheScreen();
   });
 
-  test('asks about a debit part after a slip onto Cash', async () => {
+  test('includes the tip after the method has changed from Debit to Cash', async () => {
     await renderPay('€18.20', 'Debit');
     await pressControl('€20 €1.80 tip');
     await pressControl('Cash');
@@ -94,7 +94,7 @@ describe('an amount above its limit', () => {
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
-  test('gives way to the previous amount and tip on Back', async () => {
+  test('reverts to the previous amount and tip on Back', async () => {
     await renderTypedExcess();
 
     await pressControl('Back');

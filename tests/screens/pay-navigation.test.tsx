@@ -7,7 +7,7 @@ function waitForLockOwner({ operator, receipt }, deviceLabel) {
   return waitFor(() => expect(operator.getReceipt(receipt.id).lock?.deviceLabel).toBe(deviceLabel));
 }
 
-/** The other device's lock request overtakes this device's. */
+/** Defers this device's lock request until the other device has acquired the lock. */
 async function renderLockedPay() {
   const app = await renderTable('€23.40');
   const otherDevice = await app.connectOtherDevice();
@@ -20,7 +20,7 @@ async function renderLockedPay() {
   return { ...app, otherDevice };
 }
 
-test('holds the lock from entering Pay until leaving it', async () => {
+test('holds the lock from entering Pay until exiting it', async () => {
   const app = await renderPay('€23.40', 'Cash');
   await waitForLockOwner(app, 'Garden phone');
 
@@ -52,7 +52,7 @@ test('shows no amount to charge while another device holds the lock', async () =
   expect(screen.queryByText('Card terminal')).not.toBeOnTheScreen();
 });
 
-test('takes the lock once the other device releases it', async () => {
+test('acquires the lock once the other device releases it', async () => {
   const app = await renderLockedPay();
 
   app.otherDevice.actions.closePayment(app.receipt.id);
@@ -81,7 +81,7 @@ test('keeps the lock and the parts during Show guest', async () => {
   expect(network.requests).not.toContainEqual(expect.stringMatching(/^DELETE/));
 });
 
-test('leaves without asking when the register revokes the device', async () => {
+test('exits without a confirmation when the register revokes the device', async () => {
   const { operator } = await renderPay('€23.40', 'Debit');
 
   operator.revokeDevice(operator.listDevices()[0].deviceId);

@@ -4,9 +4,17 @@ import { AccessibilityInfo } from 'react-native';
 import { getFinishButton, renderPay } from '@tests/support/pay-driver';
 import { openTable, pressControl } from '@tests/support/user';
 
+async function renderUnknownOutcome() {
+  const app = await renderPay('€23.40', 'Debit');
+  app.network.disableLinkAfter(/\/payment$/);
+  await pressControl('Finish · €23.40');
+  await screen.findByText('Checking the payment');
+  return app;
+}
+
 beforeEach(() => AccessibilityInfo.announceForAccessibilityWithOptions.mockClear());
 
-test('replaces Finish with a disabled button until the register answers', async () => {
+test('replaces Finish with a disabled button until the register responds', async () => {
   const { network } = await renderPay('€23.40', 'Debit');
   network.deferRequests(/\/payment$/);
 
@@ -37,12 +45,14 @@ test('never reports its own payment as made on another device', async () => {
   );
 });
 
-test('returns to Rooms when an unknown outcome resolves to paid', async () => {
-  const { network } = await renderPay('€23.40', 'Debit');
-  network.disableLinkAfter(/\/payment$/);
-  await pressControl('Finish · €23.40');
-  await screen.findByText('Checking the payment');
+test('lists the parts while the outcome is unknown', async () => {
+  await renderUnknownOutcome();
+
   expect(screen.getByLabelText('Debit €23.40')).toBeOnTheScreen();
+});
+
+test('returns to Rooms when an unknown outcome resolves to paid', async () => {
+  const { network } = await renderUnknownOutcome();
 
   network.setLinkEnabled(true);
 
@@ -59,7 +69,7 @@ test('disables Finish and keeps the parts while offline', async () => {
   expect(screen.getByLabelText('Amount €23.40')).toBeOnTheScreen();
 });
 
-test('keeps the parts and shows the rest when the total rises', async () => {
+test('keeps the parts and shows the remaining amount when the total increases', async () => {
   const { operator, receipt } = await renderPay('€20.00', 'Debit');
 
   operator.addItems(receipt.id, [{ productId: 'lager', qty: 1 }]);
@@ -70,7 +80,7 @@ test('keeps the parts and shows the rest when the total rises', async () => {
   expect(getFinishButton()).toBeDisabled();
 });
 
-test('keeps a card part and shows the excess when the total falls', async () => {
+test('keeps a card part and shows the excess when the total decreases', async () => {
   const { operator, receipt } = await renderPay('€20.00', 'Debit');
 
   operator.reduceLine(receipt.id, receipt.lines[0].id, 1);
@@ -89,7 +99,7 @@ test('names the refund when the receipt is paid remotely', async () => {
   expect(await screen.findByText(/^Refund €23.40 if the guest has paid/)).toBeOnTheScreen();
 });
 
-test('shows no old result after a newer one has been dismissed', async () => {
+test('shows no earlier result after a later one has been cleared', async () => {
   const { operator } = await renderPay('€23.40', 'Cash');
   operator.createReceipt('t-3', [{ productId: 'lager', qty: 1 }]);
   await pressControl('€50 €26.60 back');

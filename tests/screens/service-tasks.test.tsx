@@ -11,8 +11,8 @@ const LAGER = { productId: 'lager', qty: 2 };
 const SCHNITZEL = { productId: 'schnitzel', qty: 2 };
 const HELD_SORBET = { productId: 'sorbet', qty: 1, isHeld: true };
 
-/** Table 3 has one receipt with `items`. Ends on Rooms. */
-async function renderReceipt(items, options = {}) {
+/** Table 3 has one receipt with `items`. */
+async function renderRooms(items, options = {}) {
   const app = await renderApp({
     catalog: createSampleCatalog('en'),
     prepareRegister: (operator) => operator.createReceipt('t-3', items),
@@ -40,7 +40,7 @@ function countAlerts({ playHaptic }) {
 
 describe('from Rooms', () => {
   test('a held course is fired in 2 taps', async () => {
-    const { getKitchenStatus } = await renderReceipt([{ ...SCHNITZEL, isHeld: true }]);
+    const { getKitchenStatus } = await renderRooms([{ ...SCHNITZEL, isHeld: true }]);
 
     const pressCount = await countPresses(async () => {
       await openTab('To do, 1 open');
@@ -52,7 +52,7 @@ describe('from Rooms', () => {
   });
 
   test('a ready course is served in 2 taps', async () => {
-    const { getKitchenStatus, markReady } = await renderReceipt([SCHNITZEL]);
+    const { getKitchenStatus, markReady } = await renderRooms([SCHNITZEL]);
     await markReady();
 
     const pressCount = await countPresses(async () => {
@@ -67,7 +67,7 @@ describe('from Rooms', () => {
 
 describe('To do', () => {
   test('lists a fired course without counting it', async () => {
-    await renderReceipt([SCHNITZEL]);
+    await renderRooms([SCHNITZEL]);
 
     await openTab('To do');
 
@@ -75,7 +75,7 @@ describe('To do', () => {
   });
 
   test('disables Fire for the next course directly after Fire', async () => {
-    await renderReceipt([{ ...SCHNITZEL, isHeld: true }, HELD_SORBET]);
+    await renderRooms([{ ...SCHNITZEL, isHeld: true }, HELD_SORBET]);
     await openTab('To do, 1 open');
 
     await pressControl('Fire: Table 3 · Mains held');
@@ -86,7 +86,7 @@ describe('To do', () => {
 
   test('enables Fire for a course whose previous course was fired a minute ago', async () => {
     let offsetMs = -60_000;
-    await renderReceipt([], {
+    await renderRooms([], {
       registerClock: { ...systemClock, getTimeMs: () => Date.now() + offsetMs },
       prepareRegister(operator) {
         operator.createReceipt('t-3', [SCHNITZEL, HELD_SORBET]);
@@ -101,7 +101,7 @@ describe('To do', () => {
   });
 
   test('sums the equal dishes of a ready course, and names their seats', async () => {
-    const { markReady } = await renderReceipt([
+    const { markReady } = await renderRooms([
       { productId: 'kaesespaetzle', qty: 1, seatNumber: 3 },
       { productId: 'kaesespaetzle', qty: 2, seatNumber: 1 },
     ]);
@@ -119,7 +119,7 @@ describe('To do', () => {
         .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 
     async function serveFirstRow(options) {
-      await renderReceipt([], {
+      await renderRooms([], {
         prepareRegister(operator) {
           for (const tableId of ['t-3', 't-4']) {
             const { id, lines } = operator.createReceipt(tableId, [SCHNITZEL]);
@@ -150,7 +150,7 @@ describe('To do', () => {
   });
 
   test('opens Pay for a printed bill', async () => {
-    const { connectOtherDevice, receipt } = await renderReceipt([LAGER]);
+    const { connectOtherDevice, receipt } = await renderRooms([LAGER]);
     const { actions } = await connectOtherDevice();
     await act(() => actions.requestPrint(receipt, { kind: 'interim_bill' }));
     await openTab('To do, 1 open');
@@ -163,7 +163,7 @@ describe('To do', () => {
   test('repeats the round of a table without an order for 30 minutes', async () => {
     let offsetMs = -31 * 60_000;
     const registerClock = { ...systemClock, getTimeMs: () => Date.now() + offsetMs };
-    const { operator } = await renderReceipt([], {
+    const { operator } = await renderRooms([], {
       registerClock,
       prepareRegister(registerOperator) {
         registerOperator.createReceipt('t-3', [LAGER]);
@@ -180,7 +180,7 @@ describe('To do', () => {
   });
 
   test('shows the task of a colleague only under Everyone', async () => {
-    await assignToColleague(await renderReceipt([{ ...SCHNITZEL, isHeld: true }]));
+    await assignToColleague(await renderRooms([{ ...SCHNITZEL, isHeld: true }]));
     await openTab('To do');
     await screen.findByText('Nothing to do');
 
@@ -192,7 +192,7 @@ describe('To do', () => {
 
 describe('a ready course', () => {
   test('is announced on another screen', async () => {
-    const { markReady } = await renderReceipt([SCHNITZEL]);
+    const { markReady } = await renderRooms([SCHNITZEL]);
     await openTable('1');
 
     await markReady();
@@ -201,7 +201,7 @@ describe('a ready course', () => {
   });
 
   test('vibrates once, although its receipt changes again', async () => {
-    const { markReady, operator, receipt, services } = await renderReceipt([SCHNITZEL]);
+    const { markReady, operator, receipt, services } = await renderRooms([SCHNITZEL]);
     await markReady();
     await screen.findByRole('button', { name: /^Table 3, Ready,/ });
 
@@ -212,7 +212,7 @@ describe('a ready course', () => {
   });
 
   test('does not vibrate for the table of a colleague', async () => {
-    const app = await renderReceipt([SCHNITZEL]);
+    const app = await renderRooms([SCHNITZEL]);
     await assignToColleague(app);
     await openTab('To do');
 

@@ -102,7 +102,7 @@ describe('seat keys', () => {
     expect(await getTargetColumn().findByRole('button')).toHaveTextContent(/^Pretzel/);
   });
 
-  test('a receipt without seats has none', async () => {
+  test('are absent for a receipt without seats', async () => {
     await renderSplit([{ productId: 'lager', qty: 2 }]);
 
     expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
@@ -165,7 +165,7 @@ describe('another table', () => {
     expect(screen.getByText('Changed on another device')).toBeOnTheScreen();
   });
 
-  test('leads to Move once every unit has moved', async () => {
+  test('opens Move once every unit has moved', async () => {
     await renderSplit([{ productId: 'burger', qty: 1 }]);
     await pressControl(/^Burger/);
     await chooseTable('5');

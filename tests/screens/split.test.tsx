@@ -58,7 +58,7 @@ test('keeps the selection and shows a banner when the receipt changes remotely',
   expect(screen.getByRole('button', { name: /Lager.*1×/ })).toBeOnTheScreen();
 });
 
-test('leads from one guest’s payment to splitting the remaining receipt', async () => {
+test('offers to split the remaining receipt after one guest has paid', async () => {
   await renderSplitOfFourLagers();
   await pressControl(/4×/);
   await pressControl('Confirm and pay');
@@ -72,7 +72,7 @@ test('leads from one guest’s payment to splitting the remaining receipt', asyn
   expect(await screen.findByRole('button', { name: 'Pay all · €13.50' })).toBeOnTheScreen();
 });
 
-test('refuses to move the beer away from its deposit return, and says why', async () => {
+test('rejects a selection that leaves a receipt with a negative total', async () => {
   await renderTable('€7.00');
   await pressControl('Split');
 

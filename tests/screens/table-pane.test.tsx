@@ -24,7 +24,7 @@ test('shows the table beside Rooms', async () => {
   expect(listHeadings()).toEqual(['Tables', 'Table 8']);
 });
 
-test('sends the started items when another table is selected', async () => {
+test('sends the draft when another table is selected', async () => {
   const { operator } = await renderWideWindow();
   await openTable('2');
   await addLager();

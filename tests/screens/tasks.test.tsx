@@ -24,14 +24,18 @@ async function renderTwoDrafts() {
   return app;
 }
 
-async function sendLager(tileName) {
-  await longPressControl(tileName);
-  await addLager();
-  await pressControl('Send 1 item');
-  await screen.findByRole('heading', { name: 'Tables' });
+/** Sends one Lager to each of `tableNames` while the printer has no paper. Ends on Rooms. */
+async function renderPrintFailures(tableNames) {
+  await renderApp({ prepareRegister: (operator) => operator.setSwitches({ hasPaper: false }) });
+  for (const tableName of tableNames) {
+    await longPressControl(new RegExp(`^Table ${tableName},`));
+    await addLager();
+    await pressControl('Send 1 item');
+    await screen.findByRole('heading', { name: 'Tables' });
+  }
 }
 
-test('says that nothing is to do', async () => {
+test('shows the empty state', async () => {
   await renderApp();
 
   await openTab('To do');
@@ -67,33 +71,48 @@ test('disables Send while offline', async () => {
   expect(screen.getByRole('button', { name: 'Send: Table 2 · not sent' })).toBeDisabled();
 });
 
-test('lists the items of an order that was not printed, until Done', async () => {
-  await renderApp({ prepareRegister: (operator) => operator.setSwitches({ hasPaper: false }) });
-  await sendLager(/^Table 2,/);
+test('lists the items of an order that was not printed', async () => {
+  await renderPrintFailures(['2']);
+
   await pressControl(/^Table 2 · not printed/);
+
   await screen.findByRole('heading', { name: 'To do' });
   expect(screen.getByText('Tell the kitchen: 1× Lager 0.5 L')).toBeOnTheScreen();
+});
+
+test('dismisses a print failure with Done', async () => {
+  await renderPrintFailures(['2']);
+  await openTab('To do, 1 open');
 
   await pressControl('Done: Table 2 · not printed');
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
 });
 
-test('shows a long list of print failures before it dismisses them together', async () => {
-  await renderApp({ prepareRegister: (operator) => operator.setSwitches({ hasPaper: false }) });
-  for (const name of [1, 2, 3, 4]) await sendLager(new RegExp(`^Table ${name},`));
-  await openTab('To do, 1 open');
+describe('a group of four print failures', () => {
+  async function showGroup() {
+    await renderPrintFailures(['1', '2', '3', '4']);
+    await openTab('To do, 1 open');
+    await pressControl('Show: Not printed: 4 tickets');
+  }
 
-  await pressControl('Show: Not printed: 4 tickets');
-  expect(screen.getAllByText('Tell the kitchen: 1× Lager 0.5 L')).toHaveLength(4);
-  await pressControl('Done');
+  test('lists each ticket', async () => {
+    await showGroup();
 
-  expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+    expect(screen.getAllByText('Tell the kitchen: 1× Lager 0.5 L')).toHaveLength(4);
+  });
+
+  test('is dismissed with one Done', async () => {
+    await showGroup();
+
+    await pressControl('Done');
+
+    expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+  });
 });
 
 test('opens To do from the bar on the screen of another table', async () => {
-  await renderApp({ prepareRegister: (operator) => operator.setSwitches({ hasPaper: false }) });
-  await sendLager(/^Table 2,/);
+  await renderPrintFailures(['2']);
   await longPressControl(/^Table 3,/);
   await screen.findByText('Add items');
 
@@ -138,7 +157,7 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('counts the products that the catalog leaves out', async () => {
+test('counts the products that are excluded from the catalog', async () => {
   const catalog = createSampleCatalog('en');
   const product = { ...catalog.products[0], id: 'broken', taxRatePct: null };
   await renderApp({ catalog: { ...catalog, products: [...catalog.products, product] } });

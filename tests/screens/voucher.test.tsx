@@ -5,13 +5,14 @@ import { checkVoucher, enterAmount, renderPay, waitForPay } from '@tests/support
 import { renderApp } from '@tests/support/render-app';
 import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
 
-const vouchers = [
+const VOUCHERS = [
   { code: 'GS-10', kind: 'multi', balanceCents: 1000 },
   { code: 'GS-50', kind: 'multi', balanceCents: 5000 },
   { code: 'FOOD-20', kind: 'single', balanceCents: 2000 },
 ];
 
-const renderVoucher = (total, options) => renderPay(total, 'Voucher', { vouchers, ...options });
+const renderVoucher = (total, options) =>
+  renderPay(total, 'Voucher', { vouchers: VOUCHERS, ...options });
 
 async function applyVoucher(code, amount) {
   await checkVoucher(code);
@@ -29,13 +30,23 @@ test('checks a code once although the camera reports it in every frame', async (
   expect(network.requests.filter((request) => request.endsWith('voucher-check'))).toHaveLength(1);
 });
 
-test('accepts a typed code when the camera is denied', async () => {
-  await renderVoucher('€15.00', { services: { cameraPermission: createFakePermission('denied') } });
-  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+describe('when the camera permission is denied', () => {
+  const renderWithoutCamera = () =>
+    renderVoucher('€15.00', { services: { cameraPermission: createFakePermission('denied') } });
 
-  await checkVoucher('GS-10');
+  test('offers the system settings', async () => {
+    await renderWithoutCamera();
 
-  expect(await screen.findByLabelText('Balance €10.00')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
+  test('accepts a typed code', async () => {
+    await renderWithoutCamera();
+
+    await checkVoucher('GS-10');
+
+    expect(await screen.findByLabelText('Balance €10.00')).toBeOnTheScreen();
+  });
 });
 
 test('applies a single-purpose voucher only to its items', async () => {
@@ -86,7 +97,7 @@ test('rejects a typed amount above the balance', async () => {
   expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
 });
 
-test('asks the register again when an applied voucher is raised', async () => {
+test('checks an applied voucher again when its amount is increased', async () => {
   await renderPay('€18.00', 'Cash', {
     vouchers: [{ code: 'GS-44', kind: 'multi', balanceCents: 4450 }],
   });
@@ -102,7 +113,7 @@ test('asks the register again when an applied voucher is raised', async () => {
   expect(await screen.findByRole('button', { name: 'Finish · €18.00' })).toBeEnabled();
 });
 
-test('does not raise a single-purpose voucher above its items', async () => {
+test('rejects an amount above the items that a single-purpose voucher covers', async () => {
   await renderVoucher('€30.00');
   await applyVoucher('FOOD-20', '€12.00');
 
@@ -129,7 +140,7 @@ test('books a cash tip beside a voucher that covers the total', async () => {
 
 test('shows the guest what the vouchers leave to pay', async () => {
   await renderVoucher('€27.90', {
-    vouchers: [...vouchers, { code: 'GS-5', kind: 'multi', balanceCents: 550 }],
+    vouchers: [...VOUCHERS, { code: 'GS-5', kind: 'multi', balanceCents: 550 }],
   });
   await applyVoucher('GS-10', '€10.00');
   await pressControl('Voucher');
@@ -165,7 +176,7 @@ test("refuses a code that is applied twice with the register's message", async (
   expect(screen.getByText('Voucher · €15.00 remaining')).toBeOnTheScreen();
 });
 
-test('removes only the voucher part when another phone has used the voucher', async () => {
+test('removes only the voucher part when another device has redeemed the voucher', async () => {
   const { operator, connectOtherDevice } = await renderVoucher('€25.00');
   await applyVoucher('GS-10', '€10.00');
   await pressControl('Debit');
@@ -221,7 +232,7 @@ test('clears a refusal when the code is edited', async () => {
   expect(screen.queryByText('Voucher not accepted')).not.toBeOnTheScreen();
 });
 
-test('offers a retry when the register does not answer', async () => {
+test('offers a retry when the register does not respond', async () => {
   const { operator, network } = await renderVoucher('€15.00');
   const releaseRequests = network.deferRequests(/voucher-check$/);
   await checkVoucher('GS-10');

@@ -3,10 +3,10 @@ import { parseSimulatorArguments } from '@dev/simulator/command-line';
 test.each([
   [[], 'Garden'],
   [['--language', 'de'], 'Biergarten'],
-])('serves for the arguments %j a room named %s', (args, expected) => {
+])('serves for the arguments %j a room named %s', (args, expectedName) => {
   const { rooms } = parseSimulatorArguments(args).register.operator.getCatalog();
 
-  expect(rooms.find(({ id }) => id === 'garden').name).toBe(expected);
+  expect(rooms.find(({ id }) => id === 'garden').name).toBe(expectedName);
 });
 
 test('binds to loopback by default', () => {

@@ -22,6 +22,6 @@ test('advertises the Wi-Fi address to Expo Go', () => {
   });
 });
 
-test('leaves the Expo CLI online on the Wi-Fi, so that it stays signed in', () => {
+test('runs the Expo CLI online on the Wi-Fi, so that it stays signed in', () => {
   expect(createPhoneServerCommand('192.168.1.20', 8081).env).not.toHaveProperty('EXPO_OFFLINE');
 });
