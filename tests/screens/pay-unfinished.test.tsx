@@ -33,7 +33,7 @@ describe('on the device that collected', () => {
   test.each([
     ['Split', pressControl],
     ['Move', pressMenuItem],
-  ])('%s leads to the unfinished payment', async (action, pressAction) => {
+  ])('%s offers to continue the unfinished payment', async (action, pressAction) => {
     await exitWithChargedCard();
 
     await pressAction(action);
@@ -41,6 +41,18 @@ describe('on the device that collected', () => {
     await pressControl('Continue the payment');
 
     expect(await screen.findByLabelText('Remove Debit €23.40')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Split', pressControl, /tap an item/],
+    ['Move', pressMenuItem, /choose a table/],
+  ])('%s omits the instruction from its subtitle', async (action, pressAction, instruction) => {
+    await exitWithChargedCard();
+
+    await pressAction(action);
+
+    await screen.findByText('Finish the payment first');
+    expect(screen.queryByText(instruction)).not.toBeOnTheScreen();
   });
 });
 
@@ -57,7 +69,7 @@ describe('on another device', () => {
     expect(await screen.findByRole('heading', { name: WARNING })).toBeOnTheScreen();
   });
 
-  test('letting the first device finish adds no part and takes no lock', async () => {
+  test('declining to continue sends no lock request and no unbooked amount', async () => {
     const { network } = await renderWarning();
 
     await pressControl('Debit');
@@ -67,7 +79,7 @@ describe('on another device', () => {
     expect(network.requests).not.toContainEqual(expect.stringMatching(/^PUT/));
   });
 
-  test('going on applies the tapped method', async () => {
+  test('accepting the warning applies the pressed method', async () => {
     await renderWarning();
 
     await pressControl('Debit');

@@ -16,6 +16,7 @@ import { SHIFT_SCENARIOS } from './scenarios/shift';
 import { SPLIT_SCENARIOS } from './scenarios/split';
 import { TABLE_SCENARIOS } from './scenarios/table';
 import { TASK_SCENARIOS } from './scenarios/tasks';
+import { TRANSFER_SCENARIOS } from './scenarios/transfer';
 import { VOUCHER_SCENARIOS } from './scenarios/voucher';
 
 /**
@@ -33,6 +34,7 @@ export const SCENARIOS = [
   ...ORDER_ENTRY_SCENARIOS,
   ...SERVICE_SCENARIOS,
   ...SPLIT_SCENARIOS,
+  ...TRANSFER_SCENARIOS,
   ...CONFLICT_SCENARIOS,
   ...PAY_SCENARIOS,
   ...PAY_QUESTION_SCENARIOS,

@@ -103,19 +103,21 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
           </CardSegment>
         }
       />
-      <View style={[styles.footer, { paddingBottom: bottom + spacing.xl }]}>
-        <View accessible role="group" aria-label={`${t('payment.guest.toPay')} ${amount}`}>
-          <Text variant="heading" color="textSecondary" style={styles.centered}>
-            {t('payment.guest.toPay')}
+      <FontScaleLimit kind="bar">
+        <View style={[styles.footer, { paddingBottom: bottom + spacing.xl }]}>
+          <View accessible role="group" aria-label={`${t('payment.guest.toPay')} ${amount}`}>
+            <Text variant="heading" color="textSecondary" style={styles.centered}>
+              {t('payment.guest.toPay')}
+            </Text>
+            <Amount {...fitAmount(amount, width - spacing.xxl, 'hero')} style={styles.centered}>
+              {amount}
+            </Amount>
+          </View>
+          <Text variant="label" color="textSecondary" style={styles.centered}>
+            {t('payment.guest.disclaimer')}
           </Text>
-          <Amount {...fitAmount(amount, width - spacing.xxl, 'hero')} style={styles.centered}>
-            {amount}
-          </Amount>
         </View>
-        <Text variant="label" color="textSecondary" style={styles.centered}>
-          {t('payment.guest.disclaimer')}
-        </Text>
-      </View>
+      </FontScaleLimit>
     </View>
   );
 }
@@ -135,9 +137,7 @@ export function GuestScreen() {
         style={styles.close}
         onPress={goBack}
       />
-      <FontScaleLimit kind="bar">
-        {payment ? <GuestBill payment={payment} /> : <ClosedReceipt receiptId={receiptId} />}
-      </FontScaleLimit>
+      {payment ? <GuestBill payment={payment} /> : <ClosedReceipt receiptId={receiptId} />}
     </Screen>
   );
 }

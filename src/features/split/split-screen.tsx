@@ -5,8 +5,10 @@ import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { PaymentGate } from '@/components/payment/payment-gate';
+import { useAppState } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { selectIsBlockedByPayment } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { SplitEditor, type SplitStep } from './split-editor';
@@ -18,6 +20,7 @@ export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
   const { t } = useTranslation();
   const { status, receipt } = useCheckoutReceipt(receiptId, 'split');
+  const isBlocked = useAppState((state) => selectIsBlockedByPayment(state, receiptId));
   const [step, setStep] = useState<SplitStep>('items');
   const isChoosingTable = step === 'table' && receipt !== undefined;
   const returnToItems = () => setStep('items');
@@ -35,7 +38,10 @@ export function SplitScreen() {
           <ConnectionStatus />
         </ScreenHeader>
       ) : (
-        <TableHeader tableId={tableId} subtitle={t('split.subtitle')} />
+        <TableHeader
+          tableId={tableId}
+          subtitle={t(receipt && !isBlocked ? 'split.subtitle' : 'table.split')}
+        />
       )}
       {receipt ? (
         <PaymentGate receiptId={receiptId}>

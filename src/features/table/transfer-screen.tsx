@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/components/providers/app-context';
+import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
@@ -9,6 +9,7 @@ import { PaymentGate } from '@/components/payment/payment-gate';
 import { TableHeader } from '@/components/tables/table-header';
 import { TablePicker } from '@/components/tables/table-picker';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { selectIsBlockedByPayment } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
 import { useTransferSource } from './use-transfer-source';
@@ -18,12 +19,13 @@ export function TransferScreen() {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const source = useTransferSource(receiptId);
+  const isBlocked = useAppState((state) => selectIsBlockedByPayment(state, receiptId));
   const [targetTableId, setTargetTableId] = useState<string | null>(null);
 
   if (!source) {
     return (
       <Screen>
-        <TableHeader tableId={tableId} />
+        <TableHeader tableId={tableId} subtitle={t('table.move')} />
         <ClosedReceipt receiptId={receiptId} />
       </Screen>
     );
@@ -33,7 +35,11 @@ export function TransferScreen() {
     <Screen>
       <TableHeader
         tableId={source.tableId}
-        subtitle={t('table.transfer.subtitle', { amount: formatMoney(source.totalCents) })}
+        subtitle={
+          isBlocked
+            ? t('table.move')
+            : t('table.transfer.subtitle', { amount: formatMoney(source.totalCents) })
+        }
       />
       <PaymentGate receiptId={receiptId}>
         <TablePicker sourceTableId={tableId} onChoose={setTargetTableId} />

@@ -16,7 +16,12 @@ import { useTableTitle } from '@/components/tables/table-title';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Receipt } from '@/domain/order/receipt';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
-import { selectCanCheckOut, selectOperation } from '@/state/selectors/status-selectors';
+import {
+  selectCanCheckOut,
+  selectCanWrite,
+  selectLockStatus,
+  selectOperation,
+} from '@/state/selectors/status-selectors';
 import type { WriteOutcome } from '@/state/writes/writer';
 import { Button } from '@/ui/button';
 import { FontScaleLimit } from '@/ui/font-scale';
@@ -43,6 +48,19 @@ function TransferConflictBanner({ submittedReceipts }: { submittedReceipts: Rece
   if (changes === '') return null;
   return (
     <ConflictBanner style={null} message={`${changes}\n${t('table.transfer.conflictMessage')}`} />
+  );
+}
+
+/** Says why the buttons are disabled. The sheet covers the screen's banners. */
+function DisabledReason({ receiptId }: { receiptId: string }) {
+  const { t } = useTranslation();
+  const canWrite = useAppState(selectCanWrite);
+  const isLocked = useAppState((state) => selectLockStatus(state, receiptId) === 'foreign');
+  if (canWrite && !isLocked) return null;
+  return (
+    <Text variant="label" color="textSecondary">
+      {t(canWrite ? 'table.transfer.locked' : 'table.transfer.offline')}
+    </Text>
   );
 }
 
@@ -124,6 +142,7 @@ export function TransferSheet({ source, targetTableId, onClose }: TransferSheetP
       }
     >
       <TransferConflictBanner submittedReceipts={rejectedReceipts} />
+      <DisabledReason receiptId={receiptId} />
       {unsentUnitCount > 0 && (
         <Text variant="label" color="info">
           {t('table.transfer.unsent', { count: unsentUnitCount })}

@@ -55,6 +55,8 @@ export const table: Translations['table'] = {
     keepSeparate: 'Als eigenen Bon umbuchen',
     mergeInto: 'Zu Bon {{number}} legen · {{amount}}',
     alreadyHere: 'Der Bon liegt schon auf diesem Tisch. Bitte einen anderen wählen.',
+    offline: 'Umbuchen braucht eine Verbindung zur Kasse.',
+    locked: 'Ein anderes Gerät kassiert gerade. Der Bon lässt sich nicht umbuchen.',
     targetBusy: 'Ein Bon, der gerade kassiert oder geändert wird, lässt sich nicht zusammenlegen.',
     unsent_one: '{{count}} nicht gesendeter Artikel zieht mit um und bleibt ungesendet.',
     unsent_other: '{{count}} nicht gesendete Artikel ziehen mit um und bleiben ungesendet.',

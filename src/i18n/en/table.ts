@@ -53,6 +53,8 @@ export const table = {
     keepSeparate: 'Move as a separate receipt',
     mergeInto: 'Merge into receipt {{number}} · {{amount}}',
     alreadyHere: 'The receipt is on this table already. Choose another one.',
+    offline: 'Moving needs a connection to the register.',
+    locked: 'Another device is taking the payment, so the receipt cannot be moved.',
     targetBusy: 'A receipt that is being paid or changed cannot be merged.',
     unsent_one: '{{count}} unsent item moves along and stays unsent.',
     unsent_other: '{{count}} unsent items move along and stay unsent.',

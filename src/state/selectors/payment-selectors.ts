@@ -92,6 +92,13 @@ export function selectUnacceptedWarning(
   return isEqual(warning, state.acceptedWarnings[receiptId]) ? null : warning;
 }
 
+/** True while an unbooked payment, of this device or another, blocks Split and Move. */
+export function selectIsBlockedByPayment(state: AppState, receiptId: string): boolean {
+  return (
+    selectHasPaymentParts(state, receiptId) || selectUnacceptedWarning(state, receiptId) !== null
+  );
+}
+
 function selectFinishBlocker(state: AppState, receiptId: string): FinishBlocker | null {
   if (selectOperation(state, receiptId)) return 'pending';
   if (!selectCanWrite(state)) return 'offline';

@@ -1,11 +1,5 @@
 import { findReceiptId, createUnsentDraft, seedOpenReceipts } from '../receipt-fixtures';
 
-async function openTransfer({ t, openTable, clickControl }) {
-  await openTable('8');
-  await clickControl(t('table.more'));
-  await clickControl(t('table.move'));
-}
-
 async function sendFromBanner({ t, openTable, clickControl }) {
   await openTable('12');
   await clickControl(t('tasks.actions.send'));
@@ -77,15 +71,6 @@ export const TABLE_SCENARIOS = [
     async enterState({ t, openTable, clickControl }) {
       await openTable('3');
       await clickControl(t('table.more'));
-    },
-  },
-  { state: 'transfer', enterState: openTransfer },
-  {
-    state: 'merge',
-    isMain: true,
-    async enterState(driver) {
-      await openTransfer(driver);
-      await driver.openTable('1');
     },
   },
 ].map((scenario) => ({ screen: 'table', prepareRegister: seedOpenReceipts, ...scenario }));

@@ -17,6 +17,17 @@ export const VOUCHER_SCENARIOS = createPayScenarios('voucher', [
     enterState: ({ openPay }) => openPay('voucher'),
   },
   {
+    state: 'demo-samples',
+    isPaired: false,
+    async enterState({ t, clickControl, waitForText, openPay }) {
+      await clickControl(t('connect.tryDemo'));
+      await clickControl(t('rooms.fillDemo'));
+      await waitForText(t('rooms.tile.markers.held'));
+      await openPay('voucher');
+      await waitForText(t('payment.voucher.samples'));
+    },
+  },
+  {
     state: 'checking',
     async enterState(driver) {
       await driver.deferRequests(/voucher-check$/);
