@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/row';
-import { Text } from '@/ui/text';
+import { RowText } from '@/ui/row-text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -23,14 +23,7 @@ export function MenuItem({ icon, label, detail, isDisabled = false, onPress }: M
       onPress={onPress}
     >
       <Icon icon={icon} />
-      <View style={layout.fill}>
-        <Text variant="item">{label}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowText title={label} detail={detail} style={layout.fill} />
     </Touchable>
   );
 }

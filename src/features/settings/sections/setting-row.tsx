@@ -6,6 +6,7 @@ import { ListCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { IconBox } from '@/ui/icon-box';
 import { layout, Row } from '@/ui/row';
+import { RowText } from '@/ui/row-text';
 import { Text } from '@/ui/text';
 import { spacing, type Tone } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -34,14 +35,7 @@ export function SettingRow({
   return (
     <Row style={styles.row}>
       <IconBox icon={icon} tone={tone} />
-      <View style={layout.fill}>
-        <Text variant="item">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowText title={title} detail={detail} style={layout.fill} />
       {children}
     </Row>
   );

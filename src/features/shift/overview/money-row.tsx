@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { useFontScale } from '@/ui/font-scale';
 import { IconBox } from '@/ui/icon-box';
+import { RowText } from '@/ui/row-text';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -33,14 +34,11 @@ export function MoneyRow(props: MoneyRowProps) {
   const content = (
     <>
       <IconBox icon={icon} />
-      <View style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-        <Text variant="item">{title}</Text>
-        {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <RowText
+        title={title}
+        detail={detail}
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+      />
       <View style={styles.amounts}>
         <Amount variant="strong">{amount}</Amount>
         {tip && (
