@@ -93,3 +93,13 @@ test('shows the target of a move beside Rooms', async () => {
 
   await waitFor(() => expect(listHeadings()).toEqual(['Tables', 'Table 2']));
 });
+
+test('shows a fired course beside an empty To do', async () => {
+  const { operator } = await renderWideWindow({ catalog: createSampleCatalog('en') });
+  operator.createReceipt('t-3', [{ productId: 'schnitzel', qty: 1 }]);
+
+  await openTab(/^To do/);
+
+  await screen.findByText('Table 3 · Mains');
+  expect(listHeadings()).toEqual(['To do', 'Nothing to do', 'In the kitchen']);
+});

@@ -34,7 +34,7 @@ function CourseRow({ task, ...position }: RowProps<CourseTask>) {
   );
 }
 
-function KitchenRow({ task, ...position }: RowProps) {
+export function KitchenRow({ task, ...position }: RowProps) {
   const rowProps = useServiceRowProps(task);
   const age = useAge(task.startTimeMs);
   return (

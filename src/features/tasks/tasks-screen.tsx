@@ -9,6 +9,7 @@ import { BannerSlot } from '@/components/notices/banner-slot';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { useTimedState } from '@/components/tables/use-timed-state';
+import { hasAction } from '@/domain/service/service-task';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import {
@@ -25,9 +26,10 @@ import { FontScaleLimit } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/screen-header';
-import { useIsTablet } from '@/ui/theme';
+import { useHasTablePane, useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { EmptyTasks } from './empty-tasks';
+import { KitchenPane } from './kitchen-pane';
 import { TaskList } from './task-list';
 
 const FILTERS = ['mine', 'everyone'] as const;
@@ -76,43 +78,48 @@ export function TasksScreen() {
   const { bottom } = useSafeAreaInsets();
   const [selectedFilter, setSelectedFilter] = useState<TaskFilter>('mine');
   const [repeatReceiptId, setRepeatReceiptId] = useState<string | null>(null);
-  const hasAssignments = useAppState((state) => selectHasCapability(state, 'courses'));
+  const hasCourses = useAppState((state) => selectHasCapability(state, 'courses'));
+  const hasKitchenPane = useHasTablePane() && hasCourses;
   const tasks = useAppState(useShallow(selectTasks));
   const serviceTasks = useTimedState(
     useShallow(({ state, timeMs }) => selectServiceTasks(state, selectedFilter, timeMs)),
   );
+  const listedServiceTasks = hasKitchenPane ? serviceTasks.filter(hasAction) : serviceTasks;
   return (
     <Screen>
-      <TabHeader title={t('tasks.title')}>
-        <ConnectionStatus />
-      </TabHeader>
-      <View style={[layout.readableColumn, { marginBottom: isTablet ? bottom : 0 }]}>
-        {hasAssignments && (
-          <Row role="tablist" style={styles.filters}>
-            <FontScaleLimit kind="bar">
-              {FILTERS.map((filter) => (
-                <FilterTab
-                  key={filter}
-                  filter={filter}
-                  isSelected={filter === selectedFilter}
-                  onPress={() => setSelectedFilter(filter)}
-                />
-              ))}
-            </FontScaleLimit>
-          </Row>
-        )}
-        {tasks.length + serviceTasks.length === 0 ? (
-          <EmptyTasks />
-        ) : (
-          <TaskList
-            key={selectedFilter}
-            tasks={tasks}
-            serviceTasks={serviceTasks}
-            onRepeat={setRepeatReceiptId}
-          />
-        )}
-        <BannerSlot hasTaskBar={false} />
-        <SendAllButton />
+      <View style={styles.columns}>
+        <View style={[layout.fill, { marginBottom: isTablet ? bottom : 0 }]}>
+          <TabHeader title={t('tasks.title')}>
+            <ConnectionStatus />
+          </TabHeader>
+          {hasCourses && (
+            <Row role="tablist" style={styles.filters}>
+              <FontScaleLimit kind="bar">
+                {FILTERS.map((filter) => (
+                  <FilterTab
+                    key={filter}
+                    filter={filter}
+                    isSelected={filter === selectedFilter}
+                    onPress={() => setSelectedFilter(filter)}
+                  />
+                ))}
+              </FontScaleLimit>
+            </Row>
+          )}
+          {tasks.length + listedServiceTasks.length === 0 ? (
+            <EmptyTasks />
+          ) : (
+            <TaskList
+              key={selectedFilter}
+              tasks={tasks}
+              serviceTasks={listedServiceTasks}
+              onRepeat={setRepeatReceiptId}
+            />
+          )}
+          <BannerSlot hasTaskBar={false} />
+          <SendAllButton />
+        </View>
+        {hasKitchenPane && <KitchenPane tasks={serviceTasks.filter((task) => !hasAction(task))} />}
       </View>
       {repeatReceiptId && (
         <RepeatHost receiptId={repeatReceiptId} onClose={() => setRepeatReceiptId(null)} />
@@ -122,6 +129,7 @@ export function TasksScreen() {
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
   filters: { flexWrap: 'wrap', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   sendAll: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

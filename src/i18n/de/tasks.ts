@@ -28,6 +28,7 @@ export const tasks: Translations['tasks'] = {
     ordered: 'Bestellt {{age}}',
     quiet: 'Seit {{duration}} nichts bestellt',
     inKitchen: 'In der Küche',
+    emptyKitchen: 'Nichts in Arbeit',
   },
   empty: {
     live: {

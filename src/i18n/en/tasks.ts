@@ -26,6 +26,7 @@ export const tasks = {
     ordered: 'Ordered {{age}}',
     quiet: 'No order for {{duration}}',
     inKitchen: 'In the kitchen',
+    emptyKitchen: 'Nothing cooking',
   },
   empty: {
     live: {
