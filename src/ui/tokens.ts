@@ -174,9 +174,10 @@ export type TextVariant = keyof typeof textStyles;
 
 /**
  * Text follows the system font size up to these factors. Headings are large already. Bars do not
- * scroll, so at the full factor they would leave no room for the content.
+ * scroll, so at the full factor they would leave no room for the content. A tab must fit
+ * its one word into a quarter of 360 dp.
  */
-export const maxFontScales = { text: 2, heading: 1.4, bar: 1.3 } as const;
+export const maxFontScales = { text: 2, heading: 1.4, bar: 1.3, tab: 1.1 } as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

@@ -5,6 +5,7 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Table } from '@/domain/catalog/catalog';
 import { selectTableSummary } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -86,7 +87,11 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
             {name}
           </Text>
           {statusLabels && <Icon icon={statusLabels.icon} size={18} color={foreground} />}
-          {marker && <TileMarker marker={marker} />}
+          {marker && (
+            <FontScaleLimit kind="bar">
+              <TileMarker marker={marker} />
+            </FontScaleLimit>
+          )}
           {colleagueLabel !== null && (
             <Text variant="small" color={foreground} numberOfLines={1} style={styles.shrink}>
               {colleagueLabel}

@@ -3,6 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -18,11 +19,12 @@ const MARKERS = {
 export function TileMarker({ marker }: { marker: keyof typeof MARKERS }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const fontScale = useFontScale();
   const isNarrow = useIsNarrow();
   const { icon, background, foreground } = MARKERS[marker];
   return (
     <Row style={[styles.marker, { backgroundColor: colors[background] }]}>
-      {!isNarrow && <Icon icon={icon} size={12} color={foreground} />}
+      {!isNarrow && <Icon icon={icon} size={12 * fontScale} color={foreground} />}
       <Text variant="smallStrong" color={foreground}>
         {t(`rooms.tile.markers.${marker}`)}
       </Text>

@@ -103,8 +103,8 @@ export function PaymentResultCard({ result, onDismiss }: PaymentResultCardProps)
         />
       </Row>
       <View style={[styles.divider, { backgroundColor: colors.onInverse }]} />
-      <Row>
-        <Text variant="strong" color="onInverse" style={layout.fill}>
+      <Row style={styles.amountRow}>
+        <Text variant="strong" color="onInverse" style={layout.grow}>
           {amountLabel}
         </Text>
         <Amount
@@ -141,6 +141,8 @@ const styles = StyleSheet.create({
     height: 40,
     borderRadius: radii.pill,
   },
+  // With large text, a long amount moves below its label.
+  amountRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
   dismiss: { marginRight: -spacing.md },
   divider: { height: 1, opacity: 0.15 },
 });

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
 import { useTimedState } from '@/components/tables/use-timed-state';
 import { selectTaskCount } from '@/state/selectors/service-selectors';
-import { FontScaleLimit } from '@/ui/font-scale';
 import { useColors } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { TabButton, type TabBadge } from './tab-button';
@@ -47,19 +46,17 @@ export const TabBar = memo(function TabBar({ isRail, selectedName }: TabBarProps
 
   return (
     <View role="tablist" style={[isRail ? railStyle : barStyle, { borderColor: colors.border }]}>
-      <FontScaleLimit kind="bar">
-        {TABS.map((tab) => (
-          <TabButton
-            key={tab.name}
-            icon={tab.icon}
-            title={t(tab.titleKey)}
-            badge={badges[tab.name]}
-            isSelected={tab.name === selectedName}
-            style={isRail ? styles.railButton : styles.barButton}
-            onPress={() => router.navigate(tab.href)}
-          />
-        ))}
-      </FontScaleLimit>
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          icon={tab.icon}
+          title={t(tab.titleKey)}
+          badge={badges[tab.name]}
+          isSelected={tab.name === selectedName}
+          style={isRail ? styles.railButton : styles.barButton}
+          onPress={() => router.navigate(tab.href)}
+        />
+      ))}
     </View>
   );
 });

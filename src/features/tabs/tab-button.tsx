@@ -4,7 +4,7 @@ import { Dot, TAB_ROLE } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, sizes, spacing } from '@/ui/tokens';
+import { maxFontScales, radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const MAX_BADGE_COUNT = 99;
@@ -54,7 +54,7 @@ export function TabButton({ icon, title, badge, isSelected, style, onPress }: Ta
         variant={isSelected ? 'smallStrong' : 'small'}
         color={isSelected ? 'text' : 'textSecondary'}
         numberOfLines={1}
-        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.tab}
       >
         {title}
       </Text>
