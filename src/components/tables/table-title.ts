@@ -13,10 +13,12 @@ export function formatTableTitle(t: TFunction, table: Table | undefined): string
   return roomName ? `${title} (${roomName})` : title;
 }
 
+/** Until the catalog has loaded, no table has a name. */
 export function useTableTitle(tableId: string): string {
   const { t } = useTranslation();
   const table = useAppState((state) => selectTable(state, tableId));
-  return formatTableTitle(t, table);
+  const hasCatalog = useAppState((state) => state.catalog !== null);
+  return hasCatalog ? formatTableTitle(t, table) : t('common.table');
 }
 
 export function useRoomName(tableId: string): string {

@@ -13,6 +13,7 @@ export const common: Translations['common'] = {
   total: 'Summe',
   tryAgain: 'Erneut versuchen',
   tableTitle: 'Tisch {{name}}',
+  table: 'Tisch',
   unknownTable: 'Unbekannter Tisch',
   methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kreditkarte', voucher: 'Gutschein' },
   conflictTitle: 'Auf anderem Gerät geändert',

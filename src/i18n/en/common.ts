@@ -11,6 +11,7 @@ export const common = {
   total: 'Total',
   tryAgain: 'Try again',
   tableTitle: 'Table {{name}}',
+  table: 'Table',
   unknownTable: 'Unknown table',
   methods: { cash: 'Cash', debit: 'Debit', credit: 'Credit', voucher: 'Voucher' },
   conflictTitle: 'Changed on another device',
