@@ -28,7 +28,7 @@ export const privacy: Translations['privacy'] = {
     },
     deletion: {
       title: 'Daten löschen',
-      text: '„Trennen“ löscht all das vom Gerät, bis auf die Einstellungen. Was die Kasse speichert, weiß die Leitung des Lokals.',
+      text: '„Trennen“ löscht all das vom Gerät, bis auf die Einstellungen und die Kassenadresse, von der eine neue Version geladen wurde. Was die Kasse speichert, weiß die Leitung des Lokals.',
     },
   },
 };

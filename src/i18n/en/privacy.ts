@@ -26,7 +26,7 @@ export const privacy = {
     },
     deletion: {
       title: 'Deleting your data',
-      text: 'Disconnect deletes all of this from the device, except your settings. For what the register keeps, ask the restaurant’s management.',
+      text: 'Disconnect deletes all of this from the device, except your settings and the register address that a new version was loaded from. For what the register keeps, ask the restaurant’s management.',
     },
   },
 };
