@@ -64,7 +64,7 @@ test('sends one pairing request when the camera reports a code 30 times', async 
   const { scanTarget, network } = await renderScanner();
 
   await scanTarget({ code: '0' });
-  await screen.findByText('This code is wrong or used');
+  await screen.findByText('This code is wrong or already used');
   for (let scanIndex = 1; scanIndex < 30; scanIndex += 1) await scanTarget({ code: '0' });
 
   expect(network.requests).toEqual(['GET /api/v1/status', 'POST /api/v2/envelope']);
@@ -145,7 +145,7 @@ test('refuses an incomplete code without a request', async () => {
   await typeText('Pairing code', '7KQ4-M2XD');
   await pressControl('Connect');
 
-  expect(await screen.findByText(/^The code has 16 characters/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^The code must have 16 characters/)).toBeOnTheScreen();
   expect(network.requests).toEqual([]);
 });
 

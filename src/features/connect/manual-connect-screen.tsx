@@ -2,7 +2,14 @@ import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet, View, type TextInput } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -20,9 +27,11 @@ import { layout, Row } from '@/ui/row';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { FieldError, TextField } from '@/ui/text-field';
-import { maxFontScales, spacing } from '@/ui/tokens';
+import { useColors } from '@/ui/theme';
+import { maxFontScales, radii, spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
 import { PairingHelp } from './pairing-help';
+import { PairingIllustration } from './pairing-illustration';
 import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
 
@@ -33,12 +42,17 @@ const CODE_PLACEHOLDER = 'XXXX-XXXX-XXXX-XXXX';
 const HOST_MIN_WIDTH = 160;
 const PORT_MIN_WIDTH = 80;
 
+/** From this height, the fields fit between the illustration and the keyboard. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 1100;
+
 /** Latin letters and digits without word suggestions, which on Android repeat a reformatted text. */
 const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export function ManualConnectScreen() {
   const { t } = useTranslation();
   const { goBack } = useAppNavigation();
+  const colors = useColors();
+  const { height } = useWindowDimensions();
   const fontScale = useFontScale();
   const { cameraPermission, isHostAllowed, playHaptic } = useServices();
   const isCameraDenied = usePermission(cameraPermission).status === 'denied';
@@ -88,6 +102,11 @@ export function ManualConnectScreen() {
     <Screen>
       <ScreenHeader title={t('connect.manualTitle')} onBack={goBack} />
       <ScreenContent>
+        {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+          <View style={[styles.illustration, { backgroundColor: colors.occupied }]}>
+            <PairingIllustration />
+          </View>
+        )}
         {isCameraDenied && <CameraDeniedNotice />}
         <View style={styles.address}>
           <Row style={layout.wrap}>
@@ -149,6 +168,7 @@ export function ManualConnectScreen() {
 }
 
 const styles = StyleSheet.create({
+  illustration: { height: 380, padding: spacing.xl, borderRadius: radii.card },
   address: { gap: 6 },
   host: { flexGrow: 7 },
   port: { flexGrow: 3 },

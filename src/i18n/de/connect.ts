@@ -44,7 +44,7 @@ export const connect: Translations['connect'] = {
     host_not_allowed: 'Keine lokale Adresse. Sie muss mit 10, 172.16–31 oder 192.168 beginnen.',
     port_invalid: 'Der Port ist eine Zahl von 1 bis 65535.',
     code_missing: 'Den Code eingeben, den die Kasse zeigt.',
-    code_length_invalid: 'Der Code hat 16 Zeichen.',
+    code_length_invalid: 'Der Code muss 16 Zeichen haben.',
     code_character_invalid: 'Der Code hat nur Ziffern und die Buchstaben A bis Z, ohne U.',
   },
   failures: {

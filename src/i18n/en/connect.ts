@@ -10,7 +10,7 @@ export const connect = {
   code: 'Pairing code',
   help: {
     code: {
-      title: 'Read them off the register',
+      title: 'Look at the register’s screen',
       text: 'Its mobile plugin shows the host, the port and the code beside the QR code.',
     },
     network: {
@@ -42,7 +42,7 @@ export const connect = {
     host_not_allowed: 'This is not a local address. It must start with 10, 172.16–31 or 192.168.',
     port_invalid: 'The port is a number from 1 to 65535.',
     code_missing: 'Enter the code that the register shows.',
-    code_length_invalid: 'The code has 16 characters.',
+    code_length_invalid: 'The code must have 16 characters.',
     code_character_invalid: 'The code has only digits and the letters A to Z, without U.',
   },
   failures: {
@@ -59,7 +59,7 @@ export const connect = {
       message: 'Switch it on at the register, then try again.',
     },
     pairing_code_invalid: {
-      title: 'This code is wrong or used',
+      title: 'This code is wrong or already used',
       message: 'Each code works once. Use the one that the register shows now.',
     },
     pairing_code_expired: {
