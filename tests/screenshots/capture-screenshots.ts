@@ -20,13 +20,18 @@ const OVERVIEW_CAPTIONS = {
   'dark/pay/cash-with-tip': 'Pay',
 };
 
-/** Draws a clock and a home indicator in the insets, so that a capture shows any overlap. */
+const CLOCK_SVG = `<svg xmlns='http://www.w3.org/2000/svg' width='40' height='16'><text y='13' font-family='sans-serif' font-size='15' font-weight='bold'>9:41</text></svg>`;
+
+/**
+ * Draws a clock and a home indicator in the insets, so that a capture shows any overlap. Both are
+ * black on a light backdrop and white on a dark one.
+ */
 const SYSTEM_BARS_CSS = `
-  html::before, html::after { position: fixed; z-index: 99999; mix-blend-mode: difference }
-  html::before { content: '9:41'; top: 0; left: 32px; color: white;
-    font: bold 15px/env(safe-area-inset-top) sans-serif }
-  html::after { content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px;
-    border-radius: 3px; background: white }`;
+  html::before, html::after { content: ''; position: fixed; z-index: 99999;
+    backdrop-filter: grayscale(1) contrast(100) invert(1) }
+  html::before { top: 0; left: 32px; width: 40px; height: env(safe-area-inset-top);
+    mask: url("data:image/svg+xml,${CLOCK_SVG}") center no-repeat }
+  html::after { bottom: 8px; left: calc(50% - 67px); width: 134px; height: 5px; border-radius: 3px }`;
 
 const { values: options } = parseArgs({
   options: {
@@ -60,6 +65,7 @@ async function captureState(browser, baseURL, { scenario, variant, name }) {
     async (page) => {
       image = await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${name}.png`,
+        animations: 'disabled',
         style: SYSTEM_BARS_CSS,
       });
     },
