@@ -18,18 +18,17 @@ type ChoiceGridProps = PropsWithChildren<{
   choiceLabels: string[];
 }>;
 
-/** Lays ChoiceButtons out in two or three equal columns. */
+/** Lays ChoiceButtons out in two or three equal columns. In two, an odd last one fills its row. */
 export function ChoiceGrid({ label, role, choiceLabels, children }: ChoiceGridProps) {
   const { fontScale } = useWindowDimensions();
   const hasTwoColumns =
     [2, 4].includes(choiceLabels.length) ||
     fontScale > MAX_THREE_COLUMN_FONT_SCALE ||
     choiceLabels.some(({ length }) => length > MAX_THREE_COLUMN_LABEL_LENGTH);
-  const width = hasTwoColumns ? '50%' : '33.33%';
   return (
     <View role={role} aria-label={label} style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { width }]}>{child}</View>
+        <View style={[styles.cell, hasTwoColumns ? styles.half : styles.third]}>{child}</View>
       ))}
     </View>
   );
@@ -97,6 +96,8 @@ export function ChoiceButton({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
   cell: { padding: GAP / 2 },
+  half: { width: '50%', flexGrow: 1 },
+  third: { width: '33.33%' },
   button: {
     flexGrow: 1,
     alignItems: 'center',

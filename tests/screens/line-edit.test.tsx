@@ -58,7 +58,7 @@ test('a product tap beyond 999 units names the limit', async () => {
 });
 
 test.each([
-  ['Quantity', 'Enter a whole number from 1 to 999', '1000'],
+  ['Quantity', 'A whole number, 1 to 999', '1000'],
   ['Special request', 'Shorten this to 100 characters', 'x'.repeat(101)],
 ])('%s above its limit shows "%s"', async (label, expectedError, text) => {
   await renderAddItems();
@@ -80,6 +80,15 @@ test('quantity 0 removes the line after a confirmation', async () => {
   await pressControl('Remove line');
 
   expect(await screen.findByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('the confirmation of a removal names the number of units', async () => {
+  await renderReceipt([{ productId: 'cola', qty: 3 }]);
+  await pressControl(/^3×/);
+
+  await pressControl('Remove');
+
+  expect(await screen.findByText('3× Cola')).toBeOnTheScreen();
 });
 
 test('closing with a typed note asks first and can keep it', async () => {

@@ -44,7 +44,9 @@ test('excludes a sold-out item from the round', async () => {
 
   operator.updateProduct('lager', { active: false });
 
-  expect((await screen.findByText('Sold out')).parent).toHaveTextContent('Lager 0.5 LSold out');
+  expect((await screen.findByText('Sold out')).parent).toHaveTextContent(
+    'Lager 0.5 L€4.50Sold out',
+  );
   expect(screen.getByRole('button', { name: 'Send 2 items · €8.00' })).toBeEnabled();
 });
 

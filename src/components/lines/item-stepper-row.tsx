@@ -14,6 +14,8 @@ type ItemStepperRowProps = PropsWithChildren<{
   line: Line;
   /** Follows the note and the options below the name. */
   detail: string;
+  /** Why the item cannot be ordered. */
+  problem?: string;
   qty: number;
   maxQty: number;
   /** Truncates the name to one line, and the text below it to two. */
@@ -25,6 +27,7 @@ type ItemStepperRowProps = PropsWithChildren<{
 export function ItemStepperRow({
   line,
   detail,
+  problem,
   qty,
   maxQty,
   isCompact,
@@ -67,6 +70,11 @@ export function ItemStepperRow({
           )}
           {[options, detail].filter(Boolean).join(' · ')}
         </Text>
+        {problem !== undefined && (
+          <Text variant="captionStrong" color="error">
+            {problem}
+          </Text>
+        )}
       </View>
       {children}
       <Stepper
@@ -89,7 +97,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-
     gap: spacing.xs,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,

@@ -5,20 +5,24 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ChangeLine } from '@/domain/order/order';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { spacing, type Tone } from '@/ui/tokens';
+import { spacing, textStyles, type Tone } from '@/ui/tokens';
 import { useFormatters } from '@/components/providers/app-context';
 import { SeatMark } from './seat-mark';
 import { useIsStacked } from './use-is-stacked';
 import { useLineText } from './use-line-text';
 
 export function LineNote({ note }: { note: string }) {
+  const fontScale = useFontScale();
   if (note === '') return null;
   return (
     <Row style={styles.note}>
-      <Icon icon={MessageSquareText} size={14} color="note" />
+      <Row style={{ height: textStyles.labelStrong.lineHeight * fontScale }}>
+        <Icon icon={MessageSquareText} size={14 * fontScale} color="note" />
+      </Row>
       <Text variant="labelStrong" color="note" style={layout.fill}>
         {note}
       </Text>
@@ -100,5 +104,5 @@ const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-start' },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
-  note: { gap: spacing.xs },
+  note: { alignItems: 'flex-start', gap: spacing.xs },
 });

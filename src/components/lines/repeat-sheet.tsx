@@ -88,13 +88,14 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
   function renderRow({ line, maxQty, problem }: RoundRow) {
     const detailParts = [
       line.seatNumber && t('order.seats.seat', { number: line.seatNumber }),
-      problem ? formatProblem(problem, 1) : formatMoney(line.unitCents),
+      formatMoney(line.unitCents),
     ];
     return (
       <ItemStepperRow
         key={line.id}
         line={line}
         detail={detailParts.filter(Boolean).join(' · ')}
+        problem={problem ? formatProblem(problem, 1) : undefined}
         qty={line.qty}
         maxQty={maxQty}
         onChange={(qty) => changeQty(line.id, qty)}
@@ -142,7 +143,8 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: spacing.sm },
+  // Cancels the inset of the rows, which aligns their names with the sheet's title.
+  rows: { gap: spacing.sm, marginLeft: -spacing.xs },
   locked: { pointerEvents: 'none' },
   heading: { paddingHorizontal: spacing.xs },
 });

@@ -2,7 +2,7 @@ import type { Translations } from '@/i18n/en/translations';
 
 export const shift: Translations['shift'] = {
   title: 'Schicht',
-  since: '{{label}} · seit {{time}}',
+  since: '{{label}} · seit\u00A0{{time}}',
   scope: 'Gilt nur für dieses Gerät und ist kein Kassenabschluss.',
   receiptCount_one: '{{count}} Bon auf diesem Gerät',
   receiptCount_other: '{{count}} Bons auf diesem Gerät',
@@ -13,8 +13,8 @@ export const shift: Translations['shift'] = {
   },
   wallet: {
     title: 'Bargeld in der Geldbörse',
-    breakdown: 'Start {{float}} + Umsatz {{sales}} +\u00A0Trinkgeld\u00A0{{tips}}',
-    breakdownWithoutTips: 'Start {{float}} + Umsatz {{sales}}',
+    breakdown: 'Start\u00A0{{float}} +\u00A0Umsatz\u00A0{{sales}} +\u00A0Trinkgeld\u00A0{{tips}}',
+    breakdownWithoutTips: 'Start\u00A0{{float}} +\u00A0Umsatz\u00A0{{sales}}',
   },
   float: {
     title: 'Wechselgeld',

@@ -1,6 +1,6 @@
 export const shift = {
   title: 'Shift',
-  since: '{{label}} · since {{time}}',
+  since: '{{label}} · since\u00A0{{time}}',
   scope: 'Covers this device only. It is not the register’s closing.',
   receiptCount_one: '{{count}} receipt on this device',
   receiptCount_other: '{{count}} receipts on this device',
@@ -11,8 +11,8 @@ export const shift = {
   },
   wallet: {
     title: 'Cash in your wallet',
-    breakdown: 'Start {{float}} + sales {{sales}} + tips {{tips}}',
-    breakdownWithoutTips: 'Start {{float}} + sales {{sales}}',
+    breakdown: 'Start\u00A0{{float}} +\u00A0sales\u00A0{{sales}} +\u00A0tips\u00A0{{tips}}',
+    breakdownWithoutTips: 'Start\u00A0{{float}} +\u00A0sales\u00A0{{sales}}',
   },
   float: {
     title: 'Starting cash',

@@ -11,9 +11,9 @@ import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';
 import { layout, Row } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
-import { Text } from '@/ui/text';
+import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { spacing } from '@/ui/tokens';
+import { sizes, spacing } from '@/ui/tokens';
 import type { LineForm } from './use-line-form';
 
 /** Disabled instead of hidden without a void, so that the quantity stepper never moves. */
@@ -56,7 +56,7 @@ export function DiscountField({ line, form }: { line: ReceiptLine; form: LineFor
   return (
     <View style={[styles.field, { borderColor: colors.border }]}>
       <Row>
-        <Text variant="item" style={[layout.fill, styles.label]}>
+        <Text variant="item" style={layout.fill}>
           {t(isRemoving ? 'order.edit.discountRemoval' : 'order.edit.discountQty')}
         </Text>
         <Stepper
@@ -68,7 +68,11 @@ export function DiscountField({ line, form }: { line: ReceiptLine; form: LineFor
             increase: t('order.edit.discountMore'),
           }}
           onChange={(discountQty) => form.changeValues({ discountQty })}
-        />
+        >
+          <Amount variant="strong" style={styles.qty}>
+            {qty}
+          </Amount>
+        </Stepper>
       </Row>
       <ChoiceGrid
         role="group"
@@ -95,5 +99,6 @@ export function DiscountField({ line, form }: { line: ReceiptLine; form: LineFor
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md, paddingTop: spacing.lg, borderTopWidth: 1 },
-  label: { paddingLeft: spacing.xs },
+  // As wide as the quantity's input above it.
+  qty: { minWidth: sizes.touchTarget, textAlign: 'center' },
 });

@@ -85,12 +85,13 @@ export function LineEditSheet({
 
   if (confirmation) {
     const { reasonId } = form.values;
+    const removedQty = line.kind === 'sent' ? line.sentLine.qty : line.qty;
     const removeLine = () =>
       saveEdit({ qty: 0, note: line.note, scope: 'all', ...(reasonId && { reasonId }) });
     return (
       <Sheet
         title={t(`order.edit.confirmations.${confirmation}.title`)}
-        subtitle={title}
+        subtitle={confirmation === 'discardNote' ? title : `${removedQty}× ${title}`}
         onClose={() => setConfirmation(null)}
         footer={
           <ButtonRow>

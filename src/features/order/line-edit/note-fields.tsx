@@ -46,7 +46,7 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
         onChangeText={(text) => form.changeValues({ note: text })}
       />
       {length >= MIN_COUNTED_LENGTH && (
-        <Row style={styles.messages}>
+        <Row>
           <Text role="alert" variant="caption" color="error" style={layout.fill}>
             {error}
           </Text>
@@ -89,6 +89,5 @@ export function SentNote({ line }: { line: Line }) {
 const styles = StyleSheet.create({
   chips: { flexWrap: 'wrap' },
   field: { gap: spacing.sm },
-  messages: { paddingHorizontal: spacing.xs },
   sentNote: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
 });

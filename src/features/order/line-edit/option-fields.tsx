@@ -45,7 +45,7 @@ export function OptionGroupField({
 
   return (
     <View style={styles.field}>
-      <Row style={styles.heading}>
+      <Row>
         <Text variant="captionStrong" color="textSecondary" style={layout.fill}>
           {name}
         </Text>
@@ -89,5 +89,4 @@ export function OptionGroupField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  heading: { paddingHorizontal: spacing.xs },
 });

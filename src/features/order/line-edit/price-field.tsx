@@ -15,7 +15,7 @@ export function PriceField({ form }: { form: LineForm }) {
   const { openPriceCents, values } = form;
   return (
     <View style={styles.field}>
-      <Row accessible aria-live="polite" style={styles.heading}>
+      <Row accessible aria-live="polite">
         <Text variant="item" style={layout.fill}>
           {t(openPriceCents === null ? 'order.edit.enterPrice' : 'order.edit.price')}
         </Text>
@@ -34,5 +34,4 @@ export function PriceField({ form }: { form: LineForm }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  heading: { paddingHorizontal: spacing.xs },
 });

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Chip } from '@/ui/chip';
 import { useFontScale } from '@/ui/font-scale';
-import { Row } from '@/ui/row';
+import { layout, Row } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { maxFontScales, sizes, spacing, textStyles } from '@/ui/tokens';
+import { maxFontScales, sizes, textStyles } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import type { EditedLine, LineForm } from './use-line-form';
 
@@ -38,7 +38,7 @@ function QuantityLabel({ addedQty, needsReason, error }: QuantityLabelProps) {
   const hintKey = addedQty > 0 ? 'order.edit.qtyRaised' : reducedKey;
   const hint = addedQty === 0 ? undefined : t(hintKey, { count: Math.abs(addedQty) });
   return (
-    <View style={styles.label}>
+    <View style={layout.fill}>
       <Text variant="item">{t('order.edit.qty')}</Text>
       {(error ?? hint) !== undefined && (
         <Text
@@ -100,7 +100,6 @@ const { fontFamily, fontSize } = textStyles.strong;
 
 const styles = StyleSheet.create({
   scope: { flex: 1, flexWrap: 'wrap', gap: 6 },
-  label: { flex: 1, paddingLeft: spacing.xs },
   input: {
     fontFamily,
     fontSize,

@@ -105,7 +105,7 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   buttons: { gap: 6 },
-  label: { flexGrow: 1, paddingLeft: spacing.xs },
+  label: { flexGrow: 1 },
   // As wide as the quantity's stepper above it.
   singleButton: { flexShrink: 1, minWidth: 3 * sizes.touchTarget },
 });

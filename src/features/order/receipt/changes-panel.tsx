@@ -28,7 +28,7 @@ type ChangesCardProps = PropsWithChildren<{
 function ChangesCard({ tone, heading, rowCount, footer, children }: ChangesCardProps) {
   const colors = useColors();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const previousRowCount = useRef(0);
+  const previousRowCount = useRef(rowCount);
   const { background, foreground } = tones[tone];
 
   function showNewRow() {

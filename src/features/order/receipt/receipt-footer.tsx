@@ -24,15 +24,7 @@ const MAX_ICON_FONT_SCALE = 1.1;
 
 function SecondaryButton({ icon, ...props }: ComponentProps<typeof Button>) {
   const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE;
-  return (
-    <Button
-      isCompact
-      tone="neutral"
-      icon={hasIcon ? icon : undefined}
-      style={styles.secondary}
-      {...props}
-    />
-  );
+  return <Button isCompact tone="neutral" icon={hasIcon ? icon : undefined} {...props} />;
 }
 
 function getPrimaryAction(order: Order, isMenuVisible: boolean) {
@@ -52,6 +44,8 @@ export function ReceiptFooter({
   const isMenuVisible = useIsTablet();
   const canCheckOut = useAppState((state) => selectCanSendAndCheckOut(state, order.receiptId));
   const primaryAction = getPrimaryAction(order, isMenuVisible);
+  // Two buttons have equal widths. Three need the widths of their labels on a small phone.
+  const secondaryStyle = primaryAction === 'send' ? styles.secondary : layout.fill;
   const addProps = { icon: Plus, onPress: navigation.openAddItems };
   const payProps = {
     label: t('order.pay'),
@@ -92,10 +86,13 @@ export function ReceiptFooter({
                 {...addProps}
                 label={t('order.addItemsShort')}
                 accessibleLabel={t('order.addItems')}
+                style={secondaryStyle}
               />
             )}
-            <SecondaryButton icon={Split} {...splitProps} />
-            {primaryAction !== 'pay' && <SecondaryButton icon={Wallet} {...payProps} />}
+            <SecondaryButton icon={Split} style={secondaryStyle} {...splitProps} />
+            {primaryAction !== 'pay' && (
+              <SecondaryButton icon={Wallet} style={secondaryStyle} {...payProps} />
+            )}
           </Row>
           {primaryButton}
         </>
