@@ -18,6 +18,15 @@ test('removing the only unit frees the table again', async () => {
   expect(await screen.findByText('This table is free')).toBeOnTheScreen();
 });
 
+test('an order from another device is a banner without a toast', async () => {
+  const { operator } = await renderTableWithDraft();
+
+  operator.createReceipt('t-2', [{ productId: 'cola', qty: 1 }]);
+
+  await screen.findByRole('button', { name: 'Add my items to it' });
+  expect(screen.getAllByText('Changed on another device')).toHaveLength(1);
+});
+
 test('More items continues the same draft', async () => {
   const { operator } = await renderTableWithDraft();
 

@@ -14,6 +14,7 @@ import {
 } from '@/domain/notice';
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
 import { isNoticeInScope, selectTaskEntries } from '@/state/selectors/notice-selectors';
+import { selectOrder } from '@/state/selectors/order-selectors';
 import { Toast } from './toast';
 import { ToastCard, ToastPill } from './toast-views';
 import { useToastContent } from './use-toast-content';
@@ -21,9 +22,17 @@ import { useToastContent } from './use-toast-content';
 const PILL_DURATION_MS = 1800;
 const CARD_DURATION_MS = 5000;
 
-/** True if the focused screen belongs to the receipt of `notice`, where a banner says the same. */
+/** True if a banner says the same: on the screens of the receipt, or on the table that starts it. */
 function useHasBanner({ notice }: NoticeEntry): boolean {
   const receiptId = useVisibleReceiptId();
+  const tableId = useVisibleTableId();
+  const isStartConflict = useAppState(
+    (state) =>
+      notice.type === 'conflict' &&
+      notice.tableId === tableId &&
+      selectOrder(state, notice.receiptId)?.status === 'new',
+  );
+  if (isStartConflict) return true;
   return !isConfirmation(notice) && 'receiptId' in notice && notice.receiptId === receiptId;
 }
 
