@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakePermission } from '@dev/fakes/fake-permission';
 import { renderApp } from '@tests/support/render-app';
-import { pressControl, typeText } from '@tests/support/user';
+import { pressControl, typeText, repeatInEachFrame } from '@tests/support/user';
 
 async function renderScanner(services) {
   const app = await renderApp({ isPaired: false, services });
@@ -63,9 +63,10 @@ test('keeps scanning after a QR code that is not from a register', async () => {
 test('sends one pairing request when the camera reports a code 30 times', async () => {
   const { scanTarget, network } = await renderScanner();
 
-  await scanTarget({ code: '0' });
-  await screen.findByText('This code is wrong or already used');
-  for (let scanIndex = 1; scanIndex < 30; scanIndex += 1) await scanTarget({ code: '0' });
+  await repeatInEachFrame(async () => {
+    await scanTarget({ code: '0' });
+    await screen.findByText('This code is wrong or already used');
+  });
 
   expect(network.requests).toEqual(['GET /api/v1/status', 'POST /api/v2/envelope']);
 });

@@ -3,7 +3,13 @@ import { createFakePermission } from '@dev/fakes/fake-permission';
 import { addLager } from '@tests/support/order-driver';
 import { checkVoucher, enterAmount, renderPay, waitForPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
-import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
+import {
+  longPressControl,
+  openTable,
+  pressControl,
+  typeText,
+  repeatInEachFrame,
+} from '@tests/support/user';
 
 const VOUCHERS = [
   { code: 'GS-10', kind: 'multi', balanceCents: 1000 },
@@ -24,7 +30,7 @@ test('checks a code once although the camera reports it in every frame', async (
   const { scanCode, network } = await renderVoucher('€15.00');
   await screen.findByLabelText('Camera viewfinder');
 
-  for (let frameIndex = 0; frameIndex < 30; frameIndex += 1) await scanCode('GS-10');
+  await repeatInEachFrame(() => scanCode('GS-10'));
 
   expect(await screen.findByText('Multi-purpose voucher')).toBeOnTheScreen();
   expect(network.requests.filter((request) => request.endsWith('voucher-check'))).toHaveLength(1);

@@ -49,3 +49,10 @@ export async function countPresses(performFlow) {
   await performFlow();
   return pressCount - initialCount;
 }
+
+/** Calls `scanFrame` 30 times while `Date.now` is constant, so a slow render is no gap between frames. */
+export async function repeatInEachFrame(scanFrame) {
+  const timeSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  for (let frameIndex = 0; frameIndex < 30; frameIndex += 1) await scanFrame();
+  timeSpy.mockRestore();
+}
