@@ -70,10 +70,10 @@ export async function renderApp({
     ...serviceOverrides,
   });
 
-  function launchApp() {
+  function launchApp(location = '/') {
     return render(
       <AppProviders services={services}>
-        <ExpoRoot context={routeContext} location="/" />
+        <ExpoRoot context={routeContext} location={location} />
       </AppProviders>,
     );
   }
@@ -94,10 +94,10 @@ export async function renderApp({
     setForeground: (isForeground) =>
       act(() => [...foregroundListeners].forEach((onChange) => onChange(isForeground))),
 
-    /** Starts the app again from its storage. */
-    async restartApp() {
+    /** Starts the app again from its storage, by a link to `location` if one is given. */
+    async restartApp(location) {
       await screen.unmount();
-      await launchApp();
+      await launchApp(location);
     },
 
     /** Returns the store of a second device, labelled "Bar phone". */

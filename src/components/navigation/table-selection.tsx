@@ -1,4 +1,5 @@
 import { createContext, use, useState, type PropsWithChildren } from 'react';
+import { useAppState } from '@/components/providers/app-context';
 import { useHasTablePane } from '@/ui/theme';
 
 type TableSelection = { tableId: string | undefined; selectTable(tableId: string): void };
@@ -9,6 +10,9 @@ const TableSelectionContext = createContext<TableSelection | null>(null);
 export function TableSelectionProvider({ children }: PropsWithChildren) {
   const hasPane = useHasTablePane();
   const [tableId, selectTable] = useState<string>();
+  const isPaired = useAppState(({ pairing }) => pairing.status === 'paired');
+  // The next register may have no such table.
+  if (!isPaired && tableId !== undefined) selectTable(undefined);
   return (
     <TableSelectionContext value={hasPane ? { tableId, selectTable } : null}>
       {children}

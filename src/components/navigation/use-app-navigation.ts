@@ -38,7 +38,8 @@ export function useAppNavigation() {
     beginCheckout,
     /** Check this after an await: the waiter may have left the screen meanwhile. */
     isFocused: () => navigation.isFocused(),
-    goBack: () => router.back(),
+    /** A screen that a link has opened at launch is the only one in the stack. */
+    goBack: () => (router.canGoBack() ? router.back() : router.replace('/')),
     openPrivacy: () => router.navigate('/privacy'),
     openEndShift: () => router.navigate('/shifts/end'),
     openPastShifts: () => router.navigate('/shifts'),

@@ -5,7 +5,6 @@ import { useTableSelection } from './table-selection';
 /** Returns the id of the receipt to which the focused screen belongs. */
 export function useVisibleReceiptId(): string | undefined {
   const { receiptId } = useGlobalSearchParams();
-  // After a deep link, Rooms inherits the parameters of the linked screen.
   return usePathname().startsWith('/receipt/') ? parseRouteId(receiptId) : undefined;
 }
 

@@ -4,7 +4,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import Wallet from 'lucide-react-native/icons/wallet';
 
-/** `name` is a route in src/app/(paired)/(tabs). Android Back returns to the first tab. */
+/** `name` is a route in src/app/(tabs). Android Back returns to the first tab. */
 export const TABS = [
   { name: 'index', href: '/', icon: LayoutGrid, titleKey: 'rooms.title' },
   { name: 'tasks', href: '/tasks', icon: Bell, titleKey: 'tasks.title' },
