@@ -5,6 +5,7 @@ import { Amount, Text } from './text';
 import { useColors } from './theme';
 import { radii, sizes, tones, type ColorName, type Tone } from './tokens';
 import { Touchable } from './touchable';
+import { useStableCallback } from './use-stable-callback';
 
 type StepButtonProps = {
   sign: string;
@@ -52,6 +53,7 @@ export function Stepper({
   const { t } = useTranslation();
   const colors = useColors();
   const { background, foreground } = tones[tone];
+  const stepValue = useStableCallback((step: number) => onChange(value + step));
   return (
     <View style={[styles.stepper, { backgroundColor: colors[background] }]}>
       <StepButton
@@ -59,7 +61,7 @@ export function Stepper({
         label={labels?.decrease ?? t('common.decrease')}
         color={foreground}
         isDisabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        onPress={() => stepValue(-1)}
       />
       {children ?? (
         <Amount variant="strong" color={foreground} style={styles.value}>
@@ -71,7 +73,7 @@ export function Stepper({
         label={labels?.increase ?? t('common.increase')}
         color={foreground}
         isDisabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        onPress={() => stepValue(1)}
       />
     </View>
   );

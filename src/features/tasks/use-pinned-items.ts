@@ -1,6 +1,6 @@
 import { createContext, useEffect, useState } from 'react';
 import { useServices } from '@/components/providers/app-context';
-import { useStableCallback } from '@/components/use-stable-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { updatePinnedItems, type TaskItem } from './task-items';
 
 const PIN_DURATION_MS = 2000;

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { ItemStepperRow } from '@/components/lines/item-stepper-row';
 import { useLineText } from '@/components/lines/use-line-text';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import type { DraftLine } from '@/domain/order/draft';
 import { findEqualLine } from '@/domain/order/draft-additions';
@@ -58,9 +59,9 @@ export function LineStrip({ receiptId, item, isCompact, onEdit }: LineStripProps
     else addLines(receiptId, [{ ...item, qty: nextQty }]);
   }
 
-  function openEditor() {
+  const openEditor = useStableCallback(() => {
     onEdit(line ? { kind: 'unsent', line } : { kind: 'new', line: { ...item, qty: 1 } });
-  }
+  });
 
   return (
     <ItemStepperRow

@@ -46,7 +46,7 @@ export function SingleTile({ product, settings }: TileProps) {
       ]}
       onPress={() => onAdd(product)}
       longPress={
-        canAdd ? { label: t('order.menu.edit'), onLongPress: () => onEdit(product) } : undefined
+        canAdd ? { label: settings.editLabel, onLongPress: () => onEdit(product) } : undefined
       }
     >
       <Text {...NAME_PROPS} style={[getNameStyle(name, isTablet), styles.name, textColor]}>

@@ -25,6 +25,7 @@ export function useTileSettings(
   return {
     receiptId,
     t,
+    editLabel: t('order.menu.edit'),
     isTablet,
     getAllergenMark,
     onAdd,

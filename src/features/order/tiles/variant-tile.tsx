@@ -57,7 +57,7 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
       onPress={() => onAdd(product, variant.id)}
       longPress={
         canAdd
-          ? { label: t('order.menu.edit'), onLongPress: () => onEdit(product, variant.id) }
+          ? { label: settings.editLabel, onLongPress: () => onEdit(product, variant.id) }
           : undefined
       }
     >

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAppStore } from '@/components/providers/app-context';
-import { useStableCallback } from '@/components/use-stable-callback';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { findConfirmation, type Confirmation } from '@/domain/payment/input/confirmation';
 import type { KeypadKey } from '@/domain/payment/input/keypad';
 import {
