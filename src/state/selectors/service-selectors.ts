@@ -39,13 +39,21 @@ function selectFilteredTasks(state: AppState, filter: TaskFilter): ServiceTask[]
   return filter === 'everyone' ? tasks : listOwnTasks(tasks, state.pairing.connection?.id);
 }
 
+function selectHasUnsentAdditions(state: AppState, receiptId: string): boolean {
+  return (state.localChanges.drafts[receiptId]?.additions.length ?? 0) > 0;
+}
+
 /** `timeMs` is the current time of the register. */
 export function selectServiceTasks(
   state: AppState,
   filter: TaskFilter,
   timeMs: number,
 ): ServiceTask[] {
-  return selectFilteredTasks(state, filter).filter((task) => isTaskDue(task, timeMs));
+  return selectFilteredTasks(state, filter).filter(
+    (task) =>
+      isTaskDue(task, timeMs) &&
+      !(task.type === 'quiet' && selectHasUnsentAdditions(state, task.receipt.id)),
+  );
 }
 
 /** Counts the rows of To do above "In the kitchen". */

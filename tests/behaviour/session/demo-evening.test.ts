@@ -62,3 +62,15 @@ test('keeps a held course held', async () => {
 
   expect(listKitchenStatuses(phone, 't-15')).toEqual(['held', 'held']);
 });
+
+test('has no quiet task for a receipt with unsent items', async () => {
+  const { phone, clock } = await createFilledDemoFixture();
+  const findQuietTask = () =>
+    selectServiceTasks(phone.getState(), 'mine', clock.getTimeMs()).find(
+      ({ type }) => type === 'quiet',
+    );
+
+  phone.addUnits(findQuietTask().receipt.id, 'pretzel');
+
+  expect(findQuietTask()).toBeUndefined();
+});
