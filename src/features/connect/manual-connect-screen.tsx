@@ -10,6 +10,7 @@ import {
   View,
   type TextInput,
 } from 'react-native';
+import { PairingIllustration } from '@/components/pairing-illustration';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -31,7 +32,6 @@ import { useColors } from '@/ui/theme';
 import { maxFontScales, radii, spacing } from '@/ui/tokens';
 import { FailureBanner, isCodeFailure } from './failure-banner';
 import { PairingHelp } from './pairing-help';
-import { PairingIllustration } from './pairing-illustration';
 import { SwitchRegisterSheet } from './switch-register-sheet';
 import { usePairing } from './use-pairing';
 

@@ -3,12 +3,12 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PairingIllustration } from '@/components/pairing-illustration';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
-import { PairingIllustration } from './pairing-illustration';
 
 /** Replaces the viewfinder while the app has no camera permission. `children` go below it. */
 export function WelcomeBackdrop({ children }: PropsWithChildren) {

@@ -49,7 +49,7 @@ export function DeviceSection({ deviceLabel }: { deviceLabel: string }) {
           <Switch
             aria-label={t('settings.keepScreenOn')}
             value={preferences.keepScreenOn}
-            trackColor={{ false: colors.textSecondary, true: colors.primary }}
+            trackColor={{ false: lightColors.textSecondary, true: colors.primary }}
             thumbColor={lightColors.surface}
             style={styles.toggle}
             onValueChange={(keepScreenOn) => savePreferences({ keepScreenOn })}
