@@ -1,6 +1,7 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -9,6 +10,7 @@ import { useColors } from '@/ui/theme';
 export function SeatMark({ seatNumber }: { seatNumber: number }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const fontScale = useFontScale();
   return (
     <Row
       accessible
@@ -16,7 +18,7 @@ export function SeatMark({ seatNumber }: { seatNumber: number }) {
       aria-label={t('service.seat', { number: seatNumber })}
       style={[styles.mark, { backgroundColor: colors.surfaceMuted }]}
     >
-      <Icon icon={Armchair} size={13} color="textSecondary" />
+      <Icon icon={Armchair} size={13 * fontScale} color="textSecondary" />
       <Text variant="smallStrong" color="textSecondary">
         {seatNumber}
       </Text>

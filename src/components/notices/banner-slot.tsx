@@ -31,6 +31,8 @@ type BannerSlotProps = PropsWithChildren<{
   hasTaskBar?: boolean;
   /** True if neither a footer nor the tab bar is below the slot. */
   isAtBottom?: boolean;
+  /** True if the content above the slot is not limited to `sizes.readableWidth`. */
+  isFullWidth?: boolean;
 }>;
 
 /**
@@ -41,6 +43,7 @@ export function BannerSlot({
   scope,
   hasTaskBar = true,
   isAtBottom = false,
+  isFullWidth = false,
   children,
 }: BannerSlotProps) {
   const { height } = useWindowDimensions();
@@ -53,6 +56,7 @@ export function BannerSlot({
       keyboardShouldPersistTaps="handled"
       style={[
         styles.slot,
+        !isFullWidth && styles.readableWidth,
         { maxHeight: height * MAX_HEIGHT_RATIO, marginBottom: isAtBottom ? bottom : 0 },
       ]}
     >
@@ -68,7 +72,7 @@ export function BannerSlot({
 
 /** The slot of a tab. On a tablet, the tab bar is beside it. */
 export function TabBannerSlot() {
-  return <BannerSlot isAtBottom={useIsTablet()} />;
+  return <BannerSlot isFullWidth isAtBottom={useIsTablet()} />;
 }
 
 const styles = StyleSheet.create({
@@ -77,6 +81,6 @@ const styles = StyleSheet.create({
     flexShrink: 0,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: sizes.readableWidth,
   },
+  readableWidth: { maxWidth: sizes.readableWidth },
 });

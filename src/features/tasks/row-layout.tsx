@@ -7,11 +7,11 @@ import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors, useIsNarrow } from '@/ui/theme';
-import { radii, spacing, type ColorName } from '@/ui/tokens';
+import { maxFontScales, radii, sizes, spacing, type ColorName } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { PinItemsContext } from './use-pinned-items';
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH = 140;
 /** A longer message would take more than three lines beside the button. */
 const MAX_INLINE_MESSAGE_LENGTH = 70;
 
@@ -35,10 +35,13 @@ export function RowLayout(props: RowLayoutProps) {
   const pinItems = use(PinItemsContext);
   const fontScale = useFontScale();
   const isNarrow = useIsNarrow();
-  const isLong = details !== undefined || message.length > MAX_INLINE_MESSAGE_LENGTH;
+  const isStacked =
+    details !== undefined ||
+    message.length > MAX_INLINE_MESSAGE_LENGTH ||
+    fontScale > maxFontScales.bar;
   const textStyle = [
     styles.text,
-    { minWidth: isLong ? '75%' : MIN_TEXT_WIDTH * fontScale } as const,
+    { minWidth: isStacked ? '75%' : MIN_TEXT_WIDTH * fontScale } as const,
   ];
   const text = (
     <>
@@ -101,6 +104,6 @@ const styles = StyleSheet.create({
     height: 40,
     borderRadius: radii.field,
   },
-  text: { flex: 1, justifyContent: 'center', minHeight: 44 },
+  text: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   button: { minWidth: 80, paddingHorizontal: spacing.md },
 });

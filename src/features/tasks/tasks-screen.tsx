@@ -116,7 +116,7 @@ export function TasksScreen() {
               onRepeat={setRepeatReceiptId}
             />
           )}
-          <BannerSlot hasTaskBar={false} />
+          <BannerSlot isFullWidth hasTaskBar={false} />
           <SendAllButton />
         </View>
         {hasKitchenPane && <KitchenPane tasks={serviceTasks.filter((task) => !hasAction(task))} />}
@@ -130,6 +130,6 @@ export function TasksScreen() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  filters: { flexWrap: 'wrap', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  filters: { flexWrap: 'wrap', paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   sendAll: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 });

@@ -58,7 +58,7 @@ const CardRow = memo(function CardRow({ item, isOffline, onOpenMenu }: CardRowPr
       </CardSegment>
     ))
     .with({ type: 'line' }, ({ line, isSent }) => (
-      <CardSegment {...segment}>
+      <CardSegment {...segment} style={item.isLast && [styles.lastRow, styles.lastLine]}>
         <LineSummary line={line} tone={isSent ? sentTone : 'info'} style={layout.fill} />
       </CardSegment>
     ))
@@ -93,4 +93,5 @@ export function ReceiptCards({ orders, onOpenMenu }: ReceiptCardsProps) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   lastRow: { marginBottom: spacing.md },
+  lastLine: { paddingBottom: spacing.xs },
 });
