@@ -63,7 +63,7 @@ test('moves a receipt from Receipt', async () => {
 test('names a receipt and makes it a take-away', async () => {
   const { operator } = await renderTable();
 
-  await pressMenuItem('Name or to go');
+  await pressMenuItem('Name, eat in or to go');
   await typeText('Name', '  Huber ');
   await pressControl('To go', 'radio');
   await pressControl('Save');

@@ -55,7 +55,7 @@ test('sends one draft from its row', async () => {
 test('sends every draft with Send all', async () => {
   const { operator } = await renderTwoDrafts();
 
-  await pressControl('Send all 2 orders');
+  await pressControl('Send 2 orders');
 
   await waitFor(() => expect(operator.listReceipts()).toHaveLength(2));
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ test('disables Send while offline', async () => {
   network.setLinkEnabled(false);
 
   await screen.findByText('No connection to the register');
-  expect(screen.getByRole('button', { name: 'Send all 2 orders' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Send 2 orders' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Send: Table 2 · not sent' })).toBeDisabled();
 });
 

@@ -34,7 +34,7 @@ export const connect: Translations['connect'] = {
   switchRegister: {
     title: 'Zu einer anderen Kasse wechseln?',
     message:
-      'Auf diesem Gerät liegen noch Daten für {{name}}. Wer es wieder damit koppelt, bekommt sie zurück. „Trennen“ löscht sie.',
+      'Auf diesem Gerät liegen noch Daten für {{name}}. Nach erneutem Koppeln mit dieser Kasse sind sie wieder da. „Trennen“ löscht sie.',
     listTitle: 'Noch nicht an der Kasse',
     confirm: 'Trotzdem wechseln',
   },

@@ -1,7 +1,7 @@
 import type { Translations } from '@/i18n/en/translations';
 
 export const connection: Translations['connection'] = {
-  status: { live: 'Live', reconnecting: 'Verbindet', offline: 'Offline', demo: 'Demo' },
+  status: { live: 'Live', reconnecting: 'Verbindet …', offline: 'Offline', demo: 'Demo' },
   statusLabel: 'Verbindung: {{status}}',
   lastUpdate: 'Stand {{time}}',
   unsent_one: '{{count}} nicht gesendet',

@@ -19,7 +19,7 @@ export const notices: Translations['notices'] = {
     title: '{{table}} · nicht gedruckt',
     order: 'Küche informieren: {{lines}}',
     orderWithoutLines: 'Die letzte Bestellung ist gebucht. Küche informieren.',
-    receipt: 'Bon {{number}} an der Kasse nachdrucken.',
+    receipt: '{{number}} an der Kasse nachdrucken.',
     tableChange: 'Küche informieren: {{source}} ist jetzt {{target}}. {{lines}}',
     requests: {
       interim_bill: 'Drucker prüfen, dann die Zwischenrechnung erneut drucken.',

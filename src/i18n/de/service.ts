@@ -28,7 +28,7 @@ export const service: Translations['service'] = {
   },
   restored: {
     title: 'Hat die Küche das schon?',
-    message: 'Die Kasse hat Daten verloren und es vielleicht schon gedruckt.',
+    message: 'Die Kasse hat Daten verloren und den Gang vielleicht schon gedruckt.',
     keep: 'Ja, nicht erneut drucken',
     fire: 'Nein, Gang abrufen',
   },

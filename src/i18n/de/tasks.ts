@@ -5,7 +5,7 @@ export const tasks: Translations['tasks'] = {
   count: '{{count}} offen',
   more: 'und {{count}} weitere',
   barHint: 'Öffnet die Aufgaben',
-  sendAll: 'Alle {{count}} Bestellungen senden',
+  sendAll: '{{count}} Bestellungen senden',
   actions: {
     done: 'Erledigt',
     show: 'Ansehen',

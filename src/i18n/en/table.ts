@@ -23,7 +23,7 @@ export const table = {
   takeOver: 'Take over',
   takeOverFrom: 'From {{label}}',
   dineIn: 'Eat in',
-  name: { menuItem: 'Name or to go', title: 'Name the receipt', label: 'Name' },
+  name: { menuItem: 'Name, eat in or to go', title: 'Name the receipt', label: 'Name' },
   discount: {
     menuItem: 'Discount',
     title: 'Discount on the receipt',

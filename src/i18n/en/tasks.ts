@@ -3,7 +3,7 @@ export const tasks = {
   count: '{{count}} open',
   more: 'and {{count}} more',
   barHint: 'Opens To do',
-  sendAll: 'Send all {{count}} orders',
+  sendAll: 'Send {{count}} orders',
   actions: {
     done: 'Done',
     show: 'Show',
