@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '@tests/support/render-app';
 import { openTab, longPressControl, pressControl, typeText } from '@tests/support/user';
 
@@ -16,7 +16,7 @@ test('renames the device on the register', async () => {
   await pressControl('Save');
 
   await screen.findByText('Terrace');
-  expect(operator.listDevices()).toMatchObject([{ deviceLabel: 'Terrace' }]);
+  await waitFor(() => expect(operator.listDevices()).toMatchObject([{ deviceLabel: 'Terrace' }]));
 });
 
 test('keeps the screen on after a restart', async () => {
