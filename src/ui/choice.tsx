@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren } from 'react';
+import { Children, createContext, use, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -11,10 +11,13 @@ const MAX_THREE_COLUMN_LABEL_LENGTH = 12;
 /** Such a word would break in a column of a small phone. */
 const LONG_WORD = /\S{12}/;
 
+/** True if a label of the grid matches LONG_WORD. All of its labels then take the smaller style. */
+const HasLongWordContext = createContext(false);
+
 type ChoiceGridProps = PropsWithChildren<{
   label: string;
   role: 'group' | 'radiogroup';
-  /** The labels of `children`, which determine the number of columns. */
+  /** The labels of `children`, which determine the number of columns and the text style. */
   choiceLabels: string[];
 }>;
 
@@ -27,9 +30,11 @@ export function ChoiceGrid({ label, role, choiceLabels, children }: ChoiceGridPr
     choiceLabels.some(({ length }) => length > MAX_THREE_COLUMN_LABEL_LENGTH);
   return (
     <View role={role} aria-label={label} style={styles.grid}>
-      {Children.map(children, (child) => (
-        <View style={[styles.cell, hasTwoColumns ? styles.half : styles.third]}>{child}</View>
-      ))}
+      <HasLongWordContext value={choiceLabels.some((text) => LONG_WORD.test(text))}>
+        {Children.map(children, (child) => (
+          <View style={[styles.cell, hasTwoColumns ? styles.half : styles.third]}>{child}</View>
+        ))}
+      </HasLongWordContext>
     </View>
   );
 }
@@ -60,7 +65,7 @@ export function ChoiceButton({
   children,
 }: ChoiceButtonProps) {
   const colors = useColors();
-  const labelVariant = LONG_WORD.test(label) ? 'captionStrong' : 'labelStrong';
+  const labelVariant = use(HasLongWordContext) ? 'captionStrong' : 'labelStrong';
   const idleTone = isPrimary ? 'unsent' : 'surface';
   const { background, foreground } = tones[isSelected ? 'inverse' : idleTone];
   return (

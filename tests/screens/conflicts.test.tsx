@@ -79,7 +79,7 @@ test('adds the items to the order that another device has started on the free ta
 
   operator.createReceipt('t-2', [{ productId: 'tea', qty: 1 }]);
   await screen.findByText('This table already has an order: 1× Tea');
-  await pressControl('Add my items to it');
+  await pressControl('Add to it');
   await pressControl('Send 1 item');
 
   await waitFor(() => expect(operator.listReceipts()).toMatchObject([{ totalCents: 750 }]));

@@ -13,7 +13,7 @@ export const order: Translations['order'] = {
     busy: 'Wird gesendet …',
     rest: 'Rest senden',
     payLater: 'Nur senden',
-    removeSoldOut: 'Ausverkauftes entfernen',
+    removeSoldOut: 'Ausverkauftes löschen',
     items_one: '{{count}} Artikel senden',
     items_other: '{{count}} Artikel senden',
     changes_one: '{{count}} Änderung senden',
@@ -59,7 +59,7 @@ export const order: Translations['order'] = {
     moved: 'Auf {{table}} umgebucht',
     merged: 'Mit einem Bon auf {{table}} zusammengelegt',
     moreLines: '{{lines}} und {{count}} mehr',
-    addToReceipt: 'Meine Artikel dazubuchen',
+    addToReceipt: 'Dazubuchen',
   },
   unknown: {
     message: 'Senden und Kassieren warten auf das Ergebnis.',

@@ -57,7 +57,7 @@ export const order = {
     moved: 'Moved to {{table}}',
     merged: 'Merged into a receipt on {{table}}',
     moreLines: '{{lines}} and {{count}} more',
-    addToReceipt: 'Add my items to it',
+    addToReceipt: 'Add to it',
   },
   unknown: { message: 'Send, Split and Pay wait for the result.', checkNow: 'Check now' },
   empty: { title: 'Nothing ordered yet', message: 'Items that you add appear here.' },

@@ -7,6 +7,8 @@ import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
 /** A longer name takes a smaller text style, so that its three lines hold more of it. */
 const MAX_LARGE_NAME_LENGTH = 34;
+/** A longer name takes the smallest text style on a tablet too. */
+const MAX_MEDIUM_NAME_LENGTH = 42;
 /** Such a word would break in the larger style. */
 const LONG_WORD = /\S{16}/;
 
@@ -22,6 +24,7 @@ export const NAME_PROPS = {
 } as const;
 
 export function getNameStyle(name: string, isTablet: boolean) {
+  if (name.length > MAX_MEDIUM_NAME_LENGTH) return styles.smallName;
   const isLong = name.length > MAX_LARGE_NAME_LENGTH || LONG_WORD.test(name);
   if (isTablet) return isLong ? styles.name : styles.largeName;
   return isLong ? styles.smallName : styles.name;
