@@ -40,7 +40,7 @@ export const order: Translations['order'] = {
     soldOutCount: '{{count}} davon ausverkauft',
     optionsUnavailable: 'Nicht mehr verfügbar: {{names}}',
     optionsChanged: 'Auswahl bitte neu treffen',
-    repriced: 'Neuer Preis, vorher je {{amount}}',
+    repriced: 'Neuer Preis, vorher\u00A0je\u00A0{{amount}}',
     editHint: 'Bearbeitet die Position',
   },
   conflict: {
@@ -141,7 +141,7 @@ export const order: Translations['order'] = {
   courses: {
     title: 'Gang',
     none: 'Ohne Gang',
-    held: '{{course}}, auf Abruf',
+    held: 'auf Abruf: {{course}}',
     change: 'Gang ändern: {{name}}',
   },
   corrections: {
@@ -168,7 +168,7 @@ export const order: Translations['order'] = {
     add_other: '{{count}} Artikel vormerken',
   },
   edit: {
-    unitPrice: 'je {{amount}}',
+    unitPrice: 'je\u00A0{{amount}}',
     sentUnitPrice: 'je {{amount}} · {{count}} gesendet',
     price: 'Preis',
     enterPrice: 'Preis eingeben',
