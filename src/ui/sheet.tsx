@@ -93,6 +93,7 @@ function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) 
               icon={X}
               label={t('common.close')}
               background="surfaceMuted"
+              style={styles.closeButton}
               onPress={onClose}
             />
           </Row>
@@ -127,6 +128,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   header: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  closeButton: { alignSelf: 'flex-start' },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });
