@@ -67,7 +67,7 @@ export const order: Translations['order'] = {
   },
   empty: { title: 'Noch nichts bestellt', message: 'Hinzugefügte Artikel erscheinen hier.' },
   inactive: {
-    title: 'Bon abgeschlossen',
+    title: 'Bon nicht mehr offen',
     moveDraft_one: '{{count}} Artikel auf neuen Bon',
     moveDraft_other: '{{count}} Artikel auf neuen Bon',
   },

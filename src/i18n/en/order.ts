@@ -62,7 +62,7 @@ export const order = {
   unknown: { message: 'Send, Split and Pay wait for the result.', checkNow: 'Check now' },
   empty: { title: 'Nothing ordered yet', message: 'Items that you add appear here.' },
   inactive: {
-    title: 'Receipt closed',
+    title: 'Receipt no longer open',
     moveDraft_one: 'Move {{count}} item to a new receipt',
     moveDraft_other: 'Move {{count}} items to a new receipt',
   },
