@@ -145,7 +145,12 @@ export function GuestScreen() {
 const styles = StyleSheet.create({
   close: { alignSelf: 'flex-end', marginTop: spacing.xs, marginRight: spacing.lg },
   content: { paddingHorizontal: spacing.lg },
-  heading: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.xl },
+  heading: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
   logo: { marginBottom: spacing.xs, padding: 13, borderRadius: radii.card },
   line: { flexDirection: 'column', borderBottomWidth: 0 },
   firstLine: { paddingTop: spacing.md },

@@ -64,7 +64,7 @@ export function SplitEditor({ receipt, isSubmitted, step, onChangeStep }: SplitE
       {step === 'table' ? (
         <TablePicker sourceTableId={receipt.tableId} onChoose={handleChooseTable} />
       ) : (
-        <View style={layout.readableColumn}>
+        <View style={layout.fill}>
           {/* Two columns leave no width for larger text. */}
           <FontScaleLimit kind="bar">
             {hasSeats && (

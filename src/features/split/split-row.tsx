@@ -35,33 +35,35 @@ export const SplitRow = memo(function SplitRow({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
-  const textVariant = useIsTablet() ? 'labelStrong' : 'captionStrong';
+  const isTablet = useIsTablet();
+  const textVariant = isTablet ? 'strong' : 'captionStrong';
   const isTarget = side === 'target';
   const direction = isTarget ? -1 : 1;
   const amount = formatMoney(calculateTotalCents([{ ...line, qty }]));
+  const seat = line.seatNumber && t('service.seat', { number: line.seatNumber });
   return (
     <CardSegment {...position}>
       <Touchable
         disabled={qty === 0}
         accessibilityHint={t(isTarget ? 'split.moveOneBack' : 'split.moveOne')}
         longPress={{ label: t('split.moveAll'), onLongPress: () => onMove(line, direction * qty) }}
-        style={[styles.row, qty === 0 && styles.disabled]}
+        style={[styles.row, isTablet && styles.tabletRow, qty === 0 && styles.disabled]}
         onPress={() => onMove(line, direction)}
       >
-        <View style={layout.fill}>
-          <Text variant={textVariant} android_hyphenationFrequency="normal">
-            {formatTitle(line)}
-          </Text>
-          {line.options && <LineOptions line={line} />}
-          {line.note !== '' && (
-            <Text variant={textVariant} color="note">
-              {line.note}
+        <View style={[layout.fill, isTablet && styles.tabletContent]}>
+          <View style={isTablet && layout.fill}>
+            <Text variant={textVariant} android_hyphenationFrequency="normal">
+              {formatTitle(line)}
             </Text>
-          )}
-          <Amount variant="small" color="textSecondary">
-            {line.seatNumber === undefined
-              ? amount
-              : `${amount} · ${t('service.seat', { number: line.seatNumber })}`}
+            {line.options && <LineOptions line={line} />}
+            {line.note !== '' && (
+              <Text variant={textVariant} color="note">
+                {line.note}
+              </Text>
+            )}
+          </View>
+          <Amount variant={isTablet ? 'label' : 'small'} color="textSecondary">
+            {(isTablet ? [seat, amount] : [amount, seat]).filter(Boolean).join(' · ')}
           </Amount>
         </View>
         <QuantityBadge qty={qty} tone={isTarget ? 'success' : 'neutral'} />
@@ -82,5 +84,13 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
+  tabletRow: {
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  tabletContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   disabled: { opacity: 0.4 },
 });

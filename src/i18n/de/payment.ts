@@ -42,7 +42,7 @@ export const payment: Translations['payment'] = {
     pending: 'Die Kasse hat die letzte Änderung noch nicht bestätigt.',
     collected: 'Nichts offen. Abschließen bucht alles.',
     tipOnly: 'Nichts offen. Nur Trinkgeld eingeben.',
-    zeroTotal: 'Nichts zu zahlen. Der Bon kann abgeschlossen werden.',
+    zeroTotal: 'Nichts zu zahlen. Nur noch abschließen.',
   },
   fields: { amount: 'Betrag', tendered: 'Gegeben', charge: 'Gast zahlt' },
   keys: {
@@ -80,7 +80,7 @@ export const payment: Translations['payment'] = {
   },
   exit: {
     title: 'Hat der Gast {{amount}} bezahlt?',
-    message: 'An der Kasse noch nicht gebucht: {{part}}',
+    message: 'Noch nicht gebucht: {{part}}',
     stay: 'Weiter kassieren',
     collect: 'Ja, später abschließen',
     remove: 'Nein, entfernen',

@@ -25,6 +25,6 @@ export const split: Translations['split'] = {
   errors: {
     nothing_moved: 'Antippen, was auf den neuen Bon soll.',
     all_moved: 'Zum Splitten muss ein Artikel links bleiben.',
-    negative_total: 'Kein Bon darf negativ sein. Rückgaben bei ihren Artikeln lassen.',
+    negative_total: 'Kein Bon darf negativ sein.\nRückgaben bei ihren Artikeln lassen.',
   },
 };

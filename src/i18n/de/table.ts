@@ -47,7 +47,7 @@ export const table: Translations['table'] = {
     keep: 'Weiterschreiben',
   },
   transfer: {
-    subtitle: '{{amount}} umbuchen · Tisch wählen',
+    subtitle: '{{amount}} umbuchen · wohin?',
     sheetTitle: 'Auf {{table}} umbuchen',
     sameTableTitle: 'An {{table}} zusammenlegen',
     sheetSubtitle: '{{amount}} von {{table}}',

@@ -33,7 +33,7 @@ export const payment = {
   },
   hints: {
     underpaid: 'Choose a method for the rest.',
-    nextShare: 'Next: choose a method for guest {{number}} · {{amount}}',
+    nextShare: 'Next: method for guest {{number}} · {{amount}}',
     shortCash: 'Enter more cash, or choose a method for the rest.',
     shortTip: 'Enter more cash, or lower what the guest pays.',
     overpaid: 'The total has fallen. Lower or remove an amount.',

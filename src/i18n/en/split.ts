@@ -23,6 +23,6 @@ export const split = {
   errors: {
     nothing_moved: 'Tap what goes on the new receipt.',
     all_moved: 'To split, leave at least one item on this receipt.',
-    negative_total: 'Neither receipt may be negative. Keep a return with its items.',
+    negative_total: 'Neither receipt may be negative.\nKeep a return with its items.',
   },
 };

@@ -19,11 +19,12 @@ export const VOUCHER_SCENARIOS = createPayScenarios('voucher', [
   {
     state: 'demo-samples',
     isPaired: false,
-    async enterState({ t, clickControl, waitForText, openPay }) {
+    async enterState({ t, clickControl, waitForText, openTable, selectMethod }) {
       await clickControl(t('connect.tryDemo'));
       await clickControl(t('rooms.fillDemo'));
       await waitForText(t('rooms.tile.markers.held'));
-      await openPay('voucher');
+      await openTable('9');
+      await selectMethod('voucher');
       await waitForText(t('payment.voucher.samples'));
     },
   },

@@ -45,7 +45,7 @@ export function FigureCard({ label, cents, detail, tone, width, isPaired }: Figu
       ]}
     >
       <View style={isInline ? layout.fill : styles.labelRow}>
-        <Text variant="label" color={foreground}>
+        <Text variant={isShort && isPaired ? 'caption' : 'label'} color={foreground}>
           {label}
         </Text>
         {detail !== undefined && (

@@ -16,6 +16,8 @@ import type { PartCommands } from './use-part-editor';
 
 /** Longer amounts omit the currency, so that four keys fit at 360 dp. */
 const MAX_MONEY_LENGTH = 8;
+/** The same limit for the second line of a key, in its smaller text style. */
+const MAX_DETAIL_LENGTH = 11;
 
 type KeyGroupProps = {
   part: DraftPart;
@@ -39,6 +41,11 @@ function KeyGroup({ part, field, baseCents, roundCents, action, commands }: KeyG
   const currentCents = getFieldCents(part, field);
   const setCents = (cents: number | null) =>
     commands.requestAction(createFieldAction(part, field, cents));
+  const formatDetail = (cents: number, format: typeof formatAmount) =>
+    t(isTip ? 'payment.keys.tip' : 'payment.keys.change', { amount: format(cents - baseCents) });
+  const hasLongDetail = roundCents.some(
+    (cents) => formatDetail(cents, formatAmount).length > MAX_DETAIL_LENGTH,
+  );
   const suggestions: Suggestion[] = [
     {
       label: isTip ? formatAmount(baseCents) : t('payment.keys.exact'),
@@ -48,9 +55,7 @@ function KeyGroup({ part, field, baseCents, roundCents, action, commands }: KeyG
     },
     ...roundCents.map((cents) => ({
       label: formatAmount(cents),
-      detail: t(isTip ? 'payment.keys.tip' : 'payment.keys.change', {
-        amount: formatAmount(cents - baseCents),
-      }),
+      detail: formatDetail(cents, hasLongDetail ? formatShortNumber : formatAmount),
       isSelected: currentCents === cents,
       onPress: () => setCents(cents),
     })),

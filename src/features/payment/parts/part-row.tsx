@@ -1,15 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
+import { useIsShortWindow } from '@/features/payment/form/use-is-short-window';
 import { AmountField } from '@/features/payment/keypad/amount-field';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { useFontScale } from '@/ui/font-scale';
 import { IconButton } from '@/ui/icon-button';
+import { layout } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -19,6 +21,8 @@ import type { PartCommands } from './use-part-editor';
 
 const MIN_TITLE_WIDTH = 64;
 const FIELD_GAP = 6;
+/** From this amount, two fields and the title need two lines on a small phone. */
+const MIN_WIDE_FIELD_CENTS = 10_000;
 
 type PartControlProps = { partId: string; commands: PartCommands };
 
@@ -91,7 +95,7 @@ type PartRowProps = SegmentPosition & {
   isSelected: boolean;
   editedField: PartField | undefined;
   commands: PartCommands;
-  onLayout(partId: string, layout: LayoutRectangle): void;
+  onLayout(partId: string, rowLayout: LayoutRectangle): void;
 };
 
 export const PartRow = memo(function PartRow(props: PartRowProps) {
@@ -103,6 +107,8 @@ export const PartRow = memo(function PartRow(props: PartRowProps) {
   const { id: partId, method, status, guestIndex, amountCents, tipCents } = part;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const isShortWindow = useIsShortWindow();
+  const isSmallPhone = useWindowDimensions().width < sizes.regularPhoneWidth && isShortWindow;
   const isCollected = status === 'collected';
   const methodName = t(`common.methods.${method}`);
   const title =
@@ -116,6 +122,10 @@ export const PartRow = memo(function PartRow(props: PartRowProps) {
       : undefined;
   const detail = tipCents ? t('payment.addedTip', { amount: formatMoney(tipCents) }) : leftover;
   const firstField = editedField === 'charge' ? 'charge' : method === 'cash' && 'tendered';
+  const hasWideFields =
+    firstField && Math.max(getFieldCents(part, firstField), amountCents) >= MIN_WIDE_FIELD_CENTS;
+  // Above the keypad, a small phone has the height of one line.
+  const isTitleHidden = editedField !== undefined && isSmallPhone && hasWideFields;
 
   return (
     <View onLayout={({ nativeEvent }) => onLayout(partId, nativeEvent.layout)}>
@@ -131,15 +141,19 @@ export const PartRow = memo(function PartRow(props: PartRowProps) {
           isCollected={isCollected}
           commands={commands}
         />
-        <PartTitle
-          partId={partId}
-          title={title}
-          detail={detail}
-          status={status}
-          isShared={isShared}
-          isSelected={isSelected}
-          commands={commands}
-        />
+        {isTitleHidden ? (
+          <View style={layout.fill} />
+        ) : (
+          <PartTitle
+            partId={partId}
+            title={title}
+            detail={detail}
+            status={status}
+            isShared={isShared}
+            isSelected={isSelected}
+            commands={commands}
+          />
+        )}
         <View style={styles.fields}>
           {firstField && (
             <Field
