@@ -62,7 +62,11 @@ export const SplitRow = memo(function SplitRow({
               </Text>
             )}
           </View>
-          <Amount variant={isTablet ? 'label' : 'small'} color="textSecondary">
+          <Amount
+            variant={isTablet ? 'label' : 'small'}
+            color="textSecondary"
+            style={isTablet && styles.tabletAmount}
+          >
             {(isTablet ? [seat, amount] : [amount, seat]).filter(Boolean).join(' · ')}
           </Amount>
         </View>
@@ -92,5 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   tabletContent: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // Reserves the width, so that a shorter amount does not change how the name wraps.
+  tabletAmount: { minWidth: '45%', textAlign: 'right' },
   disabled: { opacity: 0.4 },
 });

@@ -34,6 +34,7 @@ export const payment: Translations['payment'] = {
     methodQuestion: 'Wie zahlt der Gast {{amount}}?',
   },
   hints: {
+    noPart: 'Zahlart wählen, um einen Betrag einzugeben.',
     underpaid: 'Zahlart für den Rest wählen.',
     nextShare: 'Weiter: Zahlart für Gast {{number}} · {{amount}}',
     shortCash: 'Mehr Bargeld eingeben oder Zahlart für den Rest wählen.',

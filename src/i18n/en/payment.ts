@@ -32,6 +32,7 @@ export const payment = {
     methodQuestion: 'How does the guest pay {{amount}}?',
   },
   hints: {
+    noPart: 'Choose a method to enter an amount.',
     underpaid: 'Choose a method for the rest.',
     nextShare: 'Next: method for guest {{number}} · {{amount}}',
     shortCash: 'Enter more cash, or choose a method for the rest.',
@@ -77,7 +78,7 @@ export const payment = {
   },
   exit: {
     title: 'Has the guest paid {{amount}}?',
-    message: '{{part}} is not booked on the register yet.',
+    message: '{{part}} is not booked yet.',
     stay: 'Stay and finish',
     collect: 'Yes, finish later',
     remove: 'No, remove it',
@@ -104,7 +105,7 @@ export const payment = {
     titleWithoutAmount: '{{label}} started a payment',
     message: 'Ask before you charge.',
     question:
-      'Ask first, and finish the payment on that phone. If you go on here, the guest may pay twice.',
+      'Ask first, and finish the payment on that device. If you go on here, the guest may pay twice.',
     finishThere: 'Let {{label}} finish',
     goOn: 'Go on, {{label}} refunds it',
   },

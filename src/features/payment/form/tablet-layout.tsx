@@ -1,12 +1,15 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/ui/row';
+import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 
 type TabletLayoutProps = PropsWithChildren<{
   receiptPane: ReactNode;
+  /** Undefined while no part is selected, which also disables the keypad. */
   keys: ReactNode;
   controls: ReactNode;
   keypad: ReactNode;
@@ -17,6 +20,15 @@ export const RECEIPT_PANE_WIDTH = 360;
 /** In a narrower window the panel spans both panes, which leaves the receipt more width. */
 const MIN_WIDE_WINDOW_WIDTH = 1000;
 
+function KeysPlaceholder() {
+  const { t } = useTranslation();
+  return (
+    <Text color="textSecondary" style={styles.placeholder}>
+      {t('payment.hints.noPart')}
+    </Text>
+  );
+}
+
 /** The receipt on the left. On the right, `children` above a panel with a permanent keypad. */
 export function TabletLayout({ receiptPane, keys, controls, keypad, children }: TabletLayoutProps) {
   const { border: borderColor, surface: backgroundColor } = useColors();
@@ -25,7 +37,7 @@ export function TabletLayout({ receiptPane, keys, controls, keypad, children }: 
   const panel = (
     <View style={[styles.panel, { backgroundColor, borderColor, paddingBottom }]}>
       <View style={styles.controls}>
-        <View style={styles.keys}>{keys}</View>
+        <View style={styles.keys}>{keys ?? <KeysPlaceholder />}</View>
         {controls}
       </View>
       <View style={layout.fill}>{keypad}</View>
@@ -54,4 +66,5 @@ const styles = StyleSheet.create({
   controls: { flex: 1.8, gap: spacing.sm },
   // As high as the keys of a cash part, so that the panel keeps its height.
   keys: { gap: spacing.sm, minHeight: 176 },
+  placeholder: { marginVertical: 'auto', textAlign: 'center' },
 });

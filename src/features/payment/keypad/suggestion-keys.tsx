@@ -69,7 +69,9 @@ function SuggestionKey(props: Suggestion & { labelVariant: TextVariant }) {
 /** Rows of COLUMN_COUNT keys. All labels have the text style that fits the longest. */
 export function SuggestionKeys({ suggestions }: { suggestions: Suggestion[] }) {
   const maxLabelLength = Math.max(...suggestions.map(({ label }) => label.length));
-  const labelVariant = getLabelVariant(maxLabelLength * useFontScale());
+  // The keys of a shorter row are wider.
+  const columnRatio = Math.min(suggestions.length / COLUMN_COUNT, 1);
+  const labelVariant = getLabelVariant(maxLabelLength * columnRatio * useFontScale());
   return (
     <View style={styles.grid}>
       {chunk(suggestions, COLUMN_COUNT).map((row, rowIndex) => (
