@@ -101,6 +101,13 @@ export async function runScenario(browser, scenario, contextOptions, inspectPage
         [method]: async () => result,
       });
     },
+    /** The simulator refuses each write. Returns the message of the refusal. */
+    refuseWrites() {
+      const message = 'The end-of-day closing is running.';
+      const error = { type: 'refused', code: 'register_unavailable', message };
+      registerDriver.setFixedResult('sendWrite', { ok: false, error });
+      return message;
+    },
     getProductName: (productId) => catalog.products.find(({ id }) => id === productId).name,
   };
   await scenario.prepareRegister?.(registerDriver);

@@ -12,13 +12,8 @@ export const PAY_OUTCOME_SCENARIOS = createPayScenarios('pay', [
   },
   {
     state: 'refused',
-    async enterState({ t, setFixedResult, openPay, clickFinish, waitForText }) {
-      const error = {
-        type: 'refused',
-        code: 'register_unavailable',
-        message: 'The end-of-day closing is running.',
-      };
-      setFixedResult('sendWrite', { ok: false, error });
+    async enterState({ t, refuseWrites, openPay, clickFinish, waitForText }) {
+      refuseWrites();
       await openPay('debit');
       await clickFinish();
       await waitForText(t('notices.failed.pay', { table: '' }));

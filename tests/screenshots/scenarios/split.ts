@@ -96,9 +96,7 @@ export const SPLIT_SCENARIOS = [
   {
     state: 'refused',
     async enterState(driver) {
-      const message = 'The end-of-day closing is running.';
-      const error = { type: 'refused', code: 'register_unavailable', message };
-      driver.setFixedResult('sendWrite', { ok: false, error });
+      const message = driver.refuseWrites();
       await moveUnits(driver, ['schnitzel']);
       await driver.clickControl(driver.t('split.confirm'));
       await driver.waitForText(message);

@@ -30,9 +30,7 @@ export const TRANSFER_SCENARIOS = [
   {
     state: 'refused',
     async enterState(driver) {
-      const message = 'The end-of-day closing is running.';
-      const error = { type: 'refused', code: 'register_unavailable', message };
-      driver.setFixedResult('sendWrite', { ok: false, error });
+      const message = driver.refuseWrites();
       await moveToFreeTable(driver);
       await driver.waitForText(message);
     },
