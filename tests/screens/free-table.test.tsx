@@ -23,7 +23,7 @@ test('an order from another device is a banner without a toast', async () => {
 
   operator.createReceipt('t-2', [{ productId: 'cola', qty: 1 }]);
 
-  await screen.findByRole('button', { name: 'Add my items to it' });
+  await screen.findByRole('button', { name: 'Add to it' });
   expect(screen.getAllByText('Changed on another device')).toHaveLength(1);
 });
 

@@ -88,8 +88,8 @@ describe('the €37.80 receipt of a deleted table', () => {
     await openTable('2');
     await pressControl('Move here');
 
-    expect(await screen.findByRole('button', { name: /^Table 2, €37.80/ })).toBeOnTheScreen();
-    expect(operator.listReceipts()).toMatchObject([{ tableId: 't-2' }]);
+    expect(await screen.findByRole('heading', { name: 'Table 2' })).toBeOnTheScreen();
+    expect(operator.listReceipts()).toMatchObject([{ tableId: 't-2', totalCents: 3780 }]);
   });
 
   test('is found by the table search', async () => {
