@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Draft } from './order/draft';
+import type { Draft } from './order/draft/draft';
 import { formatFullName, type Line } from './order/line';
 import { storedPartSchema } from './payment/stored-part';
 import { pendingOpSchema, printPayloadSchema } from './pending-op';

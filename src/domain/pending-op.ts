@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { draftSchema } from './order/draft';
+import { draftSchema } from './order/draft/draft';
 import { storedPartSchema } from './payment/stored-part';
 import { counterSchema, idSchema, qtySchema, timestampSchema } from './primitives';
 

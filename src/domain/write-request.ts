@@ -1,4 +1,4 @@
-import type { Draft } from './order/draft';
+import type { Draft } from './order/draft/draft';
 import type { PendingOp } from './pending-op';
 import type { LinesPayload, WriteRequest } from './write';
 

@@ -5,7 +5,7 @@ import { match, P } from 'ts-pattern';
 import { useAppState } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import { qualifyName } from '@/domain/catalog/menu';
-import type { BaseReceipt } from '@/domain/order/draft';
+import type { BaseReceipt } from '@/domain/order/draft/draft';
 import type { Line } from '@/domain/order/line';
 import type { ReceiptChange } from '@/domain/order/receipt-changes';
 import type { AppState } from '@/state/app-state';

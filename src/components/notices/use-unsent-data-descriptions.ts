@@ -3,7 +3,7 @@ import { useLineText } from '@/components/lines/use-line-text';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import { listCorrectionTexts } from '@/components/tasks/correction-text';
-import { hasChanges } from '@/domain/order/draft';
+import { hasChanges } from '@/domain/order/draft/draft';
 import { listChangeLines } from '@/domain/order/order';
 import { sumChargeCents } from '@/domain/payment/payment';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';

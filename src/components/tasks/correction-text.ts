@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit/array/compact';
 import type { TFunction } from 'i18next';
-import type { Draft } from '@/domain/order/draft';
+import type { Draft } from '@/domain/order/draft/draft';
 
 /** Returns one text for each change of `draft` that listChangeLines omits: discounts and the label. */
 export function listCorrectionTexts(t: TFunction, draft: Draft | undefined): string[] {

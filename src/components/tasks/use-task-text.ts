@@ -10,7 +10,7 @@ import { formatClosure, formatRemoteChanges } from '@/components/notices/change-
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import type { RecordCounts } from '@/domain/catalog/catalog';
-import type { Draft } from '@/domain/order/draft';
+import type { Draft } from '@/domain/order/draft/draft';
 import type { PendingOp } from '@/domain/pending-op';
 import type { Task, TaskOf } from '@/domain/task';
 import type { AppState } from '@/state/app-state';

@@ -10,7 +10,7 @@ import { useLineText } from '@/components/lines/use-line-text';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { NoticeEntry, TransientNotice } from '@/domain/notice';
-import { countDraftUnits } from '@/domain/order/draft';
+import { countDraftUnits } from '@/domain/order/draft/draft';
 import { MAX_QTY } from '@/domain/primitives';
 import type { BannerContent } from '@/ui/banner';
 import { formatConflictNotice } from '@/components/notices/change-message';

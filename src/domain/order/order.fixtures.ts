@@ -1,4 +1,4 @@
-import { createNewReceiptDraft } from './draft';
+import { createNewReceiptDraft } from './draft/draft';
 
 export function createDraftLine(overrides = {}) {
   return {

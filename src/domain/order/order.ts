@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { pick } from 'es-toolkit/object/pick';
-import { countDraftUnits, hasChanges, type Draft, type DraftLine } from './draft';
-import { findRaisingLine } from './draft-additions';
+import { countDraftUnits, hasChanges, type Draft, type DraftLine } from './draft/draft';
+import { findRaisingLine } from './draft/additions';
 import {
   priceDiscounts,
   resolveAdditions,
   type OrderCatalog,
   type PricedDiscount,
-} from './draft-resolution';
+} from './draft/resolution';
 import type { Line } from './line';
 import { listLineProblems, type LineProblem } from './line-problem';
 import type { StockCounts } from '@/domain/snapshot';

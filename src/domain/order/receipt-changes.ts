@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { BaseReceipt } from './draft';
+import type { BaseReceipt } from './draft/draft';
 import { isSameItem, type Line } from './line';
 import type { Receipt, ReceiptLine } from './receipt';
 

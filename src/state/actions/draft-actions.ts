@@ -8,8 +8,8 @@ import {
   removeChange,
   type Draft,
   type ReceiptLabel,
-} from '@/domain/order/draft';
-import { mergeDrafts } from '@/domain/order/draft-merge';
+} from '@/domain/order/draft/draft';
+import { mergeDrafts } from '@/domain/order/draft/merge';
 import {
   addLines,
   createRaisingLine,
@@ -17,14 +17,14 @@ import {
   exceedsMaxQty,
   removeUnits,
   type LineEdit,
-} from '@/domain/order/draft-additions';
+} from '@/domain/order/draft/additions';
 import type { DiscountEdit } from '@/domain/service/discount';
 import {
   editSentLine,
   omitBookedLabel,
   setDiscounts,
   type SentLineEdit,
-} from '@/domain/order/draft-corrections';
+} from '@/domain/order/draft/corrections';
 import { normalizeNote } from '@/domain/order/line-input';
 import { MAX_QTY } from '@/domain/primitives';
 import { MAX_RECEIPT_NAME_LENGTH } from '@/domain/write';

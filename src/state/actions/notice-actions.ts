@@ -1,7 +1,7 @@
-import { createSuccessorDraft, rebaseDraft } from '@/domain/order/draft';
-import { mergeDrafts } from '@/domain/order/draft-merge';
-import { addLines } from '@/domain/order/draft-additions';
-import { omitBookedLabel } from '@/domain/order/draft-corrections';
+import { createSuccessorDraft, rebaseDraft } from '@/domain/order/draft/draft';
+import { mergeDrafts } from '@/domain/order/draft/merge';
+import { addLines } from '@/domain/order/draft/additions';
+import { omitBookedLabel } from '@/domain/order/draft/corrections';
 import { copyLine } from '@/domain/order/line';
 import type { StoreContext } from '@/state/store-context';
 

@@ -1,5 +1,5 @@
 import { summarizeLine } from '@/domain/notice';
-import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
+import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft/draft';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
 import { selectIsFreeTable, selectOrder } from '@/state/selectors/order-selectors';

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
-import type { BaseReceipt } from '@/domain/order/draft';
+import type { BaseReceipt } from '@/domain/order/draft/draft';
 import type { Receipt } from '@/domain/order/receipt';
 import { listReceiptChanges, type ReceiptChange } from '@/domain/order/receipt-changes';
 import type { AppState } from '@/state/app-state';

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { isValidSelection } from '@/domain/catalog/options';
-import { listProductLines } from '@/domain/order/draft-additions';
+import { listProductLines } from '@/domain/order/draft/additions';
 import { copyLine, listOptionIds, priceLine, type Line } from '@/domain/order/line';
 import { getHighestSeatNumber, hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';

@@ -1,5 +1,5 @@
 import { isStorageEntry, type TaskNotice, type NoticeEntry } from '@/domain/notice';
-import { hasChanges } from '@/domain/order/draft';
+import { hasChanges } from '@/domain/order/draft/draft';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { isWriteFailure } from '@/domain/task';
 import { EMPTY_REPLICA, type AppState } from '@/state/app-state';

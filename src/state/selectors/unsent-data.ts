@@ -1,4 +1,4 @@
-import { hasChanges } from '@/domain/order/draft';
+import { hasChanges } from '@/domain/order/draft/draft';
 import { isVersioned } from '@/domain/pending-op';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
 

@@ -1,6 +1,6 @@
 import { produce } from 'immer';
 import { recordOrderedLines } from '@/domain/catalog/order-history';
-import { hasChanges } from '@/domain/order/draft';
+import { hasChanges } from '@/domain/order/draft/draft';
 import type { Line } from '@/domain/order/line';
 import type { Connection } from '@/domain/pairing/connection';
 import type { BaseContext } from '@/state/base-context';

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft';
-import { capCorrections, reassignDraft } from '@/domain/order/draft-merge';
+import { hasChanges, rebaseDraft, type Draft } from '@/domain/order/draft/draft';
+import { capCorrections, reassignDraft } from '@/domain/order/draft/merge';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import {
   selectCompetingReceipt,

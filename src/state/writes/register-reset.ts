@@ -1,5 +1,5 @@
-import { rebaseDraft } from '@/domain/order/draft';
-import { capCorrections } from '@/domain/order/draft-merge';
+import { rebaseDraft } from '@/domain/order/draft/draft';
+import { capCorrections } from '@/domain/order/draft/merge';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { summarizeLine } from '@/domain/notice';

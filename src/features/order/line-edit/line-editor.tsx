@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import type { Allergen } from '@/domain/catalog/allergens';
-import { applyLineEdit } from '@/domain/order/draft-additions';
+import { applyLineEdit } from '@/domain/order/draft/additions';
 import { copyLine, priceLine, type Line } from '@/domain/order/line';
 import type { Order, SentLine } from '@/domain/order/order';
 import { MAX_QTY } from '@/domain/primitives';

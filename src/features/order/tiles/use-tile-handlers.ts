@@ -3,7 +3,7 @@ import { useAppStore, useServices } from '@/components/providers/app-context';
 import type { Allergen } from '@/domain/catalog/allergens';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { listDefaultOptionIds } from '@/domain/catalog/options';
-import { findEqualLine } from '@/domain/order/draft-additions';
+import { findEqualLine } from '@/domain/order/draft/additions';
 import { createLine, needsEditing, type Line } from '@/domain/order/line';
 import { formatAllergens } from './allergen-text';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';

@@ -5,7 +5,7 @@ import {
   listDefaultOptionIds,
   listTileVariants,
 } from '@/domain/catalog/options';
-import { listProductLines } from '@/domain/order/draft-additions';
+import { listProductLines } from '@/domain/order/draft/additions';
 import { listOptionIds } from '@/domain/order/line';
 import { countUnits } from '@/domain/order/receipt';
 import { selectAvailableQty } from '@/state/selectors/menu-selectors';

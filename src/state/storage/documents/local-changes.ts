@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { persistentNoticeSchema } from '@/domain/notice';
-import { draftSchema } from '@/domain/order/draft';
+import { draftSchema } from '@/domain/order/draft/draft';
 import { paymentDraftSchema } from '@/domain/payment/payment-draft';
 import { storedPartSchema } from '@/domain/payment/stored-part';
 import { pendingOpSchema } from '@/domain/pending-op';

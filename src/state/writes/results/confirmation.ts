@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit/array/compact';
 import { produce } from 'immer';
 import type { NoticeOf } from '@/domain/notice';
-import { countCorrections, countDraftUnits, rebaseDraft } from '@/domain/order/draft';
-import { capCorrections } from '@/domain/order/draft-merge';
+import { countCorrections, countDraftUnits, rebaseDraft } from '@/domain/order/draft/draft';
+import { capCorrections } from '@/domain/order/draft/merge';
 import { isReceiptActive } from '@/domain/order/receipt';
 import { calculateLastChangeCents } from '@/domain/payment/figures';
 import type { Payment } from '@/domain/payment/payment';

@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { match } from 'ts-pattern';
 import { summarizeLine, type NoticeOf, type PersistentNotice } from '@/domain/notice';
-import type { Draft } from '@/domain/order/draft';
+import type { Draft } from '@/domain/order/draft/draft';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { listChangeLines } from '@/domain/order/order';
 import type { Receipt, ReceiptLine } from '@/domain/order/receipt';

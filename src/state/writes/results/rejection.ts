@@ -1,7 +1,7 @@
 import { match } from 'ts-pattern';
 import type { NoticeOf, PersistentNotice } from '@/domain/notice';
-import { removeChange, type Draft } from '@/domain/order/draft';
-import { mergeDrafts } from '@/domain/order/draft-merge';
+import { removeChange, type Draft } from '@/domain/order/draft/draft';
+import { mergeDrafts } from '@/domain/order/draft/merge';
 import { formatFullName } from '@/domain/order/line';
 import { listChangeLines } from '@/domain/order/order';
 import { removePart } from '@/domain/payment/payment-reducer';

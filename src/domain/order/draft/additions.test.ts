@@ -1,5 +1,5 @@
-import { addLines, editUnsentLine } from './draft-additions';
-import { createDraftLine, createDraftWithLines } from './order.fixtures';
+import { addLines, editUnsentLine } from './additions';
+import { createDraftLine, createDraftWithLines } from '@/domain/order/order.fixtures';
 
 describe('addLines', () => {
   test('merges lines with equal product and note', () => {

@@ -1,7 +1,7 @@
 import { capDiscounts, type DiscountChange, type DiscountEdit } from '@/domain/service/discount';
 import { removeChange, type Draft, type ReceiptLabel } from './draft';
-import { addLines, createRaisingLine, findRaisingLine } from './draft-additions';
-import type { ReceiptLine } from './receipt';
+import { addLines, createRaisingLine, findRaisingLine } from './additions';
+import type { ReceiptLine } from '@/domain/order/receipt';
 
 // A draft's changes to what the register has already: its lines, its name and `isTakeaway`.
 

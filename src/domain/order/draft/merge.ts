@@ -3,10 +3,10 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { MAX_QTY } from '@/domain/primitives';
 import { capDiscounts, type DiscountChange } from '@/domain/service/discount';
-import { omitBookedLabel, subtractReductions } from './draft-corrections';
+import { omitBookedLabel, subtractReductions } from './corrections';
 import { hasChanges, type Draft } from './draft';
-import { addLines, exceedsMaxQty } from './draft-additions';
-import { countUnits, isReceiptActive, type Receipt } from './receipt';
+import { addLines, exceedsMaxQty } from './additions';
+import { countUnits, isReceiptActive, type Receipt } from '@/domain/order/receipt';
 
 /** Drops the part of each correction that `receipt` has already, so that none is applied twice. */
 export function capCorrections(draft: Draft, receipt: Receipt): Draft {

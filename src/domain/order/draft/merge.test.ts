@@ -1,10 +1,10 @@
-import { capCorrections, reassignDraft, mergeDrafts } from './draft-merge';
+import { capCorrections, reassignDraft, mergeDrafts } from './merge';
 import {
   createDraft,
   createDraftWithLines,
   createDraftLine,
   createSentLine,
-} from './order.fixtures';
+} from '@/domain/order/order.fixtures';
 
 function createReceipt(qty) {
   const lines = qty > 0 ? [createSentLine({ qty })] : [];

@@ -1,8 +1,8 @@
 import { MAX_QTY } from '@/domain/primitives';
 import type { Draft, DraftLine } from './draft';
-import { copyLine, isSameItem, type Item, type Line } from './line';
-import { normalizeNote } from './line-input';
-import { countUnits } from './receipt';
+import { copyLine, isSameItem, type Item, type Line } from '@/domain/order/line';
+import { normalizeNote } from '@/domain/order/line-input';
+import { countUnits } from '@/domain/order/receipt';
 
 // The lines that a draft adds to its receipt.
 

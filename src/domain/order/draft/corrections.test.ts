@@ -1,5 +1,5 @@
-import { editSentLine } from './draft-corrections';
-import { createDraft, createDraftWithLines, createSentLine } from './order.fixtures';
+import { editSentLine } from './corrections';
+import { createDraft, createDraftWithLines, createSentLine } from '@/domain/order/order.fixtures';
 
 describe('editSentLine', () => {
   const sentLine = createSentLine({ qty: 3, note: 'no foam' });

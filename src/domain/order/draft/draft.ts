@@ -3,8 +3,8 @@ import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 import { discountChangeSchema } from '@/domain/service/discount';
 import { counterSchema, idSchema, qtySchema, timestampSchema } from '@/domain/primitives';
-import { copyLine, lineSchema } from './line';
-import { countUnits, NEW_RECEIPT_VERSION, type Receipt } from './receipt';
+import { copyLine, lineSchema } from '@/domain/order/line';
+import { countUnits, NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 
 /** `name` and `unitCents` keep a reduction readable after its line leaves the receipt. */
 const reductionSchema = z.object({

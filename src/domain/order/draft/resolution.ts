@@ -3,8 +3,8 @@ import type { Menu } from '@/domain/catalog/menu';
 import { calculateDifferenceCents, type DiscountChange } from '@/domain/service/discount';
 import type { Draft, DraftLine } from './draft';
 import { listCoursesToHold } from '@/domain/service/hold';
-import { priceLine, type Line } from './line';
-import type { ReceiptLine } from './receipt';
+import { priceLine, type Line } from '@/domain/order/line';
+import type { ReceiptLine } from '@/domain/order/receipt';
 
 // What the register will book for a draft, given the current catalog.
 
