@@ -22,6 +22,12 @@ const ITEMS_BY_TOTAL = {
   '€60.00': { burger: 5 },
 };
 
+const VOUCHERS = [
+  { code: 'GS-10', kind: 'multi', balanceCents: 1000 },
+  { code: 'GS-50', kind: 'multi', balanceCents: 5000 },
+  { code: 'FOOD-20', kind: 'single', balanceCents: 2000 },
+];
+
 /** Renders the app on table 2, which has one receipt of `total`. `vouchers` are issued first. */
 export async function renderTable(total, { vouchers = [], ...appOptions } = {}) {
   const items = Object.entries(ITEMS_BY_TOTAL[total]).map(([productId, qty]) => ({
@@ -51,6 +57,11 @@ export async function renderPay(total, method, options) {
   return app;
 }
 
+/** Opens Voucher. The register has issued VOUCHERS, unless `options.vouchers` replaces them. */
+export function renderVoucher(total, options) {
+  return renderPay(total, 'Voucher', { vouchers: VOUCHERS, ...options });
+}
+
 export async function enterAmount(fieldName, keys) {
   await pressControl(fieldName);
   for (const key of keys) await pressControl(key);
@@ -59,6 +70,12 @@ export async function enterAmount(fieldName, keys) {
 export async function checkVoucher(code) {
   await typeText('Voucher code', code);
   await pressControl('Check');
+}
+
+export async function applyVoucher(code, amount) {
+  await checkVoucher(code);
+  await pressControl(`Apply ${amount}`);
+  await waitForPay();
 }
 
 export function getFinishButton() {
