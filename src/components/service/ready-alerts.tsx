@@ -2,15 +2,14 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { Toast } from '@/components/toasts/toast';
-import { ToastPill } from '@/components/toasts/toast-views';
+import { PillToast } from '@/components/toasts/pill-toast';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import type { CourseTask } from '@/domain/service/service-task';
 import { selectOwnReadyTasks } from '@/state/selectors/service-selectors';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { useServiceTitle } from './use-service-title';
-
-const ALERT_DURATION_MS = 6000;
 
 /** Changes when one more dish becomes ready, but not when a split divides the ready lines. */
 function getAlertId({ receipt, group }: CourseTask): string {
@@ -18,29 +17,45 @@ function getAlertId({ receipt, group }: CourseTask): string {
   return `${receipt.tableId} ${group.id} ${maxBy(timestamps, Date.parse)}`;
 }
 
-/** A pill, because a card would intercept the taps of a waiter who is taking an order. */
-function ReadyAlert({ task }: { task: CourseTask }) {
+function ReadyHaptic() {
   const { playHaptic } = useServices();
-  const title = useServiceTitle(task);
-  const [isVisible, setIsVisible] = useState(true);
-
   useEffect(() => playHaptic('alert'), [playHaptic]);
+  return null;
+}
 
-  if (!isVisible) return null;
+type ReadyPillProps = { firstTask: CourseTask; count: number; onDismiss(): void };
+
+/** A pill, because a card would intercept the taps of a waiter who is taking an order. */
+function ReadyPill({ firstTask, count, onDismiss }: ReadyPillProps) {
+  const { t } = useTranslation();
+  const taskTitle = useServiceTitle(firstTask);
   return (
-    <Toast
-      id={getAlertId(task)}
-      isPill
-      durationMs={ALERT_DURATION_MS}
-      onDismiss={() => setIsVisible(false)}
-    >
-      <ToastPill icon={BellRing} title={title} />
-    </Toast>
+    <PillToast
+      kind="ready"
+      id={`${getAlertId(firstTask)} ${count}`}
+      icon={BellRing}
+      title={count === 1 ? taskTitle : t('service.readyCourses', { count })}
+      onDismiss={onDismiss}
+    />
   );
 }
 
-/** Vibrates once and shows a toast when a course of one of this device's receipts is ready. */
+/** Vibrates once for each ready course of this device's receipts. One pill announces the new ones. */
 export function ReadyAlerts() {
-  const tasks = useAppState(useShallow(selectOwnReadyTasks));
-  return uniqBy(tasks, getAlertId).map((task) => <ReadyAlert key={getAlertId(task)} task={task} />);
+  const tasks = uniqBy(useAppState(useShallow(selectOwnReadyTasks)), getAlertId);
+  const alertIds = tasks.map(getAlertId);
+  const [announcedIds, setAnnouncedIds] = useState<string[]>([]);
+  const newTasks = tasks.filter((task) => !announcedIds.includes(getAlertId(task)));
+  // A toast keeps the handler of its first render, and `alertIds` can change before it is called.
+  const handleDismiss = useStableCallback(() => setAnnouncedIds(alertIds));
+  return (
+    <>
+      {alertIds.map((alertId) => (
+        <ReadyHaptic key={alertId} />
+      ))}
+      {newTasks[0] && (
+        <ReadyPill firstTask={newTasks[0]} count={newTasks.length} onDismiss={handleDismiss} />
+      )}
+    </>
+  );
 }

@@ -15,11 +15,11 @@ import {
 import { isWriteFailure, mergeNotices, type Task } from '@/domain/task';
 import { isNoticeInScope, selectTaskEntries } from '@/state/selectors/notice-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
+import { PillToast } from './pill-toast';
 import { Toast } from './toast';
-import { ToastCard, ToastPill } from './toast-views';
+import { ToastCard } from './toast-views';
 import { useToastContent } from './use-toast-content';
 
-const PILL_DURATION_MS = 1800;
 const CARD_DURATION_MS = 5000;
 
 /** True if a banner says the same: on the screens of the receipt, or on the table that starts it. */
@@ -54,10 +54,12 @@ function TransientToast({ entry }: { entry: NoticeEntry<TransientNotice> }) {
   }, [dismissNotice, entry.id, hasBanner]);
 
   if (hasBanner) return null;
-  const durationMs = isPill ? PILL_DURATION_MS : CARD_DURATION_MS;
+  if (isPill) {
+    return <PillToast kind="confirmation" id={entry.id} {...content} onDismiss={handleDismiss} />;
+  }
   return (
-    <Toast id={entry.id} isPill={isPill} durationMs={durationMs} onDismiss={handleDismiss}>
-      {isPill ? <ToastPill {...content} /> : <ToastCard {...content} onDismiss={handleDismiss} />}
+    <Toast id={entry.id} durationMs={CARD_DURATION_MS} onDismiss={handleDismiss}>
+      <ToastCard {...content} onDismiss={handleDismiss} />
     </Toast>
   );
 }

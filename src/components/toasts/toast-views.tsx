@@ -30,12 +30,7 @@ export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>
   const minWidth = HEADER_CONTROLS_WIDTH[useIsTablet() ? 'tablet' : 'phone'];
   useAnnouncement(title);
   return (
-    <Row
-      style={[
-        styles.pill,
-        { minWidth, backgroundColor: colors.inverse, borderColor: colors.background },
-      ]}
-    >
+    <Row style={[styles.pill, { minWidth, backgroundColor: colors.inverse }]}>
       <Icon icon={icon} size={18} color="onInverse" />
       <FontScaleLimit kind="bar">
         <Text variant="labelStrong" color="onInverse" style={styles.pillText}>
@@ -62,8 +57,6 @@ const styles = StyleSheet.create({
     marginRight: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
-    // The border separates a second pill from the selected chip, which has the same color.
-    borderWidth: 2,
     borderRadius: radii.sheet,
   },
   pillText: { flexShrink: 1 },

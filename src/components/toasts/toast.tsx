@@ -37,7 +37,6 @@ export function Toasters() {
         {...TOASTER_PROPS}
         id={PILL_TOASTER_ID}
         offset={top + spacing.xs}
-        gap={spacing.xs}
         ToastWrapper={PassiveWrapper}
       />
     </>

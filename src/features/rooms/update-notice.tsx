@@ -2,19 +2,20 @@ import { useIsFocused } from 'expo-router';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toast } from '@/components/toasts/toast';
-import { ToastPill } from '@/components/toasts/toast-views';
+import { PillToast } from '@/components/toasts/pill-toast';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
-
-const DURATION_MS = 4000;
 
 function UpdateToast({ version, onDismiss }: { version: string; onDismiss(): void }) {
   const { t } = useTranslation();
   if (!useIsFocused()) return null;
   return (
-    <Toast isPill id={`update-${version}`} durationMs={DURATION_MS} onDismiss={onDismiss}>
-      <ToastPill icon={CircleArrowDown} title={t('settings.update.shortNotice')} />
-    </Toast>
+    <PillToast
+      kind="update"
+      id={`update-${version}`}
+      icon={CircleArrowDown}
+      title={t('settings.update.shortNotice')}
+      onDismiss={onDismiss}
+    />
   );
 }
 

@@ -9,6 +9,7 @@ export const service: Translations['service'] = {
     ready: '{{age}} fertig',
     served: '{{age}} serviert',
   },
+  readyCourses: '{{count}} Gänge fertig',
   seat: 'Platz {{number}}',
   discounted: '{{name}} · statt je {{amount}}',
   unknownCourse: 'Gang',

@@ -7,6 +7,7 @@ export const service = {
     ready: 'ready {{age}}',
     served: 'served {{age}}',
   },
+  readyCourses: '{{count}} courses ready',
   seat: 'Seat {{number}}',
   discounted: '{{name}} · was {{amount}} each',
   unknownCourse: 'Course',
