@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { Table } from '@/domain/catalog/catalog';
 import { isTableNumber } from '@/domain/catalog/table-name';
-import { selectRoom, selectTable } from '@/state/selectors/catalog-selectors';
+import { selectCatalogIndex, selectRoom } from '@/state/selectors/catalog-selectors';
 import { useAppState } from '@/components/providers/app-context';
 
 /** Prefixes "Table" to a table number, and appends `table.roomName`. */
@@ -13,12 +13,16 @@ export function formatTableTitle(t: TFunction, table: Table | undefined): string
   return roomName ? `${title} (${roomName})` : title;
 }
 
-/** Until the catalog has loaded, no table has a name. */
-export function useTableTitle(tableId: string): string {
+/** Returns a function that formats the title of a table. Without a catalog, no table has a name. */
+export function useTableTitleFormatter(): (tableId: string) => string {
   const { t } = useTranslation();
-  const table = useAppState((state) => selectTable(state, tableId));
-  const hasCatalog = useAppState((state) => state.catalog !== null);
-  return hasCatalog ? formatTableTitle(t, table) : t('common.table');
+  const tablesById = useAppState((state) => state.catalog && selectCatalogIndex(state).tablesById);
+  return (tableId) =>
+    tablesById ? formatTableTitle(t, tablesById.get(tableId)) : t('common.table');
+}
+
+export function useTableTitle(tableId: string): string {
+  return useTableTitleFormatter()(tableId);
 }
 
 export function useRoomName(tableId: string): string {

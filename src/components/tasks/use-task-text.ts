@@ -8,13 +8,12 @@ import { match } from 'ts-pattern';
 import { useLineText } from '@/components/lines/use-line-text';
 import { formatClosure, formatRemoteChanges } from '@/components/notices/change-message';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
-import { formatTableTitle } from '@/components/tables/table-title';
+import { useTableTitleFormatter } from '@/components/tables/table-title';
 import type { RecordCounts } from '@/domain/catalog/catalog';
 import type { Draft } from '@/domain/order/draft/draft';
 import type { PendingOp } from '@/domain/pending-op';
 import type { Task, TaskOf } from '@/domain/task';
 import type { AppState } from '@/state/app-state';
-import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectSendBlocker, type SendBlocker } from '@/state/selectors/write-selectors';
 import { listCorrectionTexts } from './correction-text';
 import {
@@ -107,14 +106,13 @@ export function useTaskText(task: Task): TaskText {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { formatName, formatLines } = useLineText();
-  const { tablesById } = useAppState(selectCatalogIndex);
+  const getTableTitle = useTableTitleFormatter();
   const sendBlocker = useAppState((state) =>
     task.type === 'unsent' ? selectSendBlocker(state, task.order) : null,
   );
   const draft = useAppState((state) =>
     task.type === 'unsent' ? state.localChanges.drafts[task.order.receiptId] : undefined,
   );
-  const getTableTitle = (tableId: string) => formatTableTitle(t, tablesById.get(tableId));
   const context = { t, formatMoney, formatName, formatLines, getTableTitle };
   const unsentCause = useAppState((state) =>
     task.type === 'unsent' ? formatUnsentCause(context, state, task) : undefined,

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import formatVersion1 from '@tests/behaviour/stored-format-1.json';
+import { CATALOG_CACHE } from '@/state/storage/documents/cache';
 import { TAB_ROLE } from '@/ui/chip';
 import {
   findUnsentHeading,
@@ -41,6 +42,18 @@ test('shows the empty state', async () => {
   await openTab('To do');
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+});
+
+test('calls no table unknown before the catalog has loaded', async () => {
+  const { services, network, restartApp } = await renderAddItems();
+  await addLager();
+  network.setLinkEnabled(false);
+  services.cacheStorage.removeItem(CATALOG_CACHE.key);
+  await restartApp();
+
+  await openTab('To do, 1 open');
+
+  expect(await screen.findByText('Table · not sent')).toBeOnTheScreen();
 });
 
 test('sends one draft from its row', async () => {
