@@ -31,7 +31,7 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
   const isOffline = useAppState(selectIsOffline);
   const age = useAge(summary.updatedAt);
 
-  const { status, openReceiptCount } = summary;
+  const { status, openReceiptCount, openTotalCents } = summary;
   const name = table.name || '?';
   const tileColors = getTileColors(summary, isOffline);
   const { background, foreground } = tileColors;
@@ -41,8 +41,9 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
   const colleagueLabel = statusLabels ? null : summary.colleagueLabel;
   // Offline, the kitchen status may be out of date.
   const marker = statusLabels || isOffline || colleagueLabel !== null ? null : summary.marker;
-  // The total of a table with a malformed receipt is unknown.
-  const total = isFree || status === 'malformed' ? null : formatMoney(summary.openTotalCents);
+  // A malformed receipt has an unknown total. A closed one has none while its write is pending.
+  const hasTotal = status !== 'malformed' && (openReceiptCount > 0 || openTotalCents > 0);
+  const total = hasTotal ? formatMoney(openTotalCents) : null;
   const caption = isFree
     ? t('rooms.tile.free')
     : t('rooms.tile.lines', { count: summary.lineCount });

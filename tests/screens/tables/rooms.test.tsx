@@ -102,6 +102,32 @@ test('shows the Demo badge in demo mode', async () => {
   expect(await screen.findByText('Demo')).toBeOnTheScreen();
 });
 
+describe('a payment that the register has booked without a response', () => {
+  async function renderUnknownPayment() {
+    const { operator, network, restartApp } = await renderApp({ prepareRegister: orderLager });
+    network.dropResponses(/payment|resolve/);
+    await openTable('2');
+    await pressControl('Debit');
+    await pressControl(/^Finish/);
+    await waitFor(() => expect(operator.listPayments()).toHaveLength(1));
+    await restartApp();
+  }
+
+  test('has no amount on its tile', async () => {
+    await renderUnknownPayment();
+
+    expect(await screen.findByLabelText(/^Table 2, Checking/)).toBeOnTheScreen();
+  });
+
+  test('is unconfirmed and has no amount on Table', async () => {
+    await renderUnknownPayment();
+
+    await pressControl(/^Table 2, Checking/);
+
+    expect(await screen.findByLabelText('Receipt 1, Not confirmed yet')).toBeOnTheScreen();
+  });
+});
+
 test('shows the results of two unknown payments one after the other', async () => {
   const { operator, network, restartApp } = await renderApp({ prepareRegister: orderLager });
   operator.createReceipt('t-3', [{ productId: 'tea', qty: 1 }]);

@@ -18,12 +18,13 @@ import { formatReceiptTitle } from './receipt-title';
 const MIN_TITLE_WIDTH = 120;
 
 /** "Anna · opened 21 min ago", or the reason why the register lacks the receipt. */
-function useCaption({ receipt, status, isActive, isTakeaway }: Order): string {
+function useCaption({ receipt, status, isActive, isTakeaway, operation }: Order): string {
   const { t } = useTranslation();
   const age = useAge(receipt?.createdAt);
   const billAge = useAge(receipt?.billPrintedAt);
   if (status === 'malformed') return t('connection.malformedReceipt.title');
-  if (!isActive) return t('table.closedRemotely');
+  // With an `operation`, this device may have closed the receipt itself.
+  if (!isActive) return t(operation ? 'table.sections.pending' : 'table.closedRemotely');
   if (!receipt) return t('table.localOnly');
   return [
     isTakeaway && t('table.takeaway'),
@@ -45,7 +46,9 @@ export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
   const fontScale = useFontScale();
   const caption = useCaption(order);
   const title = formatReceiptTitle(t, order, receiptNumber);
-  const total = order.status !== 'malformed' && formatMoney(calculateOpenCents(order));
+  const openCents = calculateOpenCents(order);
+  const hasTotal = order.status !== 'malformed' && (order.isActive || openCents > 0);
+  const total = hasTotal && formatMoney(openCents);
   return (
     <Touchable
       aria-label={[title, caption, total].filter(Boolean).join(', ')}
