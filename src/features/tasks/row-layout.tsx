@@ -1,6 +1,8 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LucideIcon } from 'lucide-react-native';
-import { use, type ComponentProps, type ReactNode } from 'react';
+import { Fragment, use, type ComponentProps, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LineNote } from '@/components/lines/line-summary';
 import { Button } from '@/ui/button';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { useFontScale } from '@/ui/font-scale';
@@ -15,11 +17,14 @@ const MIN_TEXT_WIDTH = 140;
 /** A longer message would take more than three lines beside the button. */
 const MAX_INLINE_MESSAGE_LENGTH = 70;
 
+/** `note` is the guest's note about the dish in `text`. */
+export type RowMessage = { text: string; note?: string };
+
 type RowLayoutProps = SegmentPosition & {
   icon: LucideIcon;
   iconColors: { background: ColorName; foreground: ColorName };
   title: string;
-  message: string;
+  messages: RowMessage[];
   details?: ReactNode;
   button?: ComponentProps<typeof Button>;
   /** Called on a press of the text. */
@@ -29,7 +34,7 @@ type RowLayoutProps = SegmentPosition & {
 };
 
 export function RowLayout(props: RowLayoutProps) {
-  const { icon, iconColors, title, message, details, button, onPress, children, ...position } =
+  const { icon, iconColors, title, messages, details, button, onPress, children, ...position } =
     props;
   const colors = useColors();
   const pinItems = use(PinItemsContext);
@@ -37,18 +42,23 @@ export function RowLayout(props: RowLayoutProps) {
   const isNarrow = useIsNarrow();
   const isStacked =
     details !== undefined ||
-    message.length > MAX_INLINE_MESSAGE_LENGTH ||
+    sumBy(messages, ({ text }) => text.length) > MAX_INLINE_MESSAGE_LENGTH ||
     fontScale > maxFontScales.bar;
   const textStyle = [
     styles.text,
     { minWidth: isStacked ? '75%' : MIN_TEXT_WIDTH * fontScale } as const,
   ];
-  const text = (
+  const content = (
     <>
       <Text variant="labelStrong">{title}</Text>
-      <Text variant="caption" color="textSecondary">
-        {message}
-      </Text>
+      {messages.map(({ text, note = '' }, index) => (
+        <Fragment key={index}>
+          <Text variant="caption" color="textSecondary">
+            {text}
+          </Text>
+          <LineNote note={note} />
+        </Fragment>
+      ))}
       {details}
     </>
   );
@@ -59,11 +69,11 @@ export function RowLayout(props: RowLayoutProps) {
       </View>
       {onPress ? (
         <Touchable style={textStyle} onPress={onPress}>
-          {text}
+          {content}
         </Touchable>
       ) : (
         <View accessible style={textStyle}>
-          {text}
+          {content}
         </View>
       )}
       {button && (

@@ -48,7 +48,7 @@ export function TaskRow({ task, ...position }: SegmentPosition & { task: Task })
       icon={icon}
       iconColors={tones[tone]}
       title={title}
-      message={message}
+      messages={[{ text: message }]}
       details={details && <Details details={details} />}
       button={button && { ...button, isDisabled: action?.type === 'send' && !canWrite }}
     >

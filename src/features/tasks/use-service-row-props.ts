@@ -17,6 +17,7 @@ import { countDishes, type DishCount } from '@/domain/service/dish-count';
 import type { CourseGroup } from '@/domain/service/line-groups';
 import type { ServiceTask } from '@/domain/service/service-task';
 import { tones } from '@/ui/tokens';
+import type { RowMessage } from './row-layout';
 
 const ROW_ICONS = {
   ready: { icon: BellRing, iconColors: tones.primary },
@@ -31,11 +32,9 @@ function describePreviousCourse(t: TFunction, group: CourseGroup | undefined, ag
   return `${getCourseName(t, group)} ${t(`service.statuses.${group.status}`, { age })}`;
 }
 
-/** The note becomes "Nut allergy, Seat 1, 2". */
-function addSeatsToNote(t: TFunction, dish: DishCount): DishCount {
-  if (dish.seatNumbers.length === 0) return dish;
-  const seats = t('service.seat', { number: dish.seatNumbers.join(', ') });
-  return { ...dish, note: [dish.note, seats].filter(Boolean).join(', ') };
+/** "Seat 1, 2", or an empty text for a dish without a seat. */
+function formatSeats(t: TFunction, { seatNumbers }: DishCount): string {
+  return seatNumbers.length > 0 ? t('service.seat', { number: seatNumbers.join(', ') }) : '';
 }
 
 /** The props of RowLayout that every service row has. A colleague's row names the colleague. */
@@ -47,25 +46,32 @@ export function useServiceRowProps(task: ServiceTask) {
   const { receipt } = task;
   const isOwn = useAppState((state) => isOwnReceipt(receipt, state.pairing.connection?.id));
   const age = useAge(task.startTimeMs);
-  const description = match(task)
+  const messages = match(task)
+    .returnType<RowMessage[]>()
     .with({ type: 'ready' }, ({ group }) =>
-      countDishes(group.lines)
-        .map((dish) => formatLines([addSeatsToNote(t, dish)]))
-        .join('\n'),
+      countDishes(group.lines).map((dish) => ({
+        text: formatLines([{ ...dish, note: formatSeats(t, dish) }]),
+        note: dish.note,
+      })),
     )
-    .with({ type: 'in_kitchen' }, ({ group }) => formatLines(countDishes(group.lines)))
-    .with({ type: 'held' }, ({ previousGroup }) =>
-      describePreviousCourse(t, previousGroup, age?.long),
-    )
-    .with({ type: 'bill' }, () =>
-      t('tasks.service.bill', { amount: formatMoney(receipt.totalCents), age: age?.long }),
-    )
-    .with({ type: 'quiet' }, () => t('tasks.service.quiet', { duration: age?.short }))
+    .with({ type: 'in_kitchen' }, ({ group }) => [{ text: formatLines(countDishes(group.lines)) }])
+    .with({ type: 'held' }, ({ previousGroup }) => [
+      { text: describePreviousCourse(t, previousGroup, age?.long) },
+    ])
+    .with({ type: 'bill' }, () => [
+      {
+        text: t('tasks.service.bill', { amount: formatMoney(receipt.totalCents), age: age?.long }),
+      },
+    ])
+    .with({ type: 'quiet' }, () => [{ text: t('tasks.service.quiet', { duration: age?.short }) }])
     .exhaustive();
+  const prefix = isOwn ? '' : `${receipt.assignedDevice?.deviceLabel} · `;
   return {
     ...ROW_ICONS[task.type],
     title: useServiceTitle(task),
-    message: isOwn ? description : `${receipt.assignedDevice?.deviceLabel} · ${description}`,
+    messages: messages.map((message, index) =>
+      index === 0 ? { ...message, text: prefix + message.text } : message,
+    ),
     onPress: () => openTable(receipt.tableId),
   };
 }

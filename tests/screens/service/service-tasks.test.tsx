@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { systemClock } from '@/platform/clock';
 import { TAB_ROLE } from '@/ui/chip';
+import { lightColors } from '@/ui/tokens';
 import { waitForPay } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { createTimerlessClock } from '@tests/support/timerless-clock';
@@ -112,6 +113,15 @@ describe('To do', () => {
     expect(await screen.findByText('3× Käsespätzle (Seat 1, 3)')).toBeOnTheScreen();
   });
 
+  test('shows the note of a ready dish in the note color', async () => {
+    const { markReady } = await renderRooms([{ ...SCHNITZEL, note: 'Nut allergy' }]);
+    await markReady();
+
+    await openTab('To do, 1 open');
+
+    expect(await screen.findByText('Nut allergy')).toHaveStyle({ color: lightColors.note });
+  });
+
   describe('after Served on the first of two rows', () => {
     const listServedLabels = () =>
       screen
@@ -197,6 +207,31 @@ describe('a ready course', () => {
 
     await markReady();
 
+    expect(await screen.findByText('Table 3 · Mains ready')).toBeOnTheScreen();
+  });
+
+  test('shares one pill with a second ready course', async () => {
+    const { markReady, operator } = await renderRooms([SCHNITZEL]);
+    const { id, lines } = operator.createReceipt('t-4', [SCHNITZEL]);
+    await markReady();
+
+    await act(() => operator.markLinesReady(id, [lines[0].id]));
+
+    await screen.findByText('2 courses ready');
+    expect(screen.queryByText(/Mains ready$/)).not.toBeOnTheScreen();
+  });
+
+  test('is hidden during a confirmation, and announced again after it', async () => {
+    const { markReady } = await renderRooms([SCHNITZEL, LAGER]);
+    await openTable('3');
+    await markReady();
+    await screen.findByText('Table 3 · Mains ready');
+
+    await pressControl('Repeat');
+    await pressControl(/^Send 2 items/);
+
+    await screen.findByText('2 items sent');
+    expect(screen.queryByText('Table 3 · Mains ready')).not.toBeOnTheScreen();
     expect(await screen.findByText('Table 3 · Mains ready')).toBeOnTheScreen();
   });
 
