@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { addLager } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
@@ -46,6 +47,17 @@ test('sends the started items when another tab opens', async () => {
   await waitFor(() =>
     expect(operator.listReceipts().at(-1)).toMatchObject({ tableId: 't-2', totalCents: 450 }),
   );
+});
+
+test('keeps the started items unsent when a rotation removes the pane', async () => {
+  await renderWideWindow();
+  await openTable('2');
+  await addLager();
+
+  await act(() => Dimensions.set({ window: { scale: 2, fontScale: 1, width: 820, height: 1180 } }));
+
+  expect(listHeadings()).toEqual(['Tables']);
+  expect(await screen.findByLabelText(/^Table 2, €4.50, 1 not sent/)).toBeOnTheScreen();
 });
 
 test('keeps the started items unsent for More items', async () => {
