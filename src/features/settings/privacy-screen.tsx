@@ -13,7 +13,7 @@ import { Screen, ScreenContent } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { maxFontScales, radii, spacing } from '@/ui/tokens';
 import { TopicRow } from '@/ui/topic-row';
 
 const TOPICS = [
@@ -36,7 +36,13 @@ export function PrivacyScreen() {
       <ScreenContent>
         {/* A hardware keyboard can scroll only content that has a focusable view. */}
         <View tabIndex={0} style={[styles.summary, { backgroundColor: colors.primaryContainer }]}>
-          <Text role="heading" variant="heading" color="onPrimaryContainer">
+          {/* With the limit for headings, large text would make it smaller than the summary. */}
+          <Text
+            role="heading"
+            variant="heading"
+            color="onPrimaryContainer"
+            maxFontSizeMultiplier={maxFontScales.text}
+          >
             {t('privacy.headline')}
           </Text>
           <Text variant="label" color="onPrimaryContainer">
