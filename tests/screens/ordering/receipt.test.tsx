@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findTotal, listRegisterLines, renderReceipt } from '@tests/support/order-driver';
 import { pressControl } from '@tests/support/user';
 
@@ -13,6 +13,19 @@ test('"one more" copies the note into an unsent line below the sent lines', asyn
   const [sentLine, unsentLine] = screen.getAllByRole('button', { name: /No ice/ });
   expect(sentLine).toHaveTextContent('3×ColaNo ice€12.00');
   expect(unsentLine).toHaveTextContent('2×ColaNo ice€8.00');
+});
+
+test('one more of two equal sent lines marks only the pressed one', async () => {
+  await renderReceipt([
+    { productId: 'cola', qty: 2 },
+    { productId: 'cola', qty: 1 },
+  ]);
+
+  await fireEvent.press(screen.getAllByLabelText('One more Cola')[0], { nativeEvent: {} });
+
+  expect(
+    screen.getAllByLabelText(/^One more/).map(({ props }) => props.accessibilityLabel),
+  ).toEqual(['One more Cola, +1 not sent', 'One more Cola']);
 });
 
 test('Undo restores a discarded draft', async () => {
