@@ -7,6 +7,7 @@ import { layout } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
+import { formatWrappingName } from './name-wrapping';
 import { useIsStacked } from './use-is-stacked';
 import { useLineText } from './use-line-text';
 
@@ -50,7 +51,7 @@ export function ItemStepperRow({
       // The end of a name holds its variant.
       ellipsizeMode="middle"
     >
-      {name}
+      {formatWrappingName(name)}
     </Text>
   );
 

@@ -11,6 +11,7 @@ import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { spacing, textStyles, type Tone } from '@/ui/tokens';
 import { useFormatters } from '@/components/providers/app-context';
+import { formatWrappingName } from './name-wrapping';
 import { SeatMark } from './seat-mark';
 import { useIsStacked } from './use-is-stacked';
 import { useLineText } from './use-line-text';
@@ -79,7 +80,7 @@ export function LineSummary({ line, tone, style, children }: LineSummaryProps) {
             android_hyphenationFrequency="normal"
             style={styles.name}
           >
-            {formatTitle(line)}
+            {formatWrappingName(formatTitle(line))}
           </Text>
           {line.seatNumber !== undefined && <SeatMark seatNumber={line.seatNumber} />}
         </View>

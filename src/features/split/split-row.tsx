@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { LineOptions } from '@/components/lines/line-summary';
+import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useLineText } from '@/components/lines/use-line-text';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
@@ -53,7 +54,7 @@ export const SplitRow = memo(function SplitRow({
         <View style={[layout.fill, isTablet && styles.tabletContent]}>
           <View style={isTablet && layout.fill}>
             <Text variant={textVariant} android_hyphenationFrequency="normal">
-              {formatTitle(line)}
+              {formatWrappingName(formatTitle(line))}
             </Text>
             {line.options && <LineOptions line={line} />}
             {line.note !== '' && (

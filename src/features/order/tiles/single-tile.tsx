@@ -1,4 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
+import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useFormatters } from '@/components/providers/app-context';
 import { createLine, needsEditing } from '@/domain/order/line';
 import { useColors } from '@/ui/theme';
@@ -50,7 +51,7 @@ export function SingleTile({ product, settings }: TileProps) {
       }
     >
       <Text {...NAME_PROPS} style={[getNameStyle(name, isTablet), styles.name, textColor]}>
-        {name}
+        {formatWrappingName(name)}
       </Text>
       <Text {...TEXT_PROPS} style={[styles.price, textColor]}>
         {hasChoice ? `${price} ›` : price}

@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useFormatters } from '@/components/providers/app-context';
 import type { ProductOption } from '@/domain/catalog/catalog';
 import {
@@ -113,7 +114,7 @@ export function VariantTile({ product, settings }: TileProps) {
     >
       <View aria-hidden style={[styles.header, tile.marks.length > 0 && styles.wrapping]}>
         <Text {...NAME_PROPS} style={[getNameStyle(tile.name, isTablet), styles.name, textColor]}>
-          {tile.name}
+          {formatWrappingName(tile.name)}
         </Text>
         {tile.marks.map((mark) => (
           <MarkBadge key={mark.text} mark={mark} />
