@@ -1,4 +1,5 @@
 import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PaneHeader, ScreenHeader } from '@/ui/screen-header';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useTableTitle } from './table-title';
@@ -6,10 +7,15 @@ import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 
 export type TableHeaderProps = PropsWithChildren<{ tableId: string; subtitle?: string }>;
 
-/** The header of every screen that belongs to a table. `children` appear at its end. */
+/**
+ * The header of every screen that belongs to a table. `children` appear at its end. `tableId` is
+ * empty for a receipt that this device does not know.
+ */
 export function TableHeader({ tableId, subtitle, children }: TableHeaderProps) {
+  const { t } = useTranslation();
   const { goBack } = useAppNavigation();
-  const title = useTableTitle(tableId);
+  const tableTitle = useTableTitle(tableId);
+  const title = tableId === '' ? t('order.receipt') : tableTitle;
   return (
     <ScreenHeader title={title} subtitle={subtitle} onBack={goBack}>
       <ConnectionStatus />

@@ -24,7 +24,7 @@ export const common: Translations['common'] = {
     own_removal: 'Mit dem Storno des letzten Artikels wurde dieser Bon geschlossen.',
     own_merge: 'Dieser Bon wurde auf diesem Gerät mit einem anderen zusammengelegt.',
     register_reset: 'Die Kasse hat ihre Daten verloren, auch diesen Bon.',
-    missing: 'Dieser Bon ist nicht mehr offen.',
+    missing: 'Dieser Bon wurde bezahlt, storniert oder zusammengelegt.',
   },
   lock: {
     foreignTitle: '{{label}} kassiert gerade',

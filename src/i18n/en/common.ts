@@ -22,7 +22,7 @@ export const common = {
     own_removal: 'You removed its last item, which closed this receipt.',
     own_merge: 'You merged this receipt into another one.',
     register_reset: 'The register lost its data, and this receipt with it.',
-    missing: 'This receipt is no longer open.',
+    missing: 'This receipt was paid, cancelled or merged.',
   },
   lock: {
     foreignTitle: '{{label}} is taking the payment',

@@ -26,9 +26,19 @@ test.each(['constructor', '__proto__', 'a%20b'])(
 
     await openLink(`/receipt/${receiptId}/split`);
 
-    expect(await screen.findByText('This receipt is no longer open.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('This receipt was paid, cancelled or merged.'),
+    ).toBeOnTheScreen();
   },
 );
+
+test('the header of an unknown receipt names no table', async () => {
+  await renderApp();
+
+  await openLink('/receipt/unknown');
+
+  expect(await screen.findByRole('heading', { name: 'Receipt' })).toBeOnTheScreen();
+});
 
 test('shows no table for a link with the table id constructor', async () => {
   await renderApp();
