@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -15,11 +15,20 @@ type ToolButtonProps = {
   /** A `switch` toggles `isOn` itself; a `button` opens the choices. */
   role?: 'button' | 'switch';
   isOn: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress(): void;
 };
 
 /** An outlined button that is filled while its setting is on. */
-export function ToolButton({ icon, label, text, role = 'button', isOn, onPress }: ToolButtonProps) {
+export function ToolButton({
+  icon,
+  label,
+  text,
+  role = 'button',
+  isOn,
+  style,
+  onPress,
+}: ToolButtonProps) {
   const colors = useColors();
   const { background, foreground } = tones[isOn ? 'inverse' : 'surface'];
   return (
@@ -30,6 +39,7 @@ export function ToolButton({ icon, label, text, role = 'button', isOn, onPress }
       style={[
         styles.button,
         { backgroundColor: colors[background], borderColor: colors[isOn ? background : 'border'] },
+        style,
       ]}
       onPress={onPress}
     >

@@ -2,14 +2,17 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { NameSheet } from '@/components/receipt-menu/name-sheet';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { useIsTablet } from '@/ui/theme';
 import { ToolButton } from '@/ui/tool-button';
 
+type CounterToolsProps = { receiptId: string; buttonStyle?: StyleProp<ViewStyle> };
+
 /** Name and To go, beside the search field. The header shows the name. */
-export function CounterTools({ receiptId }: { receiptId: string }) {
+export function CounterTools({ receiptId, buttonStyle }: CounterToolsProps) {
   const { t } = useTranslation();
   const { setTakeaway } = useActions();
   const name = useAppState((state) => selectOrder(state, receiptId)?.name ?? '');
@@ -25,6 +28,7 @@ export function CounterTools({ receiptId }: { receiptId: string }) {
         label={[nameLabel, name].filter(Boolean).join(', ')}
         text={useIsTablet() ? nameLabel : undefined}
         isOn={name !== ''}
+        style={buttonStyle}
         onPress={() => setIsNaming(true)}
       />
       <ToolButton
@@ -33,6 +37,7 @@ export function CounterTools({ receiptId }: { receiptId: string }) {
         label={t('order.counter.takeaway')}
         text={t('order.counter.takeaway')}
         isOn={isTakeaway}
+        style={buttonStyle}
         onPress={() => setTakeaway(receiptId, !isTakeaway)}
       />
       {namedOrder && <NameSheet order={namedOrder} onClose={() => setIsNaming(false)} />}

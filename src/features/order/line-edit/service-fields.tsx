@@ -76,26 +76,24 @@ export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
           </Text>
         )}
         {hasSeat && (
-          <View style={buttonStyle}>
-            <ToolButton
-              icon={Armchair}
-              label={t('order.seats.change', { name: seatName })}
-              text={seatName}
-              isOn={openField === 'seat'}
-              onPress={() => setOpenField(openField === 'seat' ? null : 'seat')}
-            />
-          </View>
+          <ToolButton
+            style={buttonStyle}
+            icon={Armchair}
+            label={t('order.seats.change', { name: seatName })}
+            text={seatName}
+            isOn={openField === 'seat'}
+            onPress={() => setOpenField(openField === 'seat' ? null : 'seat')}
+          />
         )}
         {hasCourse && (
-          <View style={buttonStyle}>
-            <ToolButton
-              icon={Utensils}
-              label={t('order.courses.change', { name: courseName })}
-              text={courseName}
-              isOn={openField === 'course'}
-              onPress={() => setOpenField(openField === 'course' ? null : 'course')}
-            />
-          </View>
+          <ToolButton
+            style={buttonStyle}
+            icon={Utensils}
+            label={t('order.courses.change', { name: courseName })}
+            text={courseName}
+            isOn={openField === 'course'}
+            onPress={() => setOpenField(openField === 'course' ? null : 'course')}
+          />
         )}
       </Row>
     </View>

@@ -101,7 +101,9 @@ export function MenuPane({
             onChangeText={setSearchText}
           />
           {offersSeats && <SeatToggle isOn={seats.isOn} onChange={onSeatsChange} />}
-          {offersNames && <CounterTools receiptId={receiptId} />}
+          {offersNames && (
+            <CounterTools receiptId={receiptId} buttonStyle={hasToolRow && styles.growing} />
+          )}
           {(hasAllergens || allergenFilter.length > 0) && (
             <AllergenFilter value={allergenFilter} onChange={onAllergenFilterChange} />
           )}
@@ -139,6 +141,7 @@ export function MenuPane({
 const styles = StyleSheet.create({
   toolbar: { gap: 6, marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   search: { flex: 1, minWidth: 112 },
+  growing: { flexGrow: 1 },
   fullWidth: { width: '100%' },
   seats: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 });
