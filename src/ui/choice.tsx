@@ -21,18 +21,23 @@ type ChoiceGridProps = PropsWithChildren<{
   choiceLabels: string[];
 }>;
 
-/** Lays ChoiceButtons out in two or three equal columns. In two, an odd last one fills its row. */
+function getCellStyle(choiceLabels: string[], fontScale: number) {
+  if (fontScale > MAX_THREE_COLUMN_FONT_SCALE) {
+    return choiceLabels.length === 3 ? styles.full : styles.half;
+  }
+  const hasLongLabel = choiceLabels.some(({ length }) => length > MAX_THREE_COLUMN_LABEL_LENGTH);
+  return hasLongLabel || [2, 4].includes(choiceLabels.length) ? styles.half : styles.third;
+}
+
+/** Lays ChoiceButtons out in up to three equal columns. In two, an odd last one fills its row. */
 export function ChoiceGrid({ label, role, choiceLabels, children }: ChoiceGridProps) {
   const { fontScale } = useWindowDimensions();
-  const hasTwoColumns =
-    [2, 4].includes(choiceLabels.length) ||
-    fontScale > MAX_THREE_COLUMN_FONT_SCALE ||
-    choiceLabels.some(({ length }) => length > MAX_THREE_COLUMN_LABEL_LENGTH);
+  const cellStyle = getCellStyle(choiceLabels, fontScale);
   return (
     <View role={role} aria-label={label} style={styles.grid}>
       <HasLongWordContext value={choiceLabels.some((text) => LONG_WORD.test(text))}>
         {Children.map(children, (child) => (
-          <View style={[styles.cell, hasTwoColumns ? styles.half : styles.third]}>{child}</View>
+          <View style={[styles.cell, cellStyle]}>{child}</View>
         ))}
       </HasLongWordContext>
     </View>
@@ -101,6 +106,7 @@ export function ChoiceButton({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
   cell: { padding: GAP / 2 },
+  full: { width: '100%' },
   half: { width: '50%', flexGrow: 1 },
   third: { width: '33.33%' },
   button: {
