@@ -84,7 +84,7 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('register_reset'),
-    /** The open lines of the previous epoch that the new epoch lacks. */
+    /** `lines` are those that the new epoch lacks. It is empty if they are on another receipt there. */
     lostReceipts: z.array(receiptNoticeSchema.extend({ lines: z.array(lineSummarySchema) })),
   }),
   receiptNoticeSchema.extend({

@@ -86,14 +86,14 @@ export function describePrintFailures(context: TextContext, notices: PrintNotice
 
 function describeReset(context: TextContext, { lostReceipts }: NoticeOf<'register_reset'>) {
   const { t, getTableTitle, formatLines } = context;
+  const details = lostReceipts
+    .filter(({ lines }) => lines.length > 0)
+    .map(({ tableId, lines }) => ({ label: getTableTitle(tableId), text: formatLines(lines) }));
   return {
     ...WARNING,
     title: t('notices.reset.title'),
-    message: t(lostReceipts.length > 0 ? 'notices.reset.lostMessage' : 'notices.reset.message'),
-    details: lostReceipts.map(({ tableId, lines }) => ({
-      label: getTableTitle(tableId),
-      text: formatLines(lines),
-    })),
+    message: t(details.length > 0 ? 'notices.reset.lostMessage' : 'notices.reset.message'),
+    details,
   };
 }
 

@@ -99,6 +99,11 @@ export function isSameItem(first: Item, second: Item): boolean {
   );
 }
 
+/** True for the parts of one ordered line, to which a discount or a merge can give different ids. */
+export function hasSameOrigin(first: ReceiptLine, second: ReceiptLine): boolean {
+  return first.orderedAt === second.orderedAt && isSameItem(first, second);
+}
+
 function sumSurcharges(options: Line['options'] = []): number {
   return sumBy(options, ({ surchargeCents }) => surchargeCents);
 }

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { BaseReceipt } from './draft/draft';
-import { isSameItem, type Line } from './line';
+import { hasSameOrigin, type Line } from './line';
 import type { Receipt, ReceiptLine } from './receipt';
 
 /**
@@ -28,14 +28,12 @@ function listSplitLineIds({ updatedAt }: BaseReceipt, otherReceipts: readonly Re
 
 type BaseLine = { id: string; discount?: { id: string } };
 
-/** A discount on some units of a base line moves them to a new line, which keeps `orderedAt`. */
+/** A discount on some units of a base line moves them to a line with a new id. */
 function findBaseLine(base: BaseReceipt, receipt: Receipt, line: ReceiptLine) {
   const findById = (id: string): BaseLine | undefined =>
     base.lines.find((baseLine) => baseLine.id === id);
   const isOrigin = (other: ReceiptLine) =>
-    other.orderedAt === line.orderedAt &&
-    other.discount?.id !== line.discount?.id &&
-    isSameItem(other, line);
+    hasSameOrigin(other, line) && other.discount?.id !== line.discount?.id;
   return (
     findById(line.id) ??
     receipt.lines

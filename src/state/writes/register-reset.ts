@@ -2,7 +2,7 @@ import { rebaseDraft } from '@/domain/order/draft/draft';
 import { capCorrections } from '@/domain/order/draft/merge';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
-import { summarizeLine } from '@/domain/notice';
+import { listLostReceipts } from '@/domain/order/lost-receipts';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import { disableAutoSend } from '@/state/storage/local-changes-repository';
 import type { StoreContext } from '@/state/store-context';
@@ -11,13 +11,7 @@ import type { StoreContext } from '@/state/store-context';
 export function recordRegisterReset(context: StoreContext, previousReceipts: Receipt[]): void {
   const { store, services, localChangesRepository } = context;
   const state = store.getState();
-  const isLost = (receiptId: string) =>
-    !state.receipts[receiptId] && !selectIsReceiptMalformed(state, receiptId);
-  const lostReceipts = previousReceipts.flatMap(({ id, tableId, lines }) => {
-    const keptLineIds = new Set(state.receipts[id]?.lines.map((line) => line.id));
-    const lostLines = lines.filter((line) => !keptLineIds.has(line.id)).map(summarizeLine);
-    return lostLines.length > 0 ? { receiptId: id, tableId, lines: lostLines } : [];
-  });
+  const lostReceipts = listLostReceipts(previousReceipts, state.receipts);
 
   localChangesRepository.updateChanges((localChanges) => {
     // No other device has changed these receipts, so their drafts must not report a conflict.
@@ -30,7 +24,7 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
           ...rebaseDraft(capCorrections(draft, receipt), receipt),
           closureCause: undefined,
         };
-      } else if (isLost(receiptId)) {
+      } else if (!selectIsReceiptMalformed(state, receiptId)) {
         localChanges.drafts[receiptId] = { closureCause: 'register_reset', ...draft };
       }
     }

@@ -1,5 +1,8 @@
 import { selectLocalClosureCause } from '@/state/selectors/write-selectors';
+import { createTwoPhoneFixture } from '../conflicts/two-phone-fixture';
+import { createSpritzFixture, ONE_FREE } from '../ordering/ordering-fixture';
 import { createPairedFixture, REGISTER_HOST } from '../store-fixture';
+import { formatLines } from '../test-phone';
 
 /** Table t-1 has 2 Colas. `enterChanges` runs after the register has stopped. */
 async function createDataLossFixture(enterChanges) {
@@ -100,4 +103,60 @@ test('restores an order once', async () => {
   phone.actions.restoreOrder(id);
 
   expect(phone.actions.restoreOrder(id)).toBeNull();
+});
+
+describe('after a restore', () => {
+  /** Restores the state from before `changeReceipts`, and returns the lines that the notice lists. */
+  async function listLostLines({ phone, clock, operator }, changeReceipts) {
+    const backup = operator.createBackup();
+    await changeReceipts();
+    await clock.advanceTime(100);
+    operator.restoreBackup(backup);
+    await clock.advanceTime(5000);
+    const { lostReceipts } = phone.listNotices().find(({ type }) => type === 'register_reset');
+    return formatLines(lostReceipts.flatMap(({ lines }) => lines));
+  }
+
+  async function splitOneUnit({ phone, operator, receiptId, waitForResult }) {
+    const receipt = operator.getReceipt(receiptId);
+    const lines = [{ lineId: receipt.lines[0].id, qty: 1 }];
+    return (await waitForResult(phone.actions.splitReceipt(receipt, lines))).newReceiptId;
+  }
+
+  test('lists a later order of an item that the backup has too', async () => {
+    const fixture = await createTwoPhoneFixture({ cola: 2 });
+    const addCola = () =>
+      fixture.operator.addItems(fixture.receiptId, [{ productId: 'cola', qty: 1 }]);
+
+    expect(await listLostLines(fixture, addCola)).toEqual(['1 Cola']);
+  });
+
+  test('lists no line whose split is undone', async () => {
+    const fixture = await createTwoPhoneFixture({ cola: 2 });
+
+    expect(await listLostLines(fixture, () => splitOneUnit(fixture))).toEqual([]);
+  });
+
+  test('lists no line whose merge is undone', async () => {
+    const fixture = await createTwoPhoneFixture({ cola: 2 });
+    const targetId = await fixture.createTarget('t-2');
+    const mergeReceipts = () => fixture.mergeReceipts(fixture.phone, fixture.receiptId, targetId);
+
+    expect(await listLostLines(fixture, mergeReceipts)).toEqual([]);
+  });
+
+  test('lists no line whose discount is undone', async () => {
+    const fixture = await createSpritzFixture();
+    fixture.editFirstLine(fixture.receiptId, ONE_FREE);
+
+    expect(await listLostLines(fixture, () => fixture.sendDraft(fixture.receiptId))).toEqual([]);
+  });
+
+  test('names the reset as the cause for the new receipt of an undone split', async () => {
+    const fixture = await createTwoPhoneFixture({ cola: 2 });
+    let newReceiptId;
+    await listLostLines(fixture, async () => (newReceiptId = await splitOneUnit(fixture)));
+
+    expect(selectLocalClosureCause(fixture.phone.getState(), newReceiptId)).toBe('register_reset');
+  });
 });

@@ -32,6 +32,15 @@ testService(['discounts'], 'moves fewer discounted units to newLineId', async (s
   ]);
 });
 
+testService(['discounts'], 'copies orderedAt to newLineId', async (session) => {
+  const receipt = await session.orderTwoSoups();
+  const change = { qty: 1, discountId: 'house', newLineId: 'free-line' };
+
+  const { lines } = await applyDiscount(session, receipt, change);
+
+  expect(lines[1].orderedAt).toBe(receipt.lines[0].orderedAt);
+});
+
 testService(
   ['discounts', 'courses', 'seats'],
   'copies the status, course and seat to newLineId',
