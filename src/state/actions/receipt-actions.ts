@@ -4,7 +4,6 @@ import type { Receipt } from '@/domain/order/receipt';
 import type { SplitPayload, TransferPayload } from '@/domain/write';
 import { selectIsFreeTable, selectOrder } from '@/state/selectors/order-selectors';
 import { selectUnblockedDraftIds } from '@/state/selectors/write-selectors';
-import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { SessionManager } from '@/state/session/session-manager';
 import type { StoreContext } from '@/state/store-context';
 import { moveDraftToReceipt } from '@/state/writes/draft-conflicts';
@@ -32,6 +31,8 @@ export function createReceiptActions(
   async function submitDraft(draft: Draft): Promise<WriteOutcome> {
     const { receiptId, tableId, baseVersion } = draft;
     const order = selectOrder(store.getState(), receiptId);
+    if (order?.status === 'malformed') return 'not_sent';
+
     // The register would name only the first of these lines.
     const lines = order?.soldOutLines.map(summarizeLine) ?? [];
     if (lines.length > 0) {
@@ -70,9 +71,8 @@ export function createReceiptActions(
     }
     const draft = getUnsentDraft(receiptId);
     if (!draft) return 'confirmed';
-    const isMalformed = selectIsReceiptMalformed(store.getState(), receiptId);
     const isAutoSendDisabled = selectOrder(store.getState(), receiptId)?.isAutoSendDisabled;
-    return isAutoSendDisabled || isMalformed ? 'not_sent' : submitDraft(draft);
+    return isAutoSendDisabled ? 'not_sent' : submitDraft(draft);
   }
 
   function submitTransfer({ id, tableId, version }: Receipt, payload: TransferPayload) {

@@ -132,6 +132,12 @@ describe('under a draft', () => {
     expect(await waitForResult(phone.actions.flushDraft(receiptId))).toBe('not_sent');
   });
 
+  test('does not send the draft on Send', async () => {
+    const { phone, receiptId, waitForResult } = await createDraftFixture();
+
+    expect(await waitForResult(phone.actions.sendDraft(receiptId))).toBe('not_sent');
+  });
+
   test('lets the draft move to a new receipt', async () => {
     const { phone, receiptId } = await createDraftFixture();
 
