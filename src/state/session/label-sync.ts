@@ -2,8 +2,7 @@ import type { RegisterClient } from '@/register/register-client';
 import type { BaseContext } from '@/state/base-context';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { DeviceRepository } from '@/state/storage/device-repository';
-
-const RETRY_DELAY_MS = 15_000;
+import { createBackoff } from '@/state/sync/backoff';
 
 /** Sends `connection.deviceLabel` to the register until `isLabelConfirmed`. */
 export function createLabelSync(
@@ -12,10 +11,10 @@ export function createLabelSync(
   client: RegisterClient,
 ) {
   let status: 'idle' | 'sending' | 'stopped' = 'idle';
-  let earliestAttemptTimeMs = 0;
+  const backoff = createBackoff(clock);
 
   function isDue() {
-    return status === 'idle' && clock.getTimeMs() >= earliestAttemptTimeMs;
+    return status === 'idle' && backoff.canRetry();
   }
 
   return {
@@ -28,12 +27,17 @@ export function createLabelSync(
       const result = await client.renameDevice(deviceLabel);
       if (status !== 'sending') return;
       status = 'idle';
-      if (result.ok) deviceRepository.updatePairing({ type: 'label_confirmed', deviceLabel });
-      else earliestAttemptTimeMs = clock.getTimeMs() + RETRY_DELAY_MS;
+      if (!result.ok) {
+        backoff.recordFailure();
+        return;
+      }
+      backoff.clearFailures();
+      deviceRepository.updatePairing({ type: 'label_confirmed', deviceLabel });
     },
 
     stopSync() {
       status = 'stopped';
+      backoff.clearFailures();
     },
   };
 }
