@@ -8,7 +8,7 @@ import type { PrintPayload, WriteResponse } from '@/domain/write';
 import type { Clock } from '@/platform/clock';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterEvent } from '@/register/events';
-import type { DeviceCredentials, Pairing } from '@/register/register-client';
+import type { DeviceCredentials, PairingResponse } from '@/register/register-client';
 
 export type RegisterOptions = {
   clock: Clock;
@@ -74,7 +74,7 @@ export type RegisterState = Required<RegisterOptions> &
     issuedCredentials: DeviceCredentials[];
     recordedRequestIds: Set<string>;
     pairingCodes: Map<string, { createdAtMs: number; isUsed: boolean }>;
-    pairingResultsByKey: Map<string, StoredResult<Pairing>>;
+    pairingResultsByKey: Map<string, StoredResult<PairingResponse>>;
     vouchersByKey: Map<string, Voucher>;
     payments: Payment[];
     printJobs: PrintJob[];

@@ -36,3 +36,8 @@ export type RegisterError = ConflictError | RefusalError | TransportError;
 
 export type RegisterResult<Value> =
   { ok: true; value: Value } | { ok: false; error: RegisterError };
+
+/** True if the register has read the request and declined it. */
+export function isRejection(error: RegisterError): error is ConflictError | RefusalError {
+  return error.type === 'conflict' || error.type === 'refused';
+}

@@ -27,7 +27,7 @@ export type PairingRequest = {
 /** `deviceKey` is 32 bytes as base64url. */
 export type DeviceCredentials = { deviceId: string; deviceToken: string; deviceKey: string };
 
-export type Pairing = DeviceCredentials & {
+export type PairingResponse = DeviceCredentials & {
   deviceLabel: string;
   registerId: string;
   registerName: string;
@@ -54,7 +54,7 @@ export type RegisterClient = {
   /** The only unencrypted call, so anyone on the network can forge its result. */
   getStatus(signal?: AbortSignal): AsyncResult<RegisterStatus>;
   /** `request.code` yields the key of this call, and is never sent. */
-  pairDevice(request: PairingRequest, signal?: AbortSignal): AsyncResult<Pairing>;
+  pairDevice(request: PairingRequest, signal?: AbortSignal): AsyncResult<PairingResponse>;
   renameDevice(deviceLabel: string): AsyncResult<null>;
   unpairDevice(): AsyncResult<null>;
   getCatalog(): AsyncResult<Catalog>;

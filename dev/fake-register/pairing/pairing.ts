@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/language';
 import { ENDPOINTS } from '@/register/http/endpoints';
 import { deviceLabelSchema } from '@/register/http/wire-schemas';
-import type { Pairing, PairingRequest } from '@/register/register-client';
+import type { PairingRequest, PairingResponse } from '@/register/register-client';
 import { closeStreams } from '@dev/fake-register/events';
 import { applyRequestOnce } from '@dev/fake-register/idempotency';
 import { generateDeviceKey, generatePairingCode } from './key-store';
@@ -34,7 +34,7 @@ function deleteCredentials(state: RegisterState, deviceId: string): void {
 function redeemPairingCode(
   state: RegisterState,
   { code, installationId, deviceLabel }: Omit<PairingRequest, 'idempotencyKey'>,
-): Pairing {
+): PairingResponse {
   const entry = state.pairingCodes.get(code);
   if (!entry || entry.isUsed) {
     throw createRefusal('pairing_code_invalid', MESSAGES.pairingCodeInvalid);
@@ -64,7 +64,7 @@ export function pairDevice(
   state: RegisterState,
   request: PairingRequest,
   language: Language,
-): Pairing {
+): PairingResponse {
   const { code, idempotencyKey } = request;
   const body = { ...parseRequest(ENDPOINTS.pairDevice.body, request), code };
   return applyRequestOnce(state.pairingResultsByKey, idempotencyKey, body, () =>

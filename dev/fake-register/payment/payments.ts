@@ -8,6 +8,7 @@ import {
 } from '@/domain/payment/payment';
 import type { Receipt } from '@/domain/order/receipt';
 import type { WriteResponse } from '@/domain/write';
+import { listHeldLines } from '@/domain/service/line-groups';
 import { MESSAGES } from '@dev/fake-register/messages';
 import { printReceipt } from '@dev/fake-register/receipts/printer';
 import { endReceipt } from '@dev/fake-register/receipts/receipts';
@@ -40,9 +41,7 @@ export function payReceipt(
     throw createRefusal('payment_invalid', MESSAGES.unsupported);
   }
   debitVouchers(state, receipt, parts);
-  const heldLineIds = receipt.lines
-    .filter((line) => line.kitchenStatus === 'held')
-    .map(({ id }) => id);
+  const heldLineIds = listHeldLines(receipt.lines).map(({ id }) => id);
   const fired = setKitchenStatus(state, receipt, heldLineIds, 'fired');
 
   const serialNumber = String(state.payments.length + 1).padStart(4, '0');

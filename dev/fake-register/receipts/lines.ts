@@ -105,12 +105,12 @@ export function changeLines(
       ? updateReceipt(state, receipt, isEqual(lines, receipt.lines) ? {} : { lines })
       : cancelReceipt(state, { ...receipt, lines });
   saveStockCounts(state, stockCounts);
-  const isInKitchen = (line: ReceiptLine) => line.kitchenStatus !== 'held';
+  const isPrinted = (line: ReceiptLine) => line.kitchenStatus !== 'held';
   const printStatus = printOrder(
     state,
     receipt,
-    addedLines.filter(isInKitchen),
-    voidedLines.filter(isInKitchen),
+    addedLines.filter(isPrinted),
+    voidedLines.filter(isPrinted),
   );
   return { receipt: savedReceipt, printStatus };
 }

@@ -8,6 +8,7 @@ import {
 } from '@/domain/payment/payment';
 import { calculateTotalCents, type Receipt, type ReceiptLine } from '@/domain/order/receipt';
 import type { PrintStatus } from '@/domain/write';
+import { listKitchenLines } from '@/domain/service/line-groups';
 import { getTable } from './receipts';
 import type { PrintJob, RegisterState } from '@dev/fake-register/register-state';
 
@@ -104,9 +105,7 @@ export function printTableChange(
   target: Receipt,
   lines: ReceiptLine[],
 ): { printStatus?: PrintStatus } {
-  const kitchenLines = lines.filter(
-    ({ kitchenStatus }) => kitchenStatus === 'fired' || kitchenStatus === 'ready',
-  );
+  const kitchenLines = listKitchenLines(lines);
   if (source.tableId === target.tableId || kitchenLines.length === 0) return {};
   const rows = [
     `From ${formatTableName(getTable(state, source.tableId).name)}`,

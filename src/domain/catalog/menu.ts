@@ -47,7 +47,7 @@ export function buildMenu(catalog: Catalog | null): Menu {
     category: Category,
     categoryIndex: number,
   ): MenuProduct {
-    const namesakes = productsByName[getNameKey(product)] ?? [];
+    const sameNameProducts = productsByName[getNameKey(product)] ?? [];
     const course = courses.find(({ id }) => id === category.courseId);
     return {
       ...product,
@@ -55,7 +55,7 @@ export function buildMenu(catalog: Catalog | null): Menu {
       category,
       categoryIndex,
       optionGroups: product.optionGroupIds?.flatMap((id) => groupsById.get(id) ?? []) ?? [],
-      isNameAmbiguous: namesakes.some(({ categoryId }) => categoryId !== category.id),
+      isNameAmbiguous: sameNameProducts.some(({ categoryId }) => categoryId !== category.id),
     };
   }
 

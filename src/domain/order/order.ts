@@ -138,8 +138,8 @@ function listSentLines(receipt?: Receipt, draft?: Draft, pendingDraft?: Draft): 
     }));
 }
 
-/** The lines that are held on the receipt once the pending operation and `draft` are booked. */
-function listHeldLines(sentLines: SentLine[], draft: Draft, pendingDraft: Draft | undefined) {
+/** The lines that are held once `pendingDraft` and the draft's reductions are booked. */
+function listExpectedHeldLines(sentLines: SentLine[], pendingDraft: Draft | undefined) {
   return [
     ...sentLines.filter((line) => line.kitchenStatus === 'held' && line.qty > line.removedQty),
     ...(pendingDraft?.additions.filter((line) => line.willBeHeld) ?? []),
@@ -167,7 +167,7 @@ export function buildOrder(
     ? resolveAdditions(
         draft,
         catalog,
-        canHold ? listHeldLines(sentLines, draft, pendingDraft) : null,
+        canHold ? listExpectedHeldLines(sentLines, pendingDraft) : null,
       )
     : [];
   const unsentLines = draft

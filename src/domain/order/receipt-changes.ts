@@ -61,7 +61,7 @@ function listLineChanges(
       .map((line) => ({ line, qty: countKeptUnits(line.id) - line.qty })),
     ...linePairs.filter(({ baseLine }) => !baseLine).map(({ line }) => ({ line, qty: line.qty })),
   ].filter(({ qty }) => qty !== 0);
-  const repricedLines = linePairs
+  const rediscountedLines = linePairs
     .filter(({ line, baseLine }) => baseLine && baseLine.discount?.id !== line.discount?.id)
     .map(({ line }) => line);
 
@@ -79,8 +79,8 @@ function listLineChanges(
   }));
   const changes: LineChange[] = [
     ...qtyChanges,
-    { type: 'discounted', lines: repricedLines.filter(({ discount }) => discount) },
-    { type: 'undiscounted', lines: repricedLines.filter(({ discount }) => !discount) },
+    { type: 'discounted', lines: rediscountedLines.filter(({ discount }) => discount) },
+    { type: 'undiscounted', lines: rediscountedLines.filter(({ discount }) => !discount) },
   ];
   return changes.filter(({ lines }) => lines.length > 0);
 }

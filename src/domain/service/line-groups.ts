@@ -76,3 +76,10 @@ export function groupLines<Line extends ReceiptLine>(
 export function listHeldLines<Line extends ReceiptLine>(lines: readonly Line[]): Line[] {
   return lines.filter(({ kitchenStatus }) => kitchenStatus === 'held');
 }
+
+/** Returns the lines that are fired and not served yet. */
+export function listKitchenLines(lines: readonly ReceiptLine[]): ReceiptLine[] {
+  return lines.filter(
+    ({ kitchenStatus }) => kitchenStatus === 'fired' || kitchenStatus === 'ready',
+  );
+}

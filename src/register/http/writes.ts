@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
 import type { WriteRequest, WriteResponse } from '@/domain/write';
-import type { RegisterError, RegisterResult } from '@/register/errors';
+import { isRejection, type RegisterResult } from '@/register/errors';
 import { decodeBody, decodeResponse, INVALID_RESPONSE } from './decode-response';
 import { ENDPOINTS } from './endpoints';
 import { createTolerantWriteSchema } from './record-schemas';
@@ -38,10 +38,6 @@ function matchesRequest(request: WriteRequest, result: WriteResult): boolean {
   if (payment && payment.receiptId !== request.receiptId) return false;
   const returnedIds = [...receipts, ...malformedReceipts].map(({ id }) => id);
   return returnedIds.includes(null) || receiptIds.every((id) => returnedIds.includes(id));
-}
-
-function isRejection(error: RegisterError): boolean {
-  return error.type === 'conflict' || error.type === 'refused';
 }
 
 export function sendWrite(

@@ -66,7 +66,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
   }
 
   /** The empty draft remains, so that its sum of 0 is reported after a restart too. */
-  function clearDraft(receiptId: string) {
+  function clearPaymentDraft(receiptId: string) {
     const receipt = store.getState().receipts[receiptId];
     if (!receipt || !getDraft(receiptId)) return;
     localChangesRepository.updateChanges((localChanges) => {
@@ -87,7 +87,7 @@ export function createPaymentActions(context: StoreContext, getSession: GetSessi
     /** Call on leaving Pay. It keeps every part that has an amount or a tip. */
     closePayment(receiptId: string) {
       const lastPart = getDraft(receiptId)?.parts.at(-1);
-      if (!selectHasPaymentParts(store.getState(), receiptId)) clearDraft(receiptId);
+      if (!selectHasPaymentParts(store.getState(), receiptId)) clearPaymentDraft(receiptId);
       else if (lastPart && isPartEmpty(lastPart)) {
         editPayment(receiptId, { type: 'remove_part', partId: lastPart.id });
       }

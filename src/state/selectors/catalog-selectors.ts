@@ -4,7 +4,7 @@ import { sum } from 'es-toolkit/math/sum';
 import { weakMapMemoize } from 'reselect';
 import type { Capability, Catalog, RecordCounts, Room, Table } from '@/domain/catalog/catalog';
 import { buildMenu, type MenuProduct } from '@/domain/catalog/menu';
-import { qualifyTables } from '@/domain/catalog/table-names';
+import { qualifyTables } from '@/domain/catalog/table-name';
 import type { AppState } from '@/state/app-state';
 
 function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {

@@ -2,16 +2,16 @@ import { isStorageEntry, type TaskNotice, type NoticeEntry } from '@/domain/noti
 import { hasChanges } from '@/domain/order/draft/draft';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { isWriteFailure } from '@/domain/task';
-import { EMPTY_REPLICA, type AppState } from '@/state/app-state';
+import type { AppState } from '@/state/app-state';
+import { selectHasSnapshot } from './status-selectors';
 import { selectIsReceiptMalformed } from './table-selectors';
 
 /** The receipt or the table that a screen shows. */
 export type NoticeScope = { receiptId?: string; tableId?: string };
 
-/** False until the first snapshot, before which `receipts` is empty or cached. */
 function selectIsReceiptInactive(state: AppState, receiptId: string): boolean {
   return (
-    state.snapshotSequenceNumber !== EMPTY_REPLICA.snapshotSequenceNumber &&
+    selectHasSnapshot(state) &&
     !state.receipts[receiptId] &&
     !selectIsReceiptMalformed(state, receiptId)
   );

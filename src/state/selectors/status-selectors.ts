@@ -1,6 +1,6 @@
 import { findOperation, type VersionedOp } from '@/domain/pending-op';
 import { getLockStatus, type LockStatus } from '@/domain/order/receipt';
-import type { AppState } from '@/state/app-state';
+import { EMPTY_REPLICA, type AppState } from '@/state/app-state';
 
 export function selectCanWrite({ syncStatus }: AppState): boolean {
   return syncStatus === 'live' || syncStatus === 'reconnecting';
@@ -8,6 +8,11 @@ export function selectCanWrite({ syncStatus }: AppState): boolean {
 
 export function selectIsOffline({ syncStatus }: AppState): boolean {
   return syncStatus === 'offline';
+}
+
+/** Until the first snapshot, `receipts` is empty or cached, and can be older than `localChanges`. */
+export function selectHasSnapshot({ snapshotSequenceNumber }: AppState): boolean {
+  return snapshotSequenceNumber !== EMPTY_REPLICA.snapshotSequenceNumber;
 }
 
 export function selectOperation(state: AppState, receiptId: string): VersionedOp | undefined {

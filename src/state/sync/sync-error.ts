@@ -1,10 +1,10 @@
-import type { RegisterError } from '@/register/errors';
+import { isRejection, type RegisterError } from '@/register/errors';
 import { PROTOCOL_VERSION, type RegisterClient } from '@/register/register-client';
 import type { SyncError } from '@/state/app-state';
 
 /** A register has no reason to refuse a read, so a refusal counts as an invalid response. */
 export function getSyncError(error: RegisterError): SyncError {
-  return error.type === 'conflict' || error.type === 'refused' ? 'invalid_response' : error.type;
+  return isRejection(error) ? 'invalid_response' : error.type;
 }
 
 export function findVersionError(protocolVersion: number): SyncError | null {

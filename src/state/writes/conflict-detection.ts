@@ -1,6 +1,6 @@
 import { listNonEmptyParts, type PaymentDraft } from '@/domain/payment/payment-draft';
 import { findOperation } from '@/domain/pending-op';
-import { EMPTY_REPLICA } from '@/state/app-state';
+import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import type { StoreContext } from '@/state/store-context';
 import type { LocalChanges } from '@/state/storage/documents/local-changes';
@@ -36,9 +36,8 @@ function orphanPaymentDraft(
 /** Detects drafts and payment drafts whose receipt another device has changed or closed. */
 export function detectConflicts(context: StoreContext): void {
   const state = context.store.getState();
-  const { localChanges, receipts, snapshotSequenceNumber } = state;
-  // Until the first snapshot, `receipts` is empty or cached, and can be older than `localChanges`.
-  if (snapshotSequenceNumber === EMPTY_REPLICA.snapshotSequenceNumber) return;
+  const { localChanges, receipts } = state;
+  if (!selectHasSnapshot(state)) return;
   // While an operation is pending, a change to its receipt may be its own effect. A malformed
   // receipt is absent from `receipts`, but still open.
   const isComparable = ({ receiptId }: { receiptId: string }) =>

@@ -50,11 +50,11 @@ function detectCompetingReceipt(context: StoreContext, draft: Draft) {
   const state = context.store.getState();
   const receipt = selectCompetingReceipt(state, draft.receiptId);
   if (!receipt || draft.autoSendBlocker === 'conflict') return;
-  const isOwnReceipt = receipt.id in state.ownWrites || selectOperation(state, receipt.id);
+  const hasOwnWrite = receipt.id in state.ownWrites || selectOperation(state, receipt.id);
   replaceDraft(
     context,
     draft,
-    isOwnReceipt ? { ...draft, wasTableFree: false } : { ...draft, autoSendBlocker: 'conflict' },
+    hasOwnWrite ? { ...draft, wasTableFree: false } : { ...draft, autoSendBlocker: 'conflict' },
   );
 }
 

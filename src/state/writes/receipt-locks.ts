@@ -7,7 +7,8 @@ import {
 import { selectLockStatus } from '@/state/selectors/status-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
-import { callUntilAnswered, subscribeToReconnect, waitForState } from './retried-call';
+import { subscribeToReconnect, waitForState } from '@/state/store-subscriptions';
+import { callUntilAnswered } from './retried-call';
 import type { UnbookedReports } from './unbooked-reports';
 
 const MIN_RENEWAL_INTERVAL_MS = 10_000;

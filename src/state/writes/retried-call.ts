@@ -1,10 +1,10 @@
 import type { Receipt } from '@/domain/order/receipt';
 import type { RegisterResult } from '@/register/errors';
 import type { RegisterClient } from '@/register/register-client';
-import type { AppState, StateStore } from '@/state/app-state';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
+import { waitForState } from '@/state/store-subscriptions';
 import { applyReceipts } from '@/state/sync/register-data';
 import { waitForDelay } from '@/state/time';
 
@@ -15,25 +15,6 @@ type ReceiptCall = (
   client: RegisterClient,
   epoch?: string,
 ) => Promise<RegisterResult<Receipt[]>> | null;
-
-export function waitForState(store: StateStore, isExpected: (state: AppState) => boolean) {
-  return new Promise<void>((resolve) => {
-    if (isExpected(store.getState())) return resolve();
-    const unsubscribe = store.subscribe((state) => {
-      if (!isExpected(state)) return;
-      unsubscribe();
-      resolve();
-    });
-  });
-}
-
-/** Calls `onReconnect` when writes become possible, as at the first sync, and in a new epoch. */
-export function subscribeToReconnect(store: StateStore, onReconnect: () => void): void {
-  store.subscribe((state, previousState) => {
-    const isContinuous = selectCanWrite(previousState) && state.epoch === previousState.epoch;
-    if (selectCanWrite(state) && !isContinuous) onReconnect();
-  });
-}
 
 /**
  * Repeats an idempotent call, across outages, until the register answers or the call is obsolete.

@@ -1,7 +1,8 @@
 import { calculateUnbookedCents } from '@/domain/payment/payment-draft';
 import type { GetSession } from '@/state/session/session';
 import type { StoreContext } from '@/state/store-context';
-import { callUntilAnswered, subscribeToReconnect } from './retried-call';
+import { subscribeToReconnect } from '@/state/store-subscriptions';
+import { callUntilAnswered } from './retried-call';
 
 export type UnbookedReports = ReturnType<typeof createUnbookedReports>;
 

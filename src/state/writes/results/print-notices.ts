@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { match } from 'ts-pattern';
 import { summarizeLine, type NoticeOf, type PersistentNotice } from '@/domain/notice';
 import type { Draft } from '@/domain/order/draft/draft';
-import { listHeldLines } from '@/domain/service/line-groups';
+import { listHeldLines, listKitchenLines } from '@/domain/service/line-groups';
 import { listChangeLines } from '@/domain/order/order';
 import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
 import type { PendingOp } from '@/domain/pending-op';
@@ -33,9 +33,7 @@ function createTableChangeNotice({ tableId }: PendingOp, receipts: Receipt[]) {
     receiptId: target.id,
     tableId: target.tableId,
     sourceTableId: tableId,
-    lines: target.lines
-      .filter(({ kitchenStatus }) => kitchenStatus === 'fired' || kitchenStatus === 'ready')
-      .map(summarizeLine),
+    lines: listKitchenLines(target.lines).map(summarizeLine),
   } as const;
 }
 

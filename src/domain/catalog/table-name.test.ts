@@ -1,4 +1,4 @@
-import { qualifyTables } from './table-names';
+import { qualifyTables } from './table-name';
 
 const ROOMS_BY_ID = new Map([
   ['inside', { name: 'Inside' }],
