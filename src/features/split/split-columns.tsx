@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { getMovedQty, type SplitSelection } from '@/domain/order/split';
+import { Card } from '@/ui/card';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { radii, spacing } from '@/ui/tokens';
+import { spacing } from '@/ui/tokens';
 import { SplitRow, type SplitSide } from './split-row';
 
 type SplitColumnsProps = {
@@ -18,9 +18,8 @@ type SplitColumnsProps = {
 
 function EmptyTargetHint() {
   const { t } = useTranslation();
-  const colors = useColors();
   return (
-    <View style={[styles.hint, { borderColor: colors.border }]}>
+    <View style={[StyleSheet.absoluteFill, styles.hint]}>
       <Text variant="labelStrong" style={styles.hintText}>
         {t('split.errors.nothing_moved')}
       </Text>
@@ -31,31 +30,27 @@ function EmptyTargetHint() {
   );
 }
 
-function SplitColumn({ side, lines, selection, onMove }: SplitColumnsProps & { side: SplitSide }) {
+type SplitColumnProps = PropsWithChildren<SplitColumnsProps & { side: SplitSide }>;
+
+function SplitColumn({ side, lines, selection, onMove, children }: SplitColumnProps) {
   const { t } = useTranslation();
   return (
-    <View role="group" aria-label={t(`split.${side}Items`)} style={layout.fill}>
-      <FlashList
-        data={lines}
-        keyExtractor={(line) => line.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={EmptyTargetHint}
-        renderItem={({ item: line, index }) => {
-          const movedQty = getMovedQty(selection, line);
-          return (
-            <SplitRow
-              side={side}
-              line={line}
-              qty={side === 'target' ? movedQty : line.qty - movedQty}
-              isFirst={index === 0}
-              isLast={index === lines.length - 1}
-              onMove={onMove}
-            />
-          );
-        }}
-      />
-    </View>
+    <Card style={styles.column}>
+      <View role="group" aria-label={t(`split.${side}Items`)} style={layout.fill}>
+        <FlashList
+          data={lines}
+          keyExtractor={(line) => line.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item: line }) => {
+            const movedQty = getMovedQty(selection, line);
+            const qty = side === 'target' ? movedQty : line.qty - movedQty;
+            return <SplitRow side={side} line={line} qty={qty} onMove={onMove} />;
+          }}
+        />
+        {lines.length === 0 && <EmptyTargetHint />}
+      </View>
+      {children}
+    </Card>
   );
 }
 
@@ -65,24 +60,17 @@ export function SplitColumns({ children, ...props }: PropsWithChildren<SplitColu
   return (
     <Row style={styles.columns}>
       <SplitColumn {...props} side="source" />
-      <View style={layout.fill}>
-        <SplitColumn {...props} side="target" lines={movedLines} />
+      <SplitColumn {...props} side="target" lines={movedLines}>
         {children}
-      </View>
+      </SplitColumn>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   columns: { flex: 1, alignItems: 'stretch', paddingHorizontal: spacing.lg },
-  list: { paddingBottom: spacing.sm },
-  hint: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xl,
-    borderRadius: radii.card,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-  },
+  // Open at the bottom: a closed card would suggest that a longer list ends there.
+  column: { flex: 1, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  hint: { justifyContent: 'center', gap: spacing.sm, padding: spacing.md },
   hintText: { textAlign: 'center' },
 });

@@ -104,5 +104,5 @@ export function SplitEditor({ receipt, isSubmitted, step, onChangeStep }: SplitE
 }
 
 const styles = StyleSheet.create({
-  tableButton: { marginVertical: spacing.sm },
+  tableButton: { margin: 6, paddingHorizontal: spacing.xs },
 });

@@ -7,16 +7,15 @@ import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useLineText } from '@/components/lines/use-line-text';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { QuantityBadge } from '@/ui/badge';
-import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { useIsTablet } from '@/ui/theme';
+import { useColors, useIsTablet } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 export type SplitSide = 'source' | 'target';
 
-type SplitRowProps = SegmentPosition & {
+type SplitRowProps = {
   side: SplitSide;
   line: ReceiptLine;
   /** The units of `line` on `side`. */
@@ -26,16 +25,11 @@ type SplitRowProps = SegmentPosition & {
 };
 
 /** One line in one column. Its height does not depend on `qty`, so no row shifts between taps. */
-export const SplitRow = memo(function SplitRow({
-  side,
-  line,
-  qty,
-  onMove,
-  ...position
-}: SplitRowProps) {
+export const SplitRow = memo(function SplitRow({ side, line, qty, onMove }: SplitRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
+  const colors = useColors();
   const isTablet = useIsTablet();
   const textVariant = isTablet ? 'strong' : 'captionStrong';
   const isTarget = side === 'target';
@@ -43,7 +37,7 @@ export const SplitRow = memo(function SplitRow({
   const amount = formatMoney(calculateTotalCents([{ ...line, qty }]));
   const seat = line.seatNumber && t('service.seat', { number: line.seatNumber });
   return (
-    <CardSegment {...position}>
+    <View style={[styles.divider, { borderColor: colors.border }]}>
       <Touchable
         disabled={qty === 0}
         accessibilityHint={t(isTarget ? 'split.moveOneBack' : 'split.moveOne')}
@@ -73,13 +67,13 @@ export const SplitRow = memo(function SplitRow({
         </View>
         <QuantityBadge qty={qty} tone={isTarget ? 'success' : 'neutral'} />
       </Touchable>
-    </CardSegment>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  divider: { borderBottomWidth: 1 },
   row: {
-    flex: 1,
     // The quantity is drawn first, and a screen reader reads the name first.
     flexDirection: 'row-reverse',
     alignItems: 'center',
@@ -91,7 +85,7 @@ const styles = StyleSheet.create({
   },
   tabletRow: {
     gap: spacing.md,
-    minHeight: sizes.button,
+    minHeight: 64,
     paddingLeft: spacing.md,
     paddingRight: spacing.lg,
     paddingVertical: spacing.sm,

@@ -6,24 +6,28 @@ import { useTableTitle } from '@/components/tables/table-title';
 import type { SplitSummary } from '@/domain/order/split';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { radii, spacing, tones, type Tone } from '@/ui/tokens';
+import { useColors, useIsTablet } from '@/ui/theme';
+import { radii, spacing, textStyles, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-/** The width inside a card at 360 dp. */
-const AMOUNT_WIDTH = 136;
+/** The width inside a card at 360 dp and at `sizes.tabletWidth`. */
+const AMOUNT_WIDTHS = { phone: 136, tablet: 332 };
 
 type TotalProps = { amount: string; fit: AmountFit };
 
 function TotalCard({ label, tone, amount, fit }: TotalProps & { label: string; tone: Tone }) {
   const colors = useColors();
+  const isTablet = useIsTablet();
   const { background, foreground } = tones[tone];
   return (
-    <View accessible style={[styles.card, { backgroundColor: colors[background] }]}>
-      <Text variant="caption" color={foreground}>
+    <View
+      accessible
+      style={[styles.card, isTablet && styles.tabletCard, { backgroundColor: colors[background] }]}
+    >
+      <Text variant={isTablet ? 'label' : 'caption'} color={foreground}>
         {label}
       </Text>
-      <Amount {...fit} color={foreground} style={styles.amount}>
+      <Amount {...fit} color={foreground} style={isTablet ? styles.tabletAmount : styles.amount}>
         {amount}
       </Amount>
     </View>
@@ -47,7 +51,10 @@ export function SplitTotals({
   const kept = formatMoney(keptCents);
   const moved = formatMoney(movedCents);
   // Both cards use the text style of the longer amount.
-  const fit = fitAmount(kept.length > moved.length ? kept : moved, AMOUNT_WIDTH, 'title');
+  const longerAmount = kept.length > moved.length ? kept : moved;
+  const fit = useIsTablet()
+    ? fitAmount(longerAmount, AMOUNT_WIDTHS.tablet, 'hero')
+    : fitAmount(longerAmount, AMOUNT_WIDTHS.phone, 'title');
   useAnnouncement(`${t('split.target')} ${moved}`);
   return (
     <Row style={styles.row}>
@@ -70,6 +77,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
-  // The same height in both sizes, so the rows below do not move.
-  amount: { lineHeight: 34 },
+  tabletCard: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // The same height in every text style, so the rows below do not move.
+  amount: { lineHeight: textStyles.title.lineHeight },
+  tabletAmount: { lineHeight: textStyles.hero.lineHeight },
 });
