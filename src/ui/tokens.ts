@@ -140,6 +140,7 @@ export function getCategoryTone(categoryIndex: number) {
 }
 
 export const textStyles = {
+  jumbo: { fontFamily: 'Inter_700Bold', fontSize: 96, lineHeight: 104, letterSpacing: -2 },
   hero: { fontFamily: 'Inter_700Bold', fontSize: 64, lineHeight: 68, letterSpacing: -1.2 },
   display: { fontFamily: 'Inter_700Bold', fontSize: 40, lineHeight: 44, letterSpacing: -1.2 },
   title: { fontFamily: 'Inter_700Bold', fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },

@@ -4,7 +4,7 @@ import { maxFontScales, textStyles, type TextVariant } from '@/ui/tokens';
 /** The width of a bold tabular digit, relative to the font size. Separators are narrower. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 
-const VARIANTS = ['hero', 'display', 'title', 'heading'] as const;
+const VARIANTS = ['jumbo', 'hero', 'display', 'title', 'heading'] as const;
 
 /** Props of an Amount. */
 export type AmountFit = { variant: TextVariant; maxFontSizeMultiplier: number };

@@ -23,17 +23,19 @@ import { layout, Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, spacing, textStyles, type ColorName } from '@/ui/tokens';
-import { useIsShortWindow } from './form/use-is-short-window';
+import { radii, sizes, spacing, textStyles, type ColorName } from '@/ui/tokens';
+import { useHeightClass } from './form/use-height-class';
 
 function BillRow({ label, cents, color }: { label: string; cents: number; color?: ColorName }) {
   const { formatMoney } = useFormatters();
+  const isTall = useHeightClass() === 'tall';
+  const variant = isTall ? 'title' : 'heading';
   return (
-    <Row accessible style={styles.row}>
-      <Text variant="heading" color={color} style={[layout.fill, styles.rowText]}>
+    <Row accessible style={[styles.row, isTall && styles.tallRow]}>
+      <Text variant={variant} color={color} style={[layout.fill, styles.rowText]}>
         {label}
       </Text>
-      <Amount variant="heading" color={color} style={styles.rowText}>
+      <Amount variant={variant} color={color} style={styles.rowText}>
         {formatMoney(cents)}
       </Amount>
     </Row>
@@ -42,16 +44,17 @@ function BillRow({ label, cents, color }: { label: string; cents: number; color?
 
 function BillHeading({ tableId }: { tableId: string }) {
   const colors = useColors();
-  const isShortWindow = useIsShortWindow();
+  const heightClass = useHeightClass();
+  const isTall = heightClass === 'tall';
   const registerName = useAppState((state) => state.pairing.connection?.registerName);
   return (
-    <View style={styles.heading}>
-      {!isShortWindow && (
+    <View style={[styles.heading, isTall && styles.tallHeading]}>
+      {heightClass !== 'short' && (
         <View style={[styles.logo, { backgroundColor: colors.primary }]}>
           <Icon icon={ConciergeBell} size={30} color="onPrimary" />
         </View>
       )}
-      <Text role="heading" variant="title" style={styles.centered}>
+      <Text role="heading" variant={isTall ? 'display' : 'title'} style={styles.centered}>
         {registerName}
       </Text>
       <Text variant="label" color="textSecondary">
@@ -67,6 +70,8 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isTall = useHeightClass() === 'tall';
+  const amountWidth = Math.min(width, sizes.readableWidth) - spacing.xxl;
   const collectedParts = listCollectedParts(draft).filter((part) => part.amountCents > 0);
   const amount = formatMoney(calculateRemainingCents(receipt.totalCents, collectedParts));
   return (
@@ -104,12 +109,21 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
         }
       />
       <FontScaleLimit kind="bar">
-        <View style={[styles.footer, { paddingBottom: bottom + spacing.xl }]}>
+        <View
+          style={[
+            styles.footer,
+            isTall && styles.tallFooter,
+            { paddingBottom: bottom + spacing.xl },
+          ]}
+        >
           <View accessible role="group" aria-label={`${t('payment.guest.toPay')} ${amount}`}>
             <Text variant="heading" color="textSecondary" style={styles.centered}>
               {t('payment.guest.toPay')}
             </Text>
-            <Amount {...fitAmount(amount, width - spacing.xxl, 'hero')} style={styles.centered}>
+            <Amount
+              {...fitAmount(amount, amountWidth, isTall ? 'jumbo' : 'hero')}
+              style={styles.centered}
+            >
               {amount}
             </Amount>
           </View>
@@ -151,6 +165,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xl,
   },
+  tallHeading: { gap: spacing.sm, paddingTop: 64, paddingBottom: spacing.xxl },
   logo: { marginBottom: spacing.xs, padding: 13, borderRadius: radii.card },
   line: { flexDirection: 'column', borderBottomWidth: 0 },
   firstLine: { paddingTop: spacing.md },
@@ -162,7 +177,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingVertical: spacing.sm,
   },
+  tallRow: { paddingVertical: spacing.md },
   rowText: { fontFamily: textStyles.item.fontFamily },
   footer: { gap: spacing.xs, paddingTop: spacing.lg },
+  tallFooter: { justifyContent: 'center', minHeight: '36%' },
   centered: { textAlign: 'center' },
 });

@@ -131,8 +131,11 @@ test('shows the receipt beside Pay on a tablet', async () => {
   expect(screen.getByText('Wiener Schnitzel')).toBeOnTheScreen();
 });
 
-test('types the tendered cash on the permanent keypad of a tablet', async () => {
-  await renderPay('€23.40', 'Cash', { window: { width: 1180, height: 820 } });
+test.each([
+  ['landscape', { width: 1180, height: 820 }],
+  ['portrait', { width: 820, height: 1180 }],
+])('types the tendered cash on the permanent keypad of a tablet in %s', async (_name, window) => {
+  await renderPay('€23.40', 'Cash', { window });
 
   await pressControl('4');
   await pressControl('0');

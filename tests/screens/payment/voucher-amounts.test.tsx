@@ -35,6 +35,15 @@ test('applies a typed amount', async () => {
   expect(await screen.findByLabelText('Remaining €11.00')).toBeOnTheScreen();
 });
 
+test('types the amount on the permanent keypad of a tablet in portrait', async () => {
+  await renderVoucher('€15.00', { window: { width: 820, height: 1180 } });
+  await checkVoucher('GS-10');
+
+  await pressControl('4');
+
+  expect(screen.getByRole('button', { name: 'Apply €4.00' })).toBeEnabled();
+});
+
 test('keeps a typed amount when its field is opened again', async () => {
   await renderVoucher('€15.00');
   await checkVoucher('GS-10');

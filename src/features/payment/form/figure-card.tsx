@@ -6,10 +6,12 @@ import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { useIsShortWindow } from './use-is-short-window';
+import { useHeightClass } from './use-height-class';
 
 /** The share of the card's width that the amount has beside its label. */
 const INLINE_AMOUNT_RATIO = 0.55;
+
+const MAX_VARIANTS = { short: 'title', regular: 'hero', tall: 'jumbo' } as const;
 
 type FigureCardProps = {
   label: string;
@@ -25,10 +27,11 @@ type FigureCardProps = {
 export function FigureCard({ label, cents, detail, tone, width, isPaired }: FigureCardProps) {
   const amount = useFormatters().formatMoney(cents);
   const colors = useColors();
-  const isShort = useIsShortWindow();
+  const heightClass = useHeightClass();
+  const isShort = heightClass === 'short';
   const isInline = isShort && !isPaired;
   const amountWidth = isInline ? width * INLINE_AMOUNT_RATIO : width - spacing.xl;
-  const maxVariant = isInline ? 'display' : isShort ? 'title' : 'hero';
+  const maxVariant = isInline ? 'display' : MAX_VARIANTS[heightClass];
   const { background, foreground } = tones[tone];
   useAnnouncement(`${label} ${amount}`);
 
@@ -39,7 +42,7 @@ export function FigureCard({ label, cents, detail, tone, width, isPaired }: Figu
       aria-label={`${label} ${amount}`}
       style={[
         styles.card,
-        !isShort && styles.tallCard,
+        styles[heightClass],
         isInline && styles.inlineCard,
         { backgroundColor: colors[background] },
       ]}
@@ -65,12 +68,13 @@ const styles = StyleSheet.create({
   card: {
     flex: 1,
     justifyContent: 'center',
-    minHeight: 60,
     paddingHorizontal: spacing.lg,
-    paddingVertical: 3,
     borderRadius: radii.card,
   },
   inlineCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   labelRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  tallCard: { minHeight: 100, paddingTop: spacing.sm },
+  // The bottom padding leaves room for a decimal comma, which descends below the line.
+  short: { minHeight: 62, paddingVertical: 5 },
+  regular: { minHeight: 106, paddingTop: 10, paddingBottom: spacing.sm },
+  tall: { minHeight: 160, paddingVertical: spacing.lg },
 });

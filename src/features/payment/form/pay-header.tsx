@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
-import { useIsShortWindow } from './use-is-short-window';
+import { useHeightClass } from './use-height-class';
 
 /** Names the amount due once the figure shows something else. */
 export function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useHeightClass() === 'short';
 
   function getSubtitle() {
     const { parts, guestCount } = draft;

@@ -25,13 +25,13 @@ import { PaymentHint } from './payment-hint';
 import { PaymentOptions } from './payment-options';
 import { ShareProgress } from './share-progress';
 import { TabletLayout } from './tablet-layout';
-import { useIsShortWindow } from './use-is-short-window';
+import { useHeightClass } from './use-height-class';
 
 function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: PartEditor }) {
   const { payment } = payState;
   const { receipt, draft, terms } = payment;
   const isTablet = useIsTablet();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useHeightClass() === 'short';
   const { part, field, question, commands } = editor;
   const blocker = payState.status === 'editing' ? payState.blocker : null;
 

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/ui/row';
+import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
+import { useHeightClass } from './use-height-class';
 
 type TabletLayoutProps = PropsWithChildren<{
   receiptPane: ReactNode;
@@ -29,12 +31,22 @@ function KeysPlaceholder() {
   );
 }
 
-/** The receipt on the left. On the right, `children` above a panel with a permanent keypad. */
+/**
+ * The receipt on the left, and `children` on the right, above a panel with a permanent keypad. In a
+ * tall window the panel is one column, as on a phone.
+ */
 export function TabletLayout({ receiptPane, keys, controls, keypad, children }: TabletLayoutProps) {
   const { border: borderColor, surface: backgroundColor } = useColors();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
-  const panel = (
+  const isTall = useHeightClass() === 'tall';
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH && !isTall;
+  const panel = isTall ? (
+    <ScreenFooter>
+      {keys ?? <KeysPlaceholder />}
+      {keypad}
+      {controls}
+    </ScreenFooter>
+  ) : (
     <View style={[styles.panel, { backgroundColor, borderColor, paddingBottom }]}>
       <View style={styles.controls}>
         <View style={styles.keys}>{keys ?? <KeysPlaceholder />}</View>
@@ -66,5 +78,5 @@ const styles = StyleSheet.create({
   controls: { flex: 1.8, gap: spacing.sm },
   // As high as the keys of a cash part, so that the panel keeps its height.
   keys: { gap: spacing.sm, minHeight: 176 },
-  placeholder: { marginVertical: 'auto', textAlign: 'center' },
+  placeholder: { marginVertical: 'auto', paddingVertical: spacing.md, textAlign: 'center' },
 });

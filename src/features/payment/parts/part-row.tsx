@@ -6,7 +6,7 @@ import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
-import { useIsShortWindow } from '@/features/payment/form/use-is-short-window';
+import { useHeightClass } from '@/features/payment/form/use-height-class';
 import { AmountField } from '@/features/payment/keypad/amount-field';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { useFontScale } from '@/ui/font-scale';
@@ -107,7 +107,7 @@ export const PartRow = memo(function PartRow(props: PartRowProps) {
   const { id: partId, method, status, guestIndex, amountCents, tipCents } = part;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const isShortWindow = useIsShortWindow();
+  const isShortWindow = useHeightClass() === 'short';
   const isSmallPhone = useWindowDimensions().width < sizes.regularPhoneWidth && isShortWindow;
   const isCollected = status === 'collected';
   const methodName = t(`common.methods.${method}`);

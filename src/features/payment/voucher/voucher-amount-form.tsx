@@ -8,10 +8,11 @@ import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { useAmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import type { Receipt } from '@/domain/order/receipt';
+import type { KeypadKey } from '@/domain/payment/input/keypad';
 import type { VoucherApplication } from '@/domain/payment/payment-reducer';
 import { FigureCard } from '@/features/payment/form/figure-card';
 import { LineList } from '@/features/payment/form/line-list';
-import { useIsShortWindow } from '@/features/payment/form/use-is-short-window';
+import { useHeightClass } from '@/features/payment/form/use-height-class';
 import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
 import { useLimitMessages } from '@/features/payment/keypad/use-limit-messages';
 import { Button } from '@/ui/button';
@@ -38,10 +39,11 @@ export function VoucherAmountForm(props: VoucherAmountFormProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { width } = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
+  const heightClass = useHeightClass();
   const [isEditing, setIsEditing] = useState(false);
   const [enteredCents, setEnteredCents] = useState<number | null>(null);
 
+  const isKeypadPermanent = heightClass === 'tall';
   const limitCents = Math.min(applicableCents, availableCents);
   const limitMessages = useLimitMessages(limitCents, limitCents < availableCents);
   const input = useAmountInput(0, limitCents);
@@ -51,6 +53,11 @@ export function VoucherAmountForm(props: VoucherAmountFormProps) {
     amountCents > 0
       ? t('payment.voucher.applyAmount', { amount: formatMoney(amountCents) })
       : t('payment.voucher.apply');
+
+  function handleKey(key: KeypadKey) {
+    setIsEditing(true);
+    input.pressKey(key);
+  }
 
   function closeKeypad() {
     if (input.text !== null && !input.error) setEnteredCents(requestedCents);
@@ -69,7 +76,7 @@ export function VoucherAmountForm(props: VoucherAmountFormProps) {
             style={styles.summary}
             contentContainerStyle={styles.content}
           >
-            {!(isEditing && isShortWindow) && (
+            {!(isEditing && heightClass === 'short') && (
               <Row>
                 <FigureCard
                   label={t('payment.voucher.balance')}
@@ -88,19 +95,15 @@ export function VoucherAmountForm(props: VoucherAmountFormProps) {
               onDiscard={onDiscard}
             />
           </ScrollView>
-          {!isEditing && <LineList lines={receipt.lines} />}
+          {(!isEditing || isKeypadPermanent) && <LineList lines={receipt.lines} />}
         </FontScaleLimit>
       </View>
       <BannerSlot scope={{ receiptId: receipt.id }}>
         <LockBanner receiptId={receipt.id} />
       </BannerSlot>
       <ScreenFooter>
-        {isEditing && (
-          <>
-            <KeypadBar input={input} {...limitMessages} onDone={closeKeypad} />
-            <AmountKeypad onKey={input.pressKey} />
-          </>
-        )}
+        {isEditing && <KeypadBar input={input} {...limitMessages} onDone={closeKeypad} />}
+        {(isEditing || isKeypadPermanent) && <AmountKeypad onKey={handleKey} />}
         <Button
           label={check.isStale ? t('payment.voucher.checking') : applyLabel}
           isDisabled={amountCents === 0}

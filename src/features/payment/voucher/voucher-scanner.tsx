@@ -5,7 +5,7 @@ import { useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { Scanner } from '@/components/scanner/scanner';
 import { usePermission } from '@/components/scanner/use-permission';
-import { useIsShortWindow } from '@/features/payment/form/use-is-short-window';
+import { useHeightClass } from '@/features/payment/form/use-height-class';
 import type { BarcodeType } from '@/platform/device-services';
 import { EmptyState } from '@/ui/empty-state';
 import { FontScaleLimit } from '@/ui/font-scale';
@@ -19,7 +19,7 @@ const BARCODE_TYPES: BarcodeType[] = ['qr', 'code128', 'ean13'];
 export function VoucherScanner({ onScan }: { onScan(text: string): void }) {
   const { t } = useTranslation();
   const permission = usePermission(useServices().cameraPermission);
-  const frameSize = useIsShortWindow() ? 132 : 208;
+  const frameSize = useHeightClass() === 'short' ? 132 : 208;
   if (permission.status === 'denied') {
     return (
       <FontScaleLimit kind="bar">
