@@ -4,13 +4,12 @@ async function fillDemo({ t, clickControl, waitForText }) {
   await waitForText(t('rooms.tile.markers.held'));
 }
 
-/** Waits for the end of the toast about the ready course. */
+/** Waits for the end of the toast about the two ready courses. */
 async function showRooms(driver) {
   await fillDemo(driver);
-  const title = driver.t('tasks.service.titles.ready', { table: '', course: '' });
-  const toast = driver.page.getByText(new RegExp(title.trim().replace(/\s+/g, '.*')));
-  await toast.first().waitFor();
-  await toast.first().waitFor({ state: 'hidden' });
+  const toast = driver.page.getByText(driver.t('service.readyCourses', { count: 2 }));
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
 }
 
 export const BUSY_EVENING_SCENARIOS = [

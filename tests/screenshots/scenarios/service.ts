@@ -62,6 +62,12 @@ export const SERVICE_SCENARIOS = [
     },
   },
   {
+    state: 'ready-with-note',
+    prepareRegister: seedDinner,
+    enterState: ({ t, clickControlStartingWith }) =>
+      clickControlStartingWith(t('tasks.title'), 'tab'),
+  },
+  {
     state: 'served',
     prepareRegister: seedDinner,
     async enterState({ t, clickControlStartingWith }) {
