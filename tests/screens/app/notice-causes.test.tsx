@@ -86,3 +86,17 @@ test('says on the source table where a receipt went if the response to its move 
 
   expect(await screen.findByText('The receipt is now on Table 8.')).toBeOnTheScreen();
 });
+
+test('lists no lost items after a restore that only undoes a split', async () => {
+  const { operator, receiptId, connectOtherDevice } = await renderReceipt([{ ...COLA, qty: 2 }]);
+  const backup = operator.createBackup();
+  const receipt = operator.getReceipt(receiptId);
+  const { actions } = await connectOtherDevice();
+  await actions.splitReceipt(receipt, [{ lineId: receipt.lines[0].id, qty: 1 }]);
+  await screen.findAllByText('€4.00');
+
+  operator.restoreBackup(backup);
+  await pressControl(/The register lost its data/);
+
+  expect(await screen.findByText(/^Compare your tables with the register/)).toBeOnTheScreen();
+});
