@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { memoize } from 'es-toolkit/function/memoize';
 import { range } from 'es-toolkit/math/range';
 import { distance } from 'fastest-levenshtein';
@@ -27,36 +28,42 @@ function listTranspositions(term: string): string[] {
   );
 }
 
-/** Returns whether `term` is a mistyped word or, while it is being typed, the start of one. */
-function createTypoMatcher(term: string): (word: string) => boolean {
+/** Returns the words of `vocabulary` of which `term` is a mistyped form or a mistyped start. */
+function listSimilarWords(term: string, vocabulary: string[]): string[] {
   const { length } = term;
-  if (length < MIN_TYPO_LENGTH) return () => false;
+  if (length < MIN_TYPO_LENGTH) return [];
   const maxDistance = length < MIN_TWO_TYPO_LENGTH ? 1 : 2;
   const transpositions = listTranspositions(term);
   const prefixLengths = length < MIN_PREFIX_TYPO_LENGTH ? [] : [length, length + 1];
   const isSimilar = (text: string, limit: number) =>
     Math.abs(text.length - length) <= limit &&
     (distance(text, term) <= limit || transpositions.includes(text));
-  return memoize(
-    (word: string) =>
+  return vocabulary.filter(
+    (word) =>
       isSimilar(word, maxDistance) || prefixLengths.some((end) => isSimilar(word.slice(0, end), 1)),
   );
 }
 
 /** A `term` with digits or emoji matches only literally. */
-function createRanker(term: string): (name: Name) => number {
+function createRanker(term: string, vocabulary: string[]) {
   const isWord = /^[\p{L}\p{M}]+$/u.test(term);
-  const isTypo = createTypoMatcher(term);
-  return ({ text, paddedText, words, tails }) => {
+  const similarWords = isWord ? listSimilarWords(term, vocabulary) : [];
+  const wordStart = ` ${term}`;
+  const wholeWord = ` ${term} `;
+
+  function rankName({ text, paddedText, words, tails }: Name): number {
     if (text.includes(term)) {
       if (text === term) return RANKS.exact;
-      if (paddedText.includes(` ${term} `)) return RANKS.word;
-      return paddedText.includes(` ${term}`) ? RANKS.wordStart : RANKS.substring;
+      if (paddedText.includes(wholeWord)) return RANKS.word;
+      return paddedText.includes(wordStart) ? RANKS.wordStart : RANKS.substring;
     }
     if (!isWord) return RANKS.none;
     if (tails.some((tail) => tail.startsWith(term))) return RANKS.substring;
-    return words.some(isTypo) ? RANKS.typo : RANKS.none;
-  };
+    return similarWords.some((word) => words.includes(word)) ? RANKS.typo : RANKS.none;
+  }
+
+  // Without its spaces, a name that has a rank contains one of these.
+  return { rankName, substrings: [term.replaceAll(' ', ''), ...similarWords] };
 }
 
 type Ranker = ReturnType<typeof createRanker>;
@@ -64,12 +71,11 @@ type Ranker = ReturnType<typeof createRanker>;
 function getBestRank(names: Name[], rankers: Ranker[]): number {
   let bestRank = RANKS.none;
   for (const name of names) {
-    for (const rankName of rankers) bestRank = Math.min(bestRank, rankName(name));
+    for (const { rankName } of rankers) bestRank = Math.min(bestRank, rankName(name));
   }
   return bestRank;
 }
 
-/** Stops at the first term without a match, which most items have. */
 function sumTermRanks(primary: Name[], secondary: Name[], terms: Ranker[][]): number {
   let sum = 0;
   for (const rankers of terms) {
@@ -77,7 +83,6 @@ function sumTermRanks(primary: Name[], secondary: Name[], terms: Ranker[][]): nu
       getBestRank(primary, rankers),
       getBestRank(secondary, rankers) + SECONDARY_NAME_PENALTY,
     );
-    if (sum === RANKS.none) break;
   }
   return sum;
 }
@@ -90,8 +95,12 @@ export function createSearch<Item>(items: readonly Item[], listNames: (item: Ite
   const parseSpellings = memoize((name: string) => listSpellings(name).map(parseName));
   const entries = items.map((item) => {
     const [primary = [], ...secondary] = listNames(item).map((name) => parseSpellings(name));
-    return { item, primary, secondary: secondary.flat() };
+    const names = [...primary, ...secondary.flat()];
+    const joinedNames = names.map(({ words }) => words.join('')).join(' ');
+    return { item, names, joinedNames, primary, secondary: secondary.flat() };
   });
+  const allWords = entries.flatMap(({ names }) => names.flatMap(({ words }) => words));
+  const vocabulary = uniq(allWords).filter((word) => /\D/.test(word));
 
   return function searchItems(query: string): Item[] {
     if (query.trim() === '') return [...items];
@@ -100,11 +109,20 @@ export function createSearch<Item>(items: readonly Item[], listNames: (item: Ite
       .split(/\s+/)
       .map(listSpellings)
       .filter(([spelling]) => spelling !== '')
-      .map((spellings) => spellings.map(createRanker));
+      .map((spellings) => spellings.map((term) => createRanker(term, vocabulary)));
     if (terms.length === 0) return [];
 
+    // Most items lack a term, and one substring test is much cheaper than ranking their names.
+    let candidates = entries;
+    for (const rankers of terms) {
+      const substrings = rankers.flatMap((ranker) => ranker.substrings);
+      candidates = candidates.filter(({ joinedNames }) =>
+        substrings.some((text) => joinedNames.includes(text)),
+      );
+    }
+
     const matchesByRank: Item[][] = [];
-    for (const { item, primary, secondary } of entries) {
+    for (const { item, primary, secondary } of candidates) {
       const isExact = primary.some(({ text }) => querySpellings.includes(text));
       const rank = isExact ? RANKS.exact : sumTermRanks(primary, secondary, terms);
       if (rank !== RANKS.none) (matchesByRank[rank] ??= []).push(item);
