@@ -1,16 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useMaxFontScale } from './font-scale';
 import { Icon } from './icon';
-import { IconButton } from './icon-button';
 import { layout, Row } from './row';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radii, sizes, spacing, textStyles } from './tokens';
+import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
 
 type InputProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus' | 'onBlur'> & {
@@ -106,13 +105,17 @@ type SearchFieldProps = InputProps & { value: string; onChangeText(text: string)
 
 export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
+  // A glyph, because the first keystroke mounts it: an icon has three times as many components.
   const clearButton = (
-    <IconButton
-      icon={X}
-      label={t('common.clearSearch')}
-      color="textSecondary"
+    <Touchable
+      aria-label={t('common.clearSearch')}
+      style={styles.clearButton}
       onPress={() => onChangeText('')}
-    />
+    >
+      <Text color="textSecondary" maxFontSizeMultiplier={1.2} style={styles.clearSign}>
+        ×
+      </Text>
+    </Touchable>
   );
   return (
     <InputBox
@@ -134,6 +137,13 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   inset: { paddingHorizontal: spacing.xs },
   box: { paddingLeft: 14, borderRadius: radii.field, borderWidth: 1 },
+  clearButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  clearSign: { fontSize: 28, lineHeight: 32, marginTop: -4 },
   largeBox: { minHeight: sizes.button },
   // No lineHeight: it moves the text of a single-line input off center on iOS.
   input: {
