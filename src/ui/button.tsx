@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useColorStyles } from './theme';
 import { radii, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './touchable';
 
@@ -40,6 +40,7 @@ export function Button({
   onPress,
 }: ButtonProps) {
   const colors = useColors();
+  const { backgrounds } = useColorStyles();
   const { background, foreground } = tones[tone];
   return (
     <Touchable
@@ -54,7 +55,7 @@ export function Button({
         (isCompact || isDense) && styles.compact,
         isDense && styles.dense,
         isDisabled && !isBusy && styles.disabled,
-        { backgroundColor: colors[background] },
+        backgrounds[background],
         style,
       ]}
     >

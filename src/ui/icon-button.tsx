@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
-import { useColors } from './theme';
+import { useColorStyles } from './theme';
 import { radii, sizes, type ColorName } from './tokens';
 import { Touchable } from './touchable';
 
@@ -24,18 +24,13 @@ export function IconButton({
   style,
   onPress,
 }: IconButtonProps) {
-  const colors = useColors();
+  const { backgrounds } = useColorStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.button,
-        isDisabled && styles.disabled,
-        { backgroundColor: colors[background] },
-        style,
-      ]}
+      style={[styles.button, isDisabled && styles.disabled, backgrounds[background], style]}
     >
       <Icon icon={icon} size={24} color={color} />
     </Touchable>

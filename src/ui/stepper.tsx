@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount, Text } from './text';
-import { useColors } from './theme';
+import { useColorStyles } from './theme';
 import { radii, sizes, tones, type ColorName, type Tone } from './tokens';
 import { Touchable } from './touchable';
 import { useStableCallback } from './use-stable-callback';
@@ -51,11 +51,11 @@ export function Stepper({
   children,
 }: StepperProps) {
   const { t } = useTranslation();
-  const colors = useColors();
+  const { backgrounds } = useColorStyles();
   const { background, foreground } = tones[tone];
   const stepValue = useStableCallback((step: number) => onChange(value + step));
   return (
-    <View style={[styles.stepper, { backgroundColor: colors[background] }]}>
+    <View style={[styles.stepper, backgrounds[background]]}>
       <StepButton
         sign="−"
         label={labels?.decrease ?? t('common.decrease')}

@@ -1,12 +1,12 @@
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useMaxFontScale } from './font-scale';
-import { useColors } from './theme';
+import { useColorStyles } from './theme';
 import { maxFontScales, textStyles, type ColorName, type TextVariant } from './tokens';
 
 type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName };
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps) {
-  const colors = useColors();
+  const { textColors } = useColorStyles();
   const maxFontScale = useMaxFontScale();
   const isHeading = textStyles[variant].fontSize >= textStyles.heading.fontSize;
   return (
@@ -14,7 +14,7 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
       maxFontSizeMultiplier={
         isHeading ? Math.min(maxFontScale, maxFontScales.heading) : maxFontScale
       }
-      style={[textStyles[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], textColors[color], style]}
       {...props}
     />
   );
@@ -24,6 +24,8 @@ export function Text({ variant = 'body', color = 'text', style, ...props }: Text
 export function Amount({ style, ...props }: TextProps) {
   return <Text numberOfLines={1} adjustsFontSizeToFit style={[styles.amount, style]} {...props} />;
 }
+
+const variantStyles = StyleSheet.create(textStyles);
 
 const styles = StyleSheet.create({
   amount: { fontVariant: ['tabular-nums'], flexShrink: 0 },

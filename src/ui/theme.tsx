@@ -1,5 +1,7 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { createContext, use, type PropsWithChildren } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { weakMapMemoize } from 'reselect';
 import type { Appearance } from '@/domain/appearance';
 import { darkColors, lightColors, sizes, type Colors } from './tokens';
 
@@ -22,6 +24,20 @@ export function DarkTheme({ children }: PropsWithChildren) {
 
 export function useColors(): Colors {
   return use(ColorsContext);
+}
+
+const getColorStyles = weakMapMemoize((colors: Colors) => ({
+  textColors: StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+  backgrounds: StyleSheet.create(mapValues(colors, (color) => ({ backgroundColor: color }))),
+  borders: StyleSheet.create(mapValues(colors, (color) => ({ borderColor: color }))),
+}));
+
+/**
+ * The colors as constant styles, which the renderer need not convert or compare. For components
+ * that a tap or a keystroke renders.
+ */
+export function useColorStyles() {
+  return getColorStyles(useColors());
 }
 
 export function useIsTablet(): boolean {

@@ -2,7 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useFormatters } from '@/components/providers/app-context';
 import { createLine, needsEditing } from '@/domain/order/line';
-import { useColors } from '@/ui/theme';
+import { useColorStyles } from '@/ui/theme';
 import { radii, spacing, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { MarkBadge } from './mark-badge';
@@ -12,9 +12,9 @@ import { useTile, useUnsentQty, type TileProps } from './use-tile';
 
 /** A product without variants on its tile. The whole tile is one button. */
 export function SingleTile({ product, settings }: TileProps) {
-  const { t, receiptId, isTablet, minHeight, onAdd, onEdit } = settings;
+  const { t, receiptId, isTablet, sizeStyle, onAdd, onEdit } = settings;
   const { formatMoney } = useFormatters();
-  const colors = useColors();
+  const { textColors, backgrounds, borders } = useColorStyles();
   const { name, marks, background, foreground, isSoldOut, canAdd } = useTile(product, settings);
   const qty = useUnsentQty(receiptId, product.id);
   const line = createLine(product.id, product);
@@ -30,7 +30,7 @@ export function SingleTile({ product, settings }: TileProps) {
     qty > 0 && t('order.menu.unsentCount', { count: qty }),
   ];
   const idleBorder = isSoldOut ? 'border' : background;
-  const textColor = { color: colors[foreground] };
+  const textColor = textColors[foreground];
 
   return (
     <Touchable
@@ -39,11 +39,9 @@ export function SingleTile({ product, settings }: TileProps) {
       style={[
         styles.tile,
         isSoldOut && styles.soldOut,
-        {
-          minHeight,
-          backgroundColor: colors[background],
-          borderColor: colors[qty > 0 ? 'info' : idleBorder],
-        },
+        sizeStyle,
+        backgrounds[background],
+        borders[qty > 0 ? 'info' : idleBorder],
       ]}
       onPress={() => onAdd(product)}
       longPress={

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { useFontScale } from '@/ui/font-scale';
-import { useColors } from '@/ui/theme';
+import { useColorStyles } from '@/ui/theme';
 import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
 // A keystroke renders every tile, so tiles use React Native's Text without a wrapping component.
@@ -32,16 +32,12 @@ export function getNameStyle(name: string, isTablet: boolean) {
 
 /** The unsent units. It is an overlay, so that a tap changes no tile's height. */
 export function TileCount({ qty, style }: { qty: number; style: StyleProp<TextStyle> }) {
-  const colors = useColors();
+  const { textColors, backgrounds } = useColorStyles();
   const minWidth = COUNT_SIZE * Math.min(useFontScale(), MAX_COUNT_FONT_SCALE);
   return (
     <Text
       maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
-      style={[
-        styles.count,
-        { minWidth, backgroundColor: colors.info, color: colors.onInfo },
-        style,
-      ]}
+      style={[styles.count, backgrounds.info, textColors.onInfo, style, { minWidth }]}
     >
       {qty}
     </Text>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Allergen } from '@/domain/catalog/allergens';
 import { useFontScale } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
@@ -30,7 +31,12 @@ export function useTileSettings(
     getAllergenMark,
     onAdd,
     onEdit,
-    minHeight: isTablet ? 104 : 74,
+    sizeStyle: isTablet ? styles.tabletSize : styles.phoneSize,
     variantHeight: VARIANT_TEXT_HEIGHT * fontScale + (isTablet ? 22 : 8),
   };
 }
+
+const styles = StyleSheet.create({
+  phoneSize: { minHeight: 74 },
+  tabletSize: { minHeight: 104 },
+});

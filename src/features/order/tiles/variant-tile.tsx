@@ -8,7 +8,7 @@ import {
   listTileVariants,
 } from '@/domain/catalog/options';
 import { createLine } from '@/domain/order/line';
-import { useColors } from '@/ui/theme';
+import { useColorStyles } from '@/ui/theme';
 import { radii, spacing, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { MarkBadge } from './mark-badge';
@@ -30,7 +30,7 @@ type VariantButtonProps = TileProps & {
 function VariantButton({ product, settings, tile, variant, isNarrow }: VariantButtonProps) {
   const { t, receiptId, variantHeight, getAllergenMark, onAdd, onEdit } = settings;
   const { formatMoney } = useFormatters();
-  const colors = useColors();
+  const { textColors, backgrounds, borders } = useColorStyles();
   const qty = useUnsentQty(receiptId, product.id, variant.id);
   const optionIds = listDefaultOptionIds(product, variant.id);
   const allergenMark = getAllergenMark([product, ...listChosenOptions(product, optionIds)]);
@@ -48,7 +48,7 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
     qty > 0 && t('order.menu.unsentCount', { count: qty }),
   ];
   const isCountRaised = isNarrow || price.length > MAX_SHORT_PRICE_LENGTH;
-  const idleColor = colors[isSoldOut ? 'textSecondary' : tile.foreground];
+  const idleColor = textColors[isSoldOut ? 'textSecondary' : tile.foreground];
 
   return (
     <Touchable
@@ -66,23 +66,21 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
         style={[
           styles.panel,
           isNarrow && styles.narrowPanel,
-          {
-            height: variantHeight,
-            backgroundColor: colors[isSoldOut ? 'transparent' : 'tileInset'],
-            borderColor: colors[qty > 0 ? 'info' : 'transparent'],
-          },
+          backgrounds[isSoldOut ? 'transparent' : 'tileInset'],
+          borders[qty > 0 ? 'info' : 'transparent'],
+          { height: variantHeight },
         ]}
       >
         <Text
           {...PANEL_TEXT_PROPS}
           style={[
             isNarrow ? styles.narrowVariantName : styles.variantName,
-            { color: hasOwnAllergen ? colors.error : idleColor },
+            hasOwnAllergen ? textColors.error : idleColor,
           ]}
         >
           {hasOwnAllergen ? `! ${variant.name}` : variant.name}
         </Text>
-        <Text {...PANEL_TEXT_PROPS} style={[styles.detail, { color: idleColor }]}>
+        <Text {...PANEL_TEXT_PROPS} style={[styles.detail, idleColor]}>
           {variant.active ? price : t('order.menu.soldOutShort')}
         </Text>
         {qty > 0 && (
@@ -95,21 +93,19 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
 
 /** Each variant takes its share of the whole tile as its touch target. */
 export function VariantTile({ product, settings }: TileProps) {
-  const { isTablet, minHeight, variantHeight } = settings;
-  const colors = useColors();
+  const { isTablet, sizeStyle, variantHeight } = settings;
+  const { textColors, backgrounds, borders } = useColorStyles();
   const tile = useTile(product, settings);
-  const textColor = { color: colors[tile.foreground] };
+  const textColor = textColors[tile.foreground];
   const variants = listTileVariants(product);
   return (
     <View
       style={[
         styles.tile,
-        tile.isSoldOut && [styles.soldOut, { borderColor: colors.border }],
-        {
-          minHeight,
-          paddingBottom: variantHeight + 2 * PANEL_INSET,
-          backgroundColor: colors[tile.background],
-        },
+        tile.isSoldOut && [styles.soldOut, borders.border],
+        sizeStyle,
+        backgrounds[tile.background],
+        { paddingBottom: variantHeight + 2 * PANEL_INSET },
       ]}
     >
       <View aria-hidden style={[styles.header, tile.marks.length > 0 && styles.wrapping]}>
