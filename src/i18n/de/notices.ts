@@ -47,7 +47,7 @@ export const notices: Translations['notices'] = {
     kitchen_status: '{{table}} · Gang nicht geändert',
     assignment: '{{table}} · nicht übernommen',
     print: '{{table}} · nicht gedruckt',
-    pay: '{{table}} · nicht bezahlt',
+    pay: '{{table}} · Zahlung nicht gebucht',
   },
   notReceived: 'Bei der Kasse ist nichts angekommen.',
   serverError: 'Die Kasse meldet einen Fehler.',

@@ -45,7 +45,7 @@ export const notices = {
     kitchen_status: '{{table}} · course not updated',
     assignment: '{{table}} · not taken over',
     print: '{{table}} · not printed',
-    pay: '{{table}} · not paid',
+    pay: '{{table}} · payment not booked',
   },
   notReceived: 'It did not reach the register.',
   serverError: 'The register reports a fault.',

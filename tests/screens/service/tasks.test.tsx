@@ -194,7 +194,7 @@ test('shows the notices of format version 1', async () => {
     'Table 8 · 1× Trout not ordered',
     'Table 8 · not printed',
     'Table 8 · not split',
-    'Table 8 · not paid',
+    'Table 8 · payment not booked',
     'Table 8 · check the move at the register',
     'Table 8 is no longer open',
   ]) {
