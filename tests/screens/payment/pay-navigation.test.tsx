@@ -52,6 +52,12 @@ test('shows no amount to charge while another device holds the lock', async () =
   expect(screen.queryByText('Card terminal')).not.toBeOnTheScreen();
 });
 
+test('offers no tip keys while another device holds the lock', async () => {
+  await renderLockedPay();
+
+  expect(screen.queryByText('Guest pays')).not.toBeOnTheScreen();
+});
+
 test('acquires the lock once the other device releases it', async () => {
   const app = await renderLockedPay();
 

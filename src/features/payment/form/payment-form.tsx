@@ -34,11 +34,12 @@ function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: P
   const isShortWindow = useHeightClass() === 'short';
   const { part, field, question, commands } = editor;
   const blocker = payState.status === 'editing' ? payState.blocker : null;
+  const isLocked = blocker === 'locked';
 
   const overview = (
     <>
-      {/* Under another device's lock, no figure may invite the waiter to charge. */}
-      {blocker === 'locked' ? (
+      {/* Under another device's lock, no figure or key may invite the waiter to charge. */}
+      {isLocked ? (
         <View style={styles.lock}>
           <LockBanner receiptId={receipt.id} />
         </View>
@@ -63,9 +64,11 @@ function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: P
   const keys = field ? (
     <FieldBar field={field} editor={editor} />
   ) : (
-    part && <PartKeys part={part} terms={terms} commands={commands} />
+    !isLocked && part && <PartKeys part={part} terms={terms} commands={commands} />
   );
-  const keypad = <AmountKeypad isDisabled={!part} onKey={commands.typeKey} />;
+  const keypad = (
+    <AmountKeypad isDisabled={!part || (isLocked && !field)} onKey={commands.typeKey} />
+  );
   const controls = <PaymentControls payState={payState} commands={commands} />;
   const heldLines = listLinesToFire(payment);
   const lines =

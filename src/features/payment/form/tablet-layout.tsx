@@ -11,7 +11,7 @@ import { useHeightClass } from './use-height-class';
 
 type TabletLayoutProps = PropsWithChildren<{
   receiptPane: ReactNode;
-  /** Undefined while no part is selected, which also disables the keypad. */
+  /** Undefined while no part is selected, which shows a hint. False shows nothing. */
   keys: ReactNode;
   controls: ReactNode;
   keypad: ReactNode;
