@@ -47,6 +47,7 @@ export function CardSegment({
 const styles = StyleSheet.create({
   segment: { flexDirection: 'row', borderWidth: 1, borderTopWidth: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  joined: { borderBottomWidth: 0 },
+  // Extends under the next row: FlashList can leave a gap of up to 1 dp between rows.
+  joined: { marginBottom: -1, paddingBottom: 1, borderBottomWidth: 0 },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 });

@@ -83,6 +83,7 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
         ListHeaderComponent={<BillHeading tableId={receipt.tableId} />}
         renderItem={({ item: line, index }) => (
           <CardSegment
+            isJoined
             isFirst={index === 0}
             isLast={false}
             style={[styles.line, index === 0 && styles.firstLine]}
@@ -167,7 +168,7 @@ const styles = StyleSheet.create({
   },
   tallHeading: { gap: spacing.sm, paddingTop: 64, paddingBottom: spacing.xxl },
   logo: { marginBottom: spacing.xs, padding: 13, borderRadius: radii.card },
-  line: { flexDirection: 'column', borderBottomWidth: 0 },
+  line: { flexDirection: 'column' },
   firstLine: { paddingTop: spacing.md },
   totals: { flexDirection: 'column', paddingBottom: spacing.md },
   divider: { height: 1, marginHorizontal: 20, marginVertical: spacing.sm },

@@ -4,6 +4,7 @@ import { fitAmount, type AmountFit } from '@/components/payment/amount-fit';
 import { useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { SplitSummary } from '@/domain/order/split';
+import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useColors, useIsTablet } from '@/ui/theme';
@@ -19,6 +20,9 @@ function TotalCard({ label, tone, amount, fit }: TotalProps & { label: string; t
   const colors = useColors();
   const isTablet = useIsTablet();
   const { background, foreground } = tones[tone];
+  const { lineHeight } = textStyles[isTablet ? 'hero' : 'title'];
+  // The same height for every `fit`, so that the rows below do not move.
+  const amountStyle = { lineHeight, minHeight: lineHeight * useFontScale() };
   return (
     <View
       accessible
@@ -27,7 +31,7 @@ function TotalCard({ label, tone, amount, fit }: TotalProps & { label: string; t
       <Text variant={isTablet ? 'label' : 'caption'} color={foreground}>
         {label}
       </Text>
-      <Amount {...fit} color={foreground} style={isTablet ? styles.tabletAmount : styles.amount}>
+      <Amount {...fit} color={foreground} style={amountStyle}>
         {amount}
       </Amount>
     </View>
@@ -78,7 +82,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   tabletCard: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  // The same height in every text style, so the rows below do not move.
-  amount: { lineHeight: textStyles.title.lineHeight },
-  tabletAmount: { lineHeight: textStyles.hero.lineHeight },
 });

@@ -5,7 +5,7 @@ export const payment: Translations['payment'] = {
   subtitle: 'Zu zahlen {{amount}}',
   items_one: '{{count}} Artikel',
   items_other: '{{count}} Artikel',
-  remaining: 'Offen',
+  remaining: 'Restbetrag',
   tip: 'Trinkgeld',
   addedTip: '+ {{amount}} Trinkgeld',
   finish: 'Abschließen',

@@ -10,6 +10,8 @@ import { useHeightClass } from './use-height-class';
 
 /** The share of the card's width that the amount has beside its label. */
 const INLINE_AMOUNT_RATIO = 0.55;
+/** A longer amount stands below its label, where it has the whole width. */
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 const MAX_VARIANTS = { short: 'title', regular: 'hero', tall: 'jumbo' } as const;
 
@@ -29,7 +31,8 @@ export function FigureCard({ label, cents, detail, tone, width, isPaired }: Figu
   const colors = useColors();
   const heightClass = useHeightClass();
   const isShort = heightClass === 'short';
-  const isInline = isShort && !isPaired;
+  const isInline = isShort && !isPaired && amount.length <= MAX_INLINE_AMOUNT_LENGTH;
+  const labelVariant = isShort && !isInline ? 'caption' : 'label';
   const amountWidth = isInline ? width * INLINE_AMOUNT_RATIO : width - spacing.xl;
   const maxVariant = isInline ? 'display' : MAX_VARIANTS[heightClass];
   const { background, foreground } = tones[tone];
@@ -48,11 +51,11 @@ export function FigureCard({ label, cents, detail, tone, width, isPaired }: Figu
       ]}
     >
       <View style={isInline ? layout.fill : styles.labelRow}>
-        <Text variant={isShort && isPaired ? 'caption' : 'label'} color={foreground}>
+        <Text variant={labelVariant} color={foreground}>
           {label}
         </Text>
         {detail !== undefined && (
-          <Text variant={isInline ? 'small' : 'label'} color={foreground}>
+          <Text variant={isInline ? 'small' : labelVariant} color={foreground}>
             {detail}
           </Text>
         )}

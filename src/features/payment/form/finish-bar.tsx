@@ -9,6 +9,8 @@ import { spacing } from '@/ui/tokens';
 
 /** A longer label needs the width of the icon at 360 dp. */
 const MAX_LABEL_LENGTH_WITH_ICON = 20;
+/** A longer label omits the currency, so that it keeps to one line at 360 dp. */
+const MAX_LABEL_LENGTH = 24;
 
 type FinishBarProps = {
   remainingCents: number;
@@ -27,11 +29,17 @@ export function FinishBar({
   onFinish,
 }: FinishBarProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortNumber } = useFormatters();
   const remaining = formatMoney(remainingCents);
-  const label = isDisabled
-    ? t('payment.finish')
-    : t('payment.finishAmount', { amount: formatMoney(chargeCents) });
+
+  function formatLabel() {
+    if (isDisabled) return t('payment.finish');
+    const fullLabel = t('payment.finishAmount', { amount: formatMoney(chargeCents) });
+    if (fullLabel.length <= MAX_LABEL_LENGTH) return fullLabel;
+    return t('payment.finishAmount', { amount: formatShortNumber(chargeCents) });
+  }
+
+  const label = formatLabel();
   return (
     <Row>
       <View

@@ -65,13 +65,15 @@ export function VoucherCard(props: VoucherCardProps) {
     <ListCard>
       {!input && <KindRow voucher={voucher} onDiscard={onDiscard} />}
       <LabeledRow label={amountLabel}>
-        <AmountField
-          isLabelHidden
-          label={amountLabel}
-          cents={amountCents}
-          input={input}
-          onPress={onEdit}
-        />
+        <View style={styles.field}>
+          <AmountField
+            isLabelHidden
+            label={amountLabel}
+            cents={amountCents}
+            input={input}
+            onPress={onEdit}
+          />
+        </View>
       </LabeledRow>
       <AmountRow label={t('payment.voucher.leftover')} cents={voucher.balanceCents - amountCents} />
       <AmountRow label={t('payment.figures.unpaid')} cents={availableCents - amountCents} />
@@ -81,5 +83,7 @@ export function VoucherCard(props: VoucherCardProps) {
 
 const styles = StyleSheet.create({
   kindRow: { gap: spacing.md, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  // Aligns the digits in the field with the amounts below.
+  field: { marginRight: -10 },
   icon: { padding: 7, borderRadius: radii.pill },
 });
