@@ -24,7 +24,7 @@ import { Screen } from '@/ui/screen';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, spacing, textStyles, type ColorName } from '@/ui/tokens';
-import { useHeightClass } from './form/use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 
 function BillRow({ label, cents, color }: { label: string; cents: number; color?: ColorName }) {
   const { formatMoney } = useFormatters();

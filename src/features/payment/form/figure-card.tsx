@@ -6,7 +6,7 @@ import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
-import { useHeightClass } from './use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 
 /** The share of the card's width that the amount has beside its label. */
 const INLINE_AMOUNT_RATIO = 0.55;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
-import { useHeightClass } from './use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 
 /** Names the amount due once the figure shows something else. */
 export function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {

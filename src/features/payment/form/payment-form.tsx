@@ -25,7 +25,7 @@ import { PaymentHint } from './payment-hint';
 import { PaymentOptions } from './payment-options';
 import { ShareProgress } from './share-progress';
 import { TabletLayout } from './tablet-layout';
-import { useHeightClass } from './use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 
 function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: PartEditor }) {
   const { payment } = payState;

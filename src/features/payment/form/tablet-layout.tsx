@@ -7,7 +7,7 @@ import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
-import { useHeightClass } from './use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 
 type TabletLayoutProps = PropsWithChildren<{
   receiptPane: ReactNode;

@@ -6,7 +6,7 @@ import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
-import { useHeightClass } from '@/features/payment/form/use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 import { AmountField } from '@/features/payment/keypad/amount-field';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
 import { useFontScale } from '@/ui/font-scale';

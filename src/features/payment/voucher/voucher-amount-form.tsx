@@ -12,7 +12,7 @@ import type { KeypadKey } from '@/domain/payment/input/keypad';
 import type { VoucherApplication } from '@/domain/payment/payment-reducer';
 import { FigureCard } from '@/features/payment/form/figure-card';
 import { LineList } from '@/features/payment/form/line-list';
-import { useHeightClass } from '@/features/payment/form/use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
 import { useLimitMessages } from '@/features/payment/keypad/use-limit-messages';
 import { Button } from '@/ui/button';

@@ -5,7 +5,7 @@ import { useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { Scanner } from '@/components/scanner/scanner';
 import { usePermission } from '@/components/scanner/use-permission';
-import { useHeightClass } from '@/features/payment/form/use-height-class';
+import { useHeightClass } from '@/ui/use-height-class';
 import type { BarcodeType } from '@/platform/device-services';
 import { EmptyState } from '@/ui/empty-state';
 import { FontScaleLimit } from '@/ui/font-scale';

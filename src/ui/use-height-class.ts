@@ -1,13 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { sizes } from '@/ui/tokens';
+import { sizes } from './tokens';
 
 const MIN_REGULAR_HEIGHT = 700;
 const MIN_TALL_HEIGHT = 1000;
 
-/**
- * In a short window the figure shrinks, so that the edited part stays in view. Only a tablet can be
- * tall. Large system text counts as a shorter window.
- */
+/** Only a tablet can be tall. Large system text counts as a shorter window. */
 export function useHeightClass(): 'short' | 'regular' | 'tall' {
   const { width, height, fontScale } = useWindowDimensions();
   const scaledHeight = height / Math.max(fontScale, 1);
