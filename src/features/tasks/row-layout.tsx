@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { useColors, useIsNarrow } from '@/ui/theme';
 import { maxFontScales, radii, sizes, spacing, type ColorName } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { keepStatusTogether } from './title-wrapping';
 import { PinItemsContext } from './use-pinned-items';
 
 const MIN_TEXT_WIDTH = 140;
@@ -50,7 +51,7 @@ export function RowLayout(props: RowLayoutProps) {
   ];
   const content = (
     <>
-      <Text variant="labelStrong">{title}</Text>
+      <Text variant="labelStrong">{keepStatusTogether(title, fontScale)}</Text>
       {messages.map(({ text, note = '' }, index) => (
         <Fragment key={index}>
           <Text variant="caption" color="textSecondary">

@@ -17,17 +17,20 @@ import { useServiceRowProps } from './use-service-row-props';
 type RowProps<RowTask = ServiceTask> = SegmentPosition & { task: RowTask };
 
 function CourseRow({ task, ...position }: RowProps<CourseTask>) {
+  const { t } = useTranslation();
   const rowProps = useServiceRowProps(task);
   const { button, sheet } = useCourseAction(task.receipt, task.group);
   const isPreviousRecentlyFired = useIsRecentlyFired(
     task.type === 'held' ? task.previousGroup : undefined,
   );
   const isDisabled = button?.isDisabled || isPreviousRecentlyFired;
+  // The title names the course, so the German label can be short enough to fit beside it.
+  const label = t(task.type === 'held' ? 'tasks.actions.fire' : 'service.serve');
   return (
     <RowLayout
       {...position}
       {...rowProps}
-      button={button && { ...button, tone: 'success', isDisabled }}
+      button={button && { ...button, label, tone: 'success', isDisabled }}
     >
       {sheet}
     </RowLayout>

@@ -34,7 +34,8 @@ function describePreviousCourse(t: TFunction, group: CourseGroup | undefined, ag
 
 /** "Seat 1, 2", or an empty text for a dish without a seat. */
 function formatSeats(t: TFunction, { seatNumbers }: DishCount): string {
-  return seatNumbers.length > 0 ? t('service.seat', { number: seatNumbers.join(', ') }) : '';
+  if (seatNumbers.length === 0) return '';
+  return t('service.seat', { number: seatNumbers.join(', ') }).replace(' ', '\u00A0');
 }
 
 /** The props of RowLayout that every service row has. A colleague's row names the colleague. */

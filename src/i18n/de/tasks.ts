@@ -12,6 +12,7 @@ export const tasks: Translations['tasks'] = {
     send: 'Senden',
     open: 'Öffnen',
     pay: 'Kassieren',
+    fire: 'Abrufen',
     repeat: 'Runde',
     enterAgain: 'Neu eingeben',
   },

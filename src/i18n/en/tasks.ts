@@ -10,6 +10,7 @@ export const tasks = {
     send: 'Send',
     open: 'Open',
     pay: 'Pay',
+    fire: 'Fire',
     repeat: 'Repeat',
     enterAgain: 'Enter again',
   },
