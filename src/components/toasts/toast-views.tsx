@@ -5,14 +5,14 @@ import { FontScaleLimit } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useColors, useIsTablet } from '@/ui/theme';
+import { useColors, useIsNarrow, useIsTablet } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 /** The width of the connection status and two buttons. On a tablet, a button has a label. */
-const HEADER_CONTROLS_WIDTH = { phone: 208, tablet: 340 };
-/** The width of Back and a title such as "Table 12". */
-const HEADER_TITLE_WIDTH = 144;
+const HEADER_CONTROLS_WIDTH = { narrow: 188, phone: 208, tablet: 340 };
+/** The width of Back and a title such as "Table 12" in large text. */
+const HEADER_TITLE_WIDTH = 164;
 
 export function ToastCard(props: ComponentProps<typeof Banner>) {
   return (
@@ -27,7 +27,8 @@ export function ToastCard(props: ComponentProps<typeof Banner>) {
 /** Covers all the controls at the end of a header, and leaves its title readable. */
 export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>) {
   const colors = useColors();
-  const minWidth = HEADER_CONTROLS_WIDTH[useIsTablet() ? 'tablet' : 'phone'];
+  const phoneSize = useIsNarrow() ? 'narrow' : 'phone';
+  const minWidth = HEADER_CONTROLS_WIDTH[useIsTablet() ? 'tablet' : phoneSize];
   useAnnouncement(title);
   return (
     <Row style={[styles.pill, { minWidth, backgroundColor: colors.inverse }]}>
@@ -56,7 +57,6 @@ const styles = StyleSheet.create({
     marginLeft: HEADER_TITLE_WIDTH,
     marginRight: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
   },
   pillText: { flexShrink: 1 },
