@@ -5,7 +5,7 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Table } from '@/domain/catalog/catalog';
 import { selectTableSummary } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
-import { FontScaleLimit } from '@/ui/font-scale';
+import { FontScaleLimit, useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -18,6 +18,13 @@ import { getNameVariant, getTileColors } from './tile-appearance';
 import { TileMarker } from './tile-marker';
 import { useAge } from './use-age';
 
+/** Lets a free tile grow like an occupied one, so that a new order moves no row. */
+const HEIGHT_PER_FONT_SCALE = 36;
+/** Up to this factor, the line count and the age share one line. */
+const MAX_CAPTION_FONT_SCALE = 1.6;
+export const TILE_MIN_HEIGHT = 102;
+const TABLET_TILE_MIN_HEIGHT = 122;
+
 export type TileHandlers = { onPress(table: Table): void; onLongPress?(table: Table): void };
 
 type TableTileProps = TileHandlers & { table: Table; roomName?: string; isSelected: boolean };
@@ -27,6 +34,7 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const isTablet = useIsTablet();
+  const extraHeight = Math.max(useFontScale() - 1, 0) * HEIGHT_PER_FONT_SCALE;
   const summary = useAppState(useShallow((state) => selectTableSummary(state, table.id)));
   const isOffline = useAppState(selectIsOffline);
   const age = useAge(summary.updatedAt);
@@ -35,7 +43,11 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
   const name = table.name || '?';
   const tileColors = getTileColors(summary, isOffline);
   const { background, foreground } = tileColors;
-  const secondary = tileColors.secondary ?? foreground;
+  const captionProps = {
+    variant: 'small',
+    color: tileColors.secondary ?? foreground,
+    maxFontSizeMultiplier: MAX_CAPTION_FONT_SCALE,
+  } as const;
   const isFree = status === 'free';
   const statusLabels = getStatusLabels(t, summary);
   const colleagueLabel = statusLabels ? null : summary.colleagueLabel;
@@ -78,6 +90,7 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
           styles.tile,
           isTablet && styles.tabletTile,
           {
+            minHeight: (isTablet ? TABLET_TILE_MIN_HEIGHT : TILE_MIN_HEIGHT) + extraHeight,
             backgroundColor: colors[background],
             borderColor: colors[isFree ? 'border' : background],
           },
@@ -100,25 +113,17 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
           )}
         </Row>
         <View>
-          {subtitle !== '' && (
-            <Text variant="small" color={secondary}>
-              {subtitle}
-            </Text>
-          )}
+          {subtitle !== '' && <Text {...captionProps}>{subtitle}</Text>}
           {total !== null && (
             <Amount variant={total.length > 8 ? 'labelStrong' : 'strong'} color={foreground}>
               {total}
             </Amount>
           )}
           <View style={styles.captionRow}>
-            <Text variant="small" color={secondary} numberOfLines={2}>
+            <Text {...captionProps} numberOfLines={2}>
               {statusLabels?.shortText ?? caption}
             </Text>
-            {!statusLabels && age && (
-              <Text variant="small" color={secondary}>
-                {age.short}
-              </Text>
-            )}
+            {!statusLabels && age && <Text {...captionProps}>{age.short}</Text>}
           </View>
         </View>
       </View>
@@ -126,14 +131,11 @@ export function TableTile({ table, roomName, isSelected, onPress, onLongPress }:
   );
 }
 
-export const TILE_MIN_HEIGHT = 102;
-
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: spacing.xs },
   tile: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    minHeight: TILE_MIN_HEIGHT,
     borderRadius: radii.card,
     borderWidth: 1,
     paddingHorizontal: 10,
@@ -141,7 +143,7 @@ const styles = StyleSheet.create({
     paddingTop: 5,
     paddingBottom: 7,
   },
-  tabletTile: { minHeight: 122, paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
+  tabletTile: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: spacing.md },
   selection: {
     position: 'absolute',
     inset: 0,

@@ -11,7 +11,7 @@ import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { sizes, spacing } from '@/ui/tokens';
+import { maxFontScales, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { formatReceiptTitle } from './receipt-title';
 
@@ -62,7 +62,11 @@ export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
         </Text>
       </View>
       {total && (
-        <Amount variant="heading" color={isOffline ? 'textSecondary' : 'text'}>
+        <Amount
+          variant="heading"
+          color={isOffline ? 'textSecondary' : 'text'}
+          maxFontSizeMultiplier={maxFontScales.text}
+        >
           {total}
         </Amount>
       )}
