@@ -12,6 +12,7 @@ import { selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { layout } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { useStableCallback } from '@/ui/use-stable-callback';
 import { DemoOffer } from './demo-offer';
 import { PaymentResultOverlay } from './payment-result-overlay';
 import { RoomsHeader } from './rooms-header';
@@ -35,15 +36,16 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
 
   useHardwareBack(isSearching, () => setQuery(null));
 
-  function handlePress(table: Table) {
+  // Both keep their identity, so that a payment's result renders no tile.
+  const handlePress = useStableCallback((table: Table) => {
     setQuery(null);
     if (!selection) return openTable(table.id);
     selection.selectTable(table.id);
     // Rooms keeps the focus, so the overlay does not dismiss its result.
     if (result) actions.dismissPaymentResult(result.payment.receiptId);
-  }
+  });
 
-  function handleLongPress(table: Table) {
+  const handleLongPress = useStableCallback((table: Table) => {
     const [order, secondOrder] = selectTableOrders(getState(), table.id);
     const isMalformed = selectHasMalformedReceipt(getState(), table.id);
     if (secondOrder || order?.isActive === false || isMalformed) return handlePress(table);
@@ -51,7 +53,7 @@ export function RoomsScreen({ TableContent }: Pick<SidePaneProps, 'TableContent'
     selection?.selectTable(table.id);
     const receiptId = order?.receiptId ?? actions.startReceipt(table.id);
     openReceipt({ receiptId, origin: 'shortcut' }, 'add');
-  }
+  });
 
   const gridOptions = {
     overlayHeight: result ? resultHeight : 0,

@@ -33,11 +33,21 @@ function fillTableId(replica: Replica, receipt: MalformedReceipt): MalformedRece
   return { ...receipt, tableId };
 }
 
+/** A lock changes a receipt but not its lines. They keep their identity, so no list renders again. */
+function reuseLines(receipt: Receipt, known: Receipt | undefined): Receipt {
+  return known && isEqual(known.lines, receipt.lines)
+    ? { ...receipt, lines: known.lines }
+    : receipt;
+}
+
 /** Returns the fields of `replica` that `receipt` changes, or null if it is outdated. */
 export function mergeReceipt(replica: Replica, receipt: Receipt): Partial<Replica> | null {
   if (receipt.sequenceNumber <= getKnownSequenceNumber(replica, receipt.id)) return null;
   const malformedReceipts = removeMalformedReceipt(replica, receipt.id);
-  const receipts = { ...replica.receipts, [receipt.id]: receipt };
+  const receipts = {
+    ...replica.receipts,
+    [receipt.id]: reuseLines(receipt, replica.receipts[receipt.id]),
+  };
   if (isReceiptActive(receipt)) return { receipts, malformedReceipts };
   delete receipts[receipt.id];
   const closedReceipts = { ...replica.closedReceipts, [receipt.id]: receipt };

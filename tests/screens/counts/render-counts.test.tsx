@@ -99,6 +99,32 @@ test('renders no key of the keypad for a key press', async () => {
   expect(renderCounts).not.toHaveProperty('Key');
 });
 
+test('renders each line of Pay once, although the lock changes the receipt', async () => {
+  await renderApp({
+    services: { clock },
+    prepareRegister: (operator) => operator.createReceipt('t-2', DRINKS),
+  });
+  await openTable('2');
+
+  const renderCounts = await countRenders(async () => {
+    await pressControl('Cash');
+    await waitForHeartbeat();
+  });
+
+  expect(renderCounts.LineSummary).toBe(3);
+});
+
+test('renders only the paid table on the return from Finish', async () => {
+  await renderPay('€23.40', 'Cash', { services: { clock } });
+
+  const renderCounts = await countRenders(async () => {
+    await pressControl(/^Finish/);
+    await screen.findByText(/^Table 2 is paid/);
+  });
+
+  expect(renderCounts.TableTile).toBe(1);
+});
+
 test('renders no component for a heartbeat', async () => {
   await renderApp({
     services: { clock },
