@@ -35,7 +35,9 @@ function UnfinishedBanner() {
       tone="warning"
       icon={TriangleAlert}
       title={t('shift.end.unfinishedTitle')}
-      message={[...descriptions, t('shift.end.unfinishedMessage')].join('\n')}
+      message={[...descriptions.map((text) => `${text}.`), t('shift.end.unfinishedMessage')].join(
+        '\n',
+      )}
       action={{ label: t('shift.end.openTasks'), onPress: openTasks }}
     />
   );
@@ -47,7 +49,7 @@ function OpenTablesBanner() {
   const { tablesById } = useAppState(selectCatalogIndex);
   if (tableIds.length === 0) return null;
   const titles = tableIds
-    .map((id) => formatTableTitle(t, tablesById.get(id)).replace(' ', NO_BREAK_SPACE))
+    .map((id) => formatTableTitle(t, tablesById.get(id)).replace(/ (?=\d)/g, NO_BREAK_SPACE))
     .sort((first, second) => first.localeCompare(second, undefined, { numeric: true }));
   return (
     <Banner

@@ -9,7 +9,8 @@ export const shift: Translations['shift'] = {
   empty: {
     title: 'Noch keine Zahlung',
     endedTitle: 'Keine Zahlungen',
-    message: 'Oben auf „Start“ tippen und das Wechselgeld eingeben.',
+    message: 'Kassierte Bons erscheinen hier.',
+    floatHint: 'Oben auf „Start“ tippen und das Wechselgeld eingeben.',
   },
   wallet: {
     title: 'Bargeld in der Geldbörse',

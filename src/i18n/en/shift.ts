@@ -7,7 +7,8 @@ export const shift = {
   empty: {
     title: 'No payments yet',
     endedTitle: 'No payments',
-    message: 'Tap “Start” above to enter the cash you begin with.',
+    message: 'The payments you take appear here.',
+    floatHint: 'Tap “Start” above to enter the cash you begin with.',
   },
   wallet: {
     title: 'Cash in your wallet',

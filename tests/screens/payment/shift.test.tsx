@@ -98,6 +98,17 @@ describe('totals', () => {
     expect(await screen.findByLabelText('Cash in your wallet €150.50')).toBeVisible();
   });
 
+  test('an empty shift asks for the opening float only until it is entered', async () => {
+    await renderApp();
+    await openTab('Shift');
+    await screen.findByText(/^Tap “Start” above/);
+
+    await enterAmount(/^Change the starting cash/, '100');
+    await pressControl('Save');
+
+    expect(await screen.findByText('The payments you take appear here.')).toBeVisible();
+  });
+
   test('opens a payment with its parts', async () => {
     await renderShift();
 

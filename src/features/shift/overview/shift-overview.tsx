@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,13 +9,13 @@ import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import { EntrySheet } from '@/features/shift/sheets/entry-sheet';
 import { CardSegment } from '@/ui/card-segment';
-import { EmptyState } from '@/ui/empty-state';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { EntryRow } from './entry-row';
 import { MethodTotals } from './method-totals';
+import { NoPayments } from './no-payments';
 import { TotalTiles } from './total-tiles';
 
 type ShiftOverviewProps = { shift: Shift; cashCard: ReactNode };
@@ -68,20 +67,18 @@ export function ShiftOverview({ shift, cashCard }: ShiftOverviewProps) {
               {listHeading}
             </>
           }
-          ListEmptyComponent={
-            <EmptyState
-              icon={ReceiptText}
-              title={t(shift.closure ? 'shift.empty.endedTitle' : 'shift.empty.title')}
-              message={shift.closure ? undefined : t('shift.empty.message')}
-            />
-          }
+          ListEmptyComponent={<NoPayments shift={shift} />}
           ListFooterComponent={
             <Text variant="caption" color="textSecondary" style={styles.scope}>
               {t('shift.scope')}
             </Text>
           }
           renderItem={({ item, index }) => (
-            <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+            <CardSegment
+              isFirst={index === 0}
+              isLast={index === entries.length - 1}
+              style={index === 0 && styles.firstRow}
+            >
               <EntryRow entry={item} onPress={() => setOpenEntry(item)} />
             </CardSegment>
           )}
@@ -103,5 +100,7 @@ const styles = StyleSheet.create({
   summaryColumn: { paddingLeft: spacing.lg, paddingBottom: spacing.xl },
   summary: { gap: spacing.sm },
   listHeading: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  // Cancels the top border: FlashList ignores a height difference of one pixel, which leaves gaps.
+  firstRow: { marginTop: -1 },
   scope: { paddingVertical: spacing.md, textAlign: 'center' },
 });
