@@ -70,6 +70,16 @@ test.each([
   expect(screen.getByRole('button', { name: /^Add/ })).toBeDisabled();
 });
 
+test('Decrease lowers a typed quantity of 2000 to the limit', async () => {
+  await renderAddItems();
+  await openLagerEdit();
+  await typeText('Quantity', '2000');
+
+  await pressControl('Decrease');
+
+  expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('999');
+});
+
 test('quantity 0 removes the line after a confirmation', async () => {
   await renderAddItems();
   await addLager();

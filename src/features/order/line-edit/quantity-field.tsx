@@ -62,6 +62,8 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
   const width = Math.max(sizes.touchTarget, THREE_DIGIT_WIDTH * useFontScale());
   const error = form.errors.qtyText;
   const qty = form.qty ?? line.qty;
+  // From any typed number above the limit, a decrement leads to `line.maxQty`.
+  const stepperValue = Number(form.values.qtyText) > line.maxQty ? line.maxQty + 1 : qty;
   useAnnouncement(error ?? `${t('order.edit.qty')} ${qty}`);
 
   function handleStep(nextQty: number) {
@@ -80,7 +82,7 @@ export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
           error={error}
         />
       )}
-      <Stepper value={qty} min={form.minQty} max={line.maxQty} onChange={handleStep}>
+      <Stepper value={stepperValue} min={form.minQty} max={line.maxQty} onChange={handleStep}>
         <TextInput
           aria-label={t('order.edit.qty')}
           value={form.values.qtyText}
