@@ -52,7 +52,7 @@ export function InputBox({
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: colors.text }]}
+        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         {...inputProps}
       />
       {accessory}
@@ -158,4 +158,6 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: spacing.sm,
   },
+  // A multiline input aligns its text at the top, so this padding centers a single line.
+  multiline: { paddingVertical: 14 },
 });

@@ -20,7 +20,7 @@ export function LineNote({ note }: { note: string }) {
   const fontScale = useFontScale();
   if (note === '') return null;
   return (
-    <Row style={styles.note}>
+    <Row style={[styles.note, { gap: spacing.xs * fontScale }]}>
       <Row style={{ height: textStyles.labelStrong.lineHeight * fontScale }}>
         <Icon icon={MessageSquareText} size={14 * fontScale} color="note" />
       </Row>
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   stacked: { alignItems: 'flex-start' },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
-  note: { alignItems: 'flex-start', gap: spacing.xs },
+  note: { alignItems: 'flex-start' },
 });

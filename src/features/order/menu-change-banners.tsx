@@ -9,7 +9,7 @@ import { joinLines } from '@/components/tasks/task-text';
 import type { ChangeLine, Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 
-/** If `areLinesVisible`, each line names its unavailable options itself. */
+/** If `areLinesVisible`, the unsent lines say what the message would. */
 type SoldOutBannerProps = { order: Order; areLinesVisible: boolean };
 
 export function SoldOutBanner({ order, areLinesVisible }: SoldOutBannerProps) {
@@ -22,7 +22,7 @@ export function SoldOutBanner({ order, areLinesVisible }: SoldOutBannerProps) {
   const names = uniq(optionProblems.flatMap(({ optionNames }) => optionNames)).join(', ');
   const titleKey = optionProblems.length > 0 ? 'order.unavailable' : 'notices.soldOutLines';
   const message = joinLines(
-    names !== '' && !areLinesVisible && t('order.line.optionsUnavailable', { names }),
+    names !== '' && t('order.line.optionsUnavailable', { names }),
     countUnits(soldOutLines) < unsentUnitCount && t('notices.soldOutMessage'),
   );
   return (
@@ -30,7 +30,7 @@ export function SoldOutBanner({ order, areLinesVisible }: SoldOutBannerProps) {
       tone="error"
       icon={CircleAlert}
       title={t(titleKey, { lines: formatLines(soldOutLines) })}
-      message={message || undefined}
+      message={areLinesVisible || message === '' ? undefined : message}
     />
   );
 }

@@ -91,18 +91,24 @@ function PendingChanges({ order }: { order: Order }) {
   );
 }
 
-type UnsentChangesProps = { order: Order; onEdit(target: EditTarget): void };
+type UnsentChangesProps = {
+  order: Order;
+  /** If true, the hold chips scroll with the lines, which leaves these more height. */
+  isCompact: boolean;
+  onEdit(target: EditTarget): void;
+};
 
-function UnsentChanges({ order, onEdit }: UnsentChangesProps) {
+function UnsentChanges({ order, isCompact, onEdit }: UnsentChangesProps) {
   const { receiptId, unsentLines, unsentDiscounts } = order;
   const name = useAppState((state) => state.localChanges.drafts[receiptId]?.name);
   const isTakeaway = useAppState((state) => state.localChanges.drafts[receiptId]?.isTakeaway);
+  const holdChips = order.isActive && <HoldChips order={order} />;
   return (
     <ChangesCard
       tone="info"
       heading={<UnsentHeading order={order} />}
       rowCount={unsentLines.length}
-      footer={order.isActive && <HoldChips order={order} />}
+      footer={!isCompact && holdChips}
     >
       <LabelRow label={{ name, isTakeaway }} />
       {unsentDiscounts.map((change) => (
@@ -116,6 +122,7 @@ function UnsentChanges({ order, onEdit }: UnsentChangesProps) {
       {unsentLines.map((line) => (
         <UnsentLineRow key={line.id} line={line} receiptId={receiptId} onEdit={onEdit} />
       ))}
+      {isCompact && holdChips}
     </ChangesCard>
   );
 }
@@ -126,16 +133,17 @@ type ChangesPanelProps = UnsentChangesProps & {
 };
 
 /** This device's changes. They displace sent lines only up to MAX_HEIGHT_RATIO of the window. */
-export function ChangesPanel({ order, freeHeight, onEdit }: ChangesPanelProps) {
+export function ChangesPanel({ order, isCompact, freeHeight, onEdit }: ChangesPanelProps) {
   const { height } = useWindowDimensions();
   const hasUnsentChanges = order.unsentUnitCount > 0;
   if (!hasUnsentChanges && order.operation?.kind !== 'lines') return null;
-  const maxHeight =
-    order.sentLines.length > 0 ? Math.max(height * MAX_HEIGHT_RATIO, freeHeight) : undefined;
+  const maxHeight = Math.max(height * MAX_HEIGHT_RATIO, freeHeight);
   return (
-    <View style={[styles.panel, { maxHeight }]}>
+    <View
+      style={[styles.panel, order.sentLines.length > 0 && { maxHeight, paddingTop: spacing.xs }]}
+    >
       <PendingChanges order={order} />
-      {hasUnsentChanges && <UnsentChanges order={order} onEdit={onEdit} />}
+      {hasUnsentChanges && <UnsentChanges order={order} isCompact={isCompact} onEdit={onEdit} />}
     </View>
   );
 }
@@ -145,7 +153,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
   shrinking: { flexGrow: 0, flexShrink: 1 },

@@ -14,6 +14,9 @@ import { sizes, spacing } from '@/ui/tokens';
 import { ChangesPanel } from './changes-panel';
 import { SentLineRow } from './line-rows';
 
+/** A small phone has less height for the list while it shows a banner. */
+const MIN_REGULAR_HEIGHT = 300;
+
 type ListItem = { key: string } & (
   | { type: 'heading'; group: LineGroup; isFirst: boolean; isOnlyGroup: boolean }
   | { type: 'line'; line: SentLine; isLast: boolean }
@@ -100,7 +103,12 @@ export function ReceiptList({ order, onEdit }: { order: Order; onEdit(target: Ed
           />
         </View>
       )}
-      <ChangesPanel order={order} freeHeight={height - sentLinesHeight} onEdit={onEdit} />
+      <ChangesPanel
+        order={order}
+        isCompact={height > 0 && height < MIN_REGULAR_HEIGHT}
+        freeHeight={height - sentLinesHeight}
+        onEdit={onEdit}
+      />
     </View>
   );
 }
