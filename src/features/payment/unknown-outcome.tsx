@@ -1,5 +1,4 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -7,6 +6,7 @@ import { sumTipCents, type PaymentPart } from '@/domain/payment/payment';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { FontScaleLimit } from '@/ui/font-scale';
 import { LabeledRow, layout, Row } from '@/ui/row';
 import { ScreenContent, ScreenFooter } from '@/ui/screen';
 import { Amount } from '@/ui/text';
@@ -25,7 +25,7 @@ export function UnknownOutcome({ parts, changeCents }: UnknownOutcomeProps) {
   useAnnouncement(t('payment.unknown.message'));
 
   return (
-    <>
+    <FontScaleLimit kind="bar">
       <ScreenContent>
         <EmptyState
           tone="warning"
@@ -57,13 +57,12 @@ export function UnknownOutcome({ parts, changeCents }: UnknownOutcomeProps) {
           />
           <Button
             tone="success"
-            icon={RefreshCw}
             label={t('payment.unknown.checkNow')}
             style={layout.grow}
             onPress={resetBackoff}
           />
         </Row>
       </ScreenFooter>
-    </>
+    </FontScaleLimit>
   );
 }

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   },
   tabletRow: {
     gap: spacing.md,
-    minHeight: 64,
+    minHeight: sizes.button,
     paddingLeft: spacing.md,
     paddingRight: spacing.lg,
     paddingVertical: spacing.sm,

@@ -20,7 +20,7 @@ function TotalCard({ label, tone, amount, fit }: TotalProps & { label: string; t
   const colors = useColors();
   const isTablet = useIsTablet();
   const { background, foreground } = tones[tone];
-  const { lineHeight } = textStyles[isTablet ? 'hero' : 'title'];
+  const { lineHeight } = textStyles[isTablet ? 'display' : 'title'];
   // The same height for every `fit`, so that the rows below do not move.
   const amountStyle = { lineHeight, minHeight: lineHeight * useFontScale() };
   return (
@@ -57,7 +57,7 @@ export function SplitTotals({
   // Both cards use the text style of the longer amount.
   const longerAmount = kept.length > moved.length ? kept : moved;
   const fit = useIsTablet()
-    ? fitAmount(longerAmount, AMOUNT_WIDTHS.tablet, 'hero')
+    ? fitAmount(longerAmount, AMOUNT_WIDTHS.tablet, 'display')
     : fitAmount(longerAmount, AMOUNT_WIDTHS.phone, 'title');
   useAnnouncement(`${t('split.target')} ${moved}`);
   return (

@@ -58,6 +58,12 @@ test('offers no tip keys while another device holds the lock', async () => {
   expect(screen.queryByText('Guest pays')).not.toBeOnTheScreen();
 });
 
+test('disables Show guest while another device holds the lock', async () => {
+  await renderLockedPay();
+
+  expect(screen.getByRole('button', { name: 'Show guest' })).toBeDisabled();
+});
+
 test('acquires the lock once the other device releases it', async () => {
   const app = await renderLockedPay();
 

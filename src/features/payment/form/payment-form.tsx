@@ -57,7 +57,7 @@ function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: P
         {!field && payState.status === 'editing' && (
           <PaymentHint payment={payment} hasPendingWrite={blocker === 'pending'} />
         )}
-        {!field && !isTablet && <PaymentOptions payment={payment} />}
+        {!field && !isTablet && <PaymentOptions payment={payment} isDisabled={isLocked} />}
       </PartList>
     </>
   );
@@ -86,7 +86,7 @@ function PaymentLayout({ payState, editor }: { payState: PayFormState; editor: P
   const receiptPane = (
     <>
       <View style={styles.tabletOptions}>
-        <PaymentOptions payment={payment} isDisabled={field !== undefined} />
+        <PaymentOptions payment={payment} isDisabled={isLocked || field !== undefined} />
       </View>
       {lines}
     </>

@@ -6,7 +6,7 @@ import { useServices } from '@/components/providers/app-context';
 import { useFontScale } from '@/ui/font-scale';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { radii, sizes, tones, type TextVariant } from '@/ui/tokens';
+import { maxFontScales, radii, sizes, tones, type TextVariant } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const COLUMN_COUNT = 4;
@@ -58,7 +58,10 @@ function SuggestionKey(props: Suggestion & { labelVariant: TextVariant }) {
       <Text
         variant="small"
         color={isSelected ? 'onInverseSecondary' : 'textSecondary'}
-        style={styles.detail}
+        // A second line would move the keys above whenever the amounts change.
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.tab}
       >
         {detail}
       </Text>
@@ -97,6 +100,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1,
   },
-  detail: { textAlign: 'center' },
   disabled: { opacity: 0.4 },
 });
