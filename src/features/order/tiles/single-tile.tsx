@@ -48,7 +48,11 @@ export function SingleTile({ product, settings }: TileProps) {
         canAdd ? { label: settings.editLabel, onLongPress: () => onEdit(product) } : undefined
       }
     >
-      <Text {...NAME_PROPS} style={[getNameStyle(name, isTablet), styles.name, textColor]}>
+      <Text
+        {...NAME_PROPS}
+        numberOfLines={settings.nameLineCount}
+        style={[getNameStyle(name, isTablet), styles.name, textColor]}
+      >
         {formatWrappingName(name)}
       </Text>
       <Text {...TEXT_PROPS} style={[styles.price, textColor]}>

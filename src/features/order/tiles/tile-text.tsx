@@ -5,7 +5,7 @@ import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
 // A keystroke renders every tile, so tiles use React Native's Text without a wrapping component.
 
-/** A longer name takes a smaller text style, so that its three lines hold more of it. */
+/** A longer name takes a smaller text style, so that its lines hold more of it. */
 const MAX_LARGE_NAME_LENGTH = 34;
 /** A longer name takes the smallest text style on a tablet too. */
 const MAX_MEDIUM_NAME_LENGTH = 42;
@@ -17,11 +17,7 @@ const MAX_COUNT_FONT_SCALE = 1.2;
 
 export const TEXT_PROPS = { maxFontSizeMultiplier: maxFontScales.text };
 
-export const NAME_PROPS = {
-  ...TEXT_PROPS,
-  numberOfLines: 3,
-  android_hyphenationFrequency: 'normal',
-} as const;
+export const NAME_PROPS = { ...TEXT_PROPS, android_hyphenationFrequency: 'normal' } as const;
 
 export function getNameStyle(name: string, isTablet: boolean) {
   if (name.length > MAX_MEDIUM_NAME_LENGTH) return styles.smallName;

@@ -109,7 +109,11 @@ export function VariantTile({ product, settings }: TileProps) {
       ]}
     >
       <View aria-hidden style={[styles.header, tile.marks.length > 0 && styles.wrapping]}>
-        <Text {...NAME_PROPS} style={[getNameStyle(tile.name, isTablet), styles.name, textColor]}>
+        <Text
+          {...NAME_PROPS}
+          numberOfLines={settings.nameLineCount}
+          style={[getNameStyle(tile.name, isTablet), styles.name, textColor]}
+        >
           {formatWrappingName(tile.name)}
         </Text>
         {tile.marks.map((mark) => (

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    marginTop: -spacing.sm,
+    marginTop: -spacing.xs,
     paddingVertical: spacing.sm,
   },
   breakdownText: { flexShrink: 1 },
