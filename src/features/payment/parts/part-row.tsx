@@ -207,6 +207,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: FIELD_GAP,
+    paddingRight: spacing.xs,
   },
-  remove: { marginLeft: -FIELD_GAP - spacing.xs, marginRight: -spacing.xs },
+  remove: { marginLeft: -FIELD_GAP - spacing.xs, marginRight: -spacing.sm },
 });
