@@ -35,7 +35,7 @@ export const connection: Translations['connection'] = {
   },
   catalog: {
     missingTitle: 'Die Speisekarte wurde nicht geladen',
-    outdatedTitle: 'Die Speisekarte ist nicht aktuell',
+    outdatedTitle: 'Speisekarte veraltet',
     causes: {
       unreachable: 'Das Laden ist abgebrochen. Bitte näher zum WLAN-Router gehen.',
       invalid_response: 'Diese App kann sie nicht lesen. Bitte an der Kasse prüfen.',
