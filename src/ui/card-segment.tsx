@@ -13,6 +13,14 @@ type CardSegmentProps = PropsWithChildren<SegmentPosition> & {
   style?: StyleProp<ViewStyle>;
 };
 
+/**
+ * The `getItemType` of a FlashList of segments. The first one is taller by its top border. As an
+ * estimate for the others, that height is within FlashList's tolerance of 1 px and leaves a gap.
+ */
+export function getSegmentType(_item: unknown, index: number): string {
+  return index === 0 ? 'first' : 'other';
+}
+
 /** One row of a card in a virtualized list, where the rows have no common parent. */
 export function CardSegment({
   isFirst,

@@ -15,7 +15,7 @@ import { calculateTotalCents } from '@/domain/order/receipt';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { listCollectedParts } from '@/domain/payment/payment-draft';
 import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
-import { CardSegment } from '@/ui/card-segment';
+import { CardSegment, getSegmentType } from '@/ui/card-segment';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -79,6 +79,7 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
       <FlashList
         data={receipt.lines}
         keyExtractor={(line) => line.id}
+        getItemType={getSegmentType}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<BillHeading tableId={receipt.tableId} />}
         renderItem={({ item: line, index }) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ServiceTask } from '@/domain/service/service-task';
+import { getSegmentType } from '@/ui/card-segment';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent } from '@/ui/screen';
 import { PaneHeader } from '@/ui/screen-header';
@@ -27,6 +28,7 @@ export function KitchenPane({ tasks }: { tasks: ServiceTask[] }) {
         <FlashList
           data={tasks}
           keyExtractor={(task) => task.id}
+          getItemType={getSegmentType}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom }}
           renderItem={({ item, index }) => (

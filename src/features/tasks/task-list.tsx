@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ServiceTask } from '@/domain/service/service-task';
 import type { Task } from '@/domain/task';
+import { getSegmentType } from '@/ui/card-segment';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
 import { ServiceRow } from './service-row';
@@ -42,6 +43,7 @@ export function TaskList({ tasks, serviceTasks, onRepeat }: TaskListProps) {
       <FlashList
         data={items}
         keyExtractor={({ task }) => task.id}
+        getItemType={getSegmentType}
         drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { LineSummary } from '@/components/lines/line-summary';
 import type { ReceiptLine } from '@/domain/order/receipt';
-import { CardSegment } from '@/ui/card-segment';
+import { CardSegment, getSegmentType } from '@/ui/card-segment';
 import { layout } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
 
@@ -13,6 +13,7 @@ export function LineList({ lines }: { lines: ReceiptLine[] }) {
       <FlashList
         data={lines}
         keyExtractor={(line) => line.id}
+        getItemType={getSegmentType}
         contentContainerStyle={styles.content}
         renderItem={({ item: line, index }) => (
           <CardSegment isJoined isFirst={index === 0} isLast={index === lines.length - 1}>

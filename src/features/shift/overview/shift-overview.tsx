@@ -8,7 +8,7 @@ import type { JournalEntry } from '@/domain/shift/journal-entry';
 import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import { EntrySheet } from '@/features/shift/sheets/entry-sheet';
-import { CardSegment } from '@/ui/card-segment';
+import { CardSegment, getSegmentType } from '@/ui/card-segment';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { useIsTablet } from '@/ui/theme';
@@ -59,6 +59,7 @@ export function ShiftOverview({ shift, cashCard }: ShiftOverviewProps) {
         <FlashList
           data={entries}
           keyExtractor={(entry) => entry.id}
+          getItemType={getSegmentType}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottom }}
           ListHeaderComponent={
