@@ -20,12 +20,11 @@ type ButtonProps = {
   isDisabled?: boolean;
   /** If true, renders a spinner and does not call `onPress`. */
   isBusy?: boolean;
-  /** If false, a double tap calls `onPress` once. */
-  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 };
 
+/** A double tap calls `onPress` once. */
 export function Button({
   label,
   accessibleLabel,
@@ -35,7 +34,6 @@ export function Button({
   isDense = false,
   isDisabled = false,
   isBusy = false,
-  isRepeatable,
   style,
   onPress,
 }: ButtonProps) {
@@ -47,7 +45,7 @@ export function Button({
       aria-label={accessibleLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      isRepeatable={isRepeatable}
+      isRepeatable={false}
       hitSlop={isDense ? (sizes.touchTarget - DENSE_HEIGHT) / 2 : undefined}
       onPress={onPress}
       style={[

@@ -15,6 +15,7 @@ type IconButtonProps = {
   onPress(): void;
 };
 
+/** A double tap calls `onPress` once. */
 export function IconButton({
   icon,
   label,
@@ -29,6 +30,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={false}
       onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled, backgrounds[background], style]}
     >

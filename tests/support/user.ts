@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { TAB_ROLE } from '@/ui/chip';
 
 let pressCount = 0;
@@ -19,6 +19,17 @@ async function operateControl(name, role, fireControlEvent) {
 
 export function pressControl(name, role = 'button') {
   return operateControl(name, role, fireEvent.press);
+}
+
+/** Both presses have the same position and time, and arrive before the next render. */
+export function doublePressControl(name) {
+  return operateControl(name, 'button', (control, event) => {
+    const timedEvent = { ...event, timeStamp: 0 };
+    return act(async () => {
+      await fireEvent.press(control, timedEvent);
+      await fireEvent.press(control, timedEvent);
+    });
+  });
 }
 
 export function longPressControl(name) {

@@ -38,7 +38,6 @@ function PrintButton(props: PaidReceiptButtonsProps & { kind: keyof typeof ICONS
   return (
     <Button
       isCompact
-      isRepeatable={false}
       tone={tone}
       icon={status === 'unknown' ? Hourglass : ICONS[kind]}
       label={t(`shift.prints.${kind}`)}

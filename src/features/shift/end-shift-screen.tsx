@@ -103,12 +103,7 @@ export function EndShiftScreen() {
         >
           {fieldProps.error ?? t('shift.scope')}
         </Text>
-        <Button
-          isRepeatable={false}
-          icon={LogOut}
-          label={t('shift.end.confirm')}
-          onPress={submitForm}
-        />
+        <Button icon={LogOut} label={t('shift.end.confirm')} onPress={submitForm} />
       </ScreenFooter>
     </Screen>
   );

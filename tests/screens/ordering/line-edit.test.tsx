@@ -5,7 +5,7 @@ import {
   renderAddItems,
   renderReceipt,
 } from '@tests/support/order-driver';
-import { longPressControl, pressControl, typeText } from '@tests/support/user';
+import { doublePressControl, longPressControl, pressControl, typeText } from '@tests/support/user';
 
 function openLagerEdit() {
   return longPressControl(/^Lager 0.5 L,/);
@@ -43,6 +43,15 @@ test('a typed quantity adds that many units', async () => {
   await pressControl('Add · €108.00');
 
   expect(await screen.findByRole('button', { name: 'Send 24 items' })).toBeEnabled();
+});
+
+test('a double tap on Add adds the line once', async () => {
+  await renderAddItems();
+  await openLagerEdit();
+
+  await doublePressControl('Add · €4.50');
+
+  expect(await screen.findByRole('button', { name: /^Send \d/ })).toHaveTextContent('Send 1 item');
 });
 
 test('a product tap beyond 999 units names the limit', async () => {
