@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FontScaleLimit } from './font-scale';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
+import { SheetModal, useModalEvents } from './sheet-modal';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
@@ -26,20 +27,12 @@ type SheetProps = PropsWithChildren<{
   onClose(): void;
 }>;
 
-/** A bottom sheet that is visible while mounted. iOS presents at most one Modal at a time. */
+/** A bottom sheet that is visible while mounted. Wrap consecutive sheets in one SheetModal. */
 export function Sheet(props: SheetProps) {
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      supportedOrientations={['portrait', 'landscape']}
-      onShow={props.onShow}
-      onRequestClose={props.onClose}
-    >
+    <SheetModal label={props.title}>
       <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.scrim }]}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -57,18 +50,20 @@ export function Sheet(props: SheetProps) {
           </FontScaleLimit>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 }
 
-function SheetPanel({ title, subtitle, footer, onClose, children }: SheetProps) {
+function SheetPanel({ title, subtitle, footer, onShow, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);
   const keyboardScrollProps = useKeyboardScrollProps();
+  useModalEvents(onShow, onClose);
   return (
     <Animated.View
+      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
         { backgroundColor: colors.surface, paddingBottom: bottom + spacing.md },

@@ -1,12 +1,13 @@
 import { partition } from 'es-toolkit/array/partition';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useAppStore, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
+import { useIsMounted } from '@/components/use-is-mounted';
 import { priceLine } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents, countUnits } from '@/domain/order/receipt';
@@ -35,6 +36,7 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
   const { formatMoney, formatTime } = useFormatters();
   const { getState, actions } = useAppStore();
   const { openReceipt } = useAppNavigation();
+  const isMounted = useIsMounted();
   const formatProblem = useProblemText();
   const table = useTableTitle(order.tableId);
   // Read once: a round that another device sends meanwhile must become a conflict.
@@ -52,12 +54,6 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
     ),
   );
 
-  const isOpenRef = useRef(false);
-  useEffect(() => {
-    isOpenRef.current = true;
-    return () => void (isOpenRef.current = false);
-  }, []);
-
   const requestedLines = round.items.map((item) => ({
     ...priceLine(item, productsById),
     qty: qtysById[item.id] ?? item.qty,
@@ -73,7 +69,7 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
     setSentRows(rows);
     actions.addLines(receiptId, lines, baseOrder);
     const isConfirmed = (await actions.flushDraft(receiptId)) === 'confirmed';
-    if (!isOpenRef.current) return;
+    if (!isMounted()) return;
     onClose();
     if (isConfirmed) onSent?.();
     else openReceipt({ receiptId, origin: 'shortcut' });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
+import { useIsMounted } from '@/components/use-is-mounted';
 import { normalizeNote } from '@/domain/order/line-input';
 import type { Order } from '@/domain/order/order';
 import { MAX_MESSAGE_LENGTH } from '@/domain/write';
@@ -20,6 +21,7 @@ export function MessageSheet({ order, onClose }: { order: Order; onClose(): void
   const { requestPrint } = useActions();
   const table = useTableTitle(order.tableId);
   const canWrite = useAppState(selectCanWrite);
+  const isMounted = useIsMounted();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [isClosing, setIsClosing] = useState(false);
 
@@ -36,6 +38,7 @@ export function MessageSheet({ order, onClose }: { order: Order; onClose(): void
         { id: order.receiptId, tableId: order.tableId },
         { kind: 'kitchen_message', text: normalizeNote(text) },
       );
+      if (!isMounted()) return;
       // An unknown outcome keeps the text in its task, and must not be sent a second time.
       if (outcome === 'confirmed' || outcome === 'unknown') onClose();
       else setErrors({ text: t('table.message.failed') });

@@ -8,6 +8,7 @@ import type { Order } from '@/domain/order/order';
 import { selectCanWrite, selectLockStatus } from '@/state/selectors/status-selectors';
 import { ListCard } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
+import { SheetModal } from '@/ui/sheet-modal';
 import { Text } from '@/ui/text';
 import { DiscountSheet } from './discount-sheet';
 import { MenuItem } from './menu-item';
@@ -48,7 +49,7 @@ export function ReceiptMenu({ order, title, leadingItems = [], onClose }: Receip
     onPress();
   }
 
-  return match(sheet)
+  const content = match(sheet)
     .with('name', () => <NameSheet order={order} onClose={onClose} />)
     .with('discount', () => <DiscountSheet order={order} onClose={onClose} />)
     .with('message', () => <MessageSheet order={order} onClose={onClose} />)
@@ -71,4 +72,5 @@ export function ReceiptMenu({ order, title, leadingItems = [], onClose }: Receip
       </Sheet>
     ))
     .exhaustive();
+  return <SheetModal label={t('table.more')}>{content}</SheetModal>;
 }

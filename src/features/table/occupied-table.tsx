@@ -22,6 +22,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
+import { SheetModal } from '@/ui/sheet-modal';
 import { spacing } from '@/ui/tokens';
 import { ActionBar } from './receipts/action-bar';
 import { CardMenu } from './receipts/card-menu';
@@ -38,12 +39,13 @@ type TableSheetProps = {
 
 /** Outside the list, so that another device's change to the table cannot unmount a sheet. */
 function TableSheet({ sheet: { type, receiptId }, orders, onChange }: TableSheetProps) {
+  const { t } = useTranslation();
   const { returnToRooms } = useAppNavigation();
   const index = orders.findIndex((order) => order.receiptId === receiptId);
   const order = orders[index];
   if (!order?.isActive) return null;
   const props = { order, onClose: () => onChange(null) };
-  return match(type)
+  const content = match(type)
     .with('menu', () => <ReceiptMenu {...props} />)
     .with('cardMenu', () => (
       <CardMenu
@@ -54,6 +56,8 @@ function TableSheet({ sheet: { type, receiptId }, orders, onChange }: TableSheet
     ))
     .with('repeat', () => <RepeatSheet {...props} onSent={returnToRooms} />)
     .exhaustive();
+  const label = t(type === 'repeat' ? 'order.repeat.title' : 'table.more');
+  return <SheetModal label={label}>{content}</SheetModal>;
 }
 
 function StatusBanners({ order }: { order: Order }) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createBasicCatalog } from '@tests/support/basic-register';
 import { renderApp } from '@tests/support/render-app';
@@ -22,6 +22,10 @@ async function renderTable() {
   const app = await renderDinner();
   await openTable('2');
   return app;
+}
+
+function getModal() {
+  return screen.container.queryAll(({ type }) => type === 'Modal')[0];
 }
 
 test('prints an interim bill from Rooms in 2 presses', async () => {
@@ -111,6 +115,42 @@ test('asks before it discards a typed message', async () => {
   await pressControl('Close');
 
   expect(await screen.findByText('Discard the message?')).toBeOnTheScreen();
+});
+
+test('the next sheet of the menu appears in the same Modal', async () => {
+  await renderTable();
+  await pressControl('More actions');
+  const menuModal = getModal();
+
+  await pressControl('Message to the kitchen');
+
+  await screen.findByLabelText('Message');
+  expect(getModal() === menuModal).toBe(true);
+});
+
+test('the back button of Android reaches the sheet that has replaced the menu', async () => {
+  await renderTable();
+  await pressMenuItem('Message to the kitchen');
+  await typeText('Message', 'Children first');
+
+  await fireEvent(getModal(), 'requestClose');
+
+  expect(await screen.findByText('Discard the message?')).toBeOnTheScreen();
+});
+
+test('the late result of a message does not close a later sheet', async () => {
+  const { network } = await renderTable();
+  const releaseRequests = network.deferRequests(/print/);
+  await pressMenuItem('Message to the kitchen');
+  await typeText('Message', 'Children first');
+  await pressControl('Print in the kitchen');
+  await pressControl('Close');
+  await pressMenuItem('Name, eat in or to go');
+
+  releaseRequests();
+
+  await screen.findByText('Message printed');
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
 });
 
 test('offers no service action for a register without capabilities', async () => {
