@@ -2,7 +2,10 @@ import { createContext, use, useState, type PropsWithChildren } from 'react';
 import { useAppState } from '@/components/providers/app-context';
 import { useHasTablePane } from '@/ui/theme';
 
-type TableSelection = { tableId: string | undefined; selectTable(tableId: string): void };
+type TableSelection = {
+  tableId: string | undefined;
+  selectTable(tableId: string | undefined): void;
+};
 
 const TableSelectionContext = createContext<TableSelection | null>(null);
 

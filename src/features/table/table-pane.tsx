@@ -3,6 +3,7 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { FallbackContent } from '@/components/navigation/fallback-screens';
+import { useTableSelection } from '@/components/navigation/table-selection';
 import { useAppState } from '@/components/providers/app-context';
 import { TablePaneHeader, type TableHeaderProps } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
@@ -19,6 +20,7 @@ export type TablePaneProps = {
     tableId: string;
     receiptId: string | null;
     onReceiptIdChange(receiptId: string | null): void;
+    onEditingChange(isEditingLine: boolean): void;
   }>;
   /** Defaults to the header beside Rooms, which has no Back button. */
   Header?: ComponentType<TableHeaderProps>;
@@ -27,23 +29,26 @@ export type TablePaneProps = {
 /** The header, content and footer of Table, for a column. Give it `tableId` as its key. */
 export function TablePane({ tableId, FreeTable, Header = TablePaneHeader }: TablePaneProps) {
   const { t } = useTranslation();
+  const selection = useTableSelection();
   const room = useRoomName(tableId);
   const orders = useAppState(useShallow((state) => selectTableOrders(state, tableId)));
   const isListed = useAppState((state) => selectRoom(state, tableId) !== undefined);
   const hasMalformedReceipt = useAppState((state) => selectHasMalformedReceipt(state, tableId));
   const isFree = orders.length === 0 && !hasMalformedReceipt;
   const [startedReceiptId, setStartedReceiptId] = useState<string | null>(null);
+  // FreeTable stays until its Line edit closes, whatever happens to the table meanwhile.
+  const [isEditingLine, setIsEditingLine] = useState(false);
   // Beside Rooms the pane stays mounted after Send, and that receipt can then be paid or moved.
   const newReceiptId = useAppState((state) =>
-    startedReceiptId && selectOrder(state, startedReceiptId)?.status === 'new'
+    isEditingLine || (startedReceiptId && selectOrder(state, startedReceiptId)?.status === 'new')
       ? startedReceiptId
       : null,
   );
-  const isStarting = orders.some(({ receiptId }) => receiptId === newReceiptId);
+  const isStarting = isEditingLine || orders.some(({ receiptId }) => receiptId === newReceiptId);
 
-  if (isFree && !isListed) {
+  if (isFree && !isListed && !isEditingLine) {
     return (
-      <FallbackContent>
+      <FallbackContent onExit={() => selection?.selectTable(undefined)}>
         <EmptyState
           icon={MapPinOff}
           title={t('connection.unlistedTable.title')}
@@ -62,6 +67,7 @@ export function TablePane({ tableId, FreeTable, Header = TablePaneHeader }: Tabl
         tableId={tableId}
         receiptId={newReceiptId}
         onReceiptIdChange={setStartedReceiptId}
+        onEditingChange={setIsEditingLine}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { addLager, findTotal, performSystemBack } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
-import { openTable, pressControl } from '@tests/support/user';
+import { longPressControl, openTable, pressControl, typeText } from '@tests/support/user';
 
 async function renderTableWithDraft(options = {}) {
   const app = await renderApp(options);
@@ -25,6 +25,20 @@ test('an order from another device is a banner without a toast', async () => {
 
   await screen.findByRole('button', { name: 'Add to it' });
   expect(screen.getAllByText('Changed on another device')).toHaveLength(1);
+});
+
+test('an order from another device keeps an open Line edit and its note', async () => {
+  const { operator } = await renderApp({ window: { width: 1180, height: 820 } });
+  await openTable('2');
+  await longPressControl(/^Lager 0.5 L,/);
+  await typeText('Special request', 'No foam');
+
+  operator.createReceipt('t-2', [{ productId: 'cola', qty: 1 }]);
+  await screen.findByLabelText(/^Table 2, €/, { includeHiddenElements: true });
+  await pressControl('Add · €4.50');
+
+  await screen.findByRole('button', { name: 'Add to it' });
+  expect(screen.getByText(/^No foam/)).toBeOnTheScreen();
 });
 
 test('More items continues the same draft', async () => {

@@ -85,6 +85,30 @@ test('a refusal in the pane is a banner without a toast', async () => {
   expect(screen.getAllByText('Table 8 · 1× Cola not removed')).toHaveLength(1);
 });
 
+test('a failed Send stays beside Rooms', async () => {
+  const { network } = await renderWideWindow();
+  await openTable('2');
+  await addLager();
+  network.failRequests(/lines/);
+
+  await pressControl('Send 1 item');
+
+  await screen.findByText('Table 2 · not sent');
+  expect(listHeadings()).toContain('Tables');
+});
+
+test('Back to tables clears the selection of a deleted table', async () => {
+  const { operator } = await renderWideWindow();
+  await openTable('2');
+  operator.replaceCatalog({
+    tables: operator.getCatalog().tables.filter(({ id }) => id !== 't-2'),
+  });
+
+  await pressControl('Back to tables');
+
+  expect(screen.queryByText('This table is gone')).not.toBeOnTheScreen();
+});
+
 test('shows the table of a task beside Rooms', async () => {
   const { operator } = await renderWideWindow({ catalog: createSampleCatalog('en') });
   operator.createReceipt('t-3', [{ productId: 'schnitzel', qty: 1 }]);

@@ -37,10 +37,17 @@ type FreeTableProps = {
   /** The new receipt that the tiles add to. Null until the first press. */
   receiptId: string | null;
   onReceiptIdChange(receiptId: string | null): void;
+  /** Reports whether Line edit is open. */
+  onEditingChange(isEditingLine: boolean): void;
 };
 
 /** The content of Table without a receipt. Its tiles add in place, and never move. */
-export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTableProps) {
+export function FreeTable({
+  tableId,
+  receiptId,
+  onReceiptIdChange,
+  onEditingChange,
+}: FreeTableProps) {
   const { t } = useTranslation();
   const { getState, actions } = useAppStore();
   const { openReceipt } = useAppNavigation();
@@ -62,10 +69,15 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
     return startedId;
   }
 
+  function changeEditTarget(target: EditTarget | null) {
+    setEditTarget(target);
+    onEditingChange(target !== null);
+  }
+
   const tileHandlers = useTileHandlers({
     getReceiptId: startReceipt,
     allergenFilter: NO_ALLERGENS,
-    onEdit: setEditTarget,
+    onEdit: changeEditTarget,
   });
   const tileSettings = useTileSettings(receiptId, NO_ALLERGENS, tileHandlers);
 
@@ -79,7 +91,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
     <>
       <ScreenContent>
         {isStarted ? (
-          <StartedLines order={order} onEdit={setEditTarget} />
+          <StartedLines order={order} onEdit={changeEditTarget} />
         ) : (
           <EmptyState icon={Utensils} title={t('table.free.title')} />
         )}
@@ -122,7 +134,7 @@ export function FreeTable({ tableId, receiptId, onReceiptIdChange }: FreeTablePr
           receiptId={receiptId}
           target={editTarget}
           allergenFilter={NO_ALLERGENS}
-          onClose={() => setEditTarget(null)}
+          onClose={() => changeEditTarget(null)}
         />
       )}
     </>

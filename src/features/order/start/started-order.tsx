@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LineSummary } from '@/components/lines/line-summary';
+import { useVisiblePaneTableId } from '@/components/navigation/use-visible-scope';
 import { useAppState } from '@/components/providers/app-context';
 import type { Order } from '@/domain/order/order';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
@@ -38,10 +39,12 @@ type StartedFooterProps = { receiptId: string; isEditingLine: boolean; onMoreIte
 
 export function StartedFooter({ receiptId, isEditingLine, onMoreItems }: StartedFooterProps) {
   const { t } = useTranslation();
+  const isBesideRooms = useVisiblePaneTableId() !== undefined;
   const { sendDraft } = useOrderNavigation({
     receiptId,
     origin: 'shortcut',
-    isReceiptVisible: false,
+    // Receipt would replace the tabs there. The pane shows the lines and a failure itself.
+    isReceiptVisible: isBesideRooms,
     isEditingLine,
   });
   return (
