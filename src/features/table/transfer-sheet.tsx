@@ -87,7 +87,7 @@ export function TransferSheet({ source, targetTableId, onClose }: TransferSheetP
     order.receipt && order.isActive && order.receiptId !== receiptId
       ? {
           target: order.receipt,
-          number: index + 1,
+          name: order.name || t('table.transfer.receiptNumber', { number: index + 1 }),
           isBusy: order.status === 'paying' || order.operation !== undefined,
         }
       : [],
@@ -152,13 +152,13 @@ export function TransferSheet({ source, targetTableId, onClose }: TransferSheetP
         <Text color="textSecondary">{t('table.transfer.alreadyHere')}</Text>
       )}
       <FontScaleLimit kind="bar">
-        {mergeOptions.map(({ target, number, isBusy }) => (
+        {mergeOptions.map(({ target, name, isBusy }) => (
           <Button
             key={target.id}
             tone="neutral"
             icon={Merge}
             label={t('table.transfer.mergeInto', {
-              number,
+              name,
               amount: formatMoney(target.totalCents),
             })}
             isDisabled={!canSubmit || isBusy}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createBasicCatalog } from '@tests/support/basic-register';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl, pressMenuItem } from '@tests/support/user';
@@ -50,6 +51,20 @@ test('merges a receipt into the receipt of another table', async () => {
 
   await screen.findByRole('button', { name: /^Receipt 1.*€7.50$/ });
   expect(operator.listReceipts()).toMatchObject([{ tableId: 't-2', totalCents: 750 }]);
+});
+
+test('offers a named receipt by its name', async () => {
+  const { operator, connectOtherDevice } = await renderOccupiedTable({
+    catalog: createSampleCatalog('en'),
+  });
+  const { id } = operator.createReceipt('t-2', [{ productId: 'schnitzel', qty: 1 }]);
+  const { actions } = await connectOtherDevice();
+  actions.setReceiptName(id, 'Huber');
+  await actions.sendDraft(id);
+
+  await chooseTargetTable('2');
+
+  expect(await screen.findByRole('button', { name: 'Merge into Huber · €18.90' })).toBeEnabled();
 });
 
 test('hides Move when the register lacks the transfer capability', async () => {
