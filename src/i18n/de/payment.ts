@@ -11,6 +11,7 @@ export const payment: Translations['payment'] = {
   finish: 'Abschließen',
   finishAmount: 'Abschließen · {{amount}}',
   waiting: 'Warten auf die Kasse',
+  unsentExcluded: 'In dieser Zahlung nicht enthalten.',
   changedTotal: 'Die Summe ist jetzt {{amount}}.',
   selected: '{{name}}, ausgewählt',
   figures: {

@@ -9,6 +9,7 @@ export const payment = {
   finish: 'Finish',
   finishAmount: 'Finish · {{amount}}',
   waiting: 'Waiting for the register',
+  unsentExcluded: 'Not included in this payment.',
   changedTotal: 'The total is now {{amount}}.',
   selected: '{{name}}, selected',
   figures: {

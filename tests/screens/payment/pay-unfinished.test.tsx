@@ -5,10 +5,11 @@ import { pressControl, pressMenuItem } from '@tests/support/user';
 const WARNING = 'Bar phone may have collected €23.40';
 
 async function exitWithChargedCard() {
-  await renderPay('€23.40', 'Debit');
+  const app = await renderPay('€23.40', 'Debit');
   await pressControl('Back');
   await pressControl('Yes, finish later');
   await screen.findByRole('button', { name: 'Repeat' });
+  return app;
 }
 
 /** Shows Table after another device has left Pay with a debit part. */
@@ -28,6 +29,17 @@ describe('on the device that collected', () => {
 
     expect(await screen.findByLabelText('Already collected €23.40')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Remove Cash/)).not.toBeOnTheScreen();
+  });
+
+  test('Pay names the unsent items that its amount omits', async () => {
+    const { receipt, restartApp } = await exitWithChargedCard();
+    await pressControl(/^Receipt 1/);
+    await pressControl(/^One more Lager/);
+
+    await restartApp(`/receipt/${receipt.id}/pay`);
+
+    await screen.findByText('1 item not sent');
+    expect(screen.getByText('Not included in this payment.')).toBeOnTheScreen();
   });
 
   test.each([
