@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createMemoryStorage } from '@dev/fakes/memory-storage';
 import { createBasicCatalog } from '@tests/support/basic-register';
 import { enterAmount, renderPay } from '@tests/support/pay-driver';
@@ -157,6 +158,17 @@ describe('Count cash', () => {
     expect(await screen.findByLabelText('Short €5.00')).toBeOnTheScreen();
     expect(screen.getByText('Was this cash payment made by card?')).toBeOnTheScreen();
     expect(screen.getByRole('group', { name: /^Table 3, A-3/ })).toBeOnTheScreen();
+  });
+
+  test('announces the difference to screen readers', async () => {
+    await renderShift();
+
+    await enterAmount('Count cash', '129');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Short €1.00',
+      { queue: true },
+    );
   });
 
   test('confirms an exact count', async () => {

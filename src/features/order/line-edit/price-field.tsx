@@ -6,6 +6,7 @@ import { applyKeypadKey } from '@/domain/payment/input/keypad';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
 import type { LineForm } from './use-line-form';
 
 /** The open price without surcharges. The first key replaces the previous price. */
@@ -13,14 +14,16 @@ export function PriceField({ form }: { form: LineForm }) {
   const { t } = useTranslation();
   const { formatDecimalMoney } = useFormatters();
   const { openPriceCents, values } = form;
+  const amount = formatDecimalMoney(openPriceCents ?? 0);
+  useAnnouncement(values.priceText === null ? null : amount);
   return (
     <View style={styles.field}>
-      <Row accessible aria-live="polite">
+      <Row accessible>
         <Text variant="item" style={layout.fill}>
           {t(openPriceCents === null ? 'order.edit.enterPrice' : 'order.edit.price')}
         </Text>
         <Amount variant="title" color={openPriceCents === null ? 'textSecondary' : 'text'}>
-          {formatDecimalMoney(openPriceCents ?? 0)}
+          {amount}
         </Amount>
       </Row>
       <AmountKeypad

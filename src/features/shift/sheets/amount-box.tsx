@@ -8,6 +8,7 @@ import { MAX_INTEGER_DIGIT_COUNT } from '@/domain/payment/input/money';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 /** The width inside one of two boxes at 360 dp. */
 export const BOX_AMOUNT_WIDTH = 136;
@@ -18,6 +19,7 @@ type AmountBoxProps = PropsWithChildren<{ tone: Tone; label: string; amount: str
 export function AmountBox({ tone, label, amount, children }: AmountBoxProps) {
   const colors = useColors();
   const { background, foreground } = tones[tone];
+  useAnnouncement(`${label} ${amount}`);
   return (
     <View
       accessible

@@ -46,7 +46,7 @@ export function CountCashSheet({ entries, expectedCashCents, onClose }: CountCas
       onClose={onClose}
     >
       <FontScaleLimit kind="bar">
-        <Row aria-live="polite" style={styles.boxes}>
+        <Row style={styles.boxes}>
           <AmountInputBox label={t('shift.count.counted')} initialCents={0} input={input} />
           <AmountBox tone={tone} label={t(`shift.count.labels.${status}`)} amount={difference}>
             <Amount
