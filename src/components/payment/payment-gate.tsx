@@ -9,7 +9,7 @@ import { selectUnacceptedWarning } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent, ScreenFooter } from '@/ui/screen';
-import { formatPart } from './payment-labels';
+import { formatParts } from './payment-labels';
 import { WarningQuestion } from './warning-question';
 
 /**
@@ -31,7 +31,6 @@ export function PaymentGate({ receiptId, children }: PropsWithChildren<{ receipt
   if (parts.length === 0) {
     return warning ? <WarningQuestion receiptId={receiptId} warning={warning} /> : children;
   }
-  const partList = parts.map((part) => formatPart(t, formatMoney, part)).join(', ');
   return (
     <>
       <ScreenContent>
@@ -39,7 +38,7 @@ export function PaymentGate({ receiptId, children }: PropsWithChildren<{ receipt
           tone="warning"
           icon={Wallet}
           title={t('payment.unfinished.title')}
-          message={t('payment.unfinished.message', { parts: partList })}
+          message={t('payment.unfinished.message', { parts: formatParts(t, formatMoney, parts) })}
         />
       </ScreenContent>
       <ScreenFooter>

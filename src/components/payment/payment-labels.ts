@@ -11,6 +11,10 @@ export function formatPart(t: TFunction, formatMoney: FormatMoney, part: Payment
   return `${label} ${t('payment.addedTip', { amount: formatMoney(part.tipCents) })}`;
 }
 
+export function formatParts(t: TFunction, formatMoney: FormatMoney, parts: PaymentPart[]): string {
+  return parts.map((part) => formatPart(t, formatMoney, part)).join(', ');
+}
+
 /** Returns "Ben may have collected €23.40". */
 export function formatWarning(
   t: TFunction,

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { match } from 'ts-pattern';
-import { formatPart } from '@/components/payment/payment-labels';
+import { formatParts } from '@/components/payment/payment-labels';
 import type { NoticeOf } from '@/domain/notice';
 import { listChangeLines } from '@/domain/order/order';
 import { sumChargeCents, type PaymentPart } from '@/domain/payment/payment';
@@ -15,10 +15,6 @@ import { joinLines, type TaskText, type TextContext } from './task-text';
 const WARNING = { tone: 'warning', icon: TriangleAlert, action: { type: 'dismiss' } } as const;
 const ERROR = { tone: 'error', icon: CircleAlert, action: { type: 'dismiss' } } as const;
 
-function formatParts({ t, formatMoney }: TextContext, parts: PaymentPart[]): string {
-  return parts.map((part) => formatPart(t, formatMoney, part)).join(', ');
-}
-
 /** The lines, the parts or the target table of `operation`. */
 export function formatOperation(context: TextContext, operation: PendingOp): string | undefined {
   return match(operation)
@@ -28,7 +24,9 @@ export function formatOperation(context: TextContext, operation: PendingOp): str
         listCorrectionTexts(context.t, payload).join(', '),
       ),
     )
-    .with({ kind: 'pay' }, ({ payload }) => formatParts(context, payload.parts))
+    .with({ kind: 'pay' }, ({ payload }) =>
+      formatParts(context.t, context.formatMoney, payload.parts),
+    )
     .with({ kind: 'transfer' }, ({ payload }) =>
       context.t('notices.moveTarget', { table: context.getTableTitle(payload.tableId) }),
     )
@@ -102,7 +100,7 @@ function describeRefund(context: TextContext, parts: PaymentPart[]): string {
   const refundCents = sumChargeCents(parts.filter(({ method }) => method !== 'voucher'));
   return joinLines(
     refundCents > 0 && t('notices.orphanedRefund', { amount: formatMoney(refundCents) }),
-    t('notices.orphanedParts', { parts: formatParts(context, parts) }),
+    t('notices.orphanedParts', { parts: formatParts(t, formatMoney, parts) }),
   );
 }
 
