@@ -10,7 +10,7 @@ export const shift: Translations['shift'] = {
     title: 'Noch keine Zahlung',
     endedTitle: 'Keine Zahlungen',
     message: 'Kassierte Bons erscheinen hier.',
-    floatHint: 'Oben auf „Start“ tippen und das Wechselgeld eingeben.',
+    floatHint: 'Auf den Stift tippen und das Wechselgeld eingeben.',
   },
   wallet: {
     title: 'Bargeld in der Geldbörse',

@@ -8,7 +8,7 @@ export const shift = {
     title: 'No payments yet',
     endedTitle: 'No payments',
     message: 'The payments you take appear here.',
-    floatHint: 'Tap “Start” above to enter the cash you begin with.',
+    floatHint: 'Tap the pencil to enter the cash you begin with.',
   },
   wallet: {
     title: 'Cash in your wallet',

@@ -102,7 +102,7 @@ describe('totals', () => {
   test('an empty shift asks for the opening float only until it is entered', async () => {
     await renderApp();
     await openTab('Shift');
-    await screen.findByText(/^Tap “Start” above/);
+    await screen.findByText(/^Tap the pencil/);
 
     await enterAmount(/^Change the starting cash/, '100');
     await pressControl('Save');
