@@ -50,8 +50,13 @@ export function ScreenContent({ children }: PropsWithChildren) {
   );
 }
 
+type ScreenFooterProps = PropsWithChildren<{
+  /** True if the content above the footer is not limited to `sizes.readableWidth`. */
+  isFullWidth?: boolean;
+}>;
+
 /** Renders `children` in a fixed bar that pads by the bottom inset. */
-export function ScreenFooter({ children }: PropsWithChildren) {
+export function ScreenFooter({ isFullWidth, children }: ScreenFooterProps) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -65,7 +70,7 @@ export function ScreenFooter({ children }: PropsWithChildren) {
         },
       ]}
     >
-      <View style={[styles.column, styles.actions]}>
+      <View style={[styles.column, styles.actions, isFullWidth && styles.fullWidth]}>
         <FontScaleLimit kind="bar">{children}</FontScaleLimit>
       </View>
     </View>
@@ -81,5 +86,6 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: spacing.md },
   footer: { paddingTop: spacing.md, borderTopWidth: 1 },
+  fullWidth: { maxWidth: '100%' },
   actions: { gap: spacing.sm },
 });

@@ -80,7 +80,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
     />
   );
   const counterFooter = isCounter && (
-    <ScreenFooter>
+    <ScreenFooter isFullWidth>
       <CounterMethods receiptId={receiptId} navigation={navigation} />
     </ScreenFooter>
   );

@@ -23,6 +23,7 @@ import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { AllergenFilter } from './allergen-filter';
 import { CategoryTabs } from './category-tabs';
+import { listTabletItems } from './grid-items';
 import { ProductGrid } from './product-grid';
 import { useMenu } from './use-menu';
 import { useMenuWidth } from './use-menu-width';
@@ -88,7 +89,8 @@ export function MenuPane({
     );
   }
 
-  const products = isSearching ? searchProducts(query) : tab.products;
+  const tabItems = isTablet ? listTabletItems(tabs, tab) : tab.products;
+  const items = isSearching ? searchProducts(query) : tabItems;
   return (
     <>
       <FontScaleLimit kind="bar">
@@ -119,12 +121,8 @@ export function MenuPane({
         )}
         <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
       </FontScaleLimit>
-      {products.length > 0 ? (
-        <ProductGrid
-          products={products}
-          filterKey={`${tab.id} ${query}`}
-          tileSettings={tileSettings}
-        />
+      {items.length > 0 ? (
+        <ProductGrid items={items} filterKey={`${tab.id} ${query}`} tileSettings={tileSettings} />
       ) : (
         <ScreenContent>
           <EmptyState

@@ -3,12 +3,10 @@ import { StyleSheet } from 'react-native';
 import type { Allergen } from '@/domain/catalog/allergens';
 import { useFontScale } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
-import { useHeightClass } from '@/ui/use-height-class';
 import { useAllergenMark } from './use-allergen-mark';
 import type { TileHandlers } from './use-tile-handlers';
 
 const VARIANT_TEXT_HEIGHT = 32;
-const VARIANT_PADDINGS = { phone: 8, tablet: 22, tallTablet: 34 };
 
 export type TileSettings = ReturnType<typeof useTileSettings>;
 
@@ -23,8 +21,6 @@ export function useTileSettings(
 ) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const tabletSize = useHeightClass() === 'tall' ? 'tallTablet' : 'tablet';
-  const size = isTablet ? tabletSize : 'phone';
   const fontScale = useFontScale();
   const getAllergenMark = useAllergenMark(allergenFilter);
   return {
@@ -36,13 +32,12 @@ export function useTileSettings(
     onAdd,
     onEdit,
     nameLineCount: isTablet ? 4 : 3,
-    sizeStyle: sizeStyles[size],
-    variantHeight: VARIANT_TEXT_HEIGHT * fontScale + VARIANT_PADDINGS[size],
+    sizeStyle: isTablet ? styles.tabletSize : styles.phoneSize,
+    variantHeight: VARIANT_TEXT_HEIGHT * fontScale + (isTablet ? 22 : 8),
   };
 }
 
-const sizeStyles = StyleSheet.create({
-  phone: { minHeight: 74 },
-  tablet: { minHeight: 104 },
-  tallTablet: { minHeight: 124 },
+const styles = StyleSheet.create({
+  phoneSize: { minHeight: 74 },
+  tabletSize: { minHeight: 104 },
 });
