@@ -32,6 +32,15 @@ export function summarizeLine(line: LineSummary & Pick<Line, 'options'>): LineSu
   return { productId, name: formatFullName(line), qty, note };
 }
 
+/** A payment of this device whose receipt a backup has reopened. `chargeCents` includes the tips. */
+const reopenedPaymentSchema = z.object({
+  tableId: idSchema,
+  registerReceiptNo: z.string(),
+  chargeCents: z.int(),
+});
+
+export type ReopenedPayment = z.infer<typeof reopenedPaymentSchema>;
+
 /** A notice about money or an order. It is stored until it is dismissed or obsolete. */
 export const persistentNoticeSchema = z.discriminatedUnion('type', [
   receiptNoticeSchema.extend({
@@ -86,6 +95,7 @@ export const persistentNoticeSchema = z.discriminatedUnion('type', [
     type: z.literal('register_reset'),
     /** `lines` are those that the new epoch lacks. It is empty if they are on another receipt there. */
     lostReceipts: z.array(receiptNoticeSchema.extend({ lines: z.array(lineSummarySchema) })),
+    reopenedPayments: z.array(reopenedPaymentSchema).default([]),
   }),
   receiptNoticeSchema.extend({
     type: z.literal('outcome_indeterminate'),

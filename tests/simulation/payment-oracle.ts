@@ -23,6 +23,13 @@ export function createPaymentOracle(clock, reportViolation) {
     chargedCentsByReceiptId.delete(payment.receiptId);
   }
 
+  /** A restore can replace a result with this part of its notice before the waiter's next tap. */
+  function checkReopenedPayment({ registerReceiptNo }) {
+    const booking = bookingsByReceiptNo.get(registerReceiptNo);
+    if (!booking) reportViolation(2, `the reopened payment ${registerReceiptNo} was not booked`);
+    else if (unreportedKeys.has(booking.key)) checkResult(booking.payment);
+  }
+
   return {
     recordFinishTap: (receiptId) => tapsByReceiptId.set(receiptId, { timeMs: clock.getTimeMs() }),
     recordPartEdit: (receiptId) => chargedCentsByReceiptId.delete(receiptId),
@@ -46,6 +53,7 @@ export function createPaymentOracle(clock, reportViolation) {
     checkState({ localChanges }) {
       for (const { payment } of localChanges.paymentResults) checkResult(payment);
       for (const { id, notice } of localChanges.notices) {
+        notice.reopenedPayments?.forEach(checkReopenedPayment);
         if (notice.type !== 'payment_orphaned' && notice.operation?.kind !== 'pay') continue;
         unreportedKeys.delete(id);
         chargedCentsByReceiptId.delete(notice.receiptId);

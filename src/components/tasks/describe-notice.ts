@@ -82,16 +82,26 @@ export function describePrintFailures(context: TextContext, notices: PrintNotice
   };
 }
 
-function describeReset(context: TextContext, { lostReceipts }: NoticeOf<'register_reset'>) {
-  const { t, getTableTitle, formatLines } = context;
-  const details = lostReceipts
+function describeReset(
+  context: TextContext,
+  { lostReceipts, reopenedPayments }: NoticeOf<'register_reset'>,
+) {
+  const { t, getTableTitle, formatLines, formatMoney } = context;
+  const lostDetails = lostReceipts
     .filter(({ lines }) => lines.length > 0)
     .map(({ tableId, lines }) => ({ label: getTableTitle(tableId), text: formatLines(lines) }));
+  const paidDetails = reopenedPayments.map(({ tableId, registerReceiptNo, chargeCents }) => ({
+    label: getTableTitle(tableId),
+    text: t('notices.reset.reopened', {
+      amount: formatMoney(chargeCents),
+      number: registerReceiptNo,
+    }),
+  }));
   return {
     ...WARNING,
     title: t('notices.reset.title'),
-    message: t(details.length > 0 ? 'notices.reset.lostMessage' : 'notices.reset.message'),
-    details,
+    message: t(lostDetails.length > 0 ? 'notices.reset.lostMessage' : 'notices.reset.message'),
+    details: [...lostDetails, ...paidDetails],
   };
 }
 

@@ -75,6 +75,7 @@ export const notices: Translations['notices'] = {
       'Bitte die Tische mit der Kasse vergleichen. Bezahlte können wieder offen sein: vor dem Kassieren fragen.',
     lostMessage:
       'Das war offen und fehlt jetzt. Absprechen, wer es neu bucht. Bezahlte Tische können wieder offen sein: vor dem Kassieren fragen.',
+    reopened: 'Wieder offen, aber schon kassiert: {{amount}}, Bon {{number}}',
   },
   storageWriteFailed: 'Dieses Gerät kann nicht speichern',
   storageWriteFailedMessage:

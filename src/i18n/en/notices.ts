@@ -73,6 +73,7 @@ export const notices = {
       'Compare your tables with the register. A paid one may be open again: ask before you charge.',
     lostMessage:
       'These were open and are gone. Agree who books them again. A paid table may be open again: ask before you charge.',
+    reopened: 'Open again, but already paid to you: {{amount}}, receipt {{number}}',
   },
   storageWriteFailed: 'This device cannot save',
   storageWriteFailedMessage:

@@ -3,6 +3,7 @@ import { capCorrections } from '@/domain/order/draft/merge';
 import { listHeldLines } from '@/domain/service/line-groups';
 import { NEW_RECEIPT_VERSION, type Receipt } from '@/domain/order/receipt';
 import { listLostReceipts } from '@/domain/order/lost-receipts';
+import { listReopenedPayments } from '@/domain/shift/reopened-payments';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import { disableAutoSend } from '@/state/storage/local-changes-repository';
 import type { StoreContext } from '@/state/store-context';
@@ -12,6 +13,11 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
   const { store, services, localChangesRepository } = context;
   const state = store.getState();
   const lostReceipts = listLostReceipts(previousReceipts, state.receipts);
+  const reopenedPayments = listReopenedPayments(
+    state.shift.entries,
+    state.receipts,
+    state.clockOffsetMs,
+  );
 
   localChangesRepository.updateChanges((localChanges) => {
     // No other device has changed these receipts, so their drafts must not report a conflict.
@@ -29,7 +35,7 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
       }
     }
     disableAutoSend(localChanges);
-    // A backup can reopen the paid receipt, and its result would make Pay close at once.
+    // The result of a reopened receipt would make Pay close at once. The notice replaces it.
     localChanges.paymentResults = localChanges.paymentResults.filter(
       ({ payment }) => !state.receipts[payment.receiptId],
     );
@@ -38,7 +44,7 @@ export function recordRegisterReset(context: StoreContext, previousReceipts: Rec
       .map(({ id }) => id);
     localChanges.notices.push({
       id: services.createId(),
-      notice: { type: 'register_reset', lostReceipts },
+      notice: { type: 'register_reset', lostReceipts, reopenedPayments },
     });
   });
 }

@@ -158,6 +158,17 @@ describe('after a restore from a backup', () => {
     expect(selectPayState(phone.getState(), receiptId).status).toBe('editing');
   });
 
+  test('names the payment of a receipt that this phone paid after the backup', async () => {
+    const { phone, receiptId, waitForResult, restoreBackup } = await createBackupFixture();
+    phone.actions.addPaymentPart(receiptId, 'debit');
+    await waitForResult(phone.actions.finishPayment(receiptId));
+    await restoreBackup();
+
+    expect(phone.listNotices()).toMatchObject([
+      { reopenedPayments: [{ tableId: 't-1', registerReceiptNo: 'R-0001', chargeCents: 450 }] },
+    ]);
+  });
+
   test('loads a catalog that reuses a catalogVersion', async () => {
     const { phone, clock, operator, restoreBackup, startOutage, endOutage } =
       await createBackupFixture();

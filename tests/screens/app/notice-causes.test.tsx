@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { listRegisterLines, renderReceipt } from '@tests/support/order-driver';
+import { renderTable } from '@tests/support/pay-driver';
 import { renderApp } from '@tests/support/render-app';
 import { openTable, pressControl, pressMenuItem } from '@tests/support/user';
 
@@ -99,4 +100,17 @@ test('lists no lost items after a restore that only undoes a split', async () =>
   await pressControl(/The register lost its data/);
 
   expect(await screen.findByText(/^Compare your tables with the register/)).toBeOnTheScreen();
+});
+
+test('names the payment of a table that a restore has reopened', async () => {
+  const { operator } = await renderTable('€23.40');
+  const backup = operator.createBackup();
+  await pressControl('Debit');
+  await pressControl(/^Finish/);
+  await screen.findByText('Receipt R-0001 printed');
+
+  operator.restoreBackup(backup);
+  await pressControl(/The register lost its data/);
+
+  expect(await screen.findByText(/already paid to you: €23.40, receipt R-0001/)).toBeOnTheScreen();
 });
