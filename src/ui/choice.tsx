@@ -79,6 +79,7 @@ export function ChoiceButton({
       aria-label={[label, detail, accessibleDetail].filter(Boolean).join(', ')}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
+      isRepeatable={!isPrimary}
       style={[
         styles.button,
         isPrimary && styles.primary,

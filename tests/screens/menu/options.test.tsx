@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addSteakWithSalad, findTile, renderSampleMenu } from '@tests/support/menu-driver';
 import { listRegisterLines } from '@tests/support/order-driver';
 import { updateOption } from '@tests/support/sample-menus';
-import { openTable, pressControl } from '@tests/support/user';
+import { doublePressControl, openTable, pressControl } from '@tests/support/user';
 
 test('a tap adds a product whose defaults satisfy every group', async () => {
   const { operator } = await renderSampleMenu('Mains');
@@ -22,6 +22,15 @@ test('each variant counts its own units', async () => {
 
   expect(await findTile('Lager 0.3 L, €3.60, 1 not sent')).toBeEnabled();
   expect(await findTile('Lager 0.5 L, €4.50')).toBeEnabled();
+});
+
+test('a double tap on the choice that adds the line adds it once', async () => {
+  await renderSampleMenu('Mains');
+  await pressControl(/^Rump steak,/);
+
+  await doublePressControl('Medium rare');
+
+  expect(await screen.findByRole('button', { name: /^Send \d/ })).toHaveTextContent('Send 1 item');
 });
 
 test('options show on the receipt with their surcharge', async () => {
