@@ -1,7 +1,7 @@
 import { useFormik } from 'formik';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useRef, type ComponentRef } from 'react';
+import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useActions } from '@/components/providers/app-context';
@@ -25,15 +25,20 @@ export function NameSheet({ order, onClose }: { order: Order; onClose(): void })
   const table = useTableTitle(order.tableId);
   const input = useRef<ComponentRef<typeof TextInput>>(null);
 
+  const [initialValues] = useState({ name: order.name, isTakeaway: order.isTakeaway });
+
   const form = useFormik({
-    initialValues: { name: order.name, isTakeaway: order.isTakeaway },
+    initialValues,
     validate: ({ name }) =>
       normalizeNote(name).length > MAX_RECEIPT_NAME_LENGTH
         ? { name: t('order.edit.noteTooLong', { max: MAX_RECEIPT_NAME_LENGTH }) }
         : {},
     async onSubmit({ name, isTakeaway }) {
+      // An unedited field is not saved, because another device may have changed it meanwhile.
       const isSaved = submitCorrection(
-        () => setReceiptName(receiptId, name) && setTakeaway(receiptId, isTakeaway),
+        () =>
+          (name === initialValues.name || setReceiptName(receiptId, name)) &&
+          (isTakeaway === initialValues.isTakeaway || setTakeaway(receiptId, isTakeaway)),
       );
       if (isSaved) onClose();
     },

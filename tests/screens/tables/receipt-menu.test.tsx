@@ -77,6 +77,23 @@ test('names a receipt and makes it a take-away', async () => {
   );
 });
 
+test('To go keeps the name that another device has set meanwhile', async () => {
+  const { operator, connectOtherDevice } = await renderTable();
+  const { id } = operator.listReceipts()[0];
+  const { actions } = await connectOtherDevice();
+  await pressMenuItem('Name, eat in or to go');
+  actions.setReceiptName(id, 'Huber');
+  await actions.sendDraft(id);
+  await screen.findByText('Huber', { includeHiddenElements: true });
+
+  await pressControl('To go', 'radio');
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(operator.listReceipts()).toMatchObject([{ name: 'Huber', isTakeaway: true }]),
+  );
+});
+
 test('books the discount that the sheet has shown', async () => {
   const { operator } = await renderTable();
 
