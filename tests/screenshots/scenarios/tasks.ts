@@ -24,7 +24,6 @@ async function sendWithoutPaper(driver) {
 
 async function enterTasks(driver) {
   await sendWithoutPaper(driver);
-  await driver.page.goto('/');
   await enterDraft(driver, '1', ['lager', 'lager', 'lager']);
   await enterDraft(driver, '8', ['cola', 'tea']);
 }
