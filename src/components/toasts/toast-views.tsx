@@ -5,14 +5,22 @@ import { FontScaleLimit } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useColors, useIsNarrow, useIsTablet } from '@/ui/theme';
+import { useColors, useHasTablePane, useIsNarrow, useIsTablet } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-/** The width of the connection status and two buttons. On a tablet, a button has a label. */
-const HEADER_CONTROLS_WIDTH = { narrow: 188, phone: 208, tablet: 340 };
 /** The width of Back and a title such as "Table 12" in large text. */
 const HEADER_TITLE_WIDTH = 164;
+
+/** The width of the connection status and two buttons. On a tablet, a button has a label. */
+function useHeaderControlsWidth(): number {
+  const isNarrow = useIsNarrow();
+  const isTablet = useIsTablet();
+  // A wide window ends in a pane, whose header is as wide as a phone's.
+  const hasPane = useHasTablePane();
+  if (isTablet && !hasPane) return 340;
+  return isNarrow ? 188 : 208;
+}
 
 export function ToastCard(props: ComponentProps<typeof Banner>) {
   return (
@@ -27,8 +35,7 @@ export function ToastCard(props: ComponentProps<typeof Banner>) {
 /** Covers all the controls at the end of a header, and leaves its title readable. */
 export function ToastPill({ icon, title }: Pick<BannerContent, 'icon' | 'title'>) {
   const colors = useColors();
-  const phoneSize = useIsNarrow() ? 'narrow' : 'phone';
-  const minWidth = HEADER_CONTROLS_WIDTH[useIsTablet() ? 'tablet' : phoneSize];
+  const minWidth = useHeaderControlsWidth();
   useAnnouncement(title);
   return (
     <Row style={[styles.pill, { minWidth, backgroundColor: colors.inverse }]}>
@@ -56,7 +63,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.header - 2 * spacing.xs,
     marginLeft: HEADER_TITLE_WIDTH,
     marginRight: spacing.sm,
-    paddingHorizontal: spacing.md,
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 2,
     borderRadius: radii.sheet,
   },
   pillText: { flexShrink: 1 },
