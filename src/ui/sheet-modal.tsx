@@ -11,14 +11,14 @@ import {
 } from 'react';
 import { Modal } from 'react-native';
 
-type ModalState = { isShown: boolean; onCloseRef: RefObject<(() => void) | null> };
+type ModalState = { isVisible: boolean; onCloseRef: RefObject<(() => void) | null> };
 
 const ModalContext = createContext<ModalState | null>(null);
 
 type SheetModalProps = PropsWithChildren<{ label: string }>;
 
 function NativeModal({ label, children }: SheetModalProps) {
-  const [isShown, setIsShown] = useState(false);
+  const [isVisible, setIsVisible] = useState(false);
   const onCloseRef = useRef<() => void>(null);
   return (
     <Modal
@@ -27,10 +27,10 @@ function NativeModal({ label, children }: SheetModalProps) {
       navigationBarTranslucent
       aria-label={label}
       supportedOrientations={['portrait', 'landscape']}
-      onShow={() => setIsShown(true)}
+      onShow={() => setIsVisible(true)}
       onRequestClose={() => onCloseRef.current?.()}
     >
-      <ModalContext value={{ isShown, onCloseRef }}>{children}</ModalContext>
+      <ModalContext value={{ isVisible, onCloseRef }}>{children}</ModalContext>
     </Modal>
   );
 }
@@ -45,10 +45,10 @@ export function SheetModal(props: SheetModalProps) {
 
 /** Calls `onShow` once the caller is visible in its SheetModal, and `onClose` on Android's Back. */
 export function useModalEvents(onShow: (() => void) | undefined, onClose: () => void): void {
-  const { isShown, onCloseRef } = use(ModalContext) ?? {};
+  const { isVisible, onCloseRef } = use(ModalContext) ?? {};
   const handleShow = useEffectEvent(() => onShow?.());
   useImperativeHandle(onCloseRef, () => onClose);
   useEffect(() => {
-    if (isShown) handleShow();
-  }, [isShown]);
+    if (isVisible) handleShow();
+  }, [isVisible]);
 }
