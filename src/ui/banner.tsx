@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
   },
   actionLabel: { textDecorationLine: 'underline' },
   dismiss: { margin: -13 },

@@ -25,7 +25,10 @@ export function useTableTitle(tableId: string): string {
   return useTableTitleFormatter()(tableId);
 }
 
-export function useRoomName(tableId: string): string {
+/** Undefined until the catalog has loaded. */
+export function useRoomName(tableId: string): string | undefined {
   const { t } = useTranslation();
-  return useAppState((state) => selectRoom(state, tableId)?.name) ?? t('connection.otherRoom');
+  return useAppState((state) =>
+    state.catalog ? (selectRoom(state, tableId)?.name ?? t('connection.otherRoom')) : undefined,
+  );
 }

@@ -103,7 +103,7 @@ export function OccupiedTable({ tableId, orders, Header }: OccupiedTableProps) {
       <Header
         tableId={tableId}
         subtitle={
-          singleOrder || hasMalformedReceipt ? room : t('table.openTotal', { room, amount })
+          singleOrder || hasMalformedReceipt ? room : room && t('table.openTotal', { room, amount })
         }
       >
         {barOrder && (

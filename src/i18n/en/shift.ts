@@ -8,7 +8,7 @@ export const shift = {
     title: 'No payments yet',
     endedTitle: 'No payments',
     message: 'The payments you take appear here.',
-    floatHint: 'Tap the pencil to enter the cash you begin with.',
+    floatHint: 'Tap the pencil to enter your starting cash.',
   },
   wallet: {
     title: 'Cash in your wallet',

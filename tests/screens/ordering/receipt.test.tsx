@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CATALOG_CACHE } from '@/state/storage/documents/cache';
 import { findTotal, listRegisterLines, renderReceipt } from '@tests/support/order-driver';
 import { pressControl } from '@tests/support/user';
 
@@ -135,6 +136,17 @@ test('a receipt that the register no longer has leads back to Rooms', async () =
   await screen.findByText('The register lost its data, and this receipt with it.');
   await pressControl('Back to tables');
   expect(await screen.findByRole('button', { name: 'Table 2, Free' })).toBeOnTheScreen();
+});
+
+test('the header names no room before the catalog has loaded', async () => {
+  const { services, network, restartApp, receiptId } = await renderReceipt(ONE_COLA);
+  await pressControl('One more Cola');
+  network.setLinkEnabled(false);
+  services.cacheStorage.removeItem(CATALOG_CACHE.key);
+
+  await restartApp(`/receipt/${receiptId}`);
+
+  expect((await screen.findByRole('heading', { name: 'Table' })).parent).toHaveTextContent('Table');
 });
 
 test('the lock of another device disables Split and Pay', async () => {
