@@ -1,4 +1,5 @@
 import { createPayScenarios } from '../pay-driver';
+import { createUnsentDraft } from '../receipt-fixtures';
 
 /** The states that the register or the connection causes. */
 export const PAY_OUTCOME_SCENARIOS = createPayScenarios('pay', [
@@ -43,6 +44,14 @@ export const PAY_OUTCOME_SCENARIOS = createPayScenarios('pay', [
       await openPay('debit');
       await waitForText(t('payment.figures.terminal'));
       operator.addItems(receiptId, [{ productId: 'lager', qty: 1 }]);
+    },
+  },
+  {
+    state: 'unsent-items',
+    async enterState(driver) {
+      await createUnsentDraft(driver);
+      await driver.page.goto(`/receipt/${driver.receiptId}/pay`);
+      await driver.waitForText(driver.t('payment.unsentExcluded'));
     },
   },
   {
