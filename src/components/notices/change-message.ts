@@ -11,6 +11,7 @@ import type { ReceiptChange } from '@/domain/order/receipt-changes';
 import type { AppState } from '@/state/app-state';
 import { selectTable, selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectClosure, selectRemoteChanges } from '@/state/selectors/conflict-selectors';
+import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { selectLocalClosureCause } from '@/state/selectors/write-selectors';
 
 const MAX_NAMED_LINE_COUNT = 3;
@@ -76,7 +77,9 @@ export function formatConflictNotice(
 export function formatClosure(t: TFunction, state: AppState, receiptId: string): string {
   const localCause = selectLocalClosureCause(state, receiptId);
   if (localCause) return t(`common.receiptClosed.${localCause}`);
-  return formatChange(t, state, selectClosure(state, receiptId));
+  const closure = selectClosure(state, receiptId);
+  if (closure.type === 'missing' && !selectHasSnapshot(state)) return t('common.receiptNotLoaded');
+  return formatChange(t, state, closure);
 }
 
 export function useClosureMessage(receiptId: string): string {

@@ -17,6 +17,7 @@ export const common: Translations['common'] = {
   unknownTable: 'Unbekannter Tisch',
   methods: { cash: 'Bar', debit: 'EC-Karte', credit: 'Kreditkarte', voucher: 'Gutschein' },
   conflictTitle: 'Auf anderem Gerät geändert',
+  receiptNotLoaded: 'Dieser Bon erscheint, sobald die Kasse antwortet.',
   receiptClosed: {
     closed: 'Dieser Bon ist schon bezahlt.',
     cancelled: 'Dieser Bon wurde storniert.',

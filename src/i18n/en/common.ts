@@ -15,6 +15,7 @@ export const common = {
   unknownTable: 'Unknown table',
   methods: { cash: 'Cash', debit: 'Debit', credit: 'Credit', voucher: 'Voucher' },
   conflictTitle: 'Changed on another device',
+  receiptNotLoaded: 'This receipt appears as soon as the register answers.',
   receiptClosed: {
     closed: 'This receipt has already been paid.',
     cancelled: 'This receipt has been cancelled.',

@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { CATALOG_CACHE } from '@/state/storage/documents/cache';
 import { findTotal, listRegisterLines, renderReceipt } from '@tests/support/order-driver';
 import { pressControl } from '@tests/support/user';
 
@@ -138,15 +137,28 @@ test('a receipt that the register no longer has leads back to Rooms', async () =
   expect(await screen.findByRole('button', { name: 'Table 2, Free' })).toBeOnTheScreen();
 });
 
-test('the header names no room before the catalog has loaded', async () => {
-  const { services, network, restartApp, receiptId } = await renderReceipt(ONE_COLA);
-  await pressControl('One more Cola');
-  network.setLinkEnabled(false);
-  services.cacheStorage.removeItem(CATALOG_CACHE.key);
+describe('after an offline start without cached data', () => {
+  async function renderUncachedReceipt() {
+    const { services, network, restartApp, receiptId } = await renderReceipt(ONE_COLA);
+    await pressControl('One more Cola');
+    network.setLinkEnabled(false);
+    services.cacheStorage.listKeys().forEach(services.cacheStorage.removeItem);
+    await restartApp(`/receipt/${receiptId}`);
+  }
 
-  await restartApp(`/receipt/${receiptId}`);
+  test('the header names no room', async () => {
+    await renderUncachedReceipt();
 
-  expect((await screen.findByRole('heading', { name: 'Table' })).parent).toHaveTextContent('Table');
+    const title = await screen.findByRole('heading', { name: 'Table' });
+    expect(title.parent).toHaveTextContent('Table');
+  });
+
+  test('the receipt is not reported as closed', async () => {
+    await renderUncachedReceipt();
+
+    expect(await screen.findByText(/^This receipt appears as soon as/)).toBeOnTheScreen();
+    expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
+  });
 });
 
 test('the lock of another device disables Split and Pay', async () => {

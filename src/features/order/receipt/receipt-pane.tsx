@@ -10,6 +10,7 @@ import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
 import { selectOrder } from '@/state/selectors/order-selectors';
+import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
 import { selectIsClosedRemotely } from '@/state/selectors/write-selectors';
 import { EmptyState } from '@/ui/empty-state';
@@ -65,7 +66,9 @@ function InactiveContent(props: ContentProps) {
   const { receiptId, order } = props;
   const { t } = useTranslation();
   const message = useClosureMessage(receiptId);
-  const isClosedRemotely = useAppState((state) => selectIsClosedRemotely(state, receiptId));
+  const isClosedRemotely = useAppState(
+    (state) => selectHasSnapshot(state) && selectIsClosedRemotely(state, receiptId),
+  );
   return (
     <>
       <ListOrNotice
