@@ -68,6 +68,7 @@ export const order: Translations['order'] = {
   empty: { title: 'Noch nichts bestellt', message: 'Hinzugefügte Artikel erscheinen hier.' },
   inactive: {
     title: 'Bon nicht mehr offen',
+    notLoadedTitle: 'Bon noch nicht geladen',
     moveDraft_one: '{{count}} Artikel auf neuen Bon',
     moveDraft_other: '{{count}} Artikel auf neuen Bon',
   },

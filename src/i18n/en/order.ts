@@ -63,6 +63,7 @@ export const order = {
   empty: { title: 'Nothing ordered yet', message: 'Items that you add appear here.' },
   inactive: {
     title: 'Receipt no longer open',
+    notLoadedTitle: 'Receipt not loaded yet',
     moveDraft_one: 'Move {{count}} item to a new receipt',
     moveDraft_other: 'Move {{count}} items to a new receipt',
   },

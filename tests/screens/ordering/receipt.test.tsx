@@ -138,12 +138,12 @@ test('a receipt that the register no longer has leads back to Rooms', async () =
 });
 
 describe('after an offline start without cached data', () => {
-  async function renderUncachedReceipt() {
+  async function renderUncachedReceipt(subpath = '') {
     const { services, network, restartApp, receiptId } = await renderReceipt(ONE_COLA);
     await pressControl('One more Cola');
     network.setLinkEnabled(false);
     services.cacheStorage.listKeys().forEach(services.cacheStorage.removeItem);
-    await restartApp(`/receipt/${receiptId}`);
+    await restartApp(`/receipt/${receiptId}${subpath}`);
   }
 
   test('the header names no room', async () => {
@@ -158,6 +158,19 @@ describe('after an offline start without cached data', () => {
 
     expect(await screen.findByText(/^This receipt appears as soon as/)).toBeOnTheScreen();
     expect(screen.queryByText('Changed on another device')).not.toBeOnTheScreen();
+  });
+
+  test.each(['/pay', '/split'])('%s says that the receipt has not loaded', async (subpath) => {
+    await renderUncachedReceipt(subpath);
+
+    expect(await screen.findByText('Receipt not loaded yet')).toBeOnTheScreen();
+  });
+
+  test('the draft cannot move to a new receipt', async () => {
+    await renderUncachedReceipt();
+
+    expect(await screen.findByRole('button', { name: 'Back to tables' })).toBeOnTheScreen();
+    expect(screen.queryByText('Move 1 item to a new receipt')).not.toBeOnTheScreen();
   });
 });
 

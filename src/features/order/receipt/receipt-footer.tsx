@@ -9,6 +9,7 @@ import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 import { selectCanSendAndCheckOut } from '@/state/selectors/menu-selectors';
+import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
@@ -105,10 +106,12 @@ type InactiveReceiptFooterProps = { order: Order | null; navigation: OrderNaviga
 
 export function InactiveReceiptFooter({ order, navigation }: InactiveReceiptFooterProps) {
   const { t } = useTranslation();
+  // Before the first snapshot, the receipt may still be open.
+  const hasSnapshot = useAppState(selectHasSnapshot);
   const addedUnitCount = countUnits(order?.unsentLines.filter((line) => line.qty > 0) ?? []);
   return (
     <ScreenFooter>
-      {addedUnitCount > 0 ? (
+      {hasSnapshot && addedUnitCount > 0 ? (
         <Button
           key="move"
           tone="unsent"

@@ -66,15 +66,14 @@ function InactiveContent(props: ContentProps) {
   const { receiptId, order } = props;
   const { t } = useTranslation();
   const message = useClosureMessage(receiptId);
+  const hasSnapshot = useAppState(selectHasSnapshot);
+  const title = t(hasSnapshot ? 'order.inactive.title' : 'order.inactive.notLoadedTitle');
   const isClosedRemotely = useAppState(
-    (state) => selectHasSnapshot(state) && selectIsClosedRemotely(state, receiptId),
+    (state) => hasSnapshot && selectIsClosedRemotely(state, receiptId),
   );
   return (
     <>
-      <ListOrNotice
-        {...props}
-        notice={{ icon: ReceiptText, title: t('order.inactive.title'), message }}
-      />
+      <ListOrNotice {...props} notice={{ icon: ReceiptText, title, message }} />
       <BannerSlot scope={{ receiptId }}>
         {isClosedRemotely && <ConflictBanner message={hasList(order) ? message : undefined} />}
         {!isClosedRemotely && hasList(order) && (
