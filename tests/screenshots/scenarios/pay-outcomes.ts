@@ -55,6 +55,17 @@ export const PAY_OUTCOME_SCENARIOS = createPayScenarios('pay', [
     },
   },
   {
+    state: 'reopened-by-restore',
+    async enterState({ t, operator, openPay, clickFinish, clickControl, waitForText }) {
+      const backup = operator.createBackup();
+      await openPay('debit');
+      await clickFinish();
+      await waitForText('R-0001');
+      operator.restoreBackup(backup);
+      await clickControl(new RegExp(t('notices.reset.title')));
+    },
+  },
+  {
     state: 'too-much',
     async enterState({ t, operator, receiptId, openPay, waitForText }) {
       await openPay('debit');
