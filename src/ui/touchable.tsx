@@ -2,7 +2,6 @@ import { use, useId } from 'react';
 import {
   Pressable,
   StyleSheet,
-  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -20,13 +19,20 @@ type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> 
   longPress?: { label: string; onLongPress(): void };
 };
 
+/** A press by a key or a screen reader has no position, and can lack `nativeEvent`. */
+type PressEvent = {
+  nativeEvent?: { pageX?: number; pageY?: number; timestamp?: number };
+  timeStamp: number;
+};
+
 /**
- * Returns the time of the input, because a slow render can delay its handler beyond the double-tap
- * interval. A touch has it in `nativeEvent.timestamp`: its `timeStamp` is the time of the dispatch.
- * A click has it in `timeStamp` only.
+ * Returns the position and the time of the input: a slow render can delay its handler beyond the
+ * double-tap interval. A touch has that time in `nativeEvent.timestamp`, and a click in `timeStamp`.
+ * A missing position is NaN, which is near no other press.
  */
-function getPressTimeMs(event: { nativeEvent: { timestamp?: number }; timeStamp: number }): number {
-  return event.nativeEvent.timestamp ?? event.timeStamp;
+function getPressInput({ nativeEvent = {}, timeStamp }: PressEvent) {
+  const { pageX: x = NaN, pageY: y = NaN, timestamp: timeMs = timeStamp } = nativeEvent;
+  return { x, y, timeMs };
 }
 
 /**
@@ -43,9 +49,8 @@ export function Touchable({
   const controlId = useId();
   const acceptPress = use(PressGuardContext);
 
-  function handlePress(event: GestureResponderEvent) {
-    const { pageX: x, pageY: y } = event.nativeEvent;
-    if (acceptPress({ controlId, isRepeatable, timeMs: getPressTimeMs(event), x, y })) onPress();
+  function handlePress(event: PressEvent) {
+    if (acceptPress({ controlId, isRepeatable, ...getPressInput(event) })) onPress();
   }
 
   return (
