@@ -111,6 +111,14 @@ export const RECEIPT_SCENARIOS = [
     },
   },
   {
+    state: 'not-loaded',
+    async enterState({ page, t, abortRequests, waitForText }) {
+      await abortRequests(/./);
+      await page.goto('/receipt/unknown');
+      await waitForText(t('order.inactive.notLoadedTitle'));
+    },
+  },
+  {
     state: 'offline',
     async enterState(driver) {
       await enterDraft(driver);
