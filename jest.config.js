@@ -12,7 +12,7 @@ const ESM_PACKAGES = [
   'jose',
   'eventsource-parser',
   '(@)?hono',
-  '(react-)?i18next',
+  'i18next',
   'fast-check',
   'pure-rand',
 ];

@@ -1,10 +1,10 @@
 import { useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
 import { MAX_DEVICE_LABEL_LENGTH } from '@/domain/pairing/connection';
+import { useTranslate } from '@/i18n/translate-context';
 
 /** `onSubmit` receives a valid, trimmed label. `fieldProps` are for a TextField. */
 export function useDeviceLabelForm(initialLabel: string, onSubmit: (label: string) => void) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const form = useFormik({
     initialValues: { label: initialLabel },
     validate({ label }) {

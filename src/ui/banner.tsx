@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from './font-scale';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -52,7 +52,7 @@ export function Banner({
   style,
   onDismiss,
 }: BannerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const fontScale = useFontScale();
   const { background, foreground } = tones[tone];

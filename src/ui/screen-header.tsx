@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { FontScaleLimit } from './font-scale';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
@@ -37,7 +37,7 @@ function HeaderBar({
 }
 
 export function ScreenHeader({ onBack, children, ...texts }: HeaderProps & { onBack(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <HeaderBar hasBackButton>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />

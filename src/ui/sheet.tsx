@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { FontScaleLimit } from './font-scale';
 import { IconButton } from './icon-button';
 import { layout, Row } from './row';
@@ -55,7 +55,7 @@ export function Sheet(props: SheetProps) {
 }
 
 function SheetPanel({ title, subtitle, footer, onShow, onClose, children }: SheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { Amount, Text } from './text';
 import { useColorStyles } from './theme';
 import { radii, sizes, tones, type ColorName, type Tone } from './tokens';
@@ -50,7 +50,7 @@ export function Stepper({
   onChange,
   children,
 }: StepperProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { backgrounds } = useColorStyles();
   const { background, foreground } = tones[tone];
   const stepValue = useStableCallback((step: number) => onChange(value + step));

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { useMaxFontScale } from './font-scale';
 import { Icon } from './icon';
 import { layout, Row } from './row';
@@ -104,7 +104,7 @@ export function TextField({ error, isInvalid, detail, style, ...inputProps }: Te
 type SearchFieldProps = InputProps & { value: string; onChangeText(text: string): void };
 
 export function SearchField({ onChangeText, ...props }: SearchFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // A glyph, because the first keystroke mounts it: an icon has three times as many components.
   const clearButton = (
     <Touchable

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/components/providers/app-context';
 import type { Line } from '@/domain/order/line';
+import { useTranslate } from '@/i18n/translate-context';
 import { layout } from '@/ui/row';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
@@ -35,7 +35,7 @@ export function ItemStepperRow({
   onChange,
   children,
 }: ItemStepperRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatTitle, formatOptions } = useLineText();
   const { playHaptic } = useServices();
   const isStacked = useIsStacked();

@@ -1,9 +1,9 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ChangeLine } from '@/domain/order/order';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { QuantityBadge } from '@/ui/badge';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
@@ -42,7 +42,7 @@ export function LineOptions({ line }: { line: ChangeLine }) {
 }
 
 function LineDiscount({ discount }: { discount: NonNullable<ReceiptLine['discount']> }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const amount = useFormatters().formatMoney(discount.originalUnitCents);
   return (
     <Text variant="captionStrong" color="primary">

@@ -1,7 +1,6 @@
 import { partition } from 'es-toolkit/array/partition';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -12,6 +11,7 @@ import { priceLine } from '@/domain/order/line';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents, countUnits } from '@/domain/order/receipt';
 import { allocateStock, type RoundRow } from '@/domain/order/round';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectAvailableQty, selectRound } from '@/state/selectors/menu-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
@@ -32,7 +32,7 @@ type RepeatSheetProps = {
 /** Orders a receipt's items again. Nothing enters the draft before its button is pressed. */
 export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
   const { receiptId } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney, formatTime } = useFormatters();
   const { getState, actions } = useAppStore();
   const { openReceipt } = useAppNavigation();

@@ -1,6 +1,6 @@
 import Armchair from 'lucide-react-native/icons/armchair';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
@@ -8,7 +8,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 
 export function SeatMark({ seatNumber }: { seatNumber: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const fontScale = useFontScale();
   return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useFormatters } from '@/components/providers/app-context';
 import type { LineProblem } from '@/domain/order/line-problem';
+import { useTranslate } from '@/i18n/translate-context';
 
 export function useProblemText() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   /** `qty` is that of the line with `problem`. */
   return function formatProblem(problem: LineProblem, qty: number): string {

@@ -2,8 +2,8 @@ import { router, type ErrorBoundaryProps } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
@@ -12,7 +12,7 @@ type FallbackContentProps = PropsWithChildren<{ bannerSlot?: ReactNode; onExit?(
 
 /** Content whose only action is the return to Rooms. */
 export function FallbackContent({ bannerSlot, onExit, children }: FallbackContentProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   function handleExit() {
     router.dismissTo('/');
@@ -31,7 +31,7 @@ export function FallbackContent({ bannerSlot, onExit, children }: FallbackConten
 }
 
 export function NotFoundScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Screen>
       <FallbackContent>
@@ -47,7 +47,7 @@ export function NotFoundScreen() {
 
 /** Replaces the root layout, and with it that layout's SafeAreaProvider. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <SafeAreaProvider>
       <Screen>

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { formatFullName } from '@/domain/order/line';
 import { match, P } from 'ts-pattern';
 import { useAppState } from '@/components/providers/app-context';
@@ -8,6 +7,7 @@ import { qualifyName } from '@/domain/catalog/menu';
 import type { BaseReceipt } from '@/domain/order/draft/draft';
 import type { Line } from '@/domain/order/line';
 import type { ReceiptChange } from '@/domain/order/receipt-changes';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { selectTable, selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectClosure, selectRemoteChanges } from '@/state/selectors/conflict-selectors';
@@ -57,7 +57,7 @@ export function formatRemoteChanges(
 }
 
 export function useChangeMessage(receiptId: string, base?: BaseReceipt): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return useAppState((state) => formatRemoteChanges(t, state, receiptId, base));
 }
 
@@ -83,6 +83,6 @@ export function formatClosure(t: TFunction, state: AppState, receiptId: string):
 }
 
 export function useClosureMessage(receiptId: string): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return useAppState((state) => formatClosure(t, state, receiptId));
 }

@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
@@ -19,7 +19,7 @@ function selectTitleKey(state: AppState, receiptId: string) {
 
 /** Replaces the content of a screen whose receipt is no longer open, or is malformed. */
 export function ClosedReceipt({ receiptId }: { receiptId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const closedTitleKey = useAppState((state) => selectTitleKey(state, receiptId));
   const closureMessage = useClosureMessage(receiptId);
   const isMalformed = useAppState((state) => selectIsReceiptMalformed(state, receiptId));

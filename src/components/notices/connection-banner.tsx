@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { match } from 'ts-pattern';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import type { SyncError } from '@/state/app-state';
 import { selectUnsentUnitCount } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
@@ -18,7 +18,7 @@ function getCause(error: SyncError | null) {
 }
 
 function useBannerActions() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { resetBackoff, startPairingAgain } = useActions();
   return {
     tryNow: { label: t('connection.tryNow'), onPress: resetBackoff },
@@ -28,7 +28,7 @@ function useBannerActions() {
 
 /** "As of 19:41 · 3 items not sent" */
 function useOfflineSummary(): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatTime } = useFormatters();
   const lastResponseTimeMs = useAppState((state) => state.lastResponseTimeMs);
   const count = useAppState(selectUnsentUnitCount);
@@ -40,7 +40,7 @@ function useOfflineSummary(): string {
 }
 
 function OfflineBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tryNow, pairAgain } = useBannerActions();
   const summary = useOfflineSummary();
   const cause = useAppState((state) => getCause(state.syncError));
@@ -70,7 +70,7 @@ function OfflineBanner() {
 }
 
 function CatalogErrorBanner({ error }: { error: SyncError }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tryNow } = useBannerActions();
   const hasCatalog = useAppState((state) => state.catalog !== null);
   const cause = match(getCause(error))

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { Badge } from '@/ui/badge';
 import { useAppState } from '@/components/providers/app-context';
@@ -12,13 +12,13 @@ function selectDisplayedStatus({ pairing, syncStatus }: AppState) {
 }
 
 export function useConnectionLabel(): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const status = useAppState(selectDisplayedStatus);
   return t('connection.statusLabel', { status: t(`connection.status.${status}`) });
 }
 
 export function ConnectionStatus() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const status = useAppState(selectDisplayedStatus);
   const label = useConnectionLabel();
   return (

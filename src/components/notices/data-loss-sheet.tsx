@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
@@ -18,7 +18,7 @@ type DataLossSheetProps = {
 
 export function DataLossSheet(props: DataLossSheetProps) {
   const { title, message, warningTitle, warnings, confirmLabel, onConfirm, onClose } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet
       title={title}

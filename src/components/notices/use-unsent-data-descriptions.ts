@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { useLineText } from '@/components/lines/use-line-text';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
@@ -6,11 +5,12 @@ import { listCorrectionTexts } from '@/components/tasks/correction-text';
 import { hasChanges } from '@/domain/order/draft/draft';
 import { listChangeLines } from '@/domain/order/order';
 import { sumChargeCents } from '@/domain/payment/payment';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 
 /** Returns one text for each record in `localChanges` that the register does not have. */
 export function useUnsentDataDescriptions(): string[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { formatLines } = useLineText();
   const { drafts, operations, paymentDrafts, notices } = useAppState((state) => state.localChanges);

@@ -1,8 +1,8 @@
 import Delete from 'lucide-react-native/icons/delete';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatters, useServices } from '@/components/providers/app-context';
 import { KEYPAD_ROWS, type KeypadKey } from '@/domain/payment/input/keypad';
+import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -19,7 +19,7 @@ const KEY_HEIGHT_RATIO = 0.055;
 type AmountKeypadProps = { isDisabled?: boolean; onKey(key: KeypadKey): void };
 
 function Key({ value, isDisabled, onKey }: AmountKeypadProps & { value: KeypadKey }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { decimalSeparator } = useFormatters();
   const { playHaptic } = useServices();
   const colors = useColors();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/payment/payment';
+import { useTranslate } from '@/i18n/translate-context';
 import { ButtonRow } from '@/ui/row';
 import { StackedButton } from '@/ui/stacked-button';
 import { METHOD_ICONS } from './method-icons';
@@ -12,7 +12,7 @@ type MethodButtonsProps = {
 };
 
 export function MethodButtons({ currentMethod, isDisabled, onSelect }: MethodButtonsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ButtonRow isSingleLine>
       {PAYMENT_METHODS.map((method) => (

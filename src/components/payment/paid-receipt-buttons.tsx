@@ -1,9 +1,9 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Printer from 'lucide-react-native/icons/printer';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectPrintWriteStatus } from '@/state/selectors/kitchen-selectors';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
@@ -23,7 +23,7 @@ type PaidReceiptButtonsProps = {
 
 function PrintButton(props: PaidReceiptButtonsProps & { kind: keyof typeof ICONS }) {
   const { receiptId, tableId, kind, tone, onOutcome } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { playHaptic } = useServices();
   const { requestPrint } = useActions();
   const canWrite = useAppState(selectCanWrite);

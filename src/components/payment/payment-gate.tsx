@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getReceiptHref } from '@/components/navigation/use-app-navigation';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { listNonEmptyParts } from '@/domain/payment/payment-draft';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectUnacceptedWarning } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,7 +17,7 @@ import { WarningQuestion } from './warning-question';
  * device's own parts block `children`. Another device's unbooked sum needs an answer first.
  */
 export function PaymentGate({ receiptId, children }: PropsWithChildren<{ receiptId: string }>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { resetWarning } = useActions();
   const router = useRouter();

@@ -1,9 +1,9 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import type { UnbookedWarning } from '@/domain/payment/unbooked-warning';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent, ScreenFooter } from '@/ui/screen';
@@ -15,7 +15,7 @@ type WarningQuestionProps = { receiptId: string; warning: UnbookedWarning };
 
 /** Replaces the content of Pay, Split or Move while the guest may have paid on another device. */
 export function WarningQuestion({ receiptId, warning }: WarningQuestionProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { acceptWarning } = useActions();
   const { goBack } = useAppNavigation();

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { resolveLocale } from '@/domain/language';
 import { createFormatters } from '@/i18n/formatters';
 import { createI18n } from '@/i18n/i18n';
+import { TranslateContext } from '@/i18n/translate-context';
 import { createAppStore } from '@/state/app-store';
 import { createPressGuard, PressGuardContext } from '@/ui/press-guard';
 import { ThemeProvider } from '@/ui/theme';
@@ -27,7 +27,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
     store,
     (state) => resolveLocale(services.locale, state.preferences.language).formatTag,
   );
-  const i18n = useMemo(() => createI18n(formatTag), [formatTag]);
+  const { t } = useMemo(() => createI18n(formatTag), [formatTag]);
   const formatters = createFormatters(formatTag, currency, cashIncrementCents);
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
     <ServicesContext value={services}>
       <AppStoreContext value={store}>
         <FormattersContext value={formatters}>
-          <I18nextProvider i18n={i18n}>
+          <TranslateContext value={t}>
             <ThemeProvider appearance={appearance}>
               <PressGuardContext value={pressGuard}>
                 <GestureHandlerRootView>
@@ -56,7 +56,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
                 </GestureHandlerRootView>
               </PressGuardContext>
             </ThemeProvider>
-          </I18nextProvider>
+          </TranslateContext>
         </FormattersContext>
       </AppStoreContext>
     </ServicesContext>

@@ -1,12 +1,12 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LineSummary } from '@/components/lines/line-summary';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import { previewDiscount, type DiscountEdit } from '@/domain/service/discount';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
@@ -18,7 +18,7 @@ import { useCorrection } from './use-correction';
 
 /** Sets one discount on all sent lines, and lists each line at the price that it will have. */
 export function DiscountSheet({ order, onClose }: { order: Order; onClose(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { discountReceipt } = useActions();
   const submitCorrection = useCorrection(order);

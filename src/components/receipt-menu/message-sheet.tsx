@@ -1,7 +1,6 @@
 import { useFormik } from 'formik';
 import Send from 'lucide-react-native/icons/send';
 import { useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
@@ -9,6 +8,7 @@ import { useIsMounted } from '@/components/use-is-mounted';
 import { normalizeNote } from '@/domain/order/line-input';
 import type { Order } from '@/domain/order/order';
 import { MAX_MESSAGE_LENGTH } from '@/domain/write';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/row';
@@ -17,7 +17,7 @@ import { TextField } from '@/ui/text-field';
 
 /** Prints a text on the kitchen's printer. */
 export function MessageSheet({ order, onClose }: { order: Order; onClose(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { requestPrint } = useActions();
   const table = useTableTitle(order.tableId);
   const canWrite = useAppState(selectCanWrite);

@@ -2,13 +2,13 @@ import { useFormik } from 'formik';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useActions } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import { normalizeNote } from '@/domain/order/line-input';
 import type { Order } from '@/domain/order/order';
 import { MAX_RECEIPT_NAME_LENGTH } from '@/domain/write';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { layout, Row } from '@/ui/row';
@@ -19,7 +19,7 @@ import { useCorrection } from './use-correction';
 /** Sets the receipt's name and `isTakeaway`. An empty name removes it. */
 export function NameSheet({ order, onClose }: { order: Order; onClose(): void }) {
   const { receiptId } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { setReceiptName, setTakeaway } = useActions();
   const submitCorrection = useCorrection(order);
   const table = useTableTitle(order.tableId);

@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanWrite, selectLockStatus } from '@/state/selectors/status-selectors';
 import { ListCard } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
@@ -27,7 +27,7 @@ type ReceiptMenuProps = {
 
 /** Returns why the writes to `order` are disabled, or null. The sheet covers the screen's banner. */
 function useDisabledReason({ receiptId, receipt, operation }: Order): string | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canWrite = useAppState(selectCanWrite);
   const isLocked = useAppState((state) => selectLockStatus(state, receiptId) === 'foreign');
   if (!canWrite) return t('connection.causes.unreachable');
@@ -37,7 +37,7 @@ function useDisabledReason({ receiptId, receipt, operation }: Order): string | n
 
 /** The less frequent actions on an open receipt, and the sheet that one of them has opened. */
 export function ReceiptMenu({ order, title, leadingItems = [], onClose }: ReceiptMenuProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const table = useTableTitle(order.tableId);
   const [sheet, setSheet] = useState<MenuSheet>('menu');

@@ -4,11 +4,11 @@ import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import type { Capability } from '@/domain/catalog/catalog';
 import { hasLines, type Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex, selectRoom } from '@/state/selectors/catalog-selectors';
 import {
   selectCanCheckOut,
@@ -28,7 +28,7 @@ export function useMenuItems(
   openSheet: (sheet: MenuSheet) => void,
 ): (MenuAction | false)[] {
   const { receiptId, tableId, receipt } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { startReceipt, takeOverReceipt } = useActions();
   const { openReceipt } = useAppNavigation();
   const capabilities = useAppState((state) => state.catalog?.capabilities);

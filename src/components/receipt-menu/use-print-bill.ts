@@ -1,8 +1,8 @@
 import Printer from 'lucide-react-native/icons/printer';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useAppStore, useServices } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectPrintWriteStatus } from '@/state/selectors/kitchen-selectors';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
@@ -10,7 +10,7 @@ import { selectCanWrite } from '@/state/selectors/status-selectors';
 /** Returns the props of the control that prints an interim bill, or null without `prints`. */
 export function usePrintBill(order: Order) {
   const { receiptId } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
   const { isFocused, openReceipt } = useAppNavigation();

@@ -1,10 +1,10 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 
 export function CameraDeniedNotice() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openSystemSettings } = useServices();
   return (
     <Banner

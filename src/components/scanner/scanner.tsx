@@ -3,9 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useTranslate } from '@/i18n/translate-context';
 import type { BarcodeType } from '@/platform/device-services';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
@@ -44,7 +44,7 @@ export function Scanner({
   onScan,
   children,
 }: ScannerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { CameraPreview, clock } = useServices();
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);

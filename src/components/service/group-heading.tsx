@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeadingBand } from '@/components/lines/heading-band';
 import { useFormatters } from '@/components/providers/app-context';
 import { useAge } from '@/components/tables/use-age';
 import type { CourseGroup, LineGroup } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { CardSegment } from '@/ui/card-segment';
 import { spacing } from '@/ui/tokens';
@@ -19,7 +19,7 @@ type HeadingProps<Group> = {
 };
 
 function CourseHeading({ receipt, group, isActive }: HeadingProps<CourseGroup>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { button, sheet } = useCourseAction(receipt, group);
   const age = useAge(group.timestamp);
   return (
@@ -38,7 +38,7 @@ type GroupHeadingProps = HeadingProps<LineGroup> & { isFirst: boolean; isOnlyGro
 
 /** The card row above the lines of `group`. A course has its kitchen status and its action. */
 export function GroupHeading({ group, isFirst, isOnlyGroup, ...props }: GroupHeadingProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatTime } = useFormatters();
   return (
     <CardSegment isJoined isFirst={isFirst} isLast={false} background="background">

@@ -2,11 +2,11 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { PillToast } from '@/components/toasts/pill-toast';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import type { CourseTask } from '@/domain/service/service-task';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOwnReadyTasks } from '@/state/selectors/service-selectors';
 import { useStableCallback } from '@/ui/use-stable-callback';
 import { useServiceTitle } from './use-service-title';
@@ -27,7 +27,7 @@ type ReadyPillProps = { firstTask: CourseTask; count: number; onDismiss(): void 
 
 /** A pill, because a card would intercept the taps of a waiter who is taking an order. */
 function ReadyPill({ firstTask, count, onDismiss }: ReadyPillProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const taskTitle = useServiceTitle(firstTask);
   return (
     <PillToast

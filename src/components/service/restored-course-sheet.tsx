@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
-import { useTranslation } from 'react-i18next';
 import { LineSummary } from '@/components/lines/line-summary';
 import type { ReceiptLine } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
@@ -15,7 +15,7 @@ type RestoredCourseSheetProps = {
 
 /** A backup can hold `lines` that the register has fired since, and Fire prints them again. */
 export function RestoredCourseSheet({ lines, canFire, onFire, onClose }: RestoredCourseSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet
       title={t('service.restored.title')}

@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import type { CourseGroup } from '@/domain/service/line-groups';
 import type { Receipt } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import {
   selectHasRestoredLine,
   selectKitchenWriteStatus,
@@ -39,7 +39,7 @@ type CourseButtonProps = {
  * opened. `button` is undefined for a served group.
  */
 export function useCourseAction(receipt: Pick<Receipt, 'id' | 'tableId'>, group: CourseGroup) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { playHaptic } = useServices();
   const { setKitchenStatus } = useActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

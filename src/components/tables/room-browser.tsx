@@ -1,10 +1,10 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppState } from '@/components/providers/app-context';
 import type { Room } from '@/domain/catalog/catalog';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOccupiedTableCount, selectOtherTables } from '@/state/selectors/table-selectors';
 import { Chip } from '@/ui/chip';
@@ -25,7 +25,7 @@ type RoomTabProps = {
 };
 
 function RoomTab({ room, isSelected, onSelect }: RoomTabProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const count = useAppState((state) =>
     room.id === OTHER_ROOM_ID
       ? selectOtherTables(state).length
@@ -58,7 +58,7 @@ export function RoomBrowser({
   showsOtherTables = false,
   ...gridOptions
 }: RoomBrowserProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const catalog = useAppState(selectCatalogIndex);
   const otherTables = useAppState(
     useShallow((state) => (showsOtherTables ? selectOtherTables(state) : [])),

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppState } from '@/components/providers/app-context';
 import { useScrollReset } from '@/components/use-scroll-reset';
 import type { Table } from '@/domain/catalog/catalog';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { useFontScale } from '@/ui/font-scale';
 import { useHasTablePane, useIsTablet } from '@/ui/theme';
@@ -51,7 +51,7 @@ export function TableGrid({
   onLongPress,
 }: TableGridProps) {
   const { bottom } = useSafeAreaInsets();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { roomsByTableId } = useAppState(selectCatalogIndex);
   const columnCount = useGridColumnCount();
   const listRef = useScrollReset<Table>(filterKey);

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/translate-context';
 import { PaneHeader, ScreenHeader } from '@/ui/screen-header';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useTableTitle } from './table-title';
@@ -12,7 +12,7 @@ export type TableHeaderProps = PropsWithChildren<{ tableId: string; subtitle?: s
  * empty for a receipt that this device does not know.
  */
 export function TableHeader({ tableId, subtitle, children }: TableHeaderProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { goBack } = useAppNavigation();
   const tableTitle = useTableTitle(tableId);
   const title = tableId === '' ? t('order.receipt') : tableTitle;

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Table } from '@/domain/catalog/catalog';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectTableSummary } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { FontScaleLimit, useFontScale } from '@/ui/font-scale';
@@ -30,7 +30,7 @@ export type TileHandlers = { onPress(table: Table): void; onLongPress?(table: Ta
 type TableTileProps = TileHandlers & { table: Table; roomName?: string; isSelected: boolean };
 
 export function TableTile({ table, roomName, isSelected, onPress, onLongPress }: TableTileProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const isTablet = useIsTablet();

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import type { Table } from '@/domain/catalog/catalog';
 import { isTableNumber } from '@/domain/catalog/table-name';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex, selectRoom } from '@/state/selectors/catalog-selectors';
 import { useAppState } from '@/components/providers/app-context';
 
@@ -15,7 +15,7 @@ export function formatTableTitle(t: TFunction, table: Table | undefined): string
 
 /** Returns a function that formats the title of a table. Without a catalog, no table has a name. */
 export function useTableTitleFormatter(): (tableId: string) => string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tablesById = useAppState((state) => state.catalog && selectCatalogIndex(state).tablesById);
   return (tableId) =>
     tablesById ? formatTableTitle(t, tablesById.get(tableId)) : t('common.table');
@@ -27,7 +27,7 @@ export function useTableTitle(tableId: string): string {
 
 /** Undefined until the catalog has loaded. */
 export function useRoomName(tableId: string): string | undefined {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return useAppState((state) =>
     state.catalog ? (selectRoom(state, tableId)?.name ?? t('connection.otherRoom')) : undefined,
   );

@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Pause from 'lucide-react-native/icons/pause';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
@@ -17,7 +17,7 @@ const MARKERS = {
 } as const;
 
 export function TileMarker({ marker }: { marker: keyof typeof MARKERS }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const fontScale = useFontScale();
   const isNarrow = useIsNarrow();

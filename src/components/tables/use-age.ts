@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/translate-context';
 import { useTimedState } from './use-timed-state';
 
 function getAgeUnit(minuteCount: number) {
@@ -9,7 +9,7 @@ function getAgeUnit(minuteCount: number) {
 
 /** Describes the time since `start`, a timestamp or milliseconds of the register's clock. */
 export function useAge(start: string | number | null | undefined) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const startTimeMs = start ? new Date(start).getTime() : null;
   const minuteCount = useTimedState(({ timeMs }) =>
     startTimeMs === null ? null : Math.floor((timeMs - startTimeMs) / 60_000),

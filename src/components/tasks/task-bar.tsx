@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useSlotEntryStyle } from '@/components/notices/screen-banner';
 import type { Task } from '@/domain/task';
+import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { layout } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -15,7 +15,7 @@ import { useTaskText } from './use-task-text';
 
 /** Names `task`, counts the others, and opens To do. */
 export function TaskBar({ task, otherCount }: { task: Task; otherCount: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { openTasks } = useAppNavigation();
   const { tone, icon, title, message } = useTaskText(task);

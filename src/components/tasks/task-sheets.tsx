@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
@@ -11,7 +11,7 @@ import type { TaskText } from './task-text';
 type TaskSheetProps = { text: TaskText; onDismiss(): void; onClose(): void };
 
 export function DetailsSheet({ text, onDismiss, onClose }: TaskSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet
       title={text.title}
@@ -40,7 +40,7 @@ export function EnterAgainSheet({
   onDismiss,
   onClose,
 }: TaskSheetProps & { onRestore(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Sheet
       title={t('tasks.enterAgain.title')}

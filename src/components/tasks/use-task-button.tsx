@@ -4,11 +4,11 @@ import List from 'lucide-react-native/icons/list';
 import Send from 'lucide-react-native/icons/send';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppStore } from '@/components/providers/app-context';
 import type { Task } from '@/domain/task';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import type { Tone } from '@/ui/tokens';
 import { DetailsSheet, EnterAgainSheet } from './task-sheets';
@@ -21,7 +21,7 @@ type TaskButton = { label: string; tone: Tone; icon?: LucideIcon; onPress(): voi
  * `visibleDetailCount`, the action shows them first, so that none is dismissed unread.
  */
 export function useTaskButton(task: Task, text: TaskText, visibleDetailCount: number) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getState, actions } = useAppStore();
   const { openTable, openOrder, openReceipt } = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

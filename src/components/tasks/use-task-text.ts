@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useLineText } from '@/components/lines/use-line-text';
 import { formatClosure, formatRemoteChanges } from '@/components/notices/change-message';
@@ -13,6 +12,7 @@ import type { RecordCounts } from '@/domain/catalog/catalog';
 import type { Draft } from '@/domain/order/draft/draft';
 import type { PendingOp } from '@/domain/pending-op';
 import type { Task, TaskOf } from '@/domain/task';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { selectSendBlocker, type SendBlocker } from '@/state/selectors/write-selectors';
 import { listCorrectionTexts } from './correction-text';
@@ -103,7 +103,7 @@ function describeOmittedRecords({ t }: TextContext, counts: RecordCounts): TaskT
 
 /** Derives the text of `task` from the current state. */
 export function useTaskText(task: Task): TaskText {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { formatName, formatLines } = useLineText();
   const getTableTitle = useTableTitleFormatter();

@@ -4,7 +4,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useLineText } from '@/components/lines/use-line-text';
 import { useActions, useAppState } from '@/components/providers/app-context';
@@ -12,6 +11,7 @@ import { useTableTitle } from '@/components/tables/table-title';
 import type { NoticeEntry, TransientNotice } from '@/domain/notice';
 import { countDraftUnits } from '@/domain/order/draft/draft';
 import { MAX_QTY } from '@/domain/primitives';
+import { useTranslate } from '@/i18n/translate-context';
 import type { BannerContent } from '@/ui/banner';
 import { formatConflictNotice } from '@/components/notices/change-message';
 
@@ -24,7 +24,7 @@ function createWarning(title: string, message?: string, icon = TriangleAlert): B
 }
 
 export function useToastContent({ id, notice }: NoticeEntry<TransientNotice>): BannerContent {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { undoDiscard } = useActions();
   const { formatLines } = useLineText();
   const table = useTableTitle('tableId' in notice ? notice.tableId : '');

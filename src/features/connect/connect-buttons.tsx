@@ -1,10 +1,10 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Play from 'lucide-react-native/icons/play';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { useTranslation } from 'react-i18next';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import type { PermissionControls } from '@/components/scanner/use-permission';
 import { DEMO_TARGET } from '@/domain/pairing/pairing-input';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { isCodeFailure } from './failure-banner';
@@ -18,7 +18,7 @@ export type ConnectButtonsProps = {
 
 /** Renders nothing while the viewfinder waits for a code. */
 function PrimaryButton({ pairing, permission }: ConnectButtonsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isPairing, failure, retryPairing } = pairing;
   const needsAnotherCode =
     failure === 'foreign_qr' || failure === 'host_not_allowed' || isCodeFailure(failure);
@@ -40,7 +40,7 @@ function PrimaryButton({ pairing, permission }: ConnectButtonsProps) {
 
 export function ConnectButtons(props: ConnectButtonsProps) {
   const { isPairing, startPairing, cancelPairing } = props.pairing;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { cancelPairingAgain } = useActions();
   const isPairingAgain = useAppState((state) => state.pairing.status === 'pairing_again');
   const isCameraDenied = props.permission.status === 'denied';

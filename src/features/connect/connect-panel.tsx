@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
+import { useTranslate } from '@/i18n/translate-context';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { useColors, useIsTablet } from '@/ui/theme';
@@ -12,7 +12,7 @@ import { FailureBanner } from './failure-banner';
 /** A sheet at the bottom of a phone, and a floating card on a tablet. */
 export function ConnectPanel(props: ConnectButtonsProps) {
   const { failure } = props.pairing;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();

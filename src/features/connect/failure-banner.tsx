@@ -4,10 +4,10 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { match } from 'ts-pattern';
 import { useAppState, useServices } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import type { PairingFailure } from '@/state/app-state';
 import { Banner } from '@/ui/banner';
 
@@ -33,7 +33,7 @@ export function isCodeFailure(failure: PairingFailure | null): boolean {
 
 /** Explains `failure` or, if there is none, why the previous pairing has ended. */
 export function FailureBanner({ failure }: { failure: PairingFailure | null }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openSystemSettings } = useServices();
   const status = useAppState((state) => state.pairing.status);
 

@@ -1,7 +1,6 @@
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { useFormik } from 'formik';
 import { useRef, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   Platform,
@@ -22,6 +21,7 @@ import {
   validateManualInput,
   type ManualInput,
 } from '@/domain/pairing/pairing-input';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
@@ -49,7 +49,7 @@ const MIN_ILLUSTRATED_WINDOW_HEIGHT = 1100;
 const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export function ManualConnectScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { goBack } = useAppNavigation();
   const colors = useColors();
   const { height } = useWindowDimensions();

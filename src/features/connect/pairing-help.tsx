@@ -1,7 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/translate-context';
 import { ListCard } from '@/ui/card';
 import { TopicRow } from '@/ui/topic-row';
 
@@ -12,7 +12,7 @@ const TOPICS = [
 ] as const;
 
 export function PairingHelp() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ListCard>
       {TOPICS.map(({ key, icon }) => (

@@ -1,9 +1,9 @@
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PairingIllustration } from '@/components/pairing-illustration';
+import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -12,7 +12,7 @@ import { sizes, spacing } from '@/ui/tokens';
 
 /** Replaces the viewfinder while the app has no camera permission. `children` go below it. */
 export function WelcomeBackdrop({ children }: PropsWithChildren) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   return (

@@ -1,20 +1,20 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
 import { useLineText } from '@/components/lines/use-line-text';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useFormatters } from '@/components/providers/app-context';
 import { joinLines } from '@/components/tasks/task-text';
 import type { ChangeLine, Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 
 /** If `areLinesVisible`, the unsent lines say what the message would. */
 type SoldOutBannerProps = { order: Order; areLinesVisible: boolean };
 
 export function SoldOutBanner({ order, areLinesVisible }: SoldOutBannerProps) {
   const { soldOutLines, unsentUnitCount } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatLines } = useLineText();
   const optionProblems = soldOutLines.flatMap(({ problem }) =>
     problem?.type === 'options' ? [problem] : [],
@@ -36,7 +36,7 @@ export function SoldOutBanner({ order, areLinesVisible }: SoldOutBannerProps) {
 }
 
 export function RepricedBanner({ lines }: { lines: ChangeLine[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
   const changes = lines.map(

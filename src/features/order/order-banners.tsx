@@ -1,5 +1,4 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useTranslation } from 'react-i18next';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { useChangeMessage } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
@@ -7,6 +6,7 @@ import { useActions, useAppState } from '@/components/providers/app-context';
 import { LockBanner } from '@/components/notices/lock-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { listRepricedLines, type Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCompetingReceipt } from '@/state/selectors/conflict-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
@@ -16,7 +16,7 @@ import { RepricedBanner, SoldOutBanner } from './menu-change-banners';
 type DraftBannersProps = { order: Order; areLinesVisible: boolean };
 
 function DraftConflictBanner({ receiptId }: { receiptId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { mergeNewReceipt } = useActions();
   const message = useChangeMessage(receiptId) || t('order.conflict.message');
   const competingId = useAppState((state) => selectCompetingReceipt(state, receiptId)?.id);
@@ -31,7 +31,7 @@ function DraftConflictBanner({ receiptId }: { receiptId: string }) {
 }
 
 function UnknownOutcomeBanner({ order, areLinesVisible }: DraftBannersProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { resetBackoff } = useActions();
   const isOffline = useAppState(selectIsOffline);
   const hasPendingLines = order.pendingLines.length > 0;

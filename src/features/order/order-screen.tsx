@@ -1,12 +1,12 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { createStore } from 'zustand';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import type { Line } from '@/domain/order/line';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsCounter } from '@/state/selectors/catalog-selectors';
 import { selectHighestSeatNumber } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
@@ -26,7 +26,7 @@ import { useOrderNavigation } from './use-order-navigation';
 
 /** Shows `phonePane` on a phone and both panes on a tablet. An inactive receipt has no menu. */
 export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { receiptId, tableId, origin } = useReceiptRoute();
   const isActive = useAppState((state) => selectOrder(state, receiptId)?.isActive ?? false);
   const name = useAppState((state) => selectOrder(state, receiptId)?.name);

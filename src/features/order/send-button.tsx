@@ -1,9 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { listRepricedLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
@@ -27,7 +27,7 @@ type SendButtonProps = {
 };
 
 export function SendButton({ receiptId, isPayingLater, style, onPress }: SendButtonProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isWritable = useAppState((state) => selectCanCheckOut(state, receiptId));
   const order = useAppState((state) => selectOrder(state, receiptId));
   const { removeUnits } = useActions();

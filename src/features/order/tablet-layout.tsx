@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { layout } from '@/ui/row';
 import { PaneHeader } from '@/ui/screen-header';
 import { useColors } from '@/ui/theme';
@@ -22,7 +22,7 @@ export function TabletLayout({
   receiptMenu,
   receipt,
 }: TabletLayoutProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   return (
     <View style={styles.panes}>

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ConciergeBell from 'lucide-react-native/icons/concierge-bell';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -14,6 +13,7 @@ import { formatFullName } from '@/domain/order/line';
 import { calculateTotalCents } from '@/domain/order/receipt';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { listCollectedParts } from '@/domain/payment/payment-draft';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOpenPayment, type OpenPayment } from '@/state/selectors/payment-selectors';
 import { CardSegment, getSegmentType } from '@/ui/card-segment';
 import { FontScaleLimit } from '@/ui/font-scale';
@@ -65,7 +65,7 @@ function BillHeading({ tableId }: { tableId: string }) {
 }
 
 function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -141,7 +141,7 @@ function GuestBill({ payment: { receipt, draft } }: { payment: OpenPayment }) {
 /** The lines and what is left to pay, in large type. A guest can tap nothing but Close. */
 export function GuestScreen() {
   const { receiptId } = useReceiptRoute();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { goBack } = useAppNavigation();
   const payment = useAppState((state) => selectOpenPayment(state, receiptId));
   return (

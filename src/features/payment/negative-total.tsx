@@ -1,11 +1,11 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import { useTranslation } from 'react-i18next';
 import { FallbackContent } from '@/components/navigation/fallback-screens';
 import { useFormatters } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { EmptyState } from '@/ui/empty-state';
 
 export function NegativeTotal({ totalCents }: { totalCents: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const amount = useFormatters().formatMoney(-totalCents);
   return (
     <FallbackContent>

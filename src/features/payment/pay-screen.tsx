@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useShallow } from 'zustand/react/shallow';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
@@ -6,6 +5,7 @@ import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { WarningQuestion } from '@/components/payment/warning-question';
 import { useAppState } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectPayState } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
 import { PaymentForm } from './form/payment-form';
@@ -18,7 +18,7 @@ import { usePaymentLock } from './use-payment-lock';
 
 export function PayScreen() {
   const { receiptId, tableId, method } = useReceiptRoute();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const payState = useAppState(useShallow((state) => selectPayState(state, receiptId)));
   usePaymentLock(receiptId);
   useInitialMethod(payState, method);

@@ -1,8 +1,8 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useTranslation } from 'react-i18next';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { sumTipCents, type PaymentPart } from '@/domain/payment/payment';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,7 +17,7 @@ type UnknownOutcomeProps = { parts: PaymentPart[]; changeCents: number };
 
 /** The read-only parts of a payment that the register may or may not have booked. */
 export function UnknownOutcome({ parts, changeCents }: UnknownOutcomeProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { resetBackoff } = useActions();
   const { returnToRooms } = useAppNavigation();

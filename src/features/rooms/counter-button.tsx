@@ -1,8 +1,8 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions, useAppState } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -11,7 +11,7 @@ import { spacing } from '@/ui/tokens';
 
 /** Starts a counter sale. It renders nothing unless the register has a counter table. */
 export function CounterButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { startReceipt } = useActions();
   const { openReceipt } = useAppNavigation();
   const isTablet = useIsTablet();

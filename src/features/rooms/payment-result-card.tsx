@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
@@ -11,6 +10,7 @@ import { formatPart } from '@/components/payment/payment-labels';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import { sumChargeCents } from '@/domain/payment/payment';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectTableOrders } from '@/state/selectors/order-selectors';
 import type { PaymentResult } from '@/state/storage/documents/local-changes';
 import { IconButton } from '@/ui/icon-button';
@@ -36,7 +36,7 @@ type PaymentResultCardProps = { result: PaymentResult; onDismiss(): void };
 
 export function PaymentResultCard({ result, onDismiss }: PaymentResultCardProps) {
   const { tableId, payment, printStatus, lastChangeCents } = result;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const isMotionReduced = useReducedMotion();

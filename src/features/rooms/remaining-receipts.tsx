@@ -1,10 +1,10 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
 import { calculateOpenCents } from '@/domain/order/table-summary';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
@@ -14,7 +14,7 @@ type RemainingReceiptsProps = { tableId: string; orders: Order[] };
 
 /** Leads from one guest's payment straight to the next one at the same table. */
 export function RemainingReceipts({ tableId, orders }: RemainingReceiptsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { openTable, openAfterSending } = useAppNavigation();
   const singleOrder = orders.length === 1 ? orders[0] : undefined;

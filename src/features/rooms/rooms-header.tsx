@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ConnectionStatus } from '@/components/notices/connection-status';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { IconButton } from '@/ui/icon-button';
@@ -18,7 +18,7 @@ type RoomsHeaderProps = {
 };
 
 export function RoomsHeader({ query, onChangeQuery }: RoomsHeaderProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   if (query !== null) {
     return (

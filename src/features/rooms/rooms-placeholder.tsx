@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit/math/range';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
 import { useGridColumnCount } from '@/components/tables/table-grid';
 import { TILE_MIN_HEIGHT } from '@/components/tables/table-tile';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/row';
@@ -17,7 +17,7 @@ const ROW_OPACITIES = [1, 0.75, 0.5, 0.25];
 
 /** Replaces the grid until the first catalog has loaded. */
 export function RoomsPlaceholder() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { surfaceMuted: backgroundColor } = useColors();
   const columnCount = useGridColumnCount();
   const hasFailed = useAppState((state) => selectIsOffline(state) || state.catalogError !== null);

@@ -1,7 +1,7 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent } from '@/ui/screen';
 import { useColors } from '@/ui/theme';
@@ -15,7 +15,7 @@ export type SidePaneProps = {
 
 /** The selected table, beside the grid of a wide window. */
 export function SidePane({ tableId, TableContent }: SidePaneProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   return (
     <View style={[styles.pane, { borderColor: colors.border }]}>

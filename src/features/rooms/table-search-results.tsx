@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useTranslation } from 'react-i18next';
 import { weakMapMemoize } from 'reselect';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppState } from '@/components/providers/app-context';
@@ -8,6 +7,7 @@ import { TableGrid, type GridOptions } from '@/components/tables/table-grid';
 import { formatTableTitle } from '@/components/tables/table-title';
 import type { Room, Table } from '@/domain/catalog/catalog';
 import { createSearch } from '@/domain/catalog/search';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOtherTables } from '@/state/selectors/table-selectors';
 import { EmptyState } from '@/ui/empty-state';
@@ -24,11 +24,10 @@ const getTableSearch = weakMapMemoize(
 );
 
 export function TableSearchResults({ query, ...gridOptions }: GridOptions & { query: string }) {
-  const { t, i18n } = useTranslation();
+  const t = useTranslate();
   const { tables, roomsById } = useAppState(selectCatalogIndex);
   const otherTables = useAppState(useShallow(selectOtherTables));
-  // Unlike `t`, `i18n.t` is the same function after the next mount.
-  const matches = getTableSearch(tables, roomsById, i18n.t, ...otherTables)(query);
+  const matches = getTableSearch(tables, roomsById, t, ...otherTables)(query);
 
   if (matches.length > 0) {
     return <TableGrid showsRoomNames tables={matches} filterKey={query} {...gridOptions} />;

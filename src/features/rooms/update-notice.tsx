@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PillToast } from '@/components/toasts/pill-toast';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
+import { useTranslate } from '@/i18n/translate-context';
 
 function UpdateToast({ version, onDismiss }: { version: string; onDismiss(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!useIsFocused()) return null;
   return (
     <PillToast

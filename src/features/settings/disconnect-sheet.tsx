@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DataLossSheet } from '@/components/notices/data-loss-sheet';
 import { useUnsentDataDescriptions } from '@/components/notices/use-unsent-data-descriptions';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { hasUnsentData } from '@/state/selectors/unsent-data';
@@ -14,7 +14,7 @@ function selectMessageKey(state: AppState) {
 }
 
 function useShiftWarnings(): string[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { countOtherShifts } = useActions();
   const shift = useAppState((state) => state.shift);
@@ -27,7 +27,7 @@ function useShiftWarnings(): string[] {
 }
 
 function useDeletionWarnings(): string[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { loadOtherRegistersChanges } = useActions();
   const descriptions = useUnsentDataDescriptions();
   const shiftWarnings = useShiftWarnings();
@@ -42,7 +42,7 @@ function useDeletionWarnings(): string[] {
 }
 
 export function DisconnectSheet({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { disconnectDevice } = useActions();
   const messageKey = useAppState(selectMessageKey);
   const warnings = useDeletionWarnings();

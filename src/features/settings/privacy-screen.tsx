@@ -4,10 +4,10 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Lock from 'lucide-react-native/icons/lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { MAX_PAST_SHIFT_COUNT } from '@/domain/shift/shift';
+import { useTranslate } from '@/i18n/translate-context';
 import { ListCard } from '@/ui/card';
 import { Screen, ScreenContent } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -27,7 +27,7 @@ const TOPICS = [
 
 /** The users' version of docs/security.md. Change both together. */
 export function PrivacyScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { goBack } = useAppNavigation();
   return (

@@ -1,14 +1,14 @@
 import { useRef, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useActions } from '@/components/providers/app-context';
 import { useDeviceLabelForm } from '@/components/use-device-label-form';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
 
 export function RenameSheet({ deviceLabel, onClose }: { deviceLabel: string; onClose(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { renameDevice } = useActions();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useAppState } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { TabHeader } from '@/ui/screen-header';
@@ -16,7 +16,7 @@ import { useUpdateView } from './use-update-view';
 const MIN_TWO_COLUMN_WIDTH = 1000;
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const connection = useAppState((state) => state.pairing.connection);
   const { view: updateView, isDismissed } = useUpdateView();

@@ -1,8 +1,8 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppState } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen, ScreenContent, ScreenFooter } from '@/ui/screen';
@@ -12,7 +12,7 @@ import { useUpdateView } from './use-update-view';
 
 /** Replaces the tables while `loadError` is set: they would omit unsent items and payments. */
 export function StorageErrorScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const errorType = useAppState((state) => state.loadError?.type ?? 'read_failed');
   const { view: updateView } = useUpdateView();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

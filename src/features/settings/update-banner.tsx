@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
 import { useActions } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -16,7 +16,7 @@ import { Touchable } from '@/ui/touchable';
 import type { UpdateView } from './use-update-view';
 
 function UpdateOffer({ onDismiss }: { onDismiss?(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { loadUpdate } = useActions();
   return (
@@ -65,7 +65,7 @@ function UpdateProgress({ label, fraction }: { label: string; fraction: number }
 type UpdateBannerProps = { view: UpdateView; isDismissible?: boolean };
 
 export function UpdateBanner({ view, isDismissible = true }: UpdateBannerProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { loadUpdate, dismissUpdate } = useActions();
   const { version } = view;
   const handleDismiss = isDismissible ? () => dismissUpdate(version) : undefined;

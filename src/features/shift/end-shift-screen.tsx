@@ -2,7 +2,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LogOut from 'lucide-react-native/icons/log-out';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -11,6 +10,7 @@ import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { formatTableTitle } from '@/components/tables/table-title';
 import { useDeviceLabelForm } from '@/components/use-device-label-form';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOwnOpenTableIds } from '@/state/selectors/shift-selectors';
 import { Banner } from '@/ui/banner';
@@ -26,7 +26,7 @@ import { useSaveFeedback } from './use-save-feedback';
 const NO_BREAK_SPACE = '\u00A0';
 
 function UnfinishedBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openTasks } = useAppNavigation();
   const descriptions = useUnsentDataDescriptions();
   if (descriptions.length === 0) return null;
@@ -44,7 +44,7 @@ function UnfinishedBanner() {
 }
 
 function OpenTablesBanner() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const tableIds = useAppState(useShallow(selectOwnOpenTableIds));
   const { tablesById } = useAppState(selectCatalogIndex);
   if (tableIds.length === 0) return null;
@@ -62,7 +62,7 @@ function OpenTablesBanner() {
 }
 
 export function EndShiftScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getState, actions } = useAppStore();
   const { goBack, replaceWithPastShift } = useAppNavigation();
   const { reportSave, failureBanner } = useSaveFeedback();

@@ -1,9 +1,9 @@
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useTranslation } from 'react-i18next';
 import { useShiftNumberParam } from '@/components/navigation/route-params';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { useFormatters } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -13,7 +13,7 @@ import { describeEndedShift } from './shift-period';
 import { usePastShifts } from './use-past-shifts';
 
 export function PastShiftScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatters = useFormatters();
   const { goBack } = useAppNavigation();
   const shiftNumber = useShiftNumberParam();

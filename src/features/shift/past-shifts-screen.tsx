@@ -1,10 +1,10 @@
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { listPastShiftNumbers, MAX_PAST_SHIFT_COUNT, type Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
+import { useTranslate } from '@/i18n/translate-context';
 import { ListCard } from '@/ui/card';
 import { Screen, ScreenContent } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -15,7 +15,7 @@ import { describeEndedShift } from './shift-period';
 import { usePastShifts } from './use-past-shifts';
 
 function PastShiftRow({ shift }: { shift: Shift | undefined }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatters = useFormatters();
   const { openPastShift } = useAppNavigation();
   if (!shift?.closure) {
@@ -36,7 +36,7 @@ function PastShiftRow({ shift }: { shift: Shift | undefined }) {
 }
 
 export function PastShiftsScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { goBack } = useAppNavigation();
   const pastShifts = usePastShifts();
   const shiftNumbers = listPastShiftNumbers(useAppState((state) => state.shift.shiftNumber));

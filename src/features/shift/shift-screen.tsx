@@ -1,10 +1,10 @@
 import History from 'lucide-react-native/icons/history';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { TabBannerSlot } from '@/components/notices/banner-slot';
 import { useAppState, useFormatters, useServices } from '@/components/providers/app-context';
 import { FIRST_SHIFT } from '@/domain/shift/shift';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
@@ -17,7 +17,7 @@ import { WalletCard } from './overview/wallet-card';
 import { formatRelativeToDay } from './shift-period';
 
 function PastShiftsButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openPastShifts } = useAppNavigation();
   const props = { icon: History, label: t('shift.past.title'), onPress: openPastShifts };
   return useIsTablet() ? (
@@ -28,7 +28,7 @@ function PastShiftsButton() {
 }
 
 export function ShiftScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const formatters = useFormatters();
   const { clock } = useServices();
   const shift = useAppState((state) => state.shift);

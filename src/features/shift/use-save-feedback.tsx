@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 
 /** `reportSave` plays a haptic. `failureBanner` is visible while the latest save has failed. */
 export function useSaveFeedback() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { playHaptic } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   return {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
 import { areAllUnitsMoved, groupLinesBySeat, type SplitSelection } from '@/domain/order/split';
+import { useTranslate } from '@/i18n/translate-context';
 import { ChoiceButton } from '@/ui/choice';
 import { spacing } from '@/ui/tokens';
 
@@ -14,7 +14,7 @@ type SeatKeysProps = {
 
 /** One key per seat, and one for the lines without a seat. Renders nothing if no line has a seat. */
 export function SeatKeys({ lines, selection, onToggle }: SeatKeysProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const groups = groupLinesBySeat(lines);
   if (groups.length === 0) return null;

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { getMovedQty, type SplitSelection } from '@/domain/order/split';
+import { useTranslate } from '@/i18n/translate-context';
 import { Card } from '@/ui/card';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -17,7 +17,7 @@ type SplitColumnsProps = {
 };
 
 function EmptyTargetHint() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={[StyleSheet.absoluteFill, styles.hint]}>
       <Text variant="labelStrong" style={styles.hintText}>
@@ -33,7 +33,7 @@ function EmptyTargetHint() {
 type SplitColumnProps = PropsWithChildren<SplitColumnsProps & { side: SplitSide }>;
 
 function SplitColumn({ side, lines, selection, onMove, children }: SplitColumnProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card style={styles.column}>
       <View role="group" aria-label={t(`split.${side}Items`)} style={layout.fill}>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ReceiptChangeBanner } from '@/components/notices/receipt-change-banner';
 import { useAppState, useServices } from '@/components/providers/app-context';
@@ -8,6 +7,7 @@ import { LockBanner } from '@/components/notices/lock-banner';
 import { TablePicker } from '@/components/tables/table-picker';
 import type { Receipt, ReceiptLine } from '@/domain/order/receipt';
 import { moveUnits, summarizeSplit, toggleLines, type SplitSelection } from '@/domain/order/split';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { Button } from '@/ui/button';
 import { FontScaleLimit } from '@/ui/font-scale';
@@ -28,7 +28,7 @@ type SplitEditorProps = {
 };
 
 export function SplitEditor({ receipt, isSubmitted, step, onChangeStep }: SplitEditorProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { playHaptic } = useServices();
   const hasSeats = useAppState((state) => selectHasCapability(state, 'seats'));
   const [selection, setSelection] = useState<SplitSelection>({});

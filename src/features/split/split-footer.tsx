@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
 import {
@@ -13,6 +12,7 @@ import {
 import { useTableTitle } from '@/components/tables/table-title';
 import type { Receipt } from '@/domain/order/receipt';
 import type { SplitSummary } from '@/domain/order/split';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
@@ -64,7 +64,7 @@ function useSplitSubmission({ receipt, summary, targetTableId, isSubmitted }: Sp
 }
 
 function SameTableButtons(props: SplitFooterProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { canSubmit, isOpeningPay, submitSplit, skipSplit } = useSplitSubmission(props);
   const isValid = props.summary.error === null;
@@ -100,7 +100,7 @@ function SameTableButtons(props: SplitFooterProps) {
 }
 
 function OtherTableButton(props: SplitFooterProps & { targetTableId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const table = useTableTitle(props.targetTableId);
   const canTransfer = useAppState((state) => selectHasCapability(state, 'transfer'));
   const { canSubmit, submitSplit, skipSplit } = useSplitSubmission(props);
@@ -126,7 +126,7 @@ function OtherTableButton(props: SplitFooterProps & { targetTableId: string }) {
 }
 
 export function SplitFooter(props: SplitFooterProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { targetTableId } = props;
   const { error } = props.summary;
   return (

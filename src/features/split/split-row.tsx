@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { LineOptions } from '@/components/lines/line-summary';
 import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useLineText } from '@/components/lines/use-line-text';
 import { calculateTotalCents, type ReceiptLine } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { QuantityBadge } from '@/ui/badge';
 import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -26,7 +26,7 @@ type SplitRowProps = {
 
 /** One line in one column. Its height does not depend on `qty`, so no row shifts between taps. */
 export const SplitRow = memo(function SplitRow({ side, line, qty, onMove }: SplitRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { formatTitle } = useLineText();
   const colors = useColors();

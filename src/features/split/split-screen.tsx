@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCheckoutReceipt } from '@/components/navigation/use-checkout-receipt';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { ConnectionStatus } from '@/components/notices/connection-status';
@@ -8,6 +7,7 @@ import { PaymentGate } from '@/components/payment/payment-gate';
 import { useAppState } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsBlockedByPayment } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
 import { ScreenHeader } from '@/ui/screen-header';
@@ -18,7 +18,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export function SplitScreen() {
   const { receiptId, tableId } = useReceiptRoute();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { status, receipt } = useCheckoutReceipt(receiptId, 'split');
   const isBlocked = useAppState((state) => selectIsBlockedByPayment(state, receiptId));
   const [step, setStep] = useState<SplitStep>('items');

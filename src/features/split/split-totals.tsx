@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fitAmount, type AmountFit } from '@/components/payment/amount-fit';
 import { useFormatters } from '@/components/providers/app-context';
 import { useTableTitle } from '@/components/tables/table-title';
 import type { SplitSummary } from '@/domain/order/split';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -39,7 +39,7 @@ function TotalCard({ label, tone, amount, fit }: TotalProps & { label: string; t
 }
 
 function OtherTableTotal({ tableId, ...total }: TotalProps & { tableId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const table = useTableTitle(tableId);
   return <TotalCard label={t('split.targetTable', { table })} tone="success" {...total} />;
 }
@@ -50,7 +50,7 @@ export function SplitTotals({
   summary: { keptCents, movedCents },
   targetTableId,
 }: SplitTotalsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const kept = formatMoney(keptCents);
   const moved = formatMoney(movedCents);

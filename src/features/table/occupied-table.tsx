@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
 import { RepeatSheet } from '@/components/lines/repeat-sheet';
@@ -16,6 +15,7 @@ import type { TableHeaderProps } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import type { Order } from '@/domain/order/order';
 import { calculateOpenCents } from '@/domain/order/table-summary';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectRoom } from '@/state/selectors/catalog-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
 import { Banner } from '@/ui/banner';
@@ -39,7 +39,7 @@ type TableSheetProps = {
 
 /** Outside the list, so that another device's change to the table cannot unmount a sheet. */
 function TableSheet({ sheet: { type, receiptId }, orders, onChange }: TableSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { returnToRooms } = useAppNavigation();
   const index = orders.findIndex((order) => order.receiptId === receiptId);
   const order = orders[index];
@@ -65,7 +65,7 @@ function StatusBanners({ order }: { order: Order }) {
 }
 
 function NewReceiptFooter({ tableId }: { tableId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { startReceipt } = useActions();
   const { openReceipt } = useAppNavigation();
   return (
@@ -88,7 +88,7 @@ type OccupiedTableProps = {
 
 /** One open receipt has the action bar. Of several, each card has its own actions. */
 export function OccupiedTable({ tableId, orders, Header }: OccupiedTableProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const room = useRoomName(tableId);
   const isListed = useAppState((state) => selectRoom(state, tableId) !== undefined);

@@ -1,12 +1,12 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useState, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { FallbackContent } from '@/components/navigation/fallback-screens';
 import { useTableSelection } from '@/components/navigation/table-selection';
 import { useAppState } from '@/components/providers/app-context';
 import { TablePaneHeader, type TableHeaderProps } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectRoom } from '@/state/selectors/catalog-selectors';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import { selectHasMalformedReceipt } from '@/state/selectors/table-selectors';
@@ -28,7 +28,7 @@ export type TablePaneProps = {
 
 /** The header, content and footer of Table, for a column. Give it `tableId` as its key. */
 export function TablePane({ tableId, FreeTable, Header = TablePaneHeader }: TablePaneProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const selection = useTableSelection();
   const room = useRoomName(tableId);
   const orders = useAppState(useShallow((state) => selectTableOrders(state, tableId)));

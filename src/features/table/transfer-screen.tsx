@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { ClosedReceipt } from '@/components/notices/closed-receipt';
 import { BannerSlot } from '@/components/notices/banner-slot';
@@ -9,6 +8,7 @@ import { PaymentGate } from '@/components/payment/payment-gate';
 import { TableHeader } from '@/components/tables/table-header';
 import { TablePicker } from '@/components/tables/table-picker';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsBlockedByPayment } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
 import { TransferSheet } from './transfer-sheet';
@@ -16,7 +16,7 @@ import { useTransferSource } from './use-transfer-source';
 
 export function TransferScreen() {
   const { receiptId, tableId } = useReceiptRoute();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const source = useTransferSource(receiptId);
   const isBlocked = useAppState((state) => selectIsBlockedByPayment(state, receiptId));

@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit/array/compact';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Merge from 'lucide-react-native/icons/merge';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { formatRemoteChanges } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
@@ -15,6 +14,7 @@ import {
 import { useTableTitle } from '@/components/tables/table-title';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import type { Receipt } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrder, selectTableOrders } from '@/state/selectors/order-selectors';
 import {
   selectCanCheckOut,
@@ -37,7 +37,7 @@ type TransferSheetProps = {
 
 /** Lists the remote changes to `submittedReceipts`, which made the register reject the transfer. */
 function TransferConflictBanner({ submittedReceipts }: { submittedReceipts: Receipt[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const changes = useAppState((state) =>
     submittedReceipts
       .map((base) => formatRemoteChanges(t, state, base.id, base))
@@ -53,7 +53,7 @@ function TransferConflictBanner({ submittedReceipts }: { submittedReceipts: Rece
 
 /** Says why the buttons are disabled. The sheet covers the screen's banners. */
 function DisabledReason({ receiptId }: { receiptId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canWrite = useAppState(selectCanWrite);
   const isLocked = useAppState((state) => selectLockStatus(state, receiptId) === 'foreign');
   if (canWrite && !isLocked) return null;
@@ -67,7 +67,7 @@ function DisabledReason({ receiptId }: { receiptId: string }) {
 /** Offers to move `source` to `targetTableId`, or to merge it into a receipt there. */
 export function TransferSheet({ source, targetTableId, onClose }: TransferSheetProps) {
   const { receiptId, receipt } = source;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { playHaptic } = useServices();
   const { transferReceipt, mergeReceipts, transferNewReceipt, mergeNewReceipt } = useActions();

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOfferedVersion } from '@/components/notices/use-offered-version';
 import { useTimedState } from '@/components/tables/use-timed-state';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectTaskCount } from '@/state/selectors/service-selectors';
 import { useColors } from '@/ui/theme';
 import { sizes, spacing } from '@/ui/tokens';
@@ -12,7 +12,7 @@ import { TabButton, type TabBadge } from './tab-button';
 import { TABS, type Tab } from './tabs';
 
 function useTabBadges(): Partial<Record<Tab['name'], TabBadge>> {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasUpdate = useOfferedVersion() !== null;
   const count = useTimedState(({ state, timeMs }) => selectTaskCount(state, 'mine', timeMs));
   return {
@@ -27,7 +27,7 @@ type TabBarProps = { isRail: boolean; selectedName: string | undefined };
 export const TabBar = memo(function TabBar({ isRail, selectedName }: TabBarProps) {
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const badges = useTabBadges();
   const railStyle = [

@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { useAppState } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { EmptyState } from '@/ui/empty-state';
@@ -21,7 +21,7 @@ function selectVariant(state: AppState): keyof typeof VARIANTS {
 }
 
 export function EmptyTasks() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const variant = useAppState(selectVariant);
   return (
     <ScreenContent>

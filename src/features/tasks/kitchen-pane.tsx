@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ServiceTask } from '@/domain/service/service-task';
+import { useTranslate } from '@/i18n/translate-context';
 import { getSegmentType } from '@/ui/card-segment';
 import { EmptyState } from '@/ui/empty-state';
 import { ScreenContent } from '@/ui/screen';
@@ -14,7 +14,7 @@ import { KitchenRow } from './service-row';
 
 /** The fired courses, beside the other rows of To do in a wide window. */
 export function KitchenPane({ tasks }: { tasks: ServiceTask[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -1,6 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat-2';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState } from '@/components/providers/app-context';
@@ -8,6 +7,7 @@ import { useCourseAction } from '@/components/service/use-course-action';
 import { useIsRecentlyFired } from '@/components/service/use-is-recently-fired';
 import { useAge } from '@/components/tables/use-age';
 import type { CourseTask, ServiceTask } from '@/domain/service/service-task';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import type { SegmentPosition } from '@/ui/card-segment';
 import { Text } from '@/ui/text';
@@ -17,7 +17,7 @@ import { useServiceRowProps } from './use-service-row-props';
 type RowProps<RowTask = ServiceTask> = SegmentPosition & { task: RowTask };
 
 function CourseRow({ task, ...position }: RowProps<CourseTask>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const rowProps = useServiceRowProps(task);
   const { button, sheet } = useCourseAction(task.receipt, task.group);
   const isPreviousRecentlyFired = useIsRecentlyFired(
@@ -50,7 +50,7 @@ export function KitchenRow({ task, ...position }: RowProps) {
 }
 
 function BillRow({ task, ...position }: RowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openAfterSending } = useAppNavigation();
   const rowProps = useServiceRowProps(task);
   const receiptId = task.receipt.id;
@@ -73,7 +73,7 @@ function BillRow({ task, ...position }: RowProps) {
 type ServiceRowProps = RowProps & { onRepeat(receiptId: string): void };
 
 function QuietRow({ task, onRepeat, ...position }: ServiceRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const rowProps = useServiceRowProps(task);
   return (
     <RowLayout

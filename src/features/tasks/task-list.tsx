@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ServiceTask } from '@/domain/service/service-task';
 import type { Task } from '@/domain/task';
+import { useTranslate } from '@/i18n/translate-context';
 import { getSegmentType } from '@/ui/card-segment';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -17,7 +17,7 @@ const DRAW_DISTANCE = 140;
 type RepeatHandler = { onRepeat(receiptId: string): void };
 
 function ItemRow({ task, isDone, onRepeat, ...position }: TaskItem & RepeatHandler) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View aria-hidden={isDone} style={[position.isLast && styles.cardEnd, isDone && styles.done]}>
       {position.isFirst && task.type === 'in_kitchen' && (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
 import { formatDetail, type TaskDetail } from '@/components/tasks/task-text';
 import { useTaskButton } from '@/components/tasks/use-task-button';
 import { useTaskText } from '@/components/tasks/use-task-text';
 import type { Task } from '@/domain/task';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import type { SegmentPosition } from '@/ui/card-segment';
 import { Text } from '@/ui/text';
@@ -14,7 +14,7 @@ import { RowLayout } from './row-layout';
 const VISIBLE_DETAIL_COUNT = 3;
 
 function Details({ details }: { details: TaskDetail[] }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hiddenCount = details.length - VISIBLE_DETAIL_COUNT;
   return (
     <>

@@ -1,6 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
@@ -10,6 +9,7 @@ import { ConnectionStatus } from '@/components/notices/connection-status';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { useTimedState } from '@/components/tables/use-timed-state';
 import { hasAction } from '@/domain/service/service-task';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import {
@@ -35,7 +35,7 @@ import { TaskList } from './task-list';
 const FILTERS = ['mine', 'everyone'] as const;
 
 function SendAllButton() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { sendUnblockedDrafts } = useActions();
   const canWrite = useAppState(selectCanWrite);
   const receiptIds = useAppState(useShallow(selectUnblockedDraftIds));
@@ -57,7 +57,7 @@ function SendAllButton() {
 type FilterTabProps = { filter: TaskFilter; isSelected: boolean; onPress(): void };
 
 function FilterTab({ filter, ...chipProps }: FilterTabProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const count = useTimedState(({ state, timeMs }) => selectTaskCount(state, filter, timeMs));
   const label = t(`tasks.filters.${filter}`);
   const accessibleLabel = `${label}, ${t('tasks.count', { count })}`;
@@ -73,7 +73,7 @@ function RepeatHost({ receiptId, onClose }: { receiptId: string; onClose(): void
 }
 
 export function TasksScreen() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
   const [selectedFilter, setSelectedFilter] = useState<TaskFilter>('mine');

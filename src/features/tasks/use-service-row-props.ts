@@ -4,7 +4,6 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Clock from 'lucide-react-native/icons/clock';
 import Flame from 'lucide-react-native/icons/flame';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useLineText } from '@/components/lines/use-line-text';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
@@ -16,6 +15,7 @@ import { isOwnReceipt } from '@/domain/order/receipt';
 import { countDishes, type DishCount } from '@/domain/service/dish-count';
 import type { CourseGroup } from '@/domain/service/line-groups';
 import type { ServiceTask } from '@/domain/service/service-task';
+import { useTranslate } from '@/i18n/translate-context';
 import { tones } from '@/ui/tokens';
 import type { RowMessage } from './row-layout';
 
@@ -40,7 +40,7 @@ function formatSeats(t: TFunction, { seatNumbers }: DishCount): string {
 
 /** The props of RowLayout that every service row has. A colleague's row names the colleague. */
 export function useServiceRowProps(task: ServiceTask) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { formatLines } = useLineText();
   const { openTable } = useAppNavigation();

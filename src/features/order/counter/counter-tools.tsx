@@ -1,10 +1,10 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { NameSheet } from '@/components/receipt-menu/name-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { useIsTablet } from '@/ui/theme';
 import { ToolButton } from '@/ui/tool-button';
@@ -13,7 +13,7 @@ type CounterToolsProps = { receiptId: string; buttonStyle?: StyleProp<ViewStyle>
 
 /** Name and To go, beside the search field. The header shows the name. */
 export function CounterTools({ receiptId, buttonStyle }: CounterToolsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { setTakeaway } = useActions();
   const name = useAppState((state) => selectOrder(state, receiptId)?.name ?? '');
   const isTakeaway = useAppState((state) => selectOrder(state, receiptId)?.isTakeaway ?? false);

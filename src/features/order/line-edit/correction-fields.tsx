@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import {
@@ -7,6 +6,7 @@ import {
   isDiscountable,
 } from '@/domain/service/discount';
 import type { ReceiptLine } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';
 import { layout, Row } from '@/ui/row';
@@ -18,7 +18,7 @@ import type { LineForm } from './use-line-form';
 
 /** Disabled instead of hidden without a void, so that the quantity stepper never moves. */
 export function VoidReasonField({ form, isVoiding }: { form: LineForm; isVoiding: boolean }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { voidReasons } = useAppState(selectCatalogIndex);
   if (voidReasons.length === 0) return null;
   return (
@@ -43,7 +43,7 @@ export function VoidReasonField({ form, isVoiding }: { form: LineForm; isVoiding
 
 /** A tap on the selected discount removes it from the chosen units. */
 export function DiscountField({ line, form }: { line: ReceiptLine; form: LineForm }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const colors = useColors();
   const { discounts } = useAppState(selectCatalogIndex);

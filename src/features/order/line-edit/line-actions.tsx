@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { calculateDifferenceCents } from '@/domain/service/discount';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
@@ -25,7 +25,7 @@ function calculateEditedCents(line: EditedLine, form: LineForm, qty: number): nu
 type LineActionsProps = { line: EditedLine; form: LineForm; onRemove(): void };
 
 export function LineActions({ line, form, onRemove }: LineActionsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { qty } = form;
   const verb = t(line.kind === 'new' ? 'order.edit.add' : 'order.edit.save');

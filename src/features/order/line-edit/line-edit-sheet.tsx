@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '@/components/providers/app-context';
 import { LineNote } from '@/components/lines/line-summary';
 import { useLineText } from '@/components/lines/use-line-text';
@@ -9,6 +8,7 @@ import type { Allergen } from '@/domain/catalog/allergens';
 import { findFinalGroup } from '@/domain/catalog/options';
 import { listOptionIds } from '@/domain/order/line';
 import { MAX_QTY } from '@/domain/primitives';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/row';
@@ -49,7 +49,7 @@ export function LineEditSheet({
   onSave,
   onClose,
 }: LineEditSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { playHaptic } = useServices();
   const { formatTitle } = useLineText();
   const [confirmation, setConfirmation] = useState<'remove' | 'removeSent' | 'discardNote' | null>(

@@ -1,13 +1,13 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Lock from 'lucide-react-native/icons/lock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineNote, LineOptions } from '@/components/lines/line-summary';
 import { useAppState } from '@/components/providers/app-context';
 import type { Line } from '@/domain/order/line';
 import { appendNote, normalizeNote } from '@/domain/order/line-input';
 import { MAX_NOTE_LENGTH } from '@/domain/primitives';
+import { useTranslate } from '@/i18n/translate-context';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { useFontScale } from '@/ui/font-scale';
@@ -24,7 +24,7 @@ const LINE_LENGTH = 28;
 const MIN_COUNTED_LENGTH = 80;
 
 export function NoteField({ productId, form }: { productId: string; form: LineForm }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const recentNotes = useAppState((state) => state.history[productId]?.recentNotes) ?? [];
   const { note } = form.values;
   const { length } = normalizeNote(note);
@@ -71,7 +71,7 @@ export function NoteField({ productId, form }: { productId: string; form: LineFo
 
 /** Read-only, so that a note never looks delivered when it is not. */
 export function SentNote({ line }: { line: Line }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Card style={styles.sentNote}>
       <Icon icon={Lock} size={18} color="textSecondary" />

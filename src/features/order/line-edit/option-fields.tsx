@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLineText } from '@/components/lines/use-line-text';
 import type { Allergen } from '@/domain/catalog/allergens';
@@ -6,6 +5,7 @@ import type { OptionGroup } from '@/domain/catalog/catalog';
 import { isGroupSatisfied, toggleOption } from '@/domain/catalog/options';
 import { MarkBadge } from '@/features/order/tiles/mark-badge';
 import { useAllergenMark } from '@/features/order/tiles/use-allergen-mark';
+import { useTranslate } from '@/i18n/translate-context';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -32,7 +32,7 @@ export function OptionGroupField({
   allergenFilter,
   isFinal = false,
 }: OptionGroupFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatSurcharge } = useLineText();
   const getAllergenMark = useAllergenMark(allergenFilter);
   const { name, minCount: min, maxCount: max, options } = group;

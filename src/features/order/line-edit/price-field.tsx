@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { useFormatters } from '@/components/providers/app-context';
 import { applyKeypadKey } from '@/domain/payment/input/keypad';
+import { useTranslate } from '@/i18n/translate-context';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -11,7 +11,7 @@ import type { LineForm } from './use-line-form';
 
 /** The open price without surcharges. The first key replaces the previous price. */
 export function PriceField({ form }: { form: LineForm }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatDecimalMoney } = useFormatters();
   const { openPriceCents, values } = form;
   const amount = formatDecimalMoney(openPriceCents ?? 0);

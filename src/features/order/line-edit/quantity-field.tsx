@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { Chip } from '@/ui/chip';
 import { useFontScale } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
@@ -14,7 +14,7 @@ const THREE_DIGIT_WIDTH = 34;
 
 /** Chooses the units that get the changes. */
 function ScopeField({ form, count }: { form: LineForm; count: number }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Row role="radiogroup" aria-label={t('order.edit.scope')} style={styles.scope}>
       {(['all', 'one'] as const).map((scope) => (
@@ -33,7 +33,7 @@ function ScopeField({ form, count }: { form: LineForm; count: number }) {
 type QuantityLabelProps = { addedQty: number; needsReason: boolean; error: string | undefined };
 
 function QuantityLabel({ addedQty, needsReason, error }: QuantityLabelProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const reducedKey = needsReason ? 'order.edit.qtyReducedBecause' : 'order.edit.qtyReduced';
   const hintKey = addedQty > 0 ? 'order.edit.qtyRaised' : reducedKey;
   const hint = addedQty === 0 ? undefined : t(hintKey, { count: Math.abs(addedQty) });
@@ -57,7 +57,7 @@ type QuantityFieldProps = { line: EditedLine; form: LineForm; onRemove(): void }
 
 /** One row whose height does not depend on the qty, so the stepper never moves. */
 export function QuantityField({ line, form, onRemove }: QuantityFieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const width = Math.max(sizes.touchTarget, THREE_DIGIT_WIDTH * useFontScale());
   const error = form.errors.qtyText;

@@ -1,10 +1,10 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
 import { SeatRow } from '@/features/order/seats/seat-row';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectHighestSeatNumber } from '@/state/selectors/menu-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
@@ -19,7 +19,7 @@ type ServiceFieldsProps = { receiptId: string; line: EditedLine; form: LineForm 
 
 /** The seat and the course of an unsent line. Each button opens its choices in place. */
 export function ServiceFields({ receiptId, line, form }: ServiceFieldsProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { courses } = useAppState(selectCatalogIndex);
   const canHold = useAppState((state) => selectOrder(state, receiptId)?.canHold ?? false);
   const receiptHasSeats = useAppState((state) => selectHighestSeatNumber(state, receiptId) > 0);

@@ -1,6 +1,5 @@
 import { clamp } from 'es-toolkit/math/clamp';
 import { useFormik, type FormikErrors } from 'formik';
-import { useTranslation } from 'react-i18next';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { isGroupSatisfied } from '@/domain/catalog/options';
 import type { DiscountEdit } from '@/domain/service/discount';
@@ -11,6 +10,7 @@ import { normalizeNote, parseQty } from '@/domain/order/line-input';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { parseAmountCents } from '@/domain/payment/input/money';
 import { MAX_NOTE_LENGTH, MAX_QTY } from '@/domain/primitives';
+import { useTranslate } from '@/i18n/translate-context';
 
 /** `unitCents` is the price of a unit that is ordered now. */
 export type EditedLine = Line & {
@@ -73,7 +73,7 @@ function getDiscountEdit(line: EditedLine, values: LineFormValues): DiscountEdit
 }
 
 export function useLineForm(line: EditedLine, onSubmit: (edit: LineFormEdit) => void) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // A qty of 0 removes an existing line.
   const minQty = line.kind === 'new' ? 1 : 0;
 

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { findAllergens } from '@/domain/catalog/allergens';
 import { formatAllergens } from '@/features/order/tiles/allergen-text';
 import { MAX_VISIBLE_STOCK_COUNT } from '@/features/order/tiles/tile-layout';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectAvailableQty } from '@/state/selectors/menu-selectors';
 import type { EditedLine, LineForm } from './use-line-form';
 
 /** The unit price, a low stock count, and the allergens of the product and its chosen options. */
 export function useLineSubtitle(line: EditedLine, form: LineForm): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { hasAllergens } = useAppState(selectCatalogIndex);
   const count = useAppState((state) => selectAvailableQty(state, line.productId));

@@ -1,9 +1,9 @@
 import { xor } from 'es-toolkit/array/xor';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Allergen } from '@/domain/catalog/allergens';
 import { ALLERGENS } from '@/domain/catalog/catalog';
+import { useTranslate } from '@/i18n/translate-context';
 import { ChoiceButton, ChoiceGrid } from '@/ui/choice';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
@@ -19,7 +19,7 @@ type AllergenFilterProps = {
 
 /** A choice closes the sheet, because one allergen is the usual question. */
 function AllergenSheet({ value, onChange }: AllergenFilterProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const getName = (code: Allergen) => t(`order.allergens.names.${code}`);
   return (
     <Sheet
@@ -57,7 +57,7 @@ function AllergenSheet({ value, onChange }: AllergenFilterProps) {
 
 /** The button beside the search field, which names the chosen allergens, and its sheet. */
 export function AllergenFilter({ value, onChange }: AllergenFilterProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('order.allergens.title');
   const [firstName, ...otherNames] = value.map((code) => t(`order.allergens.names.${code}`));

@@ -1,7 +1,7 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { Sheet } from '@/ui/sheet';
 import { useColors } from '@/ui/theme';
@@ -16,7 +16,7 @@ type CategorySheetProps = { tabs: MenuTab[]; selectedId: string; onSelect(id: st
 
 /** Opens all categories at once, for a menu whose tabs take several screen widths. */
 export function CategorySheetButton({ tabs, selectedId, onSelect }: CategorySheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   // Not useFontScale: the button is in a bar, but the content of its sheet scales fully.

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { ItemStepperRow } from '@/components/lines/item-stepper-row';
 import { useLineText } from '@/components/lines/use-line-text';
+import { useTranslate } from '@/i18n/translate-context';
 import { useStableCallback } from '@/ui/use-stable-callback';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import type { DraftLine } from '@/domain/order/draft/draft';
@@ -27,7 +27,7 @@ type LineStripProps = {
  * no other line, and plus takes it back.
  */
 export function LineStrip({ receiptId, item, isCompact, onEdit }: LineStripProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { addLines, editUnsentLine } = useActions();
   const name = useLineText().formatTitle(item);

@@ -1,9 +1,9 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Line } from '@/domain/order/line';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { Button } from '@/ui/button';
@@ -26,7 +26,7 @@ type LastLineProps = {
 };
 
 function MenuHint() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasProducts = useAppState((state) => selectCatalogIndex(state).products.length > 0);
   if (!hasProducts) return null;
   return (
@@ -48,7 +48,7 @@ function LastLine({ receiptId, lastLineStore, onEdit }: LastLineProps) {
 }
 
 function TotalButton({ receiptId, onPress }: { receiptId: string; onPress(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const totalCents = useAppState((state) => selectOrder(state, receiptId)?.totalCents ?? 0);
   const amount = useFormatters().formatMoney(totalCents);
   return (

@@ -1,7 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { useAppState } from '@/components/providers/app-context';
@@ -13,6 +12,7 @@ import { SeatRow } from '@/features/order/seats/seat-row';
 import { SeatToggle, type SeatSelection } from '@/features/order/seats/seat-toggle';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
 import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
 import { FontScaleLimit } from '@/ui/font-scale';
@@ -52,7 +52,7 @@ export function MenuPane({
   onAdded,
   onEdit,
 }: MenuPaneProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { tabs, hasAllergens, searchProducts } = useMenu();
   const hasCatalog = useAppState((state) => state.catalog !== null);
   const offersSeats = useAppState((state) => selectHasCapability(state, 'seats')) && !isCounter;

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { weakMapMemoize } from 'reselect';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { createMenuSearch, type MenuCategory } from '@/domain/catalog/menu';
 import { listFrequentProducts } from '@/domain/catalog/order-history';
 import { useColumnCount } from '@/features/order/tiles/tile-layout';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { useMenuWidth } from './use-menu-width';
 
@@ -21,7 +21,7 @@ const getMenuSearch = weakMapMemoize(createMenuSearch);
 
 /** The categories that have products, with Frequent first, and the search over all products. */
 export function useMenu() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getState } = useAppStore();
   const menu = useAppState(selectCatalogIndex);
   const columnCount = useColumnCount(useMenuWidth());

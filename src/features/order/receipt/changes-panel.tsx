@@ -1,9 +1,9 @@
 import { useRef, type ComponentRef, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
 import type { Order } from '@/domain/order/order';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { useTranslate } from '@/i18n/translate-context';
 import { Card } from '@/ui/card';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
@@ -67,7 +67,7 @@ function Hint({ text }: { text: string }) {
 
 /** The changes of the pending Send, which are frozen until its result is known. */
 function PendingChanges({ order }: { order: Order }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { operation, pendingLines, pendingDiscounts } = order;
   if (operation?.kind !== 'lines') return null;
   const tone = operation.status === 'unknown' ? 'warning' : 'info';

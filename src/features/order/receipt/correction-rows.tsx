@@ -1,13 +1,13 @@
 import { compact } from 'es-toolkit/array/compact';
 import Tag from 'lucide-react-native/icons/tag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LineSummary } from '@/components/lines/line-summary';
 import { useActions } from '@/components/providers/app-context';
 import type { ReceiptLabel } from '@/domain/order/draft/draft';
 import type { PricedDiscount } from '@/domain/order/draft/resolution';
 import type { SentLine } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { layout, Row } from '@/ui/row';
@@ -25,7 +25,7 @@ type DiscountRowProps = {
 /** Its amount is what `change` adds to the total. */
 export function DiscountRow({ change, sentLines, receiptId }: DiscountRowProps) {
   const { id, lineId, name, qty, discount, differenceCents } = change;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { removeChange } = useActions();
   const { productId, options, seatNumber } = sentLines.find((line) => line.id === lineId) ?? {};
   const unitCents = differenceCents / qty;
@@ -53,7 +53,7 @@ export function DiscountRow({ change, sentLines, receiptId }: DiscountRowProps) 
 
 /** A change of the receipt's name or `isTakeaway`. It renders nothing if `label` has neither. */
 export function LabelRow({ label: { name, isTakeaway } }: { label: ReceiptLabel }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const texts = compact([
     name !== undefined && (name || t('order.conflict.unnamed')),
     isTakeaway !== undefined && t(isTakeaway ? 'table.takeaway' : 'table.dineIn'),

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useActions, useAppState, useServices } from '@/components/providers/app-context';
 import type { Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { Chip } from '@/ui/chip';
 import { Text } from '@/ui/text';
@@ -10,7 +10,7 @@ import { spacing } from '@/ui/tokens';
 
 /** One toggle for each course of the unsent dishes. It is on if Send will hold that course. */
 export function HoldChips({ order: { receiptId, additions, canHold } }: { order: Order }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { setCourseHeld } = useActions();
   const { playHaptic } = useServices();

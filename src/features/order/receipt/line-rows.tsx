@@ -5,13 +5,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { LineProblemText } from '@/components/lines/line-problem-text';
 import { LineSummary } from '@/components/lines/line-summary';
 import { useLineText } from '@/components/lines/use-line-text';
 import type { ChangeLine, SentLine } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { CardSegment } from '@/ui/card-segment';
@@ -34,7 +34,7 @@ type SentLineRowProps = {
 export function SentLineRow({ line, isLast, isActive, onEdit, onReorder }: SentLineRowProps) {
   const { addedQty, removedQty } = line;
   const name = useLineText().formatTitle(line);
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isOffline = useAppState(selectIsOffline);
   const reorderLabelKey = addedQty > 0 ? 'order.line.oneMoreWithCount' : 'order.line.oneMore';
   return (
@@ -80,7 +80,7 @@ export function SentLineRow({ line, isLast, isActive, onEdit, onReorder }: SentL
 }
 
 function ReductionRow({ line, receiptId }: { line: ChangeLine; receiptId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { removeChange } = useActions();
   const reason = useAppState((state) =>
     state.catalog?.voidReasons.find(({ id }) => id === line.reasonId),
@@ -103,7 +103,7 @@ function ReductionRow({ line, receiptId }: { line: ChangeLine; receiptId: string
 }
 
 function HoldCaption({ courseId }: Pick<ChangeLine, 'courseId'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { courses } = useAppState(selectCatalogIndex);
   const course = courses.find(({ id }) => id === courseId)?.name;
   return (
@@ -121,7 +121,7 @@ export const UnsentLineRow = memo(function UnsentLineRow({
   receiptId,
   onEdit,
 }: UnsentLineRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const addition = useAppState((state) =>
     state.localChanges.drafts[receiptId]?.additions.find(({ id }) => id === line.id),
   );

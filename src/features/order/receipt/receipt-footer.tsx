@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Split from 'lucide-react-native/icons/split';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { match } from 'ts-pattern';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
 import { countUnits } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanSendAndCheckOut } from '@/state/selectors/menu-selectors';
 import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
@@ -40,7 +40,7 @@ export function ReceiptFooter({
   order: Order;
   navigation: OrderNavigation;
 }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const isMenuVisible = useIsTablet();
   const canCheckOut = useAppState((state) => selectCanSendAndCheckOut(state, order.receiptId));
@@ -105,7 +105,7 @@ export function ReceiptFooter({
 type InactiveReceiptFooterProps = { order: Order | null; navigation: OrderNavigation };
 
 export function InactiveReceiptFooter({ order, navigation }: InactiveReceiptFooterProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   // Before the first snapshot, the receipt may still be open.
   const hasSnapshot = useAppState(selectHasSnapshot);
   const addedUnitCount = countUnits(order?.unsentLines.filter((line) => line.qty > 0) ?? []);

@@ -1,7 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useClosureMessage } from '@/components/notices/change-message';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
@@ -9,6 +8,7 @@ import { BannerSlot } from '@/components/notices/banner-slot';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState } from '@/components/providers/app-context';
 import { hasLines, type Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectHasSnapshot } from '@/state/selectors/status-selectors';
 import { selectIsReceiptMalformed } from '@/state/selectors/table-selectors';
@@ -48,7 +48,7 @@ function hasList(order: Order | null): order is Order {
 }
 
 function ActiveContent(props: ContentProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const notice = {
     icon: ReceiptText,
     title: t('order.empty.title'),
@@ -64,7 +64,7 @@ function ActiveContent(props: ContentProps) {
 
 function InactiveContent(props: ContentProps) {
   const { receiptId, order } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const message = useClosureMessage(receiptId);
   const hasSnapshot = useAppState(selectHasSnapshot);
   const title = t(hasSnapshot ? 'order.inactive.title' : 'order.inactive.notLoadedTitle');
@@ -86,7 +86,7 @@ function InactiveContent(props: ContentProps) {
 
 function MalformedContent(props: ContentProps) {
   const { receiptId, order } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const notice = {
     tone: 'error',
     icon: TriangleAlert,

@@ -1,12 +1,12 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeadingBand } from '@/components/lines/heading-band';
 import { useActions, useAppState, useFormatters } from '@/components/providers/app-context';
 import type { Order } from '@/domain/order/order';
 import { calculateTotalCents } from '@/domain/order/receipt';
 import type { PendingOp } from '@/domain/pending-op';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsAutoSendReady } from '@/state/selectors/write-selectors';
 import { Icon } from '@/ui/icon';
 import { Amount, Text } from '@/ui/text';
@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/touchable';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 export function PendingHeading({ status }: Pick<PendingOp, 'status'>) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const title = t(`order.sections.${status}`);
   useAnnouncement(status === 'unknown' ? title : null);
   return <HeadingBand title={title} color={status === 'unknown' ? 'onWarningContainer' : 'info'} />;
@@ -23,7 +23,7 @@ export function PendingHeading({ status }: Pick<PendingOp, 'status'>) {
 
 export function UnsentHeading({ order }: { order: Order }) {
   const { receiptId, unsentLines, unsentDiscounts } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { discardDraft } = useActions();
   const amount = useFormatters().formatMoney(
     calculateTotalCents(unsentLines) + sumBy(unsentDiscounts, (change) => change.differenceCents),

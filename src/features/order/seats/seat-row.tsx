@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit/math/range';
 import { useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useAppState } from '@/components/providers/app-context';
 import { MAX_SEAT_NUMBER } from '@/domain/primitives';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHighestSeatNumber } from '@/state/selectors/menu-selectors';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -56,7 +56,7 @@ type SeatRowProps = {
 
 /** One key for the table and each seat, and one that adds a seat and selects it. */
 export function SeatRow({ receiptId, seatNumber, onSelect }: SeatRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const [addedSeatNumber, setAddedSeatNumber] = useState(seatNumber ?? 0);
   const seatCount = useAppState((state) =>

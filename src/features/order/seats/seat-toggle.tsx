@@ -1,5 +1,5 @@
 import Armchair from 'lucide-react-native/icons/armchair';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/i18n/translate-context';
 import { useIsTablet } from '@/ui/theme';
 import { ToolButton } from '@/ui/tool-button';
 
@@ -10,7 +10,7 @@ type SeatToggleProps = { isOn: boolean; onChange(selection: SeatSelection): void
 
 /** Turning seats off leaves the seats of the entered lines unchanged. */
 export function SeatToggle({ isOn, onChange }: SeatToggleProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t('order.seats.title');
   return (
     <ToolButton

@@ -3,7 +3,6 @@ import { clamp } from 'es-toolkit/math/clamp';
 import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { BannerSlot } from '@/components/notices/banner-slot';
@@ -17,6 +16,7 @@ import { renderTile } from '@/features/order/tiles/render-tile';
 import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
 import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import { Button } from '@/ui/button';
@@ -48,7 +48,7 @@ export function FreeTable({
   onReceiptIdChange,
   onEditingChange,
 }: FreeTableProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getState, actions } = useAppStore();
   const { openReceipt } = useAppNavigation();
   const { width, height } = useWindowDimensions();

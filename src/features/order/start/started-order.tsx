@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LineSummary } from '@/components/lines/line-summary';
 import { useVisiblePaneTableId } from '@/components/navigation/use-visible-scope';
@@ -8,6 +7,7 @@ import type { EditTarget } from '@/features/order/line-edit/line-editor';
 import { LineStrip } from '@/features/order/menu/line-strip';
 import { SendButton } from '@/features/order/send-button';
 import { useOrderNavigation } from '@/features/order/use-order-navigation';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/row';
@@ -38,7 +38,7 @@ export function StartedLines({
 type StartedFooterProps = { receiptId: string; isEditingLine: boolean; onMoreItems(): void };
 
 export function StartedFooter({ receiptId, isEditingLine, onMoreItems }: StartedFooterProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isBesideRooms = useVisiblePaneTableId() !== undefined;
   const { sendDraft } = useOrderNavigation({
     receiptId,

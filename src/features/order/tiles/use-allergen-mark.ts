@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { findAllergens, type Allergen } from '@/domain/catalog/allergens';
 import type { Product } from '@/domain/catalog/catalog';
+import { useTranslate } from '@/i18n/translate-context';
 import { formatAllergens } from './allergen-text';
 import type { Mark } from './mark-badge';
 
 /** Returns the function that marks a product with its options, or one option, for `filter`. */
 export function useAllergenMark(filter: readonly Allergen[]) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return function getAllergenMark(components: Pick<Product, 'allergens'>[]): Mark | undefined {
     if (filter.length === 0) return undefined;
     const { allergens, isComplete } = findAllergens(components, filter);

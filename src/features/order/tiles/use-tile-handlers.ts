@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useAppStore, useServices } from '@/components/providers/app-context';
 import type { Allergen } from '@/domain/catalog/allergens';
 import type { MenuProduct } from '@/domain/catalog/menu';
 import { listDefaultOptionIds } from '@/domain/catalog/options';
 import { findEqualLine } from '@/domain/order/draft/additions';
 import { createLine, needsEditing, type Line } from '@/domain/order/line';
+import { useTranslate } from '@/i18n/translate-context';
 import { formatAllergens } from './allergen-text';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
 
@@ -31,7 +31,7 @@ export function useTileHandlers({
   onAdded,
   onEdit,
 }: Options): TileHandlers {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { getState, actions } = useAppStore();
   const { playHaptic } = useServices();
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Allergen } from '@/domain/catalog/allergens';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
 import { useAllergenMark } from './use-allergen-mark';
@@ -19,7 +19,7 @@ export function useTileSettings(
   allergenFilter: readonly Allergen[],
   { onAdd, onEdit }: TileHandlers,
 ) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isTablet = useIsTablet();
   const fontScale = useFontScale();
   const getAllergenMark = useAllergenMark(allergenFilter);

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -28,7 +28,7 @@ export function FinishBar({
   isSending,
   onFinish,
 }: FinishBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney, formatShortNumber } = useFormatters();
   const remaining = formatMoney(remainingCents);
 

@@ -1,18 +1,18 @@
 import { useRouter } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getReceiptHref } from '@/components/navigation/use-app-navigation';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { ConflictBanner } from '@/components/notices/conflict-banner';
 import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrder } from '@/state/selectors/order-selectors';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 
 /** To do, Move and a link open Pay for an unfinished payment without sending the draft. */
 function UnsentBanner({ receiptId }: { receiptId: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const router = useRouter();
   const count = useAppState((state) => selectOrder(state, receiptId)?.unsentUnitCount ?? 0);
   if (count === 0) return null;
@@ -31,7 +31,7 @@ function UnsentBanner({ receiptId }: { receiptId: string }) {
 }
 
 export function PayBanners({ payment: { receipt, draft } }: { payment: OpenPayment }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const [dismissedVersion, setDismissedVersion] = useState<number | null>(null);
   const isChanged = draft.parts.length > 0 && receipt.version !== draft.baseVersion;

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import { countUnits } from '@/domain/order/receipt';
@@ -6,6 +5,7 @@ import { findChangePart, listFigures, type Figure } from '@/domain/payment/figur
 import { getFieldCents } from '@/domain/payment/input/part-field';
 import { findCurrentGuestIndex } from '@/domain/payment/shares';
 import { usePreview } from '@/features/payment/parts/preview-context';
+import { useTranslate } from '@/i18n/translate-context';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { Row } from '@/ui/row';
 import { useIsTablet } from '@/ui/theme';
@@ -28,7 +28,7 @@ const FIGURE_TONES: Record<Figure['type'], Tone> = {
 /** The largest figure on Pay: what the waiter needs next. Its height is the same in every state. */
 export function PayFigures({ payment: { receipt, terms } }: { payment: OpenPayment }) {
   const { draft } = usePreview();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { width } = useWindowDimensions();
   const paneWidth = useIsTablet()

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
+import { useTranslate } from '@/i18n/translate-context';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { useHeightClass } from '@/ui/use-height-class';
 
 /** Names the amount due once the figure shows something else. */
 export function PayHeader({ payment: { receipt, draft } }: { payment: OpenPayment }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const isShortWindow = useHeightClass() === 'short';
 

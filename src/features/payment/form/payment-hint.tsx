@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { match } from 'ts-pattern';
 import { useFormatters } from '@/components/providers/app-context';
@@ -9,6 +8,7 @@ import {
   isPartEmpty,
 } from '@/domain/payment/payment-draft';
 import { calculateGuestRestCents, findNextGuestIndex } from '@/domain/payment/shares';
+import { useTranslate } from '@/i18n/translate-context';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { Text } from '@/ui/text';
 
@@ -16,7 +16,7 @@ type PaymentHintProps = { payment: OpenPayment; hasPendingWrite: boolean };
 
 /** Says what to do next. The banners explain an outage and another device's lock. */
 export function PaymentHint({ payment: { draft, terms }, hasPendingWrite }: PaymentHintProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const part = findUncollectedPart(draft);
 

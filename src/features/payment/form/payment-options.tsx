@@ -1,11 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { listCollectedParts } from '@/domain/payment/payment-draft';
 import { ShareSheet } from '@/features/payment/sheets/share-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
@@ -18,7 +18,7 @@ type PaymentOptionsProps = { payment: OpenPayment; isDisabled?: boolean };
 export function PaymentOptions({ payment, isDisabled = false }: PaymentOptionsProps) {
   const { draft, terms } = payment;
   const { receiptId, guestCount } = draft;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openReceipt } = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };

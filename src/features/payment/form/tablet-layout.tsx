@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { layout } from '@/ui/row';
 import { ScreenFooter } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -23,7 +23,7 @@ export const RECEIPT_PANE_WIDTH = 360;
 const MIN_WIDE_WINDOW_WIDTH = 1000;
 
 function KeysPlaceholder() {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Text color="textSecondary" style={styles.placeholder}>
       {t('payment.hints.noPart')}

@@ -1,9 +1,9 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ReceiptLine } from '@/domain/order/receipt';
 import { LineList } from '@/features/payment/form/line-list';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 import { layout } from '@/ui/row';
 import { spacing } from '@/ui/tokens';
@@ -13,7 +13,7 @@ type HeldLinesProps = { receiptId: string; lines: ReceiptLine[]; canVoid: boolea
 
 /** Lists the held `lines`, which the payment will fire, and offers to void them instead. */
 export function HeldLines({ receiptId, lines, canVoid }: HeldLinesProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [isVoiding, setIsVoiding] = useState(false);
   const voidAction = { label: t('service.held.void'), onPress: () => setIsVoiding(true) };
   return (

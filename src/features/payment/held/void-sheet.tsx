@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { LineSummary } from '@/components/lines/line-summary';
 import { getReceiptHref, useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import type { ReceiptLine } from '@/domain/order/receipt';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { ListCard } from '@/ui/card';
 import { Sheet } from '@/ui/sheet';
@@ -17,7 +17,7 @@ type VoidSheetProps = {
 
 /** Voids the held `lines`. If the catalog lists void reasons, each is a button. */
 export function VoidSheet({ receiptId, lines, canVoid, onClose }: VoidSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const router = useRouter();
   const { isFocused } = useAppNavigation();
   const { editSentLine, flushDraft } = useActions();

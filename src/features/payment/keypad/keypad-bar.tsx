@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAX_INTEGER_DIGIT_COUNT } from '@/domain/payment/input/money';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -18,7 +18,7 @@ type KeypadBarProps = {
 
 /** The hint beside Done. An error takes its position, so that no key moves. */
 export function KeypadBar({ input, hint, errorMessage, onDone }: KeypadBarProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const lengthMessage = t('payment.keypad.tooLong', { count: MAX_INTEGER_DIGIT_COUNT });
   const alert = input.isTooLong ? lengthMessage : input.error && errorMessage;
   useAnnouncement(alert);

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit/array/chunk';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KEY_GAP } from '@/components/payment/amount-keypad';
 import { useServices } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { Amount, Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -28,7 +28,7 @@ function getLabelVariant(scaledLength: number): TextVariant {
 
 function SuggestionKey(props: Suggestion & { labelVariant: TextVariant }) {
   const { label, detail, isSelected, isDisabled, labelVariant, onPress } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { playHaptic } = useServices();
   const colors = useColors();
   const name = `${label} ${detail}`;

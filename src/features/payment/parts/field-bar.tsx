@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import type { PartField } from '@/domain/payment/input/part-field';
 import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
 import { useLimitMessages } from '@/features/payment/keypad/use-limit-messages';
+import { useTranslate } from '@/i18n/translate-context';
 import { usePreview } from './preview-context';
 import type { PartEditor } from './use-part-editor';
 
@@ -20,7 +20,7 @@ function AmountBar(props: BarProps & { maxCents: number; isLimitedByVoucher: boo
 export function FieldBar({ field, editor }: { field: PartField; editor: PartEditor }) {
   const { minCents, maxCents, isLimitedByVoucher, commands } = editor;
   const { input } = usePreview();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const closeField = () => void commands.closeField();
   useHardwareBack(true, closeField);

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { METHOD_ICONS } from '@/components/payment/method-icons';
 import type { PaymentMethod } from '@/domain/payment/payment';
 import { MethodSheet } from '@/features/payment/sheets/method-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { useColors } from '@/ui/theme';
 import { radii, sizes, tones } from '@/ui/tokens';
@@ -20,7 +20,7 @@ type PartIconProps = {
 
 /** A check mark for a collected part. The icon of the uncollected part changes its method. */
 export function PartIcon({ receiptId, method, isCollected, commands }: PartIconProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { background, foreground } = tones[isCollected ? 'primary' : 'neutral'];

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { EURO_CASH_UNITS, suggestTenderedCents } from '@/domain/payment/cash-units';
@@ -8,6 +7,7 @@ import { calculateChargeCents } from '@/domain/payment/payment';
 import type { DraftPart, PaymentTerms } from '@/domain/payment/payment-draft';
 import { canKeepChange, suggestTipCents } from '@/domain/payment/tips';
 import { SuggestionKeys, type Suggestion } from '@/features/payment/keypad/suggestion-keys';
+import { useTranslate } from '@/i18n/translate-context';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { sizes, spacing } from '@/ui/tokens';
@@ -32,7 +32,7 @@ type KeyGroupProps = {
 
 /** The lowest value of `field`, round amounts with the tip or change that they give, and Other. */
 function KeyGroup({ part, field, baseCents, roundCents, action, commands }: KeyGroupProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatShortMoney, formatShortNumber } = useFormatters();
   const isLong = formatShortMoney(baseCents).length > MAX_MONEY_LENGTH;
   const formatAmount = isLong ? formatShortNumber : formatShortMoney;
@@ -83,7 +83,7 @@ type PartKeysProps = { part: DraftPart; terms: PaymentTerms; commands: PartComma
 
 /** The tip and banknote keys of a cash or card part. */
 export function PartKeys({ part, terms, commands }: PartKeysProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const banknotesCents = useAppState(
     (state) => (state.catalog ?? EURO_CASH_UNITS).banknoteDenominationsCents,
   );

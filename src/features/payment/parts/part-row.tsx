@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import { getFieldCents, type PartField } from '@/domain/payment/input/part-field';
 import type { DraftPart } from '@/domain/payment/payment-draft';
+import { useTranslate } from '@/i18n/translate-context';
 import { useHeightClass } from '@/ui/use-height-class';
 import { AmountField } from '@/features/payment/keypad/amount-field';
 import { CardSegment, type SegmentPosition } from '@/ui/card-segment';
@@ -38,7 +38,7 @@ type PartTitleProps = PartControlProps & {
 /** A tap on a collected part shows its keys, and a second tap hides them. */
 function PartTitle(props: PartTitleProps) {
   const { partId, title, detail, status, isShared, isSelected, commands } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const fontScale = useFontScale();
   const statusLabel = t(`payment.part.${status}`);
   return (
@@ -63,7 +63,7 @@ type FieldProps = PartControlProps & {
 };
 
 function Field({ partId, field, cents, input, commands }: FieldProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <AmountField
       label={t(`payment.fields.${field}`)}
@@ -105,7 +105,7 @@ export const PartRow = memo(function PartRow(props: PartRowProps) {
   const part = preview?.draft.parts.find(({ id }) => id === props.part.id) ?? props.part;
   const input = preview?.input;
   const { id: partId, method, status, guestIndex, amountCents, tipCents } = part;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const isShortWindow = useHeightClass() === 'short';
   const isSmallPhone = useWindowDimensions().width < sizes.regularPhoneWidth && isShortWindow;

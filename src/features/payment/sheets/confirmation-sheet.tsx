@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/components/providers/app-context';
 import type { Question } from '@/features/payment/parts/use-part-editor';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 
@@ -8,7 +8,7 @@ type ConfirmationSheetProps = { question: Question; onAnswer(isConfirmed: boolea
 
 export function ConfirmationSheet({ question, onAnswer }: ConfirmationSheetProps) {
   const { confirmation, part } = question;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const key = `payment.confirmations.${confirmation.type}` as const;
   const values = {

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { METHOD_ICONS } from '@/components/payment/method-icons';
 import {
   useActions,
@@ -8,6 +7,7 @@ import {
 } from '@/components/providers/app-context';
 import { calculateChargeCents } from '@/domain/payment/payment';
 import { DIRECT_METHODS, type DirectMethod } from '@/domain/payment/payment-draft';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectUncollectedPart } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
@@ -16,7 +16,7 @@ type MethodSheetProps = { receiptId: string; onClose(): void };
 
 /** Changes the method of the uncollected part, as after a declined card. */
 export function MethodSheet({ receiptId, onClose }: MethodSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { editPayment } = useActions();
   const { playHaptic } = useServices();

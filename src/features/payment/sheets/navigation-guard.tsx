@@ -1,6 +1,5 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPart } from '@/components/payment/payment-labels';
 import {
   useUndeferredAppState,
@@ -9,6 +8,7 @@ import {
 } from '@/components/providers/app-context';
 import { calculateChargeCents } from '@/domain/payment/payment';
 import { capPartAtTendered, isPartEmpty } from '@/domain/payment/payment-draft';
+import { useTranslate } from '@/i18n/translate-context';
 import type { AppState } from '@/state/app-state';
 import { selectUncollectedPart } from '@/state/selectors/payment-selectors';
 import { Button } from '@/ui/button';
@@ -30,7 +30,7 @@ function selectPartToConfirm(state: AppState, receiptId: string) {
 
 /** Before Pay is left with an uncollected part, asks whether the guest has paid that part. */
 export function NavigationGuard({ receiptId, closeField }: NavigationGuardProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { getState, actions } = useAppStore();
   const part = useUndeferredAppState((state) => selectPartToConfirm(state, receiptId));

@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit/math/range';
-import { useTranslation } from 'react-i18next';
 import { useActions, useFormatters } from '@/components/providers/app-context';
 import { calculateRemainingCents } from '@/domain/payment/payment';
 import { reducePayment } from '@/domain/payment/payment-reducer';
@@ -11,6 +10,7 @@ import {
   MAX_GUEST_COUNT,
 } from '@/domain/payment/shares';
 import { SuggestionKeys } from '@/features/payment/keypad/suggestion-keys';
+import { useTranslate } from '@/i18n/translate-context';
 import type { OpenPayment } from '@/state/selectors/payment-selectors';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { Sheet } from '@/ui/sheet';
@@ -18,7 +18,7 @@ import { Sheet } from '@/ui/sheet';
 /** One key per number of guests, each with the next share that it results in. */
 export function ShareSheet({ payment, onClose }: { payment: OpenPayment; onClose(): void }) {
   const { draft, terms } = payment;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { editPayment } = useActions();
   const { parts: collectedParts, paidGuestIndexes } = assignCollectedParts(draft);

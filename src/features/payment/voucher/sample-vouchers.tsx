@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KEY_GAP } from '@/components/payment/amount-keypad';
 import { useAppState, useServices } from '@/components/providers/app-context';
 import { SuggestionKeys } from '@/features/payment/keypad/suggestion-keys';
+import { useTranslate } from '@/i18n/translate-context';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -11,7 +11,7 @@ type SampleVouchersProps = { selectedCode: string; onSelect(code: string): void 
 
 /** One key for each voucher of the demo register. Renders nothing with any other register. */
 export function SampleVouchers({ selectedCode, onSelect }: SampleVouchersProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { demoVouchers } = useServices();
   const isDemo = useAppState((state) => state.pairing.connection?.demo ?? false);
   if (!isDemo) return null;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { BannerSlot } from '@/components/notices/banner-slot';
@@ -12,6 +11,7 @@ import type { KeypadKey } from '@/domain/payment/input/keypad';
 import type { VoucherApplication } from '@/domain/payment/payment-reducer';
 import { FigureCard } from '@/features/payment/form/figure-card';
 import { LineList } from '@/features/payment/form/line-list';
+import { useTranslate } from '@/i18n/translate-context';
 import { useHeightClass } from '@/ui/use-height-class';
 import { KeypadBar } from '@/features/payment/keypad/keypad-bar';
 import { useLimitMessages } from '@/features/payment/keypad/use-limit-messages';
@@ -36,7 +36,7 @@ type VoucherAmountFormProps = {
 export function VoucherAmountForm(props: VoucherAmountFormProps) {
   const { receipt, check, availableCents, onApply, onDiscard } = props;
   const { code, balanceCents, applicableCents } = check.voucher;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { width } = useWindowDimensions();
   const heightClass = useHeightClass();

@@ -1,12 +1,12 @@
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountRow } from '@/components/payment/amount-row';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { useFormatters } from '@/components/providers/app-context';
 import type { VoucherCheck } from '@/domain/payment/voucher';
 import { AmountField } from '@/features/payment/keypad/amount-field';
+import { useTranslate } from '@/i18n/translate-context';
 import { ListCard } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -17,7 +17,7 @@ import { radii, spacing } from '@/ui/tokens';
 
 function KindRow({ voucher, onDiscard }: { voucher: VoucherCheck; onDiscard(): void }) {
   const { kind, code, applicableCents } = voucher;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const colors = useColors();
   return (
@@ -59,7 +59,7 @@ type VoucherCardProps = {
 
 export function VoucherCard(props: VoucherCardProps) {
   const { voucher, amountCents, availableCents, input, onEdit, onDiscard } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const amountLabel = t('payment.voucher.amount');
   return (
     <ListCard>

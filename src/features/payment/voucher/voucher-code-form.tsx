@@ -1,7 +1,6 @@
 import { useFormik } from 'formik';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { BannerSlot } from '@/components/notices/banner-slot';
 import { LockBanner } from '@/components/notices/lock-banner';
@@ -9,6 +8,7 @@ import { ScreenBanner } from '@/components/notices/screen-banner';
 import { useAppState } from '@/components/providers/app-context';
 import { normalizeCode } from '@/domain/code';
 import { MAX_VOUCHER_CODE_LENGTH } from '@/domain/payment/voucher';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 import { layout } from '@/ui/row';
@@ -20,7 +20,7 @@ import type { UnacceptedCheck } from './use-voucher-check';
 import { VoucherScanner } from './voucher-scanner';
 
 function FailureBanner({ check }: { check: UnacceptedCheck }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (check.status === 'refused') {
     const title = t('payment.voucher.refused');
     return <ScreenBanner tone="error" icon={TicketX} title={title} message={check.message} />;
@@ -46,7 +46,7 @@ type VoucherCodeFormProps = {
 
 /** The first step of Voucher: the camera, the text field and, in demo mode, the samples. */
 export function VoucherCodeForm({ receiptId, initialCode, check, onCode }: VoucherCodeFormProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const canWrite = useAppState(selectCanWrite);
   const isChecking = check.status === 'checking';
 

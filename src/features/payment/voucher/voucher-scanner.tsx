@@ -1,10 +1,10 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/components/providers/app-context';
 import { CameraDeniedNotice } from '@/components/scanner/camera-denied-notice';
 import { Scanner } from '@/components/scanner/scanner';
 import { usePermission } from '@/components/scanner/use-permission';
+import { useTranslate } from '@/i18n/translate-context';
 import { useHeightClass } from '@/ui/use-height-class';
 import type { BarcodeType } from '@/platform/device-services';
 import { EmptyState } from '@/ui/empty-state';
@@ -17,7 +17,7 @@ const BARCODE_TYPES: BarcodeType[] = ['qr', 'code128', 'ean13'];
 
 /** A viewfinder that fills the free height. Without the camera, it points to the text field. */
 export function VoucherScanner({ onScan }: { onScan(text: string): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const permission = usePermission(useServices().cameraPermission);
   const frameSize = useHeightClass() === 'short' ? 132 : 208;
   if (permission.status === 'denied') {

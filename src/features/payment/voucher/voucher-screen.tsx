@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   useActions,
   useAppState,
@@ -12,6 +11,7 @@ import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
 import type { Receipt } from '@/domain/order/receipt';
 import { planVoucher, type VoucherApplication } from '@/domain/payment/payment-reducer';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOpenPayment } from '@/state/selectors/payment-selectors';
 import { Screen } from '@/ui/screen';
 import { useLatchedValue } from './use-latched-value';
@@ -41,7 +41,7 @@ function VoucherSteps(props: VoucherStepsProps) {
 
 export function VoucherScreen() {
   const { receiptId, tableId } = useReceiptRoute();
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { applyVoucher } = useActions();
   const { playHaptic } = useServices();

@@ -1,16 +1,16 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useActions, useServices } from '@/components/providers/app-context';
 import { UpdateBanner } from '@/features/settings/update-banner';
 import type { UpdateView } from '@/features/settings/use-update-view';
+import { useTranslate } from '@/i18n/translate-context';
 import { SettingLink, SettingRow, SettingSection } from './setting-row';
 
 /** `dismissedUpdate` is the update whose banner the top of the screen no longer shows. */
 export function AboutSection({ dismissedUpdate }: { dismissedUpdate: UpdateView | null }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openPrivacy } = useAppNavigation();
   const { appVersion, updater } = useServices();
   const { loadUpdate } = useActions();

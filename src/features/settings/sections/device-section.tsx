@@ -3,19 +3,19 @@ import Languages from 'lucide-react-native/icons/languages';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Switch } from 'react-native';
 import { useActions, useAppState } from '@/components/providers/app-context';
 import { APPEARANCES } from '@/domain/appearance';
 import { LANGUAGE_PREFERENCES } from '@/domain/language';
 import { RenameSheet } from '@/features/settings/rename-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import { useColors } from '@/ui/theme';
 import { lightColors } from '@/ui/tokens';
 import { SettingChoice } from './setting-choice';
 import { SettingLink, SettingRow, SettingSection } from './setting-row';
 
 export function DeviceSection({ deviceLabel }: { deviceLabel: string }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const { savePreferences } = useActions();
   const preferences = useAppState((state) => state.preferences);

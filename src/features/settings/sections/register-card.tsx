@@ -1,13 +1,13 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PairingIllustration } from '@/components/pairing-illustration';
 import { useActions } from '@/components/providers/app-context';
 import { formatAddress } from '@/domain/pairing/address';
 import type { Connection } from '@/domain/pairing/connection';
 import { DisconnectSheet } from '@/features/settings/disconnect-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { layout, Row } from '@/ui/row';
 import { Text } from '@/ui/text';
@@ -17,7 +17,7 @@ import { radii, spacing } from '@/ui/tokens';
 const ILLUSTRATION_TO_WINDOW_HEIGHT_RATIO = 0.24;
 
 export function RegisterCard({ connection }: { connection: Connection }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const colors = useColors();
   const isTablet = useIsTablet();
   const illustrationHeight = useWindowDimensions().height * ILLUSTRATION_TO_WINDOW_HEIGHT_RATIO;

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
 import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
+import { useTranslate } from '@/i18n/translate-context';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -25,7 +25,7 @@ function TermRow({ label, cents }: { label: string; cents: number }) {
 
 /** The cash sales are handed in. Whether card tips are paid out in cash differs by restaurant. */
 export function HandInCard({ shift }: { shift: Shift }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const totals = calculateShiftTotals(shift);
   const hasTips = useHasTips(totals);

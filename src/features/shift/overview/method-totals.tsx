@@ -1,13 +1,13 @@
 import Sigma from 'lucide-react-native/icons/sigma';
-import { useTranslation } from 'react-i18next';
 import { METHOD_ICONS } from '@/components/payment/method-icons';
 import { PAYMENT_METHODS } from '@/domain/payment/payment';
 import type { ShiftTotals } from '@/domain/shift/shift-totals';
+import { useTranslate } from '@/i18n/translate-context';
 import { ListCard } from '@/ui/card';
 import { MoneyRow } from './money-row';
 
 export function MethodTotals({ totals }: { totals: ShiftTotals }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ListCard>
       {PAYMENT_METHODS.map((method) => (

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/components/providers/app-context';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { IconBox } from '@/ui/icon-box';
 import { RowText } from '@/ui/row-text';
@@ -25,7 +25,7 @@ type MoneyRowProps = {
 /** The row of a payment, a part, a method or a shift: its amount, with its tip below. */
 export function MoneyRow(props: MoneyRowProps) {
   const { icon, title, detail, iconLabel, amountCents, tipCents, onPress } = props;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const fontScale = useFontScale();
   const amount = formatMoney(amountCents);

@@ -1,7 +1,7 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Shift } from '@/domain/shift/shift';
+import { useTranslate } from '@/i18n/translate-context';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { spacing } from '@/ui/tokens';
@@ -10,7 +10,7 @@ import { useHeightClass } from '@/ui/use-height-class';
 
 /** Replaces the list of payments. In a short window, only a row fits below the totals. */
 export function NoPayments({ shift }: { shift: Shift }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isShortWindow = useHeightClass() === 'short';
   if (shift.closure) return <EmptyState icon={ReceiptText} title={t('shift.empty.endedTitle')} />;
 

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatters } from '@/components/providers/app-context';
@@ -8,6 +7,7 @@ import type { JournalEntry } from '@/domain/shift/journal-entry';
 import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import { EntrySheet } from '@/features/shift/sheets/entry-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import { CardSegment, getSegmentType } from '@/ui/card-segment';
 import { layout, Row } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
@@ -22,7 +22,7 @@ type ShiftOverviewProps = { shift: Shift; cashCard: ReactNode };
 
 /** The totals and the payments of `shift`, newest first. A tablet shows them side by side. */
 export function ShiftOverview({ shift, cashCard }: ShiftOverviewProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();

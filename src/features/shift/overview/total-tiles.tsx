@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fitAmount } from '@/components/payment/amount-fit';
 import { useFormatters } from '@/components/providers/app-context';
 import type { ShiftTotals } from '@/domain/shift/shift-totals';
+import { useTranslate } from '@/i18n/translate-context';
 import { useFontScale } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
@@ -52,7 +52,7 @@ function Tile({ label, cents, detail, onPress }: TileProps) {
 
 /** Each tile opens the totals by method. */
 export function TotalTiles({ totals }: { totals: ShiftTotals }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const hasTips = useHasTips(totals);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -2,7 +2,6 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useFormatters } from '@/components/providers/app-context';
@@ -10,6 +9,7 @@ import type { Shift } from '@/domain/shift/shift';
 import { calculateShiftTotals } from '@/domain/shift/shift-totals';
 import { CountCashSheet } from '@/features/shift/sheets/count-cash-sheet';
 import { OpeningFloatSheet } from '@/features/shift/sheets/opening-float-sheet';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
@@ -23,7 +23,7 @@ import { useHasTips } from './use-has-tips';
 const MIN_BUTTON_WIDTH = 140;
 
 export function WalletCard({ shift }: { shift: Shift }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const buttonStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useFontScale() };
   const { openEndShift } = useAppNavigation();

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fitAmount } from '@/components/payment/amount-fit';
 import { TypedAmount, useTypedAmount } from '@/components/payment/typed-amount';
 import type { AmountInput } from '@/components/payment/use-amount-input';
 import { MAX_INTEGER_DIGIT_COUNT } from '@/domain/payment/input/money';
+import { useTranslate } from '@/i18n/translate-context';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
@@ -38,7 +38,7 @@ export function AmountBox({ tone, label, amount, children }: AmountBoxProps) {
 type InputBoxProps = { label: string; initialCents: number; input: AmountInput };
 
 export function AmountInputBox({ label, initialCents, input }: InputBoxProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const typedAmount = useTypedAmount(initialCents, input);
   const { amount } = typedAmount;
   const lengthMessage = t('payment.keypad.tooLong', { count: MAX_INTEGER_DIGIT_COUNT });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { fitAmount } from '@/components/payment/amount-fit';
@@ -7,6 +6,7 @@ import { useFormatters } from '@/components/providers/app-context';
 import { explainCashDifference } from '@/domain/shift/cash-difference';
 import type { JournalEntry } from '@/domain/shift/journal-entry';
 import { EntryRow } from '@/features/shift/overview/entry-row';
+import { useTranslate } from '@/i18n/translate-context';
 import { ListCard } from '@/ui/card';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { Row } from '@/ui/row';
@@ -29,7 +29,7 @@ function getCountStatus(differenceCents: number | null) {
 type CountCashSheetProps = { entries: JournalEntry[]; expectedCashCents: number; onClose(): void };
 
 export function CountCashSheet({ entries, expectedCashCents, onClose }: CountCashSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const input = useAmountInput(0, Infinity);
   const differenceCents = input.cents === null ? null : input.cents - expectedCashCents;

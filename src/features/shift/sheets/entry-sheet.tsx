@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { METHOD_ICONS } from '@/components/payment/method-icons';
 import { PaidReceiptButtons } from '@/components/payment/paid-receipt-buttons';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
@@ -6,6 +5,7 @@ import { calculatePartChangeCents, type PaymentPart } from '@/domain/payment/pay
 import type { JournalEntry } from '@/domain/shift/journal-entry';
 import { useEntryText } from '@/features/shift/overview/entry-row';
 import { MoneyRow } from '@/features/shift/overview/money-row';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectHasCapability } from '@/state/selectors/catalog-selectors';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
 import { ListCard } from '@/ui/card';
@@ -13,7 +13,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
 function PartRow({ part }: { part: PaymentPart }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { method, amountCents, tipCents = 0, tenderedCents = 0 } = part;
   const changeCents = calculatePartChangeCents(part);
@@ -30,7 +30,7 @@ function PartRow({ part }: { part: PaymentPart }) {
 }
 
 export function EntrySheet({ entry, onClose }: { entry: JournalEntry; onClose(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { title, detail } = useEntryText(entry);
   const isPrintBlocked = useAppState(
     (state) => selectHasCapability(state, 'prints') && !selectCanWrite(state),

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { AmountKeypad } from '@/components/payment/amount-keypad';
 import { useAmountInput } from '@/components/payment/use-amount-input';
 import { useActions } from '@/components/providers/app-context';
 import { useSaveFeedback } from '@/features/shift/use-save-feedback';
+import { useTranslate } from '@/i18n/translate-context';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
@@ -11,7 +11,7 @@ import { AmountInputBox } from './amount-box';
 type OpeningFloatSheetProps = { openingFloatCents: number; onClose(): void };
 
 export function OpeningFloatSheet({ openingFloatCents, onClose }: OpeningFloatSheetProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { setOpeningFloat } = useActions();
   const { reportSave, failureBanner } = useSaveFeedback();
   const input = useAmountInput(0, Infinity);

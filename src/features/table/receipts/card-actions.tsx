@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { FontScaleLimit } from '@/ui/font-scale';
@@ -14,7 +14,7 @@ import { useStatusBanners } from './use-status-banners';
 
 /** The last row of a card among several receipts: its banners, then Add, Pay and the menu. */
 export function CardActions({ order, onOpenMenu }: { order: Order; onOpenMenu(): void }) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { add, canCheckOut, openPay } = useReceiptActions(order);
   const banners = useStatusBanners(order);
   return (

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState, useFormatters } from '@/components/providers/app-context';
 import { useAge } from '@/components/tables/use-age';
 import type { Order } from '@/domain/order/order';
 import { calculateOpenCents } from '@/domain/order/table-summary';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { useFontScale } from '@/ui/font-scale';
 import { Icon } from '@/ui/icon';
@@ -19,7 +19,7 @@ const MIN_TITLE_WIDTH = 120;
 
 /** "Anna · opened 21 min ago", or the reason why the register lacks the receipt. */
 function useCaption({ receipt, status, isActive, isTakeaway, operation }: Order): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const age = useAge(receipt?.createdAt);
   const billAge = useAge(receipt?.billPrintedAt);
   if (status === 'malformed') return t('connection.malformedReceipt.title');
@@ -39,7 +39,7 @@ type CardHeaderProps = { order: Order; receiptNumber: number };
 
 /** Names the receipt, shows its total, and opens it. */
 export function CardHeader({ order, receiptNumber }: CardHeaderProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { formatMoney } = useFormatters();
   const { openOrder } = useAppNavigation();
   const isOffline = useAppState(selectIsOffline);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ReceiptMenu } from '@/components/receipt-menu/receipt-menu';
 import type { Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { formatReceiptTitle } from './receipt-title';
 import { useReceiptActions } from './use-receipt-actions';
 
@@ -8,7 +8,7 @@ type CardMenuProps = { order: Order; receiptNumber: number; onRepeat(): void; on
 
 /** The menu of one among several receipts. It also has the actions of the ActionBar. */
 export function CardMenu({ order, receiptNumber, onRepeat, onClose }: CardMenuProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { printBill, split, repeat } = useReceiptActions(order);
   return (
     <ReceiptMenu

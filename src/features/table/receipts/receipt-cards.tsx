@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { match } from 'ts-pattern';
 import { HeadingBand } from '@/components/lines/heading-band';
@@ -10,6 +9,7 @@ import { useAppState } from '@/components/providers/app-context';
 import { GroupHeading } from '@/components/service/group-heading';
 import { useLineGrouping } from '@/components/service/use-line-grouping';
 import type { Order } from '@/domain/order/order';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectIsOffline } from '@/state/selectors/status-selectors';
 import { CardSegment } from '@/ui/card-segment';
 import { layout } from '@/ui/row';
@@ -29,7 +29,7 @@ type CardRowProps = {
 
 // Each change of an order rebuilds every item, so the props are compared by value.
 const CardRow = memo(function CardRow({ item, isOffline, onOpenMenu }: CardRowProps) {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const segment = {
     isJoined: true,
     isFirst: item.type === 'header',

@@ -1,18 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
 import Split from 'lucide-react-native/icons/split';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useAppState } from '@/components/providers/app-context';
 import { usePrintBill } from '@/components/receipt-menu/use-print-bill';
 import type { Order } from '@/domain/order/order';
 import type { PaymentMethod } from '@/domain/payment/payment';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 
 /** Returns the props of Table's controls for `order`. The caller adds `onPress` to `repeat`. */
 export function useReceiptActions(order: Order) {
   const { receiptId } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { openReceipt, openAfterSending } = useAppNavigation();
   const canCheckOut = useAppState((state) => selectCanCheckOut(state, receiptId));
   return {

@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit/array/compact';
-import { useTranslation } from 'react-i18next';
 import { match } from 'ts-pattern';
 import { useAppNavigation } from '@/components/navigation/use-app-navigation';
 import { useWarningBanner } from '@/components/payment/use-warning-banner';
@@ -7,6 +6,7 @@ import { useActions, useAppState } from '@/components/providers/app-context';
 import { getStatusLabels } from '@/components/tables/status-labels';
 import type { Order } from '@/domain/order/order';
 import type { OrderStatus } from '@/domain/order/table-summary';
+import { useTranslate } from '@/i18n/translate-context';
 import { selectOrderStatus } from '@/state/selectors/order-selectors';
 import { selectUnbookedWarning } from '@/state/selectors/payment-selectors';
 import { selectCanWrite } from '@/state/selectors/status-selectors';
@@ -16,7 +16,7 @@ import type { BannerContent } from '@/ui/banner';
 /** Returns the next step for an order with `status`, or undefined if it can only wait. */
 function useStatusAction(order: Order, status: OrderStatus): BannerContent['action'] {
   const { receiptId } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { sendUnblockedDrafts } = useActions();
   const { openOrder, openAfterSending } = useAppNavigation();
   const canWrite = useAppState(selectCanWrite);
@@ -40,7 +40,7 @@ function useStatusAction(order: Order, status: OrderStatus): BannerContent['acti
 /** Returns the banners of `order`: money that another device may have collected, then its status. */
 export function useStatusBanners(order: Order): BannerContent[] {
   const { receiptId, unsentUnitCount } = order;
-  const { t } = useTranslation();
+  const t = useTranslate();
   const status = useAppState((state) => selectOrderStatus(state, order));
   const warning = useAppState((state) => selectUnbookedWarning(state, receiptId));
   const warningBanner = useWarningBanner(warning);
