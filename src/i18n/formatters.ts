@@ -1,3 +1,5 @@
+import { memoizeFormat } from './memoize-format';
+
 export type Formatters = ReturnType<typeof createFormatters>;
 
 /**
@@ -13,7 +15,9 @@ export function createFormatters(formatTag: string, currency: string, cashIncrem
       maximumFractionDigits: fractionDigitCount,
     });
     // `|| 0` turns -0, the value of a reduced free item, into 0.
-    return (cents: number) => numberFormat.format(cents / 100 || 0).replace('-', '−');
+    return memoizeFormat((cents: number) =>
+      numberFormat.format(cents / 100 || 0).replace('-', '−'),
+    );
   }
 
   function createShortFormatter(style: 'currency' | 'decimal') {

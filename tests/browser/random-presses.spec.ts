@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createI18n } from '@/i18n/i18n';
+import { createTranslate } from '@/i18n/translate';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { startSimulator } from '@dev/simulator/simulator';
 import { createRandom } from '@tests/simulation/random';
@@ -81,7 +81,7 @@ async function runRandomPresses(page, random, layoutDelayMs) {
   page.on('pageerror', (error) => errors.push(error.stack));
   await page.addInitScript(delayLayoutEvents, layoutDelayMs);
   await page.reload();
-  const crashTitle = page.getByText(createI18n('en').t('common.crash.title'));
+  const crashTitle = page.getByText(createTranslate('en')('common.crash.title'));
   await page.getByRole('button').first().waitFor();
   for (let step = 0; step < STEPS_PER_PAIRING && errors.length === 0; step++) {
     await pressRandomControl(page, random);

@@ -1,6 +1,6 @@
 import { escapeRegExp, noop } from 'es-toolkit';
 import { createFormatters } from '@/i18n/formatters';
-import { createI18n } from '@/i18n/i18n';
+import { createTranslate } from '@/i18n/translate';
 import { systemClock } from '@/platform/clock';
 import { startSimulator } from '@dev/simulator/simulator';
 import { createBasicCatalog, createBasicRegister } from '@tests/support/basic-register';
@@ -53,7 +53,7 @@ function routeRequests(page, register, pattern, handleRoute) {
 }
 
 function createPageDriver(page, register, locale) {
-  const { t } = createI18n(locale.slice(0, 2));
+  const t = createTranslate(locale.slice(0, 2));
   const getTileName = (name) => new RegExp(`^${t('common.tableTitle', { name })},`);
   return {
     page,

@@ -4,7 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { resolveLocale } from '@/domain/language';
 import { createFormatters } from '@/i18n/formatters';
-import { createI18n } from '@/i18n/i18n';
+import { createTranslate } from '@/i18n/translate';
 import { TranslateContext } from '@/i18n/translate-context';
 import { createAppStore } from '@/state/app-store';
 import { createPressGuard, PressGuardContext } from '@/ui/press-guard';
@@ -27,7 +27,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
     store,
     (state) => resolveLocale(services.locale, state.preferences.language).formatTag,
   );
-  const { t } = useMemo(() => createI18n(formatTag), [formatTag]);
+  const t = useMemo(() => createTranslate(formatTag), [formatTag]);
   const formatters = createFormatters(formatTag, currency, cashIncrementCents);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Alert } from 'react-native';
 import type { Language } from '@/domain/language';
-import { createI18n } from '@/i18n/i18n';
+import { createTranslate } from '@/i18n/translate';
 import type { LaunchDecision } from '@/platform/updates/launch-guard';
 
 type LaunchGateProps = PropsWithChildren<{ decision: LaunchDecision; language: Language }>;
@@ -16,7 +16,7 @@ export function LaunchGate({ decision, language, children }: LaunchGateProps) {
       if (ok) return;
       setHasReloadFailed(true);
       // A native alert stays readable even if this release cannot render its screens.
-      const { t } = createI18n(language);
+      const t = createTranslate(language);
       Alert.alert(t('settings.update.rollbackTitle'), t('settings.update.rollbackMessage'));
     });
   }, [decision, language]);

@@ -1,8 +1,9 @@
 // Hermes has no Intl.PluralRules, which i18next requires.
 import 'intl-pluralrules';
-import { createInstance, type i18n } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 import { german } from './de/translations';
 import { english, type Translations } from './en/translations';
+import { memoizeFormat } from './memoize-format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +15,7 @@ declare module 'i18next' {
 const austrianGerman = { common: { methods: { debit: 'Bankomat' } } };
 
 /** `languageTag` is a BCP 47 tag. A text that its region does not override comes from its language. */
-export function createI18n(languageTag: string): i18n {
+export function createTranslate(languageTag: string): TFunction {
   const instance = createInstance();
   void instance.init({
     lng: languageTag,
@@ -27,5 +28,5 @@ export function createI18n(languageTag: string): i18n {
     // React Native renders strings as text, so HTML escaping would only corrupt names.
     interpolation: { escapeValue: false },
   });
-  return instance;
+  return memoizeFormat(instance.t) as TFunction;
 }
