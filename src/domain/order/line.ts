@@ -1,6 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { pick } from 'es-toolkit/object/pick';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import {
   isValidSelection,
@@ -95,7 +94,7 @@ export function isSameItem(first: Item, second: Item): boolean {
   return (
     ITEM_FIELDS.every((field) => first[field] === second[field]) &&
     (!hasOpenPrice || first.unitCents === second.unitCents) &&
-    isEqual(listOptionIds(first), listOptionIds(second))
+    listOptionIds(first).join() === listOptionIds(second).join()
   );
 }
 

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
+import { memoizeSchema } from '@/domain/memoize-schema';
 import { discountChangeSchema } from '@/domain/service/discount';
 import { counterSchema, idSchema, qtySchema, timestampSchema } from '@/domain/primitives';
 import { copyLine, lineSchema } from '@/domain/order/line';
@@ -45,7 +46,7 @@ export const draftSchema = labelSchema.extend({
   previousReceiptId: idSchema.optional(),
   baseVersion: counterSchema,
   /** The receipt at the first edit, or null if it is not on the register yet. */
-  baseReceipt: baseReceiptSchema.nullable(),
+  baseReceipt: memoizeSchema(baseReceiptSchema.nullable()),
   /** True if the draft starts the first receipt of `tableId`, so that another one is a conflict. */
   wasTableFree: z.boolean(),
   additions: z.array(draftLineSchema),
