@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useColors } from './theme';
+import { useColors, useColorStyles } from './theme';
 import { radii, type ColorName } from './tokens';
 
 export type SegmentPosition = { isFirst: boolean; isLast: boolean };
@@ -32,6 +32,7 @@ export function CardSegment({
   children,
 }: CardSegmentProps) {
   const colors = useColors();
+  const { backgrounds, borders } = useColorStyles();
   return (
     <View
       style={[
@@ -39,11 +40,9 @@ export function CardSegment({
         isFirst && styles.first,
         isLast && styles.last,
         isJoined && !isLast && styles.joined,
-        {
-          backgroundColor: colors[background],
-          borderColor: colors[outline],
-          borderBottomColor: colors[isLast ? outline : 'border'],
-        },
+        backgrounds[background],
+        borders[outline],
+        !isLast && { borderBottomColor: colors.border },
         style,
       ]}
     >

@@ -7,7 +7,7 @@ import { useMaxFontScale } from './font-scale';
 import { Icon } from './icon';
 import { layout, Row } from './row';
 import { Text } from './text';
-import { useColors } from './theme';
+import { useColors, useColorStyles } from './theme';
 import { radii, sizes, spacing, textStyles } from './tokens';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
@@ -29,18 +29,16 @@ export function InputBox({
   ...inputProps
 }: InputBoxProps) {
   const colors = useColors();
+  const { backgrounds, borders, outlines, textColors } = useColorStyles();
   const maxFontScale = useMaxFontScale();
   const [isFocused, setIsFocused] = useState(false);
-  const accentColor = hasError ? colors.error : colors.primary;
   return (
     <Row
       style={[
         styles.box,
-        { backgroundColor: colors.surface, borderColor: colors.border },
-        (hasError || isFocused) && {
-          borderColor: accentColor,
-          boxShadow: `inset 0 0 0 1px ${accentColor}`,
-        },
+        backgrounds.surface,
+        borders.border,
+        (hasError || isFocused) && outlines[hasError ? 'error' : 'primary'],
         style,
       ]}
     >
@@ -52,7 +50,7 @@ export function InputBox({
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        style={[styles.input, inputProps.multiline && styles.multiline, textColors.text]}
         {...inputProps}
       />
       {accessory}

@@ -30,6 +30,10 @@ const getColorStyles = weakMapMemoize((colors: Colors) => ({
   textColors: StyleSheet.create(mapValues(colors, (color) => ({ color }))),
   backgrounds: StyleSheet.create(mapValues(colors, (color) => ({ backgroundColor: color }))),
   borders: StyleSheet.create(mapValues(colors, (color) => ({ borderColor: color }))),
+  /** A border that is 1 dp thicker, without a change of the layout. */
+  outlines: StyleSheet.create(
+    mapValues(colors, (color) => ({ borderColor: color, boxShadow: `inset 0 0 0 1px ${color}` })),
+  ),
 }));
 
 /**

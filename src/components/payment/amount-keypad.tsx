@@ -5,7 +5,7 @@ import { KEYPAD_ROWS, type KeypadKey } from '@/domain/payment/input/keypad';
 import { useTranslate } from '@/i18n/translate-context';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColorStyles } from '@/ui/theme';
 import { radii, textStyles } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -22,7 +22,7 @@ function Key({ value, isDisabled, onKey }: AmountKeypadProps & { value: KeypadKe
   const t = useTranslate();
   const { decimalSeparator } = useFormatters();
   const { playHaptic } = useServices();
-  const colors = useColors();
+  const { backgrounds } = useColorStyles();
   const isBackspace = value === 'backspace';
 
   function handlePress() {
@@ -35,7 +35,7 @@ function Key({ value, isDisabled, onKey }: AmountKeypadProps & { value: KeypadKe
       aria-label={isBackspace ? t('payment.keypad.backspace') : undefined}
       disabled={isDisabled}
       hitSlop={KEY_GAP / 2}
-      style={[styles.key, { backgroundColor: colors.background }]}
+      style={[styles.key, backgrounds.background]}
       onPress={handlePress}
     >
       {isBackspace ? (

@@ -3,7 +3,7 @@ import { fitAmount } from '@/components/payment/amount-fit';
 import { useFormatters } from '@/components/providers/app-context';
 import { layout } from '@/ui/row';
 import { Amount, Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColorStyles } from '@/ui/theme';
 import { radii, spacing, tones, type Tone } from '@/ui/tokens';
 import { useAnnouncement } from '@/ui/use-announcement';
 import { useHeightClass } from '@/ui/use-height-class';
@@ -28,7 +28,7 @@ type FigureCardProps = {
 /** A large amount with its label. It fills a Row. */
 export function FigureCard({ label, cents, detail, tone, width, isPaired }: FigureCardProps) {
   const amount = useFormatters().formatMoney(cents);
-  const colors = useColors();
+  const { backgrounds } = useColorStyles();
   const heightClass = useHeightClass();
   const isShort = heightClass === 'short';
   const isInline = isShort && !isPaired && amount.length <= MAX_INLINE_AMOUNT_LENGTH;
@@ -47,7 +47,7 @@ export function FigureCard({ label, cents, detail, tone, width, isPaired }: Figu
         styles.card,
         styles[heightClass],
         isInline && styles.inlineCard,
-        { backgroundColor: colors[background] },
+        backgrounds[background],
       ]}
     >
       <View style={isInline ? layout.fill : styles.labelRow}>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { TypedAmount, useTypedAmount } from '@/components/payment/typed-amount';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { useColorStyles } from '@/ui/theme';
 import { radii, sizes, spacing } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import type { AmountInput } from '@/components/payment/use-amount-input';
@@ -17,22 +17,16 @@ type AmountFieldProps = {
 };
 
 export function AmountField({ label, isLabelHidden, cents, input, onPress }: AmountFieldProps) {
-  const colors = useColors();
+  const { backgrounds, borders } = useColorStyles();
   const typedAmount = useTypedAmount(cents, input);
   const hasError = Boolean(input?.error);
-  const accentColor = hasError ? colors.error : colors.primary;
+  const accentColor = hasError ? 'error' : 'primary';
 
   return (
     <Touchable
       aria-label={`${label} ${typedAmount.amount}`}
       aria-expanded={input !== undefined}
-      style={[
-        styles.field,
-        {
-          backgroundColor: colors.background,
-          borderColor: input ? accentColor : colors.background,
-        },
-      ]}
+      style={[styles.field, backgrounds.background, borders[input ? accentColor : 'background']]}
       onPress={onPress}
     >
       {!isLabelHidden && (

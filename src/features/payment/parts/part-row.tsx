@@ -36,7 +36,7 @@ type PartTitleProps = PartControlProps & {
 };
 
 /** A tap on a collected part shows its keys, and a second tap hides them. */
-function PartTitle(props: PartTitleProps) {
+const PartTitle = memo(function PartTitle(props: PartTitleProps) {
   const { partId, title, detail, status, isShared, isSelected, commands } = props;
   const t = useTranslate();
   const fontScale = useFontScale();
@@ -53,7 +53,7 @@ function PartTitle(props: PartTitleProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 type FieldProps = PartControlProps & {
   field: PartField;
