@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -9,10 +10,13 @@ import { Touchable } from './touchable';
 const DENSE_HEIGHT = 40;
 
 type ButtonProps = {
-  label: string;
+  /** An element that subscribes to its text updates it without a render of the button. */
+  label: string | ReactElement;
   /** The accessible name. Defaults to `label`. */
   accessibleLabel?: string;
   icon?: LucideIcon;
+  /** Precedes an element as `label` in the accessible name. */
+  iconLabel?: string;
   tone?: Tone;
   isCompact?: boolean;
   /** Compact and 40 dp high, with hit slop up to `sizes.touchTarget`. */
@@ -29,6 +33,7 @@ export function Button({
   label,
   accessibleLabel,
   icon,
+  iconLabel,
   tone = 'primary',
   isCompact = false,
   isDense = false,
@@ -42,7 +47,7 @@ export function Button({
   const { background, foreground } = tones[tone];
   return (
     <Touchable
-      aria-label={accessibleLabel ?? label}
+      aria-label={accessibleLabel ?? (typeof label === 'string' ? label : undefined)}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       isRepeatable={false}
@@ -58,7 +63,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon icon={icon} size={20} color={foreground} />}
+      {icon && !isBusy && <Icon icon={icon} label={iconLabel} size={20} color={foreground} />}
       <Text
         variant={isCompact || isDense ? 'labelStrong' : 'strong'}
         color={foreground}

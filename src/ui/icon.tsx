@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
 
-type IconProps = { icon: LucideIcon; size?: number; color?: ColorName };
+type IconProps = { icon: LucideIcon; label?: string; size?: number; color?: ColorName };
 
-/** Has `aria-hidden`: the parent control must provide the accessible name. */
-export function Icon({ icon: Glyph, size = 22, color = 'text' }: IconProps) {
+/** Without `label`, it has `aria-hidden`: the parent control must provide the accessible name. */
+export function Icon({ icon: Glyph, label, size = 22, color = 'text' }: IconProps) {
   const colors = useColors();
   return (
-    <View aria-hidden>
+    <View
+      {...(label === undefined ? { 'aria-hidden': true } : { role: 'img', 'aria-label': label })}
+    >
       <Glyph size={size} color={colors[color]} />
     </View>
   );

@@ -65,7 +65,7 @@ export function typeNote({ page, t }, note) {
 /** Leaves Add items for Receipt. A tablet shows both already. */
 export async function showReceipt({ page, t, clickControlStartingWith }) {
   if (page.viewportSize().width >= sizes.tabletWidth) return;
-  await clickControlStartingWith(t('order.showReceipt', { amount: '' }));
+  await clickControlStartingWith(t('order.showReceipt'));
 }
 
 /** Ends on the receipt of table 12, with two lagers and a schnitzel with a note unsent. */

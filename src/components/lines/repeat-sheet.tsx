@@ -19,7 +19,8 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
-import { ItemStepperRow } from './item-stepper-row';
+import { ItemRow } from './item-row';
+import { ItemStepper } from './item-stepper';
 import { useProblemText } from './use-problem-text';
 
 type RepeatSheetProps = {
@@ -87,15 +88,20 @@ export function RepeatSheet({ order, onClose, onSent }: RepeatSheetProps) {
       formatMoney(line.unitCents),
     ];
     return (
-      <ItemStepperRow
+      <ItemRow
         key={line.id}
         line={line}
         detail={detailParts.filter(Boolean).join(' · ')}
         problem={problem ? formatProblem(problem, 1) : undefined}
-        qty={line.qty}
-        maxQty={maxQty}
-        onChange={(qty) => changeQty(line.id, qty)}
-      />
+        hasUnits={line.qty > 0}
+      >
+        <ItemStepper
+          line={line}
+          qty={line.qty}
+          maxQty={maxQty}
+          onChange={(qty) => changeQty(line.id, qty)}
+        />
+      </ItemRow>
     );
   }
 

@@ -5,6 +5,7 @@ import { useAppState, useAppStore } from '@/components/providers/app-context';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
+import { findEqualLine } from '@/domain/order/draft/additions';
 import type { Line } from '@/domain/order/line';
 import { useTranslate } from '@/i18n/translate-context';
 import { selectIsCounter } from '@/state/selectors/catalog-selectors';
@@ -36,7 +37,6 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const [lastLineStore] = useState(() =>
     createStore<{ line: Line | null }>(() => ({ line: null })),
   );
-  const setLastLine = (line: Line) => lastLineStore.setState({ line });
   const [allergenFilter, setAllergenFilter] = useState(NO_ALLERGENS);
   const isCounter = useAppState((state) => selectIsCounter(state, tableId));
   const { getState } = useAppStore();
@@ -52,6 +52,12 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
     isEditingLine: editTarget !== null,
   });
   useDraftRedirect(receiptId);
+
+  /** Another unit of the same item keeps the stored line, and so renders only the strip's qty. */
+  function setLastLine(line: Line) {
+    const lastLine = lastLineStore.getState().line;
+    if (!lastLine || !findEqualLine([lastLine], line)) lastLineStore.setState({ line });
+  }
 
   function formatSubtitle(): string {
     if (isCounter && pane !== 'receipt') return name || t('order.counter.newSale');

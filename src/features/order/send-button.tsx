@@ -8,7 +8,10 @@ import { selectOrder } from '@/state/selectors/order-selectors';
 import { selectCanCheckOut } from '@/state/selectors/status-selectors';
 import { Button } from '@/ui/button';
 
-function getVariant({ operation, additions, unsentUnitCount, soldOutLines, hasConflict }: Order) {
+type Variant = 'busy' | 'empty' | 'rest' | 'removeSoldOut' | 'changes' | 'conflict' | 'items';
+
+function getVariant(order: Order): Variant {
+  const { operation, additions, unsentUnitCount, soldOutLines, hasConflict } = order;
   if (operation?.status === 'sending') return 'busy';
   if (unsentUnitCount === 0) return 'empty';
   if (soldOutLines.length > 0) {
@@ -16,6 +19,32 @@ function getVariant({ operation, additions, unsentUnitCount, soldOutLines, hasCo
   }
   if (countUnits(additions) < unsentUnitCount) return 'changes';
   return hasConflict ? 'conflict' : 'items';
+}
+
+/** Changes with each conflict, sold-out unit and new price that a press would accept. */
+function getProblemKey({ hasConflict, receipt, soldOutLines, unsentLines }: Order): string {
+  const conflictVersion = hasConflict ? receipt?.version : null;
+  return `${conflictVersion} ${countUnits(soldOutLines)} ${listRepricedLines(unsentLines).length}`;
+}
+
+function getSoldOutLines({ soldOutLines }: Order) {
+  return soldOutLines.length > 0 ? soldOutLines : null;
+}
+
+/** Subscribes to one value of the order. It is null without an order. */
+function useOrderValue<Value>(receiptId: string, getValue: (order: Order) => Value): Value | null {
+  return useAppState((state) => {
+    const order = selectOrder(state, receiptId);
+    return order && getValue(order);
+  });
+}
+
+type SendLabelProps = { receiptId: string; variant: Variant | 'payLater' };
+
+function SendLabel({ receiptId, variant }: SendLabelProps) {
+  const t = useTranslate();
+  const count = useOrderValue(receiptId, (order) => order.unsentUnitCount) ?? 0;
+  return t(`order.send.${variant}`, { count });
 }
 
 type SendButtonProps = {
@@ -29,30 +58,29 @@ type SendButtonProps = {
 export function SendButton({ receiptId, isPayingLater, style, onPress }: SendButtonProps) {
   const t = useTranslate();
   const isWritable = useAppState((state) => selectCanCheckOut(state, receiptId));
-  const order = useAppState((state) => selectOrder(state, receiptId));
+  const variant = useOrderValue(receiptId, getVariant);
+  const problemKey = useOrderValue(receiptId, getProblemKey);
+  const soldOutLines = useOrderValue(receiptId, getSoldOutLines);
   const { removeUnits } = useActions();
-  if (!order) return null;
+  if (variant === null) return null;
 
-  const { soldOutLines, unsentLines } = order;
-  const variant = getVariant(order);
   const isSecondary = isPayingLater && (variant === 'items' || variant === 'empty');
-  const conflictVersion = order.hasConflict ? order.receipt?.version : null;
 
   /** Removes only the units that the banner has named. */
   const handlePress = () => {
-    if (soldOutLines.length > 0) removeUnits(receiptId, soldOutLines);
+    if (soldOutLines) removeUnits(receiptId, soldOutLines);
     if (variant !== 'removeSoldOut') onPress();
   };
 
   return (
     <Button
-      // A press that began before a conflict, a sold-out line or a new price was shown must not accept it.
-      key={`${conflictVersion} ${countUnits(soldOutLines)} ${listRepricedLines(unsentLines).length}`}
+      // A press that began before a problem was shown must not accept it.
+      key={problemKey}
       tone={isSecondary ? 'neutral' : 'unsent'}
       icon={variant === 'removeSoldOut' ? undefined : Send}
-      label={t(`order.send.${isSecondary ? 'payLater' : variant}`, {
-        count: order.unsentUnitCount,
-      })}
+      label={<SendLabel receiptId={receiptId} variant={isSecondary ? 'payLater' : variant} />}
+      // Android would announce a busy button without its content.
+      accessibleLabel={variant === 'busy' ? t('order.send.busy') : undefined}
       isBusy={variant === 'busy'}
       isDisabled={variant === 'empty' || !isWritable}
       style={style}

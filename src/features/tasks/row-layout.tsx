@@ -27,7 +27,7 @@ type RowLayoutProps = SegmentPosition & {
   title: string;
   messages: RowMessage[];
   details?: ReactNode;
-  button?: ComponentProps<typeof Button>;
+  button?: ComponentProps<typeof Button> & { label: string };
   /** Called on a press of the text. */
   onPress?(): void;
   /** The content after `button`. */

@@ -7,7 +7,7 @@ export const order: Translations['order'] = {
   split: 'Splitten',
   pay: 'Kassieren',
   discard: 'Verwerfen',
-  showReceipt: 'Bon anzeigen, {{amount}}',
+  showReceipt: 'Bon anzeigen',
   send: {
     empty: 'Senden',
     busy: 'Wird gesendet …',

@@ -5,7 +5,7 @@ export const order = {
   split: 'Split',
   pay: 'Pay',
   discard: 'Discard',
-  showReceipt: 'Show receipt, {{amount}}',
+  showReceipt: 'Show receipt',
   send: {
     empty: 'Send',
     busy: 'Sending…',

@@ -65,7 +65,7 @@ test('leaving does not send a draft with auto-send disabled', async () => {
 test('switching between Add items and Receipt leaves one screen on the stack', async () => {
   await renderAddItems();
   await addLager();
-  await pressControl('Show receipt, €4.50');
+  await pressControl('Show receipt €4.50');
   await pressControl('Add items');
   await pressControl('Send 1 item');
   await screen.findByText('Sent');

@@ -25,7 +25,7 @@ test('offers New receipt on an occupied table', async () => {
 
   await pressMenuItem('New receipt');
 
-  expect(await screen.findByLabelText('Show receipt, €0.00')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Show receipt €0.00' })).toBeOnTheScreen();
 });
 
 test('warns about a device whose lock has expired', async () => {

@@ -47,20 +47,9 @@ function LastLine({ receiptId, lastLineStore, onEdit }: LastLineProps) {
   );
 }
 
-function TotalButton({ receiptId, onPress }: { receiptId: string; onPress(): void }) {
-  const t = useTranslate();
+function OrderTotal({ receiptId }: { receiptId: string }) {
   const totalCents = useAppState((state) => selectOrder(state, receiptId)?.totalCents ?? 0);
-  const amount = useFormatters().formatMoney(totalCents);
-  return (
-    <Button
-      tone="neutral"
-      icon={ReceiptText}
-      label={amount}
-      accessibleLabel={t('order.showReceipt', { amount })}
-      style={styles.total}
-      onPress={onPress}
-    />
-  );
+  return useFormatters().formatMoney(totalCents);
 }
 
 type MenuFooterProps = LastLineProps & { isCounter: boolean; navigation: OrderNavigation };
@@ -76,6 +65,7 @@ export function MenuFooter({
   navigation,
   onEdit,
 }: MenuFooterProps) {
+  const t = useTranslate();
   return (
     <>
       <OrderBanners receiptId={receiptId} areLinesVisible={false} />
@@ -83,7 +73,14 @@ export function MenuFooter({
         <LastLine receiptId={receiptId} lastLineStore={lastLineStore} onEdit={onEdit} />
         {isCounter && <CounterMethods receiptId={receiptId} navigation={navigation} />}
         <Row>
-          <TotalButton receiptId={receiptId} onPress={navigation.showReceipt} />
+          <Button
+            tone="neutral"
+            icon={ReceiptText}
+            iconLabel={t('order.showReceipt')}
+            label={<OrderTotal receiptId={receiptId} />}
+            style={styles.total}
+            onPress={navigation.showReceipt}
+          />
           <SendButton
             receiptId={receiptId}
             isPayingLater={isCounter}

@@ -66,7 +66,7 @@ export function SingleTile({ product, settings }: TileProps) {
           {number}
         </Text>
       )}
-      {qty > 0 && <TileCount qty={qty} style={styles.count} />}
+      {qty > 0 && <TileCount qty={qty} minWidth={settings.countMinWidth} style={styles.count} />}
     </Touchable>
   );
 }

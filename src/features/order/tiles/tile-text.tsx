@@ -1,5 +1,4 @@
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
-import { useFontScale } from '@/ui/font-scale';
 import { useColorStyles } from '@/ui/theme';
 import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
@@ -13,7 +12,7 @@ const MAX_MEDIUM_NAME_LENGTH = 42;
 const LONG_WORD = /\S{16}/;
 
 export const COUNT_SIZE = 24;
-const MAX_COUNT_FONT_SCALE = 1.2;
+export const MAX_COUNT_FONT_SCALE = 1.2;
 
 export const TEXT_PROPS = { maxFontSizeMultiplier: maxFontScales.text };
 
@@ -26,10 +25,11 @@ export function getNameStyle(name: string, isTablet: boolean) {
   return isLong ? styles.smallName : styles.name;
 }
 
+type TileCountProps = { qty: number; minWidth: number; style: StyleProp<TextStyle> };
+
 /** The unsent units. It is an overlay, so that a tap changes no tile's height. */
-export function TileCount({ qty, style }: { qty: number; style: StyleProp<TextStyle> }) {
+export function TileCount({ qty, minWidth, style }: TileCountProps) {
   const { textColors, backgrounds } = useColorStyles();
-  const minWidth = COUNT_SIZE * Math.min(useFontScale(), MAX_COUNT_FONT_SCALE);
   return (
     <Text
       maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}

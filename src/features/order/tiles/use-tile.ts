@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { useAppState } from '@/components/providers/app-context';
 import { qualifyName, type MenuProduct } from '@/domain/catalog/menu';
 import {
@@ -5,9 +6,8 @@ import {
   listDefaultOptionIds,
   listTileVariants,
 } from '@/domain/catalog/options';
-import { listProductLines } from '@/domain/order/draft/additions';
-import { listOptionIds } from '@/domain/order/line';
-import { countUnits } from '@/domain/order/receipt';
+import type { Draft } from '@/domain/order/draft/draft';
+import type { AppState } from '@/state/app-state';
 import { selectAvailableQty } from '@/state/selectors/menu-selectors';
 import { getCategoryTone } from '@/ui/tokens';
 import { MAX_VISIBLE_STOCK_COUNT } from './tile-layout';
@@ -18,27 +18,39 @@ export type TileProps = { product: MenuProduct; settings: TileSettings };
 
 const SOLD_OUT_TONE = { background: 'transparent', foreground: 'textSecondary' } as const;
 
+/** The draft's units by product id, and by product id and option id. All tiles share one result. */
+const indexUnsentQtys = weakMapMemoize((draft: Draft | undefined) => {
+  const qtysByKey = new Map<string, number>();
+  for (const { productId, options = [], qty } of draft?.additions ?? []) {
+    for (const key of [productId, ...options.map(({ id }) => `${productId} ${id}`)]) {
+      qtysByKey.set(key, (qtysByKey.get(key) ?? 0) + qty);
+    }
+  }
+  return qtysByKey;
+});
+
 /** Subscribes to the unsent units of one tile or variant, so that a tap renders no other. */
 export function useUnsentQty(
   receiptId: string | null,
   productId: string,
   variantId?: string,
 ): number {
-  return useAppState((state) =>
-    countUnits(
-      listProductLines(state.localChanges.drafts[receiptId ?? ''], productId).filter(
-        (line) => variantId === undefined || listOptionIds(line).includes(variantId),
-      ),
-    ),
+  const key = variantId === undefined ? productId : `${productId} ${variantId}`;
+  return useAppState(
+    (state) => indexUnsentQtys(state.localChanges.drafts[receiptId ?? '']).get(key) ?? 0,
   );
+}
+
+/** 0 means that this device's drafts hold the remaining units. */
+function selectStockCount(state: AppState, { id, active }: MenuProduct): number | 'soldOut' {
+  if (!active || state.stockCounts[id] === 0) return 'soldOut';
+  return Math.min(selectAvailableQty(state, id), MAX_VISIBLE_STOCK_COUNT + 1);
 }
 
 /** What both kinds of tile show of `product`. */
 export function useTile(product: MenuProduct, { t, getAllergenMark }: TileSettings) {
-  const count = useAppState((state) =>
-    Math.min(selectAvailableQty(state, product.id), MAX_VISIBLE_STOCK_COUNT + 1),
-  );
-  const isSoldOut = useAppState((state) => !product.active || state.stockCounts[product.id] === 0);
+  const count = useAppState((state) => selectStockCount(state, product));
+  const isSoldOut = count === 'soldOut';
   const defaultOptions = listChosenOptions(product, listDefaultOptionIds(product));
 
   function getStockMark(): Mark | undefined {
@@ -55,6 +67,6 @@ export function useTile(product: MenuProduct, { t, getAllergenMark }: TileSettin
     stockMark,
     marks: [stockMark, allergenMark].filter((mark) => mark !== undefined),
     isSoldOut,
-    canAdd: count > 0,
+    canAdd: !isSoldOut && count > 0,
   };
 }

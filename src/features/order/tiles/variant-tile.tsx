@@ -84,7 +84,11 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
           {variant.active ? price : t('order.menu.soldOutShort')}
         </Text>
         {qty > 0 && (
-          <TileCount qty={qty} style={isCountRaised ? styles.raisedCount : styles.count} />
+          <TileCount
+            qty={qty}
+            minWidth={settings.countMinWidth}
+            style={isCountRaised ? styles.raisedCount : styles.count}
+          />
         )}
       </View>
     </Touchable>
