@@ -25,3 +25,8 @@ div[inert][style*='display: none'] {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;
 }
+
+/* React Native has no `inert`, so the Tab key would reach the menu that the search covers. */
+[aria-hidden='true']:has([role='tablist']) {
+  visibility: hidden;
+}

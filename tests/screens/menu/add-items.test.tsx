@@ -1,12 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { Platform } from 'react-native';
 import { TAB_ROLE } from '@/ui/chip';
 import { createBasicCatalog } from '@tests/support/basic-register';
-import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
+import {
+  addLager,
+  performSystemBack,
+  renderAddItems,
+  renderReceipt,
+} from '@tests/support/order-driver';
 import { longPressControl, pressControl, typeText } from '@tests/support/user';
 
 function listProductButtons() {
-  return screen.getAllByRole('button', { name: /^(?!Show receipt).*, €/ });
+  return screen.getAllByRole('button', { name: /, €/ });
 }
 
 function listProductLabels() {
@@ -127,6 +133,34 @@ test('a search without a match names the query', async () => {
   await typeText('Search the menu', 'fish & chips');
 
   expect(await screen.findByText('Nothing on the menu matches “fish & chips”.')).toBeOnTheScreen();
+});
+
+test('a search hides the categories', async () => {
+  await renderAddItems();
+
+  await typeText('Search the menu', 'lager');
+
+  expect(screen.queryByRole(TAB_ROLE, { name: 'Beer' })).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('Back ends a search first', async () => {
+    await renderAddItems();
+    await typeText('Search the menu', 'lager');
+
+    await performSystemBack();
+
+    expect(screen.getByLabelText('Search the menu')).toHaveDisplayValue('');
+  });
+}
+
+test('a search follows a change of the catalog', async () => {
+  const { operator } = await renderAddItems();
+  await typeText('Search the menu', 'helles');
+
+  operator.updateProduct('lager', { name: 'Helles' });
+
+  await waitFor(() => expect(listProductLabels()).toEqual(['Helles, €4.50']));
 });
 
 test('a sold-out product is disabled', async () => {

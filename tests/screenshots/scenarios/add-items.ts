@@ -37,7 +37,7 @@ export const ADD_ITEMS_SCENARIOS = [
       await addProducts(driver, ['lager', 'lager', 'radler']);
     },
   },
-  { state: 'search', enterState: (driver) => searchMenu(driver, 'sa') },
+  { state: 'search', isMain: true, enterState: (driver) => searchMenu(driver, 'sa') },
   { state: 'no-match', enterState: (driver) => searchMenu(driver, 'sushi') },
   {
     state: 'sold-out',

@@ -49,13 +49,11 @@ function useTabLayout(allTabs: MenuTab[], selectedId: string) {
 type CategoryTabsProps = {
   tabs: MenuTab[];
   selectedId: string;
-  /** Hidden tabs stay mounted, so that ending a search mounts none. */
-  isHidden: boolean;
   onSelect(id: string): void;
 };
 
 /** One or two rows that read left to right, and scroll sideways together. */
-export function CategoryTabs({ tabs, selectedId, isHidden, onSelect }: CategoryTabsProps) {
+export function CategoryTabs({ tabs, selectedId, onSelect }: CategoryTabsProps) {
   const { rows, hasSheet } = useTabLayout(tabs, selectedId);
   const scrollRef = useRef<ScrollViewInstance>(null);
   // A choice in the sheet remounts the tabs, whose layout then scrolls to the selected one.
@@ -71,7 +69,7 @@ export function CategoryTabs({ tabs, selectedId, isHidden, onSelect }: CategoryT
   }
 
   return (
-    <View style={isHidden ? styles.hidden : styles.container}>
+    <View style={styles.container}>
       <View role="tablist" style={layout.fill}>
         <ScrollView
           ref={scrollRef}
@@ -103,7 +101,6 @@ export function CategoryTabs({ tabs, selectedId, isHidden, onSelect }: CategoryT
 }
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
   container: { flexDirection: 'row' },
   rows: {
     flexDirection: 'column',

@@ -1,13 +1,14 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useHardwareBack } from '@/components/navigation/use-hardware-back';
 import { useAppState } from '@/components/providers/app-context';
 import type { Allergen } from '@/domain/catalog/allergens';
 import type { Line } from '@/domain/order/line';
 import { CounterTools } from '@/features/order/counter/counter-tools';
 import type { EditTarget } from '@/features/order/line-edit/line-editor';
+import { MenuSearchField } from '@/features/order/search/menu-search-field';
+import { SearchOverlay } from '@/features/order/search/search-overlay';
+import { createSearchStore } from '@/features/order/search/search-store';
 import { SeatRow } from '@/features/order/seats/seat-row';
 import { SeatToggle, type SeatSelection } from '@/features/order/seats/seat-toggle';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
@@ -18,7 +19,6 @@ import { EmptyState } from '@/ui/empty-state';
 import { FontScaleLimit } from '@/ui/font-scale';
 import { layout, Row } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
-import { SearchField } from '@/ui/text-field';
 import { useIsTablet } from '@/ui/theme';
 import { spacing } from '@/ui/tokens';
 import { AllergenFilter } from './allergen-filter';
@@ -53,7 +53,7 @@ export function MenuPane({
   onEdit,
 }: MenuPaneProps) {
   const t = useTranslate();
-  const { tabs, hasAllergens, searchProducts } = useMenu();
+  const { tabs, hasAllergens } = useMenu();
   const hasCatalog = useAppState((state) => state.catalog !== null);
   const offersSeats = useAppState((state) => selectHasCapability(state, 'seats')) && !isCounter;
   const offersNames = useAppState((state) => selectHasCapability(state, 'names')) && isCounter;
@@ -61,7 +61,7 @@ export function MenuPane({
   const menuWidth = useMenuWidth();
   const hasToolRow = offersNames && isTablet && menuWidth < MIN_COUNTER_TOOLBAR_WIDTH;
   const [tabId, setTabId] = useState<string>();
-  const [searchText, setSearchText] = useState('');
+  const [searchStore] = useState(createSearchStore);
   const tileHandlers = useTileHandlers({
     getReceiptId: () => receiptId,
     allergenFilter,
@@ -70,11 +70,7 @@ export function MenuPane({
     onEdit,
   });
   const tileSettings = useTileSettings(receiptId, allergenFilter, tileHandlers);
-  const query = searchText.trim();
-  const isSearching = query !== '';
   const tab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
-
-  useHardwareBack(isSearching, () => setSearchText(''));
 
   if (!tab) {
     const status = hasCatalog ? 'empty' : 'loading';
@@ -89,18 +85,13 @@ export function MenuPane({
     );
   }
 
-  const tabItems = isTablet ? listTabletItems(tabs, tab) : tab.products;
-  const items = isSearching ? searchProducts(query) : tabItems;
   return (
     <>
       <FontScaleLimit kind="bar">
         <Row style={[styles.toolbar, hasToolRow && layout.wrap]}>
-          <SearchField
-            label={t('order.menu.search')}
-            placeholder={t('order.menu.searchShort')}
-            value={searchText}
+          <MenuSearchField
+            searchStore={searchStore}
             style={hasToolRow ? styles.fullWidth : styles.search}
-            onChangeText={setSearchText}
           />
           {offersSeats && <SeatToggle isOn={seats.isOn} onChange={onSeatsChange} />}
           {offersNames && (
@@ -119,19 +110,17 @@ export function MenuPane({
             />
           </View>
         )}
-        <CategoryTabs tabs={tabs} selectedId={tab.id} isHidden={isSearching} onSelect={setTabId} />
       </FontScaleLimit>
-      {items.length > 0 ? (
-        <ProductGrid items={items} filterKey={`${tab.id} ${query}`} tileSettings={tileSettings} />
-      ) : (
-        <ScreenContent>
-          <EmptyState
-            icon={SearchX}
-            title={t('order.menu.noMatch.title')}
-            message={t('order.menu.noMatch.message', { query })}
-          />
-        </ScreenContent>
-      )}
+      <SearchOverlay searchStore={searchStore} tileSettings={tileSettings}>
+        <FontScaleLimit kind="bar">
+          <CategoryTabs tabs={tabs} selectedId={tab.id} onSelect={setTabId} />
+        </FontScaleLimit>
+        <ProductGrid
+          items={isTablet ? listTabletItems(tabs, tab) : tab.products}
+          tabId={tab.id}
+          tileSettings={tileSettings}
+        />
+      </SearchOverlay>
     </>
   );
 }

@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shallow } from 'zustand/shallow';
 import { useScrollReset } from '@/components/use-scroll-reset';
 import { listTileVariants } from '@/domain/catalog/options';
 import { renderTile } from '@/features/order/tiles/render-tile';
-import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
+import { GRID_PADDING, TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
 import type { TileSettings } from '@/features/order/tiles/use-tile-settings';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/tokens';
@@ -20,13 +19,8 @@ type ProductGridProps = {
   tileSettings: TileSettings;
   items: GridItem[];
   /** The grid scrolls to its start when this value changes. */
-  filterKey: string;
+  tabId: string;
 };
-
-/** Most keystrokes of a word leave the results as they are, and so render no grid. */
-function haveEqualTiles(previous: ProductGridProps, next: ProductGridProps): boolean {
-  return previous.tileSettings === next.tileSettings && shallow(previous.items, next.items);
-}
 
 function renderHeading(name: string) {
   return (
@@ -36,19 +30,15 @@ function renderHeading(name: string) {
   );
 }
 
-export const ProductGrid = memo(function ProductGrid({
-  items,
-  filterKey,
-  tileSettings,
-}: ProductGridProps) {
+export function ProductGrid({ items, tabId, tileSettings }: ProductGridProps) {
   const { bottom } = useSafeAreaInsets();
-  const listRef = useScrollReset<GridItem>(filterKey);
+  const listRef = useScrollReset<GridItem>(tabId);
   const columnCount = useColumnCount(useMenuWidth());
-  const [scrolledFilterKey, setScrolledFilterKey] = useState<string | null>(null);
+  const [scrolledTabId, setScrolledTabId] = useState<string | null>(null);
 
   function handleScrollStart() {
     Keyboard.dismiss();
-    setScrolledFilterKey(filterKey);
+    setScrolledTabId(tabId);
   }
 
   return (
@@ -56,7 +46,7 @@ export const ProductGrid = memo(function ProductGrid({
       ref={listRef}
       data={items}
       numColumns={columnCount}
-      drawDistance={scrolledFilterKey === filterKey ? SCROLLING_DRAW_DISTANCE : 0}
+      drawDistance={scrolledTabId === tabId ? SCROLLING_DRAW_DISTANCE : 0}
       keyExtractor={(item) => (isHeading(item) ? `heading ${item.id}` : item.id)}
       getItemType={(item) => (isHeading(item) ? 'heading' : listTileVariants(item).length)}
       overrideItemLayout={(itemLayout, item) => {
@@ -66,7 +56,7 @@ export const ProductGrid = memo(function ProductGrid({
       onScrollBeginDrag={handleScrollStart}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
-        paddingHorizontal: spacing.lg - TILE_MARGIN,
+        paddingHorizontal: GRID_PADDING,
         paddingBottom: bottom + spacing.sm,
       }}
       renderItem={({ item }) =>
@@ -74,7 +64,7 @@ export const ProductGrid = memo(function ProductGrid({
       }
     />
   );
-}, haveEqualTiles);
+}
 
 const styles = StyleSheet.create({
   heading: { padding: spacing.xs, paddingTop: spacing.md, paddingLeft: spacing.xs + TILE_MARGIN },

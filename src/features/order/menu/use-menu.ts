@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
-import { weakMapMemoize } from 'reselect';
+import { useState } from 'react';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
-import { createMenuSearch, type MenuCategory } from '@/domain/catalog/menu';
+import type { MenuCategory } from '@/domain/catalog/menu';
 import { listFrequentProducts } from '@/domain/catalog/order-history';
 import { useColumnCount } from '@/features/order/tiles/tile-layout';
 import { useTranslate } from '@/i18n/translate-context';
@@ -17,9 +16,7 @@ const FREQUENT_ROW_COUNT = 5;
 /** Frequent has no `index`, and so no colour. */
 export type MenuTab = Pick<MenuCategory, 'id' | 'name' | 'products'> & { index?: number };
 
-const getMenuSearch = weakMapMemoize(createMenuSearch);
-
-/** The categories that have products, with Frequent first, and the search over all products. */
+/** The categories that have products, with Frequent first. */
 export function useMenu() {
   const t = useTranslate();
   const { getState } = useAppStore();
@@ -29,9 +26,6 @@ export function useMenu() {
   // Read once, so that a Send does not change the tiles of Frequent while the screen is open.
   const [history] = useState(() => getState().history);
 
-  // Builds the search index before the first keystroke, once per catalog.
-  useEffect(() => void getMenuSearch(menu), [menu]);
-
   const frequentTab: MenuTab = {
     id: FREQUENT_CATEGORY_ID,
     name: t('order.menu.frequent'),
@@ -40,6 +34,5 @@ export function useMenu() {
   return {
     tabs: [frequentTab, ...menu.categories].filter((tab) => tab.products.length > 0),
     hasAllergens: menu.hasAllergens,
-    searchProducts: (query: string) => getMenuSearch(menu)(query),
   };
 }

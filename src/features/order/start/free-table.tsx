@@ -13,7 +13,7 @@ import { LineEditor, type EditTarget } from '@/features/order/line-edit/line-edi
 import { NO_ALLERGENS } from '@/features/order/menu/allergen-filter';
 import { OrderBanners } from '@/features/order/order-banners';
 import { renderTile } from '@/features/order/tiles/render-tile';
-import { TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
+import { GRID_PADDING, TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
 import { useTileHandlers } from '@/features/order/tiles/use-tile-handlers';
 import { useTileSettings } from '@/features/order/tiles/use-tile-settings';
 import { useTranslate } from '@/i18n/translate-context';
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.readableWidth,
-    paddingHorizontal: spacing.lg - TILE_MARGIN,
+    paddingHorizontal: GRID_PADDING,
     paddingBottom: spacing.md,
   },
   heading: { padding: spacing.xs, paddingLeft: spacing.xs + TILE_MARGIN },

@@ -1,7 +1,10 @@
 import { useFontScale } from '@/ui/font-scale';
 import { useIsTablet } from '@/ui/theme';
+import { spacing } from '@/ui/tokens';
 
 export const TILE_MARGIN = 3;
+/** With TILE_MARGIN, it aligns the tiles with the screen's margin. */
+export const GRID_PADDING = spacing.lg - TILE_MARGIN;
 
 const MIN_WIDTHS = { phone: 150, tablet: 165 };
 

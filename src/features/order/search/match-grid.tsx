@@ -1,0 +1,98 @@
+import { memo, useEffect, useRef, useState } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewInstance,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useAppState } from '@/components/providers/app-context';
+import { useMenuWidth } from '@/features/order/menu/use-menu-width';
+import { renderTile } from '@/features/order/tiles/render-tile';
+import { GRID_PADDING, TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
+import type { TileProps } from '@/features/order/tiles/use-tile';
+import type { TileSettings } from '@/features/order/tiles/use-tile-settings';
+import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
+import { spacing } from '@/ui/tokens';
+import { selectMatches, type SearchStore } from './search-store';
+
+/** A scrolled grid has this many pages mounted after the one at its top edge. */
+const LOOKAHEAD_PAGE_COUNT = 2;
+const SCROLL_THROTTLE_MS = 100;
+
+const MatchTile = memo(function MatchTile({ product, settings }: TileProps) {
+  return renderTile(product, settings);
+});
+
+type MatchTilesProps = { searchStore: SearchStore; maxCount: number; settings: TileSettings };
+
+function MatchTiles({ searchStore, maxCount, settings }: MatchTilesProps) {
+  const menu = useAppState(selectCatalogIndex);
+  const products = useStore(
+    searchStore,
+    useShallow((state) => selectMatches(state, menu).slice(0, maxCount)),
+  );
+  return products.map((product) => (
+    <MatchTile key={product.id} product={product} settings={settings} />
+  ));
+}
+
+type MatchGridProps = {
+  searchStore: SearchStore;
+  width: number;
+  height: number;
+  tileSettings: TileSettings;
+};
+
+/**
+ * Mounts one page of matches, which overflows `height`, and further pages as the waiter scrolls.
+ * A FlashList would measure its rows and commit two to four times for each keystroke.
+ */
+export function MatchGrid({ searchStore, width, height, tileSettings }: MatchGridProps) {
+  const { bottom } = useSafeAreaInsets();
+  const columnCount = useColumnCount(useMenuWidth());
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const [pageCount, setPageCount] = useState(1);
+  const pageRowCount = Math.floor(height / tileSettings.minRowHeight) + 1;
+  // 1 dp stays free, so that no rounding error wraps the last tile of a row.
+  const tileWidth = (width - 2 * GRID_PADDING - 1) / columnCount - 2 * TILE_MARGIN;
+  const sizeStyle = [tileSettings.sizeStyle, { width: tileWidth, flexGrow: 0 }];
+
+  useEffect(() => {
+    if (pageCount === 1) return;
+    return searchStore.subscribe(() => {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+      setPageCount(1);
+    });
+  }, [pageCount, searchStore]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { y } = nativeEvent.contentOffset;
+    if (y > 0) setPageCount(Math.max(pageCount, Math.ceil(y / height) + LOOKAHEAD_PAGE_COUNT));
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={SCROLL_THROTTLE_MS}
+      contentContainerStyle={[styles.tiles, { paddingBottom: bottom + spacing.sm }]}
+      onScroll={handleScroll}
+      onScrollBeginDrag={Keyboard.dismiss}
+    >
+      <MatchTiles
+        searchStore={searchStore}
+        maxCount={pageCount * pageRowCount * columnCount}
+        settings={{ ...tileSettings, sizeStyle }}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: GRID_PADDING },
+});
