@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { createStore } from 'zustand';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
+import { MenuButton } from '@/components/receipt-menu/menu-button';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
@@ -33,6 +34,9 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const name = useAppState((state) => selectOrder(state, receiptId)?.name);
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const [menuReceiptId, setMenuReceiptId] = useState<string | null>(null);
+  const isMenuOpen = isActive && menuReceiptId === receiptId;
+  if (!isMenuOpen && menuReceiptId !== null) setMenuReceiptId(null);
   // Not React state, so that a product tap does not render this screen.
   const [lastLineStore] = useState(() =>
     createStore<{ line: Line | null }>(() => ({ line: null })),
@@ -67,10 +71,10 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   }
 
   const paneProps = { receiptId, navigation, onEdit: setEditTarget };
-  const orderMenu = isActive && <OrderMenu key={receiptId} receiptId={receiptId} />;
+  const menuButton = isActive && <MenuButton onPress={() => setMenuReceiptId(receiptId)} />;
   const header = (
     <TableHeader tableId={tableId} subtitle={formatSubtitle()}>
-      {pane === 'receipt' && orderMenu}
+      {pane === 'receipt' && menuButton}
     </TableHeader>
   );
   const menu = (
@@ -99,7 +103,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
           header={header}
           menu={menu}
           menuFooter={counterFooter}
-          receiptMenu={orderMenu}
+          menuButton={menuButton}
           receipt={receipt}
         />
       ) : (
@@ -112,6 +116,8 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
           <MenuFooter {...paneProps} isCounter={isCounter} lastLineStore={lastLineStore} />
         </>
       )}
+      {/* The sheets are outside the layouts, so a rotation keeps their input. */}
+      {isMenuOpen && <OrderMenu receiptId={receiptId} onClose={() => setMenuReceiptId(null)} />}
       {editTarget && (
         <LineEditor
           receiptId={receiptId}

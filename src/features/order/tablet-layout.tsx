@@ -11,17 +11,11 @@ type TabletLayoutProps = {
   header: ReactNode;
   menu: ReactNode;
   menuFooter: ReactNode;
-  receiptMenu: ReactNode;
+  menuButton: ReactNode;
   receipt: ReactNode;
 };
 
-export function TabletLayout({
-  header,
-  menu,
-  menuFooter,
-  receiptMenu,
-  receipt,
-}: TabletLayoutProps) {
+export function TabletLayout({ header, menu, menuFooter, menuButton, receipt }: TabletLayoutProps) {
   const t = useTranslate();
   const colors = useColors();
   return (
@@ -32,7 +26,7 @@ export function TabletLayout({
         {menuFooter}
       </View>
       <View style={[styles.receiptPane, { borderColor: colors.border }]}>
-        <PaneHeader title={t('order.receipt')}>{receiptMenu}</PaneHeader>
+        <PaneHeader title={t('order.receipt')}>{menuButton}</PaneHeader>
         {receipt}
       </View>
     </View>

@@ -1,6 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createSampleCatalog } from '@dev/fake-register/sample-catalog';
 import { createBasicCatalog } from '@tests/support/basic-register';
+import { renderReceipt } from '@tests/support/order-driver';
 import { renderApp } from '@tests/support/render-app';
 import { DINNER_ITEMS, listPrintKinds } from '@tests/support/service-fixtures';
 import {
@@ -75,6 +77,19 @@ test('names a receipt and makes it a take-away', async () => {
   await waitFor(() =>
     expect(operator.listReceipts()).toMatchObject([{ name: 'Huber', isTakeaway: true }]),
   );
+});
+
+test('a rotation to the tablet layout keeps the typed name', async () => {
+  await renderReceipt(DINNER_ITEMS, {
+    catalog: createSampleCatalog('en'),
+    window: { width: 744, height: 1133 },
+  });
+  await pressMenuItem('Name, eat in or to go');
+  await typeText('Name', 'Huber');
+
+  await act(() => Dimensions.set({ window: { scale: 2, fontScale: 1, width: 1133, height: 744 } }));
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Huber');
 });
 
 test('To go keeps the name that another device has set meanwhile', async () => {
