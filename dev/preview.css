@@ -20,6 +20,11 @@ div[inert][style*='display: none'] {
   visibility: hidden;
 }
 
+/* A ScrollView on a phone keeps its offset when its content changes. */
+* {
+  overflow-anchor: none;
+}
+
 /* font-scale.ts sets the attribute and both properties. */
 [data-font-scale] {
   font-size: var(--font-size) !important;

@@ -2,8 +2,8 @@ import { weakMapMemoize } from 'reselect';
 import { z } from 'zod';
 
 /**
- * Accepts what `schema` accepts, but parses a deeply frozen value, such as a part of the store's
- * state, only once. An issue keeps its path.
+ * Accepts what `schema` accepts, and reports each issue with its path, but parses a frozen value
+ * only once. A frozen value must be frozen deeply, as Immer freezes the store's state.
  */
 export function memoizeSchema<Value>(schema: z.ZodType<Value>) {
   const parseFrozenValue = weakMapMemoize((value: unknown) => schema.safeParse(value));

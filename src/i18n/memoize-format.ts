@@ -1,8 +1,8 @@
 export const MAX_CACHE_SIZE = 1000;
 
 /**
- * Caches the results of `format` by the JSON of its arguments. A full cache is emptied, because
- * amounts and counts have no bound.
+ * Caches the results of `format`. Its arguments must be JSON values, and callers share a result.
+ * A full cache is emptied, because amounts and counts have no bound.
  */
 export function memoizeFormat<Args extends unknown[], Result>(format: (...args: Args) => Result) {
   const cache = new Map<string, Result>();

@@ -6,7 +6,7 @@ const DOUBLE_TAP_RADIUS = 24;
 type Press = { controlId: string; isRepeatable: boolean; timeMs: number; x: number; y: number };
 
 /** Returns false if `press` must be ignored. */
-type PressGuard = (press: Press) => boolean;
+export type PressGuard = (press: Press) => boolean;
 
 /**
  * Rejects a press within DOUBLE_TAP_INTERVAL_MS and DOUBLE_TAP_RADIUS of the last accepted one,

@@ -14,9 +14,9 @@ function findTiles(name = /^\d+ /) {
 async function scrollUntilVisible(tile) {
   await page.mouse.move(195, 450);
   await expect(async () => {
-    await page.mouse.wheel(0, 800);
+    await page.mouse.wheel(0, 400);
     await expect(tile).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 30_000 });
 }
 
 test.beforeEach(async ({ browser, baseURL }) => {
@@ -37,6 +37,23 @@ test('scrolling reaches the last of 60 matches', async () => {
   await scrollUntilVisible(findTiles().nth(59));
 
   await expect(findTiles()).toHaveCount(60);
+});
+
+test('the keyboard unmounts no match of a scrolled grid', async () => {
+  await scrollUntilVisible(findTiles().nth(59));
+
+  await page.setViewportSize({ width: 390, height: 540 });
+  await expect(findTiles().nth(59)).not.toBeInViewport();
+
+  await expect(findTiles()).toHaveCount(60);
+});
+
+test('the first fling passes the mounted matches', async () => {
+  await page.mouse.move(195, 450);
+
+  await page.mouse.wheel(0, 800);
+
+  await expect(findTiles().nth(20)).toBeInViewport();
 });
 
 test('a keystroke returns to the best match', async () => {

@@ -88,7 +88,7 @@ export function listOptionIds({ options = [] }: Item): string[] {
   return options.map(({ id }) => id).sort();
 }
 
-/** Lines merge only if this is true. */
+/** Lines merge only if this is true. No id has a comma, so the joined option ids are unambiguous. */
 export function isSameItem(first: Item, second: Item): boolean {
   const hasOpenPrice = first.hasOpenPrice || second.hasOpenPrice;
   return (

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 import { createStore } from 'zustand';
 import { useAppState, useAppStore } from '@/components/providers/app-context';
@@ -6,7 +7,6 @@ import { MenuButton } from '@/components/receipt-menu/menu-button';
 import { TableHeader } from '@/components/tables/table-header';
 import { useRoomName } from '@/components/tables/table-title';
 import { useReceiptRoute } from '@/components/navigation/use-receipt-route';
-import { findEqualLine } from '@/domain/order/draft/additions';
 import type { Line } from '@/domain/order/line';
 import { useTranslate } from '@/i18n/translate-context';
 import { selectIsCounter } from '@/state/selectors/catalog-selectors';
@@ -36,6 +36,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
   const [menuReceiptId, setMenuReceiptId] = useState<string | null>(null);
   const isMenuOpen = isActive && menuReceiptId === receiptId;
+  // A menu that its receipt has closed stays closed, also if that receipt returns.
   if (!isMenuOpen && menuReceiptId !== null) setMenuReceiptId(null);
   // Not React state, so that a product tap does not render this screen.
   const [lastLineStore] = useState(() =>
@@ -59,8 +60,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
 
   /** Another unit of the same item keeps the stored line, and so renders only the strip's qty. */
   function setLastLine(line: Line) {
-    const lastLine = lastLineStore.getState().line;
-    if (!lastLine || !findEqualLine([lastLine], line)) lastLineStore.setState({ line });
+    if (!isEqual(lastLineStore.getState().line, line)) lastLineStore.setState({ line });
   }
 
   function formatSubtitle(): string {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { TAB_ROLE } from '@/ui/chip';
@@ -153,6 +153,32 @@ if (Platform.OS === 'android') {
     expect(screen.getByLabelText('Search the menu')).toHaveDisplayValue('');
   });
 }
+
+test('a tile below the search adds nothing', async () => {
+  await renderAddItems();
+  const tile = await screen.findByRole('button', { name: /^Lager 0.5 L,/ });
+  await typeText('Search the menu', 'cola');
+
+  await fireEvent.press(tile, { nativeEvent: {} });
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('a tap on a renamed product shows its new name in the strip', async () => {
+  const { operator } = await renderAddItems();
+  await addLager();
+  operator.updateProduct('lager', { name: 'Helles' });
+
+  await pressControl(/^Helles,/);
+
+  expect(screen.getByRole('button', { name: 'One more Helles' })).toBeOnTheScreen();
+});
+
+test('the label of the receipt icon has a native view', async () => {
+  await renderAddItems();
+
+  expect(await screen.findByLabelText('Show receipt')).toHaveProp('collapsable', false);
+});
 
 test('a search follows a change of the catalog', async () => {
   const { operator } = await renderAddItems();

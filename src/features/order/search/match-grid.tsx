@@ -3,6 +3,7 @@ import {
   Keyboard,
   ScrollView,
   StyleSheet,
+  View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollViewInstance,
@@ -20,25 +21,37 @@ import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { spacing } from '@/ui/tokens';
 import { selectMatches, type SearchStore } from './search-store';
 
-/** A scrolled grid has this many pages mounted after the one at its top edge. */
-const LOOKAHEAD_PAGE_COUNT = 2;
+/** A scrolled grid mounts the tiles of this many screens below the visible one. */
+const LOOKAHEAD_SCREEN_COUNT = 2;
 const SCROLL_THROTTLE_MS = 100;
 
 const MatchTile = memo(function MatchTile({ product, settings }: TileProps) {
   return renderTile(product, settings);
 });
 
-type MatchTilesProps = { searchStore: SearchStore; maxCount: number; settings: TileSettings };
+type MatchTilesProps = {
+  searchStore: SearchStore;
+  maxCount: number;
+  /** The space for the matches beyond maxCount, so that a fling does not stop before they mount. */
+  spacerHeight: number;
+  settings: TileSettings;
+};
 
-function MatchTiles({ searchStore, maxCount, settings }: MatchTilesProps) {
+function MatchTiles({ searchStore, maxCount, spacerHeight, settings }: MatchTilesProps) {
   const menu = useAppState(selectCatalogIndex);
   const products = useStore(
     searchStore,
     useShallow((state) => selectMatches(state, menu).slice(0, maxCount)),
   );
-  return products.map((product) => (
-    <MatchTile key={product.id} product={product} settings={settings} />
-  ));
+  const hasMore = useStore(searchStore, (state) => selectMatches(state, menu).length > maxCount);
+  return (
+    <>
+      {products.map((product) => (
+        <MatchTile key={product.id} product={product} settings={settings} />
+      ))}
+      {hasMore && <View style={{ width: '100%', height: spacerHeight }} />}
+    </>
+  );
 }
 
 type MatchGridProps = {
@@ -49,30 +62,34 @@ type MatchGridProps = {
 };
 
 /**
- * Mounts one page of matches, which overflows `height`, and further pages as the waiter scrolls.
+ * Mounts the matches that fill `height`, and further ones as the waiter scrolls.
  * A FlashList would measure its rows and commit two to four times for each keystroke.
  */
 export function MatchGrid({ searchStore, width, height, tileSettings }: MatchGridProps) {
   const { bottom } = useSafeAreaInsets();
   const columnCount = useColumnCount(useMenuWidth());
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const [pageCount, setPageCount] = useState(1);
-  const pageRowCount = Math.floor(height / tileSettings.minRowHeight) + 1;
+  // It only grows until the next keystroke, so the keyboard unmounts no tile of a scrolled grid.
+  const [scrolledRowCount, setScrolledRowCount] = useState(0);
+  const isScrolled = scrolledRowCount > 0;
+  const lookaheadHeight = LOOKAHEAD_SCREEN_COUNT * height;
+  const countRows = (extent: number) => Math.ceil(extent / tileSettings.minRowHeight);
+  const rowCount = Math.max(countRows(height), scrolledRowCount);
   // 1 dp stays free, so that no rounding error wraps the last tile of a row.
   const tileWidth = (width - 2 * GRID_PADDING - 1) / columnCount - 2 * TILE_MARGIN;
   const sizeStyle = [tileSettings.sizeStyle, { width: tileWidth, flexGrow: 0 }];
 
   useEffect(() => {
-    if (pageCount === 1) return;
+    if (!isScrolled) return;
     return searchStore.subscribe(() => {
       scrollRef.current?.scrollTo({ y: 0, animated: false });
-      setPageCount(1);
+      setScrolledRowCount(0);
     });
-  }, [pageCount, searchStore]);
+  }, [isScrolled, searchStore]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { y } = nativeEvent.contentOffset;
-    if (y > 0) setPageCount(Math.max(pageCount, Math.ceil(y / height) + LOOKAHEAD_PAGE_COUNT));
+    if (y > 0) setScrolledRowCount(Math.max(rowCount, countRows(y + height + lookaheadHeight)));
   }
 
   return (
@@ -86,7 +103,8 @@ export function MatchGrid({ searchStore, width, height, tileSettings }: MatchGri
     >
       <MatchTiles
         searchStore={searchStore}
-        maxCount={pageCount * pageRowCount * columnCount}
+        maxCount={rowCount * columnCount}
+        spacerHeight={lookaheadHeight}
         settings={{ ...tileSettings, sizeStyle }}
       />
     </ScrollView>

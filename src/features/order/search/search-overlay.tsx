@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useState, type PropsWithChildren } from 'react';
+import { use, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useHardwareBack } from '@/components/navigation/use-hardware-back';
@@ -8,6 +8,7 @@ import type { TileSettings } from '@/features/order/tiles/use-tile-settings';
 import { useTranslate } from '@/i18n/translate-context';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { EmptyState } from '@/ui/empty-state';
+import { PressGuardContext, type PressGuard } from '@/ui/press-guard';
 import { layout } from '@/ui/row';
 import { ScreenContent } from '@/ui/screen';
 import { useColorStyles } from '@/ui/theme';
@@ -44,6 +45,11 @@ export function SearchOverlay({ searchStore, tileSettings, children }: SearchOve
   const isSearching = useStore(searchStore, (state) => selectQuery(state) !== '');
   const hasMatches = useStore(searchStore, (state) => selectMatches(state, menu).length > 0);
 
+  const acceptPress = use(PressGuardContext);
+  // A hardware keyboard can still focus a covered control.
+  const acceptUncoveredPress: PressGuard = (press) =>
+    selectQuery(searchStore.getState()) === '' && acceptPress(press);
+
   useHardwareBack(isSearching, () => searchStore.setState({ text: '' }));
   // Builds the search index before the first keystroke, once per catalog.
   useEffect(() => void getMenuSearch(menu), [menu]);
@@ -52,7 +58,7 @@ export function SearchOverlay({ searchStore, tileSettings, children }: SearchOve
     <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {/* Without `collapsable`, a change of `aria-hidden` would reparent the native views. */}
       <View aria-hidden={isSearching} collapsable={false} style={layout.fill}>
-        {children}
+        <PressGuardContext value={acceptUncoveredPress}>{children}</PressGuardContext>
       </View>
       {isSearching && (
         <View style={[StyleSheet.absoluteFill, backgrounds.background]}>

@@ -18,7 +18,7 @@ export function selectQuery({ text }: SearchState): string {
   return text.trim();
 }
 
-/** Returns the best match first, and none without a query. Compare the result shallowly. */
+/** Returns the best match first, and none without a query. */
 export function selectMatches(state: SearchState, menu: Menu): MenuProduct[] {
   const query = selectQuery(state);
   return query === '' ? [] : getMenuSearch(menu)(query);

@@ -42,15 +42,16 @@ export function useUnsentQty(
 }
 
 /** 0 means that this device's drafts hold the remaining units. */
-function selectStockCount(state: AppState, { id, active }: MenuProduct): number | 'soldOut' {
+function selectAvailability(state: AppState, { id, active }: MenuProduct): number | 'soldOut' {
   if (!active || state.stockCounts[id] === 0) return 'soldOut';
   return Math.min(selectAvailableQty(state, id), MAX_VISIBLE_STOCK_COUNT + 1);
 }
 
 /** What both kinds of tile show of `product`. */
 export function useTile(product: MenuProduct, { t, getAllergenMark }: TileSettings) {
-  const count = useAppState((state) => selectStockCount(state, product));
-  const isSoldOut = count === 'soldOut';
+  const availability = useAppState((state) => selectAvailability(state, product));
+  const isSoldOut = availability === 'soldOut';
+  const count = isSoldOut ? 0 : availability;
   const defaultOptions = listChosenOptions(product, listDefaultOptionIds(product));
 
   function getStockMark(): Mark | undefined {
@@ -67,6 +68,6 @@ export function useTile(product: MenuProduct, { t, getAllergenMark }: TileSettin
     stockMark,
     marks: [stockMark, allergenMark].filter((mark) => mark !== undefined),
     isSoldOut,
-    canAdd: !isSoldOut && count > 0,
+    canAdd: count > 0,
   };
 }
