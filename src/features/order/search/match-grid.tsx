@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -15,7 +15,6 @@ import { useAppState } from '@/components/providers/app-context';
 import { useMenuWidth } from '@/features/order/menu/use-menu-width';
 import { renderTile } from '@/features/order/tiles/render-tile';
 import { GRID_PADDING, TILE_MARGIN, useColumnCount } from '@/features/order/tiles/tile-layout';
-import type { TileProps } from '@/features/order/tiles/use-tile';
 import type { TileSettings } from '@/features/order/tiles/use-tile-settings';
 import { selectCatalogIndex } from '@/state/selectors/catalog-selectors';
 import { spacing } from '@/ui/tokens';
@@ -24,10 +23,6 @@ import { selectMatches, type SearchStore } from './search-store';
 /** A scrolled grid mounts the tiles of this many screens below the visible one. */
 const LOOKAHEAD_SCREEN_COUNT = 2;
 const SCROLL_THROTTLE_MS = 100;
-
-const MatchTile = memo(function MatchTile({ product, settings }: TileProps) {
-  return renderTile(product, settings);
-});
 
 type MatchTilesProps = {
   searchStore: SearchStore;
@@ -47,7 +42,7 @@ function MatchTiles({ searchStore, maxCount, spacerHeight, settings }: MatchTile
   return (
     <>
       {products.map((product) => (
-        <MatchTile key={product.id} product={product} settings={settings} />
+        <Fragment key={product.id}>{renderTile(product, settings)}</Fragment>
       ))}
       {hasMore && <View style={{ width: '100%', height: spacerHeight }} />}
     </>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useFormatters } from '@/components/providers/app-context';
@@ -11,7 +12,7 @@ import { COUNT_SIZE, getNameStyle, NAME_PROPS, TEXT_PROPS, TileCount } from './t
 import { useTile, useUnsentQty, type TileProps } from './use-tile';
 
 /** A product without variants on its tile. The whole tile is one button. */
-export function SingleTile({ product, settings }: TileProps) {
+export const SingleTile = memo(function SingleTile({ product, settings }: TileProps) {
   const { t, receiptId, isTablet, sizeStyle, onAdd, onEdit } = settings;
   const { formatMoney } = useFormatters();
   const { textColors, backgrounds, borders } = useColorStyles();
@@ -69,7 +70,7 @@ export function SingleTile({ product, settings }: TileProps) {
       {qty > 0 && <TileCount qty={qty} minWidth={settings.countMinWidth} style={styles.count} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { formatWrappingName } from '@/components/lines/name-wrapping';
 import { useFormatters } from '@/components/providers/app-context';
@@ -96,7 +97,7 @@ function VariantButton({ product, settings, tile, variant, isNarrow }: VariantBu
 }
 
 /** Each variant takes its share of the whole tile as its touch target. */
-export function VariantTile({ product, settings }: TileProps) {
+export const VariantTile = memo(function VariantTile({ product, settings }: TileProps) {
   const { isTablet, sizeStyle, variantHeight } = settings;
   const { textColors, backgrounds, borders } = useColorStyles();
   const tile = useTile(product, settings);
@@ -145,7 +146,7 @@ export function VariantTile({ product, settings }: TileProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, margin: TILE_MARGIN, borderRadius: radii.tile },
