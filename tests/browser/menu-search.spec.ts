@@ -64,8 +64,12 @@ test('a keystroke returns to the best match', async () => {
   await expect(findTiles().first()).toBeInViewport();
 });
 
-test('clearing the search shows the selected category again', async () => {
+test('the menu keeps its scroll position during a search', async () => {
+  await clickControl(page, 'Clear search');
+  await scrollUntilVisible(findTiles(/^12 /));
+
+  await page.getByLabel('Search the menu').fill('curry');
   await clickControl(page, 'Clear search');
 
-  await expect(page.getByRole('tab', { selected: true })).toBeVisible();
+  await expect(findTiles(/^12 /)).toBeInViewport();
 });
