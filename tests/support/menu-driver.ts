@@ -25,3 +25,8 @@ export async function filterAllergen(name) {
 export function findTile(name) {
   return screen.findByRole('button', { name });
 }
+
+export function listProductLabels() {
+  const tiles = screen.getAllByRole('button', { name: /, €/ });
+  return tiles.map(({ props }) => props.accessibilityLabel);
+}

@@ -1,23 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { Platform } from 'react-native';
 import { TAB_ROLE } from '@/ui/chip';
 import { createBasicCatalog } from '@tests/support/basic-register';
-import {
-  addLager,
-  performSystemBack,
-  renderAddItems,
-  renderReceipt,
-} from '@tests/support/order-driver';
+import { listProductLabels } from '@tests/support/menu-driver';
+import { addLager, renderAddItems, renderReceipt } from '@tests/support/order-driver';
 import { longPressControl, pressControl, typeText } from '@tests/support/user';
-
-function listProductButtons() {
-  return screen.getAllByRole('button', { name: /, €/ });
-}
-
-function listProductLabels() {
-  return listProductButtons().map(({ props }) => props.accessibilityLabel);
-}
 
 test('a product tap plays the light haptic', async () => {
   const { services } = await renderAddItems();
@@ -119,51 +106,6 @@ describe('a name that two categories have', () => {
   });
 });
 
-test('search spans all categories', async () => {
-  await renderAddItems();
-
-  await typeText('Search the menu', ' KAESE ');
-
-  await waitFor(() => expect(listProductLabels()).toEqual(['Käsespätzle, €13.50']));
-});
-
-test('a search without a match names the query', async () => {
-  await renderAddItems();
-
-  await typeText('Search the menu', 'fish & chips');
-
-  expect(await screen.findByText('Nothing on the menu matches “fish & chips”.')).toBeOnTheScreen();
-});
-
-test('a search hides the categories', async () => {
-  await renderAddItems();
-
-  await typeText('Search the menu', 'lager');
-
-  expect(screen.queryByRole(TAB_ROLE, { name: 'Beer' })).toBeNull();
-});
-
-if (Platform.OS === 'android') {
-  test('Back ends a search first', async () => {
-    await renderAddItems();
-    await typeText('Search the menu', 'lager');
-
-    await performSystemBack();
-
-    expect(screen.getByLabelText('Search the menu')).toHaveDisplayValue('');
-  });
-}
-
-test('a tile below the search adds nothing', async () => {
-  await renderAddItems();
-  const tile = await screen.findByRole('button', { name: /^Lager 0.5 L,/ });
-  await typeText('Search the menu', 'cola');
-
-  await fireEvent.press(tile, { nativeEvent: {} });
-
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-});
-
 test('a tap on a renamed product shows its new name in the strip', async () => {
   const { operator } = await renderAddItems();
   await addLager();
@@ -178,15 +120,6 @@ test('the label of the receipt icon has a native view', async () => {
   await renderAddItems();
 
   expect(await screen.findByLabelText('Show receipt')).toHaveProp('collapsable', false);
-});
-
-test('a search follows a change of the catalog', async () => {
-  const { operator } = await renderAddItems();
-  await typeText('Search the menu', 'helles');
-
-  operator.updateProduct('lager', { name: 'Helles' });
-
-  await waitFor(() => expect(listProductLabels()).toEqual(['Helles, €4.50']));
 });
 
 test('a sold-out product is disabled', async () => {
