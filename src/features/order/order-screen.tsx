@@ -34,10 +34,10 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   const name = useAppState((state) => selectOrder(state, receiptId)?.name);
   const roomName = useRoomName(tableId);
   const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
-  const [menuReceiptId, setMenuReceiptId] = useState<string | null>(null);
-  const isMenuOpen = isActive && menuReceiptId === receiptId;
-  // A menu that its receipt has closed stays closed, also if that receipt returns.
-  if (!isMenuOpen && menuReceiptId !== null) setMenuReceiptId(null);
+  const [orderMenuReceiptId, setOrderMenuReceiptId] = useState<string | null>(null);
+  const isOrderMenuOpen = isActive && orderMenuReceiptId === receiptId;
+  // The reset keeps OrderMenu closed if its receipt becomes active again.
+  if (!isOrderMenuOpen && orderMenuReceiptId !== null) setOrderMenuReceiptId(null);
   // Not React state, so that a product tap does not render this screen.
   const [lastLineStore] = useState(() =>
     createStore<{ line: Line | null }>(() => ({ line: null })),
@@ -71,7 +71,7 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
   }
 
   const paneProps = { receiptId, navigation, onEdit: setEditTarget };
-  const menuButton = isActive && <MenuButton onPress={() => setMenuReceiptId(receiptId)} />;
+  const menuButton = isActive && <MenuButton onPress={() => setOrderMenuReceiptId(receiptId)} />;
   const header = (
     <TableHeader tableId={tableId} subtitle={formatSubtitle()}>
       {pane === 'receipt' && menuButton}
@@ -117,7 +117,9 @@ export function OrderScreen({ phonePane }: { phonePane: 'menu' | 'receipt' }) {
         </>
       )}
       {/* The sheets are outside the layouts, so a rotation keeps their input. */}
-      {isMenuOpen && <OrderMenu receiptId={receiptId} onClose={() => setMenuReceiptId(null)} />}
+      {isOrderMenuOpen && (
+        <OrderMenu receiptId={receiptId} onClose={() => setOrderMenuReceiptId(null)} />
+      )}
       {editTarget && (
         <LineEditor
           receiptId={receiptId}

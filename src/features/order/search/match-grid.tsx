@@ -38,13 +38,16 @@ function MatchTiles({ searchStore, maxCount, spacerHeight, settings }: MatchTile
     searchStore,
     useShallow((state) => selectMatches(state, menu).slice(0, maxCount)),
   );
-  const hasMore = useStore(searchStore, (state) => selectMatches(state, menu).length > maxCount);
+  const hasMoreMatches = useStore(
+    searchStore,
+    (state) => selectMatches(state, menu).length > maxCount,
+  );
   return (
     <>
       {products.map((product) => (
         <Fragment key={product.id}>{renderTile(product, settings)}</Fragment>
       ))}
-      {hasMore && <View style={{ width: '100%', height: spacerHeight }} />}
+      {hasMoreMatches && <View style={{ width: '100%', height: spacerHeight }} />}
     </>
   );
 }

@@ -35,8 +35,8 @@ type SearchOverlayProps = PropsWithChildren<{
 }>;
 
 /**
- * Covers `children` with the matches while `searchStore` has a query. They keep their size and
- * their scroll position, so ending a search renders none of them.
+ * Covers `children` with the matches while `searchStore` has a query. `children` stay mounted at
+ * their size, so they keep their scroll position and ending a search renders none of them.
  */
 export function SearchOverlay({ searchStore, tileSettings, children }: SearchOverlayProps) {
   const { backgrounds } = useColorStyles();
@@ -56,7 +56,7 @@ export function SearchOverlay({ searchStore, tileSettings, children }: SearchOve
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      {/* Without `collapsable`, a change of `aria-hidden` would reparent the native views. */}
+      {/* If the view were collapsable, a change of `aria-hidden` would reparent the native views. */}
       <View aria-hidden={isSearching} collapsable={false} style={layout.fill}>
         <PressGuardContext value={acceptUncoveredPress}>{children}</PressGuardContext>
       </View>

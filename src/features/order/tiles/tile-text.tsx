@@ -2,7 +2,7 @@ import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { useColorStyles } from '@/ui/theme';
 import { maxFontScales, radii, spacing, textStyles } from '@/ui/tokens';
 
-// A keystroke renders every tile, so tiles use React Native's Text without a wrapping component.
+// A keystroke can mount a screen of tiles, so they use React Native's Text without a wrapper.
 
 /** A longer name takes a smaller text style, so that its lines hold more of it. */
 const MAX_LARGE_NAME_LENGTH = 34;

@@ -18,11 +18,18 @@ export type TileProps = { product: MenuProduct; settings: TileSettings };
 
 const SOLD_OUT_TONE = { background: 'transparent', foreground: 'textSecondary' } as const;
 
-/** The draft's units by product id, and by product id and option id. All tiles share one result. */
+function getQtyKey(productId: string, optionId = ''): string {
+  return `${productId} ${optionId}`;
+}
+
+/** The draft's units of each product, and of each of its options. All tiles share one result. */
 const indexUnsentQtys = weakMapMemoize((draft: Draft | undefined) => {
   const qtysByKey = new Map<string, number>();
   for (const { productId, options = [], qty } of draft?.additions ?? []) {
-    for (const key of [productId, ...options.map(({ id }) => `${productId} ${id}`)]) {
+    for (const key of [
+      getQtyKey(productId),
+      ...options.map(({ id }) => getQtyKey(productId, id)),
+    ]) {
       qtysByKey.set(key, (qtysByKey.get(key) ?? 0) + qty);
     }
   }
@@ -35,7 +42,7 @@ export function useUnsentQty(
   productId: string,
   variantId?: string,
 ): number {
-  const key = variantId === undefined ? productId : `${productId} ${variantId}`;
+  const key = getQtyKey(productId, variantId);
   return useAppState(
     (state) => indexUnsentQtys(state.localChanges.drafts[receiptId ?? '']).get(key) ?? 0,
   );
